@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { RecordDefinition } from '../records/definition';
+import { flag, instant, line, optionalLine, prose, recordId } from '../records/fields';
+import { eventType, homeAway, reminderMinutes } from '../schedule/records';
+
+export const calendarFeed = {
+  fields: z.object({ athleteId: recordId, name: line('Name'), reminderMinutes }),
+  serverFields: z.object({ refreshedAt: instant.nullable(), lastError: z.string().nullable() }),
+  parents: { athleteId: 'athlete' },
+  writer: 'parent',
+} as const satisfies RecordDefinition;
+
+/** One occurrence from a club's calendar. */
+export const feedEvent = {
+  fields: z.object({
+    athleteId: recordId,
+    feedId: recordId,
+    type: eventType.nullish(),
+    title: line('Title'),
+    start: z.string(),
+    end: z.string(),
+    allDay: flag('All day'),
+    cancelled: flag('Cancelled'),
+    location: optionalLine('Location', 200),
+    opponent: optionalLine('Opponent'),
+    homeAway: homeAway.nullish(),
+  }),
+  parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
+  writer: 'server',
+} as const satisfies RecordDefinition;
+
+/** What the family adds to an imported occurrence, under the same id, so that a refresh leaves it alone. */
+export const feedEventNote = {
+  fields: z.object({
+    athleteId: recordId,
+    type: eventType.nullish(),
+    notes: prose('Notes'),
+    reminderMinutes,
+    hidden: flag('Hidden'),
+  }),
+  parents: { athleteId: 'athlete' },
+  prose: ['notes'],
+} as const satisfies RecordDefinition;

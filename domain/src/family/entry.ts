@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { family, member } from './records';
+
+/** No 0, 1, I, L or O: they are mistaken for each other. */
+export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const CODE_LENGTH = 6;
+
+/** A code as it is stored, however it was typed or pasted. */
+export function tidyCode(typed: string): string {
+  return typed.replace(/[\s\u200B-\u2015-]/g, '').toUpperCase();
+}
+
+const CODE_IN_A_MESSAGE = new RegExp(`\\b[${CODE_ALPHABET}]{${CODE_LENGTH}}\\b`);
+
+/** As much of a code as a text holds, which may be the whole message that it came in. */
+export function codeIn(text: string): string {
+  return (
+    CODE_IN_A_MESSAGE.exec(text)?.[0] ??
+    tidyCode(text)
+      .replace(/[^A-Z\d]/g, '')
+      .slice(0, CODE_LENGTH)
+  );
+}
+
+const code = z
+  .string('Enter the invite code.')
+  .overwrite(tidyCode)
+  .length(CODE_LENGTH, `An invite code has ${CODE_LENGTH} characters.`);
+
+export const newFamily = z.object({ ...family.fields.shape, ...member.fields.shape });
+export type NewFamily = z.infer<typeof newFamily>;
+
+export const joinRequest = z.object({ code, ...member.fields.shape });
+export type JoinRequest = z.infer<typeof joinRequest>;
+
+export const credentials = z.object({ familyId: z.string(), memberId: z.string(), token: z.string() });
+export type Credentials = z.infer<typeof credentials>;
+
+export const invite = z.object({ inviteCode: z.string(), expiresAt: z.string() });
+export type Invite = z.infer<typeof invite>;
+
+export const createdFamily = z.object({ ...credentials.shape, ...invite.shape, recoveryKey: z.string() });
+export type CreatedFamily = z.infer<typeof createdFamily>;

@@ -1,0 +1,94 @@
+import type { z } from 'zod';
+import { athlete } from '../athletes/records';
+import { calendarFeed, feedEvent, feedEventNote } from '../calendars/records';
+import { family, member } from '../family/records';
+import { workout } from '../fitness/records';
+import { gameReview } from '../games/records';
+import { actionStep, goal } from '../goals/records';
+import { coachContact, reportSchedule } from '../reports/records';
+import { event, eventSeries } from '../schedule/records';
+import { skill, skillRating } from '../skills/records';
+import type { Stamps } from '../sync/stamps';
+import { video } from '../videos/records';
+import type { RecordDefinition } from './definition';
+
+/** Parents come before their children. */
+export const registry = {
+  family,
+  member,
+  athlete,
+  skill,
+  skillRating,
+  eventSeries,
+  event,
+  calendarFeed,
+  feedEvent,
+  feedEventNote,
+  workout,
+  goal,
+  actionStep,
+  gameReview,
+  video,
+  coachContact,
+  reportSchedule,
+};
+
+type Registry = typeof registry;
+export type RecordType = keyof Registry;
+export const RECORD_TYPES = Object.keys(registry) as RecordType[];
+
+export type Fields<Type extends RecordType> = z.output<Registry[Type]['fields']>;
+export type FieldsInput<Type extends RecordType> = z.input<Registry[Type]['fields']>;
+export type ServerFields<Type extends RecordType> = Registry[Type] extends { serverFields: infer Schema }
+  ? Partial<z.output<Schema>>
+  : unknown;
+
+type Envelope<Type extends string> = {
+  recordType: Type;
+  id: string;
+  updatedAt: string;
+  updatedBy?: string;
+  stamps?: Stamps;
+};
+
+/** A record that is not deleted. */
+export type Live<Type extends RecordType> = Envelope<Type> & { deleted: false } & Fields<Type> & ServerFields<Type>;
+
+/** Any record or tombstone, including one of a type that only a newer release knows. */
+export type SyncRecord = Envelope<string> & { deleted: boolean; [field: string]: unknown };
+
+export function isRecordType(type: string): type is RecordType {
+  return Object.hasOwn(registry, type);
+}
+
+export function definitionOf(type: RecordType): RecordDefinition;
+export function definitionOf(type: string): RecordDefinition | undefined;
+export function definitionOf(type: string): RecordDefinition | undefined {
+  return isRecordType(type) ? registry[type] : undefined;
+}
+
+export interface Parent {
+  field: string;
+  type: RecordType;
+}
+
+const parents = new Map<string, Parent[]>(
+  RECORD_TYPES.map((child) => [
+    child,
+    Object.entries(definitionOf(child).parents ?? {}).map(([field, type]) => ({ field, type: type as RecordType })),
+  ]),
+);
+
+/** The first is the owner. */
+export function parentsOf(type: string): readonly Parent[] {
+  return parents.get(type) ?? [];
+}
+
+export interface RecordRef {
+  recordType: string;
+  id: string;
+}
+
+export function keyOf({ recordType, id }: RecordRef): string {
+  return `${recordType}/${id}`;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import type { RecordDefinition } from '../records/definition';
+import { choice, clockTime, day, line, optionalLine, prose, recordId, whole } from '../records/fields';
+
+export const eventType = choice('Type', ['practice', 'game', 'training', 'rest']);
+export const homeAway = choice('Home or away', ['home', 'away']);
+export const reminderMinutes = whole('Reminder', 0, 10_080).nullish();
+
+/** Typed times are wall-clock (`2027-03-16T17:00`); one with a zone is an instant. */
+const eventTime = z.iso
+  .datetime({ local: true, offset: true, error: 'A time must look like 2027-03-16T17:00.' })
+  .max(40);
+
+const details = {
+  athleteId: recordId,
+  type: eventType,
+  title: line('Title'),
+  location: optionalLine('Location', 200),
+  notes: prose('Notes'),
+  reminderMinutes,
+  allDay: z.boolean().nullish(),
+  opponent: optionalLine('Opponent'),
+  homeAway: homeAway.nullish(),
+  /** The first series of the run that this belongs to. */
+  seriesId: recordId.nullish(),
+};
+
+const END_AFTER_START = 'End time must be after start time.';
+
+export const event = {
+  fields: z
+    .object({ ...details, start: eventTime, end: eventTime })
+    .refine(({ allDay, start, end }) => allDay || end > start, { path: ['end'], error: END_AFTER_START }),
+  parents: { athleteId: 'athlete' },
+  links: { seriesId: 'eventSeries' },
+  prose: ['notes'],
+} as const satisfies RecordDefinition;
+
+export const eventSeries = {
+  fields: z
+    .object({
+      ...details,
+      weekdays: z
+        .array(whole('Weekday', 0, 6))
+        .min(1, 'Pick at least one day.')
+        .max(7),
+      startDate: day('Date'),
+      endDate: day('End date').nullish(),
+      startTime: clockTime('Start time'),
+      endTime: clockTime('End time'),
+      /** A segment that ends its run from `startDate` on. */
+      isEnding: z.boolean().nullish(),
+    })
+    .refine(({ allDay, startTime, endTime }) => allDay || endTime > startTime, {
+      path: ['endTime'],
+      error: END_AFTER_START,
+    }),
+  parents: { athleteId: 'athlete' },
+  links: { seriesId: 'eventSeries' },
+  prose: ['notes'],
+  rankedWithin: [],
+} as const satisfies RecordDefinition;

@@ -1,0 +1,68 @@
+import type { Day } from '../days';
+import { cached, compareText, groupBy } from '../lists';
+import type { Book } from '../records/book';
+import type { Live } from '../records/registry';
+import { fieldsStamp } from '../sync/parts';
+import { SKILL_CATEGORIES, type SkillCategory } from './records';
+
+type Rating = Live<'skillRating'>;
+
+/** Mending a note does not make a rating the day's latest, so ties go by the stamp of its stars. */
+function newestFirst(a: Rating, b: Rating): number {
+  return compareText(b.ratedAt, a.ratedAt) || compareText(fieldsStamp(b), fieldsStamp(a)) || compareText(b.id, a.id);
+}
+
+const bySkill = cached((ratings: readonly Rating[]) => {
+  const histories = groupBy(ratings, (rating) => rating.skillId);
+  for (const history of histories.values()) history.sort(newestFirst);
+  return histories;
+});
+
+const UNRATED: readonly Rating[] = [];
+
+/** One skill's ratings, newest first. */
+export function ratingHistory(book: Book, athleteId: string, skillId: string): readonly Rating[] {
+  return bySkill(book.list('skillRating', athleteId)).get(skillId) ?? UNRATED;
+}
+
+/** The level at the end of a day. */
+export function starsOn(history: readonly Rating[], day: Day): number | undefined {
+  return history.find((rating) => rating.ratedAt <= day)?.stars;
+}
+
+export interface SkillLevel {
+  skill: Live<'skill'>;
+  stars: number | undefined;
+  /** The latest rating less the one before it. */
+  change: number;
+}
+
+export interface CategoryLevel {
+  category: SkillCategory;
+  skills: SkillLevel[];
+  rated: number;
+  average: number | undefined;
+}
+
+const byCategory = cached((skills: readonly Live<'skill'>[]) =>
+  groupBy(
+    [...skills].sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.name, b.name)),
+    (skill) => skill.category,
+  ),
+);
+
+export function categoryLevels(book: Book, athleteId: string): CategoryLevel[] {
+  return SKILL_CATEGORIES.map((category) => {
+    const skills = (byCategory(book.list('skill')).get(category) ?? []).map((skill) => {
+      const [latest, before] = ratingHistory(book, athleteId, skill.id);
+      return { skill, stars: latest?.stars, change: latest && before ? latest.stars - before.stars : 0 };
+    });
+    const stars = skills.flatMap((level) => level.stars ?? []);
+    const average = stars.length ? stars.reduce((sum, value) => sum + value) / stars.length : undefined;
+    return { category, skills, rated: stars.length, average };
+  });
+}
+
+export function formatAverage(average: number | undefined): string {
+  return average === undefined ? '—' : (Math.round(average * 10) / 10).toFixed(1);
+}

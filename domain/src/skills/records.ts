@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { RecordDefinition } from '../records/definition';
+import { choice, day, line, NAME_LIMIT, prose, recordId, whole } from '../records/fields';
+
+export const SKILL_CATEGORIES = [
+  'Ball Control',
+  'Passing',
+  'Shooting',
+  'Dribbling',
+  'Defending',
+  'Heading',
+  'Fitness',
+  'Teamwork',
+] as const;
+export type SkillCategory = (typeof SKILL_CATEGORIES)[number];
+
+export const skill = {
+  fields: z.object({
+    category: choice('Category', SKILL_CATEGORIES),
+    name: line('Name', NAME_LIMIT),
+    isCustom: z.boolean().default(true),
+    sortOrder: whole('Sort order', 0, 1_000_000).default(1000),
+  }),
+  serverFields: z.object({ familyId: recordId }),
+} as const satisfies RecordDefinition;
+
+export const skillRating = {
+  fields: z.object({
+    athleteId: recordId,
+    skillId: recordId,
+    stars: whole('A star rating', 1, 5),
+    notes: prose('Notes'),
+    ratedAt: day('Date'),
+    authorMemberId: recordId.nullish(),
+  }),
+  parents: { athleteId: 'athlete', skillId: 'skill' },
+  links: { authorMemberId: 'member' },
+  prose: ['notes'],
+  rankedWithin: ['skillId', 'ratedAt'],
+} as const satisfies RecordDefinition;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { instant, recordId } from '../records/fields';
+import type { SyncRecord } from '../records/registry';
+import { stamps } from './stamps';
+
+export const PUSH_RECORD_LIMIT = 500;
+export const PUSH_BYTE_LIMIT = 16 * 1024 * 1024;
+export const POLL_SECONDS = 5;
+
+export const envelope = z.object({
+  recordType: z.string('A record needs a recordType.'),
+  id: recordId,
+  updatedAt: instant,
+  deleted: z.boolean('deleted must be true or false.').default(false),
+  stamps: stamps.nullish(),
+});
+
+export const pushReply = z.object({
+  rejected: z.array(z.object({ recordType: z.string(), id: z.string(), reason: z.string() })),
+  cursor: z.number().describe('The family’s cursor once this push was stored. Send it as `pushed` with the next pull.'),
+});
+export type PushReply = z.infer<typeof pushReply>;
+export type Rejection = PushReply['rejected'][number];
+
+export interface PullRequest {
+  since: number;
+  /** Seconds for which the server may hold an empty pull. */
+  wait: number;
+  /** The cursor of the push before this pull. A server that no longer knows it has lost that push. */
+  pushed?: number;
+}
+
+export interface PullReply {
+  records: SyncRecord[];
+  cursor: number;
+  more: boolean;
+  resync?: boolean;
+}
+
+export function nextCursor(now: number, last: number): number {
+  return Math.max(now, last + 1);
+}
