@@ -1,0 +1,28 @@
+import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
+import { recordTable } from '../db/record-table';
+
+const details = () => ({
+  athleteId: text(),
+  type: text(),
+  title: text(),
+  location: text(),
+  notes: text(),
+  reminderMinutes: integer(),
+  allDay: boolean(),
+  opponent: text(),
+  homeAway: text(),
+  seriesId: text(),
+});
+
+/** Times are text, so that a wall-clock time comes back exactly as it was typed. */
+export const events = recordTable('events', { ...details(), start: text(), end: text() });
+
+export const eventSeries = recordTable('event_series', {
+  ...details(),
+  weekdays: integer().array(),
+  startDate: date(),
+  endDate: date(),
+  startTime: text(),
+  endTime: text(),
+  isEnding: boolean(),
+});

@@ -1,0 +1,24 @@
+import { migrate } from './migrate';
+import { buildServer, type Server, type ServerOptions } from './server';
+import { SetupError } from './settings';
+
+/** Migrates, listens and works the job queue until the process is asked to stop. */
+export async function serve(options: ServerOptions): Promise<Server> {
+  const { DATABASE_URL, HOST, PORT } = options.settings;
+  await migrate(DATABASE_URL);
+  const server = await buildServer(options);
+  await server.http.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+    throw error.syscall
+      ? new SetupError(`Cannot listen on ${HOST}:${PORT} (${error.code}): set HOST and PORT to a free address.`)
+      : error;
+  });
+  await server.jobs.start();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.http.close());
+  return server;
+}
+
+/** Ends the process with one sentence for a fault in the set-up, and with the whole error for any other. */
+export function exitWith(error: unknown): never {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+}

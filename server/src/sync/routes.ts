@@ -1,0 +1,86 @@
+import { applyChanges } from '@cleatbook/domain/sync/apply';
+import { screenPush } from '@cleatbook/domain/sync/intake';
+import {
+  envelope,
+  PUSH_BYTE_LIMIT,
+  PUSH_RECORD_LIMIT,
+  pushReply,
+  type PushReply,
+} from '@cleatbook/domain/sync/protocol';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Context, Subject } from '../context';
+import { type Caller, identify } from '../http/caller';
+import { ChangeFeed } from './change-feed';
+import { readPage } from './read';
+
+const LONGEST_WAIT = 25;
+
+const pushBody = z
+  .array(z.unknown(), 'The body must be an array of records.')
+  .max(PUSH_RECORD_LIMIT, `A push takes up to ${PUSH_RECORD_LIMIT} records.`);
+
+const cursor = z.coerce.number('A cursor must be a number that the server issued, or 0.').int().min(0);
+const pullQuery = z.object({
+  since: cursor.default(0).describe('The cursor of the last reply, or 0 for everything.'),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .max(LONGEST_WAIT)
+    .default(0)
+    .describe('Seconds to hold the call while there is nothing new.'),
+  pushed: cursor.optional().describe('The cursor that the last push answered with.'),
+});
+const pullReply = z.object({
+  records: z.array(envelope.loose()),
+  cursor: z.number(),
+  more: z.boolean(),
+  resync: z.boolean().optional(),
+});
+
+export async function push(context: Context, caller: Caller, batch: readonly unknown[]): Promise<PushReply> {
+  const { accepted, rejected } = screenPush(batch, caller);
+  const write = await context.write(caller.familyId, async (opened) => {
+    await applyChanges(opened, accepted, caller.memberId);
+    return opened;
+  });
+  return { rejected, cursor: write.cursor };
+}
+
+export function syncSubject(context: Context): Subject {
+  const { pool, settings } = context;
+  const feed = new ChangeFeed(settings.DATABASE_URL);
+  return {
+    routes(api) {
+      api.addHook('onReady', () => feed.open());
+      api.addHook('preClose', () => feed.close());
+
+      api.post(
+        '/sync/push',
+        {
+          bodyLimit: PUSH_BYTE_LIMIT,
+          schema: { summary: 'Send changed records', body: pushBody, response: { 200: pushReply } },
+        },
+        ({ caller, body }) => push(context, caller, body),
+      );
+
+      api.get(
+        '/sync/pull',
+        { schema: { summary: 'Fetch what changed', querystring: pullQuery, response: { 200: pullReply } } },
+        async (request, reply) => {
+          const { since, wait, pushed = since } = request.query;
+          const { familyId, cursor, checkedAt } = request.caller;
+          let isIdle = since === cursor && pushed === cursor;
+          if (isIdle && wait > 0 && (await feed.wait(familyId, checkedAt, wait * 1000))) {
+            // The change may have been this member's removal.
+            isIdle = (await identify(pool, request)).cursor === since;
+          }
+          const page = isIdle
+            ? `{"records":[],"cursor":${since},"more":false}`
+            : await readPage(pool, familyId, since, pushed);
+          return (reply as FastifyReply).type('application/json').send(page);
+        },
+      );
+    },
+  };
+}

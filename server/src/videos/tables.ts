@@ -1,0 +1,20 @@
+import { sql } from 'drizzle-orm';
+import { boolean, date, text } from 'drizzle-orm/pg-core';
+import { recordTable } from '../db/record-table';
+
+export const videos = recordTable('videos', {
+  athleteId: text(),
+  kind: text(),
+  source: text(),
+  url: text(),
+  title: text(),
+  date: date(),
+  tags: text().array(),
+  notes: text(),
+  highlight: boolean(),
+  gameId: text(),
+  storageKey: text(),
+  uploadState: text().generatedAlwaysAs(
+    sql`case when source = 'upload' then case when storage_key is null then 'pending' else 'done' end end`,
+  ),
+});
