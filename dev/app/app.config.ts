@@ -1,0 +1,21 @@
+import type { ExpoConfig } from 'expo/config';
+import release from '../../mobile/app.json';
+
+const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } = release.expo as ExpoConfig;
+
+/** What Expo Go and the browser use of the real configuration. The rest of it only shapes a native build. */
+const config: ExpoConfig = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  backgroundColor,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+  plugins: [['expo-router', { sitemap: false }]],
+  extra: { serverPort: process.env.PORT },
+};
+
+export default config;

@@ -1,0 +1,50 @@
+import { createApp } from '@cleatbook/mobile/src/shell/create-app';
+import { TextZoom } from '@cleatbook/mobile/src/ui/metrics';
+import type { ComponentType, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { browserServices } from './services';
+import { SystemSheetHost } from './SystemSheet';
+
+/** Wider than a tablet held upright. */
+const WIDE = 1100;
+
+const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, left: 0, right: 0, bottom: 0 } };
+
+/** The app measures its window, so on a desktop it gets a window of its own that is as wide as a phone. */
+function PhoneColumn(): ReactNode {
+  return (
+    <iframe
+      title="Cleatbook"
+      src={location.href}
+      style={{
+        width: 402,
+        height: '100%',
+        maxHeight: 874,
+        margin: 'auto',
+        border: 0,
+        borderRadius: 24,
+        outline: '1px solid #2E2E2E',
+      }}
+    />
+  );
+}
+
+function createPreview(): ComponentType {
+  const Cleatbook = createApp(browserServices);
+  // The browser's own text size stands in for the phone's.
+  const zoom = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+  return function Preview(): ReactNode {
+    return (
+      <TextZoom value={zoom}>
+        <SafeAreaProvider initialMetrics={NO_INSETS}>
+          <Cleatbook />
+          <SystemSheetHost />
+        </SafeAreaProvider>
+      </TextZoom>
+    );
+  };
+}
+
+Object.assign(document.documentElement.style, { background: '#0D0D0D', colorScheme: 'dark' });
+
+export const App = innerWidth > WIDE ? PhoneColumn : createPreview();

@@ -1,0 +1,21 @@
+import { device } from '@cleatbook/mobile/src/services/phone/device';
+import type { Services } from '@cleatbook/mobile/src/services/services';
+import { MomentPicker } from './MomentPicker';
+import { sharing } from './sharing';
+import { storage, tokenStore } from './storage';
+
+/** The server is on the page's own host. `?port=` names its port once, and the browser remembers it. */
+function findServer(): string {
+  const port = new URLSearchParams(location.search).get('port');
+  if (port && /^\d+$/.test(port)) localStorage.setItem('serverPort', port);
+  return `${location.protocol}//${location.hostname}:${localStorage.getItem('serverPort') ?? 4000}`;
+}
+
+export const browserServices: Services = {
+  serverUrl: findServer(),
+  storage,
+  tokenStore,
+  device,
+  sharing,
+  MomentPicker,
+};

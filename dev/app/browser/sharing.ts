@@ -1,0 +1,22 @@
+import type { Sharing } from '@cleatbook/mobile/src/services/sharing';
+import { showSystemSheet } from './SystemSheet';
+
+export function chooseFile(accept = ''): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
+export const sharing: Sharing = {
+  shareText: (text) => showSystemSheet({ title: 'Share', lines: [text] }),
+  async shareFile({ name, mimeType, text }) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  },
+  async pickFile() {
+    const file = await chooseFile();
+    return file && { name: file.name, bytes: file.size, readText: () => file.text() };
+  },
+};

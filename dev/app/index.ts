@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+
+// Each side imports modules that throw on the other, so only one of them is loaded.
+const { App } = (Platform.OS === 'web' ? require('./browser/preview') : require('./expo-go')) as { App: ComponentType };
+
+registerRootComponent(App);

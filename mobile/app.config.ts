@@ -1,0 +1,11 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+export default function configure({ config }: ConfigContext): Partial<ExpoConfig> {
+  const serverUrl = process.env.PUBLIC_URL;
+  if (!serverUrl?.startsWith('https://')) {
+    throw new Error(
+      'Set PUBLIC_URL to the https:// address of your Cleatbook server. Phones refuse plain HTTP in a release build.',
+    );
+  }
+  return { ...config, extra: { ...config.extra, serverUrl } };
+}

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { phoneServices } from './src/services/phone/services';
+import { createApp } from './src/shell/create-app';
+
+const { serverUrl } = Constants.expoConfig?.extra as { serverUrl: string };
+
+registerRootComponent(createApp(phoneServices(serverUrl)));

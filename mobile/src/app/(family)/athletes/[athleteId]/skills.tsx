@@ -1,0 +1,24 @@
+import { categoryLevels } from '@cleatbook/domain/skills/levels';
+import type { SkillCategory } from '@cleatbook/domain/skills/records';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useDashboard } from '../../../../hooks/dashboard';
+import { open } from '../../../../hooks/navigation';
+import { useBook } from '../../../../hooks/records';
+import { SkillsScreen } from '../../../../screens/skills/SkillsScreen';
+
+export default function SkillsRoute(): ReactNode {
+  const { athlete, summary } = useDashboard();
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const { category } = useLocalSearchParams<{ category?: SkillCategory }>();
+  return (
+    <SkillsScreen
+      summary={summary}
+      levels={categoryLevels(useBook(), athlete.id)}
+      wanted={category}
+      onShown={() => navigation.setParams({ category: undefined })}
+      onRate={(skillId) => open('/rating', { athleteId: athlete.id, skillId })}
+      onAddSkill={(chosen) => open('/skill', { category: chosen })}
+    />
+  );
+}

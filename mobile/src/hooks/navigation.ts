@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+/** A second tap finds the route already open, and opens no other. */
+export function open(pathname: string, params?: Record<string, string | undefined>): void {
+  router.navigate({ pathname, params });
+}
+
+/** After a link or a reload there may be nothing to go back to. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function goHome(): void {
+  router.dismissTo('/');
+}
+
+/** For a form whose save signs the phone in or out, which changes the screen by itself. */
+export function stay(): void {}

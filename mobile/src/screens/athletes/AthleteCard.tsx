@@ -1,0 +1,44 @@
+import { ageOn } from '@cleatbook/domain/athletes/age';
+import type { Activity } from '@cleatbook/domain/athletes/roster';
+import type { Day } from '@cleatbook/domain/days';
+import type { Live } from '@cleatbook/domain/records/registry';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { details, pastDate } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
+import { SyncBadge, type SyncStatus } from '../../ui/SyncBadge';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+
+export interface AthleteFacts {
+  athlete: Live<'athlete'>;
+  activity: Activity | undefined;
+}
+
+interface Props extends AthleteFacts {
+  today: Day;
+  status: SyncStatus;
+  onPress(): void;
+}
+
+export function AthleteCard({ athlete, activity, today, status, onPress }: Props): ReactNode {
+  const age = ageOn(today, athlete.birthYear);
+  return (
+    <Card onPress={onPress} style={layout.inline}>
+      <View style={[layout.fill, layout.lines]}>
+        <Text variant="heading" numberOfLines={2}>
+          {athlete.name}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {details(age < 0 ? `Born ${athlete.birthYear}` : `Age ${age}`, athlete.position)}
+          {'\n'}
+          {activity ? `${activity.what} ${pastDate(activity.day, today)}` : 'No activity yet'}
+        </Text>
+      </View>
+      <SyncBadge status={status} />
+      <Icon glyph={ChevronRight} tone="muted" />
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Day } from '@cleatbook/domain/days';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScrollBody } from '../../ui/Body';
+import { EmptyState } from '../../ui/EmptyState';
+import { Page } from '../../ui/Page';
+import { RoundButton } from '../../ui/RoundButton';
+import type { SyncStatus } from '../../ui/SyncBadge';
+import { layout } from '../../ui/theme';
+import { AthleteCard, type AthleteFacts } from './AthleteCard';
+
+interface Props {
+  cards: readonly AthleteFacts[];
+  today: Day;
+  status: SyncStatus;
+  /** The family's records have yet to arrive for the first time. */
+  isLoading: boolean;
+  onOpen(athleteId: string): void;
+  onAdd(): void;
+  onSettings(): void;
+}
+
+export function AthletesScreen({ cards, today, status, isLoading, onOpen, onAdd, onSettings }: Props): ReactNode {
+  const empty = isLoading ? (
+    <EmptyState isLoading title="Getting Your Family’s Data" hint="This needs a connection the first time." />
+  ) : (
+    <EmptyState title="Add your first athlete" hint="A name and a birth year are all it takes." />
+  );
+  return (
+    <Page title="Athletes" end={<RoundButton icon={Settings} label="Settings" onPress={() => onSettings()} />}>
+      <ScrollBody action={{ title: 'Add Athlete', onPress: onAdd }}>
+        <View style={layout.cards}>
+          {cards.length === 0 && empty}
+          {cards.map((facts) => (
+            <AthleteCard
+              key={facts.athlete.id}
+              {...facts}
+              today={today}
+              status={status}
+              onPress={() => onOpen(facts.athlete.id)}
+            />
+          ))}
+        </View>
+      </ScrollBody>
+    </Page>
+  );
+}

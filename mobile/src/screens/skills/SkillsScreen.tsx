@@ -1,0 +1,56 @@
+import type { CategoryLevel } from '@cleatbook/domain/skills/levels';
+import type { SkillCategory } from '@cleatbook/domain/skills/records';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+import { ScrollBody } from '../../ui/Body';
+import { layout } from '../../ui/theme';
+import { CategoryCard } from './CategoryCard';
+
+interface Props {
+  summary: ReactNode;
+  levels: readonly CategoryLevel[];
+  /** A category to open and scroll to. `onShown` says that it has been. */
+  wanted: SkillCategory | undefined;
+  onShown(): void;
+  onRate(skillId: string): void;
+  onAddSkill(category: SkillCategory): void;
+}
+
+export function SkillsScreen({ summary, levels, wanted, onShown, onRate, onAddSkill }: Props): ReactNode {
+  const [expanded, setExpanded] = useState<readonly SkillCategory[]>([]);
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const wantedCard = useRef<View>(null);
+  if (wanted && !expanded.includes(wanted)) setExpanded([...expanded, wanted]);
+
+  const show = useEffectEvent(() => {
+    if (content.current) wantedCard.current?.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y }));
+    onShown();
+  });
+  useEffect(() => {
+    if (wanted) show();
+  }, [wanted]);
+
+  const toggle = (category: SkillCategory): void =>
+    setExpanded(expanded.includes(category) ? expanded.filter((other) => other !== category) : [...expanded, category]);
+  return (
+    <ScrollBody ref={scroll}>
+      <View ref={content} collapsable={false} style={layout.sections}>
+        {summary}
+        <View style={layout.cards}>
+          {levels.map((level) => (
+            <View key={level.category} ref={level.category === wanted ? wantedCard : undefined} collapsable={false}>
+              <CategoryCard
+                level={level}
+                isOpen={expanded.includes(level.category)}
+                onToggle={() => toggle(level.category)}
+                onRate={onRate}
+                onAddSkill={() => onAddSkill(level.category)}
+              />
+            </View>
+          ))}
+        </View>
+      </View>
+    </ScrollBody>
+  );
+}

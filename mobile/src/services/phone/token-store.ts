@@ -1,0 +1,15 @@
+import { credentials } from '@cleatbook/domain/family/entry';
+import * as SecureStore from 'expo-secure-store';
+import type { TokenStore } from '../token-store';
+
+const KEY = 'cleatbook.credentials';
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore: TokenStore = {
+  async read() {
+    const stored = await SecureStore.getItemAsync(KEY, OPTIONS);
+    return stored ? credentials.parse(JSON.parse(stored)) : undefined;
+  },
+  write: (value) => SecureStore.setItemAsync(KEY, JSON.stringify(value), OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};

@@ -1,0 +1,19 @@
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: number;
+  readText(): Promise<string>;
+}
+
+/** The system never says whether anything was sent, so neither does this. */
+export interface Sharing {
+  shareText(text: string, subject?: string): Promise<void>;
+  shareFile(file: TextFile): Promise<void>;
+  /** Nothing when the user cancels. */
+  pickFile(): Promise<PickedFile | undefined>;
+}

@@ -1,0 +1,36 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { PhoneContext, ServicesContext } from '../hooks/context';
+import type { Services } from '../services/services';
+import { Phone } from '../state/phone';
+import { routes } from './routes';
+
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+/** The whole app, on the services that an entry point hands in. */
+export function createApp(services: Services): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  const phone = new Phone(services);
+  const loading = phone.load();
+
+  return function App(): ReactNode {
+    const [hasFonts, fontError] = useFonts(FONTS);
+    const [hasData, setHasData] = useState(false);
+    const isReady = hasData && (hasFonts || fontError !== null);
+    useEffect(() => void loading.then(() => setHasData(true)), []);
+    useEffect(() => {
+      if (isReady) SplashScreen.hide();
+    }, [isReady]);
+    return (
+      <ServicesContext value={services}>
+        <PhoneContext value={phone}>{isReady && <ExpoRoot context={routes} />}</PhoneContext>
+      </ServicesContext>
+    );
+  };
+}

@@ -1,0 +1,96 @@
+import { clientFor } from '@cleatbook/test/support/client';
+import { startMemoryServer } from '@cleatbook/test/support/memory-server';
+import { TestPhone } from '@cleatbook/test/support/phone';
+import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
+import { afterAll, expect, test, vi } from 'vitest';
+
+const server = await startMemoryServer();
+afterAll(() => server.stop());
+
+const ratings = (count: number) =>
+  Array.from({ length: count }, () => record('skillRating', { notes: 'Head stays up more.' }));
+const diskFull = () => {
+  throw new Error('database or disk is full');
+};
+
+async function phoneWith(count: number) {
+  const phone = await TestPhone.start(server, server.admit('parent'));
+  phone.session.replica.receive([record('athlete'), record('skill', { id: 'close-control' }), ...ratings(count)]);
+  await phone.session.archive.flush();
+  return phone;
+}
+
+test('5,000 ratings load again, from values that Android can read', async () => {
+  const phone = await phoneWith(5000);
+  await phone.restart();
+  expect(phone.book.list('skillRating')).toHaveLength(5000);
+  for (const value of phone.storage.items.values()) expect(value.length).toBeLessThan(64_000);
+});
+
+test('a full disk is shown, loses neither the entry nor older data, and passes', async () => {
+  const phone = await phoneWith(300);
+  phone.storage.beforeWrite = diskFull;
+  phone.records.save('workout', 'run', VALID_FIELDS.workout);
+  expect(await phone.session.archive.flush()).toBe(false);
+  expect(phone.session.archive.state.getState().isFailing).toBe(true);
+  expect(phone.book.get('workout', 'run')).toBeDefined();
+
+  phone.storage.beforeWrite = undefined;
+  await expect.poll(() => phone.session.archive.state.getState().isFailing).toBe(false);
+  await phone.restart();
+  expect([phone.book.list('skillRating').length, phone.queue.length]).toEqual([300, 1]);
+});
+
+test.each([0, 1, 2, 3])('a kill after %i writes of a page pulls it again and doubles nothing', async (writes) => {
+  const member = server.admit('parent');
+  await clientFor(server.url, member).push(
+    record('athlete'),
+    record('skill', { id: 'close-control' }),
+    ...ratings(400),
+  );
+  const phone = await TestPhone.start(server, member);
+  let left = writes;
+  phone.storage.beforeWrite = (key) => key.includes('chunk') && left-- <= 0 && diskFull();
+  await phone.sync();
+  await phone.session.archive.flush();
+  await phone.restart();
+  await phone.sync();
+  expect(phone.book.list('skillRating')).toHaveLength(400);
+});
+
+test('a kill while records that grew move to a new chunk loses none', async () => {
+  const phone = await phoneWith(300);
+  let left = 1;
+  phone.storage.beforeWrite = () => left-- <= 0 && diskFull();
+  for (const { id } of phone.book.list('skillRating').slice(0, 10))
+    phone.records.save('skillRating', id, { notes: 'x'.repeat(2000) });
+  expect(await phone.session.archive.flush()).toBe(false);
+  await phone.restart();
+  expect(phone.book.list('skillRating')).toHaveLength(300);
+});
+
+test('nothing is written until loading has succeeded, so going offline first spares the queue', async () => {
+  const phone = await phoneWith(1);
+  phone.records.save('workout', 'run', VALID_FIELDS.workout);
+  await phone.stop();
+  const before = new Map(phone.storage.items);
+  vi.spyOn(phone.storage, 'multiGet').mockRejectedValueOnce(new Error('Busy'));
+  const loading = phone.app.load();
+  phone.signals.emit('connection', false);
+  await loading;
+  expect(phone.app.state.getState().phase).toBe('unreadable');
+  expect(phone.storage.items).toEqual(before);
+  await phone.app.load();
+  expect(phone.queue).toMatchObject([{ record: { id: 'run' } }]);
+});
+
+test('a record type and a field from a newer release are kept, through an edit and a restart', async () => {
+  const phone = await phoneWith(0);
+  const unknown = { ...record('workout'), recordType: 'injury', id: 'knee' };
+  phone.session.replica.receive([unknown, record('workout', { id: 'run', heartRate: 150 })]);
+  phone.records.save('workout', 'run', { title: 'Long Run' });
+  await phone.session.archive.flush();
+  await phone.restart();
+  expect(phone.book.stored('injury', 'knee')).toEqual(unknown);
+  expect(phone.queue).toMatchObject([{ record: { title: 'Long Run', heartRate: 150 } }]);
+});

@@ -1,0 +1,102 @@
+import { isFarewell } from '@cleatbook/domain/errors';
+import {
+  type CreatedFamily,
+  createdFamily,
+  type Credentials,
+  credentials,
+  type JoinRequest,
+  type NewFamily,
+} from '@cleatbook/domain/family/entry';
+import type { AxiosInstance } from 'axios';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../services/device';
+import type { Storage } from '../services/storage';
+import type { TokenStore } from '../services/token-store';
+import { createHttp } from './api';
+import { Problem } from './problem';
+import { openSession, type Session } from './session';
+
+export interface CoreServices {
+  serverUrl: string;
+  storage: Storage;
+  tokenStore: TokenStore;
+  device: Device;
+}
+
+export interface PhoneState {
+  phase: 'loading' | 'unreadable' | 'signedOut' | 'signedIn';
+  session?: Session;
+  /** Why the data could not be read, or why the phone was signed out. */
+  reason?: string;
+  /** The code and key of a family that was made just now. They are stored nowhere. */
+  founded?: CreatedFamily;
+}
+
+/** Whether this phone is in a family, and the ways in and out. Whoever shows a session starts its sync. */
+export class Phone {
+  readonly state = createStore<PhoneState>(() => ({ phase: 'loading' }));
+  private readonly services: CoreServices;
+  private readonly http: AxiosInstance;
+
+  constructor(services: CoreServices) {
+    this.services = services;
+    this.http = createHttp(services.serverUrl);
+  }
+
+  /** Waits on no network. */
+  async load(): Promise<void> {
+    this.state.setState({ phase: 'loading' }, true);
+    await this.open(() => this.services.tokenStore.read());
+  }
+
+  async createFamily(family: NewFamily): Promise<void> {
+    const founded = createdFamily.parse((await this.http.post('/families', family)).data);
+    await this.enter(founded, founded);
+  }
+
+  async joinFamily(request: JoinRequest): Promise<void> {
+    await this.enter((await this.http.post('/families/join', request)).data);
+  }
+
+  /** Unless erased, the records and the queue stay under their family's id, for when this phone rejoins it. */
+  async signOut({ erase, reason }: { erase: boolean; reason?: string }): Promise<void> {
+    const { session } = this.state.getState();
+    if (!session) return;
+    this.state.setState({ phase: 'loading' }, true);
+    await this.open(
+      async () => {
+        await session.close(erase);
+        // Last, so that after a kill the server's answer to this token starts the erasing again.
+        await this.services.tokenStore.clear();
+        return undefined;
+      },
+      { reason },
+    );
+  }
+
+  private async enter(reply: unknown, founded?: CreatedFamily): Promise<void> {
+    const granted = credentials.parse(reply);
+    await this.services.tokenStore.write(granted);
+    await this.open(() => Promise.resolve(granted), { founded });
+  }
+
+  private async open(
+    read: () => Promise<Credentials | undefined>,
+    details: Pick<PhoneState, 'reason' | 'founded'> = {},
+  ): Promise<void> {
+    try {
+      const granted = await read();
+      const session =
+        granted &&
+        (await openSession(this.services, granted, (refused, { code, message }) => {
+          if (refused === this.state.getState().session)
+            void this.signOut({ erase: isFarewell(code), reason: message });
+        }));
+      this.state.setState({ phase: session ? 'signedIn' : 'signedOut', session, ...details }, true);
+    } catch (error) {
+      const reason =
+        error instanceof Problem ? error.message : 'This phone’s storage did not answer. Nothing was lost.';
+      this.state.setState({ phase: 'unreadable', reason }, true);
+    }
+  }
+}

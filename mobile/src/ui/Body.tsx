@@ -1,0 +1,94 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Action } from './Button';
+import { floating, FloatingAction, useClearance } from './FloatingAction';
+import { useMetrics } from './metrics';
+import { layout, space } from './theme';
+
+function Frame({ action, children }: { action?: Action; children: ReactNode }): ReactNode {
+  return (
+    <View style={layout.fill}>
+      {children}
+      {action && (
+        <View style={floating.foot}>
+          <FloatingAction {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function useBodyPadding(hasAction: boolean): { paddingHorizontal: number; paddingBottom: number } {
+  return { paddingHorizontal: useMetrics().margin, paddingBottom: useClearance(hasAction) };
+}
+
+/** A page's content when there is a bounded amount of it. Its children are sections. */
+export function ScrollBody({
+  action,
+  children,
+  ref,
+}: {
+  action?: Action;
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactNode {
+  return (
+    <Frame action={action}>
+      <ScrollView
+        ref={ref}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.sections, useBodyPadding(!!action)]}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  /** Rows are recycled, so one that holds state resets it with FlashList's `useRecyclingState`. */
+  render(item: Item, index: number): ReactNode;
+  /** Sections that scroll away above the rows. */
+  header?: ReactNode;
+  empty?: ReactNode;
+  footer?: ReactNode;
+  action?: Action;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A page's content when it grows with the family's data. Only the rows in view are drawn. */
+export function ListBody<Item>({
+  items,
+  keyOf,
+  render,
+  header,
+  empty,
+  footer,
+  action,
+  ...list
+}: ListProps<Item>): ReactNode {
+  return (
+    <Frame action={action}>
+      <FlashList
+        {...list}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => <View style={styles.item}>{render(item, index)}</View>}
+        ListHeaderComponent={header ? <View style={[layout.sections, styles.item]}>{header}</View> : null}
+        ListEmptyComponent={<>{empty}</>}
+        ListFooterComponent={<>{footer}</>}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useBodyPadding(!!action)}
+      />
+    </Frame>
+  );
+}
+
+/** Otherwise a row added at the top would push itself out of view. */
+const STAY_PUT = { disabled: true };
+
+const styles = StyleSheet.create({ item: { paddingBottom: space.card } });

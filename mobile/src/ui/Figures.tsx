@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { space } from './theme';
+
+export interface Figure {
+  value: string | number;
+  title: string;
+}
+
+/** A strip of large numbers, each over its name. */
+export function Figures({ figures }: { figures: readonly Figure[] }): ReactNode {
+  return (
+    <View style={styles.strip}>
+      {figures.map(({ value, title }) => (
+        <View key={title} accessible role="group" aria-label={`${title}: ${value}`} style={styles.figure}>
+          <Text variant="section" tabular>
+            {value}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {title}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  figure: { flexGrow: 1, minWidth: 52, alignItems: 'center' },
+});

@@ -1,0 +1,64 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { useToday } from '../../hooks/clock';
+import { useServices } from '../../hooks/context';
+import { clock, nearDate } from '../format';
+import { Icon } from '../Icon';
+import { RoundButton } from '../RoundButton';
+import { Text } from '../Text';
+import { layout } from '../theme';
+import { Field } from './Field';
+import { box } from './Input';
+import type { FieldProps } from './sheet-form';
+
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  /** A date is `YYYY-MM-DD` and a time `HH:MM`. */
+  mode: 'date' | 'time';
+  /** What no value means, as in "No end date". It makes the field clearable. */
+  emptyText?: string;
+  /** Called after the field has taken the value, with the one before it. */
+  onPick?(value: string, before: string | undefined): void;
+}
+
+export function MomentField<Values extends FieldValues, Output>({
+  form,
+  name,
+  label,
+  hint,
+  mode,
+  emptyText,
+  onPick,
+}: Props<Values, Output>): ReactNode {
+  const { MomentPicker } = useServices();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const today = useToday();
+  const value: string | undefined = field.value ?? undefined;
+  const shown = value ? (mode === 'date' ? nearDate(value, today) : clock(value)) : (emptyText ?? 'Choose');
+  const pick = (picked: string): void => {
+    field.onChange(picked);
+    onPick?.(picked, value);
+  };
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <View style={layout.inline}>
+        <View style={layout.fill}>
+          <MomentPicker mode={mode} label={label} spoken={shown} value={value} onChange={pick}>
+            <View style={[box.plain, layout.inline, fieldState.invalid && box.invalid]}>
+              <Text tone={value ? 'text' : 'muted'} style={layout.fill}>
+                {shown}
+              </Text>
+              <Icon glyph={mode === 'date' ? CalendarDays : Clock} tone="muted" />
+            </View>
+          </MomentPicker>
+        </View>
+        {emptyText !== undefined && value !== undefined && (
+          <RoundButton icon={X} label={`Clear ${label.toLowerCase()}`} onPress={() => field.onChange(null)} />
+        )}
+      </View>
+    </Field>
+  );
+}
