@@ -1,0 +1,26 @@
+// Libraries that reach for native code as they load, each replaced by the mock that it ships.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+
+// A build writes the app's configuration into the binary.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = { ...require('../../mobile/app.json').expo, extra: { serverUrl: 'https://cleatbook.test' } };
+  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
+});
+
+// `require.context` is the bundler's. This reads the same folder from disk.
+jest.mock('../../mobile/src/shell/routes', () => ({
+  routes: require('expo-router/internal/testing').requireContext(
+    require('node:path').resolve(__dirname, '../../mobile/src/app'),
+  ),
+}));

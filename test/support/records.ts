@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { Book } from '@cleatbook/domain/records/book';
+import type { RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
+
+const athleteId = 'sam';
+const date = '2027-03-10';
+
+/** The least that makes a valid record of each type. Children belong to the athlete "sam" unless told otherwise. */
+export const VALID_FIELDS: Record<RecordType, object> = {
+  family: { name: 'Okafor', unit: 'km', timeZone: 'America/New_York' },
+  member: { displayName: 'Alex' },
+  athlete: { name: 'Sam', birthYear: 2013 },
+  skill: { category: 'Dribbling', name: 'Step-Overs', isCustom: true, sortOrder: 10 },
+  skillRating: { athleteId, skillId: 'close-control', stars: 3, ratedAt: date },
+  eventSeries: {
+    athleteId,
+    type: 'practice',
+    title: 'Practice',
+    weekdays: [2, 4],
+    startDate: date,
+    startTime: '17:00',
+    endTime: '18:30',
+  },
+  event: { athleteId, type: 'game', title: 'Game', start: `${date}T10:00`, end: `${date}T11:30` },
+  calendarFeed: { athleteId, name: 'Riverside U14' },
+  feedEvent: {
+    athleteId,
+    feedId: 'feed',
+    type: 'game',
+    title: 'Cup Game',
+    start: `${date}T10:00`,
+    end: `${date}T11:30`,
+    allDay: false,
+    cancelled: false,
+  },
+  feedEventNote: { athleteId, hidden: false },
+  workout: { athleteId, category: 'cardio', title: 'Easy Run', date, durationMin: 30, intensity: 5 },
+  goal: {
+    athleteId,
+    title: 'Finish with my left',
+    currentLevel: 2,
+    targetLevel: 4,
+    startDate: date,
+    targetDate: '2027-06-01',
+    status: 'active',
+  },
+  actionStep: { goalId: 'goal', text: '20 shots after practice', done: false, order: 0 },
+  gameReview: {
+    athleteId,
+    date,
+    opponent: 'Northside',
+    homeAway: 'home',
+    teamScore: 2,
+    oppScore: 1,
+    minutesPlayed: 60,
+    goals: 1,
+    assists: 0,
+    rating: 7,
+  },
+  video: {
+    athleteId,
+    kind: 'game',
+    source: 'link',
+    url: 'https://video.example/watch',
+    title: 'Free kick',
+    date,
+    tags: [],
+    highlight: false,
+  },
+  coachContact: { athleteId, name: 'Coach Rivera', email: 'rivera@club.example' },
+  reportSchedule: { athleteId, enabled: false, weekday: 0, hour: 18, recipientIds: [] },
+};
+
+/** A stamp so many seconds into a fixed day. */
+export const at = (seconds: number): string => new Date(Date.UTC(2020, 0, 1) + seconds * 1000).toISOString();
+
+export function record(recordType: RecordType, fields: object = {}): SyncRecord {
+  const id = recordType === 'athlete' || recordType === 'reportSchedule' ? athleteId : randomUUID();
+  return { recordType, id, updatedAt: at(0), deleted: false, ...VALID_FIELDS[recordType], ...fields };
+}
+
+export function deletionOf({ recordType, id }: SyncRecord, updatedAt: string): SyncRecord {
+  return { recordType, id, updatedAt, deleted: true };
+}
+
+/** A book that has the athlete "sam" and these records. */
+export function bookOf(...records: SyncRecord[]): Book {
+  return Book.empty.with([record('athlete'), ...records]);
+}
