@@ -1,6 +1,12 @@
 import { device } from '@cleatbook/mobile/src/services/phone/device';
 import type { Services } from '@cleatbook/mobile/src/services/services';
 import { MomentPicker } from './MomentPicker';
+import { reminders } from './reminders';
+import { lock } from './lock';
+import { clips } from './clips';
+import { links } from './links';
+import { composers } from './composers';
+import { pdf } from './pdf';
 import { sharing } from './sharing';
 import { storage, tokenStore } from './storage';
 
@@ -17,5 +23,11 @@ export const browserServices: Services = {
   tokenStore,
   device,
   sharing,
+  pdf,
+  composers,
+  links,
+  clips,
+  lock,
+  reminders,
   MomentPicker,
 };

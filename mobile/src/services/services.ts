@@ -1,10 +1,22 @@
 import type { ComponentType } from 'react';
 import type { CoreServices } from '../state/phone';
 import type { MomentPickerProps } from './moment-picker';
+import type { Reminders } from './reminders';
+import type { Lock } from './lock';
+import type { Clips } from './clips';
+import type { Links } from './links';
+import type { Composers } from './composers';
+import type { Pdf } from './pdf';
 import type { Sharing } from './sharing';
 
 /** What an entry point hands in. */
 export interface Services extends CoreServices {
   sharing: Sharing;
+  pdf: Pdf;
+  composers: Composers;
+  links: Links;
+  clips: Clips;
+  lock: Lock;
+  reminders: Reminders;
   MomentPicker: ComponentType<MomentPickerProps>;
 }

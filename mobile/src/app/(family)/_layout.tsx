@@ -3,7 +3,10 @@ import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { SessionContext, usePhone } from '../../hooks/context';
 import { Banners } from '../../shell/Banners';
+import { GoalCelebration } from '../../shell/GoalCelebration';
+import { ReminderKeeper } from '../../shell/ReminderKeeper';
 import { stackOptions } from '../../shell/stack-options';
+import { UploadKeeper } from '../../shell/UploadKeeper';
 import { PageBanners } from '../../ui/Page';
 
 export const unstable_settings = { anchor: 'index' };
@@ -22,6 +25,9 @@ export default function FamilyLayout(): ReactNode {
       <PageBanners value={banners}>
         <Stack screenOptions={stackOptions} />
       </PageBanners>
+      <ReminderKeeper />
+      <UploadKeeper />
+      <GoalCelebration />
     </SessionContext>
   );
 }

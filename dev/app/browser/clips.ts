@@ -1,0 +1,3 @@
+import type { Clips } from '@cleatbook/mobile/src/services/clips';
+
+export const clips: Clips = {};

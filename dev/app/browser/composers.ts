@@ -1,0 +1,3 @@
+import type { Composers } from '@cleatbook/mobile/src/services/composers';
+
+export const composers: Composers = {};

@@ -1,0 +1,3 @@
+import type { Lock } from '@cleatbook/mobile/src/services/lock';
+
+export const lock: Lock = {};

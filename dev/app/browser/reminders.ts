@@ -1,0 +1,3 @@
+import type { Reminders } from '@cleatbook/mobile/src/services/reminders';
+
+export const reminders: Reminders = {};

@@ -1,0 +1,3 @@
+import type { Clips } from '../clips';
+
+export const clips: Clips = {};

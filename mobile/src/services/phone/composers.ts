@@ -1,0 +1,3 @@
+import type { Composers } from '../composers';
+
+export const composers: Composers = {};

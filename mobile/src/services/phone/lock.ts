@@ -1,0 +1,3 @@
+import type { Lock } from '../lock';
+
+export const lock: Lock = {};

@@ -1,0 +1,3 @@
+import type { Reminders } from '../reminders';
+
+export const reminders: Reminders = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function GameVideos(_props: { athleteId: string; gameId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Context, Subject } from '../context';
+
+export function calendarSubject(_context: Context): Subject {
+  return { routes() {} };
+}

@@ -1,0 +1,5 @@
+import type { Context, Subject } from '../context';
+
+export function videoSubject(_context: Context): Subject {
+  return { routes() {} };
+}
