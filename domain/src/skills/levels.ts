@@ -30,6 +30,11 @@ export function starsOn(history: readonly Rating[], day: Day): number | undefine
   return history.find((rating) => rating.ratedAt <= day)?.stars;
 }
 
+/** The rating that each rated day of a history ended with, oldest first. */
+export const closingRatings = cached((history: readonly Rating[]): readonly Rating[] =>
+  history.filter((rating, index) => rating.ratedAt !== history[index - 1]?.ratedAt).reverse(),
+);
+
 export interface SkillLevel {
   skill: Live<'skill'>;
   stars: number | undefined;

@@ -1,5 +1,6 @@
 import { type Day, daysBetween, shiftDay } from '@cleatbook/domain/days';
 import type { Live } from '@cleatbook/domain/records/registry';
+import { closingRatings } from '@cleatbook/domain/skills/levels';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
@@ -20,7 +21,7 @@ const MOST_DOTS = 30;
 /** Each day's closing level, on a fixed scale and a true time axis. `history` is newest first. */
 export function RatingChart({ history, today }: { history: readonly Live<'skillRating'>[]; today: Day }): ReactNode {
   const { width: cardWidth, isLargeType } = useMetrics();
-  const days = history.filter((rating, index) => rating.ratedAt !== history[index - 1]?.ratedAt).reverse();
+  const days = closingRatings(history);
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return null;
 

@@ -1,0 +1,67 @@
+import type { Day } from '../days';
+import { cached, compareText } from '../lists';
+import type { Book } from '../records/book';
+import type { Live } from '../records/registry';
+import { closingRatings, ratingHistory, starsOn } from '../skills/levels';
+
+type Goal = Live<'goal'>;
+type Step = Live<'actionStep'>;
+
+export type GoalStatus = Goal['status'];
+
+export interface GoalStanding {
+  goal: Goal;
+  /** None when the goal has no link, or its skill was deleted. Then the steps measure it. */
+  skill: Live<'skill'> | undefined;
+  steps: readonly Step[];
+  /** From 0 to 1. It follows the skill down again, even after the goal was achieved. */
+  progress: number;
+  status: GoalStatus;
+  /** The first day that a linked goal ended at its target. */
+  achievedOn: Day | undefined;
+}
+
+const inOrder = cached((steps: readonly Step[]) =>
+  [...steps].sort((a, b) => a.order - b.order || compareText(a.id, b.id)),
+);
+
+export function stepsOf(book: Book, goalId: string): readonly Step[] {
+  return inOrder(book.list('actionStep', goalId));
+}
+
+function dayReached(history: readonly Live<'skillRating'>[], { startDate, targetLevel }: Goal): Day | undefined {
+  if ((starsOn(history, startDate) ?? 0) >= targetLevel) return startDate;
+  return closingRatings(history).find(({ ratedAt, stars }) => ratedAt > startDate && stars >= targetLevel)?.ratedAt;
+}
+
+/** How a goal stands at the end of a day. A tick has no date, so steps count as they are now. */
+export function goalStanding(book: Book, goal: Goal, day: Day): GoalStanding {
+  const { currentLevel, targetLevel } = goal;
+  const skill = book.get('skill', goal.skillId);
+  const steps = stepsOf(book, goal.id);
+  const history = skill && ratingHistory(book, goal.athleteId, skill.id);
+  const share = history
+    ? ((starsOn(history, day) ?? 0) - currentLevel) / (targetLevel - currentLevel)
+    : steps.filter((step) => step.done).length / Math.max(1, steps.length);
+  const reached = history && dayReached(history, goal);
+  const achievedOn = reached && reached <= day ? reached : undefined;
+
+  let status: GoalStatus = day > goal.targetDate ? 'overdue' : 'active';
+  if (share >= 1 || achievedOn) status = 'achieved';
+  if (goal.status === 'abandoned') status = 'abandoned';
+  return { goal, skill, steps, progress: Math.min(1, Math.max(0, share)), status, achievedOn };
+}
+
+const soonestFirst = cached((goals: readonly Goal[]) =>
+  [...goals].sort((a, b) => compareText(a.targetDate, b.targetDate) || compareText(a.id, b.id)),
+);
+
+/** One athlete's goals, or the whole family's, with the soonest target date first. */
+export function goalStandings(book: Book, athleteId: string | undefined, day: Day): GoalStanding[] {
+  return soonestFirst(book.list('goal', athleteId)).map((goal) => goalStanding(book, goal, day));
+}
+
+/** "50%" */
+export function formatProgress(progress: number): string {
+  return `${Math.round(progress * 100)}%`;
+}
