@@ -4,6 +4,8 @@ import { choice, clockTime, day, line, optionalLine, prose, recordId, whole } fr
 
 export const eventType = choice('Type', ['practice', 'game', 'training', 'rest']);
 export const homeAway = choice('Home or away', ['home', 'away']);
+export type EventType = z.infer<typeof eventType>;
+export type HomeAway = z.infer<typeof homeAway>;
 export const reminderMinutes = whole('Reminder', 0, 10_080).nullish();
 
 /** Typed times are wall-clock (`2027-03-16T17:00`); one with a zone is an instant. */

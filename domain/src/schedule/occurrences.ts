@@ -1,0 +1,124 @@
+import { type Day, shiftDay } from '../days';
+import { cached, compareText, groupBy } from '../lists';
+import type { Book } from '../records/book';
+import type { Live } from '../records/registry';
+import type { EventType, HomeAway } from './records';
+import { governing, hasEnded, repeats, type Segment, type Slot, slotId, slotNamed, slotOf } from './series';
+import { onThisWall, type WallTime } from './wall-time';
+
+/** The last date that a record can hold, for a range with no end. */
+export const LAST_DAY: Day = '2199-12-31';
+
+export type Source = { kind: 'single' } | ({ kind: 'series' } & Slot) | { kind: 'feed'; feedId: string };
+
+/** One thing on an athlete's schedule: typed once, one date of a series, or from a club's calendar. */
+export interface Occurrence {
+  /** The same on every phone, through edits and refreshes. A workout's or a review's `eventId` holds it. */
+  id: string;
+  athleteId: string;
+  /** Absent when a club's wording does not say. */
+  type: EventType | undefined;
+  title: string;
+  /** The day it starts. */
+  day: Day;
+  start: WallTime;
+  /** An imported event may end at its start. Of an all-day event's times only the dates count, both included. */
+  end: WallTime;
+  allDay: boolean;
+  /** The club called it off. It stays on the schedule, with no reminder and no training load. */
+  cancelled: boolean;
+  location: string | undefined;
+  opponent: string | undefined;
+  homeAway: HomeAway | undefined;
+  notes: string | undefined;
+  reminderMinutes: number | undefined;
+  source: Source;
+}
+
+type Details = Pick<Live<'feedEvent'>, 'id' | 'athleteId' | 'type' | 'title' | 'start' | 'end'> &
+  Pick<Live<'event'>, 'allDay' | 'location' | 'opponent' | 'homeAway' | 'notes' | 'reminderMinutes'>;
+
+function occurrenceOf(details: Details, source: Source, cancelled = false): Occurrence {
+  const start = onThisWall(details.start);
+  const isGame = details.type === 'game';
+  return {
+    id: details.id,
+    athleteId: details.athleteId,
+    type: details.type ?? undefined,
+    title: details.title,
+    day: start.slice(0, 10),
+    start,
+    end: onThisWall(details.end),
+    allDay: !!details.allDay,
+    cancelled,
+    location: details.location ?? undefined,
+    opponent: (isGame && details.opponent) || undefined,
+    homeAway: (isGame && details.homeAway) || undefined,
+    notes: details.notes ?? undefined,
+    reminderMinutes: (!cancelled && details.reminderMinutes) || undefined,
+    source,
+  };
+}
+
+function typed(book: Book, event: Live<'event'>): Occurrence | undefined {
+  const slot = slotOf(book, event);
+  const segment = slot && governing(book, event.athleteId, slot);
+  if (!segment) return occurrenceOf(event, { kind: 'single' });
+  return hasEnded(segment, slot.date) ? undefined : occurrenceOf(event, { kind: 'series', ...slot });
+}
+
+function repeated([slot, segment]: [Slot, Segment]): Occurrence {
+  const times = { start: `${slot.date}T${segment.startTime}`, end: `${slot.date}T${segment.endTime}` };
+  return occurrenceOf({ ...segment, ...times, id: slotId(slot) }, { kind: 'series', ...slot });
+}
+
+/** A club's event with what the family added to it, whether or not they hid it. */
+export function imported(book: Book, event: Live<'feedEvent'>): Occurrence {
+  const note = book.get('feedEventNote', event.id);
+  const added = {
+    type: note?.type ?? event.type,
+    notes: note?.notes,
+    reminderMinutes: note?.reminderMinutes ?? book.get('calendarFeed', event.feedId)?.reminderMinutes,
+  };
+  return occurrenceOf({ ...event, ...added }, { kind: 'feed', feedId: event.feedId }, event.cancelled);
+}
+
+const byMonth = cached((events: readonly { start: string }[]) => groupBy(events, ({ start }) => start.slice(0, 7)));
+
+/** The index is by the date as written, which a change of this phone's zone cannot make stale. */
+function writtenBetween<Event extends { start: string }>(events: readonly Event[], from: Day, before: Day): Event[] {
+  const firstMonth = from.slice(0, 7);
+  return [...byMonth(events)]
+    .flatMap(([month, inMonth]) => (month >= firstMonth && month < before ? (inMonth as Event[]) : []))
+    .filter(({ start }) => start >= from && start < before);
+}
+
+export function earlierFirst(a: Occurrence, b: Occurrence): number {
+  return compareText(a.start, b.start) || compareText(a.end, b.end) || compareText(a.id, b.id);
+}
+
+/** What starts from one day to another, both included, in order. Cancelled events are among them; hidden ones are not. */
+export function occurrencesBetween(book: Book, athleteId: string, from: Day, to: Day, today: Day): Occurrence[] {
+  // Two zones can be two dates apart.
+  const near = [shiftDay(from, -2), shiftDay(to < LAST_DAY ? to : LAST_DAY, 3)] as const;
+  return [
+    ...writtenBetween(book.list('event', athleteId), ...near).flatMap((event) => typed(book, event) ?? []),
+    ...Array.from(repeats(book, athleteId, from, to, today), repeated),
+    ...writtenBetween(book.list('feedEvent', athleteId), ...near)
+      .filter(({ id }) => !book.get('feedEventNote', id)?.hidden)
+      .map((event) => imported(book, event)),
+  ]
+    .filter(({ day }) => day >= from && day <= to)
+    .sort(earlierFirst);
+}
+
+export function findOccurrence(book: Book, athleteId: string, id: string): Occurrence | undefined {
+  const fromClub = book.get('feedEvent', id);
+  if (fromClub) return imported(book, fromClub);
+  const event = book.get('event', id);
+  if (event) return typed(book, event);
+  const date = slotNamed(id)?.date;
+  return date
+    ? Array.from(repeats(book, athleteId, date, date, date), repeated).find((one) => one.id === id)
+    : undefined;
+}
