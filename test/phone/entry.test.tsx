@@ -4,8 +4,8 @@ import { AppRegistry } from 'react-native';
 test('the production entry renders Welcome', async () => {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../mobile/index');
-  const App = register.mock.calls.find(([name]) => name === 'main')![1]();
+  const App = register.mock.calls.findLast(([name]) => name === 'main')![1]();
   render(<App />);
-  expect(await screen.findByRole('button', { name: 'Create Family' }, { timeout: 120_000 })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Create Family' }, { timeout: 30_000 })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Join Family' })).toBeOnTheScreen();
 });
