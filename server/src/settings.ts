@@ -1,3 +1,5 @@
+import { emailAddress } from '@cleatbook/domain/contacts';
+import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
 /** A fault in how the server was set up, which its message alone explains. */
@@ -14,16 +16,36 @@ const schema = z.object({
   CLIP_DIR: z.string().default('clips'),
   CLIP_QUOTA_GB: z.coerce.number('must be a number of gigabytes').positive('must be above 0').default(20),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z
+    .string()
+    .refine((from) => emailAddress.safeParse(from).success, 'must be a sender like Cleatbook <hello@example.com>')
+    .optional(),
   SMS_GATEWAY_URL: address(/^https?$/, 'http://localhost:13013/cgi-bin/sendsms?username=u&password=p').optional(),
-  SMS_COUNTRIES: z.string().optional(),
+  SMS_COUNTRIES: z
+    .string()
+    .transform((list): string[] => list.toUpperCase().match(/[^\s,;]+/g) ?? [])
+    .refine(
+      (codes) => codes.every((code) => isSupportedCountry(code)),
+      'must be two-letter country codes, like US,CA,GB',
+    )
+    .default([]),
   TRUST_PROXY: z.string().optional(),
 });
 export type Settings = z.infer<typeof schema>;
+
+/** Every report carries a link by which its reader stops them, so a channel needs the server's public address. */
+const NEEDS: [keyof Settings, keyof Settings][] = [
+  ['SMTP_URL', 'MAIL_FROM'],
+  ['SMTP_URL', 'PUBLIC_URL'],
+  ['SMS_GATEWAY_URL', 'PUBLIC_URL'],
+];
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
   const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error) throw new SetupError(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'));
+  const unmet = NEEDS.filter(([name, needed]) => data[name] && !data[needed]);
+  if (unmet.length > 0)
+    throw new SetupError(unmet.map(([name, needed]) => `${needed} must be set when ${name} is.`).join('\n'));
   return data;
 }

@@ -29,8 +29,8 @@ export class SendFailure extends Error {
   /** Whether the same message may go through later. */
   readonly isPassing: boolean;
 
-  constructor(message: string, isPassing: boolean) {
-    super(message);
+  constructor(message: string, isPassing: boolean, options?: ErrorOptions) {
+    super(message, options);
     this.isPassing = isPassing;
   }
 }

@@ -1,0 +1,88 @@
+import { startGateway } from '@cleatbook/test/support/gateway';
+import { startServer } from '@cleatbook/test/support/server';
+import { startSmtp } from '@cleatbook/test/support/smtp';
+import { afterAll, expect, test } from 'vitest';
+import { readSettings } from '../settings';
+import { createOutgoing } from './outgoing';
+import { realChannels } from './real-channels';
+
+const [server, smtp, gateway] = await Promise.all([startServer(), startSmtp(), startGateway()]);
+afterAll(() => Promise.all([server.stop(), smtp.stop(), gateway.stop()]));
+
+const ENVIRONMENT = {
+  DATABASE_URL: server.database.url,
+  PUBLIC_URL: 'https://cleatbook.test',
+  SMTP_URL: smtp.url,
+  MAIL_FROM: 'Cleatbook <hello@cleatbook.test>',
+  SMS_GATEWAY_URL: gateway.url,
+  SMS_COUNTRIES: 'us, dk',
+};
+
+function outgoingWith(environment = {}) {
+  const settings = readSettings({ ...ENVIRONMENT, ...environment });
+  return createOutgoing({ ...server.context, settings, channels: realChannels(settings) }, 'report');
+}
+const mailTo = (to: string) => ({ to, subject: 'Zoë\r\nBcc: x@example.com', text: '★ 4', html: '<b>★ 4</b>' });
+const TEXT = { to: '+12015550123', text: 'Zoë: 4★ & 100% +1' };
+
+test('a mail reaches one mailbox whole, with one-click unsubscribe', async () => {
+  const unsubscribeUrl = `https://cleatbook.test/stop/${'x'.repeat(120)}`;
+  await outgoingWith().mail('a', { ...mailTo('kim@example.com'), unsubscribeUrl });
+  const { recipients, mail } = smtp.received.at(-1)!;
+  expect(recipients).toEqual(['kim@example.com']);
+  expect(mail).toMatchObject({ text: '★ 4', html: '<b>★ 4</b>', from: { value: [{ name: 'Cleatbook' }] } });
+  expect(mail.headers.has('bcc')).toBe(false);
+  expect(mail.headers.get('list')).toEqual({
+    unsubscribe: { url: unsubscribeUrl },
+    'unsubscribe-post': { name: 'List-Unsubscribe=One-Click' },
+  });
+});
+
+test.each([TEXT.text, 'Søren: 4/5 é'])('the text "%s" arrives as written', async (text) => {
+  await outgoingWith().text('a', { ...TEXT, text });
+  expect(gateway.received.at(-1)).toEqual({ ...TEXT, text });
+});
+
+test.each([
+  [{ SMTP_URL: '' }, 0, 'This server is not set up to send email.', false],
+  [{ SMTP_URL: smtp.url.replace('secret', 'x') }, 0, 'The mail server refused this server’s login.', false],
+  [{}, 550, 'The mail server refused that address.', false],
+  [{}, 451, 'The mail server is busy.', true],
+])('mail failure %#', async (environment, code, message, isPassing) => {
+  smtp.refusals.set('lee@example.com', code);
+  await expect(outgoingWith(environment).mail('b', mailTo('lee@example.com'))).rejects.toMatchObject({
+    message,
+    isPassing,
+  });
+  expect(server.logs.join()).not.toContain('lee@');
+});
+
+test.each([
+  [{ SMS_GATEWAY_URL: '' }, {}, 'This server is not set up to send texts.'],
+  [{ SMS_COUNTRIES: '' }, {}, 'This server does not send texts to that country.'],
+  [{}, { to: '+18765550123' }, 'This server does not send texts to that country.'],
+  [{}, { text: 'a'.repeat(613) }, 'The message is too long for a text.'],
+  [{ SMS_GATEWAY_URL: `${gateway.url}x` }, {}, 'The text gateway refused this server’s login.'],
+])('text failure %#', async (environment, change, message) => {
+  await expect(outgoingWith(environment).text('b', { ...TEXT, ...change })).rejects.toMatchObject({
+    message,
+    isPassing: false,
+  });
+});
+
+test('an outage uses up no cap, and a tag or a capital does not get round one', async () => {
+  const outgoing = outgoingWith();
+  gateway.refusals.set(TEXT.to, 503);
+  for (let tries = 0; tries < 15; tries++)
+    await expect(outgoing.text('c', TEXT)).rejects.toMatchObject({ isPassing: true });
+  const sends = Array.from({ length: 15 }, (_, tag) => outgoing.mail('c', mailTo(`Pat+${tag}@example.com`)));
+  expect((await Promise.allSettled(sends)).filter(({ status }) => status === 'fulfilled')).toHaveLength(12);
+});
+
+test.each([
+  [{ MAIL_FROM: '' }, 'MAIL_FROM must be set when SMTP_URL is.'],
+  [{ PUBLIC_URL: '', SMTP_URL: '' }, 'PUBLIC_URL must be set when SMS_GATEWAY_URL is.'],
+  [{ SMS_COUNTRIES: 'US,UK' }, 'SMS_COUNTRIES must be two-letter country codes, like US,CA,GB.'],
+])('the settings %j are refused at start', (environment, message) => {
+  expect(() => outgoingWith(environment)).toThrow(message);
+});
