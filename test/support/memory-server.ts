@@ -59,10 +59,10 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     return { rejected, cursor: space.cursors.at(-1) };
   });
 
-  http.get<{ Querystring: { since?: string; pushed?: string } }>('/sync/pull', async ({ query, headers }) => {
+  http.get<{ Querystring: { since?: string; seen?: string } }>('/sync/pull', async ({ query, headers }) => {
     const { space } = members.get(headers.authorization)!;
-    const [since, pushed] = [Number(query.since ?? 0), Number(query.pushed ?? 0)];
-    if (!space.cursors.includes(since) || !space.cursors.includes(pushed))
+    const [since, seen] = [Number(query.since ?? 0), Number(query.seen ?? 0)];
+    if (!space.cursors.includes(since) || !space.cursors.includes(seen))
       return { records: [], cursor: 0, more: false, resync: true };
     const records = [...space.rows.values()].filter(({ cursor }) => cursor > since).map(({ record }) => record);
     return { records, cursor: space.cursors.at(-1), more: false };

@@ -41,6 +41,7 @@ export class TestPhone {
   credentials: Credentials | undefined;
   /** How far this phone's clock is ahead, in milliseconds. */
   clockError = 0;
+  now = (): number => Date.now();
   serverUrl: string;
   app!: Phone;
   readonly signals = new EventEmitter<{ foreground: [boolean]; connection: [boolean] }>();
@@ -85,12 +86,14 @@ export class TestPhone {
 
   /** Kills the app, so that nothing more reaches storage, and starts it again. */
   async restart(): Promise<void> {
-    this.storage = new MemoryStorage(this.storage.items);
+    const left = new MemoryStorage(this.storage.items);
     await this.stop();
+    this.storage = left;
     await this.launch();
   }
 
   async stop(): Promise<void> {
+    this.storage.beforeWrite = undefined;
     await this.app.state.getState().session?.close(false);
   }
 
@@ -108,7 +111,7 @@ export class TestPhone {
         clear: async () => (this.credentials = undefined),
       },
       device: {
-        now: () => Date.now() + this.clockError,
+        now: () => this.now() + this.clockError,
         newId: randomUUID,
         onForeground: listen('foreground'),
         onConnection: listen('connection'),

@@ -210,7 +210,7 @@ describe.each(Object.entries(SERVERS))('%s', (_name, start) => {
   test('a cursor that the server never issued asks for a resync', async () => {
     const { cursor } = await parent.push(record('athlete'));
     expect(await parent.pull(cursor + 5)).toMatchObject({ resync: true, records: [] });
-    expect((await parent.call('GET', `/sync/pull?since=${cursor}&pushed=${cursor + 5}`)).body).toMatchObject({
+    expect((await parent.call('GET', `/sync/pull?since=${cursor}&seen=${cursor + 5}`)).body).toMatchObject({
       resync: true,
     });
   });

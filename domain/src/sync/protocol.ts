@@ -17,7 +17,7 @@ export const envelope = z.object({
 
 export const pushReply = z.object({
   rejected: z.array(z.object({ recordType: z.string(), id: z.string(), reason: z.string() })),
-  cursor: z.number().describe('The family’s cursor once this push was stored. Send it as `pushed` with the next pull.'),
+  cursor: z.number().describe('The family’s cursor once this push was stored. Send it as `seen` with the next pull.'),
 });
 export type PushReply = z.infer<typeof pushReply>;
 export type Rejection = PushReply['rejected'][number];
@@ -26,8 +26,8 @@ export interface PullRequest {
   since: number;
   /** Seconds for which the server may hold an empty pull. */
   wait: number;
-  /** The cursor of the push before this pull. A server that no longer knows it has lost that push. */
-  pushed?: number;
+  /** A later cursor that the phone relies on, such as its last push's. A server that does not know it has lost data. */
+  seen?: number;
 }
 
 export interface PullReply {

@@ -1,6 +1,7 @@
+import { cached } from '@cleatbook/domain/lists';
 import { createStore } from 'zustand/vanilla';
 import type { Storage } from '../services/storage';
-import { ChunkLayout, type Entry, readChunk } from './chunks';
+import { type Chunk, ChunkLayout, type Entry, readChunk } from './chunks';
 
 const RETRY_MS = 3000;
 
@@ -14,16 +15,25 @@ export const CURSOR: LocalValue<number> = { name: 'cursor', fallback: 0 };
 const SET_ASIDE: LocalValue<number[]> = { name: 'setAside', fallback: [] };
 export const FOUND_DAMAGE: LocalValue<boolean> = { name: 'foundDamage', fallback: false };
 
+/** Archives that were closed on a full disk, by family. They go on trying, and are what the family opens next. */
+const unwritten = cached((_storage: Storage) => new Map<string, Archive>());
+
 /**
  * One family's share of the phone's storage. Changes take effect at once and are written through one ordered queue,
  * records before local values, so that a stored cursor never runs ahead of the stored rows.
  */
 export class Archive {
   readonly state = createStore(() => ({ values: {} as Record<string, unknown>, isFailing: false }));
+  /**
+   * The cursor of the newest page that any stored record came in. Each chunk carries it, so that even after a kill
+   * between the rows and their cursor the phone can ask whether the server still has what it took from it.
+   */
+  seen = 0;
   private readonly stored = new Map<string, Entry>();
   private readonly layout = new ChunkLayout();
   private readonly dirtyValues = new Map<string, unknown>();
   private readonly storage: Storage;
+  private readonly familyId: string;
   private readonly prefix: string;
   private writing: Promise<boolean> = Promise.resolve(true);
   private queued: Promise<boolean> | undefined;
@@ -32,13 +42,16 @@ export class Archive {
 
   private constructor(storage: Storage, familyId: string) {
     this.storage = storage;
+    this.familyId = familyId;
     this.prefix = `cleatbook/${familyId}/`;
   }
 
   /** Rejects, having written nothing, when storage cannot be read. */
   static async open(storage: Storage, familyId: string): Promise<Archive> {
-    const archive = new Archive(storage, familyId);
-    await archive.load();
+    const waiting = unwritten(storage).get(familyId);
+    unwritten(storage).delete(familyId);
+    const archive = waiting ?? new Archive(storage, familyId);
+    if (!waiting) await archive.load();
     return archive;
   }
 
@@ -84,17 +97,21 @@ export class Archive {
   }
 
   async close(): Promise<void> {
-    await this.flush();
-    this.isClosed = true;
-    await this.writing;
-    clearTimeout(this.retry);
+    if (await this.flush()) await this.stopWriting();
+    else unwritten(this.storage).set(this.familyId, this);
   }
 
   /** The cursor goes first: whatever a kill leaves behind is then filled in again by a full pull. */
   async erase(): Promise<void> {
-    await this.close();
+    await this.stopWriting();
     await this.storage.multiRemove([`${this.prefix}value/${CURSOR.name}`]);
     await this.storage.multiRemove(await this.ownKeys());
+  }
+
+  private async stopWriting(): Promise<void> {
+    this.isClosed = true;
+    await this.writing;
+    clearTimeout(this.retry);
   }
 
   private async ownKeys(): Promise<string[]> {
@@ -102,7 +119,7 @@ export class Archive {
   }
 
   private async load(): Promise<void> {
-    const chunks: [number, Entry[] | undefined][] = [];
+    const chunks: [number, Chunk | undefined][] = [];
     const values: Record<string, unknown> = {};
     for (const [key, text] of await this.storage.multiGet(await this.ownKeys())) {
       const [, kind, name = ''] = /^(\w+)\/(.*)$/s.exec(key.slice(this.prefix.length)) ?? [];
@@ -110,9 +127,12 @@ export class Archive {
       else values[name] = readValue(text ?? '');
     }
     this.state.setState({ values });
-    for (const [chunk, entries] of chunks.sort(([a], [b]) => a - b)) this.layout.adopt(chunk, entries, this.stored);
+    for (const [number, chunk] of chunks.sort(([a], [b]) => a - b)) {
+      this.layout.adopt(number, chunk?.entries, this.stored);
+      this.seen = Math.max(this.seen, chunk?.seen ?? 0);
+    }
 
-    const damaged = chunks.flatMap(([chunk, entries]) => (entries ? [] : chunk));
+    const damaged = chunks.flatMap(([number, chunk]) => (chunk ? [] : number));
     if (damaged.some((chunk) => !this.get(SET_ASIDE).includes(chunk))) {
       this.set(CURSOR, 0);
       this.set(FOUND_DAMAGE, true);
@@ -121,7 +141,7 @@ export class Archive {
   }
 
   private async write(): Promise<void> {
-    const chunks = this.layout.takeDirty(this.stored);
+    const chunks = this.layout.takeDirty(this.stored, this.seen);
     const values = [...this.dirtyValues];
     for (const [index, [chunk, text]] of chunks.entries()) {
       await this.storage.setItem(`${this.prefix}chunk/${chunk}`, text).catch((error: unknown) => {

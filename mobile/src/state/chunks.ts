@@ -23,9 +23,14 @@ function isEntry(value: unknown): value is Entry {
   return typeof recordType === 'string' && typeof id === 'string' && typeof updatedAt === 'string';
 }
 
+export interface Chunk {
+  seen: number;
+  entries: Entry[];
+}
+
 /** Nothing when the text is damaged. */
-export function readChunk(text: string): Entry[] | undefined {
-  let chunk: { format?: number; entries?: unknown } | null;
+export function readChunk(text: string): Chunk | undefined {
+  let chunk: { format?: number; seen?: number; entries?: unknown } | null;
   try {
     chunk = JSON.parse(text) as typeof chunk;
   } catch {
@@ -33,7 +38,9 @@ export function readChunk(text: string): Entry[] | undefined {
   }
   if (Number(chunk?.format) > STORE_FORMAT)
     throw new Problem('This data was saved by a newer Cleatbook. Update the app to open it.');
-  return Array.isArray(chunk?.entries) && chunk.entries.every(isEntry) ? chunk.entries : undefined;
+  return Array.isArray(chunk?.entries) && chunk.entries.every(isEntry)
+    ? { seen: Number(chunk.seen) || 0, entries: chunk.entries }
+    : undefined;
 }
 
 /**
@@ -65,7 +72,7 @@ export class ChunkLayout {
   }
 
   /** The text of each changed chunk, in the order in which they must be written. */
-  takeDirty(entries: ReadonlyMap<string, Entry>): [chunk: number, text: string][] {
+  takeDirty(entries: ReadonlyMap<string, Entry>, seen: number): [chunk: number, text: string][] {
     const packed = new Map<number, string[]>();
     for (const source of [...this.dirty]) {
       let [chunk, lines, size] = [source, [] as string[], 0];
@@ -87,7 +94,7 @@ export class ChunkLayout {
     this.dirty.clear();
     return [...packed]
       .sort(([a], [b]) => b - a)
-      .map(([chunk, lines]) => [chunk, `{"format":${STORE_FORMAT},"entries":[${lines.join()}]}`]);
+      .map(([chunk, lines]) => [chunk, `{"format":${STORE_FORMAT},"seen":${seen},"entries":[${lines.join()}]}`]);
   }
 
   private place(key: string, chunk: number): number {

@@ -20,19 +20,21 @@ export function createExchange(
 ): Exchange {
   function startOver(role: Role = 'athlete'): void {
     replica.resend((record) => !refusalFor({ familyId, memberId, role }, record));
+    archive.seen = 0;
     archive.set(CURSOR, 0);
   }
 
   /** False when the server has lost what it once confirmed. */
-  async function pull(wait: number, pushed: number | undefined, signal?: AbortSignal): Promise<boolean> {
-    const page = await api.pull({ since: archive.get(CURSOR), wait, pushed }, signal);
+  async function pull(wait: number, seen: number | undefined, signal?: AbortSignal): Promise<boolean> {
+    const page = await api.pull({ since: archive.get(CURSOR), wait, seen }, signal);
     if (page.resync) {
       startOver(replica.book.get('member', memberId)?.role);
       return false;
     }
+    archive.seen = Math.max(archive.seen, page.cursor);
     replica.receive(page.records);
     archive.set(CURSOR, page.cursor);
-    return page.more ? pull(0, pushed, signal) : true;
+    return page.more ? pull(0, seen, signal) : true;
   }
 
   /** A phone that rejoins may hold what the server has lost, so it queues its records before any pull replaces them. */
@@ -49,6 +51,7 @@ export function createExchange(
 
   return async (wait, signal) => {
     if (archive.get(MEMBER_ID) !== memberId) await join(signal);
+    if (archive.seen > archive.get(CURSOR)) await pull(0, archive.seen, signal);
     for (let hold = wait; ; hold = 0) {
       const batch = replica.outgoing();
       // Stamps, even empty ones, tell the server that a blank prose field was never written, not that it was cleared.

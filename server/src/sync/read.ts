@@ -29,9 +29,9 @@ export async function readPage(
   pool: pg.Pool,
   familyId: string,
   since: number,
-  pushed: number | undefined,
+  seen: number | undefined,
 ): Promise<string> {
-  const claimed = [...new Set([since, pushed])].filter(Boolean);
+  const claimed = [...new Set([since, seen])].filter(Boolean);
   type Page = { cursor: string; more: boolean | null; known: boolean; records: string | null };
   const [page] = (await pool.query<Page>({ ...PAGE, values: [familyId, since, claimed] })).rows;
   if (!page?.known) return '{"records":[],"cursor":0,"more":false,"resync":true}';

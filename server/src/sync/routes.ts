@@ -29,7 +29,7 @@ const pullQuery = z.object({
     .max(LONGEST_WAIT)
     .default(0)
     .describe('Seconds to hold the call while there is nothing new.'),
-  pushed: cursor.optional().describe('The cursor that the last push answered with.'),
+  seen: cursor.optional().describe('A later cursor that the caller relies on, such as its last push’s.'),
 });
 const pullReply = z.object({
   records: z.array(envelope.loose()),
@@ -68,16 +68,16 @@ export function syncSubject(context: Context): Subject {
         '/sync/pull',
         { schema: { summary: 'Fetch what changed', querystring: pullQuery, response: { 200: pullReply } } },
         async (request, reply) => {
-          const { since, wait, pushed = since } = request.query;
+          const { since, wait, seen = since } = request.query;
           const { familyId, cursor, checkedAt } = request.caller;
-          let isIdle = since === cursor && pushed === cursor;
+          let isIdle = since === cursor && seen === cursor;
           if (isIdle && wait > 0 && (await feed.wait(familyId, checkedAt, wait * 1000))) {
             // The change may have been this member's removal.
             isIdle = (await identify(pool, request)).cursor === since;
           }
           const page = isIdle
             ? `{"records":[],"cursor":${since},"more":false}`
-            : await readPage(pool, familyId, since, pushed);
+            : await readPage(pool, familyId, since, seen);
           return (reply as FastifyReply).type('application/json').send(page);
         },
       );

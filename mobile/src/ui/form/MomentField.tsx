@@ -13,9 +13,10 @@ import { Text } from '../Text';
 import { layout } from '../theme';
 import { Field } from './Field';
 import { box } from './Input';
-import type { FieldProps } from './sheet-form';
+import type { FieldProps, SheetForm } from './sheet-form';
 
-interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+interface Props<Values extends FieldValues, Output> extends Omit<FieldProps<Values, Output>, 'form'> {
+  form: Pick<SheetForm<Values, Output>, 'control'>;
   /** A date is `YYYY-MM-DD` and a time `HH:MM`. */
   mode: 'date' | 'time';
   /** What no value means, as in "No end date". It makes the field clearable. */
