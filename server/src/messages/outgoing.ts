@@ -17,6 +17,11 @@ export interface Outgoing {
   text(familyId: string, text: Text): Promise<void>;
 }
 
+/** A tag after a plus sign reaches the same mailbox. A phone number stays as it is. */
+export function mailboxOf(address: string): string {
+  return address.toLowerCase().replace(/\+[^@]*@/, '@');
+}
+
 /** The one way out of the server. Anyone can make a family, so these rules are what keeps it from relaying spam. */
 export function createOutgoing({ pool, channels, settings, log }: Context, purpose: keyof typeof CAPS): Outgoing {
   const cap = (scope: keyof (typeof CAPS)['invite'], whose: string): Limit =>
@@ -36,8 +41,7 @@ export function createOutgoing({ pool, channels, settings, log }: Context, purpo
     channel: Channel<Message>,
     message: Message,
   ): Promise<void> {
-    // A tag after a plus sign reaches the same mailbox.
-    const address = message.to.toLowerCase().replace(/\+[^@]*@/, '@');
+    const address = mailboxOf(message.to);
     const counts: [Limit, string][] = [
       [fromFamilyToAddress, `${familyId} ${address}`],
       [fromFamily, familyId],
