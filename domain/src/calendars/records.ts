@@ -5,7 +5,12 @@ import { eventType, homeAway, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
   fields: z.object({ athleteId: recordId, name: line('Name'), reminderMinutes }),
-  serverFields: z.object({ refreshedAt: instant.nullable(), lastError: z.string().nullable() }),
+  serverFields: z.object({
+    refreshedAt: instant.nullable(),
+    lastError: z.string().nullable(),
+    /** The link itself is a secret, and never leaves the server. A calendar without one came from a file. */
+    hasLink: z.boolean().nullable(),
+  }),
   parents: { athleteId: 'athlete' },
   writer: 'parent',
 } as const satisfies RecordDefinition;
@@ -15,6 +20,8 @@ export const feedEvent = {
   fields: z.object({
     athleteId: recordId,
     feedId: recordId,
+    /** How the club's calendar names it, hashed. A refresh recognizes a moved event by this. */
+    sourceKey: z.string().nullish(),
     type: eventType.nullish(),
     title: line('Title'),
     start: z.string(),
@@ -28,6 +35,9 @@ export const feedEvent = {
   parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
   writer: 'server',
 } as const satisfies RecordDefinition;
+
+/** In a note, no value means the calendar's reminder, so turning that off takes a value of its own. */
+export const NO_REMINDER = 0;
 
 /** What the family adds to an imported occurrence, under the same id, so that a refresh leaves it alone. */
 export const feedEventNote = {

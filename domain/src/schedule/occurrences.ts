@@ -112,6 +112,20 @@ export function occurrencesBetween(book: Book, athleteId: string, from: Day, to:
     .sort(earlierFirst);
 }
 
+/** What is on now, or else comes next. */
+export function nextOccurrence(book: Book, athleteId: string, now: WallTime): Occurrence | undefined {
+  const today = now.slice(0, 10);
+  // Most athletes have something this week, and then the rest of the season need not be worked out.
+  for (const to of [shiftDay(today, 7), LAST_DAY]) {
+    const coming = occurrencesBetween(book, athleteId, today, to, today).filter(
+      ({ cancelled, allDay, end }) => !cancelled && (allDay || end > now),
+    );
+    const [first] = coming;
+    if (first) return coming.find(({ day, allDay }) => day === first.day && !allDay) ?? first;
+  }
+  return undefined;
+}
+
 export function findOccurrence(book: Book, athleteId: string, id: string): Occurrence | undefined {
   const fromClub = book.get('feedEvent', id);
   if (fromClub) return imported(book, fromClub);

@@ -13,8 +13,8 @@ const eventTime = z.iso
   .datetime({ local: true, offset: true, error: 'A time must look like 2027-03-16T17:00.' })
   .max(40);
 
-const details = {
-  athleteId: recordId,
+/** What the form, an event and a series have in common. */
+export const eventDetails = z.object({
   type: eventType,
   title: line('Title'),
   location: optionalLine('Location', 200),
@@ -23,11 +23,18 @@ const details = {
   allDay: z.boolean().nullish(),
   opponent: optionalLine('Opponent'),
   homeAway: homeAway.nullish(),
+});
+
+const details = {
+  athleteId: recordId,
+  ...eventDetails.shape,
   /** The first series of the run that this belongs to. */
   seriesId: recordId.nullish(),
 };
 
-const END_AFTER_START = 'End time must be after start time.';
+export const END_AFTER_START = 'End time must be after start time.';
+export const PICK_A_DAY = 'Pick at least one day.';
+export const NOTES_SEEN_LIMIT = 200;
 
 export const event = {
   fields: z
@@ -44,7 +51,7 @@ export const eventSeries = {
       ...details,
       weekdays: z
         .array(whole('Weekday', 0, 6))
-        .min(1, 'Pick at least one day.')
+        .min(1, PICK_A_DAY)
         .max(7),
       startDate: day('Date'),
       endDate: day('End date').nullish(),
@@ -52,6 +59,8 @@ export const eventSeries = {
       endTime: clockTime('End time'),
       /** A segment that ends its run from `startDate` on. */
       isEnding: z.boolean().nullish(),
+      /** Hashes of the notes that were edited on the way to this segment's. */
+      notesSeen: z.array(recordId).max(NOTES_SEEN_LIMIT).nullish(),
     })
     .refine(({ allDay, startTime, endTime }) => allDay || endTime > startTime, {
       path: ['endTime'],

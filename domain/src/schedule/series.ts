@@ -1,3 +1,4 @@
+import hash from '@emotion/hash';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { parseISO } from 'date-fns/parseISO';
 import { type Day, dayOf, shiftDay } from '../days';
@@ -5,6 +6,7 @@ import { cached, compareText, groupBy } from '../lists';
 import type { Book } from '../records/book';
 import type { Live } from '../records/registry';
 import { fieldsStamp } from '../sync/parts';
+import { NOTES_SEEN_LIMIT } from './records';
 
 export const HORIZON_DAYS = 84;
 
@@ -25,19 +27,68 @@ export function slotNamed(id: string): Slot | undefined {
   return seriesId && date ? { seriesId, date } : undefined;
 }
 
-/** Each first series with its segments, the highest stamp first. */
-const runs = cached((segments: readonly Segment[]) =>
-  groupBy(
-    [...segments].sort((a, b) => compareText(fieldsStamp(b), fieldsStamp(a)) || compareText(b.id, a.id)),
-    (segment) => segment.seriesId ?? segment.id,
-  ),
+/** The days on which one segment repeats: from its start to its end, or until a higher one begins. */
+interface Span {
+  segment: Segment;
+  last: Day | undefined;
+}
+
+/** A first series and all that were added under it. Both lists have the highest stamp first. */
+interface Run {
+  segments: Segment[];
+  spans: Span[];
+}
+
+function runOf(segments: Segment[]): Run {
+  segments.sort((a, b) => compareText(fieldsStamp(b), fieldsStamp(a)) || compareText(b.id, a.id));
+  const spans: Span[] = [];
+  let lastFree: Day | undefined;
+  for (const segment of segments) {
+    if (lastFree && lastFree < segment.startDate) continue;
+    const [last] = [lastFree, segment.endDate ?? undefined].sort();
+    if (!hasEnded(segment, segment.startDate)) spans.push({ segment, last });
+    lastFree = shiftDay(segment.startDate, -1);
+  }
+  return { segments, spans };
+}
+
+const byFirstSeries = cached(
+  (all: readonly Segment[]) =>
+    new Map(
+      Array.from(
+        groupBy(all, (segment) => segment.seriesId ?? segment.id),
+        ([seriesId, segments]) => [seriesId, runOf(segments)],
+      ),
+    ),
 );
+
+const runs = (book: Book, athleteId: string): Map<string, Run> => byFirstSeries(book.list('eventSeries', athleteId));
 
 /** Of the segments that have begun by a date, the highest stamp governs it. */
 export function governing(book: Book, athleteId: string, { seriesId, date }: Slot): Segment | undefined {
-  return runs(book.list('eventSeries', athleteId))
+  return runs(book, athleteId)
     .get(seriesId)
-    ?.find(({ startDate }) => startDate <= date);
+    ?.segments.find(({ startDate }) => startDate <= date);
+}
+
+/** The day after which nothing repeats, whether an end date or "delete all future" set it. */
+export function lastDayOf(book: Book, athleteId: string, seriesId: string): Day | undefined {
+  return runs(book, athleteId).get(seriesId)?.spans[0]?.last;
+}
+
+/** The `notesSeen` of a segment that is made from this one. */
+export function notesSeenAfter({ notes, notesSeen }: Segment): string[] {
+  return [...new Set([...(notesSeen ?? []), ...(notes ? [hash(notes)] : [])])].slice(-NOTES_SEEN_LIMIT);
+}
+
+/** Segments whose notes now show on no date, because this date's segment was written without sight of them. */
+export function withCoveredNotes(book: Book, athleteId: string, slot: Slot): Segment[] {
+  const { segments = [], spans = [] } = runs(book, athleteId).get(slot.seriesId) ?? {};
+  const [shown, ...beneath] = segments.filter(({ startDate }) => startDate <= slot.date);
+  return beneath.filter(
+    ({ notes }) =>
+      notes && !spans.some(({ segment }) => segment.notes === notes) && !shown?.notesSeen?.includes(hash(notes)),
+  );
 }
 
 export function hasEnded({ isEnding, endDate }: Segment, date: Day): boolean {
@@ -54,20 +105,15 @@ export function slotOf(book: Book, { id, seriesId, start }: Live<'event'>): Slot
 
 /** The dates in a range that repeat, less those that "this one" has changed or deleted. */
 export function* repeats(book: Book, athleteId: string, from: Day, to: Day, today: Day): Generator<[Slot, Segment]> {
-  for (const [seriesId, segments] of runs(book.list('eventSeries', athleteId))) {
-    let takenFrom: Day | undefined;
-    for (const segment of segments) {
-      const { startDate, endDate, weekdays } = segment;
-      const first = startDate > from ? startDate : from;
-      const outrankedFrom = takenFrom;
-      if (outrankedFrom && outrankedFrom <= first) continue;
-      takenFrom = startDate;
-      if (first > to || hasEnded(segment, first)) continue;
-
+  for (const [seriesId, { spans }] of runs(book, athleteId)) {
+    for (const { segment, last = to } of spans) {
+      const { startDate, weekdays } = segment;
+      const start = startDate > from ? startDate : from;
+      if (start > to || start > last) continue;
       const horizon = shiftDay(startDate > today ? startDate : today, HORIZON_DAYS - 1);
-      const [last = to] = [to, horizon, endDate ?? to, outrankedFrom ? shiftDay(outrankedFrom, -1) : to].sort();
-      if (last < first) continue;
-      for (const moment of eachDayOfInterval({ start: parseISO(first), end: parseISO(last) })) {
+      const [end = to] = [to, last, horizon].sort();
+      if (start > end) continue;
+      for (const moment of eachDayOfInterval({ start: parseISO(start), end: parseISO(end) })) {
         if (!weekdays.includes(moment.getDay())) continue;
         const slot = { seriesId, date: dayOf(moment) };
         if (!book.stored('event', slotId(slot))) yield [slot, segment];

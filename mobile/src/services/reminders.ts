@@ -1,1 +1,24 @@
-export type Reminders = object;
+/** `askable` is off too, but the system will still show its question. */
+export type ReminderPermission = 'on' | 'askable' | 'off';
+
+export interface Reminder {
+  id: string;
+  at: number;
+  title: string;
+  body: string;
+}
+
+/** Local notifications. Nothing here reaches a push service. */
+export interface Reminders {
+  permission(): Promise<ReminderPermission>;
+  askPermission(): Promise<ReminderPermission>;
+  openSystemSettings(): Promise<void>;
+  /** The ids of those that are set and have not shown yet. */
+  pending(): Promise<string[]>;
+  set(reminder: Reminder): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Cancels them all, and takes away those that are showing. */
+  clear(): Promise<void>;
+  /** Also reports the tap that launched the app. Returns what ends the subscription. */
+  onTap(listener: (id: string) => void): () => void;
+}

@@ -1,5 +1,5 @@
-import { boolean, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../db/record-table';
+import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { familyKey, moment, recordTable } from '../db/record-table';
 
 export const calendarFeeds = recordTable('calendar_feeds', {
   athleteId: text(),
@@ -7,11 +7,20 @@ export const calendarFeeds = recordTable('calendar_feeds', {
   reminderMinutes: integer(),
   refreshedAt: moment(),
   lastError: text(),
+  hasLink: boolean(),
 });
+
+/** Apart from the records, so that no pull, report or export can carry a link. */
+export const feedLinks = pgTable(
+  'feed_links',
+  { familyId: familyKey(), feedId: text().notNull(), url: text().notNull() },
+  (table) => [primaryKey({ columns: [table.familyId, table.feedId] })],
+);
 
 export const feedEvents = recordTable('feed_events', {
   athleteId: text(),
   feedId: text(),
+  sourceKey: text(),
   type: text(),
   title: text(),
   start: text(),

@@ -25,4 +25,5 @@ export const eventSeries = recordTable('event_series', {
   startTime: text(),
   endTime: text(),
   isEnding: boolean(),
+  notesSeen: text().array(),
 });

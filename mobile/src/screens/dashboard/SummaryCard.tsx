@@ -11,9 +11,11 @@ import { space } from '../../ui/theme';
 interface Props {
   levels: readonly CategoryLevel[];
   onOpenCategory(category: SkillCategory): void;
+  /** Under the averages. */
+  children: ReactNode;
 }
 
-export function SummaryCard({ levels, onOpenCategory }: Props): ReactNode {
+export function SummaryCard({ levels, onOpenCategory, children }: Props): ReactNode {
   const { isLargeType } = useMetrics();
   return (
     <Card style={styles.card}>
@@ -34,6 +36,7 @@ export function SummaryCard({ levels, onOpenCategory }: Props): ReactNode {
           </Press>
         ))}
       </View>
+      {children}
     </Card>
   );
 }

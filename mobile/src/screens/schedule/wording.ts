@@ -1,5 +1,8 @@
+import { type Day, dayOf, shiftDay } from '@cleatbook/domain/days';
+import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
-import type { EventType } from '@cleatbook/domain/schedule/records';
+import { type EventType, eventType } from '@cleatbook/domain/schedule/records';
+import type { DueReminder } from '@cleatbook/domain/schedule/reminders';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -7,7 +10,9 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Moon from 'lucide-react-native/icons/moon';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { clock, monthDay } from '../../ui/format';
+import { clock, details, monthDay, nearDate } from '../../ui/format';
+
+export const TYPE_OPTIONS = eventType.options.map((value) => ({ value, title: TYPE_NAMES[value] }));
 
 const GLYPHS: Record<EventType, LucideIcon> = { practice: TrafficCone, game: Trophy, training: Dumbbell, rest: Moon };
 
@@ -27,4 +32,30 @@ export function eventTimes({ start, end, allDay }: Pick<Occurrence, 'start' | 'e
   if (allDay) return later ? `Until ${later}` : 'All day';
   const from = clock(timeOfDay(start));
   return end === start ? from : `${from} – ${later ? `${later}, ` : ''}${clock(timeOfDay(end))}`;
+}
+
+/** "Jan 4 – 10", "4 – 10 Jan" or "Jan 25 – Feb 1", with the year when it is not this one. */
+export function weekTitle(monday: Day, today: Day): string {
+  const sunday = shiftDay(monday, 6);
+  let [first, last] = [monthDay(monday), monthDay(sunday)];
+  if (monday.slice(0, 7) === sunday.slice(0, 7)) {
+    if (/^\D+\d+$/.test(last)) last = dayOfMonth(sunday);
+    else if (/^\d+ \D+$/.test(first)) first = dayOfMonth(monday);
+  }
+  const isThisYear = [monday, sunday].some((day) => day.startsWith(today.slice(0, 4)));
+  return `${first} – ${last}${isThisYear ? '' : `, ${sunday.slice(0, 4)}`}`;
+}
+
+export function dayOfMonth(day: Day): string {
+  return String(Number(day.slice(8)));
+}
+
+/** It names the time and not the wait, because Android may show a reminder late. */
+export function reminderWords({ at, athleteName, occurrence }: DueReminder): { title: string; body: string } {
+  const { day, start, allDay, location } = occurrence;
+  const date = nearDate(day, dayOf(at));
+  return {
+    title: `${athleteName}: ${eventHeading(occurrence)}`,
+    body: details(allDay ? date : `${date} at ${clock(timeOfDay(start))}`, location),
+  };
 }

@@ -1,3 +1,55 @@
-import type { Reminders } from '../reminders';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { ReminderPermission, Reminders } from '../reminders';
 
-export const reminders: Reminders = {};
+const channelId = 'reminders';
+
+// Without a handler, a reminder that is due while the app is open never shows.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+});
+
+/** Android 13 has to have a channel before it asks, and says "denied" until then, so `status` is no guide. */
+async function permissionFrom(
+  call: () => Promise<Notifications.NotificationPermissionsStatus>,
+): Promise<ReminderPermission> {
+  if (Platform.OS === 'android') {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(channelId, { name: 'Reminders', importance });
+  }
+  const { granted, status, canAskAgain } = await call();
+  // Android can hold the permission while the app's notifications are switched off.
+  if (granted) return status === 'denied' ? 'off' : 'on';
+  return canAskAgain ? 'askable' : 'off';
+}
+
+export const reminders: Reminders = {
+  permission: () => permissionFrom(Notifications.getPermissionsAsync),
+  askPermission: () =>
+    permissionFrom(() => Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+  openSystemSettings: () => Linking.openSettings(),
+  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  async set({ id, at, title, body }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId },
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+  onTap(listener) {
+    const report = (response: Notifications.NotificationResponse | null): void => {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.identifier);
+    };
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,22 @@
+import { cached, compareText } from '../lists';
+import type { Book } from '../records/book';
+
+const SHOWN = 3;
+
+interface Placed {
+  location?: string | null;
+  updatedAt: string;
+}
+
+const lastUses = cached((records: readonly Placed[]) => {
+  const uses = new Map<string, string>();
+  for (const { location, updatedAt } of records)
+    if (location && updatedAt > (uses.get(location) ?? '')) uses.set(location, updatedAt);
+  return [...uses];
+});
+
+/** The locations that were last typed for an athlete, newest first. */
+export function recentPlaces(book: Book, athleteId: string): string[] {
+  const uses = [...lastUses(book.list('event', athleteId)), ...lastUses(book.list('eventSeries', athleteId))];
+  return [...new Set(uses.sort(([, a], [, b]) => compareText(b, a)).map(([place]) => place))].slice(0, SHOWN);
+}

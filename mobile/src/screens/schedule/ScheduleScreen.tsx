@@ -1,0 +1,103 @@
+import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
+import type { Live } from '@cleatbook/domain/records/registry';
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { HORIZON_DAYS } from '@cleatbook/domain/schedule/series';
+import { counted } from '@cleatbook/domain/words';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListBody } from '../../ui/Body';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { shortWeekday, weekdayDate } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { layout } from '../../ui/theme';
+import { EventRow } from './EventRow';
+import { ScheduleControls, type Viewpoint, weekOf } from './ScheduleControls';
+import { weekTitle } from './wording';
+
+interface Props {
+  summary: ReactNode;
+  today: Day;
+  view: Viewpoint;
+  occurrences: readonly Occurrence[];
+  feeds: readonly Live<'calendarFeed'>[];
+  /** What says that an event's notes have another version. */
+  markFor(occurrence: Occurrence): ReactNode;
+  onView(view: Viewpoint): void;
+  onAdd(): void;
+  onOpen(occurrence: Occurrence): void;
+  onDelete(occurrence: Occurrence): void;
+  onOpenCalendars(): void;
+}
+
+/** Each week's Monday goes ahead of its events, as their heading. */
+function underWeeks(occurrences: readonly Occurrence[]): (Day | Occurrence)[] {
+  let nextMonday = '';
+  return occurrences.flatMap((occurrence) => {
+    if (occurrence.day < nextMonday) return [occurrence];
+    const monday = weekStart(occurrence.day);
+    nextMonday = shiftDay(monday, 7);
+    return [monday, occurrence];
+  });
+}
+
+function emptyWords({ mode, from, picked }: Viewpoint, today: Day): { title: string; hint: string } {
+  const title = mode === 'list' ? 'Nothing Coming Up' : picked ? 'Nothing That Day' : 'No Events This Week';
+  const isFar = (picked ?? from) >= shiftDay(today, HORIZON_DAYS);
+  return { title, hint: isFar ? 'Repeating events show 12 weeks ahead.' : 'Add a practice, a game or a rest day.' };
+}
+
+export function ScheduleScreen(props: Props): ReactNode {
+  const { summary, today, view, occurrences, feeds, markFor, onView, onAdd, onOpen, onDelete } = props;
+  const isWeek = view.mode === 'week';
+  const thisMonday = weekStart(today);
+  const isFailing = feeds.some((feed) => feed.lastError);
+  const feedCount = feeds.length > 0 ? counted(feeds.length, 'calendar') : 'Bring in the team’s schedule';
+
+  const render = (item: Day | Occurrence): ReactNode => {
+    if (typeof item === 'string')
+      return <Section isMinor title={item === thisMonday ? 'This Week' : weekTitle(item, today)} />;
+    const date = item.day === today ? 'Today' : (isWeek ? shortWeekday : weekdayDate)(item.day);
+    return (
+      <SwipeToDelete id={item.id} label={`Delete ${item.title}`} onDelete={() => onDelete(item)}>
+        <EventRow occurrence={item} date={date} onPress={() => onOpen(item)}>
+          {markFor(item)}
+        </EventRow>
+      </SwipeToDelete>
+    );
+  };
+  return (
+    <ListBody
+      items={isWeek ? occurrences.filter(({ day }) => day === (view.picked ?? day)) : underWeeks(occurrences)}
+      keyOf={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      render={render}
+      header={
+        <>
+          {summary}
+          <ScheduleControls view={view} onView={onView} today={today} occurrences={occurrences} />
+        </>
+      }
+      empty={<EmptyState {...emptyWords(view, today)} />}
+      footer={
+        <View style={layout.cards}>
+          {isWeek && view.from !== thisMonday && (
+            <Button kind="quiet" title="Back to Today" onPress={() => onView(weekOf(today))} />
+          )}
+          <Row
+            isCard
+            icon={CalendarSync}
+            title="Club Calendars"
+            detail={isFailing ? 'A calendar could not refresh' : feedCount}
+            detailTone={isFailing ? 'red' : 'muted'}
+            onPress={props.onOpenCalendars}
+          />
+        </View>
+      }
+      action={{ title: 'Add Event', onPress: onAdd }}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { Write } from '@cleatbook/domain/schedule/writes';
+import type { Records } from './records';
+
+export function applyWrites(records: Records, writes: readonly Write[]): void {
+  for (const { recordType, id, changes, ...options } of writes) {
+    if (changes) records.save(recordType, id, changes, options);
+    else records.remove(recordType, id);
+  }
+}
