@@ -11,6 +11,7 @@ CREATE TABLE "calendar_feeds" (
 	"reminder_minutes" integer,
 	"refreshed_at" timestamp(3) with time zone,
 	"last_error" text,
+	"has_link" boolean,
 	CONSTRAINT "calendar_feeds_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
@@ -40,6 +41,7 @@ CREATE TABLE "feed_events" (
 	"stamps" jsonb,
 	"athlete_id" text,
 	"feed_id" text,
+	"source_key" text,
 	"type" text,
 	"title" text,
 	"start" text,
@@ -50,6 +52,13 @@ CREATE TABLE "feed_events" (
 	"opponent" text,
 	"home_away" text,
 	CONSTRAINT "feed_events_family_id_id_pk" PRIMARY KEY("family_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_links" (
+	"family_id" text NOT NULL,
+	"feed_id" text NOT NULL,
+	"url" text NOT NULL,
+	CONSTRAINT "feed_links_family_id_feed_id_pk" PRIMARY KEY("family_id","feed_id")
 );
 --> statement-breakpoint
 CREATE TABLE "issued_cursors" (
@@ -178,6 +187,7 @@ CREATE TABLE "event_series" (
 	"start_time" text,
 	"end_time" text,
 	"is_ending" boolean,
+	"notes_seen" text[],
 	CONSTRAINT "event_series_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
@@ -361,6 +371,7 @@ CREATE TABLE "videos" (
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_event_notes" ADD CONSTRAINT "feed_event_notes_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD CONSTRAINT "feed_events_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_links" ADD CONSTRAINT "feed_links_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issued_cursors" ADD CONSTRAINT "issued_cursors_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
