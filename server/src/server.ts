@@ -4,13 +4,13 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Api, Context, ServerServices } from './context';
-import { databaseOn, openPool } from './db/database';
+import { databaseOn, inTransaction, openPool } from './db/database';
 import { guard } from './http/caller';
 import { loggerOptions } from './http/logging';
 import { answerError, Refusal } from './http/refusal';
 import { createJobs, type Jobs } from './jobs';
 import { SUBJECTS } from './subjects';
-import { writeFamily } from './sync/write';
+import { writeLocked } from './sync/write';
 
 export interface ServerOptions extends ServerServices {
   logTo: { write(line: string): void };
@@ -43,11 +43,13 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
     db: databaseOn(pool),
     log: http.log,
     write: (familyId, work) =>
-      writeFamily(pool, familyId, services.now, async (write) => {
-        const result = await work(write);
-        if (write.stored.length > 0) for (const subject of subjects) await subject.afterWrite?.(write, write.stored);
-        return result;
-      }),
+      inTransaction(pool, (client) =>
+        writeLocked(client, familyId, services.now, async (write) => {
+          const result = await work(write);
+          if (write.stored.length > 0) for (const subject of subjects) await subject.afterWrite?.(write, write.stored);
+          return result;
+        }),
+      ),
   };
   const subjects = SUBJECTS.map((create) => create(context));
   const jobs = createJobs(context, subjects);

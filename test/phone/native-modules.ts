@@ -15,7 +15,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, d
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   const expoConfig = { ...require('../../mobile/app.json').expo, extra: { serverUrl: 'https://cleatbook.test' } };
-  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
+  return {
+    ...constants,
+    __esModule: true,
+    default: { ...constants.default, expoConfig, executionEnvironment: 'bare' },
+  };
 });
 
 // `require.context` is the bundler's. This reads the same folder from disk.

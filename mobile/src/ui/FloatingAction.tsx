@@ -11,7 +11,11 @@ export function useClearance(hasAction: boolean): number {
 }
 
 /** The screen's one main action, over a fade into the page. `children` sit just above it. */
-export function FloatingAction({ children, ...action }: Action & { children?: ReactNode }): ReactNode {
+export function FloatingAction({
+  children,
+  kind = 'main',
+  ...action
+}: Action & { kind?: 'main' | 'danger'; children?: ReactNode }): ReactNode {
   const fade = useId();
   return (
     <View style={styles.holder}>
@@ -28,7 +32,7 @@ export function FloatingAction({ children, ...action }: Action & { children?: Re
       </View>
       <View style={[styles.scrim, { paddingBottom: useClearance(false) }]}>
         {children}
-        <Button kind="main" shape="large" {...action} />
+        <Button kind={kind} shape="large" {...action} />
       </View>
     </View>
   );

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { layout, radius, space } from './theme';
+
+/** A panel is drawn above every view, the app lock included, unless this hides it. */
+export const PanelsHidden = createContext(false);
 
 interface Props {
   title: string;
@@ -13,6 +16,7 @@ interface Props {
 /** A question over the page, at the bottom, where a thumb is. */
 export function Panel({ title, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  if (useContext(PanelsHidden)) return null;
   return (
     <Modal
       transparent

@@ -3,7 +3,7 @@ import type { Fields, Live, RecordType, ServerFields, SyncRecord } from '@cleatb
 import type { Ledger } from '@cleatbook/domain/sync/apply';
 import { nextCursor } from '@cleatbook/domain/sync/protocol';
 import type pg from 'pg';
-import { type Database, databaseOn, inTransaction } from '../db/database';
+import { type Database, databaseOn } from '../db/database';
 import { farewell } from '../http/caller';
 import { CHANGES_CHANNEL } from './change-feed';
 import { statements } from './statements';
@@ -98,19 +98,18 @@ const ADVANCE = {
          select pg_notify('${CHANGES_CHANNEL}', $1)`,
 };
 
-export function writeFamily<Result>(
-  pool: pg.Pool,
+/** Takes the family's lock inside a transaction that is already open. */
+export async function writeLocked<Result>(
+  client: pg.PoolClient,
   familyId: string,
   now: () => number,
   work: (write: FamilyWrite) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(pool, async (client) => {
-    const [space] = (await client.query<{ cursor: string }>({ ...LOCK, values: [familyId] })).rows;
-    if (!space) throw farewell('familyDeleted');
-    const write = new FamilyWrite(client, familyId, Number(space.cursor), now());
-    const result = await work(write);
-    if (write.stored.length > 0)
-      await client.query({ ...ADVANCE, values: [familyId, write.cursor, write.stored.length] });
-    return result;
-  });
+  const [space] = (await client.query<{ cursor: string }>({ ...LOCK, values: [familyId] })).rows;
+  if (!space) throw farewell('familyDeleted');
+  const write = new FamilyWrite(client, familyId, Number(space.cursor), now());
+  const result = await work(write);
+  if (write.stored.length > 0)
+    await client.query({ ...ADVANCE, values: [familyId, write.cursor, write.stored.length] });
+  return result;
 }

@@ -20,12 +20,14 @@ interface Props<Input extends FieldValues, Output> {
   subtitle?: string;
   /** The main button's title, as in "Save Workout". */
   action: string;
+  actionKind?: 'danger';
   children: ReactNode;
 }
 
 export function FormSheet<Input extends FieldValues, Output extends FieldValues>({
   form,
   action,
+  actionKind,
   children,
   ...page
 }: Props<Input, Output>): ReactNode {
@@ -86,7 +88,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
           pointerEvents="box-none"
           style={floating.foot}
         >
-          <FloatingAction title={action} isBusy={isBusy} onPress={submit}>
+          <FloatingAction title={action} kind={actionKind} isBusy={isBusy} onPress={submit}>
             {failure !== undefined && <Notice isError text={failure} />}
           </FloatingAction>
         </KeyboardStickyView>
