@@ -2,6 +2,16 @@ import { migrate } from './migrate';
 import { buildServer, type Server, type ServerOptions } from './server';
 import { SetupError } from './settings';
 
+/** A call that takes longer is an upload, which its phone starts again by itself. */
+const GRACE_MS = 20_000;
+
+/** Closing waits for every connection, and one whose call has just been answered would otherwise idle on. */
+async function shutDown({ http }: Server): Promise<void> {
+  setInterval(() => http.server.closeIdleConnections(), 100).unref();
+  setTimeout(() => http.server.closeAllConnections(), GRACE_MS).unref();
+  await http.close();
+}
+
 /** Migrates, listens and works the job queue until the process is asked to stop. */
 export async function serve(options: ServerOptions): Promise<Server> {
   const { DATABASE_URL, HOST, PORT } = options.settings;
@@ -13,7 +23,7 @@ export async function serve(options: ServerOptions): Promise<Server> {
       : error;
   });
   await server.jobs.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.http.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void shutDown(server));
   return server;
 }
 

@@ -1,8 +1,12 @@
+import { otherVersions } from '@cleatbook/domain/sync/edit';
+import formatOne from '@cleatbook/test/samples/store-1.json';
 import { clientFor } from '@cleatbook/test/support/client';
 import { startMemoryServer } from '@cleatbook/test/support/memory-server';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { afterAll, expect, test, vi } from 'vitest';
+import { CURSOR } from './archive';
+import { STORE_FORMAT } from './chunks';
 
 const server = await startMemoryServer();
 afterAll(() => server.stop());
@@ -93,4 +97,44 @@ test('a record type and a field from a newer release are kept, through an edit a
   await phone.restart();
   expect(phone.book.stored('injury', 'knee')).toEqual(unknown);
   expect(phone.queue).toMatchObject([{ record: { title: 'Long Run', heartRate: 150 } }]);
+});
+
+async function phoneFrom(sample: object) {
+  const phone = await TestPhone.start(server, { familyId: 'family', memberId: 'member', token: '' });
+  for (const [key, value] of Object.entries(sample)) phone.storage.items.set(key, JSON.stringify(value));
+  await phone.restart();
+  return phone;
+}
+
+test('a store of format 1 opens whole', async () => {
+  const { book, queue, session } = await phoneFrom(formatOne);
+  for (const { record: stored } of formatOne['cleatbook/family/chunk/0'].entries)
+    expect(book.stored(stored.recordType, stored.id)).toEqual(stored);
+  expect(book.list('gameReview', 'sam')).toMatchObject([{ reflection: 'Zoë’s best game ⚽' }]);
+  expect(otherVersions(book.stored('gameReview', 'gameReview')!, 'reflection')).toMatchObject([
+    { text: 'A hard game' },
+  ]);
+  expect(queue.map(({ rejected }) => rejected)).toEqual([undefined, 'Only a parent can change this.', undefined]);
+  expect(session.archive.get(CURSOR)).toBe(1577836800000);
+});
+
+test('a store from a newer release is left as it is', async () => {
+  const phone = await phoneFrom({ 'cleatbook/family/chunk/0': { format: STORE_FORMAT + 1 } });
+  expect(phone.app.state.getState()).toMatchObject({
+    phase: 'unreadable',
+    reason: expect.stringContaining('Update the app'),
+  });
+  expect(phone.storage.items.size).toBe(1);
+});
+
+test('being signed out on a full disk keeps what is waiting to be written', async () => {
+  const phone = await phoneWith(0);
+  const { credentials } = phone;
+  phone.storage.beforeWrite = diskFull;
+  phone.records.save('workout', 'run', VALID_FIELDS.workout);
+  await phone.app.signOut({ erase: false });
+  phone.credentials = credentials;
+  await phone.app.load();
+  expect(phone.queue).toMatchObject([{ record: { id: 'run' } }]);
+  await phone.stop();
 });
