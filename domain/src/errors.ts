@@ -10,3 +10,8 @@ export type Farewell = (typeof FAREWELLS)[number];
 export function isFarewell(code: string): code is Farewell {
   return (FAREWELLS as readonly string[]).includes(code);
 }
+
+export const FAREWELL_MESSAGES: Record<Farewell, string> = {
+  removed: 'This phone is no longer in the family.',
+  familyDeleted: 'This family has been deleted.',
+};

@@ -19,4 +19,6 @@ export const sharing: Sharing = {
     const file = await chooseFile();
     return file && { name: file.name, bytes: file.size, readText: () => file.text() };
   },
+  // A page keeps no copy of a download or of a chosen file.
+  forgetFiles() {},
 };

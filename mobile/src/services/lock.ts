@@ -1,1 +1,5 @@
-export type Lock = object;
+/** The phone's own face, fingerprint or passcode check. */
+export interface Lock {
+  isSetUp(): Promise<boolean>;
+  verify(): Promise<boolean>;
+}

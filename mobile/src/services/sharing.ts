@@ -16,4 +16,6 @@ export interface Sharing {
   shareFile(file: TextFile): Promise<void>;
   /** Nothing when the user cancels. */
   pickFile(): Promise<PickedFile | undefined>;
+  /** Deletes the copies that sharing and picking have left on this phone. */
+  forgetFiles(): void;
 }

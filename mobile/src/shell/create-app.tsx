@@ -8,15 +8,26 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { PhoneContext, ServicesContext } from '../hooks/context';
 import type { Services } from '../services/services';
+import { AppLock } from '../state/app-lock';
 import { Phone } from '../state/phone';
+import { AppLockContext } from './LockGate';
 import { routes } from './routes';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 /** The whole app, on the services that an entry point hands in. */
-export function createApp(services: Services): ComponentType {
+export function createApp(given: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
-  const phone = new Phone(services);
+  const phone = new Phone(given);
+  const appLock = new AppLock(phone, given);
+  // On Android a picker, a composer or a share sheet sends the app to the background.
+  const services: Services = {
+    ...given,
+    sharing: appLock.excusing(given.sharing, 'shareText', 'shareFile', 'pickFile'),
+  };
+  phone.state.subscribe(({ session }, before) => {
+    if (session !== before.session) session?.onClose((erase) => (erase ? given.sharing.forgetFiles() : undefined));
+  });
   const loading = phone.load();
 
   return function App(): ReactNode {
@@ -29,7 +40,9 @@ export function createApp(services: Services): ComponentType {
     }, [isReady]);
     return (
       <ServicesContext value={services}>
-        <PhoneContext value={phone}>{isReady && <ExpoRoot context={routes} />}</PhoneContext>
+        <PhoneContext value={phone}>
+          <AppLockContext value={appLock}>{isReady && <ExpoRoot context={routes} />}</AppLockContext>
+        </PhoneContext>
       </ServicesContext>
     );
   };

@@ -1,4 +1,4 @@
-import { isFarewell } from '@cleatbook/domain/errors';
+import { FAREWELL_MESSAGES, isFarewell } from '@cleatbook/domain/errors';
 import {
   type CreatedFamily,
   createdFamily,
@@ -6,12 +6,14 @@ import {
   credentials,
   type JoinRequest,
   type NewFamily,
+  type RecoveryRequest,
 } from '@cleatbook/domain/family/entry';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../services/device';
 import type { Storage } from '../services/storage';
 import type { TokenStore } from '../services/token-store';
+import { eraseFamily, HAS_RECOVERED, LAST_INVITE, lineupOf, removeMember } from './access';
 import { createHttp } from './api';
 import { Problem } from './problem';
 import { openSession, type Session } from './session';
@@ -52,10 +54,29 @@ export class Phone {
   async createFamily(family: NewFamily): Promise<void> {
     const founded = createdFamily.parse((await this.http.post('/families', family)).data);
     await this.enter(founded, founded);
+    const { inviteCode, expiresAt, memberId } = founded;
+    const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
+    this.state.getState().session?.archive.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
   }
 
   async joinFamily(request: JoinRequest): Promise<void> {
     await this.enter((await this.http.post('/families/join', request)).data);
+  }
+
+  async recover(request: RecoveryRequest): Promise<void> {
+    await this.enter((await this.http.post('/families/recover', request)).data);
+    this.state.getState().session?.archive.set(HAS_RECOVERED, true);
+  }
+
+  /** Nothing is erased here until the server has agreed. */
+  async leave(session: Session): Promise<void> {
+    await removeMember(session, session.memberId);
+    await this.signOut({ erase: true, reason: FAREWELL_MESSAGES.removed });
+  }
+
+  async deleteFamily(session: Session): Promise<void> {
+    await eraseFamily(session);
+    await this.signOut({ erase: true, reason: FAREWELL_MESSAGES.familyDeleted });
   }
 
   /** Unless erased, the records and the queue stay under their family's id, for when this phone rejoins it. */

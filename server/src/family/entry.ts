@@ -4,22 +4,25 @@ import {
   type Credentials,
   type JoinRequest,
   type NewFamily,
-  tidyCode,
+  type RecoveryRequest,
 } from '@cleatbook/domain/family/entry';
 import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
+import { databaseOn, inTransaction } from '../db/database';
 import { spaces } from '../db/tables';
 import { Refusal } from '../http/refusal';
+import { type FamilyWrite, writeLocked } from '../sync/write';
 import { issueInvite } from './invites';
 import { admit } from './members';
-import { hashSecret, newRecoveryKey } from './secrets';
+import { issueRecoveryKey } from './recovery-key';
+import { hashSecret } from './secrets';
 import { invites } from './tables';
 
 export async function createFamily(context: Context, { displayName, ...family }: NewFamily): Promise<CreatedFamily> {
-  const [id, recoveryKey, now] = [randomUUID(), newRecoveryKey(), context.now()];
-  await context.db.insert(spaces).values({ id, recoveryKeyHash: hashSecret(tidyCode(recoveryKey)) });
-  return context.write(id, async (write) => {
+  const [id, now] = [randomUUID(), context.now()];
+  const found = async (write: FamilyWrite): Promise<CreatedFamily> => {
+    const recoveryKey = await issueRecoveryKey(write);
     await write.create('family', [{ id, ...family, createdAt: new Date(now).toISOString(), hasRecoveryKey: true }]);
     await write.create(
       'skill',
@@ -30,6 +33,10 @@ export async function createFamily(context: Context, { displayName, ...family }:
       ...(await issueInvite(write, 'athlete', now)),
       recoveryKey,
     };
+  };
+  return inTransaction(context.pool, async (client) => {
+    await databaseOn(client).insert(spaces).values({ id });
+    return writeLocked(client, id, context.now, found);
   });
 }
 
@@ -45,5 +52,23 @@ export async function joinFamily(context: Context, { code, displayName }: JoinRe
     const [used] = await write.db.delete(invites).where(isOpen).returning();
     if (used?.familyId !== invite.familyId) throw wrongCode;
     return admit(write, displayName, used.role);
+  });
+}
+
+export async function recoverFamily(
+  context: Context,
+  { recoveryKey, displayName }: RecoveryRequest,
+): Promise<Credentials> {
+  const wrongKey = new Refusal(
+    404,
+    'wrongKey',
+    'That key is wrong or no longer works. Check it, or ask a parent for an invite code.',
+  );
+  const hasKey = eq(spaces.recoveryKeyHash, hashSecret(recoveryKey));
+  const [space] = await context.db.select().from(spaces).where(hasKey);
+  if (!space) throw wrongKey;
+  return context.write(space.id, async (write) => {
+    if ((await write.db.$count(spaces, hasKey)) === 0) throw wrongKey;
+    return admit(write, displayName, 'parent');
   });
 }

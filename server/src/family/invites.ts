@@ -1,6 +1,15 @@
-import type { Invite } from '@cleatbook/domain/family/entry';
+import type { Invite, InviteRequest } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
+import { inviteText } from '@cleatbook/domain/family/wording';
+import type { Author } from '@cleatbook/domain/sync/permission';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { createLimit } from '../http/limit';
+import { Refusal } from '../http/refusal';
+import { SendFailure } from '../messages/channels';
+import { createOutgoing } from '../messages/outgoing';
 import type { FamilyWrite } from '../sync/write';
+import { asParent } from './as-parent';
 import { hashSecret, newInviteCode } from './secrets';
 import { invites } from './tables';
 
@@ -16,4 +25,36 @@ export async function issueInvite({ db, familyId }: FamilyWrite, role: Role, now
       .onConflictDoNothing();
     if (rowCount) return { inviteCode, expiresAt };
   }
+}
+
+export async function voidInvites({ db, familyId }: FamilyWrite): Promise<void> {
+  await db.delete(invites).where(eq(invites.familyId, familyId));
+}
+
+/** Makes a code and sends it wherever it was asked to go. A code that could not be sent is withdrawn. */
+export function createInviter(context: Context): (parent: Author, request: InviteRequest) => Promise<Invite> {
+  const outgoing = createOutgoing(context, 'invite');
+  const codes = createLimit(context.pool, {
+    name: 'codes',
+    points: 100,
+    seconds: 3600,
+    message: 'Too many new codes.',
+  });
+  return async (parent, { role, email, phone }) => {
+    const { familyId } = parent;
+    await codes.spend(familyId);
+    const invite = await asParent(context, parent, (write) => issueInvite(write, role, context.now()));
+    const text = inviteText(invite.inviteCode, role);
+    try {
+      if (phone) await outgoing.text(familyId, { to: phone, text });
+      if (email) await outgoing.mail(familyId, { to: email, subject: 'Your Cleatbook invite code', text });
+    } catch (error) {
+      await context.db.delete(invites).where(eq(invites.codeHash, hashSecret(invite.inviteCode)));
+      if (!(error instanceof SendFailure)) throw error;
+      throw error.cause instanceof Refusal
+        ? error.cause
+        : new Refusal(422, 'notSent', `${error.message} Share a code yourself instead.`);
+    }
+    return invite;
+  };
 }

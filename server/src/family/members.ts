@@ -1,9 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import type { Farewell } from '@cleatbook/domain/errors';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
-import type { FamilyWrite } from '../sync/write';
+import { LAST_PARENT } from '@cleatbook/domain/family/wording';
+import { tombstone } from '@cleatbook/domain/sync/parts';
+import { nextStamp } from '@cleatbook/domain/sync/stamps';
+import { and, eq } from 'drizzle-orm';
+import { Refusal } from '../http/refusal';
+import { CHANGES_CHANNEL } from '../sync/change-feed';
+import { BY_SERVER, type FamilyWrite } from '../sync/write';
+import { voidInvites } from './invites';
+import { voidRecoveryKey } from './recovery-key';
 import { hashSecret, newToken } from './secrets';
-import { devices } from './tables';
+import { devices, members, revokedTokens } from './tables';
+
+const noSuchMember = (): Refusal => new Refusal(404, 'notFound', 'That person is not in your family.');
 
 export async function admit(write: FamilyWrite, displayName: string, role: Role): Promise<Credentials> {
   const { familyId } = write;
@@ -11,4 +22,49 @@ export async function admit(write: FamilyWrite, displayName: string, role: Role)
   await write.create('member', [{ id: memberId, displayName, role, deviceIds: [deviceId] }]);
   await write.db.insert(devices).values({ tokenHash: hashSecret(token), id: deviceId, familyId, memberId });
   return { familyId, memberId, token };
+}
+
+/** One member's phones, or else the whole family's. */
+async function revokeTokens({ db, familyId }: FamilyWrite, reason: Farewell, memberId?: string): Promise<void> {
+  const revoked = await db
+    .delete(devices)
+    .where(and(eq(devices.familyId, familyId), memberId ? eq(devices.memberId, memberId) : undefined))
+    .returning();
+  if (revoked.length > 0)
+    await db.insert(revokedTokens).values(revoked.map(({ tokenHash }) => ({ tokenHash, reason })));
+}
+
+/** Someone who stops being a parent may still hold the key or a code, and either would let them back in as one. */
+async function closeWaysBack(write: FamilyWrite): Promise<void> {
+  const parents = await write.db.$count(members, and(eq(members.familyId, write.familyId), eq(members.role, 'parent')));
+  if (parents === 0) throw new Refusal(409, 'lastParent', LAST_PARENT);
+  await voidRecoveryKey(write);
+  await voidInvites(write);
+}
+
+export async function changeRole(write: FamilyWrite, id: string, role: Role): Promise<void> {
+  const member = await write.get('member', id);
+  if (!member) throw noSuchMember();
+  if (member.role === role) return;
+  await write.setServerFields('member', id, { role });
+  if (member.role === 'parent') await closeWaysBack(write);
+}
+
+/** After a database restore, phones may list someone whom the server has lost, and who may have been a parent. */
+export async function removeMember(write: FamilyWrite, id: string, now: number): Promise<void> {
+  const [member] = await write.read('member', [id]);
+  if (!member && (await write.db.$count(devices, eq(devices.memberId, id))) > 0) throw noSuchMember();
+  await write.put([
+    { ...tombstone({ recordType: 'member', id }, nextStamp(now, member?.updatedAt)), updatedBy: BY_SERVER },
+  ]);
+  await revokeTokens(write, 'removed', id);
+  if (!member || member.role === 'parent') await closeWaysBack(write);
+}
+
+export async function eraseFamily(write: FamilyWrite): Promise<void> {
+  const { client, familyId } = write;
+  await revokeTokens(write, 'familyDeleted');
+  await client.query('delete from spaces where id = $1', [familyId]);
+  await client.query(`select graphile_worker.add_job('eraseFamilyClips', $1)`, [{ familyId }]);
+  await client.query('select pg_notify($1, $2)', [CHANGES_CHANNEL, familyId]);
 }

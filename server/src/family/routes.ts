@@ -1,10 +1,11 @@
-import { createdFamily, credentials, joinRequest, newFamily } from '@cleatbook/domain/family/entry';
+import { createdFamily, credentials, joinRequest, newFamily, recoveryRequest } from '@cleatbook/domain/family/entry';
 import { lt } from 'drizzle-orm';
 import type { Context, Subject } from '../context';
 import { rateLimits } from '../db/tables';
 import { addressOf, createLimit } from '../http/limit';
-import { createFamily, joinFamily } from './entry';
+import { createFamily, joinFamily, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
+import { memberRoutes } from './member-routes';
 import { invites } from './tables';
 
 export function familySubject(context: Context): Subject {
@@ -38,6 +39,21 @@ export function familySubject(context: Context): Subject {
         },
         (request) => guess(addressOf(request), () => joinFamily(context, request.body)),
       );
+
+      api.post(
+        '/families/recover',
+        {
+          config: { access: 'public' },
+          schema: {
+            summary: 'Join as a parent with the recovery key',
+            body: recoveryRequest,
+            response: { 200: credentials },
+          },
+        },
+        (request) => guess(addressOf(request), () => recoverFamily(context, request.body)),
+      );
+
+      memberRoutes(api, context);
     },
     tasks: {
       async forgetExpired() {

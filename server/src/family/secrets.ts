@@ -1,8 +1,5 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
-import { CODE_ALPHABET, CODE_LENGTH } from '@cleatbook/domain/family/entry';
-
-/** 26 characters out of 31 hold 128 bits. */
-const KEY_LENGTH = 26;
+import { CODE_ALPHABET, CODE_LENGTH, KEY_LENGTH } from '@cleatbook/domain/family/entry';
 
 function randomCharacters(length: number): string {
   return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

@@ -6,5 +6,12 @@ import { WelcomeScreen } from '../../screens/welcome/WelcomeScreen';
 
 export default function WelcomeRoute(): ReactNode {
   const reason = useStore(usePhone().state, (state) => state.reason);
-  return <WelcomeScreen notice={reason} onCreate={() => open('/create')} onJoin={() => open('/join')} />;
+  return (
+    <WelcomeScreen
+      notice={reason}
+      onCreate={() => open('/create')}
+      onJoin={() => open('/join')}
+      onRecover={() => open('/recover')}
+    />
+  );
 }

@@ -16,12 +16,13 @@ interface Props {
   notice: string | undefined;
   onCreate(): void;
   onJoin(): void;
+  onRecover(): void;
 }
 
-export function WelcomeScreen({ notice, onCreate, onJoin }: Props): ReactNode {
+export function WelcomeScreen({ notice, onCreate, onJoin, onRecover }: Props): ReactNode {
   const { paddingHorizontal, paddingBottom } = useBodyPadding(false);
   return (
-    <View style={[layout.fill, { paddingTop: useSafeAreaInsets().top, paddingBottom }]}>
+    <View style={[layout.fill, { paddingTop: useSafeAreaInsets().top, paddingBottom: paddingBottom - space.card }]}>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.pitch, { paddingHorizontal }]}>
         {notice !== undefined && <Notice text={notice} />}
         <View style={styles.brand}>
@@ -46,6 +47,7 @@ export function WelcomeScreen({ notice, onCreate, onJoin }: Props): ReactNode {
       <View style={[styles.actions, { paddingHorizontal }]}>
         <Button kind="main" shape="large" title="Create Family" onPress={onCreate} />
         <Button shape="large" title="Join Family" onPress={onJoin} />
+        <Button kind="quiet" shape="pill" title="Lost your phone?" onPress={onRecover} />
       </View>
     </View>
   );

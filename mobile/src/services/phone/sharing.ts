@@ -1,16 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../sharing';
+
+const SHARED_FOLDER = 'Shared';
+/** Where expo-document-picker puts its copy of a picked file. */
+const PICKED_FOLDER = 'DocumentPicker';
 
 export const sharing: Sharing = {
   async shareText(message, subject) {
     await Share.share({ message, title: subject }, { subject });
   },
   async shareFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, SHARED_FOLDER, name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
@@ -19,5 +23,11 @@ export const sharing: Sharing = {
     if (!asset) return undefined;
     const file = new File(asset.uri);
     return { name: asset.name, bytes: file.size, readText: () => file.text() };
+  },
+  forgetFiles() {
+    for (const name of [SHARED_FOLDER, PICKED_FOLDER]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
   },
 };

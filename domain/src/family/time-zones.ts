@@ -1,0 +1,46 @@
+/** Phones cannot list their zones, so these are offered. Any other can be typed in full. */
+const COMMON_ZONES = Object.entries({
+  America:
+    'New_York Chicago Denver Los_Angeles Phoenix Anchorage Toronto Vancouver Halifax Mexico_City Bogota Sao_Paulo',
+  Europe: 'London Dublin Paris Berlin Madrid Rome Lisbon Amsterdam Copenhagen Stockholm Oslo Warsaw Athens Istanbul',
+  Australia: 'Sydney Melbourne Brisbane Adelaide Perth',
+  Asia: 'Tokyo Seoul Shanghai Singapore Kolkata Dubai',
+  Africa: 'Lagos Cairo Nairobi Johannesburg',
+  Pacific: 'Auckland Honolulu',
+}).flatMap(([area, cities]) => cities.split(' ').map((city) => `${area}/${city}`));
+
+const MOST_SUGGESTIONS = 6;
+
+function resolve(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return '';
+  }
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  return /^[a-z]/i.test(resolve(timeZone));
+}
+
+/** "New York", from `America/New_York`. */
+export function zoneCity(timeZone: string): string {
+  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
+/** "new york" and "america/new york" are `America/New_York`. */
+export function tidyZone(typed: string): string {
+  const name = typed.replace(/ ?\/ ?/g, '/').replaceAll(' ', '_');
+  const isNamed = (zone: string): boolean => `/${zone}`.toLowerCase().endsWith(`/${name.toLowerCase()}`);
+  return [...COMMON_ZONES, resolve(name)].find(isNamed) ?? name;
+}
+
+/** The phone's own zone, then the cities that begin like an unfinished name, or else the phone's neighbors. */
+export function suggestZones(typed: string, phoneZone: string): string[] {
+  const start = zoneCity(typed).trim().toLowerCase();
+  const isSearch = start !== '' && !isTimeZone(typed);
+  const others = COMMON_ZONES.filter((zone) =>
+    isSearch ? zoneCity(zone).toLowerCase().startsWith(start) : zone.startsWith(phoneZone.replace(/\/.*/, '')),
+  );
+  return [...new Set([phoneZone, ...others])].slice(0, MOST_SUGGESTIONS);
+}

@@ -1,0 +1,18 @@
+import type { InviteRequest } from '@cleatbook/domain/family/entry';
+import { role } from '@cleatbook/domain/family/records';
+import { getLocales } from 'expo-localization';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSession } from '../../../hooks/context';
+import { goBack } from '../../../hooks/navigation';
+import { InviteForm } from '../../../screens/settings/InviteForm';
+import { makeInvite } from '../../../state/access';
+import { showToast } from '../../../ui/Toast';
+
+export default function InviteRoute(): ReactNode {
+  const session = useSession();
+  const initial = { role: role.catch('athlete').parse(useLocalSearchParams().role) };
+  const onSave = (request: InviteRequest): Promise<void> =>
+    makeInvite(session, request).then(() => showToast('The invite is on its way'));
+  return <InviteForm region={getLocales()[0].regionCode} source={{ initial, onSave, onClose: goBack }} />;
+}

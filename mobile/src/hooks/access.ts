@@ -1,0 +1,79 @@
+import type { Role } from '@cleatbook/domain/family/records';
+import { A_ROLE, inviteText, LAST_PARENT, recoveryText } from '@cleatbook/domain/family/wording';
+import type { Live } from '@cleatbook/domain/records/registry';
+import { counted } from '@cleatbook/domain/words';
+import { useState } from 'react';
+import { removeMember, setRole } from '../state/access';
+import { ask, confirm } from '../ui/Dialog';
+import { showFailure, showToast } from '../ui/Toast';
+import { usePhone, useServices, useSession } from './context';
+
+type Member = Live<'member'>;
+
+const KEY_WARNING = ' The recovery key and open invite codes stop working.';
+
+/** Runs a call to the server, says while it is under way, and shows its failure. */
+export function useCall(): [isBusy: boolean, run: (call: () => Promise<void>) => Promise<void>] {
+  const [isBusy, setIsBusy] = useState(false);
+  const run = async (call: () => Promise<void>): Promise<void> => {
+    setIsBusy(true);
+    await call().catch(showFailure);
+    setIsBusy(false);
+  };
+  return [isBusy, run];
+}
+
+export function useSecretSharing(): { shareCode(code: string, role: Role): void; saveKey(key: string): void } {
+  const { sharing } = useServices();
+  return {
+    shareCode: (code, role) => void sharing.shareText(inviteText(code, role)).catch(showFailure),
+    saveKey: (key) => void sharing.shareText(recoveryText(key), 'Cleatbook recovery key').catch(showFailure),
+  };
+}
+
+/** What a parent can do to another member. Each asks first, and `remove` answers whether it was done. */
+export function useMemberActions(): {
+  manage(member: Member): Promise<void>;
+  remove(member: Member): Promise<boolean>;
+} {
+  const session = useSession();
+  async function remove({ id, displayName, role }: Member): Promise<boolean> {
+    const message = `That phone is shut out now, and clears itself when it next connects. What they saved here stays.${role === 'parent' ? KEY_WARNING : ''}`;
+    if (!(await confirm({ title: `Remove ${displayName}?`, message, action: 'Remove' }))) return false;
+    await removeMember(session, id);
+    showToast(`${displayName} was removed`);
+    return true;
+  }
+  async function manage(member: Member): Promise<void> {
+    const { id, displayName } = member;
+    const role = member.role === 'parent' ? 'athlete' : 'parent';
+    const message =
+      role === 'parent'
+        ? 'Athletes see and edit everything. Parents can also invite and remove people, and delete the family.'
+        : `As an athlete they could no longer invite or remove people.${KEY_WARNING}`;
+    const choice = await ask({ title: displayName, message }, [
+      { value: 'role', title: role === 'parent' ? 'Make a Parent' : 'Make an Athlete' },
+      { value: 'remove', title: 'Remove from Family', kind: 'danger' },
+    ]);
+    if (choice === 'remove') await remove(member);
+    if (choice !== 'role') return;
+    await setRole(session, id, role);
+    showToast(`${displayName} is now ${A_ROLE[role]}`);
+  }
+  return { manage, remove };
+}
+
+export function useLeaveFamily(): () => Promise<void> {
+  const phone = usePhone();
+  const session = useSession();
+  return async () => {
+    const { book, queue } = session.replica.state.getState();
+    const parents = book.list('member').filter(({ role }) => role === 'parent');
+    if (parents.length === 1 && parents[0]?.id === session.memberId)
+      return ask<void>({ title: 'You’re the Only Parent', message: LAST_PARENT, cancel: 'OK' }, []);
+    const warning =
+      queue.length > 0 ? `${counted(queue.length, 'change has', 'changes have')} not synced and will be lost. ` : '';
+    const message = `${warning}This phone is cleared, with its reminders and any clips that have not uploaded. Your family keeps its data, and you need a new invite to come back.`;
+    if (await confirm({ title: 'Leave This Family?', message, action: 'Leave' })) await phone.leave(session);
+  };
+}

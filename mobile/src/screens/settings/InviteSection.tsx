@@ -1,0 +1,47 @@
+import type { Role } from '@cleatbook/domain/family/records';
+import Send from 'lucide-react-native/icons/send';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { OpenInvite } from '../../state/access';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { color } from '../../ui/theme';
+import { clockAt } from './moment';
+import { InviteCodeCard } from './SecretCard';
+
+interface Props {
+  invite: OpenInvite | undefined;
+  isBusy: boolean;
+  onMake(role: Role): void;
+  onShare(invite: OpenInvite): void;
+  onSend(invite: OpenInvite): void;
+  onCancel(): void;
+}
+
+const plus = <Icon glyph={UserPlus} tone="muted" />;
+
+export function InviteSection({ invite, isBusy, onMake, onShare, onSend, onCancel }: Props): ReactNode {
+  return (
+    <Section isMinor title="Invite Code" end={isBusy && <ActivityIndicator aria-label="Loading" color={color.muted} />}>
+      <RowGroup>
+        <Row title="Invite a Parent" end={plus} onPress={() => isBusy || onMake('parent')} />
+        <Row title="Invite an Athlete" end={plus} onPress={() => isBusy || onMake('athlete')} />
+      </RowGroup>
+      {invite && (
+        <InviteCodeCard
+          code={invite.inviteCode}
+          role={invite.role}
+          term={`until ${clockAt(Date.parse(invite.expiresAt))}`}
+          onShare={() => onShare(invite)}
+        >
+          <Button icon={Send} title="Send by Email or Text" onPress={() => onSend(invite)} />
+          <Button kind="quiet" title="Cancel All Codes" onPress={onCancel} />
+        </InviteCodeCard>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Live } from '@cleatbook/domain/records/registry';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  /** Every parent's phone but this one. */
+  parents: readonly Live<'member'>[];
+  onRemove(member: Live<'member'>): void;
+  onKeep(): void;
+}
+
+export function LostPhoneCard({ parents, onRemove, onKeep }: Props): ReactNode {
+  return (
+    <Card>
+      <Section isMinor title="You’re Back In">
+        <Text tone="muted">
+          Your lost phone can still open your family’s data. Remove it to shut it out. This phone stays.
+        </Text>
+        {parents.map((member) => (
+          <Button
+            key={member.id}
+            kind="danger"
+            title={`Remove ${member.displayName}’s Phone`}
+            onPress={() => onRemove(member)}
+          />
+        ))}
+        <Button title="Not Now" onPress={onKeep} />
+      </Section>
+    </Card>
+  );
+}

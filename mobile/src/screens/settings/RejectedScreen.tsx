@@ -1,0 +1,63 @@
+import { nounFor } from '@cleatbook/domain/backup/nouns';
+import { typedIn } from '@cleatbook/domain/family/rejected';
+import { keyOf } from '@cleatbook/domain/records/registry';
+import { capitalized } from '@cleatbook/domain/words';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Entry } from '../../state/chunks';
+import { ListBody } from '../../ui/Body';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Page } from '../../ui/Page';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+
+interface Props {
+  entries: readonly Entry[];
+  /** Opens the change's form, if it has one. */
+  fixFor(entry: Entry): (() => void) | undefined;
+  onRetry(entry: Entry): void;
+  onDrop(entry: Entry): void;
+  onBack(): void;
+}
+
+export function RejectedScreen({ entries, fixFor, onRetry, onDrop, onBack }: Props): ReactNode {
+  const render = (entry: Entry): ReactNode => {
+    const { record, server, rejected } = entry;
+    const fix = fixFor(entry);
+    return (
+      <Card>
+        <Section isMinor title={capitalized(`${record.deleted ? 'deleted ' : ''}${nounFor(record.recordType)}`)}>
+          <Text tone="red">{rejected}</Text>
+          <View style={layout.lines}>
+            {typedIn(record.deleted ? (server ?? record) : record).map(({ label, text }, index) => (
+              <View key={index} style={layout.spread}>
+                <Text variant="detail" tone="muted">
+                  {label}
+                </Text>
+                <Text selectable style={layout.shrink}>
+                  {text}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {fix && <Button title="Fix" onPress={fix} />}
+          <Button title="Try Again" onPress={() => onRetry(entry)} />
+          <Button kind="danger" title="Drop Change" onPress={() => onDrop(entry)} />
+        </Section>
+      </Card>
+    );
+  };
+  return (
+    <Page title="Needs a Fix" subtitle="A change that the server refused stays on this phone." onBack={onBack}>
+      <ListBody
+        items={entries}
+        keyOf={({ record }) => keyOf(record)}
+        render={render}
+        empty={<EmptyState title="Nothing to Fix" hint="No change is stuck on this phone." />}
+      />
+    </Page>
+  );
+}

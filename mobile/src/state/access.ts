@@ -1,0 +1,60 @@
+import { type Invite, invite, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
+import type { Role } from '@cleatbook/domain/family/records';
+import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { apiErrorFor } from './api';
+import type { LocalValue } from './archive';
+import type { Session } from './session';
+import { SYNC_ENABLED } from './sync';
+
+export interface OpenInvite extends Invite {
+  role: Role;
+  /** Who was in the family when it was made. Any change may have used or voided the code. */
+  lineup: string;
+}
+
+/** The server keeps only a code's hash, so only the phone that made one can show it again. */
+export const LAST_INVITE: LocalValue<OpenInvite | undefined> = { name: 'lastInvite', fallback: undefined };
+/** This phone came in by the recovery key, and has yet to say which phone was lost. */
+export const HAS_RECOVERED: LocalValue<boolean> = { name: 'hasRecovered', fallback: false };
+
+export function lineupOf(members: readonly { id: string; role?: Role }[]): string {
+  return members
+    .map(({ id, role }) => `${id}:${role}`)
+    .sort()
+    .join();
+}
+
+/** A Wi-Fi sign-in page answers 200 to anything, and must not pass for a family that was left or deleted. */
+async function change(session: Session, method: string, url: string, data?: object): Promise<unknown> {
+  const reply = await session.http.request<{ records?: SyncRecord[] } | null>({ method, url, data });
+  if (!reply.data?.records) throw apiErrorFor(undefined, undefined);
+  if (!session.archive.get(SYNC_ENABLED)) session.replica.receive(reply.data.records);
+  return reply.data;
+}
+
+export async function makeInvite({ http, archive, replica }: Session, request: InviteRequest): Promise<void> {
+  const made = invite.safeParse((await http.post('/families/invites', request)).data).data;
+  if (!made) throw apiErrorFor(undefined, undefined);
+  archive.set(LAST_INVITE, { ...made, role: request.role, lineup: lineupOf(replica.book.list('member')) });
+}
+
+export async function cancelInvites(session: Session): Promise<void> {
+  await change(session, 'DELETE', '/families/invites');
+  session.archive.set(LAST_INVITE, undefined);
+}
+
+export async function replaceRecoveryKey(session: Session): Promise<string> {
+  return issuedKey.parse(await change(session, 'POST', '/families/recovery-key', {})).recoveryKey;
+}
+
+export async function setRole(session: Session, memberId: string, role: Role): Promise<void> {
+  await change(session, 'PUT', `/members/${memberId}/role`, { role });
+}
+
+export async function removeMember(session: Session, memberId: string): Promise<void> {
+  await change(session, 'DELETE', `/members/${memberId}`);
+}
+
+export async function eraseFamily(session: Session): Promise<void> {
+  await change(session, 'DELETE', `/families/${session.familyId}`);
+}

@@ -1,0 +1,21 @@
+import { tidyCode } from '@cleatbook/domain/family/entry';
+import { eq } from 'drizzle-orm';
+import { spaces } from '../db/tables';
+import type { FamilyWrite } from '../sync/write';
+import { hashSecret, newRecoveryKey } from './secrets';
+
+async function storeKey(write: FamilyWrite, recoveryKeyHash: string | null): Promise<void> {
+  await write.db.update(spaces).set({ recoveryKeyHash }).where(eq(spaces.id, write.familyId));
+  await write.setServerFields('family', write.familyId, { hasRecoveryKey: recoveryKeyHash !== null });
+}
+
+/** The key before it stops working. */
+export async function issueRecoveryKey(write: FamilyWrite): Promise<string> {
+  const key = newRecoveryKey();
+  await storeKey(write, hashSecret(tidyCode(key)));
+  return key;
+}
+
+export function voidRecoveryKey(write: FamilyWrite): Promise<void> {
+  return storeKey(write, null);
+}

@@ -1,0 +1,178 @@
+import { type Backup, readExport, RESTORABLE_TYPES, writeExport } from '@cleatbook/domain/backup/export';
+import { planRestore } from '@cleatbook/domain/backup/restore';
+import { Book } from '@cleatbook/domain/records/book';
+import { definitionOf, keyOf, parentsOf, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
+import { ratingHistory } from '@cleatbook/domain/skills/levels';
+import { applyChanges, type Ledger } from '@cleatbook/domain/sync/apply';
+import { otherVersions } from '@cleatbook/domain/sync/edit';
+import { screenPush } from '@cleatbook/domain/sync/intake';
+import { canonical, plainFields } from '@cleatbook/domain/sync/parts';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { at, deletionOf, record } from '../support/records';
+
+const TODAY = '2027-03-10';
+
+/** A family's rows, changed only as the server changes them for a push. */
+class Family implements Ledger {
+  readonly rows = new Map<string, SyncRecord>();
+
+  get book() {
+    return Book.empty.with(this.rows.values());
+  }
+  async read(recordType: RecordType, ids: readonly string[]) {
+    return ids.flatMap((id) => this.rows.get(keyOf({ recordType, id })) ?? []);
+  }
+  async readOwnedBy(type: RecordType, ids: readonly string[]) {
+    return [...this.rows.values()].filter(
+      (row) => row.recordType === type && ids.includes(row[parentsOf(type)[0]!.field] as string),
+    );
+  }
+  async put(records: readonly SyncRecord[]) {
+    for (const row of records) this.rows.set(keyOf(row), row);
+  }
+  async push(...records: SyncRecord[]) {
+    const { accepted, rejected } = screenPush(records, { familyId: 'family', memberId: 'alex', role: 'parent' });
+    expect(rejected).toEqual([]);
+    await applyChanges(this, accepted, 'alex');
+    return this;
+  }
+  export() {
+    return readExport(writeExport([...this.rows.values()], Date.parse(TODAY))) as Backup;
+  }
+  async restore(backup: Backup) {
+    await this.push(...planRestore(this.book, backup).records.map((change) => ({ stamps: {}, ...change })));
+    expect(planRestore(this.book, backup).records).toEqual([]);
+    return this;
+  }
+  days() {
+    const { book } = this;
+    return book
+      .list('athlete')
+      .flatMap(({ id }) => occurrencesBetween(book, id, TODAY, '2027-03-26', TODAY).map(({ day }) => day.slice(8)));
+  }
+  /** All that a user can see, with the mark of a restored athlete's ids taken off. */
+  content() {
+    const { book } = this;
+    const lines = RESTORABLE_TYPES.flatMap((type) =>
+      book.list(type).map((row: SyncRecord) => {
+        const { clipMissing, enabled, ...fields } = plainFields(type, row);
+        const texts = definitionOf(type).prose?.map((field) => [row[field], otherVersions(row, field)]);
+        return canonical([type, row.id, fields, texts]);
+      }),
+    );
+    const histories = book.list('athlete').flatMap(({ id }) =>
+      book.list('skill').map((skill) =>
+        ratingHistory(book, id, skill.id)
+          .map((rating) => rating.id)
+          .join(),
+      ),
+    );
+    return [...lines, ...histories].map((line) => line.replace(/restored\d+\./g, '')).sort();
+  }
+}
+
+const words = fc.string({ unit: 'grapheme', maxLength: 20 }).map((text) => `“${text}”`);
+const draws = fc.array(
+  fc.record({ type: fc.constantFrom(...RESTORABLE_TYPES), pick: fc.nat(), second: fc.nat(20), text: words }),
+  { minLength: 10, maxLength: 40 },
+);
+
+/** One record of every restorable type and many more, each tied to some of those before it. */
+const families = draws.map((drawn) => {
+  const made: SyncRecord[] = [];
+  for (const type of RESTORABLE_TYPES) {
+    const { parents, links, prose = [], idField } = definitionOf(type);
+    for (const { pick, second, text } of [drawn[0]!, ...drawn.filter((draw) => draw.type === type)]) {
+      const row = record(type, { id: `${type}${made.length}`, updatedAt: at(second + 1) });
+      for (const [field, target] of Object.entries({ ...parents, ...links })) {
+        const options = made.filter(
+          (other) =>
+            other.recordType === target && (!row.athleteId || (other.athleteId ?? row.athleteId) === row.athleteId),
+        );
+        const id = options[pick % options.length]?.id;
+        if (id) row[field] = Array.isArray(row[field]) ? [id] : id;
+      }
+      const clash = { at: row.updatedAt, others: [{ at: at(0), text: `Or ${text}` }] };
+      for (const field of prose) row[field] = text;
+      if (pick % 2 && prose[0]) row.stamps = { fields: row.updatedAt, prose: { [prose[0]]: clash } };
+      made.push({ ...row, id: idField ? (row[idField] as string) : row.id });
+    }
+  }
+  return made;
+});
+
+test('an export brings every record back, into a new family or after any deletions', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      families,
+      fc.array(fc.array(fc.nat(), { maxLength: 15 }), { minLength: 1, maxLength: 3 }),
+      async (records, rounds) => {
+        const [family, fresh] = [await new Family().push(...records), new Family()];
+        const [content, first] = [family.content(), family.export()];
+        for (const [round, picks] of rounds.entries()) {
+          const [latest, rows] = [family.export(), [...family.rows.values()].filter(({ deleted }) => !deleted)];
+          await family.push(
+            ...picks.map((pick) => deletionOf(rows[pick % rows.length]!, at(100 * (round + 1) + (pick % 9)))),
+          );
+          for (const backup of [latest, first]) expect((await family.restore(backup)).content()).toEqual(content);
+        }
+        for (const backup of [family.export(), first]) expect((await fresh.restore(backup)).content()).toEqual(content);
+      },
+    ),
+    { numRuns: 30 },
+  );
+});
+
+test('what was edited or added since stays', async () => {
+  const workout = record('workout', { notes: 'Before' });
+  const family = await new Family().push(record('athlete'), workout, record('reportSchedule', { enabled: true }));
+  const backup = family.export();
+  await family.push({ ...workout, title: 'Hills', notes: 'After', updatedAt: at(5) }, record('goal'));
+  expect(planRestore(family.book, backup).records).toEqual([]);
+});
+
+test('an edit that was made after a delete, and is still on its way, beats the restored copy', async () => {
+  const workout = record('workout');
+  const family = await new Family().push(record('athlete'), workout);
+  const backup = family.export();
+  await (await family.push(deletionOf(workout, at(5)))).restore(backup);
+  await family.push({ ...workout, title: 'Hills', updatedAt: at(6) });
+  expect(family.book.get('workout', workout.id)?.title).toBe('Hills');
+});
+
+const practice = record('eventSeries', { id: 'practice' });
+const segment = (startDate: string, second: number, fields: object) =>
+  record('eventSeries', { seriesId: 'practice', startDate, updatedAt: at(second), ...fields });
+const deletedDate = (date: string) => deletionOf(record('event', { id: `practice:${date}` }), at(1));
+
+test('a deleted athlete comes back with deleted dates still gone and a logged practice still logged', async () => {
+  const logged = 'practice:2027-03-11';
+  const family = await new Family().push(
+    record('athlete'),
+    practice,
+    deletedDate('2027-03-16'),
+    record('workout', { id: logged, eventId: logged }),
+  );
+  const backup = family.export();
+  await (await family.push(deletionOf(record('athlete'), at(9)))).restore(backup);
+  expect(family.days()).toEqual(['11', '18', '23', '25']);
+  const [first] = occurrencesBetween(family.book, 'restored1.sam', TODAY, '2027-03-11', TODAY);
+  expect(family.book.list('workout', 'restored1.sam')).toMatchObject([{ id: first!.id, eventId: first!.id }]);
+});
+
+test('dates deleted since come back, one or all future, and those deleted before do not', async () => {
+  const family = await new Family().push(record('athlete'), practice, deletedDate('2027-03-11'));
+  const backup = family.export();
+  await family.push(deletedDate('2027-03-16'), segment('2027-03-23', 2, { isEnding: true }));
+  expect(family.days()).toEqual(['18']);
+  expect((await family.restore(backup)).days()).toEqual(['16', '18', '23', '25']);
+});
+
+test('a series that was moved since stays moved', async () => {
+  const family = await new Family().push(record('athlete'), practice);
+  const backup = family.export();
+  await family.push(segment('2027-03-23', 2, { isEnding: true }), segment('2027-03-24', 3, { weekdays: [3, 4] }));
+  expect((await family.restore(backup)).days()).toEqual(['11', '16', '18', '24', '25']);
+});
