@@ -9,6 +9,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { CronItem, TaskList } from 'graphile-worker';
 import type pg from 'pg';
+import type { FeedPolicy } from './calendars/fetching';
 import type { Database } from './db/database';
 import type { Channels } from './messages/channels';
 import type { Settings } from './settings';
@@ -19,6 +20,7 @@ export interface ServerServices {
   settings: Settings;
   channels: Channels;
   now(): number;
+  feedPolicy?: FeedPolicy;
 }
 
 /** What every subject is given. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import { flag, instant, line, optionalLine, prose, recordId } from '../records/fields';
-import { eventType, homeAway, reminderMinutes } from '../schedule/records';
+import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
   fields: z.object({ athleteId: recordId, name: line('Name'), reminderMinutes }),
@@ -28,7 +28,7 @@ export const feedEvent = {
     end: z.string(),
     allDay: flag('All day'),
     cancelled: flag('Cancelled'),
-    location: optionalLine('Location', 200),
+    location: optionalLine('Location', LOCATION_LIMIT),
     opponent: optionalLine('Opponent'),
     homeAway: homeAway.nullish(),
   }),

@@ -1,3 +1,4 @@
+import type { ClubEvent } from '../calendars/calls';
 import { type Day, shiftDay } from '../days';
 import { cached, compareText, groupBy } from '../lists';
 import type { Book } from '../records/book';
@@ -83,6 +84,11 @@ export function imported(book: Book, event: Live<'feedEvent'>): Occurrence {
   return occurrenceOf({ ...event, ...added }, { kind: 'feed', feedId: event.feedId }, event.cancelled);
 }
 
+/** A club's event as it would show, before it belongs to anyone. */
+export function previewed(event: ClubEvent): Occurrence {
+  return occurrenceOf({ ...event, id: '', athleteId: '' }, { kind: 'feed', feedId: '' }, event.cancelled);
+}
+
 const byMonth = cached((events: readonly { start: string }[]) => groupBy(events, ({ start }) => start.slice(0, 7)));
 
 /** The index is by the date as written, which a change of this phone's zone cannot make stale. */
@@ -109,6 +115,14 @@ export function occurrencesBetween(book: Book, athleteId: string, from: Day, to:
       .map((event) => imported(book, event)),
   ]
     .filter(({ day }) => day >= from && day <= to)
+    .sort(earlierFirst);
+}
+
+export function hiddenOccurrences(book: Book, athleteId: string): Occurrence[] {
+  return book
+    .list('feedEventNote', athleteId)
+    .flatMap(({ id, hidden }) => (hidden && book.get('feedEvent', id)) || [])
+    .map((event) => imported(book, event))
     .sort(earlierFirst);
 }
 

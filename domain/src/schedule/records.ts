@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import { choice, clockTime, day, line, optionalLine, prose, recordId, whole } from '../records/fields';
 
+export const LOCATION_LIMIT = 200;
+
 export const eventType = choice('Type', ['practice', 'game', 'training', 'rest']);
 export const homeAway = choice('Home or away', ['home', 'away']);
 export type EventType = z.infer<typeof eventType>;
@@ -17,7 +19,7 @@ const eventTime = z.iso
 export const eventDetails = z.object({
   type: eventType,
   title: line('Title'),
-  location: optionalLine('Location', 200),
+  location: optionalLine('Location', LOCATION_LIMIT),
   notes: prose('Notes'),
   reminderMinutes,
   allDay: z.boolean().nullish(),

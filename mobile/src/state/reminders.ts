@@ -14,7 +14,7 @@ export const HAS_ASKED: LocalValue<boolean> = { name: 'hasAskedForReminders', fa
 
 export interface ReminderOptions {
   reminders: Reminders;
-  device: Device;
+  device: Pick<Device, 'now' | 'onForeground'>;
   describe(due: DueReminder): Pick<Reminder, 'title' | 'body'>;
   onOpen(occurrence: { athleteId: string; id: string }): void;
 }

@@ -1,0 +1,116 @@
+import type { Day } from '@cleatbook/domain/days';
+import type { Live } from '@cleatbook/domain/records/registry';
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListBody } from '../../ui/Body';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { details, nearDate } from '../../ui/format';
+import { Notice } from '../../ui/Notice';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+import { eventHeading, eventTimes } from '../schedule/wording';
+import { refreshLine } from './wording';
+
+interface ParentActions {
+  onAdd(): void;
+  onEdit(feedId: string): void;
+  onRefresh(feedId: string): Promise<void>;
+}
+
+interface Props {
+  athleteName: string;
+  feeds: readonly Live<'calendarFeed'>[];
+  hidden: readonly Occurrence[];
+  today: Day;
+  /** Absent on an athlete's phone. */
+  actions: ParentActions | undefined;
+  onShow(occurrenceId: string): void;
+  onBack(): void;
+}
+
+function FeedCard({
+  feed,
+  today,
+  actions,
+}: { feed: Live<'calendarFeed'> } & Pick<Props, 'today' | 'actions'>): ReactNode {
+  const { id, name, lastError, hasLink } = feed;
+  const [isBusy, setIsBusy] = useState(false);
+  const refresh = (): void => {
+    setIsBusy(true);
+    void actions?.onRefresh(id).finally(() => setIsBusy(false));
+  };
+  return (
+    <Card style={layout.cards}>
+      <View style={layout.lines}>
+        <Text variant="heading">{name}</Text>
+        <Text variant="detail" tone="muted">
+          {refreshLine(feed, today)}
+        </Text>
+      </View>
+      {!!lastError && <Notice isError text={lastError} />}
+      {actions && (
+        <View style={styles.actions}>
+          {!!hasLink && (
+            <Button
+              shape="pill"
+              icon={RefreshCw}
+              title="Refresh"
+              label={`Refresh ${name}`}
+              isBusy={isBusy}
+              onPress={refresh}
+            />
+          )}
+          <Button
+            shape="pill"
+            title="Edit or Delete"
+            label={`Edit or Delete ${name}`}
+            onPress={() => actions.onEdit(id)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function CalendarsScreen({ athleteName, feeds, hidden, today, actions, onShow, onBack }: Props): ReactNode {
+  const hint = actions
+    ? 'Paste the team’s calendar link once, and its games and practices stay up to date.'
+    : 'A parent can add the team’s calendar link here.';
+  return (
+    <Page title="Club Calendars" subtitle={athleteName} onBack={onBack}>
+      <ListBody
+        header={
+          <>
+            <View style={layout.cards}>
+              {feeds.length === 0 && <EmptyState title="No Calendars Yet" hint={hint} />}
+              {feeds.map((feed) => (
+                <FeedCard key={feed.id} feed={feed} today={today} actions={actions} />
+              ))}
+            </View>
+            {hidden.length > 0 && <Section isMinor title="Hidden Events" />}
+          </>
+        }
+        items={hidden}
+        keyOf={({ id }) => id}
+        render={(event) => (
+          <Row
+            isCard
+            title={eventHeading(event)}
+            detail={details(nearDate(event.day, today), eventTimes(event))}
+            end={<Button shape="pill" title="Show" label={`Show ${event.title}`} onPress={() => onShow(event.id)} />}
+          />
+        )}
+        action={actions && { title: 'Add Calendar', onPress: actions.onAdd }}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { ...layout.inline, flexWrap: 'wrap' } });

@@ -1,0 +1,81 @@
+import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
+import { shiftDay } from '@cleatbook/domain/days';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { Refusal } from '../http/refusal';
+import { readBook } from '../sync/read';
+import { createFeedFetcher } from './fetching';
+import { calendarRefusal } from './problems';
+import { type Range, readCalendar } from './reader';
+import { type DatedReading, storeReading } from './storing';
+import { feedLinks } from './tables';
+import { isoOf, wallIn } from './times';
+
+const DAYS_BACK = 365;
+const DAYS_AHEAD = 730;
+const PAUSE_MS = 10 * 60_000;
+
+type Source = { url?: string; text?: string };
+
+export interface Feeds {
+  read(familyId: string, source: Source, range?: Partial<Range>): Promise<DatedReading>;
+  /** As `read`, but a calendar with nothing in it is refused, so that it can delete nothing. */
+  readToStore(familyId: string, source: Source): Promise<DatedReading>;
+  /** A failure is stored as the calendar's `lastError`, and thrown. */
+  refresh(familyId: string, feedId: string): Promise<CalendarOutcome>;
+}
+
+const noSuchCalendar = (): Refusal => new Refusal(404, 'notFound', 'That calendar has been removed.');
+
+export function createFeeds(context: Context): Feeds {
+  const { db, pool } = context;
+  const fetchFeed = createFeedFetcher(context.feedPolicy);
+  /** Reading holds up this process, so a family whose calendar ran out the clock cannot do so again at once. */
+  const pausedUntil = new Map<string, number>();
+
+  const read: Feeds['read'] = async (familyId, { url, text = '' }, range = {}) => {
+    const family = (await readBook(pool, familyId, ['family'])).get('family', familyId);
+    const timeZone = family?.timeZone ?? 'UTC';
+    const calendar = url ? await fetchFeed(url) : text;
+    const now = context.now();
+    if (now < (pausedUntil.get(familyId) ?? 0))
+      throw new Refusal(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
+    const today = isoOf(wallIn(timeZone, now)).slice(0, 10);
+    const { from = shiftDay(today, -DAYS_BACK), to = shiftDay(today, DAYS_AHEAD) } = range;
+    try {
+      return { ...readCalendar(calendar, { from, to, timeZone }), now, timeZone };
+    } catch (error) {
+      if (error instanceof Refusal && error.code === 'tooIntricate') pausedUntil.set(familyId, now + PAUSE_MS);
+      throw error;
+    }
+  };
+
+  const readToStore: Feeds['readToStore'] = async (familyId, source) => {
+    const reading = await read(familyId, source);
+    if (reading.events.length > 0) return reading;
+    throw calendarRefusal(reading.unreadable.length > 0 ? 'damagedCalendar' : 'emptyCalendar');
+  };
+
+  const refresh: Feeds['refresh'] = async (familyId, feedId) => {
+    const [link] = await db
+      .select({ url: feedLinks.url })
+      .from(feedLinks)
+      .where(and(eq(feedLinks.familyId, familyId), eq(feedLinks.feedId, feedId)));
+    const reading =
+      link &&
+      (await readToStore(familyId, link).catch(async (error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+        const lastError = error.message;
+        await context.write(familyId, (write) => write.setServerFields('calendarFeed', feedId, { lastError }));
+        throw error;
+      }));
+    return context.write(familyId, async (write) => {
+      const feed = await write.get('calendarFeed', feedId);
+      if (!feed) throw noSuchCalendar();
+      if (!reading) throw calendarRefusal('noLink');
+      return storeReading(write, feed, reading);
+    });
+  };
+
+  return { read, readToStore, refresh };
+}

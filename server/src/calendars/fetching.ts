@@ -1,0 +1,43 @@
+import { CALENDAR_BYTE_LIMIT } from '@cleatbook/domain/calendars/calls';
+import { type AxiosError, create } from 'axios';
+import {
+  type RequestFilteringAgentOptions,
+  RequestFilteringHttpAgent,
+  RequestFilteringHttpsAgent,
+} from 'request-filtering-agent';
+import { type CalendarProblem, calendarRefusal } from './problems';
+
+/** Where feeds may be fetched from, and for how long. With nothing set: public addresses only, for 15 seconds. */
+export interface FeedPolicy extends RequestFilteringAgentOptions {
+  timeLimitMs?: number;
+}
+
+function problemIn({ code, message, response }: AxiosError): CalendarProblem {
+  const status = response?.status;
+  if (status === 401 || status === 403) return 'needsLogin';
+  if (status === 404 || status === 410) return 'linkGone';
+  if (code === 'ERR_CANCELED') return 'feedSlow';
+  if (message.includes('maxContentLength')) return 'calendarTooLarge';
+  return message.includes('is not allowed') ? 'notPublic' : 'feedUnreachable';
+}
+
+export function createFeedFetcher({ timeLimitMs = 15_000, ...addresses }: FeedPolicy = {}): (
+  url: string,
+) => Promise<string> {
+  // The agents check the address of every connection, after its name is resolved and on each redirect.
+  const http = create({
+    httpAgent: new RequestFilteringHttpAgent(addresses),
+    httpsAgent: new RequestFilteringHttpsAgent(addresses),
+    // Through a proxy, the only address that they saw would be the proxy's.
+    proxy: false,
+    maxRedirects: 5,
+    maxContentLength: CALENDAR_BYTE_LIMIT,
+    responseType: 'text',
+    headers: { Accept: 'text/calendar, */*;q=0.5', 'User-Agent': 'Cleatbook' },
+  });
+  return (url) =>
+    http.get<string>(url, { signal: AbortSignal.timeout(timeLimitMs) }).then(
+      ({ data }) => data,
+      (error: AxiosError) => Promise.reject(calendarRefusal(problemIn(error))),
+    );
+}

@@ -1,0 +1,32 @@
+import { CALENDAR_TOO_LARGE, EMPTY_CALENDAR } from '@cleatbook/domain/calendars/calls';
+import { Refusal } from '../http/refusal';
+
+export const OCCURRENCE_LIMIT = 10_000;
+export const FEED_LIMIT = 10;
+
+const MESSAGES = {
+  webPage:
+    'That is a web page, not a calendar. In the club’s app or site, look for Subscribe, Sync or Export, and copy that link.',
+  needsLogin:
+    'That link asks for a login. In the club’s app or site, look for Subscribe, Sync or Export, and copy that link.',
+  notCalendar: 'That is not a calendar. Use an iCalendar link or an .ics file.',
+  damagedCalendar: 'That calendar is damaged or cut short, so it can’t be read.',
+  emptyCalendar: EMPTY_CALENDAR,
+  calendarTooLarge: CALENDAR_TOO_LARGE,
+  tooManyEvents: `That calendar has too many events. The limit is ${OCCURRENCE_LIMIT.toLocaleString('en-US')}.`,
+  repeatsTooOften: 'That calendar has a rule that repeats every hour, minute or second, so it can’t be used.',
+  tooIntricate: 'That calendar’s repeat rules take too long to work out.',
+  notPublic: 'That link does not lead to a public address on the internet.',
+  linkGone: 'There is no calendar at that link. Ask the club for a new one.',
+  feedSlow: 'The club’s site took too long to answer. Try again later.',
+  feedUnreachable: 'Can’t reach the club’s site. Check the link, or try again later.',
+  tooManyCalendars: `An athlete can have up to ${FEED_LIMIT} calendars. Remove one first.`,
+  noLink: 'That calendar came from a file. Add a newer file to update it.',
+};
+
+export type CalendarProblem = keyof typeof MESSAGES;
+
+/** The wording is fixed, so that neither a link nor anything that a site answered can get into it. */
+export function calendarRefusal(problem: CalendarProblem): Refusal {
+  return new Refusal(422, problem, MESSAGES[problem]);
+}
