@@ -5,6 +5,7 @@ import type { FeedPolicy } from '@cleatbook/server/calendars/fetching';
 
 /** Lets a test server reach a mock feed by its number, and nothing else: not even the same one as `localhost`. */
 export const MOCK_FEEDS_ONLY: FeedPolicy = {
+  readLimitMs: 50_000,
   allowIPAddressList: ['127.0.0.1'],
   filter: (address, { host = address }) => host === '127.0.0.1',
 };

@@ -43,7 +43,7 @@ export function createFeeds(context: Context): Feeds {
     const today = isoOf(wallIn(timeZone, now)).slice(0, 10);
     const { from = shiftDay(today, -DAYS_BACK), to = shiftDay(today, DAYS_AHEAD) } = range;
     try {
-      return { ...readCalendar(calendar, { from, to, timeZone }), now, timeZone };
+      return { ...readCalendar(calendar, { from, to, timeZone }, context.feedPolicy?.readLimitMs), now, timeZone };
     } catch (error) {
       if (error instanceof Refusal && error.code === 'tooIntricate') pausedUntil.set(familyId, now + PAUSE_MS);
       throw error;

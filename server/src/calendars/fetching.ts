@@ -10,6 +10,8 @@ import { type CalendarProblem, calendarRefusal } from './problems';
 /** Where feeds may be fetched from, and for how long. With nothing set: public addresses only, for 15 seconds. */
 export interface FeedPolicy extends RequestFilteringAgentOptions {
   timeLimitMs?: number;
+  /** For working out what was fetched. */
+  readLimitMs?: number;
 }
 
 function problemIn({ code, message, response }: AxiosError): CalendarProblem {

@@ -133,7 +133,7 @@ test('a failed, empty or unreadable reply deletes nothing and says why, until on
   expect(await family.schedule()).toEqual(before);
 });
 
-test('the hourly job refreshes feeds, and a link is in no pull, job or log', async () => {
+test('the hourly job refreshes feeds, and a link is in no pull or log', async () => {
   const { family, feed, refresh } = await subscribed();
   await refresh((response) => response.destroy());
   feed.reply = SEASON.replace('0320', '0321');
