@@ -1,23 +1,41 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { choice, day, flag, line, prose, recordId } from '../records/fields';
+import { choice, day, flag, line, prose, recordId, whole } from '../records/fields';
+import { readLink } from './links';
+import { tidyTags } from './tags';
+
+const TAG_LIMIT = 20;
+
+const link = z
+  .string('Link must be text.')
+  .overwrite((typed) => readLink(typed).url ?? typed)
+  .refine((typed) => readLink(typed).url, { error: ({ input }) => readLink(String(input)).problem });
 
 export const video = {
-  fields: z.object({
-    athleteId: recordId,
-    kind: choice('Kind', ['training', 'game']),
-    source: choice('Source', ['link', 'upload']),
-    url: z
-      .url({ protocol: /^https?$/, normalize: true })
-      .max(2000)
-      .nullish(),
-    title: line('Title'),
-    date: day('Date'),
-    tags: z.array(line('Tag', 30)).max(20).default([]),
-    notes: prose('Notes'),
-    highlight: flag('Highlight'),
-    gameId: recordId.nullish(),
-  }),
+  fields: z
+    .object({
+      athleteId: recordId,
+      kind: choice('Kind', ['training', 'game']),
+      source: choice('Source', ['link', 'upload']),
+      url: link.nullish(),
+      title: line('Title'),
+      date: day('Date'),
+      tags: z
+        .array(line('A tag', 30), 'Tags must be a list.')
+        .overwrite(tidyTags)
+        .max(TAG_LIMIT, `A video can have up to ${TAG_LIMIT} tags.`)
+        .default([]),
+      notes: prose('Notes'),
+      highlight: flag('Highlight'),
+      gameId: recordId.nullish(),
+      durationSec: whole('Length', 0, 1_000_000).nullish(),
+      /** No phone is expected to send the clip, as when the video came from an export. */
+      clipMissing: z.boolean().nullish(),
+    })
+    .refine(({ source, url }) => source !== 'link' || url != null, {
+      path: ['url'],
+      error: 'Link is required.',
+    }),
   serverFields: z.object({ storageKey: z.string(), uploadState: z.enum(['pending', 'done']) }),
   parents: { athleteId: 'athlete' },
   links: { gameId: 'gameReview' },

@@ -1,5 +1,103 @@
-import type { Context, Subject } from '../context';
+import type { ServerResponse } from 'node:http';
+import { recordId } from '@cleatbook/domain/records/fields';
+import { clipCheckReply, uploadReply } from '@cleatbook/domain/videos/clips';
+import multipart from '@fastify/multipart';
+import send from '@fastify/send';
+import { z } from 'zod';
+import type { Api, Context, Subject } from '../context';
+import { Refusal } from '../http/refusal';
+import { ClipFolder } from './folder';
+import { receiveFile } from './receive';
+import { notArrived } from './refusals';
+import { ClipStore } from './store';
 
-export function videoSubject(_context: Context): Subject {
-  return { routes() {} };
+/** The most that a multipart body adds round its file. */
+const FRAMING_BYTES = 16 * 1024;
+
+const params = z.object({ id: recordId });
+const checkBody = z.object({ bytes: z.int('bytes must be the size of the clip.').min(0) });
+const familyJob = z.object({ familyId: z.uuid() });
+
+/** A slow upload or a paused player would hold up a shutdown for as long as it liked. Both try again by themselves. */
+function endTransfersOnClose(api: Api): void {
+  const transfers = new Set<ServerResponse>();
+  api.addHook('onRequest', async (_request, { raw }) => {
+    if (!raw.destroyed) transfers.add(raw.once('close', () => transfers.delete(raw)));
+  });
+  api.addHook('preClose', async () => transfers.forEach((transfer) => transfer.destroy()));
+}
+
+export function videoSubject(context: Context): Subject {
+  const folder = new ClipFolder(context.settings.CLIP_DIR);
+  const clips = new ClipStore(context, folder);
+  return {
+    async routes(api) {
+      await api.register(multipart);
+      endTransfersOnClose(api);
+
+      api.post(
+        '/videos/:id/check',
+        {
+          schema: {
+            summary: 'Ask whether a clip is still wanted and would fit, before sending it',
+            params,
+            body: checkBody,
+            response: { 200: clipCheckReply },
+          },
+        },
+        async ({ caller: { familyId }, params: { id }, body }) => {
+          const storageKey = await clips.find(familyId, id);
+          if (!storageKey) await clips.checkRoom(familyId, body.bytes);
+          return { storageKey };
+        },
+      );
+
+      api.post(
+        '/videos/:id/upload',
+        {
+          schema: {
+            summary: 'Send a video’s clip, as the multipart field "file"',
+            params,
+            response: { 200: uploadReply },
+          },
+        },
+        async (request) => {
+          const [{ familyId }, { id }] = [request.caller, request.params];
+          const storageKey = await clips.find(familyId, id);
+          if (storageKey) return { storageKey };
+          await clips.checkRoom(familyId, Number(request.headers['content-length'] ?? 0) - FRAMING_BYTES);
+          return { storageKey: await clips.add(familyId, id, (path) => receiveFile(request, path)) };
+        },
+      );
+
+      api.get(
+        '/videos/:id/stream',
+        { compress: false, schema: { summary: 'Play a clip, with Range', params } },
+        async (request, reply) => {
+          const { familyId } = request.caller;
+          const storageKey = await clips.find(familyId, request.params.id);
+          if (!storageKey) throw notArrived();
+          const sent = await send(request.raw, `/${storageKey}`, {
+            root: folder.ofFamily(familyId),
+            cacheControl: false,
+          });
+          if (sent.type !== 'error') return reply.status(sent.statusCode).headers(sent.headers).send(sent.stream);
+          if (sent.statusCode >= 500) throw sent.metadata.error;
+          const range = sent.headers['Content-Range'];
+          throw new Refusal(
+            sent.statusCode,
+            'invalid',
+            'The clip has no such part.',
+            range ? { 'content-range': range } : {},
+          );
+        },
+      );
+    },
+    afterWrite: (write, records) => clips.follow(write, records),
+    tasks: {
+      eraseFamilyClips: (payload) => folder.removeFamily(familyJob.parse(payload).familyId),
+      sweepClips: () => clips.sweep(),
+    },
+    cron: [{ task: 'sweepClips', match: '*/10 * * * *', options: { backfillPeriod: 0, maxAttempts: 1 } }],
+  };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, text } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
 import { recordTable } from '../db/record-table';
 
 export const videos = recordTable('videos', {
@@ -13,6 +13,8 @@ export const videos = recordTable('videos', {
   notes: text(),
   highlight: boolean(),
   gameId: text(),
+  durationSec: integer(),
+  clipMissing: boolean(),
   storageKey: text(),
   uploadState: text().generatedAlwaysAs(
     sql`case when source = 'upload' then case when storage_key is null then 'pending' else 'done' end end`,
