@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { compressor } from './src/services/phone/compressor';
 import { phoneServices } from './src/services/phone/services';
 import { createApp } from './src/shell/create-app';
 
 const { serverUrl } = Constants.expoConfig?.extra as { serverUrl: string };
 
-registerRootComponent(createApp(phoneServices(serverUrl)));
+registerRootComponent(createApp(phoneServices(serverUrl, compressor)));

@@ -3,5 +3,7 @@ import { createApp } from '@cleatbook/mobile/src/shell/create-app';
 import Constants from 'expo-constants';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const serverUrl = `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`;
 
-export const App = createApp(phoneServices(`http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`));
+// Expo Go has no compressor, so a clip goes as it is.
+export const App = createApp(phoneServices(serverUrl, async (uri) => uri));

@@ -10,6 +10,11 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() } }));
+jest.mock('expo-video', () => {
+  const player = { status: 'idle', playbackRate: 1, pause: jest.fn(), addListener: () => ({ remove() {} }) };
+  return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player), createVideoPlayer: jest.fn() };
+});
 
 // A build writes the app's configuration into the binary.
 jest.mock('expo-constants', () => {

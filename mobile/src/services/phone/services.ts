@@ -4,14 +4,15 @@ import { device } from './device';
 import { MomentPicker } from './MomentPicker';
 import { reminders } from './reminders';
 import { lock } from './lock';
-import { clips } from './clips';
+import { type Compressor, createClips } from './clips';
 import { links } from './links';
 import { composers } from './composers';
 import { pdf } from './pdf';
 import { sharing } from './sharing';
 import { tokenStore } from './token-store';
 
-export function phoneServices(serverUrl: string): Services {
+/** The compressor is handed in because Expo Go cannot load it. */
+export function phoneServices(serverUrl: string, compressor: Compressor): Services {
   return {
     serverUrl,
     storage: AsyncStorage,
@@ -21,7 +22,7 @@ export function phoneServices(serverUrl: string): Services {
     pdf,
     composers,
     links,
-    clips,
+    clips: createClips(compressor),
     lock,
     reminders,
     MomentPicker,

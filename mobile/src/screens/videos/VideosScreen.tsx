@@ -1,0 +1,79 @@
+import { filterVideos, NO_FILTER, tagsIn, type Video, type VideoFilter } from '@cleatbook/domain/videos/library';
+import { counted } from '@cleatbook/domain/words';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { ListBody } from '../../ui/Body';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { layout } from '../../ui/theme';
+import { TileRow, useTileRows } from './TileRow';
+import { VideoFilters } from './VideoFilters';
+
+const FILTER_DELAY_MS = 120;
+
+interface Props {
+  summary: ReactNode;
+  videos: readonly Video[];
+  renderTile(video: Video): ReactNode;
+  onAdd(): void;
+}
+
+/** A tag whose last video has gone has no chip left to turn it off, so it no longer counts. */
+function among(videos: readonly Video[], filter: VideoFilter): VideoFilter {
+  return { ...filter, tags: filter.tags.filter((tag) => tagsIn(videos).includes(tag)) };
+}
+
+export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): ReactNode {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [settled] = useDebounce(filter, FILTER_DELAY_MS);
+  const shown = useMemo(() => filterVideos(videos, among(videos, settled)), [videos, settled]);
+  const showAll = (): void => setFilter(NO_FILTER);
+  // A filter would hide the new video, as if it had not been saved.
+  const add = (): void => {
+    showAll();
+    onAdd();
+  };
+  return (
+    <ListBody
+      items={useTileRows(shown)}
+      keyOf={(row) => row.key}
+      render={(row) => <TileRow row={row} renderTile={renderTile} />}
+      header={
+        <>
+          {summary}
+          {videos.length > 0 && (
+            <VideoFilters
+              filter={among(videos, filter)}
+              tags={tagsIn(videos)}
+              videoCount={videos.length}
+              onChange={setFilter}
+            />
+          )}
+        </>
+      }
+      empty={
+        videos.length > 0 ? (
+          <EmptyState title="No Videos Match" hint="Turn off a filter to see more." />
+        ) : (
+          <EmptyState
+            title="No Videos Yet"
+            hint="Add a clip from this phone, or a link to YouTube, Vimeo or any other site."
+          />
+        )
+      }
+      footer={
+        shown.length < videos.length && (
+          <View style={layout.center}>
+            <Button
+              shape="pill"
+              title={`Show ${counted(videos.length - shown.length, 'Hidden Video')}`}
+              onPress={showAll}
+            />
+          </View>
+        )
+      }
+      action={{ title: 'Add Video', onPress: add }}
+    />
+  );
+}

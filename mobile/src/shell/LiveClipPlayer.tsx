@@ -1,0 +1,29 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useServices } from '../hooks/context';
+import { ClipPlayer } from '../screens/videos/ClipPlayer';
+import type { ClipAddress, ClipPlace } from '../services/clips';
+import { Notice } from '../ui/Notice';
+
+export function LiveClipPlayer({ place }: { place: ClipPlace }): ReactNode {
+  const { clips } = useServices();
+  const isInFront = useIsFocused();
+  const [tries, setTries] = useState(0);
+  const [source, setSource] = useState<ClipAddress | 'failed'>();
+  useEffect(() => void clips.source(place).then(setSource, () => setSource('failed')), [clips, place, tries]);
+
+  const tryAgain = (): void => {
+    setSource(undefined);
+    setTries(tries + 1);
+  };
+  const text =
+    typeof place === 'string'
+      ? 'Can’t play this clip.'
+      : 'Can’t play this clip. It is not on this phone, so it needs a connection.';
+  const failure = <Notice isError text={text} action={{ title: 'Try Again', onPress: tryAgain }} />;
+  return source === 'failed' ? (
+    failure
+  ) : (
+    <ClipPlayer key={source?.uri} source={source} isInFront={isInFront} failure={failure} />
+  );
+}
