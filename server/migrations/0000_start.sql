@@ -363,6 +363,8 @@ CREATE TABLE "videos" (
 	"notes" text,
 	"highlight" boolean,
 	"game_id" text,
+	"duration_sec" integer,
+	"clip_missing" boolean,
 	"storage_key" text,
 	"upload_state" text GENERATED ALWAYS AS (case when source = 'upload' then case when storage_key is null then 'pending' else 'done' end end) STORED,
 	CONSTRAINT "videos_family_id_id_pk" PRIMARY KEY("family_id","id")
