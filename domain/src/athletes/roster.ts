@@ -1,7 +1,8 @@
-import type { Day } from '../days';
+import { type Day, weekDays } from '../days';
 import { cached, compareText } from '../lists';
 import type { Book } from '../records/book';
 import type { Live } from '../records/registry';
+import { logsOn } from '../today/logging';
 
 const inOrderAdded = cached((athletes: readonly Live<'athlete'>[]) =>
   [...athletes].sort((a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id)),
@@ -32,4 +33,14 @@ export function lastActivity(book: Book, athleteId: string, today: Day): Activit
     consider(date, updatedAt, () => 'Played a game');
   for (const { date, updatedAt } of book.list('video', athleteId)) consider(date, updatedAt, () => 'Added a video');
   return last && { what: last.what, day: last.day };
+}
+
+export interface ActivityDay {
+  day: Day;
+  isActive: boolean;
+}
+
+/** This week's days, and which of them have a workout or a game. */
+export function weekActivity(book: Book, athleteId: string, today: Day): ActivityDay[] {
+  return weekDays(today).map((day) => ({ day, isActive: logsOn(book, athleteId, day).length > 0 }));
 }

@@ -61,6 +61,11 @@ export function goalStandings(book: Book, athleteId: string | undefined, day: Da
   return soonestFirst(book.list('goal', athleteId)).map((goal) => goalStanding(book, goal, day));
 }
 
+/** Still being worked on. */
+export function isOpen({ status }: GoalStanding): boolean {
+  return status === 'active' || status === 'overdue';
+}
+
 /** "50%" */
 export function formatProgress(progress: number): string {
   return `${Math.round(progress * 100)}%`;

@@ -25,10 +25,12 @@ export const goal = {
   links: { skillId: 'skill' },
 } as const satisfies RecordDefinition;
 
+export const STEP_LIMIT = 200;
+
 export const actionStep = {
   fields: z.object({
     goalId: recordId,
-    text: line('Step', 200),
+    text: line('Step', STEP_LIMIT),
     done: flag('Done'),
     order: whole('Order', 0, 1_000_000),
   }),

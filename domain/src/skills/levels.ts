@@ -56,6 +56,10 @@ const byCategory = cached((skills: readonly Live<'skill'>[]) =>
   ),
 );
 
+export function mean(stars: readonly number[]): number | undefined {
+  return stars.length ? stars.reduce((sum, value) => sum + value) / stars.length : undefined;
+}
+
 export function categoryLevels(book: Book, athleteId: string): CategoryLevel[] {
   return SKILL_CATEGORIES.map((category) => {
     const skills = (byCategory(book.list('skill')).get(category) ?? []).map((skill) => {
@@ -63,9 +67,12 @@ export function categoryLevels(book: Book, athleteId: string): CategoryLevel[] {
       return { skill, stars: latest?.stars, change: latest && before ? latest.stars - before.stars : 0 };
     });
     const stars = skills.flatMap((level) => level.stars ?? []);
-    const average = stars.length ? stars.reduce((sum, value) => sum + value) / stars.length : undefined;
-    return { category, skills, rated: stars.length, average };
+    return { category, skills, rated: stars.length, average: mean(stars) };
   });
+}
+
+export function levelOf(levels: readonly CategoryLevel[], skillId: string | null | undefined): SkillLevel | undefined {
+  return levels.flatMap(({ skills }) => skills).find(({ skill }) => skill.id === skillId);
 }
 
 export function formatAverage(average: number | undefined): string {
