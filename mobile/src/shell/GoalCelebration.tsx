@@ -1,5 +1,40 @@
-import type { ReactNode } from 'react';
+import { goalStandings } from '@cleatbook/domain/goals/progress';
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useToday } from '../hooks/clock';
+import { useSession } from '../hooks/context';
+import { useBook, useLocalValue } from '../hooks/records';
+import { AchievedPanel } from '../screens/plan/AchievedPanel';
+import type { LocalValue } from '../state/archive';
+import { LAST_SYNC_AT } from '../state/sync';
 
+/** For each goal that this phone has seen, whether its celebration is over. */
+const CELEBRATED: LocalValue<Record<string, boolean>> = { name: 'celebratedGoals', fallback: {} };
+
+/** Celebrates a goal once on each phone. One that was achieved before it got here is old news. */
 export function GoalCelebration(): ReactNode {
-  return null;
+  const { archive } = useSession();
+  const book = useBook();
+  const standings = goalStandings(book, undefined, useToday());
+  const [celebrated, setCelebrated] = useLocalValue(CELEBRATED);
+  // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
+  const hasEverything = useStore(archive.state, () => !!archive.get(LAST_SYNC_AT));
+  useEffect(() => {
+    const arrivals = standings
+      .filter(({ goal }) => celebrated[goal.id] === undefined)
+      .map(({ goal, status }) => [goal.id, status === 'achieved']);
+    if (hasEverything && arrivals.length > 0) setCelebrated({ ...celebrated, ...Object.fromEntries(arrivals) });
+  });
+
+  const standing = standings.find(({ goal, status }) => status === 'achieved' && celebrated[goal.id] === false);
+  if (!standing) return null;
+  const { id, athleteId } = standing.goal;
+  return (
+    <AchievedPanel
+      key={id}
+      standing={standing}
+      athleteName={book.get('athlete', athleteId)?.name}
+      onClose={() => setCelebrated({ ...celebrated, [id]: true })}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { lastActivity, roster } from '@cleatbook/domain/athletes/roster';
+import { lastActivity, roster, weekActivity } from '@cleatbook/domain/athletes/roster';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useToday } from '../../hooks/clock';
@@ -8,6 +8,7 @@ import { useBook, useFamily } from '../../hooks/records';
 import { useSyncStatus } from '../../hooks/sync-status';
 import { AthletesScreen } from '../../screens/athletes/AthletesScreen';
 import { Founding } from '../../shell/Founding';
+import { Today } from '../../shell/Today';
 
 export default function AthletesRoute(): ReactNode {
   const founded = useStore(usePhone().state, (state) => state.founded);
@@ -18,7 +19,12 @@ export default function AthletesRoute(): ReactNode {
   if (founded) return <Founding founded={founded} />;
   return (
     <AthletesScreen
-      cards={roster(book).map((athlete) => ({ athlete, activity: lastActivity(book, athlete.id, today) }))}
+      agenda={<Today />}
+      cards={roster(book).map((athlete) => ({
+        athlete,
+        activity: lastActivity(book, athlete.id, today),
+        week: weekActivity(book, athlete.id, today),
+      }))}
       today={today}
       status={status}
       isLoading={!family}

@@ -1,5 +1,5 @@
 import { ageOn } from '@cleatbook/domain/athletes/age';
-import type { Activity } from '@cleatbook/domain/athletes/roster';
+import type { Activity, ActivityDay } from '@cleatbook/domain/athletes/roster';
 import type { Day } from '@cleatbook/domain/days';
 import type { Live } from '@cleatbook/domain/records/registry';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -11,10 +11,12 @@ import { Icon } from '../../ui/Icon';
 import { SyncBadge, type SyncStatus } from '../../ui/SyncBadge';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
+import { ActivityDots } from './ActivityDots';
 
 export interface AthleteFacts {
   athlete: Live<'athlete'>;
   activity: Activity | undefined;
+  week: readonly ActivityDay[];
 }
 
 interface Props extends AthleteFacts {
@@ -23,22 +25,28 @@ interface Props extends AthleteFacts {
   onPress(): void;
 }
 
-export function AthleteCard({ athlete, activity, today, status, onPress }: Props): ReactNode {
+export function AthleteCard({ athlete, activity, week, today, status, onPress }: Props): ReactNode {
   const age = ageOn(today, athlete.birthYear);
   return (
-    <Card onPress={onPress} style={layout.inline}>
-      <View style={[layout.fill, layout.lines]}>
-        <Text variant="heading" numberOfLines={2}>
-          {athlete.name}
-        </Text>
+    <Card onPress={onPress} style={layout.cards}>
+      <View style={layout.lines}>
+        <View style={layout.inline}>
+          <View style={[layout.fill, layout.lines]}>
+            <Text variant="heading" numberOfLines={2}>
+              {athlete.name}
+            </Text>
+            <Text variant="detail" tone="muted">
+              {details(age < 0 ? `Born ${athlete.birthYear}` : `Age ${age}`, athlete.position)}
+            </Text>
+          </View>
+          <SyncBadge status={status} />
+          <Icon glyph={ChevronRight} tone="muted" />
+        </View>
         <Text variant="detail" tone="muted">
-          {details(age < 0 ? `Born ${athlete.birthYear}` : `Age ${age}`, athlete.position)}
-          {'\n'}
           {activity ? `${activity.what} ${pastDate(activity.day, today)}` : 'No activity yet'}
         </Text>
       </View>
-      <SyncBadge status={status} />
-      <Icon glyph={ChevronRight} tone="muted" />
+      <ActivityDots week={week} today={today} />
     </Card>
   );
 }

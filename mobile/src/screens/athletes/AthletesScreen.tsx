@@ -11,6 +11,8 @@ import { layout } from '../../ui/theme';
 import { AthleteCard, type AthleteFacts } from './AthleteCard';
 
 interface Props {
+  /** The family's day, above the cards. */
+  agenda: ReactNode;
   cards: readonly AthleteFacts[];
   today: Day;
   status: SyncStatus;
@@ -21,7 +23,16 @@ interface Props {
   onSettings(): void;
 }
 
-export function AthletesScreen({ cards, today, status, isLoading, onOpen, onAdd, onSettings }: Props): ReactNode {
+export function AthletesScreen({
+  agenda,
+  cards,
+  today,
+  status,
+  isLoading,
+  onOpen,
+  onAdd,
+  onSettings,
+}: Props): ReactNode {
   const empty = isLoading ? (
     <EmptyState isLoading title="Getting Your Family’s Data" hint="This needs a connection the first time." />
   ) : (
@@ -30,6 +41,7 @@ export function AthletesScreen({ cards, today, status, isLoading, onOpen, onAdd,
   return (
     <Page title="Athletes" end={<RoundButton icon={Settings} label="Settings" onPress={() => onSettings()} />}>
       <ScrollBody action={{ title: 'Add Athlete', onPress: onAdd }}>
+        {agenda}
         <View style={layout.cards}>
           {cards.length === 0 && empty}
           {cards.map((facts) => (

@@ -1,12 +1,11 @@
 import type { CategoryLevel, SkillLevel } from '@cleatbook/domain/skills/levels';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../ui/Card';
+import { Disclosure } from '../../ui/Disclosure';
 import { Icon } from '../../ui/Icon';
 import { useMetrics } from '../../ui/metrics';
 import { Press } from '../../ui/Press';
@@ -42,32 +41,22 @@ interface Props {
   level: CategoryLevel;
   isOpen: boolean;
   onToggle(): void;
-  onRate(skillId: string): void;
-  onAddSkill(): void;
+  onPick(level: SkillLevel): void;
+  onAddSkill?(): void;
 }
 
 export function CategoryCard({
   level: { category, skills, rated },
   isOpen,
   onToggle,
-  onRate,
+  onPick,
   onAddSkill,
 }: Props): ReactNode {
-  const tally = `${rated} of ${skills.length} rated`;
   return (
     <RowGroup>
-      <Press label={`${category}, ${tally}`} aria-expanded={isOpen} onPress={onToggle} style={styles.head}>
-        <View style={[layout.fill, layout.spread]}>
-          <Text variant="heading">{category}</Text>
-          <Text variant="detail" tone="muted">
-            {tally}
-          </Text>
-        </View>
-        <Icon glyph={isOpen ? ChevronDown : ChevronRight} tone="muted" />
-      </Press>
-      {isOpen &&
-        skills.map((level) => <SkillRow key={level.skill.id} level={level} onPress={() => onRate(level.skill.id)} />)}
-      {isOpen && (
+      <Disclosure title={category} tally={`${rated} of ${skills.length} rated`} isOpen={isOpen} onToggle={onToggle} />
+      {isOpen && skills.map((level) => <SkillRow key={level.skill.id} level={level} onPress={() => onPick(level)} />)}
+      {isOpen && onAddSkill && (
         <Press label={`Add Skill to ${category}`} onPress={onAddSkill} style={[styles.row, layout.inline]}>
           <Icon glyph={Plus} tone="muted" size={ARROW} />
           <Text tone="muted">Add Skill</Text>
@@ -78,7 +67,6 @@ export function CategoryCard({
 }
 
 const styles = StyleSheet.create({
-  head: { ...layout.inline, minHeight: size.action, paddingVertical: space.tight },
   row: { minHeight: size.target, paddingVertical: space.tight },
   arrow: { width: ARROW },
 });

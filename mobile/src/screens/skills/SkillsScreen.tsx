@@ -3,6 +3,7 @@ import type { SkillCategory } from '@cleatbook/domain/skills/records';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { ScrollBody } from '../../ui/Body';
+import { Row } from '../../ui/Row';
 import { layout } from '../../ui/theme';
 import { CategoryCard } from './CategoryCard';
 
@@ -14,9 +15,11 @@ interface Props {
   onShown(): void;
   onRate(skillId: string): void;
   onAddSkill(category: SkillCategory): void;
+  onAssess(): void;
+  onOpenProgress(): void;
 }
 
-export function SkillsScreen({ summary, levels, wanted, onShown, onRate, onAddSkill }: Props): ReactNode {
+export function SkillsScreen({ summary, levels, wanted, onShown, ...on }: Props): ReactNode {
   const [expanded, setExpanded] = useState<readonly SkillCategory[]>([]);
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -34,18 +37,21 @@ export function SkillsScreen({ summary, levels, wanted, onShown, onRate, onAddSk
   const toggle = (category: SkillCategory): void =>
     setExpanded(expanded.includes(category) ? expanded.filter((other) => other !== category) : [...expanded, category]);
   return (
-    <ScrollBody ref={scroll}>
+    <ScrollBody ref={scroll} action={{ title: 'Assess Skills', onPress: on.onAssess }}>
       <View ref={content} collapsable={false} style={layout.sections}>
         {summary}
         <View style={layout.cards}>
+          {levels.some(({ rated }) => rated > 0) && (
+            <Row isCard title="Progress" value="Then and now" onPress={on.onOpenProgress} />
+          )}
           {levels.map((level) => (
             <View key={level.category} ref={level.category === wanted ? wantedCard : undefined} collapsable={false}>
               <CategoryCard
                 level={level}
                 isOpen={expanded.includes(level.category)}
                 onToggle={() => toggle(level.category)}
-                onRate={onRate}
-                onAddSkill={() => onAddSkill(level.category)}
+                onPick={({ skill }) => on.onRate(skill.id)}
+                onAddSkill={() => on.onAddSkill(level.category)}
               />
             </View>
           ))}

@@ -19,6 +19,8 @@ export default function SkillsRoute(): ReactNode {
       onShown={() => navigation.setParams({ category: undefined })}
       onRate={(skillId) => open('/rating', { athleteId: athlete.id, skillId })}
       onAddSkill={(chosen) => open('/skill', { category: chosen })}
+      onAssess={() => open('/assess', { athleteId: athlete.id })}
+      onOpenProgress={() => open('/progress', { athleteId: athlete.id })}
     />
   );
 }

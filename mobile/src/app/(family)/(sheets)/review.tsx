@@ -1,0 +1,38 @@
+import { gameReview } from '@cleatbook/domain/games/records';
+import { findOccurrence } from '@cleatbook/domain/schedule/occurrences';
+import { newReview } from '@cleatbook/domain/today/logging';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../hooks/clock';
+import { useSession } from '../../../hooks/context';
+import { useEditor } from '../../../hooks/editor';
+import { useIsParent } from '../../../hooks/records';
+import { ReviewForm } from '../../../screens/games/ReviewForm';
+import { GameVideos } from '../../../shell/GameVideos';
+import { Gone } from '../../../ui/Gone';
+
+export default function ReviewRoute(): ReactNode {
+  const { id, athleteId, eventId } = useLocalSearchParams<{ id?: string; athleteId: string; eventId?: string }>();
+  const { records, replica } = useSession();
+  const isParent = useIsParent();
+  const game = eventId ? findOccurrence(replica.book, athleteId, eventId) : undefined;
+  const defaults = newReview(athleteId, useToday(), game);
+  const editor = useEditor('gameReview', { noun: 'Review', id, derivedId: game?.id, defaults });
+  if (!editor) return <Gone />;
+
+  const onSave: typeof editor.onSave = (values, changes) => {
+    // The offer goes in first, beneath any edit. If its 0–0 is left alone, a score typed on another phone still wins.
+    const { minutesPlayed, rating } = values;
+    const offered = gameReview.fields.safeParse({ ...editor.initial, minutesPlayed, rating }).data;
+    if (editor.isNew && offered?.eventId && !replica.book.get('gameReview', editor.id))
+      records.save('gameReview', editor.id, offered, { isPrefilled: true });
+    return editor.onSave(values, changes);
+  };
+  return (
+    <ReviewForm
+      editor={{ ...editor, onSave }}
+      startsWithReflection={!isParent && !editor.isNew}
+      videos={!editor.isNew && <GameVideos athleteId={editor.initial.athleteId ?? athleteId} gameId={editor.id} />}
+    />
+  );
+}

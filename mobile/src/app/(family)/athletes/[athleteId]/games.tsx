@@ -1,0 +1,21 @@
+import { seasons } from '@cleatbook/domain/games/seasons';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../../hooks/clock';
+import { useDashboard } from '../../../../hooks/dashboard';
+import { open } from '../../../../hooks/navigation';
+import { useBook, useRemove } from '../../../../hooks/records';
+import { GamesScreen } from '../../../../screens/games/GamesScreen';
+
+export default function GamesRoute(): ReactNode {
+  const { athlete, summary } = useDashboard();
+  return (
+    <GamesScreen
+      summary={summary}
+      seasons={seasons(useBook(), athlete.id)}
+      today={useToday()}
+      onAdd={() => open('/review', { athleteId: athlete.id })}
+      onOpen={(id) => open('/review', { id })}
+      onDelete={useRemove('gameReview', 'Review')}
+    />
+  );
+}

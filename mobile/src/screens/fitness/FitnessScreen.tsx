@@ -1,0 +1,63 @@
+import type { Day } from '@cleatbook/domain/days';
+import type { Unit } from '@cleatbook/domain/fitness/distance';
+import type { TrainingLoad } from '@cleatbook/domain/fitness/load';
+import { chartedWeeks, type Week } from '@cleatbook/domain/fitness/weeks';
+import { cached } from '@cleatbook/domain/lists';
+import type { ReactNode } from 'react';
+import { ListBody } from '../../ui/Body';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { shortDate } from '../../ui/format';
+import { GroupHeading } from '../../ui/GroupHeading';
+import { layout } from '../../ui/theme';
+import { LoadSummary } from './LoadSummary';
+import { WeekBars } from './WeekBars';
+import { WorkoutRow } from './WorkoutRow';
+
+interface Props {
+  summary: ReactNode;
+  weeks: readonly Week[];
+  load: TrainingLoad;
+  unit: Unit;
+  today: Day;
+  onAdd(): void;
+  onOpen(id: string): void;
+  onDelete(id: string): void;
+}
+
+const rowsOf = cached((weeks: readonly Week[]) => weeks.flatMap((week) => [week, ...week.workouts]));
+
+export function FitnessScreen({ summary, weeks, load, onAdd, ...shared }: Props): ReactNode {
+  const charted = chartedWeeks(weeks, shared.today);
+  const titleOf = ({ start }: Week): string => {
+    if (start === charted.at(-1)?.start) return 'This Week';
+    return start === charted.at(-2)?.start ? 'Last Week' : `Week of ${shortDate(start, shared.today)}`;
+  };
+  return (
+    <ListBody
+      items={rowsOf(weeks)}
+      keyOf={(row) => ('id' in row ? row.id : row.start)}
+      getItemType={(row) => ('id' in row ? 'workout' : 'week')}
+      render={(row) =>
+        'id' in row ? (
+          <WorkoutRow workout={row} {...shared} />
+        ) : (
+          <GroupHeading title={titleOf(row)} total={`${row.minutes} min`} />
+        )
+      }
+      header={
+        <>
+          {summary}
+          {(weeks.length > 0 || load.hours > 0) && (
+            <Card style={layout.cards}>
+              <WeekBars weeks={charted} />
+              <LoadSummary load={load} />
+            </Card>
+          )}
+        </>
+      }
+      empty={<EmptyState title="No Workouts Yet" hint="Add a run, a stretch or a practice to see the weeks add up." />}
+      action={{ title: 'Add Workout', onPress: onAdd }}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { Day } from '@cleatbook/domain/days';
+import { formatDistance, type Unit } from '@cleatbook/domain/fitness/distance';
+import type { Live } from '@cleatbook/domain/records/registry';
+import { counted } from '@cleatbook/domain/words';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { details, nearDate } from '../../ui/format';
+import { useMetrics } from '../../ui/metrics';
+import { OtherVersionMark } from '../../ui/OtherVersionMark';
+import { Disc } from '../../ui/RoundButton';
+import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+import { WORKOUT_ICONS } from './categories';
+
+interface Props {
+  workout: Live<'workout'>;
+  unit: Unit;
+  today: Day;
+  onOpen(id: string): void;
+  onDelete(id: string): void;
+}
+
+function repetitions({ sets, reps }: Live<'workout'>): string | undefined {
+  if (sets) return reps ? `${sets} × ${reps}` : counted(sets, 'set');
+  return reps ? counted(reps, 'rep') : undefined;
+}
+
+export function WorkoutRow({ workout, unit, today, onOpen, onDelete }: Props): ReactNode {
+  const { isLargeType } = useMetrics();
+  const { id, title, distanceKm } = workout;
+  return (
+    <SwipeToDelete id={id} label={`Delete ${title}`} onDelete={() => onDelete(id)}>
+      <Card onPress={() => onOpen(id)} style={layout.row}>
+        {!isLargeType && <Disc icon={WORKOUT_ICONS[workout.category]} />}
+        <View style={layout.fill}>
+          <View style={layout.spread}>
+            <Text variant="strong" numberOfLines={2} style={layout.shrink}>
+              {title}
+            </Text>
+            <Text variant="detail" tone="muted">
+              {nearDate(workout.date, today)}
+            </Text>
+          </View>
+          <Text variant="detail" tone="muted">
+            {details(
+              `${workout.durationMin} min`,
+              !!distanceKm && formatDistance(distanceKm, unit),
+              repetitions(workout),
+              `Intensity\u00A0${workout.intensity}`,
+            )}
+          </Text>
+          <OtherVersionMark record={workout} />
+        </View>
+      </Card>
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Day } from '@cleatbook/domain/days';
+import { opponentLine, resultLine, resultOf, scoreLine } from '@cleatbook/domain/games/results';
+import type { Live } from '@cleatbook/domain/records/registry';
+import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
+import { counted } from '@cleatbook/domain/words';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { details, shortDate } from '../../ui/format';
+import { useMetrics } from '../../ui/metrics';
+import { OtherVersionMark } from '../../ui/OtherVersionMark';
+import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+
+interface Props {
+  game: Live<'gameReview'>;
+  today: Day;
+  onOpen(id: string): void;
+  onDelete(id: string): void;
+}
+
+export function GameRow({ game, today, onOpen, onDelete }: Props): ReactNode {
+  const { isLargeType } = useMetrics();
+  const { id, goals, assists, rating } = game;
+  const opponent = opponentLine(game);
+  const facts = details(
+    shortDate(game.date, today),
+    `${game.minutesPlayed} min`,
+    goals > 0 && counted(goals, 'goal'),
+    assists > 0 && counted(assists, 'assist'),
+  );
+  const spoken = details(
+    opponent,
+    resultLine(game),
+    facts,
+    `Rated ${rating} of 10`,
+    hasOtherVersions(game) && 'Has another version',
+  );
+  return (
+    <SwipeToDelete id={id} label={`Delete the game ${opponent}`} onDelete={() => onDelete(id)}>
+      <Card label={spoken} onPress={() => onOpen(id)} style={layout.lines}>
+        <View style={!isLargeType && layout.row}>
+          <Text variant="heading" numberOfLines={2} style={!isLargeType && layout.fill}>
+            {opponent}
+          </Text>
+          <Text variant="heading" tabular>
+            {resultOf(game).charAt(0)} {scoreLine(game)}
+          </Text>
+        </View>
+        <View style={layout.spread}>
+          <Text variant="detail" tone="muted" style={isLargeType ? layout.shrink : layout.fill}>
+            {facts}
+          </Text>
+          <Text variant="detail" tone="muted">
+            Rated {rating}/10
+          </Text>
+        </View>
+        <OtherVersionMark record={game} />
+      </Card>
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Day } from '@cleatbook/domain/days';
+import type { Season } from '@cleatbook/domain/games/seasons';
+import { cached } from '@cleatbook/domain/lists';
+import { counted } from '@cleatbook/domain/words';
+import type { ReactNode } from 'react';
+import { ListBody } from '../../ui/Body';
+import { EmptyState } from '../../ui/EmptyState';
+import { Figures } from '../../ui/Figures';
+import { GroupHeading } from '../../ui/GroupHeading';
+import { GameRow } from './GameRow';
+
+interface Props {
+  summary: ReactNode;
+  seasons: readonly Season[];
+  today: Day;
+  onAdd(): void;
+  onOpen(id: string): void;
+  onDelete(id: string): void;
+}
+
+const rowsOf = cached((seasons: readonly Season[]) => seasons.flatMap((season) => [season, ...season.games]));
+
+function SeasonHeading({ season }: { season: Season }): ReactNode {
+  const figures = [
+    { title: 'W–L–D', value: season.record },
+    { title: 'Minutes', value: season.minutes },
+    { title: 'Goals', value: season.goals },
+    { title: 'Assists', value: season.assists },
+  ];
+  return (
+    <GroupHeading title={`${season.name} Season`} total={counted(season.games.length, 'game')}>
+      <Figures figures={figures} />
+    </GroupHeading>
+  );
+}
+
+export function GamesScreen({ summary, seasons, onAdd, ...shared }: Props): ReactNode {
+  return (
+    <ListBody
+      items={rowsOf(seasons)}
+      keyOf={(row) => ('games' in row ? row.name : row.id)}
+      getItemType={(row) => ('games' in row ? 'season' : 'game')}
+      render={(row) => ('games' in row ? <SeasonHeading season={row} /> : <GameRow game={row} {...shared} />)}
+      header={summary}
+      empty={<EmptyState title="No Games Yet" hint="Review a game to keep its score and what you learned." />}
+      action={{ title: 'Review Game', onPress: onAdd }}
+    />
+  );
+}

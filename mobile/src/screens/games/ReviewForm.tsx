@@ -1,0 +1,75 @@
+import { gameReview } from '@cleatbook/domain/games/records';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { Editor } from '../../hooks/editor';
+import { ChoiceField } from '../../ui/form/ChoiceField';
+import { FieldPair } from '../../ui/form/Field';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { MomentField } from '../../ui/form/MomentField';
+import { ProseField } from '../../ui/form/ProseField';
+import { ScaleField } from '../../ui/form/ScaleField';
+import { useSheetForm } from '../../ui/form/sheet-form';
+import { StepperField } from '../../ui/form/StepperField';
+import { TextField } from '../../ui/form/TextField';
+import { NumberChoices } from '../../ui/NumberChoices';
+
+const GROUNDS = [
+  { value: 'home', title: 'Home' },
+  { value: 'away', title: 'Away' },
+];
+/** The usual halves and whole games, from the youngest age group to the oldest. */
+const USUAL_MINUTES = [20, 25, 30, 40, 45, 50, 60, 70, 80, 90];
+const COUNT = { min: 0, max: 999 };
+
+interface Props {
+  editor: Editor<'gameReview'>;
+  /** An athlete who opens a saved review has come to reflect, so that field is first. */
+  startsWithReflection: boolean;
+  videos: ReactNode;
+}
+
+export function ReviewForm({ editor, startsWithReflection, videos }: Props): ReactNode {
+  const form = useSheetForm(gameReview.fields, editor);
+  const minutes = useWatch({ control: form.control, name: 'minutesPlayed' });
+  const reflection = (
+    <ProseField form={form} name="reflection" label="Athlete reflection" placeholder="How did the game feel?" />
+  );
+  return (
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'Review Game' : 'Game Review'}
+      subtitle={editor.isNew && editor.initial.eventId ? 'From the schedule' : undefined}
+      action="Save Review"
+    >
+      {startsWithReflection && reflection}
+      <TextField form={form} name="opponent" label="Opponent" autoCapitalize="words" autoCorrect={false} />
+      <FieldPair>
+        <MomentField form={form} name="date" label="Date" mode="date" />
+        <ChoiceField form={form} name="homeAway" label="Home or away" options={GROUNDS} />
+      </FieldPair>
+      <FieldPair>
+        <StepperField form={form} name="teamScore" label="Team score" {...COUNT} />
+        <StepperField form={form} name="oppScore" label="Opponent score" {...COUNT} />
+      </FieldPair>
+      <FieldPair>
+        <StepperField form={form} name="goals" label="Goals" {...COUNT} />
+        <StepperField form={form} name="assists" label="Assists" {...COUNT} />
+      </FieldPair>
+      <StepperField form={form} name="minutesPlayed" label="Minutes played" min={0} max={130} step={5}>
+        <NumberChoices
+          label="Usual minutes"
+          numbers={USUAL_MINUTES}
+          spoken={(number) => `${number} minutes`}
+          value={minutes}
+          onChange={(number) => form.setValue('minutesPlayed', number, { shouldValidate: true })}
+        />
+      </StepperField>
+      <ScaleField form={form} name="rating" label="Overall rating" top={10} />
+      <ProseField form={form} name="strengths" label="Strengths" placeholder="What went well?" />
+      <ProseField form={form} name="improve" label="Areas to improve" placeholder="What could go better?" />
+      <ProseField form={form} name="coachFeedback" label="Coach feedback" placeholder="What did the coach say?" />
+      {!startsWithReflection && reflection}
+      {videos}
+    </FormSheet>
+  );
+}

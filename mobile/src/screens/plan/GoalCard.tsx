@@ -1,0 +1,92 @@
+import { type Day, daysBetween } from '@cleatbook/domain/days';
+import { formatProgress, type GoalStanding } from '@cleatbook/domain/goals/progress';
+import { capitalized, counted } from '@cleatbook/domain/words';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '../../ui/Card';
+import { details, pastDate } from '../../ui/format';
+import { Press } from '../../ui/Press';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { Text } from '../../ui/Text';
+import { layout, space } from '../../ui/theme';
+import { StepCheck } from './StepCheck';
+
+const TONES = { active: 'muted', achieved: 'green', overdue: 'red', abandoned: 'muted' } as const;
+
+/** What the goal is measured by. */
+export function measureOf({ goal, skill, steps }: GoalStanding): string {
+  if (skill) return details(skill.name, `${goal.currentLevel} → ${goal.targetLevel} stars`);
+  if (steps.length === 0) return 'Add steps or link a skill to track it';
+  return `${steps.filter((step) => step.done).length} of ${counted(steps.length, 'step')}`;
+}
+
+function timingOf({ goal, status, achievedOn }: GoalStanding, today: Day): string | undefined {
+  if (status === 'abandoned') return undefined;
+  if (status === 'achieved') return achievedOn && `Reached ${pastDate(achievedOn, today)}`;
+  const left = daysBetween(today, goal.targetDate);
+  if (left < -1) return `Due ${-left} days ago`;
+  return left > 0 ? `${counted(left, 'day')} left` : `Due ${pastDate(goal.targetDate, today)}`;
+}
+
+export interface GoalActions {
+  onOpen(goalId: string): void;
+  onDelete(goalId: string): void;
+  onTick(stepId: string, isDone: boolean): void;
+}
+
+export function GoalCard({ standing, today, ...on }: GoalActions & { standing: GoalStanding; today: Day }): ReactNode {
+  const { goal, steps, progress, status } = standing;
+  const [percent, measure, timing] = [formatProgress(progress), measureOf(standing), timingOf(standing, today)];
+  return (
+    <SwipeToDelete id={goal.id} label={`Delete ${goal.title}`} onDelete={() => on.onDelete(goal.id)}>
+      <RowGroup>
+        <Press
+          label={details(goal.title, measure, percent, capitalized(status), timing)}
+          onPress={() => on.onOpen(goal.id)}
+          style={styles.head}
+        >
+          <View>
+            <View style={styles.title}>
+              <Text variant="heading" style={layout.fill}>
+                {goal.title}
+              </Text>
+              <Text variant="heading" tabular tone={progress > 0 && status !== 'abandoned' ? 'green' : 'muted'}>
+                {percent}
+              </Text>
+            </View>
+            <Text variant="detail" tone="muted">
+              {measure}
+            </Text>
+          </View>
+          <ProgressBar label={goal.title} share={progress} />
+          <View style={layout.spread}>
+            <Text variant="detail" tone={TONES[status]}>
+              {capitalized(status)}
+            </Text>
+            <Text variant="detail" tone="muted">
+              {timing}
+            </Text>
+          </View>
+        </Press>
+        {steps.length > 0 && (
+          <View style={styles.steps}>
+            {steps.map(({ id, text, done }) => (
+              <StepCheck key={id} label={text} isDone={done} onChange={(isDone) => on.onTick(id, isDone)}>
+                <Text tone={done ? 'muted' : 'text'} style={layout.fill}>
+                  {text}
+                </Text>
+              </StepCheck>
+            ))}
+          </View>
+        )}
+      </RowGroup>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: 10, paddingVertical: space.inset },
+  title: { ...layout.row, alignItems: 'flex-start' },
+  steps: { paddingVertical: space.tight },
+});

@@ -1,0 +1,55 @@
+import type { Day } from '@cleatbook/domain/days';
+import { type GoalStanding, isOpen } from '@cleatbook/domain/goals/progress';
+import { counted } from '@cleatbook/domain/words';
+import { type ReactNode, useState } from 'react';
+import { ListBody } from '../../ui/Body';
+import { Disclosure } from '../../ui/Disclosure';
+import { EmptyState } from '../../ui/EmptyState';
+import { type GoalActions, GoalCard } from './GoalCard';
+
+const ARCHIVE = 'Archive';
+
+interface Props extends GoalActions {
+  summary: ReactNode;
+  /** Soonest target date first. */
+  standings: readonly GoalStanding[];
+  today: Day;
+  onAdd(): void;
+}
+
+export function PlanScreen({ summary, standings, onAdd, ...shared }: Props): ReactNode {
+  const [showsArchive, setShowsArchive] = useState(false);
+  const open = standings.filter(isOpen);
+  const archived = standings.filter((standing) => !isOpen(standing)).reverse();
+  return (
+    <ListBody<GoalStanding | typeof ARCHIVE>
+      items={archived.length > 0 ? [...open, ARCHIVE, ...(showsArchive ? archived : [])] : open}
+      keyOf={(row) => (row === ARCHIVE ? row : row.goal.id)}
+      getItemType={(row) => typeof row}
+      render={(row) =>
+        row === ARCHIVE ? (
+          <Disclosure
+            title={ARCHIVE}
+            tally={counted(archived.length, 'goal')}
+            isOpen={showsArchive}
+            onToggle={() => setShowsArchive(!showsArchive)}
+          />
+        ) : (
+          <GoalCard standing={row} {...shared} />
+        )
+      }
+      header={
+        <>
+          {summary}
+          {open.length === 0 && (
+            <EmptyState
+              title={archived.length > 0 ? 'No Open Goals' : 'No Goals Yet'}
+              hint="Pick one thing to get better at, and a date to aim for."
+            />
+          )}
+        </>
+      }
+      action={{ title: 'New Goal', onPress: onAdd }}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { Live } from '@cleatbook/domain/records/registry';
+import { type Assessments, NO_HEADING_AGE } from '@cleatbook/domain/skills/assessment';
+import { counted } from '@cleatbook/domain/words';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScrollBody } from '../../ui/Body';
+import { RowGroup } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Page } from '../../ui/Page';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { layout } from '../../ui/theme';
+
+interface Props {
+  assessments: Assessments;
+  onChoose(skills: readonly Live<'skill'>[]): void;
+  onClose(): void;
+}
+
+export function AssessmentChoice({ assessments, onChoose, onClose }: Props): ReactNode {
+  const { starter, categories, all, skipsHeading } = assessments;
+  return (
+    <Page title="Assess Skills" subtitle="Each rating is saved as you go. Stop whenever you like." onClose={onClose}>
+      <ScrollBody>
+        <View style={layout.cards}>
+          <Row
+            isCard
+            icon={Star}
+            title="Starter"
+            detail={`${counted(starter.length, 'core skill')}, for a first picture`}
+            onPress={() => onChoose(starter)}
+          />
+          <Row
+            isCard
+            icon={ListChecks}
+            title="All Skills"
+            detail={`${counted(all.length, 'skill')}, for the whole picture`}
+            onPress={() => onChoose(all)}
+          />
+          {skipsHeading && (
+            <Notice
+              text={`Heading is left out. US Soccer and the FA advise against heading at age ${NO_HEADING_AGE} and under.`}
+            />
+          )}
+        </View>
+        <Section isMinor title="One Category">
+          <RowGroup>
+            {categories.map(({ category, skills }) => (
+              <Row
+                key={category}
+                title={category}
+                value={counted(skills.length, 'skill')}
+                onPress={() => onChoose(skills)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      </ScrollBody>
+    </Page>
+  );
+}
