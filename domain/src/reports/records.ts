@@ -1,29 +1,38 @@
 import { z } from 'zod';
+import { emailAddress, phoneNumber } from '../contacts';
 import type { RecordDefinition } from '../records/definition';
-import { instant, line, NAME_LIMIT, optionalLine, recordId, whole } from '../records/fields';
+import { instant, line, NAME_LIMIT, recordId, whole } from '../records/fields';
+
+const MOST_RECIPIENTS = 10;
 
 export const coachContact = {
-  fields: z.object({
-    athleteId: recordId,
-    name: line('Name', NAME_LIMIT),
-    email: optionalLine('Email', 254),
-    phone: optionalLine('Phone', 30),
-  }),
+  fields: z.object({ athleteId: recordId, name: line('Name', NAME_LIMIT), email: emailAddress, phone: phoneNumber }),
+  serverFields: z.object({ emailStopped: z.boolean(), phoneStopped: z.boolean() }),
   parents: { athleteId: 'athlete' },
   writer: 'parent',
 } as const satisfies RecordDefinition;
 
+export const reportSettings = z.object({
+  enabled: z.boolean('Enabled must be true or false.'),
+  weekday: whole('Weekday', 0, 6),
+  hour: whole('Hour', 0, 23),
+  recipientIds: z
+    .array(recordId, 'Recipients must be a list of coach ids.')
+    .max(MOST_RECIPIENTS, `A report can go to up to ${MOST_RECIPIENTS} coaches.`),
+});
+export type ReportSettings = z.infer<typeof reportSettings>;
+
 export const reportSchedule = {
-  fields: z.object({
-    athleteId: recordId,
-    enabled: z.boolean(),
-    weekday: whole('Weekday', 0, 6),
-    hour: whole('Hour', 0, 23),
-    recipientIds: z.array(recordId).max(10),
+  fields: z.object({ athleteId: recordId, ...reportSettings.shape }),
+  serverFields: z.object({
+    nextSendAt: instant.nullable(),
+    lastSentAt: instant.nullable(),
+    lastError: z.string().nullable(),
   }),
-  serverFields: z.object({ lastSentAt: instant.nullable(), lastError: z.string().nullable() }),
   parents: { athleteId: 'athlete' },
   idField: 'athleteId',
   links: { recipientIds: 'coachContact' },
   writer: 'parent',
 } as const satisfies RecordDefinition;
+
+export const sendReply = z.object({ queued: z.number().describe('How many messages are on their way.') });

@@ -1,5 +1,76 @@
+import { instant, recordId } from '@cleatbook/domain/records/fields';
+import { reportSettings, sendReply } from '@cleatbook/domain/reports/records';
+import { pushReply } from '@cleatbook/domain/sync/protocol';
+import { nextStamp } from '@cleatbook/domain/sync/stamps';
+import { z } from 'zod';
 import type { Context, Subject } from '../context';
+import { Refusal } from '../http/refusal';
+import { readBook } from '../sync/read';
+import { push } from '../sync/routes';
+import { markStopped } from './consent';
+import { queueDueJobs, queueReport, readSetup, SETUP_TYPES, startWeekly } from './queue';
+import { createSender } from './send';
+import { listFailures, planSends } from './status';
+import { stopRoutes } from './stop-routes';
 
-export function reportSubject(_context: Context): Subject {
-  return { routes() {} };
+const params = z.object({ athleteId: recordId });
+const scheduleBody = reportSettings.extend({
+  updatedAt: instant.nullish().describe('When the change was made. Without it, the change is the newest.'),
+});
+
+const noAthlete = (): Refusal => new Refusal(404, 'notFound', 'There is no such athlete in your family.');
+
+export function reportSubject(context: Context): Subject {
+  const { pool, now } = context;
+  const send = createSender(context);
+  return {
+    async routes(api) {
+      api.put(
+        '/report-schedules/:athleteId',
+        {
+          config: { access: 'parent' },
+          schema: { summary: 'Save auto-report settings', params, body: scheduleBody, response: { 200: pushReply } },
+        },
+        async ({ caller, params: { athleteId }, body }) => {
+          const book = await readBook(pool, caller.familyId, ['athlete', 'reportSchedule']);
+          if (!book.get('athlete', athleteId)) throw noAthlete();
+          const updatedAt = body.updatedAt ?? nextStamp(now(), book.get('reportSchedule', athleteId)?.updatedAt);
+          return push(context, caller, [
+            { ...body, recordType: 'reportSchedule', id: athleteId, athleteId, updatedAt },
+          ]);
+        },
+      );
+
+      api.post(
+        '/report-schedules/:athleteId/send',
+        {
+          config: { access: 'parent' },
+          schema: { summary: 'Queue the weekly report now', params, response: { 200: sendReply } },
+        },
+        ({ caller, params: { athleteId } }) =>
+          context.write(caller.familyId, async (write) => {
+            if (!(await write.get('athlete', athleteId))) throw noAthlete();
+            return { queued: await queueReport(write, athleteId, now()) };
+          }),
+      );
+
+      await api.register(async (scope) => stopRoutes(scope.withTypeProvider(), context));
+    },
+    async afterWrite(write, records) {
+      if (!records.some(({ recordType }) => SETUP_TYPES.some((type) => type === recordType))) return;
+      await markStopped(write);
+      const book = await readSetup(write);
+      await planSends(write, book, now());
+      await listFailures(write, book);
+    },
+    tasks: {
+      findDueReports: () => queueDueJobs(pool, now()),
+      async startReport(payload) {
+        const { familyId, athleteId } = params.extend({ familyId: recordId }).parse(payload);
+        await context.write(familyId, (write) => startWeekly(write, athleteId, now()));
+      },
+      sendReport: (payload) => send(z.object({ id: recordId }).parse(payload).id),
+    },
+    cron: [{ task: 'findDueReports', match: '* * * * *', options: { maxAttempts: 1 } }],
+  };
 }

@@ -1,11 +1,14 @@
-import { boolean, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../db/record-table';
+import type { ReportChannel } from '@cleatbook/domain/reports/recipients';
+import { bigint, boolean, date, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { familyKey, moment, recordTable } from '../db/record-table';
 
 export const coachContacts = recordTable('coach_contacts', {
   athleteId: text(),
   name: text(),
   email: text(),
   phone: text(),
+  emailStopped: boolean(),
+  phoneStopped: boolean(),
 });
 
 export const reportSchedules = recordTable('report_schedules', {
@@ -14,6 +17,48 @@ export const reportSchedules = recordTable('report_schedules', {
   weekday: integer(),
   hour: integer(),
   recipientIds: text().array(),
+  nextSendAt: moment(),
   lastSentAt: moment(),
   lastError: text(),
 });
+
+/** The latest message to each coach on each channel. A newer report takes over the row, under a new id. */
+export const reportMessages = pgTable(
+  'report_messages',
+  {
+    familyId: familyKey(),
+    athleteId: text().notNull(),
+    coachId: text().notNull(),
+    channel: text().$type<ReportChannel>().notNull(),
+    id: text().notNull().unique('report_messages_id'),
+    /** The last day that the report covers. */
+    day: date().notNull(),
+    /** When the week before's report was due. Null for Send Now. */
+    previousAt: bigint({ mode: 'number' }),
+    /** When to try next or, while sending, when to give up on hearing back. Null once there is no more to do. */
+    dueAt: bigint({ mode: 'number' }),
+    isSending: boolean().notNull(),
+    attempts: integer().notNull(),
+    error: text(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'report_messages_recipient',
+      columns: [table.familyId, table.athleteId, table.coachId, table.channel],
+    }),
+    index('report_messages_due').on(table.dueAt),
+  ],
+);
+
+/** A coach's choice outlives their contact, so that deleting and adding them again does not undo it. */
+export const reportConsents = pgTable(
+  'report_consents',
+  {
+    familyId: familyKey(),
+    addressHash: text().notNull(),
+    /** Every message repeats it, so it is kept as it is. It opens no data. */
+    token: text().notNull().unique('report_consents_token'),
+    isStopped: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.familyId, table.addressHash] })],
+);

@@ -1,0 +1,73 @@
+import { shiftDay } from '../days';
+import { goalStanding, type GoalStanding, goalStandings } from '../goals/progress';
+import { compareText } from '../lists';
+import type { Book } from '../records/book';
+import type { Live } from '../records/registry';
+import { ratingHistory, starsOn } from '../skills/levels';
+import { newest } from '../sync/stamps';
+import { type DayRange, isWithin } from './range';
+import type { Almanac } from './summary';
+
+export interface SkillChange {
+  name: string;
+  /** None for a first rating. */
+  before: number | undefined;
+  after: number;
+  change: number;
+}
+
+export interface GoalChange extends GoalStanding {
+  /** The progress before the range. Steps have no history, so for them it is the same as now. */
+  before: number;
+  hasMoved: boolean;
+}
+
+/** What happened in a range. Each list has its most telling entries first. */
+export interface Facts {
+  skills: SkillChange[];
+  games: Live<'gameReview'>[];
+  workouts: Live<'workout'>[];
+  goals: GoalChange[];
+}
+
+function skillChanges(book: Book, athleteId: string, range: DayRange): SkillChange[] {
+  const eve = shiftDay(range.from, -1);
+  const changes = book.list('skill').flatMap(({ id, name }) => {
+    const history = ratingHistory(book, athleteId, id);
+    const after = history.find(({ ratedAt }) => isWithin(range, ratedAt))?.stars;
+    const before = starsOn(history, eve);
+    return after ? [{ name, before, after, change: after - (before ?? after) }] : [];
+  });
+  // Gains, then drops, then first ratings.
+  const weight = ({ change }: SkillChange): number => (change > 0 ? 10 + change : -change);
+  return changes.sort((a, b) => weight(b) - weight(a) || b.after - a.after || compareText(a.name, b.name));
+}
+
+function goalChanges(book: Book, athleteId: string, range: DayRange, { dayOf }: Almanac): GoalChange[] {
+  const eve = shiftDay(range.from, -1);
+  const changes = goalStandings(book, athleteId, range.to).flatMap((standing) => {
+    const { goal, skill, steps, status, progress } = standing;
+    if (status === 'abandoned' || goal.startDate > range.to) return [];
+    // A tick has no date of its own, so its step's last change stands in for one.
+    const lastTick = !skill && newest(steps.map(({ done, updatedAt }) => (done ? updatedAt : undefined)));
+    const movedOn = lastTick ? dayOf(Date.parse(lastTick)) : standing.achievedOn;
+    if (status === 'achieved' && movedOn && movedOn < range.from) return [];
+    const before = goalStanding(book, goal, eve).progress;
+    return [{ ...standing, before, hasMoved: before !== progress || (!!movedOn && isWithin(range, movedOn)) }];
+  });
+  const weight = ({ hasMoved, status }: GoalChange): number => (hasMoved ? (status === 'achieved' ? 2 : 1) : 0);
+  return changes.sort((a, b) => weight(b) - weight(a));
+}
+
+export function factsIn(book: Book, athleteId: string, range: DayRange, almanac: Almanac): Facts {
+  const within = <Entry extends { id: string; date: string }>(entries: readonly Entry[]): Entry[] =>
+    entries
+      .filter(({ date }) => isWithin(range, date))
+      .sort((a, b) => compareText(b.date, a.date) || compareText(a.id, b.id));
+  return {
+    skills: skillChanges(book, athleteId, range),
+    games: within(book.list('gameReview', athleteId)),
+    workouts: within(book.list('workout', athleteId)),
+    goals: goalChanges(book, athleteId, range, almanac),
+  };
+}
