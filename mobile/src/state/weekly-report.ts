@@ -1,0 +1,35 @@
+import { reportSettings, sendReply } from '@cleatbook/domain/reports/records';
+import { Problem } from './problem';
+import type { Session } from './session';
+import { SYNC_ENABLED } from './sync';
+
+const pathOf = (athleteId: string): string => `/report-schedules/${encodeURIComponent(athleteId)}`;
+
+/** Sends settings that are saved and queued already, under the same stamp. So if this fails, the push brings them. */
+export async function putSchedule({ http, replica, archive, sync }: Session, athleteId: string): Promise<void> {
+  const schedule = replica.book.get('reportSchedule', athleteId);
+  if (!schedule || !archive.get(SYNC_ENABLED) || sync.state.getState().connection !== 'online') return;
+  const body = { ...reportSettings.parse(schedule), updatedAt: schedule.updatedAt };
+  await http.put(pathOf(athleteId), body).catch(() => undefined);
+}
+
+/** True once the queue is empty, and false as soon as it cannot be emptied. */
+function hasPushed({ replica, sync }: Session): Promise<boolean> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (replica.hasOutgoing() && sync.state.getState().connection === 'online') return;
+      for (const end of subscriptions) end();
+      resolve(!replica.hasOutgoing());
+    };
+    const subscriptions = [replica.state.subscribe(check), sync.state.subscribe(check)];
+    check();
+  });
+}
+
+/** The server writes the report from its own copy, so it has to have this phone's changes first. */
+export async function sendNow(session: Session, athleteId: string): Promise<void> {
+  if (!session.archive.get(SYNC_ENABLED)) throw new Problem('Turn on sync in Settings first.');
+  if (!(await hasPushed(session))) throw new Problem('Your changes have not synced yet. Try again when they have.');
+  const { queued } = sendReply.parse((await session.http.post(`${pathOf(athleteId)}/send`, {})).data);
+  if (queued === 0) throw new Problem('Choose a coach with an email or phone number first.');
+}

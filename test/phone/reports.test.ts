@@ -1,0 +1,47 @@
+import { composeAsync } from 'expo-mail-composer';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { sendSMSAsync } from 'expo-sms';
+import { File, Paths } from 'expo-file-system';
+import { Share } from 'react-native';
+import { composers } from '../../mobile/src/services/phone/composers';
+import { pdf } from '../../mobile/src/services/phone/pdf';
+
+jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(async () => ({ status: 'cancelled' })) }));
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'cancelled' })) }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+const mail = { to: 'rivera@club.example', subject: 'Report', body: 'By mail' };
+const text = { to: '+12015550123', body: 'By text' };
+
+beforeEach(() => jest.clearAllMocks());
+
+test('the composers open filled in', async () => {
+  await composers.mail(mail);
+  await composers.text(text);
+  expect(composeAsync).toHaveBeenCalledWith({ recipients: [mail.to], subject: 'Report', body: 'By mail' });
+  expect(sendSMSAsync).toHaveBeenCalledWith(text.to, 'By text');
+  expect(share).not.toHaveBeenCalled();
+});
+
+test('a phone without a composer gets the share sheet', async () => {
+  jest.mocked(composeAsync).mockRejectedValueOnce(new Error('No mail account'));
+  jest.mocked(sendSMSAsync).mockRejectedValueOnce(new Error('No messaging app'));
+  await composers.mail(mail);
+  await composers.text(text);
+  expect(share.mock.calls.map(([{ message }]) => message)).toEqual(['By mail', 'By text']);
+});
+
+test('a PDF is shared under its title, which cannot leave the cache, in place of the last one', async () => {
+  jest.mocked(printToFileAsync).mockImplementation(async (options) => {
+    const printed = new File(Paths.cache, 'printed.pdf');
+    printed.write(options!.html!);
+    return { uri: printed.uri, numberOfPages: 1 };
+  });
+  for (const html of ['first', 'second']) await pdf.share({ title: '../Zoë’s profile', html });
+  const named = new File(Paths.cache, 'Zoë’s profile.pdf');
+  expect(shareAsync).toHaveBeenLastCalledWith(named.uri, expect.objectContaining({ mimeType: 'application/pdf' }));
+  expect(await named.text()).toBe('second');
+});
