@@ -142,7 +142,34 @@ CREATE TABLE "coach_contacts" (
 	"name" text,
 	"email" text,
 	"phone" text,
+	"email_stopped" boolean,
+	"phone_stopped" boolean,
 	CONSTRAINT "coach_contacts_family_id_id_pk" PRIMARY KEY("family_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "report_consents" (
+	"family_id" text NOT NULL,
+	"address_hash" text NOT NULL,
+	"token" text NOT NULL,
+	"is_stopped" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "report_consents_family_id_address_hash_pk" PRIMARY KEY("family_id","address_hash"),
+	CONSTRAINT "report_consents_token" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "report_messages" (
+	"family_id" text NOT NULL,
+	"athlete_id" text NOT NULL,
+	"coach_id" text NOT NULL,
+	"channel" text NOT NULL,
+	"id" text NOT NULL,
+	"day" date NOT NULL,
+	"previous_at" bigint,
+	"due_at" bigint,
+	"is_sending" boolean NOT NULL,
+	"attempts" integer NOT NULL,
+	"error" text,
+	CONSTRAINT "report_messages_recipient" PRIMARY KEY("family_id","athlete_id","coach_id","channel"),
+	CONSTRAINT "report_messages_id" UNIQUE("id")
 );
 --> statement-breakpoint
 CREATE TABLE "report_schedules" (
@@ -158,6 +185,7 @@ CREATE TABLE "report_schedules" (
 	"weekday" integer,
 	"hour" integer,
 	"recipient_ids" text[],
+	"next_send_at" timestamp(3) with time zone,
 	"last_sent_at" timestamp(3) with time zone,
 	"last_error" text,
 	CONSTRAINT "report_schedules_family_id_id_pk" PRIMARY KEY("family_id","id")
@@ -380,6 +408,8 @@ ALTER TABLE "families" ADD CONSTRAINT "families_family_id_spaces_id_fk" FOREIGN 
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD CONSTRAINT "coach_contacts_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_consents" ADD CONSTRAINT "report_consents_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_messages" ADD CONSTRAINT "report_messages_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_schedules" ADD CONSTRAINT "report_schedules_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_series" ADD CONSTRAINT "event_series_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -399,6 +429,7 @@ CREATE INDEX "families_changes" ON "families" USING btree ("family_id","cursor")
 CREATE INDEX "invites_family" ON "invites" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "members_changes" ON "members" USING btree ("family_id","cursor");--> statement-breakpoint
 CREATE INDEX "coach_contacts_changes" ON "coach_contacts" USING btree ("family_id","cursor");--> statement-breakpoint
+CREATE INDEX "report_messages_due" ON "report_messages" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "report_schedules_changes" ON "report_schedules" USING btree ("family_id","cursor");--> statement-breakpoint
 CREATE INDEX "event_series_changes" ON "event_series" USING btree ("family_id","cursor");--> statement-breakpoint
 CREATE INDEX "events_changes" ON "events" USING btree ("family_id","cursor");--> statement-breakpoint
