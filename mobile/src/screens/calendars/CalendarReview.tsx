@@ -43,8 +43,8 @@ export function CalendarReview({ source, preview: { events, unreadable }, today,
   return (
     <FormSheet
       form={form}
-      title={`Found ${counted(all.length, 'Event')}`}
-      subtitle="Nothing is saved yet."
+      title={counted(all.length, 'Event')}
+      subtitle="Here is what was found. Nothing is saved yet."
       action="Add to Schedule"
     >
       <Card>

@@ -23,6 +23,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Keeps "PM" on the line of its time. */
+const unbroken = (times: string): string => times.replace(/(\d) (?!–)/g, '$1\u00A0');
+
 export function EventRow({ occurrence, date, onPress, children }: Props): ReactNode {
   const { isLargeType } = useMetrics();
   const { cancelled, homeAway, location, notes, reminderMinutes, source } = occurrence;
@@ -36,7 +39,7 @@ export function EventRow({ occurrence, date, onPress, children }: Props): ReactN
           {eventHeading(occurrence)}
         </Text>
         <Text variant="detail" tone={cancelled ? 'red' : 'muted'}>
-          {details(cancelled && 'Canceled', date, eventTimes(occurrence))}
+          {details(cancelled && 'Canceled', date, unbroken(eventTimes(occurrence)))}
         </Text>
         {!!(homeAway ?? location) && (
           <Text variant="detail" tone="muted" selectable={!onPress} numberOfLines={onPress && 1}>

@@ -84,9 +84,7 @@ export function ScheduleScreen(props: Props): ReactNode {
       empty={<EmptyState {...emptyWords(view, today)} />}
       footer={
         <View style={layout.cards}>
-          {isWeek && view.from !== thisMonday && (
-            <Button kind="quiet" title="Back to Today" onPress={() => onView(weekOf(today))} />
-          )}
+          {isWeek && view.from !== thisMonday && <Button title="Back to Today" onPress={() => onView(weekOf(today))} />}
           <Row
             isCard
             icon={CalendarSync}
