@@ -21,7 +21,7 @@ const locked = (name: string): string | undefined =>
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', 'remux-worker': 'src/videos/remux-worker.js' },
   outdir: 'dist/src',
   bundle: true,
   platform: 'node',

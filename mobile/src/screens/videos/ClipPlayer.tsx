@@ -44,7 +44,7 @@ export function ClipPlayer({ source, isInFront, failure }: Props): ReactNode {
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { playbackRate } = useEvent(player, 'playbackRateChange', { playbackRate: player.playbackRate });
   const picture = useEvent(player, 'videoTrackChange')?.videoTrack?.size;
-  const { width } = useMetrics();
+  const { width, isNarrow, isLargeType } = useMetrics();
   const tallest = useWindowDimensions().height * 0.55;
   const height = picture && picture.height > picture.width ? tallest : Math.min(tallest, width * 0.75);
   useEffect(() => {
@@ -66,7 +66,7 @@ export function ClipPlayer({ source, isInFront, failure }: Props): ReactNode {
           <ActivityIndicator aria-label="Loading" color={color.text} style={styles.spinner} />
         )}
       </View>
-      <View style={styles.controls}>
+      <View style={isNarrow || isLargeType ? styles.stacked : layout.spread}>
         <Choices label="Speed" options={SPEEDS} value={playbackRate} onChange={(speed) => setSpeed(player, speed)} />
         <View style={layout.inline}>
           <RoundButton
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   stage: { ...layout.surface, overflow: 'hidden', backgroundColor: 'black' },
   view: { width: '100%', height: '100%' },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  controls: { ...layout.spread, rowGap: space.tight },
+  stacked: { alignItems: 'center', gap: space.tight },
 });

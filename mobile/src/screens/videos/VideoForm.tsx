@@ -62,7 +62,7 @@ function LinkField({ form }: { form: Form }): ReactNode {
 function TagsField({ form, earlierTags }: { form: Form } & Pick<Props, 'earlierTags'>): ReactNode {
   const suggestions = suggestTags(useWatch({ control: form.control, name: 'tags' }), earlierTags);
   return (
-    <TextField form={form} name="tags" label="Tags" placeholder="Put commas between tags" autoCapitalize="none">
+    <TextField form={form} name="tags" label="Tags" placeholder="goal, left foot" autoCapitalize="none">
       {suggestions.length > 0 && (
         <ChipRow label="Earlier tags">
           {suggestions.map(({ tag, text }) => (

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1 },
   media: { ...layout.center, width: '100%', aspectRatio: 16 / 9, minHeight: 96, backgroundColor: color.raised },
   ground: { backgroundColor: color.scrim },
-  sign: { padding: 9, borderRadius: radius.round },
+  sign: { padding: 9, marginBottom: space.hair, borderRadius: radius.round },
   badge: { ...layout.center, width: 28, height: 28, borderRadius: radius.round },
   star: { position: 'absolute', top: 6, left: 6 },
   edit: {

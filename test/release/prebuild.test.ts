@@ -1,0 +1,122 @@
+import { execFile } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const MODULES = join(ROOT, 'node_modules');
+const scratch = mkdtempSync(join(tmpdir(), 'cleatbook-prebuild-'));
+
+const libraries = readdirSync(MODULES).flatMap((name) =>
+  name.startsWith('@')
+    ? readdirSync(join(MODULES, name)).map((inner) => join(MODULES, name, inner))
+    : join(MODULES, name),
+);
+const inLibraries = (path: string) =>
+  libraries
+    .map((library) => join(library, path))
+    .filter(existsSync)
+    .map((file) => readFileSync(file, 'utf8'))
+    .join();
+const written = (path: string) => readFileSync(join(scratch, path), 'utf8').replace(/>\s+</g, '><');
+const all = (text: string, pattern: RegExp) =>
+  [...new Set(Array.from(text.matchAll(pattern), ([, found]) => found))].sort();
+
+beforeAll(async () => {
+  for (const name of ['app.json', 'app.config.ts', 'package.json', 'assets', 'plugins'])
+    cpSync(join(ROOT, 'mobile', name), join(scratch, name), { recursive: true });
+  symlinkSync(MODULES, join(scratch, 'node_modules'));
+  await promisify(execFile)(
+    process.execPath,
+    [join(MODULES, 'expo/bin/cli'), 'prebuild', '--no-install', '--template', join(MODULES, 'expo/template.tgz')],
+    {
+      cwd: scratch,
+      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PUBLIC_URL: 'https://cleatbook.test' },
+    },
+  );
+}, 180_000);
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+describe('Android', () => {
+  const manifest = () => written('android/app/src/main/AndroidManifest.xml');
+  const resource = (path: string) => written(`android/app/src/main/res/${path}`);
+
+  test('asks only for what it uses, with every library’s manifest merged in', () => {
+    const merged = manifest() + inLibraries('android/src/main/AndroidManifest.xml');
+    const asked = all(merged, /<uses-permission[^>]*android:name="([^"]+)"/g);
+    const blocked = all(manifest(), /<uses-permission[^>]*android:name="([^"]+)"[^>]*tools:node="remove"/g);
+    expect(asked.filter((name) => !blocked.includes(name))).toEqual(
+      [
+        'ACCESS_NETWORK_STATE',
+        'INTERNET',
+        'POST_NOTIFICATIONS',
+        'RECEIVE_BOOT_COMPLETED',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
+        'VIBRATE',
+      ].map((name) => `android.permission.${name}`),
+    );
+  });
+
+  test('keeps the family’s data out of backups and phone-to-phone copies', () => {
+    expect(manifest()).toContain('android:allowBackup="false"');
+    expect(manifest()).toContain('android:dataExtractionRules="@xml/no_backup"');
+    expect(resource('xml/no_backup.xml')).toMatch(
+      /<device-transfer>.*domain="file".*domain="database".*<\/device-transfer>/,
+    );
+  });
+
+  test('has its id, link scheme, icons and room for ten years of records', () => {
+    expect(written('android/app/build.gradle')).toContain("applicationId 'app.cleatbook'");
+    expect(manifest()).toContain('android:scheme="cleatbook"');
+    expect(manifest()).toContain('@drawable/notification_icon');
+    expect(manifest()).not.toContain('usesCleartextTraffic="true"');
+    expect(resource('mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
+    expect(resource('values/colors.xml')).toContain('"splashscreen_background">#0D0D0D');
+    expect(written('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=512');
+  });
+});
+
+describe('iOS', () => {
+  const file = (path: string) => written(`ios/Cleatbook/${path}`);
+
+  test('explains the two things that it may ask for, and claims nothing else', () => {
+    const info = file('Info.plist');
+    expect(all(info, /<key>NS(\w+)UsageDescription</g)).toEqual(['FaceID', 'PhotoLibrary']);
+    expect(all(info, /UsageDescription<\/key><string>(\S+)/g)).toEqual(['Cleatbook']);
+    expect(info).not.toMatch(/UIBackgroundModes|NSAllowsArbitraryLoads<\/key><true/);
+    expect(file('Cleatbook.entitlements')).not.toContain('<key>');
+  });
+
+  test('declares what the server stores, no tracking, and each system API that a library declares', () => {
+    const privacy = file('PrivacyInfo.xcprivacy');
+    expect(all(privacy, /<string>NSPrivacyCollectedDataType(?!Purpose)(\w+)/g)).toEqual([
+      'AudioData',
+      'DeviceID',
+      'EmailAddress',
+      'Fitness',
+      'Name',
+      'OtherDataTypes',
+      'OtherUserContent',
+      'PhoneNumber',
+      'PhotosorVideos',
+      'UserID',
+    ]);
+    expect(all(privacy, /<string>NSPrivacyCollectedDataTypePurpose(\w+)/g)).toEqual(['AppFunctionality']);
+    expect(all(privacy, /Tracking<\/key><(\w+)/g)).toEqual(['false']);
+    const apis = /NSPrivacyAccessedAPICategory(\w+)/g;
+    expect(all(privacy, apis)).toEqual(expect.arrayContaining(all(inLibraries('ios/PrivacyInfo.xcprivacy'), apis)));
+  });
+
+  test('has its id, link scheme, icon and splash screen', () => {
+    expect(written('ios/Cleatbook.xcodeproj/project.pbxproj')).toMatch(
+      /PRODUCT_BUNDLE_IDENTIFIER = "?app\.cleatbook\b/,
+    );
+    expect(file('Info.plist')).toContain('<key>CFBundleURLSchemes</key><array><string>cleatbook<');
+    expect(file('Images.xcassets/AppIcon.appiconset/Contents.json')).toContain('"filename"');
+    expect(file('SplashScreen.storyboard')).toContain('image="SplashScreenLogo"');
+  });
+});
