@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import type { Action } from './Button';
 import { floating, FloatingAction, useClearance } from './FloatingAction';
 import { useMetrics } from './metrics';
@@ -46,6 +46,16 @@ export function ScrollBody({
   );
 }
 
+/** A layout event can arrive after its row has gone, and FlashList throws on an index that it no longer has. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactNode {
+  const listener = useRef(onLayout);
+  useLayoutEffect(() => {
+    listener.current = onLayout;
+    return () => (listener.current = undefined);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => listener.current?.(event)} />;
+}
+
 interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
   keyOf(item: Item): string;
@@ -78,6 +88,7 @@ export function ListBody<Item>({
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={styles.item}>{render(item, index)}</View>}
         ListHeaderComponent={header ? <View style={[layout.sections, styles.item]}>{header}</View> : null}
+        CellRendererComponent={Cell}
         ListEmptyComponent={<>{empty}</>}
         ListFooterComponent={<>{footer}</>}
         maintainVisibleContentPosition={STAY_PUT}
