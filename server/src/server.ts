@@ -32,6 +32,9 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.settings.TRUST_PROXY,
     bodyLimit: 64 * 1024,
+    // One such key would otherwise refuse a whole push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     routerOptions: { maxParamLength: 200 },
     frameworkErrors: answerError,
   }).withTypeProvider();
