@@ -26,7 +26,7 @@ test('a version 1 export still opens, and the preview says what does not come ba
     'Members are skipped. Invite anyone who is missing.',
     'Auto-reports come back turned off.',
     'Clips are not in the file, so 1 video will show as missing.',
-    'Club calendars are skipped. Add any that are missing in Schedule.',
+    'Club calendars are skipped. Add any that are missing in Schedule; notes on their events may not show again.',
   ]);
 });
 

@@ -73,7 +73,7 @@ class Family implements Ledger {
   }
 }
 
-const words = fc.string({ unit: 'grapheme', maxLength: 20 }).map((text) => `“${text}”`);
+const words = fc.string({ unit: 'binary', maxLength: 20 }).map((text) => `“${text}”`);
 const draws = fc.array(
   fc.record({ type: fc.constantFrom(...RESTORABLE_TYPES), pick: fc.nat(), second: fc.nat(20), text: words }),
   { minLength: 10, maxLength: 40 },

@@ -65,7 +65,7 @@ export function writeExport(records: readonly SyncRecord[], now: number): string
   return `{${head},"records":[\n${lines.join(',\n')}\n]}\n`;
 }
 
-const header = z.object({ format: z.literal('cleatbook'), version: z.int().positive() });
+const header = z.object({ format: z.literal('cleatbook'), version: z.coerce.number().int().positive() });
 const content = z.object({
   exportedAt: instant,
   records: z.array(

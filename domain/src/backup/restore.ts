@@ -100,7 +100,8 @@ function notesOn(changed: readonly SyncRecord[], { hasCalendars, skipped }: Back
     'Members are skipped. Invite anyone who is missing.',
     changed.some(({ recordType }) => recordType === 'reportSchedule') && 'Auto-reports come back turned off.',
     clips > 0 && `Clips are not in the file, so ${counted(clips, 'video')} will show as missing.`,
-    hasCalendars && 'Club calendars are skipped. Add any that are missing in Schedule.',
+    hasCalendars &&
+      'Club calendars are skipped. Add any that are missing in Schedule; notes on their events may not show again.',
     skipped > 0 && `This version of Cleatbook cannot read ${counted(skipped, 'record')} in the file.`,
   ].filter((note) => note !== false);
 }

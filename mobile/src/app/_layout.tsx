@@ -1,5 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -29,6 +30,7 @@ export default function RootLayout(): ReactNode {
           <LockGate>
             {phase === 'unreadable' ? (
               <StoppedScreen
+                icon={CircleAlert}
                 title="Can’t Open Your Data"
                 hint={reason ?? ''}
                 action={{ title: 'Try Again', onPress: () => void phone.load() }}

@@ -4,6 +4,7 @@ import type { Live } from '@cleatbook/domain/records/registry';
 import { counted } from '@cleatbook/domain/words';
 import { useState } from 'react';
 import { removeMember, setRole } from '../state/access';
+import { countUnsentClips } from '../state/upload-shelf';
 import { ask, confirm } from '../ui/Dialog';
 import { showFailure, showToast } from '../ui/Toast';
 import { usePhone, useServices, useSession } from './context';
@@ -71,9 +72,14 @@ export function useLeaveFamily(): () => Promise<void> {
     const parents = book.list('member').filter(({ role }) => role === 'parent');
     if (parents.length === 1 && parents[0]?.id === session.memberId)
       return ask<void>({ title: 'You’re the Only Parent', message: LAST_PARENT, cancel: 'OK' }, []);
-    const warning =
-      queue.length > 0 ? `${counted(queue.length, 'change has', 'changes have')} not synced and will be lost. ` : '';
-    const message = `${warning}This phone is cleared, with its reminders and any clips that have not uploaded. Your family keeps its data, and you need a new invite to come back.`;
+    const clips = countUnsentClips(session);
+    const message = [
+      queue.length > 0 && `${counted(queue.length, 'change has', 'changes have')} not synced and will be lost.`,
+      clips > 0 && `${counted(clips, 'clip has', 'clips have')} not uploaded and never will.`,
+      'This phone and its reminders are cleared. Your family keeps its data, and you need a new invite to come back.',
+    ]
+      .filter(Boolean)
+      .join('\n\n');
     if (await confirm({ title: 'Leave This Family?', message, action: 'Leave' })) await phone.leave(session);
   };
 }

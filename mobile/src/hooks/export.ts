@@ -2,15 +2,18 @@ import { writeExport } from '@cleatbook/domain/backup/export';
 import { dayOf } from '@cleatbook/domain/days';
 import { Problem } from '../state/problem';
 import { LAST_SYNC_AT } from '../state/sync';
-import { showFailure } from '../ui/Toast';
+import { useCall } from './access';
 import { useServices, useSession } from './context';
 
 /** Offers all that this phone holds as a file, unsent changes too. It needs no connection. */
-export function useExport(): () => void {
+export function useExport(): { isExporting: boolean; onExport(): void } {
+  const [isExporting, call] = useCall();
   const { device, sharing } = useServices();
   const { archive } = useSession();
   async function share(): Promise<void> {
     if (!archive.get(LAST_SYNC_AT)) throw new Problem('Your family’s data is still on its way to this phone.');
+    // Years of records take a moment to write out, so the screen gets to say so first.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     const now = device.now();
     const text = writeExport(
       Array.from(archive.entries.values(), ({ record }) => record),
@@ -18,5 +21,5 @@ export function useExport(): () => void {
     );
     await sharing.shareFile({ name: `cleatbook-${dayOf(now)}.json`, mimeType: 'application/json', text });
   }
-  return () => void share().catch(showFailure);
+  return { isExporting, onExport: () => void (isExporting || call(share)) };
 }

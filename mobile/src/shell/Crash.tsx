@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -15,6 +16,7 @@ export function Crash({ error, retry }: ErrorBoundaryProps): ReactNode {
   const report = crashReport(error, `${APP_VERSION} on ${Platform.OS} ${Platform.Version}`);
   return (
     <StoppedScreen
+      icon={CircleAlert}
       title="Something Went Wrong"
       hint="Everything that you saved is still here."
       action={{ title: 'Try Again', onPress: () => void retry() }}

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { createContext, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -24,6 +25,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           <StoppedScreen
+            icon={Lock}
             title="Locked"
             hint="Use your face, fingerprint or passcode."
             action={{ title: 'Unlock', onPress: () => void appLock.unlock() }}

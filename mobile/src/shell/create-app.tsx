@@ -24,6 +24,10 @@ export function createApp(given: Services): ComponentType {
   const services: Services = {
     ...given,
     sharing: appLock.excusing(given.sharing, 'shareText', 'shareFile', 'pickFile'),
+    composers: appLock.excusing(given.composers, 'mail', 'text'),
+    pdf: appLock.excusing(given.pdf, 'share'),
+    clips: appLock.excusing(given.clips, 'pick'),
+    reminders: appLock.excusing(given.reminders, 'askPermission'),
   };
   phone.state.subscribe(({ session }, before) => {
     if (session !== before.session) session?.onClose((erase) => (erase ? given.sharing.forgetFiles() : undefined));

@@ -8,14 +8,20 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   athlete: ({ id }) => ['/athlete', { id }],
   skill: ({ id }) => ['/skill', { id }],
   skillRating: ({ id }) => ['/rating', { id }],
+  event: ({ id, athleteId }) => ['/event', { athleteId, id }],
+  eventSeries: ({ athleteId }) => [`/athletes/${athleteId}/schedule`],
+  calendarFeed: ({ id }) => ['/calendar', { id }],
+  feedEventNote: ({ id, athleteId }) => ['/event', { athleteId, id }],
   workout: ({ id }) => ['/workout', { id }],
   goal: ({ id }) => ['/goal', { id }],
   actionStep: ({ goalId }) => ['/goal', { id: goalId }],
   gameReview: ({ id }) => ['/review', { id }],
   video: ({ id }) => ['/video', { id }],
+  coachContact: ({ id }) => ['/coach', { id }],
+  reportSchedule: ({ athleteId }) => ['/auto-report', { athleteId }],
 };
 
-/** The route that edits a record. */
+/** The route that edits a record. A series is edited from one of its dates. */
 export function formOf(record: SyncRecord): Form | undefined {
   return record.deleted ? undefined : FORMS[record.recordType as RecordType]?.(record as Record<string, string>);
 }

@@ -1,6 +1,7 @@
 import { type Invite, invite, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { z } from 'zod';
 import { apiErrorFor } from './api';
 import type { LocalValue } from './archive';
 import type { Session } from './session';
@@ -24,17 +25,23 @@ export function lineupOf(members: readonly { id: string; role?: Role }[]): strin
     .join();
 }
 
-/** A Wi-Fi sign-in page answers 200 to anything, and must not pass for a family that was left or deleted. */
-async function change(session: Session, method: string, url: string, data?: object): Promise<unknown> {
-  const reply = await session.http.request<{ records?: SyncRecord[] } | null>({ method, url, data });
-  if (!reply.data?.records) throw apiErrorFor(undefined, undefined);
-  if (!session.archive.get(SYNC_ENABLED)) session.replica.receive(reply.data.records);
+const changeReply = z.looseObject({ records: z.array(z.custom<SyncRecord>()) });
+
+/** A Wi-Fi sign-in page answers 200 to anything, and must not pass for the server. */
+export function understood<Reply>(schema: z.ZodType<Reply>, { data }: { data: unknown }): Reply {
+  const reply = schema.safeParse(data);
+  if (!reply.success) throw apiErrorFor(undefined, undefined);
   return reply.data;
 }
 
+async function change(session: Session, method: string, url: string, data?: object): Promise<unknown> {
+  const reply = understood(changeReply, await session.http.request({ method, url, data }));
+  if (!session.archive.get(SYNC_ENABLED)) session.replica.receive(reply.records);
+  return reply;
+}
+
 export async function makeInvite({ http, archive, replica }: Session, request: InviteRequest): Promise<void> {
-  const made = invite.safeParse((await http.post('/families/invites', request)).data).data;
-  if (!made) throw apiErrorFor(undefined, undefined);
+  const made = understood(invite, await http.post('/families/invites', request));
   archive.set(LAST_INVITE, { ...made, role: request.role, lineup: lineupOf(replica.book.list('member')) });
 }
 

@@ -13,7 +13,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../services/device';
 import type { Storage } from '../services/storage';
 import type { TokenStore } from '../services/token-store';
-import { eraseFamily, HAS_RECOVERED, LAST_INVITE, lineupOf, removeMember } from './access';
+import { eraseFamily, HAS_RECOVERED, LAST_INVITE, lineupOf, removeMember, understood } from './access';
 import { createHttp } from './api';
 import { Problem } from './problem';
 import { openSession, type Session } from './session';
@@ -52,19 +52,19 @@ export class Phone {
   }
 
   async createFamily(family: NewFamily): Promise<void> {
-    const founded = createdFamily.parse((await this.http.post('/families', family)).data);
-    await this.enter(founded, founded);
+    const founded = understood(createdFamily, await this.http.post('/families', family));
+    await this.enter(credentials.parse(founded), founded);
     const { inviteCode, expiresAt, memberId } = founded;
     const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
     this.state.getState().session?.archive.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
   }
 
   async joinFamily(request: JoinRequest): Promise<void> {
-    await this.enter((await this.http.post('/families/join', request)).data);
+    await this.enter(understood(credentials, await this.http.post('/families/join', request)));
   }
 
   async recover(request: RecoveryRequest): Promise<void> {
-    await this.enter((await this.http.post('/families/recover', request)).data);
+    await this.enter(understood(credentials, await this.http.post('/families/recover', request)));
     this.state.getState().session?.archive.set(HAS_RECOVERED, true);
   }
 
@@ -95,8 +95,7 @@ export class Phone {
     );
   }
 
-  private async enter(reply: unknown, founded?: CreatedFamily): Promise<void> {
-    const granted = credentials.parse(reply);
+  private async enter(granted: Credentials, founded?: CreatedFamily): Promise<void> {
     await this.services.tokenStore.write(granted);
     await this.open(() => Promise.resolve(granted), { founded });
   }

@@ -1,14 +1,18 @@
+import { refusalFor } from '@cleatbook/domain/sync/permission';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../hooks/context';
 import { goBack, open } from '../../hooks/navigation';
+import { useIsParent } from '../../hooks/records';
 import { RejectedScreen } from '../../screens/settings/RejectedScreen';
 import { formOf } from '../../shell/record-forms';
 import type { Entry } from '../../state/chunks';
 import { confirm } from '../../ui/Dialog';
 
 export default function RejectedRoute(): ReactNode {
-  const { replica } = useSession();
+  const session = useSession();
+  const { replica } = session;
+  const role = useIsParent() ? 'parent' : 'athlete';
   const queue = useStore(replica.state, (state) => state.queue);
   const drop = async ({ record, server }: Entry): Promise<void> => {
     const message = server
@@ -20,7 +24,7 @@ export default function RejectedRoute(): ReactNode {
     <RejectedScreen
       entries={queue.filter((entry) => entry.rejected)}
       fixFor={({ record }) => {
-        const form = formOf(record);
+        const form = refusalFor({ ...session, role }, record) ? undefined : formOf(record);
         return form && (() => open(...form));
       }}
       onRetry={({ record }) => replica.put([record])}

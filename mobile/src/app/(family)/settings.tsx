@@ -37,7 +37,7 @@ export default function SettingsRoute(): ReactNode {
       onRejected={() => open('/rejected')}
       onLock={(isOn) => void appLock.setEnabled(isOn).catch(showFailure)}
       onRecoveryKey={() => open('/recovery-key')}
-      onExport={useExport()}
+      {...useExport()}
       onRestore={() => open('/restore')}
       onLeave={() => void call(leave)}
       onDelete={() => open('/delete-family')}

@@ -11,10 +11,11 @@ import { Text } from '../../ui/Text';
 interface Props {
   familyName: string;
   source: FormSource<{ name: string }>;
+  isExporting: boolean;
   onExport(): void;
 }
 
-export function DeleteFamilyForm({ familyName, source, onExport }: Props): ReactNode {
+export function DeleteFamilyForm({ familyName, source, isExporting, onExport }: Props): ReactNode {
   const request = `Type “${familyName}” to show that you mean it.`;
   const form = useSheetForm(
     z.object({ name: z.string(request).refine((typed) => isSameName(typed, familyName), request) }),
@@ -27,7 +28,7 @@ export function DeleteFamilyForm({ familyName, source, onExport }: Props): React
         phones. Weekly reports stop. This cannot be undone.
       </Text>
       <TextField form={form} name="name" label="Family name" hint={request} autoCorrect={false} autoComplete="off" />
-      <Button icon={Share} title="Export a Copy First" onPress={onExport} />
+      <Button icon={Share} title="Export a Copy First" isBusy={isExporting} onPress={onExport} />
     </FormSheet>
   );
 }

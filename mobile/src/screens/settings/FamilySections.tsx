@@ -36,7 +36,7 @@ export function FamilySections({ family, members, selfId, onEdit, onUnit, onRena
   return (
     <>
       <RowGroup>
-        <Row title="Family" value={family.name} onPress={onEdit} />
+        <Row title="Family Name" detail={family.name} onPress={onEdit} />
         <Row title="Time Zone" value={zoneCity(family.timeZone)} onPress={onEdit} />
         <Row title="Units" end={<Choices label="Units" options={UNITS} value={family.unit} onChange={onUnit} />} />
       </RowGroup>

@@ -27,10 +27,6 @@ const plus = <Icon glyph={UserPlus} tone="muted" />;
 export function InviteSection({ invite, isBusy, onMake, onShare, onSend, onCancel }: Props): ReactNode {
   return (
     <Section isMinor title="Invite Code" end={isBusy && <ActivityIndicator aria-label="Loading" color={color.muted} />}>
-      <RowGroup>
-        <Row title="Invite a Parent" end={plus} onPress={() => isBusy || onMake('parent')} />
-        <Row title="Invite an Athlete" end={plus} onPress={() => isBusy || onMake('athlete')} />
-      </RowGroup>
       {invite && (
         <InviteCodeCard
           code={invite.inviteCode}
@@ -42,6 +38,10 @@ export function InviteSection({ invite, isBusy, onMake, onShare, onSend, onCance
           <Button kind="quiet" title="Cancel All Codes" onPress={onCancel} />
         </InviteCodeCard>
       )}
+      <RowGroup>
+        <Row title="Invite a Parent" end={plus} onPress={() => isBusy || onMake('parent')} />
+        <Row title="Invite an Athlete" end={plus} onPress={() => isBusy || onMake('athlete')} />
+      </RowGroup>
     </Section>
   );
 }

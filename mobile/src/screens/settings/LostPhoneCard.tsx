@@ -1,7 +1,9 @@
 import type { Live } from '@cleatbook/domain/records/registry';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
@@ -16,14 +18,14 @@ export function LostPhoneCard({ parents, onRemove, onKeep }: Props): ReactNode {
   return (
     <Card>
       <Section isMinor title="You’re Back In">
-        <Text tone="muted">
-          Your lost phone can still open your family’s data. Remove it to shut it out. This phone stays.
-        </Text>
+        <Text tone="muted">Your lost phone can still open your family’s data. Tap it to shut it out.</Text>
         {parents.map((member) => (
-          <Button
+          <Row
             key={member.id}
-            kind="danger"
-            title={`Remove ${member.displayName}’s Phone`}
+            isCard
+            icon={Smartphone}
+            title={`${member.displayName}’s Phone`}
+            label={`Remove ${member.displayName}’s Phone`}
             onPress={() => onRemove(member)}
           />
         ))}

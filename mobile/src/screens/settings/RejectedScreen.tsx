@@ -3,7 +3,6 @@ import { typedIn } from '@cleatbook/domain/family/rejected';
 import { keyOf } from '@cleatbook/domain/records/registry';
 import { capitalized } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Entry } from '../../state/chunks';
 import { ListBody } from '../../ui/Body';
 import { Button } from '../../ui/Button';
@@ -12,7 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { layout } from '../../ui/theme';
+import { Facts } from './Facts';
 
 interface Props {
   entries: readonly Entry[];
@@ -31,18 +30,7 @@ export function RejectedScreen({ entries, fixFor, onRetry, onDrop, onBack }: Pro
       <Card>
         <Section isMinor title={capitalized(`${record.deleted ? 'deleted ' : ''}${nounFor(record.recordType)}`)}>
           <Text tone="red">{rejected}</Text>
-          <View style={layout.lines}>
-            {typedIn(record.deleted ? (server ?? record) : record).map(({ label, text }, index) => (
-              <View key={index} style={layout.spread}>
-                <Text variant="detail" tone="muted">
-                  {label}
-                </Text>
-                <Text selectable style={layout.shrink}>
-                  {text}
-                </Text>
-              </View>
-            ))}
-          </View>
+          <Facts facts={typedIn(record.deleted ? (server ?? record) : record)} />
           {fix && <Button title="Fix" onPress={fix} />}
           <Button title="Try Again" onPress={() => onRetry(entry)} />
           <Button kind="danger" title="Drop Change" onPress={() => onDrop(entry)} />

@@ -6,7 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScrollBody } from '../../ui/Body';
-import { RowGroup } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { fullDate } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
@@ -14,6 +14,7 @@ import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { layout } from '../../ui/theme';
+import { Facts } from './Facts';
 
 interface Props {
   preview: { fileName: string; exportedAt: string; plan: RestorePlan } | undefined;
@@ -33,11 +34,14 @@ function Preview({ fileName, exportedAt, plan }: NonNullable<Props['preview']>):
         <EmptyState title="Nothing to Bring Back" hint="Your family already has all of this, or something newer." />
       ) : (
         <Section isMinor title="Coming Back">
-          <RowGroup>
-            {plan.counts.map(({ type, count }) => (
-              <Row key={type} title={capitalized(nounFor(type, 2))} value={String(count)} />
-            ))}
-          </RowGroup>
+          <Card>
+            <Facts
+              facts={plan.counts.map(({ type, count }) => ({
+                label: capitalized(nounFor(type, 2)),
+                text: String(count),
+              }))}
+            />
+          </Card>
         </Section>
       )}
       <View style={layout.cards}>

@@ -19,6 +19,7 @@ interface Props {
   /** How many changes the server refused. */
   rejected: number;
   hasLock: boolean;
+  isExporting: boolean;
   isLeaving: boolean;
   version: string;
   onBack(): void;
@@ -33,7 +34,16 @@ interface Props {
   children: ReactNode;
 }
 
-export function SettingsScreen({ isParent, rejected, hasLock, isLeaving, version, children, ...on }: Props): ReactNode {
+export function SettingsScreen({
+  isParent,
+  rejected,
+  hasLock,
+  isExporting,
+  isLeaving,
+  version,
+  children,
+  ...on
+}: Props): ReactNode {
   return (
     <Page title="Settings" onBack={on.onBack}>
       <ScrollBody>
@@ -58,7 +68,7 @@ export function SettingsScreen({ isParent, rejected, hasLock, isLeaving, version
             )}
             <Row
               title="Export All Data"
-              detail="One JSON file with everything but clips."
+              detail={isExporting ? 'Making your file…' : 'One JSON file with everything but clips.'}
               end={<Icon glyph={Share} tone="muted" />}
               onPress={on.onExport}
             />

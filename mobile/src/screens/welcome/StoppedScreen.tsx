@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScrollBody } from '../../ui/Body';
 import type { Action } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { type Glyph, Icon } from '../../ui/Icon';
 import { Page } from '../../ui/Page';
 
 interface Props {
+  icon: Glyph;
   title: string;
   hint: string;
   action: Action;
@@ -12,13 +15,18 @@ interface Props {
 }
 
 /** Takes the place of the whole app, with the one thing that gets it going again. */
-export function StoppedScreen({ action, children, ...words }: Props): ReactNode {
+export function StoppedScreen({ icon, action, children, ...words }: Props): ReactNode {
   return (
     <Page title="Cleatbook">
       <ScrollBody action={action}>
-        <EmptyState {...words} />
+        <View style={styles.message}>
+          <Icon glyph={icon} size={48} tone="muted" />
+          <EmptyState {...words} />
+        </View>
         {children}
       </ScrollBody>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ message: { alignItems: 'center', marginTop: '25%' } });

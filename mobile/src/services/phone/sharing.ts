@@ -8,13 +8,20 @@ const SHARED_FOLDER = 'Shared';
 /** Where expo-document-picker puts its copy of a picked file. */
 const PICKED_FOLDER = 'DocumentPicker';
 
+/** Where to put a file for the share sheet, so that `forgetFiles` finds it. */
+export function sharedFile(name: string): File {
+  const folder = new Directory(Paths.cache, SHARED_FOLDER);
+  folder.create({ idempotent: true });
+  return new File(folder, name);
+}
+
 export const sharing: Sharing = {
   async shareText(message, subject) {
     await Share.share({ message, title: subject }, { subject });
   },
   async shareFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, SHARED_FOLDER, name);
-    file.create({ overwrite: true, intermediates: true });
+    const file = sharedFile(name);
+    file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },

@@ -10,13 +10,13 @@ export default function DeleteFamilyRoute(): ReactNode {
   const phone = usePhone();
   const session = useSession();
   const family = useFamily();
-  const onExport = useExport();
+  const exporting = useExport();
   if (!family) return <Gone />;
   return (
     <DeleteFamilyForm
       familyName={family.name}
       source={{ initial: {}, onSave: () => phone.deleteFamily(session), onDone: stay, onClose: goBack }}
-      onExport={onExport}
+      {...exporting}
     />
   );
 }
