@@ -164,3 +164,16 @@ test('tags are suggested and filter the grid, with highlights', async ({ family,
   await phone.tap('Show 2 Hidden Videos');
   await expect(phone.role('link')).toHaveCount(3);
 });
+
+test('a game shows its linked videos, and one added there is linked', async ({ family, openPhone }) => {
+  await family.push(
+    record('gameReview', { id: 'cup' }),
+    record('video', { gameId: 'cup' }),
+    record('video', { title: 'Drill' }),
+  );
+  const phone = await openPhone({ as: family, path: '/review?id=cup' });
+  await phone.tap('Add Video');
+  await phone.fill({ Link: 'youtu.be/aB3', Title: 'Header' });
+  await phone.tap('Save Video');
+  await expect(phone.role('link')).toHaveText([/Free kick/, /YouTubeHeaderGame/]);
+});
