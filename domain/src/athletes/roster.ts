@@ -13,6 +13,15 @@ export function roster(book: Book): readonly Live<'athlete'>[] {
   return inOrderAdded(book.list('athlete'));
 }
 
+const firstName = (name: string): string => name.replace(/ .*/, '');
+
+/** What the family calls an athlete: the first name, unless a sibling shares it. */
+export function shortName(book: Book, athleteId: string): string {
+  const name = book.get('athlete', athleteId)?.name ?? '';
+  const isShared = roster(book).some((other) => other.id !== athleteId && firstName(other.name) === firstName(name));
+  return isShared ? name : firstName(name);
+}
+
 export interface Activity {
   what: string;
   day: Day;

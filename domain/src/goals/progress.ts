@@ -29,10 +29,12 @@ export function stepsOf(book: Book, goalId: string): readonly Step[] {
   return inOrder(book.list('actionStep', goalId));
 }
 
-function dayReached(history: readonly Live<'skillRating'>[], { startDate, targetLevel }: Goal): Day | undefined {
-  if ((starsOn(history, startDate) ?? 0) >= targetLevel) return startDate;
-  return closingRatings(history).find(({ ratedAt, stars }) => ratedAt > startDate && stars >= targetLevel)?.ratedAt;
-}
+const dayReachedIn = cached((history: readonly Live<'skillRating'>[]) =>
+  cached(({ startDate, targetLevel }: Goal): Day | undefined => {
+    if ((starsOn(history, startDate) ?? 0) >= targetLevel) return startDate;
+    return closingRatings(history).find(({ ratedAt, stars }) => ratedAt > startDate && stars >= targetLevel)?.ratedAt;
+  }),
+);
 
 /** How a goal stands at the end of a day. A tick has no date, so steps count as they are now. */
 export function goalStanding(book: Book, goal: Goal, day: Day): GoalStanding {
@@ -43,7 +45,7 @@ export function goalStanding(book: Book, goal: Goal, day: Day): GoalStanding {
   const share = history
     ? ((starsOn(history, day) ?? 0) - currentLevel) / (targetLevel - currentLevel)
     : steps.filter((step) => step.done).length / Math.max(1, steps.length);
-  const reached = history && dayReached(history, goal);
+  const reached = history && dayReachedIn(history)(goal);
   const achievedOn = reached && reached <= day ? reached : undefined;
 
   let status: GoalStatus = day > goal.targetDate ? 'overdue' : 'active';
@@ -56,8 +58,8 @@ const soonestFirst = cached((goals: readonly Goal[]) =>
   [...goals].sort((a, b) => compareText(a.targetDate, b.targetDate) || compareText(a.id, b.id)),
 );
 
-/** One athlete's goals, or the whole family's, with the soonest target date first. */
-export function goalStandings(book: Book, athleteId: string | undefined, day: Day): GoalStanding[] {
+/** An athlete's goals, with the soonest target date first. */
+export function goalStandings(book: Book, athleteId: string, day: Day): GoalStanding[] {
   return soonestFirst(book.list('goal', athleteId)).map((goal) => goalStanding(book, goal, day));
 }
 

@@ -34,3 +34,10 @@ test('a game is offered for a week, and of two in a day only the one without a r
   );
   expect(toReview.map(({ event: { id } }) => id)).toEqual(['Morning']);
 });
+
+test('a child goes by first name, unless a sibling shares it', () => {
+  const nameBeside = (name: string) =>
+    agenda(record('athlete', { name: 'Ana Sofía Cruz' }), record('athlete', { id: 'other', name }), record('event'))
+      .items[0]?.athleteName;
+  expect(['Mia Cruz', 'Ana Lucía Cruz'].map(nameBeside)).toEqual(['Ana', 'Ana Sofía Cruz']);
+});

@@ -1,4 +1,4 @@
-import { roster } from '../athletes/roster';
+import { roster, shortName } from '../athletes/roster';
 import { type Day, shiftDay } from '../days';
 import type { Book } from '../records/book';
 import { earlierFirst, LAST_DAY, type Occurrence, occurrencesBetween } from '../schedule/occurrences';
@@ -48,7 +48,7 @@ export function familyAgenda(book: Book, now: WallTime): Agenda {
   const shown = next ? between(next.day, next.day) : todays;
 
   const logs = logsFor(book, recent);
-  const nameOf = ({ athleteId }: Occurrence): string => book.get('athlete', athleteId)?.name ?? '';
+  const nameOf = ({ athleteId }: Occurrence): string => shortName(book, athleteId);
   const itemFor = (event: Occurrence): AgendaItem => {
     const log = logs.get(event.id);
     const overlaps = shown

@@ -1,4 +1,4 @@
-import { goalStandings } from '@cleatbook/domain/goals/progress';
+import { goalStanding } from '@cleatbook/domain/goals/progress';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useToday } from '../hooks/clock';
@@ -15,8 +15,9 @@ const CELEBRATED: LocalValue<Record<string, boolean>> = { name: 'celebratedGoals
 export function GoalCelebration(): ReactNode {
   const { archive } = useSession();
   const book = useBook();
-  const standings = goalStandings(book, undefined, useToday());
+  const today = useToday();
   const [celebrated, setCelebrated] = useLocalValue(CELEBRATED);
+  const standings = book.list('goal').flatMap((goal) => (celebrated[goal.id] ? [] : goalStanding(book, goal, today)));
   // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
   const hasEverything = useStore(archive.state, () => !!archive.get(LAST_SYNC_AT));
   useEffect(() => {

@@ -9,6 +9,7 @@ import { useNow } from '../hooks/clock';
 import { useSession } from '../hooks/context';
 import { open } from '../hooks/navigation';
 import { useBook, useUndoable } from '../hooks/records';
+import { openOccurrence } from '../hooks/schedule';
 import { TodaySections } from '../screens/today/TodaySections';
 import { feel } from '../ui/haptics';
 
@@ -27,7 +28,7 @@ export function Today(): ReactNode {
     <TodaySections
       agenda={familyAgenda(useBook(), wallTimeOf(now))}
       today={dayOf(now)}
-      onOpenEvent={({ id, athleteId }) => open('/event', { athleteId, id })}
+      onOpenEvent={openOccurrence}
       onOpenLog={({ id, recordType }) => open(recordType === 'workout' ? '/workout' : '/review', { id })}
       onLog={log}
       onReview={({ id, athleteId }) => open('/review', { athleteId, eventId: id })}

@@ -7,6 +7,7 @@ import { open } from '../../hooks/navigation';
 import { useBook, useFamily } from '../../hooks/records';
 import { useSyncStatus } from '../../hooks/sync-status';
 import { AthletesScreen } from '../../screens/athletes/AthletesScreen';
+import { AccessNotices } from '../../shell/AccessNotices';
 import { Founding } from '../../shell/Founding';
 import { Today } from '../../shell/Today';
 
@@ -19,7 +20,12 @@ export default function AthletesRoute(): ReactNode {
   if (founded) return <Founding founded={founded} />;
   return (
     <AthletesScreen
-      agenda={<Today />}
+      header={
+        <>
+          <AccessNotices />
+          <Today />
+        </>
+      }
       cards={roster(book).map((athlete) => ({
         athlete,
         activity: lastActivity(book, athlete.id, today),

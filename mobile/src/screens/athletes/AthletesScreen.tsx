@@ -11,8 +11,8 @@ import { layout } from '../../ui/theme';
 import { AthleteCard, type AthleteFacts } from './AthleteCard';
 
 interface Props {
-  /** The family's day, above the cards. */
-  agenda: ReactNode;
+  /** Sections above the cards. */
+  header: ReactNode;
   cards: readonly AthleteFacts[];
   today: Day;
   status: SyncStatus;
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function AthletesScreen({
-  agenda,
+  header,
   cards,
   today,
   status,
@@ -41,7 +41,7 @@ export function AthletesScreen({
   return (
     <Page title="Athletes" end={<RoundButton icon={Settings} label="Settings" onPress={() => onSettings()} />}>
       <ScrollBody action={{ title: 'Add Athlete', onPress: onAdd }}>
-        {agenda}
+        {header}
         <View style={layout.cards}>
           {cards.length === 0 && empty}
           {cards.map((facts) => (

@@ -1,5 +1,5 @@
 import type { Unit } from '@cleatbook/domain/fitness/distance';
-import { workout } from '@cleatbook/domain/fitness/records';
+import { DURATION_LIMIT, workout } from '@cleatbook/domain/fitness/records';
 import type { Live } from '@cleatbook/domain/records/registry';
 import { capitalized } from '@cleatbook/domain/words';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -51,7 +51,7 @@ export function WorkoutForm({ editor, unit, recent }: Props): ReactNode {
       <ChoiceField form={form} name="category" label="Category" options={CATEGORIES} />
       <TextField form={form} name="title" label="Title" placeholder="What did you do?" autoCapitalize="words" />
       <MomentField form={form} name="date" label="Date" mode="date" />
-      <StepperField form={form} name="durationMin" label="Duration (minutes)" min={5} max={600} step={5} />
+      <StepperField form={form} name="durationMin" label="Duration (minutes)" min={0} max={DURATION_LIMIT} step={5} />
       <ScaleField form={form} name="intensity" label="Intensity" hint="1 is very easy. 10 is all out." top={10} />
       <FieldPair>
         <StepperField form={form} name="sets" label="Sets" min={0} max={999} />

@@ -1,4 +1,3 @@
-import type { Day } from '@cleatbook/domain/days';
 import { opponentLine, resultLine, resultOf, scoreLine } from '@cleatbook/domain/games/results';
 import type { Live } from '@cleatbook/domain/records/registry';
 import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
@@ -6,7 +5,7 @@ import { counted } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../ui/Card';
-import { details, shortDate } from '../../ui/format';
+import { details, monthDay } from '../../ui/format';
 import { useMetrics } from '../../ui/metrics';
 import { OtherVersionMark } from '../../ui/OtherVersionMark';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
@@ -15,17 +14,16 @@ import { layout } from '../../ui/theme';
 
 interface Props {
   game: Live<'gameReview'>;
-  today: Day;
   onOpen(id: string): void;
   onDelete(id: string): void;
 }
 
-export function GameRow({ game, today, onOpen, onDelete }: Props): ReactNode {
+export function GameRow({ game, onOpen, onDelete }: Props): ReactNode {
   const { isLargeType } = useMetrics();
   const { id, goals, assists, rating } = game;
   const opponent = opponentLine(game);
   const facts = details(
-    shortDate(game.date, today),
+    monthDay(game.date),
     `${game.minutesPlayed} min`,
     goals > 0 && counted(goals, 'goal'),
     assists > 0 && counted(assists, 'assist'),
@@ -41,7 +39,7 @@ export function GameRow({ game, today, onOpen, onDelete }: Props): ReactNode {
     <SwipeToDelete id={id} label={`Delete the game ${opponent}`} onDelete={() => onDelete(id)}>
       <Card label={spoken} onPress={() => onOpen(id)} style={layout.lines}>
         <View style={!isLargeType && layout.row}>
-          <Text variant="heading" numberOfLines={2} style={!isLargeType && layout.fill}>
+          <Text variant="heading" numberOfLines={3} style={!isLargeType && layout.fill}>
             {opponent}
           </Text>
           <Text variant="heading" tabular>
@@ -49,7 +47,7 @@ export function GameRow({ game, today, onOpen, onDelete }: Props): ReactNode {
           </Text>
         </View>
         <View style={layout.spread}>
-          <Text variant="detail" tone="muted" style={isLargeType ? layout.shrink : layout.fill}>
+          <Text variant="detail" tone="muted" style={layout.shrink}>
             {facts}
           </Text>
           <Text variant="detail" tone="muted">

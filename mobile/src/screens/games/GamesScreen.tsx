@@ -1,4 +1,3 @@
-import type { Day } from '@cleatbook/domain/days';
 import type { Season } from '@cleatbook/domain/games/seasons';
 import { cached } from '@cleatbook/domain/lists';
 import { counted } from '@cleatbook/domain/words';
@@ -12,7 +11,6 @@ import { GameRow } from './GameRow';
 interface Props {
   summary: ReactNode;
   seasons: readonly Season[];
-  today: Day;
   onAdd(): void;
   onOpen(id: string): void;
   onDelete(id: string): void;
@@ -34,13 +32,13 @@ function SeasonHeading({ season }: { season: Season }): ReactNode {
   );
 }
 
-export function GamesScreen({ summary, seasons, onAdd, ...shared }: Props): ReactNode {
+export function GamesScreen({ summary, seasons, onAdd, ...on }: Props): ReactNode {
   return (
     <ListBody
       items={rowsOf(seasons)}
       keyOf={(row) => ('games' in row ? row.name : row.id)}
       getItemType={(row) => ('games' in row ? 'season' : 'game')}
-      render={(row) => ('games' in row ? <SeasonHeading season={row} /> : <GameRow game={row} {...shared} />)}
+      render={(row) => ('games' in row ? <SeasonHeading season={row} /> : <GameRow game={row} {...on} />)}
       header={summary}
       empty={<EmptyState title="No Games Yet" hint="Review a game to keep its score and what you learned." />}
       action={{ title: 'Review Game', onPress: onAdd }}

@@ -1,9 +1,9 @@
 import { gameReview } from '@cleatbook/domain/games/records';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import type { Editor } from '../../hooks/editor';
-import { ChoiceField } from '../../ui/form/ChoiceField';
-import { FieldPair } from '../../ui/form/Field';
+import { Choices } from '../../ui/Chip';
+import { Field, FieldPair } from '../../ui/form/Field';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { MomentField } from '../../ui/form/MomentField';
 import { ProseField } from '../../ui/form/ProseField';
@@ -11,6 +11,7 @@ import { ScaleField } from '../../ui/form/ScaleField';
 import { useSheetForm } from '../../ui/form/sheet-form';
 import { StepperField } from '../../ui/form/StepperField';
 import { TextField } from '../../ui/form/TextField';
+import { details, weekdayDate } from '../../ui/format';
 import { NumberChoices } from '../../ui/NumberChoices';
 
 const GROUNDS = [
@@ -31,6 +32,9 @@ interface Props {
 export function ReviewForm({ editor, startsWithReflection, videos }: Props): ReactNode {
   const form = useSheetForm(gameReview.fields, editor);
   const minutes = useWatch({ control: form.control, name: 'minutesPlayed' });
+  const { field: ground, fieldState } = useController({ control: form.control, name: 'homeAway' });
+  const scheduledOn = editor.isNew && editor.initial.eventId ? editor.initial.date : undefined;
+  const date = <MomentField form={form} name="date" label="Date" mode="date" />;
   const reflection = (
     <ProseField form={form} name="reflection" label="Athlete reflection" placeholder="How did the game feel?" />
   );
@@ -38,15 +42,16 @@ export function ReviewForm({ editor, startsWithReflection, videos }: Props): Rea
     <FormSheet
       form={form}
       title={editor.isNew ? 'Review Game' : 'Game Review'}
-      subtitle={editor.isNew && editor.initial.eventId ? 'From the schedule' : undefined}
+      subtitle={scheduledOn && details('From the schedule', weekdayDate(scheduledOn))}
       action="Save Review"
     >
       {startsWithReflection && reflection}
-      <TextField form={form} name="opponent" label="Opponent" autoCapitalize="words" autoCorrect={false} />
-      <FieldPair>
-        <MomentField form={form} name="date" label="Date" mode="date" />
-        <ChoiceField form={form} name="homeAway" label="Home or away" options={GROUNDS} />
-      </FieldPair>
+      <TextField form={form} name="opponent" label="Opponent" autoCapitalize="words" autoCorrect={false}>
+        <Field error={fieldState.error?.message}>
+          <Choices label="Home or away" options={GROUNDS} value={ground.value} onChange={ground.onChange} />
+        </Field>
+      </TextField>
+      {!scheduledOn && date}
       <FieldPair>
         <StepperField form={form} name="teamScore" label="Team score" {...COUNT} />
         <StepperField form={form} name="oppScore" label="Opponent score" {...COUNT} />
@@ -65,6 +70,7 @@ export function ReviewForm({ editor, startsWithReflection, videos }: Props): Rea
         />
       </StepperField>
       <ScaleField form={form} name="rating" label="Overall rating" top={10} />
+      {!!scheduledOn && date}
       <ProseField form={form} name="strengths" label="Strengths" placeholder="What went well?" />
       <ProseField form={form} name="improve" label="Areas to improve" placeholder="What could go better?" />
       <ProseField form={form} name="coachFeedback" label="Coach feedback" placeholder="What did the coach say?" />

@@ -22,7 +22,7 @@ interface Props {
 export function AssessmentChoice({ assessments, onChoose, onClose }: Props): ReactNode {
   const { starter, categories, all, skipsHeading } = assessments;
   return (
-    <Page title="Assess Skills" subtitle="Each rating is saved as you go. Stop whenever you like." onClose={onClose}>
+    <Page title="Assess Skills" subtitle="Saved as you go, so you can stop any time." onClose={onClose}>
       <ScrollBody>
         <View style={layout.cards}>
           <Row

@@ -65,7 +65,7 @@ export function AssessmentStep({ skill, index, count, stars, ...on }: Props): Re
                   style={[styles.level, !isNarrow && styles.roomy, level === stars && styles.current]}
                 >
                   <View style={[layout.fill, isLargeType ? layout.lines : layout.row]}>
-                    <Stars stars={level} />
+                    <Stars stars={level} height={isNarrow ? 15 : undefined} />
                     <Text variant="strong" style={layout.shrink}>
                       {meaning}
                     </Text>

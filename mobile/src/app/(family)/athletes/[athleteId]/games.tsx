@@ -1,6 +1,5 @@
 import { seasons } from '@cleatbook/domain/games/seasons';
 import type { ReactNode } from 'react';
-import { useToday } from '../../../../hooks/clock';
 import { useDashboard } from '../../../../hooks/dashboard';
 import { open } from '../../../../hooks/navigation';
 import { useBook, useRemove } from '../../../../hooks/records';
@@ -12,7 +11,6 @@ export default function GamesRoute(): ReactNode {
     <GamesScreen
       summary={summary}
       seasons={seasons(useBook(), athlete.id)}
-      today={useToday()}
       onAdd={() => open('/review', { athleteId: athlete.id })}
       onOpen={(id) => open('/review', { id })}
       onDelete={useRemove('gameReview', 'Review')}
