@@ -27,7 +27,7 @@ test('an export brings a deleted athlete back once, calling no host but the serv
   await choose(phone, file.subarray(0, 2000));
   await expect(phone.role('alert')).toHaveText(/cut short.*Nothing was changed\.$/);
   await choose(phone, file);
-  await expect(phone.text('Ratings').locator('../..')).toHaveText('Ratings1');
+  await expect(phone.text('Ratings').locator('../..')).toHaveText('Athletes1Ratings1');
   await phone.tap('Restore');
   await expect(phone.button(/^Sam/)).toHaveCount(1);
   await expect.poll(async () => JSON.stringify(await family.pullAll())).toContain('Zoë’s tip');

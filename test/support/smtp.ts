@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -39,6 +40,6 @@ export async function startSmtp(): Promise<TestSmtp> {
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const url = `smtp://cleatbook:secret@127.0.0.1:${smtp.server.address().port}`;
+  const url = `smtp://cleatbook:secret@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
   return { url, received, refusals, stop: () => new Promise((resolve) => smtp.close(resolve)) };
 }

@@ -3,7 +3,7 @@ import { A_ROLE, inviteText, LAST_PARENT, recoveryText } from '@cleatbook/domain
 import type { Live } from '@cleatbook/domain/records/registry';
 import { counted } from '@cleatbook/domain/words';
 import { useState } from 'react';
-import { removeMember, setRole } from '../state/access';
+import { HAS_RECOVERED, removeMember, setRole } from '../state/access';
 import { countUnsentClips } from '../state/upload-shelf';
 import { ask, confirm } from '../ui/Dialog';
 import { showFailure, showToast } from '../ui/Toast';
@@ -32,18 +32,18 @@ export function useSecretSharing(): { shareCode(code: string, role: Role): void;
   };
 }
 
-/** What a parent can do to another member. Each asks first, and `remove` answers whether it was done. */
+/** What a parent can do to another member. Each asks first. */
 export function useMemberActions(): {
   manage(member: Member): Promise<void>;
-  remove(member: Member): Promise<boolean>;
+  remove(member: Member): Promise<void>;
 } {
   const session = useSession();
-  async function remove({ id, displayName, role }: Member): Promise<boolean> {
+  async function remove({ id, displayName, role }: Member): Promise<void> {
     const message = `That phone is shut out now, and clears itself when it next connects. What they saved here stays.${role === 'parent' ? KEY_WARNING : ''}`;
-    if (!(await confirm({ title: `Remove ${displayName}?`, message, action: 'Remove' }))) return false;
+    if (!(await confirm({ title: `Remove ${displayName}?`, message, action: 'Remove' }))) return;
     await removeMember(session, id);
+    if (role === 'parent') session.archive.set(HAS_RECOVERED, false);
     showToast(`${displayName} was removed`);
-    return true;
   }
   async function manage(member: Member): Promise<void> {
     const { id, displayName } = member;

@@ -21,7 +21,7 @@ export function AccessNotices(): ReactNode {
     return (
       <LostPhoneCard
         parents={others}
-        onRemove={(member) => void remove(member).then((isRemoved) => setHasRecovered(!isRemoved), showFailure)}
+        onRemove={(member) => void remove(member).catch(showFailure)}
         onKeep={() => setHasRecovered(false)}
       />
     );

@@ -9,7 +9,7 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   skill: ({ id }) => ['/skill', { id }],
   skillRating: ({ id }) => ['/rating', { id }],
   event: ({ id, athleteId }) => ['/event', { athleteId, id }],
-  eventSeries: ({ athleteId }) => [`/athletes/${athleteId}/schedule`],
+  eventSeries: ({ athleteId, startDate }) => [`/athletes/${athleteId}/schedule`, { day: startDate }],
   calendarFeed: ({ id }) => ['/calendar', { id }],
   feedEventNote: ({ id, athleteId }) => ['/event', { athleteId, id }],
   workout: ({ id }) => ['/workout', { id }],

@@ -37,7 +37,7 @@ export function FamilySections({ family, members, selfId, onEdit, onUnit, onRena
     <>
       <RowGroup>
         <Row title="Family Name" detail={family.name} onPress={onEdit} />
-        <Row title="Time Zone" value={zoneCity(family.timeZone)} onPress={onEdit} />
+        <Row title="Time Zone" detail={zoneCity(family.timeZone)} onPress={onEdit} />
         <Row title="Units" end={<Choices label="Units" options={UNITS} value={family.unit} onChange={onUnit} />} />
       </RowGroup>
       <Section isMinor title="Members">

@@ -39,7 +39,7 @@ export function RejectedScreen({ entries, fixFor, onRetry, onDrop, onBack }: Pro
     );
   };
   return (
-    <Page title="Needs a Fix" subtitle="A change that the server refused stays on this phone." onBack={onBack}>
+    <Page title="Needs a Fix" subtitle="Changes that could not sync" onBack={onBack}>
       <ListBody
         items={entries}
         keyOf={({ record }) => keyOf(record)}
