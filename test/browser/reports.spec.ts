@@ -2,6 +2,7 @@ import { SendFailure } from '@cleatbook/server/messages/channels';
 import type { BrowserPhone } from '../support/browser-phone';
 import { addMember } from '../support/client';
 import { record } from '../support/records';
+import { countEffort } from '../support/taps';
 import { expect, test } from './fixtures';
 
 const path = '/athletes/sam/reports';
@@ -36,10 +37,12 @@ test('acceptance 10: Share opens the share sheet with a report that has this wee
 test('taps: coach: a report is in the mail composer, addressed to the coach, in 3', async ({ family, openPhone }) => {
   await family.push(record('athlete', { id: 'mia', name: 'Mia' }), record('workout'), coach);
   const phone = await openPhone({ as: family, time });
+  const effort = await countEffort(phone);
   for (const name of [/^Sam Age/, 'Reports', 'Email Coach Rivera']) await phone.tap(name);
   await expect(phone.role('dialog', 'New Email')).toContainText(
     /To: rivera@club\.example.*Sam’s soccer report.*Easy Run/s,
   );
+  expect(await effort()).toEqual({ taps: 3, typed: 0 });
 
   await phone.tap('Done');
   await phone.tap('Text Coach Rivera');

@@ -6,6 +6,7 @@ import { File, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 import { composers } from '../../mobile/src/services/phone/composers';
 import { pdf } from '../../mobile/src/services/phone/pdf';
+import { sharedFile } from '../../mobile/src/services/phone/sharing';
 
 jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(async () => ({ status: 'cancelled' })) }));
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'cancelled' })) }));
@@ -34,14 +35,14 @@ test('a phone without a composer gets the share sheet', async () => {
   expect(share.mock.calls.map(([{ message }]) => message)).toEqual(['By mail', 'By text']);
 });
 
-test('a PDF is shared under its title, which cannot leave the cache, in place of the last one', async () => {
+test('a PDF is shared under its title, which cannot leave its folder, in place of the last one', async () => {
   jest.mocked(printToFileAsync).mockImplementation(async (options) => {
     const printed = new File(Paths.cache, 'printed.pdf');
     printed.write(options!.html!);
     return { uri: printed.uri, numberOfPages: 1 };
   });
   for (const html of ['first', 'second']) await pdf.share({ title: '../Zoë’s profile', html });
-  const named = new File(Paths.cache, 'Zoë’s profile.pdf');
+  const named = sharedFile('Zoë’s profile.pdf');
   expect(shareAsync).toHaveBeenLastCalledWith(named.uri, expect.objectContaining({ mimeType: 'application/pdf' }));
   expect(await named.text()).toBe('second');
 });

@@ -17,7 +17,7 @@ export interface SkillChange {
 }
 
 export interface GoalChange extends GoalStanding {
-  /** The progress before the range. Steps have no history, so for them it is the same as now. */
+  /** An open goal's progress before the range. Steps have no history, so for them it is the same as now. */
   before: number;
   hasMoved: boolean;
 }
@@ -52,7 +52,7 @@ function goalChanges(book: Book, athleteId: string, range: DayRange, { dayOf }: 
     const lastTick = !skill && newest(steps.map(({ done, updatedAt }) => (done ? updatedAt : undefined)));
     const movedOn = lastTick ? dayOf(Date.parse(lastTick)) : standing.achievedOn;
     if (status === 'achieved' && movedOn && movedOn < range.from) return [];
-    const before = goalStanding(book, goal, eve).progress;
+    const before = status === 'achieved' ? progress : goalStanding(book, goal, eve).progress;
     return [{ ...standing, before, hasMoved: before !== progress || (!!movedOn && isWithin(range, movedOn)) }];
   });
   const weight = ({ hasMoved, status }: GoalChange): number => (hasMoved ? (status === 'achieved' ? 2 : 1) : 0);

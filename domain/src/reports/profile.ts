@@ -1,11 +1,11 @@
 import { type Day, shiftDay } from '../days';
 import { opponentLine } from '../games/results';
 import { seasonOn } from '../games/seasons';
-import { compareText } from '../lists';
 import type { Book } from '../records/book';
 import type { Live } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
 import { categoryLevels, formatAverage } from '../skills/levels';
+import { newestVideos } from '../videos/library';
 import { type Almanac, section, type Summary, tally } from './summary';
 
 const DAYS_AHEAD = 365;
@@ -18,10 +18,9 @@ export function buildProfile(
   { fullDate }: Almanac,
 ): Summary {
   const season = seasonOn(book, id, today);
-  const highlights = book
-    .list('video', id)
-    .filter(({ highlight, source }) => highlight && source === 'link')
-    .sort((a, b) => compareText(b.date, a.date) || compareText(a.id, b.id));
+  const highlights = newestVideos(book.list('video', id)).filter(
+    ({ highlight, source }) => highlight && source === 'link',
+  );
   const games = occurrencesBetween(book, id, today, shiftDay(today, DAYS_AHEAD), today).filter(
     ({ type, cancelled }) => type === 'game' && !cancelled,
   );
