@@ -1,4 +1,4 @@
-import type { Farewell } from '@cleatbook/domain/errors';
+import { type Farewell, FAREWELL_MESSAGES } from '@cleatbook/domain/errors';
 import type { Author } from '@cleatbook/domain/sync/permission';
 import type { FastifyRequest } from 'fastify';
 import type pg from 'pg';
@@ -21,11 +21,6 @@ declare module 'fastify' {
     access?: 'public' | 'parent';
   }
 }
-
-const FAREWELL_MESSAGES: Record<Farewell, string> = {
-  removed: 'This phone is no longer in the family.',
-  familyDeleted: 'This family has been deleted.',
-};
 
 export function farewell(reason: Farewell): Refusal {
   return new Refusal(401, reason, FAREWELL_MESSAGES[reason]);

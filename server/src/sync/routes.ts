@@ -39,12 +39,15 @@ const pullReply = z.object({
 });
 
 export async function push(context: Context, caller: Caller, batch: readonly unknown[]): Promise<PushReply> {
-  const { accepted, rejected } = screenPush(batch, caller);
-  const write = await context.write(caller.familyId, async (opened) => {
-    await applyChanges(opened, accepted, caller.memberId);
-    return opened;
+  const done = await context.write(caller.familyId, async (write) => {
+    // The caller may have been removed or demoted while the body was arriving.
+    const { role } = (await write.get('member', caller.memberId)) ?? {};
+    if (!role) throw farewell('removed');
+    const { accepted, rejected } = screenPush(batch, { ...caller, role });
+    await applyChanges(write, accepted, caller.memberId);
+    return { write, rejected };
   });
-  return { rejected, cursor: write.cursor };
+  return { rejected: done.rejected, cursor: done.write.cursor };
 }
 
 export function syncSubject(context: Context): Subject {
