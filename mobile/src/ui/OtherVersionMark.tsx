@@ -8,8 +8,8 @@ import { Text } from './Text';
 import { layout } from './theme';
 
 /** Says in a list that a record's form has a second text waiting, which nobody would otherwise look for. */
-export function OtherVersionMark({ record }: { record: { stamps?: Stamps } }): ReactNode {
-  if (!hasOtherVersions(record)) return null;
+export function OtherVersionMark({ record, isShown }: { record?: { stamps?: Stamps }; isShown?: boolean }): ReactNode {
+  if (!isShown && !(record && hasOtherVersions(record))) return null;
   return (
     <View style={layout.inline}>
       <Icon glyph={Copy} size={14} />
