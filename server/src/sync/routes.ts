@@ -10,7 +10,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context, Subject } from '../context';
-import { type Caller, identify } from '../http/caller';
+import { type Caller, farewell, identify } from '../http/caller';
 import { ChangeFeed } from './change-feed';
 import { readPage } from './read';
 
