@@ -99,3 +99,18 @@ test('two phones make one workout and one review, and what was prefilled overwri
   expect(logs).toContainEqual(expect.objectContaining({ intensity: 9 }));
   expect(logs).toContainEqual(expect.objectContaining({ teamScore: 1, reflection: 'I felt quick' }));
 });
+
+test('a half-written review is still there after a restart, though another phone reviewed the game first', async ({
+  family,
+  openPhone,
+}) => {
+  const phone = await openPhone({ as: family, time });
+  await phone.tap(REVIEW);
+  await phone.fill({ Strengths: 'Found space' });
+  await phone.stored('Found space');
+  await family.push(record('gameReview', { id: 'game', eventId: 'game', date: '2027-03-06' }));
+
+  await phone.page.goto('/athletes/sam/games');
+  for (const name of [/^vs Northside/, '60 minutes', 'Overall rating 7', 'Save Review']) await phone.tap(name);
+  await expect.poll(() => family.find('gameReview', 'game')).toMatchObject({ teamScore: 2, strengths: 'Found space' });
+});

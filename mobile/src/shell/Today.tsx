@@ -31,7 +31,7 @@ export function Today(): ReactNode {
       onOpenEvent={openOccurrence}
       onOpenLog={({ id, recordType }) => open(recordType === 'workout' ? '/workout' : '/review', { id })}
       onLog={log}
-      onReview={({ id, athleteId }) => open('/review', { athleteId, eventId: id })}
+      onReview={({ id }) => open('/review', { id })}
     />
   );
 }

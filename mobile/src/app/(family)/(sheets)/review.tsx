@@ -11,13 +11,16 @@ import { ReviewForm } from '../../../screens/games/ReviewForm';
 import { GameVideos } from '../../../shell/GameVideos';
 import { Gone } from '../../../ui/Gone';
 
+/** `id` is a review's or a scheduled game's. They share it, so a draft outlives another phone's saving first. */
 export default function ReviewRoute(): ReactNode {
-  const { id, athleteId, eventId } = useLocalSearchParams<{ id?: string; athleteId: string; eventId?: string }>();
+  const { id, ...params } = useLocalSearchParams<{ id?: string; athleteId: string }>();
   const { records, replica } = useSession();
   const isParent = useIsParent();
-  const game = eventId ? findOccurrence(replica.book, athleteId, eventId) : undefined;
+  const { book } = replica;
+  const [game] = book.list('athlete').flatMap((athlete) => (id && findOccurrence(book, athlete.id, id)) || []);
+  const { athleteId } = game ?? params;
   const defaults = newReview(athleteId, useToday(), game);
-  const editor = useEditor('gameReview', { noun: 'Review', id, derivedId: game?.id, defaults });
+  const editor = useEditor('gameReview', { noun: 'Review', defaults, ...(game ? { derivedId: id } : { id }) });
   if (!editor) return <Gone />;
 
   const onSave: typeof editor.onSave = (values, changes) => {
