@@ -1,15 +1,18 @@
 import { render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { phoneServices } from '../../mobile/src/services/phone/services';
 import { createApp } from '../../mobile/src/shell/create-app';
 
-jest.mock('expo-linking', () => {
-  const link = 'cleatbook://join?code=abc234';
-  return { ...jest.requireActual('expo-linking'), getLinkingURL: () => link, getInitialURL: async () => link };
-});
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 
 test('an invite link opens Join with its code', async () => {
+  const link = 'cleatbook://join?code=abc234';
+  // The router asks Expo on iOS, and React Native on Android.
+  jest.mocked(getLinkingURL).mockReturnValue(link);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
   const App = createApp(phoneServices('https://cleatbook.test', async (uri) => uri));
   render(<App />);
-  const cells = await screen.findAllByDisplayValue(/./, {}, { timeout: 120_000 });
+  const cells = await screen.findAllByDisplayValue(/./, {}, { timeout: 60_000 });
   expect(cells.map(({ props }) => props.value).join('')).toBe('ABC234');
 });

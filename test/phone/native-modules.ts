@@ -15,6 +15,17 @@ jest.mock('expo-video', () => {
   const player = { status: 'idle', playbackRate: 1, pause: jest.fn(), addListener: () => ({ remove() {} }) };
   return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player), createVideoPlayer: jest.fn() };
 });
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ granted: false, status: 'undetermined', canAskAgain: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+  cancelAllScheduledNotificationsAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
 
 // A build writes the app's configuration into the binary.
 jest.mock('expo-constants', () => {

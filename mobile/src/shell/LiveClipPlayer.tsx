@@ -1,13 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '../hooks/context';
+import { useLocalValue } from '../hooks/records';
 import { ClipPlayer } from '../screens/videos/ClipPlayer';
 import type { ClipAddress, ClipPlace } from '../services/clips';
+import { LOCK_ENABLED } from '../state/app-lock';
 import { Notice } from '../ui/Notice';
 
 export function LiveClipPlayer({ place }: { place: ClipPlace }): ReactNode {
   const { clips } = useServices();
   const isInFront = useIsFocused();
+  // The system's full-screen player lies over the app, where the lock could not cover it.
+  const [hasLock] = useLocalValue(LOCK_ENABLED);
   const [tries, setTries] = useState(0);
   const [source, setSource] = useState<ClipAddress | 'failed'>();
   useEffect(() => void clips.source(place).then(setSource, () => setSource('failed')), [clips, place, tries]);
@@ -24,6 +28,6 @@ export function LiveClipPlayer({ place }: { place: ClipPlace }): ReactNode {
   return source === 'failed' ? (
     failure
   ) : (
-    <ClipPlayer key={source?.uri} source={source} isInFront={isInFront} failure={failure} />
+    <ClipPlayer key={source?.uri} source={source} isInFront={isInFront} mayFillScreen={!hasLock} failure={failure} />
   );
 }

@@ -23,6 +23,7 @@ interface Props {
   /** Absent while it is being found. */
   source: ClipAddress | undefined;
   isInFront: boolean;
+  mayFillScreen: boolean;
   /** Shown in the player's place when the clip will not play. */
   failure: ReactNode;
 }
@@ -38,7 +39,7 @@ function setSpeed(player: VideoPlayer, speed: number): void {
 }
 
 /** The system's controls seek and go full screen. Ours, within a thumb's reach, are for studying a move. */
-export function ClipPlayer({ source, isInFront, failure }: Props): ReactNode {
+export function ClipPlayer({ source, isInFront, mayFillScreen, failure }: Props): ReactNode {
   const player = useVideoPlayer(source ?? null, (created) => created.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
@@ -59,7 +60,7 @@ export function ClipPlayer({ source, isInFront, failure }: Props): ReactNode {
           player={player}
           playsInline
           contentFit="contain"
-          fullscreenOptions={{ enable: true }}
+          fullscreenOptions={{ enable: mayFillScreen }}
           style={styles.view}
         />
         {(!source || status === 'loading') && (
