@@ -2,7 +2,6 @@ import type { Role } from '@cleatbook/domain/family/records';
 import { A_ROLE, inviteText, LAST_PARENT, recoveryText } from '@cleatbook/domain/family/wording';
 import type { Live } from '@cleatbook/domain/records/registry';
 import { counted } from '@cleatbook/domain/words';
-import { useState } from 'react';
 import { HAS_RECOVERED, removeMember, setRole } from '../state/access';
 import { countUnsentClips } from '../state/upload-shelf';
 import { ask, confirm } from '../ui/Dialog';
@@ -12,17 +11,6 @@ import { usePhone, useServices, useSession } from './context';
 type Member = Live<'member'>;
 
 const KEY_WARNING = ' The recovery key and open invite codes stop working.';
-
-/** Runs a call to the server, says while it is under way, and shows its failure. */
-export function useCall(): [isBusy: boolean, run: (call: () => Promise<void>) => Promise<void>] {
-  const [isBusy, setIsBusy] = useState(false);
-  const run = async (call: () => Promise<void>): Promise<void> => {
-    setIsBusy(true);
-    await call().catch(showFailure);
-    setIsBusy(false);
-  };
-  return [isBusy, run];
-}
 
 export function useSecretSharing(): { shareCode(code: string, role: Role): void; saveKey(key: string): void } {
   const { sharing } = useServices();

@@ -2,12 +2,12 @@ import { writeExport } from '@cleatbook/domain/backup/export';
 import { dayOf } from '@cleatbook/domain/days';
 import { Problem } from '../state/problem';
 import { LAST_SYNC_AT } from '../state/sync';
-import { useCall } from './access';
+import { useBusy } from './busy';
 import { useServices, useSession } from './context';
 
 /** Offers all that this phone holds as a file, unsent changes too. It needs no connection. */
 export function useExport(): { isExporting: boolean; onExport(): void } {
-  const [isExporting, call] = useCall();
+  const [isExporting, run] = useBusy();
   const { device, sharing } = useServices();
   const { archive } = useSession();
   async function share(): Promise<void> {
@@ -21,5 +21,5 @@ export function useExport(): { isExporting: boolean; onExport(): void } {
     );
     await sharing.shareFile({ name: `cleatbook-${dayOf(now)}.json`, mimeType: 'application/json', text });
   }
-  return { isExporting, onExport: () => void (isExporting || call(share)) };
+  return { isExporting, onExport: () => run(share) };
 }

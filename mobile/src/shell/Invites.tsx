@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useCall, useSecretSharing } from '../hooks/access';
+import { useSecretSharing } from '../hooks/access';
+import { useBusy } from '../hooks/busy';
 import { useNow } from '../hooks/clock';
 import { useSession } from '../hooks/context';
 import { open } from '../hooks/navigation';
@@ -13,15 +14,15 @@ export function Invites(): ReactNode {
   const { shareCode } = useSecretSharing();
   const [last] = useLocalValue(LAST_INVITE);
   const [lineup, now] = [lineupOf(useList('member')), useNow()];
-  const [isBusy, call] = useCall();
+  const [isBusy, run] = useBusy();
   return (
     <InviteSection
       invite={last?.lineup === lineup && Date.parse(last.expiresAt) > now ? last : undefined}
       isBusy={isBusy}
-      onMake={(role) => void call(() => makeInvite(session, { role }))}
+      onMake={(role) => run(() => makeInvite(session, { role }))}
       onShare={({ inviteCode, role }) => shareCode(inviteCode, role)}
       onSend={({ role }) => open('/invite', { role })}
-      onCancel={() => void call(() => cancelInvites(session).then(() => showToast('No invite code works now')))}
+      onCancel={() => run(() => cancelInvites(session).then(() => showToast('No invite code works now')))}
     />
   );
 }

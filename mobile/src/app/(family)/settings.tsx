@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useCall, useLeaveFamily, useMemberActions } from '../../hooks/access';
+import { useLeaveFamily, useMemberActions } from '../../hooks/access';
+import { useBusy } from '../../hooks/busy';
 import { useProvided, useSession } from '../../hooks/context';
 import { useExport } from '../../hooks/export';
 import { goBack, open } from '../../hooks/navigation';
@@ -25,7 +26,7 @@ export default function SettingsRoute(): ReactNode {
   const [hasLock] = useLocalValue(LOCK_ENABLED);
   const { manage } = useMemberActions();
   const leave = useLeaveFamily();
-  const [isLeaving, call] = useCall();
+  const [isLeaving, run] = useBusy();
   return (
     <SettingsScreen
       isParent={isParent}
@@ -39,7 +40,7 @@ export default function SettingsRoute(): ReactNode {
       onRecoveryKey={() => open('/recovery-key')}
       {...useExport()}
       onRestore={() => open('/restore')}
-      onLeave={() => void call(leave)}
+      onLeave={() => run(leave)}
       onDelete={() => open('/delete-family')}
     >
       <AccessNotices />

@@ -39,8 +39,8 @@ export function InviteSection({ invite, isBusy, onMake, onShare, onSend, onCance
         </InviteCodeCard>
       )}
       <RowGroup>
-        <Row title="Invite a Parent" end={plus} onPress={() => isBusy || onMake('parent')} />
-        <Row title="Invite an Athlete" end={plus} onPress={() => isBusy || onMake('athlete')} />
+        <Row title="Invite a Parent" end={plus} onPress={() => onMake('parent')} />
+        <Row title="Invite an Athlete" end={plus} onPress={() => onMake('athlete')} />
       </RowGroup>
     </Section>
   );

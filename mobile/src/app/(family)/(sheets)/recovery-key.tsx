@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useCall, useSecretSharing } from '../../../hooks/access';
+import { useSecretSharing } from '../../../hooks/access';
+import { useBusy } from '../../../hooks/busy';
 import { useSession } from '../../../hooks/context';
 import { goBack } from '../../../hooks/navigation';
 import { useFamily } from '../../../hooks/records';
@@ -18,9 +19,9 @@ export default function RecoveryKeyRoute(): ReactNode {
   const { saveKey } = useSecretSharing();
   const hasKey = useFamily()?.hasRecoveryKey ?? true;
   const [newKey, setNewKey] = useState<string>();
-  const [isBusy, call] = useCall();
+  const [isBusy, run] = useBusy();
   const make = async (): Promise<void> => {
-    if (!hasKey || (await confirm(QUESTION))) await call(() => replaceRecoveryKey(session).then(setNewKey));
+    if (!hasKey || (await confirm(QUESTION))) run(() => replaceRecoveryKey(session).then(setNewKey));
   };
   return (
     <RecoveryKeyScreen
