@@ -1,6 +1,6 @@
 import type { BrowserPhone } from '../support/browser-phone';
 import { addMember } from '../support/client';
-import { record } from '../support/records';
+import { at, record } from '../support/records';
 import { expect, test } from './fixtures';
 
 /** A Monday morning in New York, two weeks before the clocks change. */
@@ -80,6 +80,19 @@ test('"all future" changes and deletes from that date on, and a delete can be un
   await expect(phone.text('No Events This Week')).toBeVisible();
   await phone.tap('Undo');
   await expect(rows(phone)).toHaveCount(2);
+});
+
+test('notes that another phone’s "all future" covered can be kept', async ({ family, openPhone }) => {
+  const series = practices();
+  const segment = (notes: string, stamp: number) =>
+    record('eventSeries', { seriesId: series.id, startDate: '2027-03-04', notes, updatedAt: at(stamp) });
+  await family.push(series, segment('Dana drives', 1), segment('Red kit', 2));
+  const phone = await openPhone({ as: family, ...MONDAY });
+  await phone.tap(/^Practice Thu.*Has another version/);
+  await phone.tap('Keep Both');
+  await phone.tap('Save Event');
+  await phone.tap('All Future');
+  await expect(phone.button(/^Practice Thu.*Red kit Dana drives Repeats$/)).toBeVisible();
 });
 
 test('a game takes its opponent, a rest day needs no times, and the view turns to what was saved', async ({

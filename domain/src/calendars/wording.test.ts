@@ -13,6 +13,7 @@ test.for<[title: string, type?: string, opponent?: string, homeAway?: string]>([
   ['Game: Harbor vs Falcons - Field 2', 'game', 'Falcons', 'home'],
   ['Harbor 13 Blue - Game vs Falcons (Away)', 'game', 'Falcons', 'away'],
   ['@ Falcons', 'game', 'Falcons', 'away'],
+  ['Game: vs Falcons', 'game', 'Falcons', 'home'],
   ['Harbor vs Elite Training Academy', 'game', 'Elite Training Academy', 'home'],
   ['Harbor vs TBD', 'game', undefined, 'home'],
   ['Falcons vs Eagles', 'game'],

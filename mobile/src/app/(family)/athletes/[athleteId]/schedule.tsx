@@ -42,12 +42,12 @@ export default function ScheduleRoute(): ReactNode {
   const feeds = book.list('calendarFeed', athleteId);
   const otherWeek = mode === 'week' && from !== weekStart(today) ? from : undefined;
 
-  const markFor = ({ id, source }: Occurrence): ReactNode => {
-    const [covered] = source.kind === 'series' ? withCoveredNotes(book, athleteId, source) : [];
-    const notes = covered && { at: covered.updatedAt, others: [{ at: covered.updatedAt, text: covered.notes }] };
-    const record = notes ? { stamps: { prose: { notes } } } : (book.get('event', id) ?? book.get('feedEventNote', id));
-    return record && <OtherVersionMark record={record} />;
-  };
+  const markFor = ({ id, source }: Occurrence): ReactNode => (
+    <OtherVersionMark
+      record={book.get('event', id) ?? book.get('feedEventNote', id)}
+      isShown={source.kind === 'series' && withCoveredNotes(book, athleteId, source).length > 0}
+    />
+  );
   return (
     <ScheduleScreen
       summary={summary}
