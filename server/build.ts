@@ -21,7 +21,11 @@ const locked = (name: string): string | undefined =>
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', 'remux-worker': 'src/videos/remux-worker.js' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'remux-worker': 'src/videos/remux-worker.js',
+    'calendar-worker': 'src/calendars/calendar-worker.ts',
+  },
   outdir: 'dist/src',
   bundle: true,
   platform: 'node',

@@ -4,16 +4,24 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 import { readBook } from '../sync/read';
+import { createThread, OverLimit } from '../threads';
+import { wallIn } from '../zones';
+import type { ReadReply, ReadRequest } from './calendar-worker';
 import { createFeedFetcher } from './fetching';
 import { calendarRefusal } from './problems';
-import { type Range, readCalendar } from './reader';
+import type { Range } from './reader';
 import { type DatedReading, storeReading } from './storing';
 import { feedLinks } from './tables';
-import { isoOf, wallIn } from './times';
+import { isoOf } from './times';
 
 const DAYS_BACK = 365;
 const DAYS_AHEAD = 730;
+const READ_LIMIT_MS = 10_000;
 const PAUSE_MS = 10 * 60_000;
+
+const readInThread = createThread<ReadRequest, ReadReply>('calendar-worker', import.meta.url, {
+  maxOldGenerationSizeMb: 256,
+});
 
 type Source = { url?: string; text?: string };
 
@@ -30,7 +38,7 @@ const noSuchCalendar = (): Refusal => new Refusal(404, 'notFound', 'That calenda
 export function createFeeds(context: Context): Feeds {
   const { db, pool } = context;
   const fetchFeed = createFeedFetcher(context.feedPolicy);
-  /** Reading holds up this process, so a family whose calendar ran out the clock cannot do so again at once. */
+  /** Calendars are read in turns, so a family whose calendar ran out the clock cannot do so again at once. */
   const pausedUntil = new Map<string, number>();
 
   const read: Feeds['read'] = async (familyId, { url, text = '' }, range = {}) => {
@@ -38,16 +46,22 @@ export function createFeeds(context: Context): Feeds {
     const timeZone = family?.timeZone ?? 'UTC';
     const calendar = url ? await fetchFeed(url) : text;
     const now = context.now();
-    if (now < (pausedUntil.get(familyId) ?? 0))
-      throw new Refusal(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
     const today = isoOf(wallIn(timeZone, now)).slice(0, 10);
     const { from = shiftDay(today, -DAYS_BACK), to = shiftDay(today, DAYS_AHEAD) } = range;
-    try {
-      return { ...readCalendar(calendar, { from, to, timeZone }, context.feedPolicy?.readLimitMs), now, timeZone };
-    } catch (error) {
-      if (error instanceof Refusal && error.code === 'tooIntricate') pausedUntil.set(familyId, now + PAUSE_MS);
-      throw error;
-    }
+    const request = (): ReadRequest => {
+      if (now < (pausedUntil.get(familyId) ?? 0))
+        throw new Refusal(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
+      return [calendar, { from, to, timeZone }];
+    };
+    const reply = await readInThread(request, context.feedPolicy?.readLimitMs ?? READ_LIMIT_MS).catch(
+      (error: unknown): ReadReply => {
+        if (!(error instanceof OverLimit)) throw error;
+        pausedUntil.set(familyId, now + PAUSE_MS);
+        return 'tooIntricate';
+      },
+    );
+    if (typeof reply === 'string') throw calendarRefusal(reply);
+    return { ...reply, now, timeZone };
   };
 
   const readToStore: Feeds['readToStore'] = async (familyId, source) => {

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { runInNewContext } from 'node:vm';
 import { type ClubEvent, clubEvent } from '@cleatbook/domain/calendars/calls';
 import { type KeyedEvent, startAndTitle } from '@cleatbook/domain/calendars/matching';
 import { meaningOf } from '@cleatbook/domain/calendars/wording';
@@ -10,11 +9,10 @@ import { LOCATION_LIMIT } from '@cleatbook/domain/schedule/records';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import ICAL from 'ical.js';
 import { Refusal } from '../http/refusal';
+import { wallIn } from '../zones';
 import { calendarRefusal, OCCURRENCE_LIMIT } from './problems';
 import { type Entry, type Instance, instancesOf, readEntry } from './recurrence';
-import { instantOf, isoOf, UTC, wallIn, zonesOf } from './times';
-
-const READ_LIMIT_MS = 4000;
+import { instantOf, isoOf, UTC, zonesOf } from './times';
 
 /** Both days are included, as a phone in that zone counts them. */
 export interface Range {
@@ -93,7 +91,11 @@ function place({ entry, shift }: Instance, timeZone: string): [number, Pick<Club
   return [isInstant ? wallIn(timeZone, from) : from, { start: write(from), end: write(Math.max(from, to)), allDay }];
 }
 
-function read(text: string, { from, to, timeZone }: Range): Reading {
+/**
+ * The occurrences that start in a range, in order. Call it in a thread that can be cut off: ical.js searches forever for
+ * a date that never comes, such as February 30.
+ */
+export function readCalendar(text: string, { from, to, timeZone }: Range): Reading {
   const calendars = parse(text);
   if (calendars.some(repeatsTooOften)) throw calendarRefusal('repeatsTooOften');
   const all = (kind: string): ICAL.Component[] => calendars.flatMap((calendar) => calendar.getAllSubcomponents(kind));
@@ -123,16 +125,4 @@ function read(text: string, { from, to, timeZone }: Range): Reading {
   }
   const inOrder = [...found.values()].sort((a, b) => a.wall - b.wall || compareText(a.event.title, b.event.title));
   return { name, events: inOrder.map(({ event }) => event), unreadable };
-}
-
-/** The occurrences that start in a range, in order. */
-export function readCalendar(text: string, range: Range, timeout = READ_LIMIT_MS): Reading {
-  try {
-    // ical.js searches forever for a date that never comes, such as February 30, and only a script can be cut off.
-    return runInNewContext('read()', { read: () => read(text, range) }, { timeout }) as Reading;
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    const isSlow = (error as { code?: string }).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT';
-    throw calendarRefusal(isSlow ? 'tooIntricate' : 'damagedCalendar');
-  }
 }

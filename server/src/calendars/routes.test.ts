@@ -6,6 +6,7 @@ import { MOCK_FEEDS_ONLY, type MockFeed, serveFeed, vcalendar, vevent } from '..
 import { addMember, createFamily } from '../../../test/support/client';
 import { deletionOf, record } from '../../../test/support/records';
 import { startServer, type TestServer } from '../../../test/support/server';
+import { createFeeds } from './feeds';
 import { createFeedFetcher } from './fetching';
 
 const LATER = '2030-01-01T00:00:00.000Z';
@@ -177,6 +178,15 @@ test('an address that is not public is never connected to, by number, by name or
 test('a site that never finishes is given up on', async () => {
   const { url } = await mockFeed((response) => response.write('BEGIN:VCALENDAR'));
   await expect(createFeedFetcher({ ...MOCK_FEEDS_ONLY, timeLimitMs: 100 })(url)).rejects.toThrow('too long');
+});
+
+test('the search for a date that never comes is cut off, and only that family has to wait', async () => {
+  const text = vcalendar(vevent('1', ':20270309T170000', 'Never', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'));
+  const feeds = createFeeds({ ...server.context, feedPolicy: { readLimitMs: 100 } });
+  const [{ familyId }, other] = await Promise.all([newFamily(), newFamily()]);
+  await expect(feeds.read(familyId, { text })).rejects.toThrow('take too long');
+  await expect(feeds.read(familyId, { text })).rejects.toThrow('Try again in 10 minutes');
+  expect((await other.add({ text: SEASON })).body).toMatchObject({ added: 3 });
 });
 
 test('5,000 events are imported, and a second import writes none', async () => {

@@ -8,10 +8,11 @@ import { nextStamp } from '@cleatbook/domain/sync/stamps';
 import { and, eq, inArray } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import { BY_SERVER, type FamilyWrite } from '../sync/write';
+import { wallIn } from '../zones';
 import { calendarRefusal, FEED_LIMIT } from './problems';
 import { digest, type Reading } from './reader';
 import { feedEvents, feedLinks } from './tables';
-import { isoOf, wallIn } from './times';
+import { isoOf } from './times';
 
 /** A reading, with the moment and the family's zone that tell its past from its future. */
 export interface DatedReading extends Reading {

@@ -1,6 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay as DAY, millisecondsInHour as HOUR, millisecondsInMinute } from 'date-fns/constants';
 import ICAL from 'ical.js';
+import { momentOf } from '../zones';
 
 /** Turns a wall-clock reading into an instant. */
 type Zone = (wall: number) => number;
@@ -21,21 +21,13 @@ export const isoOf = (time: number): string => new Date(time).toISOString();
 export const instantOf = ({ wall, zone = UTC }: Written): number => zone(wall);
 export const floatingTime = (wall: number): ICAL.Time => ICAL.Time.fromDateTimeString(isoOf(wall).slice(0, 19));
 
-export function wallIn(timeZone: string, instant: number): number {
-  return instant + tzOffset(timeZone, new Date(instant)) * millisecondsInMinute;
-}
-
-/** As RFC 5545 says, a time that is skipped or comes twice takes the offset from before the clocks changed. */
 function namedZone(timeZone: string): Zone | undefined {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
   } catch {
     return undefined;
   }
-  return (wall) => {
-    const [early = wall, late = wall] = [wall - DAY, wall + DAY].map((near) => wall - (wallIn(timeZone, near) - near));
-    return early === late || wallIn(timeZone, early) === wall || wallIn(timeZone, late) !== wall ? early : late;
-  };
+  return (wall) => momentOf(wall, timeZone);
 }
 
 /** A name such as America/Chicago is looked up, because calendars leave its definition out or get it wrong. */
