@@ -7,5 +7,5 @@ export default function configure({ config }: ConfigContext): Partial<ExpoConfig
       'Set PUBLIC_URL to the https:// address of your Cleatbook server. Phones refuse plain HTTP in a release build.',
     );
   }
-  return { ...config, extra: { ...config.extra, serverUrl } };
+  return { ...config, extra: { ...config.extra, serverUrl, privacyUrl: process.env.PRIVACY_URL ?? '' } };
 }

@@ -2,7 +2,7 @@ import { createApp } from '@cleatbook/mobile/src/shell/create-app';
 import { TextZoom } from '@cleatbook/mobile/src/ui/metrics';
 import type { ComponentType, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { keepCoveredScreensLaidOut } from './covered-screens';
+import { PAGE_STYLE } from './page-style';
 import { browserServices } from './services';
 import { SystemSheetHost } from './SystemSheet';
 
@@ -46,7 +46,6 @@ function createPreview(): ComponentType {
   };
 }
 
-keepCoveredScreensLaidOut();
-Object.assign(document.documentElement.style, { background: '#0D0D0D', colorScheme: 'dark' });
+document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
 
 export const App = innerWidth > WIDE ? PhoneColumn : createPreview();

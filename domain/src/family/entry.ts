@@ -5,6 +5,7 @@ import { family, member, role } from './records';
 /** No 0, 1, I, L or O: they are mistaken for each other. */
 export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const CODE_LENGTH = 6;
+export const INVITE_LIFETIME_MS = 60 * 60 * 1000;
 /** 26 characters out of 31 hold 128 bits. */
 export const KEY_LENGTH = 26;
 

@@ -19,7 +19,7 @@ export function Invites(): ReactNode {
     <InviteSection
       invite={last?.lineup === lineup && Date.parse(last.expiresAt) > now ? last : undefined}
       isBusy={isBusy}
-      onMake={(role) => run(() => makeInvite(session, { role }))}
+      onMake={(role) => run(() => makeInvite(session, { role }, now))}
       onShare={({ inviteCode, role }) => shareCode(inviteCode, role)}
       onSend={({ role }) => open('/invite', { role })}
       onCancel={() => run(() => cancelInvites(session).then(() => showToast('No invite code works now')))}

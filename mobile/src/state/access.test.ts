@@ -3,7 +3,7 @@ import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
 import { afterAll, expect, test } from 'vitest';
-import { setRole } from './access';
+import { LAST_INVITE, makeInvite, setRole } from './access';
 import { SYNC_ENABLED } from './sync';
 
 const server = await startServer();
@@ -93,4 +93,10 @@ test('a role change shows on a phone whose sync is off', async () => {
   phone.session.archive.set(SYNC_ENABLED, false);
   await setRole(phone.session, memberId, 'parent');
   expect(phone.book.get('member', memberId)).toMatchObject({ role: 'parent', displayName: 'Sam' });
+});
+
+test('an invite code expires an hour later by the clock of the phone that made it', async () => {
+  const phone = await TestPhone.start(server, await createFamily(server));
+  await makeInvite(phone.session, { role: 'parent' }, Date.parse('2099-05-01T10:00:00Z'));
+  expect(phone.session.archive.get(LAST_INVITE)?.expiresAt).toBe('2099-05-01T11:00:00.000Z');
 });

@@ -1,4 +1,4 @@
-import { type Invite, invite, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
+import { type Invite, invite, INVITE_LIFETIME_MS, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { z } from 'zod';
@@ -40,9 +40,23 @@ async function change(session: Session, method: string, url: string, data?: obje
   return reply;
 }
 
-export async function makeInvite({ http, archive, replica }: Session, request: InviteRequest): Promise<void> {
-  const made = understood(invite, await http.post('/families/invites', request));
-  archive.set(LAST_INVITE, { ...made, role: request.role, lineup: lineupOf(replica.book.list('member')) });
+/** The server's `expiresAt` is not used, because a phone whose clock is wrong would hide a valid code. */
+export function getLocalInviteExpiry(now: number): string {
+  return new Date(now + INVITE_LIFETIME_MS).toISOString();
+}
+
+export async function makeInvite(
+  { http, archive, replica }: Session,
+  request: InviteRequest,
+  now: number,
+): Promise<void> {
+  const { inviteCode } = understood(invite, await http.post('/families/invites', request));
+  archive.set(LAST_INVITE, {
+    inviteCode,
+    expiresAt: getLocalInviteExpiry(now),
+    role: request.role,
+    lineup: lineupOf(replica.book.list('member')),
+  });
 }
 
 export async function cancelInvites(session: Session): Promise<void> {

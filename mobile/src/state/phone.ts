@@ -13,7 +13,15 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../services/device';
 import type { Storage } from '../services/storage';
 import type { TokenStore } from '../services/token-store';
-import { eraseFamily, HAS_RECOVERED, LAST_INVITE, lineupOf, removeMember, understood } from './access';
+import {
+  eraseFamily,
+  getLocalInviteExpiry,
+  HAS_RECOVERED,
+  LAST_INVITE,
+  lineupOf,
+  removeMember,
+  understood,
+} from './access';
 import { createHttp } from './api';
 import { Problem } from './problem';
 import { openSession, type Session } from './session';
@@ -54,7 +62,8 @@ export class Phone {
   async createFamily(family: NewFamily): Promise<void> {
     const founded = understood(createdFamily, await this.http.post('/families', family));
     await this.enter(credentials.parse(founded), founded);
-    const { inviteCode, expiresAt, memberId } = founded;
+    const { inviteCode, memberId } = founded;
+    const expiresAt = getLocalInviteExpiry(this.services.device.now());
     const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
     this.state.getState().session?.archive.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
   }

@@ -12,11 +12,13 @@ interface ChipProps {
   /** A `button` acts, a `radio` is one of a set, and a `checkbox` is on or off. */
   role?: 'button' | 'radio' | 'checkbox';
   isOn?: boolean;
+  /** Removes the horizontal padding, for a chip whose parent sets its width. */
+  isCompact?: boolean;
   icon?: Glyph;
   label?: string;
 }
 
-export function Chip({ title, onPress, role = 'button', isOn = false, icon, label }: ChipProps): ReactNode {
+export function Chip({ title, onPress, role = 'button', isOn = false, isCompact, icon, label }: ChipProps): ReactNode {
   const tone = isOn ? 'page' : 'text';
   const press = (): void => {
     feel('selection');
@@ -30,7 +32,7 @@ export function Chip({ title, onPress, role = 'button', isOn = false, icon, labe
       onPress={press}
       style={styles.target}
     >
-      <View style={[styles.chip, isOn && styles.on]}>
+      <View style={[styles.chip, isCompact && styles.compact, isOn && styles.on]}>
         {icon && <Icon glyph={icon} size={14} tone={tone} />}
         <Text variant="detail" tone={tone} numberOfLines={1} style={layout.shrink}>
           {title}
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.round,
   },
+  compact: { paddingHorizontal: 0 },
   on: { backgroundColor: color.green, borderColor: color.green },
 });

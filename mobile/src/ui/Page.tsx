@@ -9,8 +9,8 @@ import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 import { color, layout, size, space } from './theme';
 
-/** Past this many characters a title steps down a size, so that it fits two lines. */
-const LONG_TITLE = 16;
+/** In characters. A longer title uses the smaller heading style. */
+const MAX_TITLE_LENGTH = { regular: 16, narrow: 13 };
 
 /** What every page pins under its title, such as the offline banner. */
 export const PageBanners = createContext<ReactNode>(null);
@@ -28,11 +28,12 @@ export interface PageProps {
 }
 
 export function Page({ title, subtitle, onBack, onClose, titleAction, end, children }: PageProps): ReactNode {
-  const { margin } = useMetrics();
+  const { margin, isNarrow } = useMetrics();
   const { top } = useSafeAreaInsets();
   const banners = useContext(PageBanners);
+  const isLongTitle = title.length > (isNarrow ? MAX_TITLE_LENGTH.narrow : MAX_TITLE_LENGTH.regular);
   const heading = (
-    <Text role="heading" variant={title.length > LONG_TITLE ? 'section' : 'title'} numberOfLines={2}>
+    <Text role="heading" variant={isLongTitle ? 'section' : 'title'} numberOfLines={2}>
       {title}
     </Text>
   );

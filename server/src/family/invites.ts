@@ -1,4 +1,4 @@
-import type { Invite, InviteRequest } from '@cleatbook/domain/family/entry';
+import { type Invite, INVITE_LIFETIME_MS, type InviteRequest } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { inviteText } from '@cleatbook/domain/family/wording';
 import type { Author } from '@cleatbook/domain/sync/permission';
@@ -13,10 +13,8 @@ import { asParent } from './as-parent';
 import { hashSecret, newInviteCode } from './secrets';
 import { invites } from './tables';
 
-const LIFETIME_MS = 60 * 60 * 1000;
-
 export async function issueInvite({ db, familyId }: FamilyWrite, role: Role, now: number): Promise<Invite> {
-  const expiresAt = new Date(now + LIFETIME_MS).toISOString();
+  const expiresAt = new Date(now + INVITE_LIFETIME_MS).toISOString();
   for (;;) {
     const inviteCode = newInviteCode();
     const { rowCount } = await db

@@ -39,6 +39,7 @@ export default function SettingsRoute(): ReactNode {
       onLock={(isOn) => void appLock.setEnabled(isOn).catch(showFailure)}
       onRecoveryKey={() => open('/recovery-key')}
       {...useExport()}
+      onPrivacy={() => open('/privacy')}
       onRestore={() => open('/restore')}
       onLeave={() => run(leave)}
       onDelete={() => open('/delete-family')}

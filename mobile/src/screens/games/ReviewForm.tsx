@@ -1,6 +1,7 @@
 import { gameReview } from '@cleatbook/domain/games/records';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import type { Editor } from '../../hooks/editor';
 import { Choices } from '../../ui/Chip';
 import { Field, FieldPair } from '../../ui/form/Field';
@@ -13,6 +14,7 @@ import { StepperField } from '../../ui/form/StepperField';
 import { TextField } from '../../ui/form/TextField';
 import { details, weekdayDate } from '../../ui/format';
 import { NumberChoices } from '../../ui/NumberChoices';
+import { layout } from '../../ui/theme';
 
 const GROUNDS = [
   { value: 'home', title: 'Home' },
@@ -46,11 +48,12 @@ export function ReviewForm({ editor, startsWithReflection, videos }: Props): Rea
       action="Save Review"
     >
       {startsWithReflection && reflection}
-      <TextField form={form} name="opponent" label="Opponent" autoCapitalize="words" autoCorrect={false}>
+      <View style={layout.lines}>
+        <TextField form={form} name="opponent" label="Opponent" autoCapitalize="words" autoCorrect={false} />
         <Field error={fieldState.error?.message}>
           <Choices label="Home or away" options={GROUNDS} value={ground.value} onChange={ground.onChange} />
         </Field>
-      </TextField>
+      </View>
       {!scheduledOn && date}
       <FieldPair>
         <StepperField form={form} name="teamScore" label="Team score" {...COUNT} />

@@ -48,7 +48,7 @@ export function GoalCard({ standing, today, ...on }: GoalActions & { standing: G
         >
           <View>
             <View style={styles.title}>
-              <Text variant="heading" style={layout.fill}>
+              <Text variant="heading" numberOfLines={3} style={layout.fill}>
                 {goal.title}
               </Text>
               <Text variant="heading" tabular tone={progress > 0 && status !== 'abandoned' ? 'green' : 'muted'}>

@@ -9,19 +9,17 @@ import type { Editor } from '../../hooks/editor';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Choices } from '../../ui/Chip';
-import { ChoiceField } from '../../ui/form/ChoiceField';
 import { Field } from '../../ui/form/Field';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { useSheetForm } from '../../ui/form/sheet-form';
 import { ToggleField } from '../../ui/form/ToggleField';
-import { anyDayOn, longWeekday, shortWeekday } from '../../ui/format';
 import { RoundButton } from '../../ui/RoundButton';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { Toggle } from '../../ui/Toggle';
+import { WeekdayChips } from '../../ui/WeekdayChips';
 import { addressLine, hourName, stoppedLine } from './wording';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 const COMMON_HOURS = [8, 12, 18];
 
 interface Props {
@@ -54,6 +52,7 @@ export function WeeklyForm({ editor, coaches, timeZone, onAddCoach }: Props): Re
     error: 'Pick at least one coach.',
   });
   const form = useSheetForm(schema, editor);
+  const weekday = useController({ control: form.control, name: 'weekday' }).field;
   const hour = useController({ control: form.control, name: 'hour' }).field;
   const { field: chosen, fieldState } = useController({ control: form.control, name: 'recipientIds' });
   const choose = (id: string, isOn: boolean): void =>
@@ -61,16 +60,9 @@ export function WeeklyForm({ editor, coaches, timeZone, onAddCoach }: Props): Re
   return (
     <FormSheet form={form} title="Auto-Report" subtitle="Notes and reflections are never sent." action="Save Settings">
       <ToggleField form={form} name="enabled" label="Send Every Week" />
-      <ChoiceField
-        form={form}
-        name="weekday"
-        label="Day"
-        options={WEEKDAYS.map((value) => ({
-          value,
-          title: shortWeekday(anyDayOn(value)),
-          label: longWeekday(anyDayOn(value)),
-        }))}
-      />
+      <Field label="Day">
+        <WeekdayChips label="Day" role="radio" selected={[weekday.value]} onPress={weekday.onChange} />
+      </Field>
       <Field label="Hour" hint={`In your family’s time zone, ${timeZone.replaceAll('_', ' ')}.`}>
         <HourPicker hour={hour.value} onChange={hour.onChange} />
       </Field>

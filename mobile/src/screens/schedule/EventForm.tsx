@@ -13,11 +13,10 @@ import { ProseField } from '../../ui/form/ProseField';
 import { type SheetForm, useSheetForm } from '../../ui/form/sheet-form';
 import { TextField } from '../../ui/form/TextField';
 import { ToggleField } from '../../ui/form/ToggleField';
-import { anyDayOn, longWeekday, shortWeekday } from '../../ui/format';
+import { WeekdayChips } from '../../ui/WeekdayChips';
 import { ReminderField } from './ReminderField';
 import { TYPE_OPTIONS } from './wording';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 const SIDES = [
   { value: 'home', title: 'Home' },
   { value: 'away', title: 'Away' },
@@ -26,22 +25,14 @@ const SIDES = [
 
 function WeekdaysField({ form }: { form: SheetForm<EventValues> }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
-  const flip = (flipped: number): void =>
-    field.onChange(WEEKDAYS.filter((weekday) => field.value.includes(weekday) !== (weekday === flipped)).sort());
+  const selected = field.value;
+  const toggleWeekday = (weekday: number): void =>
+    field.onChange(
+      selected.includes(weekday) ? selected.filter((other) => other !== weekday) : [...selected, weekday].sort(),
+    );
   return (
     <Field label="Every week on" error={fieldState.error?.message}>
-      <ChipRow label="Every week on">
-        {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            title={shortWeekday(anyDayOn(weekday))}
-            label={longWeekday(anyDayOn(weekday))}
-            isOn={field.value.includes(weekday)}
-            onPress={() => flip(weekday)}
-          />
-        ))}
-      </ChipRow>
+      <WeekdayChips label="Every week on" role="checkbox" selected={selected} onPress={toggleWeekday} />
     </Field>
   );
 }

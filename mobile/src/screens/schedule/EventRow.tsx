@@ -35,7 +35,7 @@ export function EventRow({ occurrence, date, onPress, children }: Props): ReactN
     <Card onPress={onPress} style={layout.row}>
       {!isLargeType && <Disc icon={cancelled ? Ban : eventGlyph(occurrence)} tone={cancelled ? 'muted' : 'text'} />}
       <View style={layout.fill}>
-        <Text variant="strong" tone={cancelled ? 'muted' : 'text'}>
+        <Text variant="strong" tone={cancelled ? 'muted' : 'text'} numberOfLines={onPress ? 3 : undefined}>
           {eventHeading(occurrence)}
         </Text>
         <Text variant="detail" tone={cancelled ? 'red' : 'muted'}>

@@ -28,6 +28,7 @@ interface Props {
   onRecoveryKey(): void;
   onExport(): void;
   onRestore(): void;
+  onPrivacy(): void;
   onLeave(): void;
   onDelete(): void;
   /** The sections for the family, invites, reminders and sync. */
@@ -75,6 +76,7 @@ export function SettingsScreen({
             {isParent && (
               <Row title="Restore from a File" detail="Bring back what an export holds." onPress={on.onRestore} />
             )}
+            <Row title="Privacy" detail="What is stored, and who sees it." onPress={on.onPrivacy} />
           </RowGroup>
         </Section>
         <View style={layout.cards}>

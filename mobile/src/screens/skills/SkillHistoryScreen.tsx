@@ -67,7 +67,11 @@ export function SkillHistoryScreen({ skill, history, today, nameOf, ...on }: Pro
               </Text>
             </View>
           </View>
-          {!!rating.notes && <Text tone="muted">{rating.notes}</Text>}
+          {!!rating.notes && (
+            <Text tone="muted" numberOfLines={8}>
+              {rating.notes}
+            </Text>
+          )}
           <OtherVersionMark record={rating} />
         </Card>
       </SwipeToDelete>

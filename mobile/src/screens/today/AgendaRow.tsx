@@ -31,8 +31,8 @@ export function AgendaRow({ item, when, ...on }: AgendaActions & { item: AgendaI
   const note = details(
     event.cancelled && 'Canceled',
     log && DONE[log.recordType],
-    event.location,
     overlaps.length > 0 && `Overlaps with ${overlaps.join(' and ')}`,
+    event.location,
   );
   const isTimeBeside = !isLargeType && !isNarrow;
   const isButtonBeside = !isLargeType || !offer;
@@ -48,11 +48,11 @@ export function AgendaRow({ item, when, ...on }: AgendaActions & { item: AgendaI
             {when}
           </Text>
           <View style={isTimeBeside && layout.fill}>
-            <Text variant="strong" tone={event.cancelled ? 'muted' : 'text'}>
+            <Text variant="strong" tone={event.cancelled ? 'muted' : 'text'} numberOfLines={isLargeType ? 3 : 2}>
               {title}
             </Text>
             {note !== '' && (
-              <Text variant="detail" tone="muted">
+              <Text variant="detail" tone="muted" numberOfLines={4}>
                 {note}
               </Text>
             )}

@@ -41,10 +41,10 @@ export function ClipScreen({ video, clip, opponent, today, player, onEdit, onBac
         {player}
         <ClipNotice clip={clip} />
         {facts.length > 0 && (
-          <Card style={layout.cards}>
+          <Card onPress={onEdit} style={layout.cards}>
             {facts.map(([label, text]) => (
               <Field key={label} label={label}>
-                <Text selectable>{text}</Text>
+                <Text>{text}</Text>
               </Field>
             ))}
           </Card>

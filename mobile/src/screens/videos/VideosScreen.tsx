@@ -26,8 +26,9 @@ function among(videos: readonly Video[], filter: VideoFilter): VideoFilter {
 
 export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
-  const [settled] = useDebounce(filter, FILTER_DELAY_MS);
-  const shown = useMemo(() => filterVideos(videos, among(videos, settled)), [videos, settled]);
+  // `leading` applies a single tap immediately. Only a burst of changes is delayed.
+  const [debouncedFilter] = useDebounce(filter, FILTER_DELAY_MS, { leading: true });
+  const shown = useMemo(() => filterVideos(videos, among(videos, debouncedFilter)), [videos, debouncedFilter]);
   const showAll = (): void => setFilter(NO_FILTER);
   // A filter would hide the new video, as if it had not been saved.
   const add = (): void => {

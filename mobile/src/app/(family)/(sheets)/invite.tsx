@@ -3,6 +3,7 @@ import { role } from '@cleatbook/domain/family/records';
 import { getLocales } from 'expo-localization';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useNow } from '../../../hooks/clock';
 import { useSession } from '../../../hooks/context';
 import { goBack } from '../../../hooks/navigation';
 import { InviteForm } from '../../../screens/settings/InviteForm';
@@ -11,8 +12,9 @@ import { showToast } from '../../../ui/Toast';
 
 export default function InviteRoute(): ReactNode {
   const session = useSession();
+  const now = useNow();
   const initial = { role: role.catch('athlete').parse(useLocalSearchParams().role) };
   const onSave = (request: InviteRequest): Promise<void> =>
-    makeInvite(session, request).then(() => showToast('The invite is on its way'));
+    makeInvite(session, request, now).then(() => showToast('The invite is on its way'));
   return <InviteForm region={getLocales()[0].regionCode} source={{ initial, onSave, onClose: goBack }} />;
 }

@@ -1,0 +1,7 @@
+/** CSS that makes the browser preview follow a phone's layout behaviour. */
+export const PAGE_STYLE = `
+  html { background: #0D0D0D; color-scheme: dark }
+  /* A multiline input grows with its content. */
+  textarea { field-sizing: content }
+  /* An inactive screen keeps its size. FlashList renders every row, or none, when it measures rows as 0 high. */
+  #root [style*="display: none"] { display: flex !important; visibility: hidden }`;
