@@ -1,11 +1,13 @@
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { SIGNED_OUT_SCREENS } from '../support/screens';
+import { expectScreensRender, launchApp } from './launch';
 
 test('the production entry renders Welcome', async () => {
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../mobile/index');
-  const App = register.mock.calls.findLast(([name]) => name === 'main')![1]();
-  render(<App />);
-  expect(await screen.findByRole('button', { name: 'Create Family' }, { timeout: 150_000 })).toBeOnTheScreen();
+  await launchApp('Create Family');
   expect(screen.getByRole('button', { name: 'Join Family' })).toBeOnTheScreen();
+});
+
+test('every signed-out route renders', async () => {
+  await launchApp('Create Family');
+  await expectScreensRender(SIGNED_OUT_SCREENS);
 });

@@ -84,10 +84,14 @@ export class BrowserPhone {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
   }
 
-  /** Taps a button, a tab, a chip or a switch. */
-  async tap(name: Name): Promise<void> {
+  /** Locates a button, tab, chip, switch or link by its accessible name. */
+  getControl(name: Name): Locator {
     const others = (['tab', 'radio', 'checkbox', 'switch', 'link'] as const).map((role) => this.role(role, name));
-    await others.reduce((all, next) => all.or(next), this.button(name)).click();
+    return others.reduce((all, next) => all.or(next), this.button(name));
+  }
+
+  tap(name: Name): Promise<void> {
+    return this.getControl(name).click();
   }
 
   /** Types into fields by their labels. A date is `YYYY-MM-DD` and a time `HH:MM`. */

@@ -15,9 +15,10 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs a TypeScript file of this repository in a process of its own, until it prints the loopback address that it serves. */
+/** Runs `file` in a child process, and resolves once it has printed its loopback URL. */
 export async function spawnListener(file: string, environment: Record<string, string> = {}): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', file], {
+  const loaderArguments = file.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loaderArguments, file], {
     cwd: ROOT,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -39,9 +40,11 @@ export async function spawnListener(file: string, environment: Record<string, st
 
 /** The production entry point. It has no mail or texts unless `environment` names them. */
 export async function spawnServer({
+  entryPoint = 'server/src/main.ts',
   database,
   environment,
 }: {
+  entryPoint?: string;
   database: { url: string };
   environment?: Record<string, string>;
 }): Promise<ServerProcess> {
@@ -54,7 +57,7 @@ export async function spawnServer({
     SMTP_URL: '',
     SMS_GATEWAY_URL: '',
   };
-  const server = await spawnListener('server/src/main.ts', { ...settings, ...environment });
+  const server = await spawnListener(entryPoint, { ...settings, ...environment });
   return {
     ...server,
     stop: (signal) => server.stop(signal).finally(() => rm(clips, { recursive: true, force: true })),

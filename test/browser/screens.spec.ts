@@ -1,0 +1,119 @@
+import { readdirSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { BrowserPhone } from '../support/browser-phone';
+import { at, deletionOf, record } from '../support/records';
+import {
+  LONG_TEXT_RECORDS,
+  RECORD_SCREENS,
+  type Screen,
+  SCREEN_TIME,
+  SIGNED_IN_SCREENS,
+  SIGNED_OUT_SCREENS,
+} from '../support/screens';
+import { test as base, expect } from './fixtures';
+
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, time: SCREEN_TIME };
+
+const test = base.extend<{ signedInPhone: BrowserPhone }>({
+  signedInPhone: async ({ server, family, openPhone }, provide) => {
+    // A direct write, because a push cannot create the server-owned calendar records.
+    const records = LONG_TEXT_RECORDS.map((each) => ({ ...each, updatedBy: family.memberId }));
+    await server.context.write(family.familyId, (write) => write.put(records));
+    await provide(await openPhone({ as: family, ...SMALL_PHONE }));
+  },
+});
+
+// Each test loads about 45 pages.
+test.describe.configure({ timeout: 240_000 });
+
+async function loadScreen(phone: BrowserPhone, { path, expectedName }: Screen) {
+  await phone.page.goto(path);
+  await expect(phone.role('heading', expectedName).or(phone.button(expectedName)).first(), path).toBeVisible();
+}
+
+async function findSeriousViolations({ page }: BrowserPhone) {
+  // Contrast is measured wrongly while a fade is running.
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
+  );
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+async function expectAccessible(phone: BrowserPhone, screens: Screen[]) {
+  for (const screen of screens) {
+    await loadScreen(phone, screen);
+    expect.soft(await findSeriousViolations(phone), screen.path).toEqual([]);
+    if (!screen.control) continue;
+    await phone.tap(screen.control);
+    expect.soft(await findSeriousViolations(phone), `${screen.path} after ${screen.control}`).toEqual([]);
+  }
+}
+
+async function expectBackLeadsHome(phone: BrowserPhone, [home, ...screens]: Screen[]) {
+  for (const screen of screens) {
+    await loadScreen(phone, screen);
+    await phone
+      .button(/^(Back|Close)$/)
+      .first()
+      .click();
+    await expect(phone.role('heading', home!.expectedName), screen.path).toBeVisible();
+  }
+}
+
+test('the screen lists cover every route file', () => {
+  const files = readdirSync(new URL('../../mobile/src/app', import.meta.url), { recursive: true }) as string[];
+  const expectedRoutes = files
+    .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
+    .map((file) => '/' + file.replaceAll('\\', '/').replace(/\([a-z]+\)\/|\+|index|\.tsx/g, ''));
+  const listedRoutes = [...SIGNED_OUT_SCREENS, ...SIGNED_IN_SCREENS].map(({ path }) =>
+    path.split('?')[0]!.replace(/sam|mia/, '[athleteId]'),
+  );
+  expect(new Set(listedRoutes)).toEqual(new Set(expectedRoutes));
+});
+
+test('no signed-out screen has a serious accessibility violation', async ({ openPhone }) => {
+  await expectAccessible(await openPhone(SMALL_PHONE), SIGNED_OUT_SCREENS);
+});
+
+test('no signed-in screen has a serious accessibility violation', async ({ signedInPhone }) => {
+  await expectAccessible(signedInPhone, SIGNED_IN_SCREENS);
+});
+
+test('Back leads to Welcome from every signed-out screen that was opened by a link', async ({ openPhone }) => {
+  await expectBackLeadsHome(await openPhone(SMALL_PHONE), SIGNED_OUT_SCREENS);
+});
+
+test('Back leads to the athlete list from every signed-in screen that was opened by a link', async ({
+  signedInPhone,
+}) => {
+  await expectBackLeadsHome(signedInPhone, SIGNED_IN_SCREENS);
+});
+
+test('a link to a deleted record says so, on every screen', async ({ family, openPhone }) => {
+  await family.push(
+    ...LONG_TEXT_RECORDS,
+    deletionOf(record('athlete'), at(1)),
+    deletionOf(record('skill', { id: 'custom' }), at(1)),
+  );
+  const phone = await openPhone({ as: family });
+  for (const { path } of RECORD_SCREENS) {
+    await phone.page.goto(path);
+    await expect.soft(phone.role('heading', 'Nothing to Show'), path).toBeVisible();
+  }
+});
+
+test('the system’s Back closes a sheet, and then leaves the dashboard', async ({ family, openPhone }) => {
+  const phone = await openPhone({ as: family });
+  for (const name of [/^Sam/, 'Games', 'Review Game']) await phone.tap(name);
+  await expect(phone.button('Save Review')).toBeVisible();
+  await phone.page.goBack();
+  await expect(phone.text('No Games Yet')).toBeVisible();
+  await phone.page.goBack();
+  await expect(phone.role('heading', 'Athletes')).toBeVisible();
+});

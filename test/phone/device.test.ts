@@ -1,0 +1,33 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { device } from '../../mobile/src/services/phone/device';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+
+test('a record id comes from expo-crypto', () => {
+  expect(device.newId()).toBe('native-uuid');
+});
+
+test.each([
+  ['active', [[true]]],
+  ['background', [[false]]],
+  ['inactive', []],
+] as const)('the app state "%s" gives the foreground calls %j', (appState, expectedCalls) => {
+  const listener = jest.fn();
+  device.onForeground(listener);
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  emitAppState(appState);
+  expect(listener.mock.calls).toEqual(expectedCalls);
+});
+
+test.each([
+  [true, true],
+  [false, false],
+  [undefined, true],
+])('isConnected %s is reported as %s', (isConnected, expected) => {
+  const listener = jest.fn();
+  device.onConnection(listener);
+  const [emitNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  emitNetworkState({ isConnected });
+  expect(listener).toHaveBeenCalledWith(expected);
+});

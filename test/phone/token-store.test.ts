@@ -1,0 +1,35 @@
+import * as SecureStore from 'expo-secure-store';
+import { tokenStore } from '../../mobile/src/services/phone/token-store';
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
+  };
+});
+
+const CREDENTIALS = { familyId: 'family', memberId: 'alex', token: 'token' };
+
+beforeEach(() => tokenStore.write(CREDENTIALS));
+
+test('written credentials are read back', async () => {
+  expect(await tokenStore.read()).toEqual(CREDENTIALS);
+});
+
+test('cleared credentials read as undefined', async () => {
+  await tokenStore.clear();
+  expect(await tokenStore.read()).toBeUndefined();
+});
+
+test('the keychain item does not migrate to another device', () => {
+  const [, , options] = jest.mocked(SecureStore.setItemAsync).mock.lastCall!;
+  expect(options).toEqual({ keychainAccessible: 'this device only' });
+});
+
+test('a locked keychain rejects the read instead of reporting no credentials', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('User interaction is not allowed.'));
+  await expect(tokenStore.read()).rejects.toThrow('User interaction is not allowed.');
+});

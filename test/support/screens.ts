@@ -1,0 +1,116 @@
+import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { at, record } from './records';
+
+/** A Wednesday evening in New York, on the default date of `record`. */
+export const SCREEN_TIME = '2027-03-10T23:00:00Z';
+
+const name = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
+const title = 'Regional quarter-final warm-up with the combined under-14 and under-15 squads at the far end';
+const notes = 'Kept the ball under pressure and looked up before passing. '.repeat(33).trim();
+const conflictStamps = {
+  fields: at(0),
+  prose: { notes: { at: at(0), others: [{ at: at(-1), text: 'Legs were heavy.' }] } },
+};
+
+/** Every record type for the athlete "sam", with texts near their maximum length. The athlete "mia" has no records. */
+export const LONG_TEXT_RECORDS: SyncRecord[] = [
+  record('athlete', { name, position: 'Attacking Midfielder', club: title, jerseyNumber: 88 }),
+  record('athlete', { id: 'mia', name: 'Mia', birthYear: 2018 }),
+  record('skill', { id: 'custom', name }),
+  record('skillRating', { stars: 2, ratedAt: '2026-10-01' }),
+  record('skillRating', { id: 'rating', stars: 4, notes }),
+  record('eventSeries', { id: 'series', weekdays: [3, 5], title, location: title, reminderMinutes: 60, notes }),
+  record('event', {
+    id: 'event',
+    opponent: name,
+    homeAway: 'away',
+    start: '2027-03-08T10:00',
+    end: '2027-03-08T11:30',
+  }),
+  record('calendarFeed', { id: 'feed', name, hasLink: true, lastError: 'There is no calendar at that link.' }),
+  record('feedEvent', { id: 'club', location: title, cancelled: true }),
+  record('workout', {
+    id: 'workout',
+    title,
+    sets: 3,
+    reps: 12,
+    distanceKm: 12.34,
+    notes: 'Felt good.',
+    stamps: conflictStamps,
+  }),
+  record('goal', { id: 'goal', title, skillId: 'close-control', targetLevel: 5 }),
+  record('actionStep', { text: title }),
+  record('gameReview', { id: 'review', opponent: name, teamScore: 12, strengths: notes }),
+  record('video', { id: 'link', title, gameId: 'review', highlight: true, tags: ['left foot', 'set piece'] }),
+  record('video', { id: 'clip', source: 'upload', url: null, notes }),
+  record('coachContact', { id: 'coach', name, phone: '+12025550143' }),
+  record('reportSchedule', { enabled: true, recipientIds: ['coach'] }),
+];
+
+export interface Screen {
+  path: string;
+  /** The accessible name of a heading or button that is visible once the screen has rendered. */
+  expectedName: string;
+  /** A control that opens a second state of the screen, such as a dialog or validation errors. */
+  control?: string | RegExp;
+}
+
+export const SIGNED_OUT_SCREENS: Screen[] = [
+  { path: '/welcome', expectedName: 'Cleatbook' },
+  { path: '/create', expectedName: 'New Family', control: 'Create Family' },
+  { path: '/join', expectedName: 'Join Family', control: 'Join Family' },
+  { path: '/recover', expectedName: 'Close' },
+];
+
+function listTabScreens(athleteId: string): Screen[] {
+  return [
+    { path: `/athletes/${athleteId}/skills`, expectedName: 'Assess Skills', control: /^Dribbling, / },
+    { path: `/athletes/${athleteId}/schedule`, expectedName: 'Add Event', control: 'List' },
+    { path: `/athletes/${athleteId}/fitness`, expectedName: 'Add Workout' },
+    { path: `/athletes/${athleteId}/plan`, expectedName: 'New Goal' },
+    { path: `/athletes/${athleteId}/videos`, expectedName: 'Add Video' },
+    { path: `/athletes/${athleteId}/games`, expectedName: 'Review Game' },
+    { path: `/athletes/${athleteId}/reports`, expectedName: 'Share', control: 'Custom' },
+  ];
+}
+
+/** Each depends on the athlete "sam" or the skill "custom". */
+export const RECORD_SCREENS: Screen[] = [
+  ...listTabScreens('sam'),
+  { path: '/athlete?id=sam', expectedName: 'Save Athlete', control: 'Delete Athlete' },
+  { path: '/skill?id=custom', expectedName: 'Save Skill' },
+  { path: '/rating?id=rating', expectedName: 'Save Rating' },
+  { path: '/skill-history?athleteId=sam&skillId=close-control', expectedName: 'Rate Skill' },
+  { path: '/assess?athleteId=sam', expectedName: 'Assess Skills', control: /^Starter/ },
+  { path: '/progress?athleteId=sam', expectedName: 'Progress' },
+  { path: '/event?athleteId=sam&id=series:2027-03-12', expectedName: 'Edit Event', control: 'Delete Event' },
+  { path: '/event?athleteId=sam&id=club', expectedName: 'Club Event' },
+  { path: '/calendars?athleteId=sam', expectedName: 'Add Calendar' },
+  { path: '/add-calendar?athleteId=sam', expectedName: 'Find Events', control: 'Find Events' },
+  { path: '/calendar?id=feed', expectedName: 'Save Calendar' },
+  { path: '/workout?id=workout', expectedName: 'Save Workout' },
+  { path: '/goal?id=goal', expectedName: 'Save Goal', control: /^Linked skill/ },
+  { path: '/review?id=review', expectedName: 'Save Review' },
+  { path: '/review?athleteId=sam&id=event', expectedName: 'Save Review', control: 'Save Review' },
+  { path: '/video?id=link', expectedName: 'Save Video' },
+  { path: '/clip?id=clip', expectedName: 'Free kick' },
+  { path: '/coach?id=coach', expectedName: 'Save Coach' },
+  { path: '/auto-report?athleteId=sam', expectedName: 'Save Settings' },
+  { path: '/player-profile?athleteId=sam', expectedName: 'Player Profile' },
+];
+
+export const SIGNED_IN_SCREENS: Screen[] = [
+  { path: '/', expectedName: 'Athletes' },
+  ...RECORD_SCREENS,
+  ...listTabScreens('mia'),
+  { path: '/settings', expectedName: 'Settings', control: 'Invite a Parent' },
+  { path: '/family', expectedName: 'Save Family' },
+  { path: '/name', expectedName: 'Save Name' },
+  { path: '/invite', expectedName: 'Send Invite' },
+  { path: '/recovery-key', expectedName: 'Recovery Key' },
+  { path: '/restore', expectedName: 'Close' },
+  { path: '/privacy', expectedName: 'Privacy' },
+  { path: '/rejected', expectedName: 'Back' },
+  { path: '/delete-family', expectedName: 'Delete Forever' },
+  { path: '/not-found', expectedName: 'Not Here' },
+];
