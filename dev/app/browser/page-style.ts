@@ -4,4 +4,6 @@ export const PAGE_STYLE = `
   /* A multiline input grows with its content. */
   textarea { field-sizing: content }
   /* An inactive screen keeps its size. FlashList renders every row, or none, when it measures rows as 0 high. */
-  #root [style*="display: none"] { display: flex !important; visibility: hidden }`;
+  #root [style*="display: none"] { display: flex !important; content-visibility: hidden }
+  /* An inactive tab is not painted. */
+  #root [style*="z-index: -1"] > [aria-hidden="true"] { content-visibility: hidden }`;

@@ -60,15 +60,24 @@ export function mean(stars: readonly number[]): number | undefined {
   return stars.length ? stars.reduce((sum, value) => sum + value) / stars.length : undefined;
 }
 
-export function categoryLevels(book: Book, athleteId: string): CategoryLevel[] {
+function computeCategoryLevels(allSkills: readonly Live<'skill'>[], ratings: readonly Rating[]): CategoryLevel[] {
   return SKILL_CATEGORIES.map((category) => {
-    const skills = (byCategory(book.list('skill')).get(category) ?? []).map((skill) => {
-      const [latest, before] = ratingHistory(book, athleteId, skill.id);
+    const skills = (byCategory(allSkills).get(category) ?? []).map((skill) => {
+      const [latest, before] = bySkill(ratings).get(skill.id) ?? UNRATED;
       return { skill, stars: latest?.stars, change: latest && before ? latest.stars - before.stars : 0 };
     });
     const stars = skills.flatMap((level) => level.stars ?? []);
     return { category, skills, rated: stars.length, average: mean(stars) };
   });
+}
+
+const getCachedLevels = cached((skills: readonly Live<'skill'>[]) =>
+  cached((ratings: readonly Rating[]) => computeCategoryLevels(skills, ratings)),
+);
+
+/** The result keeps its identity until a skill or a rating changes. */
+export function categoryLevels(book: Book, athleteId: string): readonly CategoryLevel[] {
+  return getCachedLevels(book.list('skill'))(book.list('skillRating', athleteId));
 }
 
 export function levelOf(levels: readonly CategoryLevel[], skillId: string | null | undefined): SkillLevel | undefined {

@@ -1,6 +1,7 @@
 import type { Live } from '@cleatbook/domain/records/registry';
 import { createContext, type ReactNode } from 'react';
 import { useProvided } from './context';
+import { useRecord } from './records';
 
 export interface Dashboard {
   athlete: Live<'athlete'>;
@@ -10,4 +11,8 @@ export interface Dashboard {
 
 export const DashboardContext = createContext<Dashboard | undefined>(undefined);
 
-export const useDashboard = (): Dashboard => useProvided(DashboardContext);
+/** The context value changes only with the athlete's id, so editing the athlete does not re-render the inactive tabs. */
+export function useDashboard(): Dashboard {
+  const { athlete, summary } = useProvided(DashboardContext);
+  return { athlete: useRecord('athlete', athlete.id) ?? athlete, summary };
+}

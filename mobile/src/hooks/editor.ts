@@ -11,7 +11,7 @@ import { useState } from 'react';
 import type { FormSource, OtherVersions } from '../ui/form/sheet-form';
 import { useServices, useSession } from './context';
 import { useDraft } from './draft';
-import { goBack } from './navigation';
+import { useCloseSheet } from './navigation';
 import { useRecord, useRemove, useUndoable } from './records';
 
 export interface Editor<Type extends RecordType> extends FormSource<FieldsInput<Type>, Fields<Type>> {
@@ -52,6 +52,7 @@ export function useEditor<Type extends RecordType>(type: Type, options: EditorOp
   const { device } = useServices();
   const { records, replica } = useSession();
   const remove = useRemove(type, options.noun);
+  const closeSheet = useCloseSheet();
   const { opened, draft, onDraft } = useDraft(() => {
     const id = options.id ?? options.derivedId ?? device.newId();
     const seen = replica.book.get(type, id) as SyncRecord | undefined;
@@ -77,6 +78,6 @@ export function useEditor<Type extends RecordType>(type: Type, options: EditorOp
       versions.settle();
     },
     remove: seen && { title: `Delete ${options.noun}`, run: () => remove(id) },
-    onClose: goBack,
+    onClose: closeSheet,
   };
 }

@@ -9,7 +9,7 @@ import type { FormSource } from '../ui/form/sheet-form';
 import { useServices, useSession } from './context';
 import { useDraft } from './draft';
 import { useOtherVersions } from './editor';
-import { goBack } from './navigation';
+import { useCloseSheet } from './navigation';
 import { useBook, useUndoable } from './records';
 import { askScope, useDeleteOccurrence, savedDay } from './schedule';
 
@@ -50,6 +50,7 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
   const { device } = useServices();
   const { records, replica } = useSession();
   const remove = useDeleteOccurrence();
+  const closeSheet = useCloseSheet();
   const { opened, draft, onDraft } = useDraft(() => {
     if (!replica.book.get('athlete', athleteId)) return undefined;
     return id ? openEvent(replica.book, athleteId, id) : newEvent(athleteId, device.newId(), day);
@@ -76,6 +77,6 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
       return askScope('Change', scopesFor(opened, opened.slot, values)).then((scope) => save(values, scope));
     },
     remove: opened.isNew ? undefined : { title: 'Delete Event', run: () => remove(opened) },
-    onClose: goBack,
+    onClose: closeSheet,
   };
 }

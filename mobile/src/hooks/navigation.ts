@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 /** A second tap finds the route already open, and opens no other. */
 export function open(pathname: string, params?: Record<string, string | undefined>): void {
@@ -9,6 +9,12 @@ export function open(pathname: string, params?: Record<string, string | undefine
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** Like `goBack`, but skips the router's action queue, so that a saved form unmounts without rendering once more. */
+export function useCloseSheet(): () => void {
+  const navigation = useNavigation();
+  return () => (navigation.canGoBack() ? navigation.goBack() : goBack());
 }
 
 export function goHome(): void {

@@ -1,21 +1,47 @@
 import type { Book } from '@cleatbook/domain/records/book';
 import type { Live, RecordType } from '@cleatbook/domain/records/registry';
+import { useNavigation } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { LocalValue } from '../state/archive';
+import type { ReplicaState } from '../state/replica';
 import { showToast } from '../ui/Toast';
 import { useSession } from './context';
 
+/**
+ * Selects a value from the replica. A screen that is not focused skips store updates and reads the latest state when it
+ * regains focus, so the cost of a save does not grow with the number of mounted screens.
+ */
+export function useReplica<Selected>(selector: (state: ReplicaState) => Selected): Selected {
+  const store = useSession().replica.state;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
 /** Renders again on any change to any record. Prefer `useList` and `useRecord` where they are enough. */
 export function useBook(): Book {
-  return useStore(useSession().replica.state, ({ book }) => book);
+  return useReplica(({ book }) => book);
 }
 
 export function useList<Type extends RecordType>(type: Type, ownerId?: string): readonly Live<Type>[] {
-  return useStore(useSession().replica.state, ({ book }) => book.list(type, ownerId));
+  return useReplica(({ book }) => book.list(type, ownerId));
 }
 
 export function useRecord<Type extends RecordType>(type: Type, id: string | null | undefined): Live<Type> | undefined {
-  return useStore(useSession().replica.state, ({ book }) => book.get(type, id));
+  return useReplica(({ book }) => book.get(type, id));
 }
 
 /** Absent until the first pull has arrived. */
@@ -35,12 +61,15 @@ export function useLocalValue<Value>(local: LocalValue<Value>): [Value, (value: 
 /** Makes any changes to records, says so, and keeps them from the server until Undo has passed. */
 export function useUndoable(): (message: string, change: () => void) => void {
   const { replica } = useSession();
-  return (message, change) => showToast(message, replica.undoable(change));
+  return useCallback((message, change) => showToast(message, replica.undoable(change)), [replica]);
 }
 
 /** Deletes a record, with Undo. `noun` is what the user calls it, as in "Workout". */
 export function useRemove(type: RecordType, noun: string): (id: string) => void {
   const { records } = useSession();
   const undoable = useUndoable();
-  return (id) => undoable(`${noun} deleted`, () => records.remove(type, id));
+  return useCallback(
+    (id) => undoable(`${noun} deleted`, () => records.remove(type, id)),
+    [undoable, noun, records, type],
+  );
 }

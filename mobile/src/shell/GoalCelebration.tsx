@@ -1,5 +1,6 @@
 import { goalStanding } from '@cleatbook/domain/goals/progress';
-import { type ReactNode, useEffect } from 'react';
+import { Book } from '@cleatbook/domain/records/book';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useToday } from '../hooks/clock';
 import { useSession } from '../hooks/context';
@@ -14,17 +15,18 @@ const CELEBRATED: LocalValue<Record<string, boolean>> = { name: 'celebratedGoals
 /** Celebrates a goal once on each phone. One that was achieved before it got here is old news. */
 export function GoalCelebration(): ReactNode {
   const { archive } = useSession();
-  const book = useBook();
+  // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
+  const isSynced = useDeferredValue(useStore(archive.state, () => !!archive.get(LAST_SYNC_AT)));
+  // Deferred, because evaluating every goal would delay the frame that follows a save.
+  const book = useDeferredValue(useBook(), Book.empty);
   const today = useToday();
   const [celebrated, setCelebrated] = useLocalValue(CELEBRATED);
   const standings = book.list('goal').flatMap((goal) => (celebrated[goal.id] ? [] : goalStanding(book, goal, today)));
-  // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
-  const hasEverything = useStore(archive.state, () => !!archive.get(LAST_SYNC_AT));
   useEffect(() => {
     const arrivals = standings
       .filter(({ goal }) => celebrated[goal.id] === undefined)
       .map(({ goal, status }) => [goal.id, status === 'achieved']);
-    if (hasEverything && arrivals.length > 0) setCelebrated({ ...celebrated, ...Object.fromEntries(arrivals) });
+    if (isSynced && arrivals.length > 0) setCelebrated({ ...celebrated, ...Object.fromEntries(arrivals) });
   });
 
   const standing = standings.find(({ goal, status }) => status === 'achieved' && celebrated[goal.id] === false);

@@ -11,6 +11,7 @@ import type { Services } from '../services/services';
 import { AppLock } from '../state/app-lock';
 import { Phone } from '../state/phone';
 import { AppLockContext } from './LockGate';
+import { preloadRoutes } from './preload-routes';
 import { routes } from './routes';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
@@ -40,7 +41,9 @@ export function createApp(given: Services): ComponentType {
     const isReady = hasData && (hasFonts || fontError !== null);
     useEffect(() => void loading.then(() => setHasData(true)), []);
     useEffect(() => {
-      if (isReady) SplashScreen.hide();
+      if (!isReady) return undefined;
+      SplashScreen.hide();
+      return preloadRoutes();
     }, [isReady]);
     return (
       <ServicesContext value={services}>

@@ -15,11 +15,16 @@ export interface Undoable {
   commit(): void;
 }
 
+export interface ReplicaState {
+  book: Book;
+  queue: readonly Entry[];
+}
+
 type Update = readonly [RecordRef, Entry | undefined];
 
 /** This phone's copy of the family's records, and which of them the server has yet to confirm. */
 export class Replica {
-  readonly state = createStore(() => ({ book: Book.empty, queue: [] as readonly Entry[] }));
+  readonly state = createStore<ReplicaState>(() => ({ book: Book.empty, queue: [] }));
   private readonly archive: Archive;
   private readonly unsent = new Map<string, Entry>();
   /** For each key that is held back, what its Undo would restore. */

@@ -1,10 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, type Ref, startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import type { Action } from './Button';
+import { useDeferredChildren, useIsInitialRender } from './deferred';
 import { floating, FloatingAction, useClearance } from './FloatingAction';
 import { useMetrics } from './metrics';
 import { layout, space } from './theme';
+
+/** In points. How far outside the viewport a list keeps rows mounted. */
+const DRAW_DISTANCE = 250;
 
 function Frame({ action, children }: { action?: Action; children: ReactNode }): ReactNode {
   return (
@@ -33,6 +37,7 @@ export function ScrollBody({
   children: ReactNode;
   ref?: Ref<ScrollView>;
 }): ReactNode {
+  const sections = useDeferredChildren(children, 1);
   return (
     <Frame action={action}>
       <ScrollView
@@ -40,7 +45,7 @@ export function ScrollBody({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.sections, useBodyPadding(!!action)]}
       >
-        {children}
+        {sections}
       </ScrollView>
     </Frame>
   );
@@ -80,17 +85,24 @@ export function ListBody<Item>({
   action,
   ...list
 }: ListProps<Item>): ReactNode {
+  // The header mounts first, then the visible rows, then the rows just outside the viewport.
+  const isDeferred = useIsInitialRender() && items.length > 0;
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    if (!isDeferred) startTransition(() => setDrawDistance(DRAW_DISTANCE));
+  }, [isDeferred]);
   return (
     <Frame action={action}>
       <FlashList
         {...list}
-        data={items}
+        data={isDeferred ? [] : items}
+        drawDistance={drawDistance}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={styles.item}>{render(item, index)}</View>}
         ListHeaderComponent={header ? <View style={[layout.sections, styles.item]}>{header}</View> : null}
         CellRendererComponent={Cell}
-        ListEmptyComponent={<>{empty}</>}
-        ListFooterComponent={<>{footer}</>}
+        ListEmptyComponent={<>{!isDeferred && empty}</>}
+        ListFooterComponent={<>{!isDeferred && footer}</>}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useBodyPadding(!!action)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { feel } from './haptics';
 import { type Glyph, Icon } from './Icon';
@@ -21,41 +21,54 @@ interface Props {
   onSelect(name: string): void;
 }
 
-export function TabBar({ tabs, active, bottomInset, onSelect }: Props): ReactNode {
-  const { isNarrow, isLargeType } = useMetrics();
-  const select = (name: string): void => {
+interface TabButtonProps extends Tab, Pick<Props, 'onSelect'> {
+  isActive: boolean;
+}
+
+function TabButton({ name, title, icon, isActive, onSelect }: TabButtonProps): ReactNode {
+  const selectTab = (): void => {
     feel('selection');
     onSelect(name);
   };
   return (
+    <Press role="tab" label={title} aria-selected={isActive} onPress={selectTab} style={styles.tab}>
+      <TabContent title={title} icon={icon} isActive={isActive} />
+    </Press>
+  );
+}
+
+const TabContent = memo(function TabContent({
+  title,
+  icon,
+  isActive,
+}: Omit<TabButtonProps, 'name' | 'onSelect'>): ReactNode {
+  const { isNarrow, isLargeType } = useMetrics();
+  const tone = isActive ? 'green' : 'muted';
+  return (
+    <>
+      <Icon glyph={icon} size={26} tone={tone} />
+      {!isLargeType && (
+        <Text
+          variant="caption"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={isNarrow && styles.narrow}
+        >
+          {title}
+        </Text>
+      )}
+      {isActive && <View style={styles.mark} />}
+    </>
+  );
+});
+
+export function TabBar({ tabs, active, bottomInset, onSelect }: Props): ReactNode {
+  return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottomInset }]}>
-      {tabs.map(({ name, title, icon }) => {
-        const tone = name === active ? 'green' : 'muted';
-        return (
-          <Press
-            key={name}
-            role="tab"
-            label={title}
-            aria-selected={name === active}
-            onPress={() => select(name)}
-            style={styles.tab}
-          >
-            <Icon glyph={icon} size={26} tone={tone} />
-            {!isLargeType && (
-              <Text
-                variant="caption"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1}
-                style={isNarrow && styles.narrow}
-              >
-                {title}
-              </Text>
-            )}
-            {name === active && <View style={styles.mark} />}
-          </Press>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton key={tab.name} {...tab} isActive={tab.name === active} onSelect={onSelect} />
+      ))}
     </View>
   );
 }

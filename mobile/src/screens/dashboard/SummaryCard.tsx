@@ -1,6 +1,6 @@
 import { type CategoryLevel, formatAverage } from '@cleatbook/domain/skills/levels';
 import type { SkillCategory } from '@cleatbook/domain/skills/records';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { useMetrics } from '../../ui/metrics';
@@ -15,27 +15,33 @@ interface Props {
   children: ReactNode;
 }
 
-export function SummaryCard({ levels, onOpenCategory, children }: Props): ReactNode {
+const AverageGrid = memo(function AverageGrid({ levels, onOpenCategory }: Omit<Props, 'children'>): ReactNode {
   const { isLargeType } = useMetrics();
   return (
+    <View style={styles.grid}>
+      {levels.map(({ category, average }) => (
+        <Press
+          key={category}
+          label={`${category} average: ${average === undefined ? 'not rated' : formatAverage(average)}`}
+          onPress={() => onOpenCategory(category)}
+          style={[styles.cell, isLargeType && styles.wideCell]}
+        >
+          <Text variant="heading" tabular tone={average === undefined ? 'muted' : 'text'}>
+            {formatAverage(average)}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {category}
+          </Text>
+        </Press>
+      ))}
+    </View>
+  );
+});
+
+export function SummaryCard({ children, ...gridProps }: Props): ReactNode {
+  return (
     <Card style={styles.card}>
-      <View style={styles.grid}>
-        {levels.map(({ category, average }) => (
-          <Press
-            key={category}
-            label={`${category} average: ${average === undefined ? 'not rated' : formatAverage(average)}`}
-            onPress={() => onOpenCategory(category)}
-            style={[styles.cell, isLargeType && styles.wideCell]}
-          >
-            <Text variant="heading" tabular tone={average === undefined ? 'muted' : 'text'}>
-              {formatAverage(average)}
-            </Text>
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {category}
-            </Text>
-          </Press>
-        ))}
-      </View>
+      <AverageGrid {...gridProps} />
       {children}
     </Card>
   );

@@ -2,7 +2,7 @@ import type { Day } from '@cleatbook/domain/days';
 import { formatDistance, type Unit } from '@cleatbook/domain/fitness/distance';
 import type { Live } from '@cleatbook/domain/records/registry';
 import { counted } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { details, nearDate } from '../../ui/format';
@@ -27,7 +27,7 @@ function repetitions({ sets, reps }: Live<'workout'>): string | undefined {
   return reps ? counted(reps, 'rep') : undefined;
 }
 
-export function WorkoutRow({ workout, unit, today, onOpen, onDelete }: Props): ReactNode {
+export const WorkoutRow = memo(function WorkoutRow({ workout, unit, today, onOpen, onDelete }: Props): ReactNode {
   const { isLargeType } = useMetrics();
   const { id, title, distanceKm } = workout;
   return (
@@ -56,4 +56,4 @@ export function WorkoutRow({ workout, unit, today, onOpen, onDelete }: Props): R
       </Card>
     </SwipeToDelete>
   );
-}
+});

@@ -2,7 +2,7 @@ import { opponentLine, resultLine, resultOf, scoreLine } from '@cleatbook/domain
 import type { Live } from '@cleatbook/domain/records/registry';
 import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
 import { counted } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { details, monthDay } from '../../ui/format';
@@ -18,7 +18,7 @@ interface Props {
   onDelete(id: string): void;
 }
 
-export function GameRow({ game, onOpen, onDelete }: Props): ReactNode {
+export const GameRow = memo(function GameRow({ game, onOpen, onDelete }: Props): ReactNode {
   const { isLargeType } = useMetrics();
   const { id, goals, assists, rating } = game;
   const opponent = opponentLine(game);
@@ -58,4 +58,4 @@ export function GameRow({ game, onOpen, onDelete }: Props): ReactNode {
       </Card>
     </SwipeToDelete>
   );
-}
+});

@@ -3,6 +3,7 @@ import type { SkillCategory } from '@cleatbook/domain/skills/records';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { ScrollBody } from '../../ui/Body';
+import { useIsInitialRender } from '../../ui/deferred';
 import { Row } from '../../ui/Row';
 import { layout } from '../../ui/theme';
 import { CategoryCard } from './CategoryCard';
@@ -34,6 +35,8 @@ export function SkillsScreen({ summary, levels, wanted, onShown, ...on }: Props)
     if (wanted) show();
   }, [wanted]);
 
+  // A category can be scrolled to only once it is mounted.
+  const mountedLevels = useIsInitialRender() && expanded.length === 0 ? [] : levels;
   const toggle = (category: SkillCategory): void =>
     setExpanded(expanded.includes(category) ? expanded.filter((other) => other !== category) : [...expanded, category]);
   return (
@@ -44,7 +47,7 @@ export function SkillsScreen({ summary, levels, wanted, onShown, ...on }: Props)
           {levels.some(({ rated }) => rated > 0) && (
             <Row isCard title="Progress" value="Then and now" onPress={on.onOpenProgress} />
           )}
-          {levels.map((level) => (
+          {mountedLevels.map((level) => (
             <View key={level.category} ref={level.category === wanted ? wantedCard : undefined} collapsable={false}>
               <CategoryCard
                 level={level}

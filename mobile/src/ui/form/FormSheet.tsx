@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { sentenceFor } from '../../state/problem';
 import { useBodyPadding } from '../Body';
 import { Button } from '../Button';
+import { useDeferredChildren } from '../deferred';
 import { floating, FloatingAction, useClearance } from '../FloatingAction';
 import { feel } from '../haptics';
 import { Notice } from '../Notice';
@@ -13,6 +14,9 @@ import { layout, size, space } from '../theme';
 import { FieldErrorsContext } from './Field';
 import { useLeaving } from './leaving';
 import { changesIn, type Outcome, type SheetForm } from './sheet-form';
+
+/** The remaining fields mount while the sheet slides up. */
+const INITIAL_FIELD_COUNT = 2;
 
 interface Props<Input extends FieldValues, Output> {
   form: SheetForm<Input, Output>;
@@ -34,6 +38,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const { source } = form;
   const { remove } = source;
   const leave = useLeaving(form);
+  const fields = useDeferredChildren(children, INITIAL_FIELD_COUNT);
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const content = useRef<View>(null);
   const topError = useRef(Infinity);
@@ -79,7 +84,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
         >
           <View ref={content} collapsable={false} style={styles.fields}>
             {source.draft && <Notice text="Here is what you entered last time. It is not saved yet." />}
-            <FieldErrorsContext value={errors}>{children}</FieldErrorsContext>
+            <FieldErrorsContext value={errors}>{fields}</FieldErrorsContext>
             {remove && <Button kind="danger" title={remove.title} onPress={() => void finish(remove.run)} />}
           </View>
         </KeyboardAwareScrollView>

@@ -67,7 +67,9 @@ export function useLeaving<Input extends FieldValues, Output>(
     isLeaving.current = true;
     let isDone = false;
     try {
-      isDone = (await act()) !== false;
+      // A synchronous save is not awaited, so that React batches it with the navigation below.
+      const outcome = act();
+      isDone = (outcome instanceof Promise ? await outcome : outcome) !== false;
     } finally {
       isLeaving.current = isDone;
     }

@@ -1,8 +1,9 @@
+import type { Live } from '@cleatbook/domain/records/registry';
 import { useLocalSearchParams } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DashboardContext } from '../../../../hooks/dashboard';
+import { type Dashboard, DashboardContext } from '../../../../hooks/dashboard';
 import { goBack, open } from '../../../../hooks/navigation';
 import { useRecord } from '../../../../hooks/records';
 import { useSyncStatus } from '../../../../hooks/sync-status';
@@ -17,13 +18,16 @@ function Badge(): ReactNode {
   return <SyncBadge status={useSyncStatus()} onPress={() => open('/settings')} />;
 }
 
+function DashboardProvider({ athlete, children }: { athlete: Live<'athlete'>; children: ReactNode }): ReactNode {
+  const createDashboard = (): Dashboard => ({ athlete, summary: <DashboardSummary athleteId={athlete.id} /> });
+  const [dashboard, setDashboard] = useState(createDashboard);
+  if (dashboard.athlete.id !== athlete.id) setDashboard(createDashboard());
+  return <DashboardContext value={dashboard}>{children}</DashboardContext>;
+}
+
 export default function DashboardLayout(): ReactNode {
   const { athleteId } = useLocalSearchParams<{ athleteId: string }>();
   const athlete = useRecord('athlete', athleteId);
-  const dashboard = useMemo(
-    () => athlete && { athlete, summary: <DashboardSummary athleteId={athlete.id} /> },
-    [athlete],
-  );
   const insets = useSafeAreaInsets();
   // The tab bar keeps clear of the home bar, so the tabs above it need not.
   const tabInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
@@ -35,7 +39,7 @@ export default function DashboardLayout(): ReactNode {
       end={<Badge />}
       onBack={goBack}
     >
-      <DashboardContext value={dashboard}>
+      <DashboardProvider athlete={athlete}>
         <SafeAreaInsetsContext value={tabInsets}>
           <Tabs
             backBehavior="none"
@@ -50,7 +54,7 @@ export default function DashboardLayout(): ReactNode {
             )}
           />
         </SafeAreaInsetsContext>
-      </DashboardContext>
+      </DashboardProvider>
     </Page>
   );
 }

@@ -8,6 +8,8 @@ import { useBook, useRemove } from '../../../../hooks/records';
 import { useUnit } from '../../../../hooks/unit';
 import { FitnessScreen } from '../../../../screens/fitness/FitnessScreen';
 
+const openWorkout = (id: string): void => open('/workout', { id });
+
 export default function FitnessRoute(): ReactNode {
   const { athlete, summary } = useDashboard();
   const book = useBook();
@@ -20,7 +22,7 @@ export default function FitnessRoute(): ReactNode {
       unit={useUnit()}
       today={today}
       onAdd={() => open('/workout', { athleteId: athlete.id })}
-      onOpen={(id) => open('/workout', { id })}
+      onOpen={openWorkout}
       onDelete={useRemove('workout', 'Workout')}
     />
   );

@@ -5,6 +5,8 @@ import { open } from '../../../../hooks/navigation';
 import { useBook, useRemove } from '../../../../hooks/records';
 import { GamesScreen } from '../../../../screens/games/GamesScreen';
 
+const openReview = (id: string): void => open('/review', { id });
+
 export default function GamesRoute(): ReactNode {
   const { athlete, summary } = useDashboard();
   return (
@@ -12,7 +14,7 @@ export default function GamesRoute(): ReactNode {
       summary={summary}
       seasons={seasons(useBook(), athlete.id)}
       onAdd={() => open('/review', { athleteId: athlete.id })}
-      onOpen={(id) => open('/review', { id })}
+      onOpen={openReview}
       onDelete={useRemove('gameReview', 'Review')}
     />
   );

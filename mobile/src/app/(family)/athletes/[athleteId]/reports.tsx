@@ -6,13 +6,12 @@ import { plainText, shortText } from '@cleatbook/domain/reports/text';
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { useStore } from 'zustand';
 import { useBusy } from '../../../../hooks/busy';
 import { useToday } from '../../../../hooks/clock';
 import { useServices, useSession } from '../../../../hooks/context';
 import { useDashboard } from '../../../../hooks/dashboard';
 import { open } from '../../../../hooks/navigation';
-import { useBook, useIsParent, useRemove } from '../../../../hooks/records';
+import { useBook, useIsParent, useRemove, useReplica } from '../../../../hooks/records';
 import { rangeOf, type Span } from '../../../../screens/reports/RangePicker';
 import { ReportsScreen } from '../../../../screens/reports/ReportsScreen';
 import type { Weekly } from '../../../../screens/reports/WeeklySection';
@@ -39,7 +38,7 @@ function useWeekly(athleteId: string): Weekly {
   return {
     schedule: book.get('reportSchedule', athleteId),
     recipients: recipientsOf(book, athleteId),
-    isUnsent: useStore(session.replica.state, ({ queue }) =>
+    isUnsent: useReplica(({ queue }) =>
       queue.some(({ record }) => record.recordType === 'reportSchedule' && record.id === athleteId),
     ),
     isSending,
