@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
+import axe, { type AxeResults } from 'axe-core';
 import type { BrowserPhone } from '../support/browser-phone';
 import { at, deletionOf, record } from '../support/records';
 import {
@@ -23,11 +23,19 @@ const test = base.extend<{ signedInPhone: BrowserPhone }>({
   },
 });
 
-// Each test loads about 45 pages.
+// A test opens up to 45 screens.
 test.describe.configure({ timeout: 240_000 });
 
-async function loadScreen(phone: BrowserPhone, { path, expectedName }: Screen) {
-  await phone.page.goto(path);
+/** Changes the route as the browser's history does, which is several times faster than loading the page. */
+async function navigateTo({ page }: BrowserPhone, path: string) {
+  await page.evaluate(async (url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, path);
+}
+
+async function expectScreen(phone: BrowserPhone, { path, expectedName }: Screen) {
   await expect(phone.role('heading', expectedName).or(phone.button(expectedName)).first(), path).toBeVisible();
 }
 
@@ -36,28 +44,30 @@ async function findSeriousViolations({ page }: BrowserPhone) {
   await page.waitForFunction(() =>
     document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
   );
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const { violations } = await page.evaluate<AxeResults>("axe.run({ resultTypes: ['violations'] })");
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
 async function expectAccessible(phone: BrowserPhone, screens: Screen[]) {
+  await phone.page.addScriptTag({ content: axe.source });
   for (const screen of screens) {
-    await loadScreen(phone, screen);
+    await navigateTo(phone, screen.path);
+    await expectScreen(phone, screen);
     expect.soft(await findSeriousViolations(phone), screen.path).toEqual([]);
     if (!screen.control) continue;
     await phone.tap(screen.control);
     expect.soft(await findSeriousViolations(phone), `${screen.path} after ${screen.control}`).toEqual([]);
+    // Closes the dialog, if the control opened one.
+    await phone.page.keyboard.press('Escape');
   }
 }
 
 async function expectBackLeadsHome(phone: BrowserPhone, [home, ...screens]: Screen[]) {
   for (const screen of screens) {
-    await loadScreen(phone, screen);
+    await phone.page.goto(screen.path);
+    await expectScreen(phone, screen);
     await phone
       .button(/^(Back|Close)$/)
       .first()
@@ -103,7 +113,9 @@ test('a link to a deleted record says so, on every screen', async ({ family, ope
   );
   const phone = await openPhone({ as: family });
   for (const { path } of RECORD_SCREENS) {
-    await phone.page.goto(path);
+    await navigateTo(phone, '/');
+    await expect(phone.role('heading', 'Athletes')).toBeVisible();
+    await navigateTo(phone, path);
     await expect.soft(phone.role('heading', 'Nothing to Show'), path).toBeVisible();
   }
 });

@@ -10,7 +10,11 @@ const project = (platform) => ({
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      // Worklets are mocked, so their slow Babel plugin is not needed.
+      {
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
     ],
   },
   transformIgnorePatterns: [

@@ -1,4 +1,4 @@
-import type { Credentials } from '@cleatbook/domain/family/entry';
+import { type Credentials, credentials } from '@cleatbook/domain/family/entry';
 import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -37,6 +37,8 @@ export class BrowserPhone {
     serverUrl: string,
     { as, path = '/', time, textZoom, ...options }: PhoneOptions = {},
   ): Promise<BrowserPhone> {
+    const localStorage = [{ name: 'serverPort', value: new URL(serverUrl).port }];
+    if (as) localStorage.push({ name: 'credentials', value: JSON.stringify(credentials.parse(as)) });
     const context = await browser.newContext({
       baseURL: previewUrl,
       viewport: { width: 402, height: 874 },
@@ -44,7 +46,7 @@ export class BrowserPhone {
       timezoneId: 'America/New_York',
       storageState: {
         cookies: [],
-        origins: [{ origin: previewUrl, localStorage: [{ name: 'serverPort', value: new URL(serverUrl).port }] }],
+        origins: [{ origin: previewUrl, localStorage }],
       },
       ...options,
     });
@@ -53,14 +55,11 @@ export class BrowserPhone {
     if (time) await page.clock.install({ time });
     if (textZoom)
       await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 16 * textZoom } });
-    if (as) {
-      const credentials = JSON.stringify({ familyId: as.familyId, memberId: as.memberId, token: as.token });
-      await page.goto('/assets/none');
-      await page.evaluate((value) => localStorage.setItem('credentials', value), credentials);
-      await page.goto('/');
-      await phone.stored('value/lastSyncAt');
-    }
-    if (!as || path !== '/') await page.goto(path);
+    // A path with a query may be a form, which reads its record once on opening and so needs the first pull before that.
+    const initialPath = as && path.includes('?') ? '/' : path;
+    await page.goto(initialPath);
+    if (as) await phone.stored('value/lastSyncAt');
+    if (initialPath !== path) await page.goto(path);
     return phone;
   }
 

@@ -7,8 +7,9 @@ import send from '@fastify/send';
 
 const root = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
 
-/** A production build of the browser preview. */
+/** Makes a production build of the browser preview. With KEEP_BUILD=1, the last build is reused. */
 export async function buildPreview(): Promise<void> {
+  if (process.env.KEEP_BUILD) return;
   const [code] = await once(
     runExpo(['export', '--platform', 'web'], { NODE_ENV: 'production' }, ['ignore', 'ignore', 'inherit']),
     'exit',
