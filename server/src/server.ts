@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { z } from 'zod';
 import type { Api, Context, ServerServices } from './context';
 import { databaseOn, inTransaction, openPool } from './db/database';
@@ -64,12 +64,13 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
     throw new Refusal(404, 'notFound', 'There is no such call.');
   });
   await extend?.(http);
-  await http.register(helmet);
   await http.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
   http.decorateRequest('caller');
-  http.addHook('onRequest', (_request, reply, done) => {
+  // Built once: the @fastify/helmet plugin parses its options again on every request.
+  const setSecurityHeaders = helmet();
+  http.addHook('onRequest', (request, reply, done) => {
     void reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   http.addHook('onRequest', guard(pool));
   http.addHook('onClose', async () => {
