@@ -3,6 +3,7 @@ import axe, { type AxeResults } from 'axe-core';
 import type { BrowserPhone } from '../support/browser-phone';
 import { at, deletionOf, record } from '../support/records';
 import {
+  EMPTY_TAB_SCREENS,
   LONG_TEXT_RECORDS,
   RECORD_SCREENS,
   type Screen,
@@ -82,7 +83,7 @@ test('the screen lists cover every route file', () => {
     .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
     .map((file) => '/' + file.replaceAll('\\', '/').replace(/\([a-z]+\)\/|\+|index|\.tsx/g, ''));
   const listedRoutes = [...SIGNED_OUT_SCREENS, ...SIGNED_IN_SCREENS].map(({ path }) =>
-    path.split('?')[0]!.replace(/sam|mia/, '[athleteId]'),
+    path.split('?')[0]!.replace('sam', '[athleteId]'),
   );
   expect(new Set(listedRoutes)).toEqual(new Set(expectedRoutes));
 });
@@ -92,7 +93,7 @@ test('no signed-out screen has a serious accessibility violation', async ({ open
 });
 
 test('no signed-in screen has a serious accessibility violation', async ({ signedInPhone }) => {
-  await expectAccessible(signedInPhone, SIGNED_IN_SCREENS);
+  await expectAccessible(signedInPhone, [...SIGNED_IN_SCREENS, ...EMPTY_TAB_SCREENS]);
 });
 
 test('Back leads to Welcome from every signed-out screen that was opened by a link', async ({ openPhone }) => {

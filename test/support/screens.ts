@@ -74,6 +74,8 @@ function listTabScreens(athleteId: string): Screen[] {
   ];
 }
 
+export const EMPTY_TAB_SCREENS = listTabScreens('mia');
+
 /** Each depends on the athlete "sam" or the skill "custom". */
 export const RECORD_SCREENS: Screen[] = [
   ...listTabScreens('sam'),
@@ -102,7 +104,6 @@ export const RECORD_SCREENS: Screen[] = [
 export const SIGNED_IN_SCREENS: Screen[] = [
   { path: '/', expectedName: 'Athletes' },
   ...RECORD_SCREENS,
-  ...listTabScreens('mia'),
   { path: '/settings', expectedName: 'Settings', control: 'Invite a Parent' },
   { path: '/family', expectedName: 'Save Family' },
   { path: '/name', expectedName: 'Save Name' },
