@@ -92,7 +92,7 @@ test('a recent workout is repeated, deleted and brought back, and the load follo
 
 test('a list of 400 workouts mounts only the rows near the viewport', async ({ family, openPhone }) => {
   await family.push(...Array.from({ length: 400 }, () => record('workout')));
-  const phone = await openPhone({ as: family, path: '/athletes/sam/fitness' });
+  const phone = await openPhone({ as: family, path });
   const rows = phone.button(/^Easy Run/);
   await expect(rows.nth(4)).toBeVisible();
   expect(await rows.count()).toBeLessThan(30);
