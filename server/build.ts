@@ -23,7 +23,7 @@ await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: {
     main: 'src/main.ts',
-    'remux-worker': 'src/videos/remux-worker.js',
+    'remux-worker': 'src/videos/remux-worker.ts',
     'calendar-worker': 'src/calendars/calendar-worker.ts',
   },
   outdir: 'dist/src',

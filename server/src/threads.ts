@@ -34,6 +34,9 @@ export function createThread<Input, Output>(
   async function start(): Promise<Worker> {
     // A thread can raise more errors after the first, and one that nobody hears would end the process.
     const worker = spawn(file, limits).on('error', () => {});
+    worker.once('exit', () => {
+      if (idle === worker) idle = undefined;
+    });
     await once(worker, 'message');
     worker.unref();
     return worker;

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { FamilyWrite } from '../sync/write';
 import { type ClipFolder, storageKeyOf } from './folder';
 import { diskFull, isDiskFull, isLink, noSuchVideo, overQuota, tooLarge, tooManyAtOnce } from './refusals';
-import { copyWithoutPlace } from './remux';
+import { remuxClip } from './remux';
 import { videos } from './tables';
 
 const GIGABYTE = 1024 ** 3;
@@ -49,7 +49,7 @@ export class ClipStore {
       await folder.withPartial(async (cleaned) => {
         const bytes = await folder.withPartial(async (received) => {
           await receive(received);
-          return copyWithoutPlace(received, cleaned);
+          return remuxClip(received, cleaned);
         });
         // Under the family's lock, where neither a delete nor another upload can come between.
         await context.write(familyId, async (write) => {
