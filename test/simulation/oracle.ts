@@ -26,12 +26,21 @@ const textsIn = (row: Row | undefined, field: string): unknown[] => [
   ...(row?.stamps?.prose?.[field]?.others ?? []).map(({ text }: Row) => text),
 ];
 
-/** No phone may send back what the server made itself, so after a restore some phones remember more of that than others. */
-function checkAgreement([first, ...others]: View[], wasRestored: boolean) {
+/**
+ * Whether some phone can push this record again after a restore. None may push a server-owned record, and an athlete's
+ * may not push a parent-only record that its author's phone never stored.
+ */
+function canBeResent(row: Row, deeds: Deed[]) {
+  if (['member', 'feedEvent'].includes(row.recordType)) return false;
+  const wasStored = deeds.some((deed) => deed.isSaved && keyOf(deed.row) === keyOf(row));
+  return wasStored || KINDS[row.recordType]!.writer !== 'parent';
+}
+
+function checkAgreement([first, ...others]: View[], deeds: Deed[], wasRestored: boolean) {
   const content = ({ shown }: View) =>
     Object.fromEntries(
       shown
-        .filter(({ recordType }) => !(wasRestored && ['member', 'feedEvent'].includes(recordType)))
+        .filter((row) => !wasRestored || canBeResent(row, deeds))
         .map((row) => [keyOf(row), JSON.parse(JSON.stringify(row))]),
     );
   for (const other of others) assert.deepEqual(content(other), content(first!));
@@ -84,5 +93,5 @@ export function judge(views: View[], deeds: Deed[], wasRestored: boolean) {
     checkParents(view);
     checkDeeds(view, wasRestored ? deeds.filter(({ row }) => row.recordType !== 'member') : deeds);
   }
-  checkAgreement(views, wasRestored);
+  checkAgreement(views, deeds, wasRestored);
 }

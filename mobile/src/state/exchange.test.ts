@@ -139,3 +139,12 @@ test('a reinstall that kept its token pulls everything, into the same family', a
   expect(parent.book.list('family')).toMatchObject([{ id: family.familyId }]);
   expect(parent.book.list('gameReview')).toHaveLength(1);
 });
+
+test('an athlete’s edit of a profile that a parent deleted leaves nothing to repair', async () => {
+  athlete.records.save('athlete', 'sam', { club: 'Riverside' });
+  parent.records.remove('athlete', 'sam');
+  await parent.sync();
+  athlete.session.replica.receive(await family.pullAll());
+  await athlete.sync();
+  expect(athlete.queue).toEqual([]);
+});

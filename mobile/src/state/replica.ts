@@ -1,6 +1,7 @@
 import { Book } from '@cleatbook/domain/records/book';
 import { keyOf, type RecordRef, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { merge } from '@cleatbook/domain/sync/merge';
+import { isSame } from '@cleatbook/domain/sync/parts';
 import { PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Archive } from './archive';
@@ -120,7 +121,9 @@ export class Replica {
       sent.flatMap(({ record, unsent }): Update[] => {
         const entry = this.unsent.get(keyOf(record));
         if (!entry || entry.unsent !== unsent) return [];
-        const rejected = reasons.get(keyOf(record));
+        // A change that the server's copy superseded, such as an edit of a deleted athlete, has nothing left to repair.
+        const reason = reasons.get(keyOf(record));
+        const rejected = reason && !isSame(entry.record, entry.server) ? reason : undefined;
         return [[record, rejected ? { ...entry, rejected } : { record: entry.server ?? entry.record }]];
       }),
     );
