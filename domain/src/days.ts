@@ -1,7 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A calendar date, `YYYY-MM-DD`. It has no zone, so it stays a string and sorts as one. */
 export type Day = string;
@@ -11,22 +8,21 @@ export function dayOf(moment: Date | number): Day {
   return formatISO(moment, { representation: 'date' });
 }
 
-/** Local noon. The built-in parser is several times faster than date-fns' `parseISO`, and long lists call this per row. */
-function parseDay(day: Day): Date {
-  return new Date(`${day}T12:00:00`);
-}
+/** Day arithmetic is in UTC, which is how `Date` parses a `Day`. It avoids a time zone lookup for each row of a list. */
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addDays(parseDay(day), days));
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseDay(to), parseDay(from));
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** Weeks run Monday to Sunday on every phone, so a weekend's games and a family's totals stay together. */
 export function weekStart(day: Day): Day {
-  return dayOf(startOfISOWeek(parseDay(day)));
+  const daysSinceMonday = (new Date(day).getUTCDay() + 6) % 7;
+  return shiftDay(day, -daysSinceMonday);
 }
 
 export function weekDays(day: Day): Day[] {

@@ -9,6 +9,11 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
+export function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  if (!map.has(key)) map.set(key, createValue());
+  return map.get(key) as Value;
+}
+
 /** Orders by code unit, which gives the same answer in every locale. */
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;

@@ -1,40 +1,42 @@
-import { groupBy } from '../lists';
+import { getOrCreate, groupBy } from '../lists';
+import { createIndex, type RecordDiff, type RecordIndex, updateIndex } from './record-index';
 import { type Live, parentsOf, type RecordRef, type RecordType, type SyncRecord } from './registry';
 
 type Table = ReadonlyMap<string, SyncRecord>;
 
-interface Shown {
-  all: readonly SyncRecord[];
-  byOwner: ReadonlyMap<unknown, readonly SyncRecord[]>;
-}
+/** One record type's indexes, by field name. Each is built on first use. */
+type IndexCache = Map<string, RecordIndex>;
 
 const NONE: readonly SyncRecord[] = [];
 
 /**
- * An immutable view of one family's records. It shows a record only while its parents are there, and a list keeps its
- * identity until a record of that type, or of a parent's type, changes.
+ * An immutable view of one family's records. It shows a record only while its parents are there. A list keeps its
+ * identity until one of its records changes, or a record of a parent's type is added or removed.
  */
 export class Book {
-  static readonly empty = new Book(new Map(), new Map());
+  static readonly empty = new Book(new Map());
 
   private readonly tables: ReadonlyMap<string, Table>;
-  private readonly shown: Map<string, Shown>;
+  private readonly indexCaches = new Map<string, IndexCache>();
 
-  private constructor(tables: ReadonlyMap<string, Table>, shown: Map<string, Shown>) {
+  private constructor(tables: ReadonlyMap<string, Table>) {
     this.tables = tables;
-    this.shown = shown;
   }
 
   /** A deleted record, a hidden one and a dangling link all read as none. */
   get<Type extends RecordType>(type: Type, id: string | null | undefined): Live<Type> | undefined {
-    const record = id ? this.stored(type, id) : undefined;
-    return record && this.isShown(record) ? (record as unknown as Live<Type>) : undefined;
+    return (id ? this.getShown(type, id) : undefined) as Live<Type> | undefined;
   }
 
   /** The records of a type, or those of one owner, in no particular order. */
   list<Type extends RecordType>(type: Type, ownerId?: string): readonly Live<Type>[] {
-    const { all, byOwner } = this.shown.get(type) ?? this.collect(type);
-    return (ownerId === undefined ? all : (byOwner.get(ownerId) ?? NONE)) as unknown as readonly Live<Type>[];
+    if (ownerId === undefined) return this.listBy(type, 'recordType', type);
+    return this.listBy(type, parentsOf(type)[0]?.field as keyof Live<Type> & string, ownerId);
+  }
+
+  /** The records of a type whose `field` equals `value`, in no particular order. */
+  listBy<Type extends RecordType>(type: Type, field: keyof Live<Type> & string, value: string): readonly Live<Type>[] {
+    return (this.getIndex(type, field).get(value) ?? NONE) as unknown as readonly Live<Type>[];
   }
 
   /** What is kept under an id, even a tombstone or a hidden record. */
@@ -43,35 +45,63 @@ export class Book {
   }
 
   with(records: Iterable<SyncRecord>, forgotten: readonly RecordRef[] = []): Book {
-    const changed = new Map<string, Map<string, SyncRecord>>();
-    const copyOf = (type: string): Map<string, SyncRecord> => {
-      let table = changed.get(type);
-      if (!table) changed.set(type, (table = new Map(this.tables.get(type))));
-      return table;
-    };
-    for (const record of records) {
-      if (this.stored(record.recordType, record.id) !== record) copyOf(record.recordType).set(record.id, record);
-    }
-    for (const { recordType, id } of forgotten) copyOf(recordType).delete(id);
-    if (changed.size === 0) return this;
+    const changedRecords = [...records].filter((record) => this.stored(record.recordType, record.id) !== record);
+    if (changedRecords.length + forgotten.length === 0) return this;
 
-    const isStale = (type: string): boolean =>
-      changed.has(type) || parentsOf(type).some((parent) => isStale(parent.type));
-    return new Book(new Map([...this.tables, ...changed]), new Map([...this.shown].filter(([type]) => !isStale(type))));
+    const copiedTables = new Map<string, Map<string, SyncRecord>>();
+    const getTableCopy = (type: string): Map<string, SyncRecord> =>
+      getOrCreate(copiedTables, type, () => new Map(this.tables.get(type)));
+    for (const record of changedRecords) getTableCopy(record.recordType).set(record.id, record);
+    for (const { recordType, id } of forgotten) getTableCopy(recordType).delete(id);
+
+    const next = new Book(new Map([...this.tables, ...copiedTables]));
+    next.inheritIndexes(this, [...changedRecords, ...forgotten]);
+    return next;
+  }
+
+  /** Updates the indexes of `previous` incrementally, so that a save does not rebuild them from the whole table. */
+  private inheritIndexes(previous: Book, changedRefs: readonly RecordRef[]): void {
+    if (previous.indexCaches.size === 0) return;
+    const refsByType = groupBy(changedRefs, (ref) => ref.recordType);
+    const getChangedIds = (type: string): string[] => [...new Set(refsByType.get(type)?.map((ref) => ref.id))];
+    const hasAddedOrRemoved = (type: string): boolean =>
+      getChangedIds(type).some((id) => !previous.getShown(type, id) !== !this.getShown(type, id));
+    const needsRebuild = (type: string): boolean =>
+      parentsOf(type).some((parent) => hasAddedOrRemoved(parent.type) || needsRebuild(parent.type));
+
+    for (const [type, indexCache] of previous.indexCaches) {
+      if (needsRebuild(type)) continue;
+      const ids = getChangedIds(type);
+      const diff: RecordDiff = {
+        removed: ids.flatMap((id) => previous.getShown(type, id) ?? []),
+        added: ids.flatMap((id) => this.getShown(type, id) ?? []),
+      };
+      const updatedCache: IndexCache = new Map(indexCache);
+      if (ids.length > 0)
+        indexCache.forEach((index, field) => updatedCache.set(field, updateIndex(index, field, diff)));
+      this.indexCaches.set(type, updatedCache);
+    }
+  }
+
+  private getShown(type: string, id: string): SyncRecord | undefined {
+    const record = this.stored(type, id);
+    return record && this.isShown(record) ? record : undefined;
   }
 
   private isShown(record: SyncRecord): boolean {
     return (
       !record.deleted &&
-      parentsOf(record.recordType).every(({ type, field }) => this.get(type, record[field] as string))
+      parentsOf(record.recordType).every(({ type, field }) => this.getShown(type, record[field] as string))
     );
   }
 
-  private collect(type: RecordType): Shown {
-    const all = [...(this.tables.get(type)?.values() ?? [])].filter((record) => this.isShown(record));
-    const [owner] = parentsOf(type);
-    const shown = { all, byOwner: groupBy(all, (record) => owner && record[owner.field]) };
-    this.shown.set(type, shown);
-    return shown;
+  /** The index on `recordType` has a single group, with every shown record. The other indexes are built from it. */
+  private getIndex(type: string, field: string): RecordIndex {
+    const indexCache = getOrCreate(this.indexCaches, type, (): IndexCache => new Map());
+    return getOrCreate(indexCache, field, () => {
+      if (field !== 'recordType') return createIndex(this.getIndex(type, 'recordType').get(type) ?? NONE, field);
+      const storedRecords = [...(this.tables.get(type)?.values() ?? [])];
+      return new Map([[type, storedRecords.filter((record) => this.isShown(record))]]);
+    });
   }
 }

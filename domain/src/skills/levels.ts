@@ -12,17 +12,15 @@ function newestFirst(a: Rating, b: Rating): number {
   return compareText(b.ratedAt, a.ratedAt) || compareText(fieldsStamp(b), fieldsStamp(a)) || compareText(b.id, a.id);
 }
 
-const bySkill = cached((ratings: readonly Rating[]) => {
-  const histories = groupBy(ratings, (rating) => rating.skillId);
-  for (const history of histories.values()) history.sort(newestFirst);
-  return histories;
-});
+const groupByAthlete = cached((ratings: readonly Rating[]) => groupBy(ratings, (rating) => rating.athleteId));
+const sortNewestFirst = cached((ratings: readonly Rating[]) => [...ratings].sort(newestFirst));
 
 const UNRATED: readonly Rating[] = [];
 
 /** One skill's ratings, newest first. */
 export function ratingHistory(book: Book, athleteId: string, skillId: string): readonly Rating[] {
-  return bySkill(book.list('skillRating', athleteId)).get(skillId) ?? UNRATED;
+  const skillRatings = book.listBy('skillRating', 'skillId', skillId);
+  return sortNewestFirst(groupByAthlete(skillRatings).get(athleteId) ?? UNRATED);
 }
 
 /** The level at the end of a day. */
@@ -60,24 +58,15 @@ export function mean(stars: readonly number[]): number | undefined {
   return stars.length ? stars.reduce((sum, value) => sum + value) / stars.length : undefined;
 }
 
-function computeCategoryLevels(allSkills: readonly Live<'skill'>[], ratings: readonly Rating[]): CategoryLevel[] {
+export function categoryLevels(book: Book, athleteId: string): readonly CategoryLevel[] {
   return SKILL_CATEGORIES.map((category) => {
-    const skills = (byCategory(allSkills).get(category) ?? []).map((skill) => {
-      const [latest, before] = bySkill(ratings).get(skill.id) ?? UNRATED;
+    const skills = (byCategory(book.list('skill')).get(category) ?? []).map((skill) => {
+      const [latest, before] = ratingHistory(book, athleteId, skill.id);
       return { skill, stars: latest?.stars, change: latest && before ? latest.stars - before.stars : 0 };
     });
     const stars = skills.flatMap((level) => level.stars ?? []);
     return { category, skills, rated: stars.length, average: mean(stars) };
   });
-}
-
-const getCachedLevels = cached((skills: readonly Live<'skill'>[]) =>
-  cached((ratings: readonly Rating[]) => computeCategoryLevels(skills, ratings)),
-);
-
-/** The result keeps its identity until a skill or a rating changes. */
-export function categoryLevels(book: Book, athleteId: string): readonly CategoryLevel[] {
-  return getCachedLevels(book.list('skill'))(book.list('skillRating', athleteId));
 }
 
 export function levelOf(levels: readonly CategoryLevel[], skillId: string | null | undefined): SkillLevel | undefined {

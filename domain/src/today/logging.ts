@@ -2,7 +2,6 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day } from '../days';
 import { DURATION_LIMIT } from '../fitness/records';
-import { cached, groupBy } from '../lists';
 import type { Book } from '../records/book';
 import type { Fields, Live } from '../records/registry';
 import type { Occurrence } from '../schedule/occurrences';
@@ -13,12 +12,9 @@ export type Log = Live<'workout'> | Live<'gameReview'>;
 
 const USUAL_MINUTES = 60;
 
-const byDate = cached((logs: readonly Log[]) => groupBy(logs, ({ date }) => date));
-
 export function logsOn(book: Book, athleteId: string, day: Day): Log[] {
-  return [book.list('workout', athleteId), book.list('gameReview', athleteId)].flatMap(
-    (logs) => byDate(logs).get(day) ?? [],
-  );
+  const familyLogs = [...book.listBy('workout', 'date', day), ...book.listBy('gameReview', 'date', day)];
+  return familyLogs.filter((log) => log.athleteId === athleteId);
 }
 
 export function logTypeFor({ type, cancelled }: Occurrence): LogType | undefined {
