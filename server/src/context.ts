@@ -11,6 +11,7 @@ import type { CronItem, TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { FeedPolicy } from './calendars/fetching';
 import type { Database } from './db/database';
+import type { DeviceLoader } from './http/device-loader';
 import type { Channels } from './messages/channels';
 import type { Settings } from './settings';
 import type { FamilyWrite } from './sync/write';
@@ -27,6 +28,7 @@ export interface ServerServices {
 export interface Context extends ServerServices {
   pool: pg.Pool;
   db: Database;
+  devices: DeviceLoader;
   log: FastifyBaseLogger;
   /** The only way to change a family's records: one transaction under the family's lock. */
   write<Result>(familyId: string, work: (write: FamilyWrite) => Promise<Result>): Promise<Result>;

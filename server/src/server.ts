@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Api, Context, ServerServices } from './context';
 import { databaseOn, inTransaction, openPool } from './db/database';
 import { guard } from './http/caller';
+import { createDeviceLoader } from './http/device-loader';
 import { loggerOptions } from './http/logging';
 import { answerError, Refusal } from './http/refusal';
 import { createJobs, type Jobs } from './jobs';
@@ -44,6 +45,7 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
     ...services,
     pool,
     db: databaseOn(pool),
+    devices: createDeviceLoader(pool),
     log: http.log,
     write: (familyId, work) =>
       inTransaction(pool, (client) =>
@@ -72,7 +74,7 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
     void reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
-  http.addHook('onRequest', guard(pool));
+  http.addHook('onRequest', guard(context));
   http.addHook('onClose', async () => {
     await jobs.stop();
     await pool.end();

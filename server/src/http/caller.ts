@@ -1,14 +1,12 @@
 import { type Farewell, FAREWELL_MESSAGES } from '@cleatbook/domain/errors';
-import type { Author } from '@cleatbook/domain/sync/permission';
 import type { FastifyRequest } from 'fastify';
-import type pg from 'pg';
+import type { Context } from '../context';
 import { hashSecret } from '../family/secrets';
+import type { DeviceOwner } from './device-loader';
 import { Refusal } from './refusal';
 
-export interface Caller extends Author {
-  /** The family's cursor, read along with the token so that an idle pull costs one query. */
-  cursor: number;
-  /** Just before that read, on the performance clock. */
+export interface Caller extends DeviceOwner {
+  /** Just before the cursor was read, on the performance clock. */
   checkedAt: number;
 }
 
@@ -26,24 +24,15 @@ export function farewell(reason: Farewell): Refusal {
   return new Refusal(401, reason, FAREWELL_MESSAGES[reason]);
 }
 
-const IDENTIFY = {
-  name: 'caller.identify',
-  text: `select d.family_id as "familyId", d.member_id as "memberId", m.role, s.cursor::float8
-         from devices d
-         join members m on m.family_id = d.family_id and m.id = d.member_id and not m.deleted
-         join spaces s on s.id = d.family_id
-         where d.token_hash = $1`,
-};
-
-export async function identify(pool: pg.Pool, request: FastifyRequest): Promise<Caller> {
+export async function identify({ pool, devices }: Context, request: FastifyRequest): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (token) {
     const checkedAt = performance.now();
-    const values = [hashSecret(token)];
-    const [caller] = (await pool.query<Omit<Caller, 'checkedAt'>>({ ...IDENTIFY, values })).rows;
+    const tokenHash = hashSecret(token);
+    const caller = await devices.load(tokenHash);
     if (caller) return { ...caller, checkedAt };
     const [revoked] = (
-      await pool.query<{ reason: Farewell }>('select reason from revoked_tokens where token_hash = $1', values)
+      await pool.query<{ reason: Farewell }>('select reason from revoked_tokens where token_hash = $1', [tokenHash])
     ).rows;
     if (revoked) throw farewell(revoked.reason);
   }
@@ -51,11 +40,11 @@ export async function identify(pool: pg.Pool, request: FastifyRequest): Promise<
 }
 
 /** A route needs a member's token unless it says otherwise. This runs before any body is read. */
-export function guard(pool: pg.Pool): (request: FastifyRequest) => Promise<void> {
+export function guard(context: Context): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
-    request.caller = await identify(pool, request);
+    request.caller = await identify(context, request);
     if (access === 'parent' && request.caller.role !== 'parent')
       throw new Refusal(403, 'parentOnly', 'Only a parent can do this.');
   };

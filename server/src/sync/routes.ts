@@ -76,7 +76,7 @@ export function syncSubject(context: Context): Subject {
           let isIdle = since === cursor && seen === cursor;
           if (isIdle && wait > 0 && (await feed.wait(familyId, checkedAt, wait * 1000))) {
             // The change may have been this member's removal.
-            isIdle = (await identify(pool, request)).cursor === since;
+            isIdle = (await identify(context, request)).cursor === since;
           }
           const page = isIdle
             ? `{"records":[],"cursor":${since},"more":false}`
