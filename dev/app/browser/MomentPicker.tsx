@@ -1,4 +1,5 @@
 import type { MomentPickerProps } from '@cleatbook/mobile/src/services/moment-picker';
+import { font } from '@cleatbook/mobile/src/ui/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,6 +22,7 @@ export function MomentPicker({ mode, label, value, onChange, children }: MomentP
           height: '100%',
           boxSizing: 'border-box',
           opacity: 0,
+          fontFamily: font.regular,
           cursor: 'pointer',
         }}
       />

@@ -48,4 +48,9 @@ function createPreview(): ComponentType {
 
 document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
 
+// A phone has no caret outside a text input. Chromium keeps one, and searches the page for its position on every frame.
+addEventListener('focusin', ({ target }) => {
+  if (target instanceof Element && !target.matches('input, textarea')) getSelection()?.removeAllRanges();
+});
+
 export const App = innerWidth > WIDE ? PhoneColumn : createPreview();
