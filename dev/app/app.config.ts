@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import release from '../../mobile/app.json';
 
-const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } = release.expo as ExpoConfig;
+const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor, experiments } =
+  release.expo as ExpoConfig;
 
 /** What Expo Go and the browser use of the real configuration. The rest of it only shapes a native build. */
 const config: ExpoConfig = {
@@ -12,6 +13,7 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
   plugins: [['expo-router', { sitemap: false }]],

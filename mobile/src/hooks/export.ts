@@ -2,6 +2,7 @@ import { writeExport } from '@cleatbook/domain/backup/export';
 import { dayOf } from '@cleatbook/domain/days';
 import { Problem } from '../state/problem';
 import { LAST_SYNC_AT } from '../state/sync';
+import { waitForPaint } from '../ui/deferred';
 import { useBusy } from './busy';
 import { useServices, useSession } from './context';
 
@@ -13,7 +14,7 @@ export function useExport(): { isExporting: boolean; onExport(): void } {
   async function share(): Promise<void> {
     if (!archive.get(LAST_SYNC_AT)) throw new Problem('Your family’s data is still on its way to this phone.');
     // Years of records take a moment to write out, so the screen gets to say so first.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await waitForPaint();
     const now = device.now();
     const text = writeExport(
       Array.from(archive.entries.values(), ({ record }) => record),

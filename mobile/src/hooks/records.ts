@@ -1,34 +1,15 @@
 import type { Book } from '@cleatbook/domain/records/book';
 import type { Live, RecordType } from '@cleatbook/domain/records/registry';
-import { useNavigation } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { LocalValue } from '../state/archive';
 import type { ReplicaState } from '../state/replica';
 import { showToast } from '../ui/Toast';
 import { useSession } from './context';
+import { useFocusedStore } from './focused-store';
 
-/**
- * Selects a value from the replica. A screen that is not focused skips store updates and reads the latest state when it
- * regains focus, so the cost of a save does not grow with the number of mounted screens.
- */
+/** Selects a value from the replica. A screen that is not focused does not re-render. */
 export function useReplica<Selected>(selector: (state: ReplicaState) => Selected): Selected {
-  const store = useSession().replica.state;
-  const navigation = useNavigation();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const unsubscribeFromStore = store.subscribe(() => {
-        if (navigation.isFocused()) onChange();
-      });
-      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
-      return () => {
-        unsubscribeFromStore();
-        unsubscribeFromFocus();
-      };
-    },
-    [store, navigation],
-  );
-  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+  return useFocusedStore(useSession().replica.state, selector);
 }
 
 /** Renders again on any change to any record. Prefer `useList` and `useRecord` where they are enough. */
@@ -61,15 +42,12 @@ export function useLocalValue<Value>(local: LocalValue<Value>): [Value, (value: 
 /** Makes any changes to records, says so, and keeps them from the server until Undo has passed. */
 export function useUndoable(): (message: string, change: () => void) => void {
   const { replica } = useSession();
-  return useCallback((message, change) => showToast(message, replica.undoable(change)), [replica]);
+  return (message, change) => showToast(message, replica.undoable(change));
 }
 
 /** Deletes a record, with Undo. `noun` is what the user calls it, as in "Workout". */
 export function useRemove(type: RecordType, noun: string): (id: string) => void {
   const { records } = useSession();
   const undoable = useUndoable();
-  return useCallback(
-    (id) => undoable(`${noun} deleted`, () => records.remove(type, id)),
-    [undoable, noun, records, type],
-  );
+  return (id) => undoable(`${noun} deleted`, () => records.remove(type, id));
 }

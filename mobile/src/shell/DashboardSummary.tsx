@@ -1,7 +1,7 @@
 import { nextOccurrence } from '@cleatbook/domain/schedule/occurrences';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { categoryLevels } from '@cleatbook/domain/skills/levels';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useNow } from '../hooks/clock';
 import { open } from '../hooks/navigation';
 import { useBook } from '../hooks/records';
@@ -12,13 +12,11 @@ export function DashboardSummary({ athleteId }: { athleteId: string }): ReactNod
   const book = useBook();
   const now = wallTimeOf(useNow());
   const next = nextOccurrence(book, athleteId, now);
-  const openCategory = useCallback(
-    (category: string) => open(`/athletes/${athleteId}/skills`, { category }),
-    [athleteId],
-  );
+  const openCategory = (category: string): void => open(`/athletes/${athleteId}/skills`, { category });
+  const nextDay = next?.day;
   return (
     <SummaryCard levels={categoryLevels(book, athleteId)} onOpenCategory={openCategory}>
-      <NextEvent next={next} now={now} onPress={() => open(`/athletes/${athleteId}/schedule`, { day: next?.day })} />
+      <NextEvent next={next} now={now} onPress={() => open(`/athletes/${athleteId}/schedule`, { day: nextDay })} />
     </SummaryCard>
   );
 }

@@ -1,14 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Children, type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import type { Action } from './Button';
-import { useDeferredChildren, useIsInitialRender } from './deferred';
+import { useDeferredChildren, useIsCommitted, useIsDeferred } from './deferred';
 import { floating, FloatingAction, useClearance } from './FloatingAction';
 import { useMetrics } from './metrics';
 import { layout, space } from './theme';
 
 /** In points. How far outside the viewport a list keeps rows mounted. */
 const DRAW_DISTANCE = 250;
+/** Half of the gap between two columns. */
+const CELL_PADDING = space.card / 2;
 
 function Frame({ action, children }: { action?: Action; children: ReactNode }): ReactNode {
   return (
@@ -16,7 +18,7 @@ function Frame({ action, children }: { action?: Action; children: ReactNode }): 
       {children}
       {action && (
         <View style={floating.foot}>
-          <FloatingAction {...action} />
+          <FloatingAction title={action.title} isBusy={action.isBusy} onPress={action.onPress} />
         </View>
       )}
     </View>
@@ -61,57 +63,54 @@ function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): Rea
   return <View {...props} onLayout={(event) => listener.current?.(event)} />;
 }
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached' | 'numColumns'> {
   items: readonly Item[];
   keyOf(item: Item): string;
   /** Rows are recycled, so one that holds state resets it with FlashList's `useRecyclingState`. */
   render(item: Item, index: number): ReactNode;
   /** Sections that scroll away above the rows. */
-  header?: ReactNode;
+  children?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
   action?: Action;
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A page's content when it grows with the family's data. Only the rows in view are drawn. */
-export function ListBody<Item>({
-  items,
-  keyOf,
-  render,
-  header,
-  empty,
-  footer,
-  action,
-  ...list
-}: ListProps<Item>): ReactNode {
-  // The header mounts first, then the visible rows, then the rows just outside the viewport.
-  const isDeferred = useIsInitialRender() && items.length > 0;
-  const [drawDistance, setDrawDistance] = useState(0);
-  useEffect(() => {
-    if (!isDeferred) startTransition(() => setDrawDistance(DRAW_DISTANCE));
-  }, [isDeferred]);
+function List<Item>({ items, keyOf, render, children, empty, footer, action, ...list }: ListProps<Item>): ReactNode {
+  // The visible rows of new items mount first, then the rows near the viewport.
+  const drawDistance = useIsCommitted(items) ? DRAW_DISTANCE : 0;
+  const { paddingHorizontal, paddingBottom } = useBodyPadding(!!action);
   return (
-    <Frame action={action}>
-      <FlashList
-        {...list}
-        data={isDeferred ? [] : items}
-        drawDistance={drawDistance}
-        keyExtractor={keyOf}
-        renderItem={({ item, index }) => <View style={styles.item}>{render(item, index)}</View>}
-        ListHeaderComponent={header ? <View style={[layout.sections, styles.item]}>{header}</View> : null}
-        CellRendererComponent={Cell}
-        ListEmptyComponent={<>{!isDeferred && empty}</>}
-        ListFooterComponent={<>{!isDeferred && footer}</>}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useBodyPadding(!!action)}
-      />
-    </Frame>
+    <FlashList
+      {...list}
+      data={items}
+      drawDistance={drawDistance}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <View style={[styles.item, styles.row]}>{render(item, index)}</View>}
+      ListHeaderComponent={Children.toArray(children).length > 0 ? <>{children}</> : null}
+      ListHeaderComponentStyle={[layout.sections, styles.item]}
+      CellRendererComponent={Cell}
+      ListEmptyComponent={<>{empty}</>}
+      ListFooterComponent={<>{footer}</>}
+      ListFooterComponentStyle={styles.footer}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: paddingHorizontal - CELL_PADDING, paddingBottom }}
+    />
   );
+}
+
+/** A page's content when it grows with the family's data. Only the rows in view are drawn. */
+export function ListBody<Item>(props: ListProps<Item>): ReactNode {
+  const isDeferred = useIsDeferred();
+  return <Frame action={props.action}>{!isDeferred && <List {...props} />}</Frame>;
 }
 
 /** Otherwise a row added at the top would push itself out of view. */
 const STAY_PUT = { disabled: true };
 
-const styles = StyleSheet.create({ item: { paddingBottom: space.card } });
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: CELL_PADDING, paddingBottom: space.card },
+  row: { flexGrow: 1 },
+  footer: { paddingHorizontal: CELL_PADDING },
+});

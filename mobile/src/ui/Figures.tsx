@@ -8,19 +8,25 @@ export interface Figure {
   title: string;
 }
 
+function FigureCell({ value, title }: Figure): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${title}: ${value}`} style={styles.figure}>
+      <Text variant="section" tabular>
+        {value}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 /** A strip of large numbers, each over its name. */
 export function Figures({ figures }: { figures: readonly Figure[] }): ReactNode {
   return (
     <View style={styles.strip}>
-      {figures.map(({ value, title }) => (
-        <View key={title} accessible role="group" aria-label={`${title}: ${value}`} style={styles.figure}>
-          <Text variant="section" tabular>
-            {value}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {title}
-          </Text>
-        </View>
+      {figures.map((figure) => (
+        <FigureCell key={figure.title} {...figure} />
       ))}
     </View>
   );

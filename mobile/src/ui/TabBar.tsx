@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode, startTransition, useEffect, useOptimistic, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { waitForPaint } from './deferred';
 import { feel } from './haptics';
 import { type Glyph, Icon } from './Icon';
 import { useMetrics } from './metrics';
@@ -26,26 +27,14 @@ interface TabButtonProps extends Tab, Pick<Props, 'onSelect'> {
 }
 
 function TabButton({ name, title, icon, isActive, onSelect }: TabButtonProps): ReactNode {
+  const { isNarrow, isLargeType } = useMetrics();
+  const tone = isActive ? 'green' : 'muted';
   const selectTab = (): void => {
     feel('selection');
     onSelect(name);
   };
   return (
     <Press role="tab" label={title} aria-selected={isActive} onPress={selectTab} style={styles.tab}>
-      <TabContent title={title} icon={icon} isActive={isActive} />
-    </Press>
-  );
-}
-
-const TabContent = memo(function TabContent({
-  title,
-  icon,
-  isActive,
-}: Omit<TabButtonProps, 'name' | 'onSelect'>): ReactNode {
-  const { isNarrow, isLargeType } = useMetrics();
-  const tone = isActive ? 'green' : 'muted';
-  return (
-    <>
       <Icon glyph={icon} size={26} tone={tone} />
       {!isLargeType && (
         <Text
@@ -59,15 +48,29 @@ const TabContent = memo(function TabContent({
         </Text>
       )}
       {isActive && <View style={styles.mark} />}
-    </>
+    </Press>
   );
-});
+}
 
 export function TabBar({ tabs, active, bottomInset, onSelect }: Props): ReactNode {
+  const [highlightedTab, setHighlightedTab] = useOptimistic(active);
+  const mountedTabs = useRef(new Set<string | undefined>());
+  useEffect(() => void mountedTabs.current.add(active), [active]);
+
+  // Mounting a tab takes several frames, so the highlight moves first and the old tab stays until the new one is whole.
+  const selectTab = (name: string): void => {
+    if (mountedTabs.current.has(name)) return onSelect(name);
+    startTransition(async () => {
+      setHighlightedTab(name);
+      await waitForPaint();
+      onSelect(name);
+    });
+  };
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottomInset }]}>
       {tabs.map((tab) => (
-        <TabButton key={tab.name} {...tab} isActive={tab.name === active} onSelect={onSelect} />
+        <TabButton key={tab.name} {...tab} isActive={tab.name === highlightedTab} onSelect={selectTab} />
       ))}
     </View>
   );

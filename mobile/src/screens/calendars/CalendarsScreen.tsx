@@ -86,17 +86,6 @@ export function CalendarsScreen({ athleteName, feeds, hidden, today, actions, on
   return (
     <Page title="Club Calendars" subtitle={athleteName} onBack={onBack}>
       <ListBody
-        header={
-          <>
-            <View style={layout.cards}>
-              {feeds.length === 0 && <EmptyState title="No Calendars Yet" hint={hint} />}
-              {feeds.map((feed) => (
-                <FeedCard key={feed.id} feed={feed} today={today} actions={actions} />
-              ))}
-            </View>
-            {hidden.length > 0 && <Section isMinor title="Hidden Events" />}
-          </>
-        }
         items={hidden}
         keyOf={({ id }) => id}
         render={(event) => (
@@ -108,7 +97,15 @@ export function CalendarsScreen({ athleteName, feeds, hidden, today, actions, on
           />
         )}
         action={actions && { title: 'Add Calendar', onPress: actions.onAdd }}
-      />
+      >
+        <View style={layout.cards}>
+          {feeds.length === 0 && <EmptyState title="No Calendars Yet" hint={hint} />}
+          {feeds.map((feed) => (
+            <FeedCard key={feed.id} feed={feed} today={today} actions={actions} />
+          ))}
+        </View>
+        {hidden.length > 0 && <Section isMinor title="Hidden Events" />}
+      </ListBody>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { type CategoryLevel, formatAverage } from '@cleatbook/domain/skills/levels';
 import type { SkillCategory } from '@cleatbook/domain/skills/records';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { useMetrics } from '../../ui/metrics';
@@ -15,33 +15,34 @@ interface Props {
   children: ReactNode;
 }
 
-const AverageGrid = memo(function AverageGrid({ levels, onOpenCategory }: Omit<Props, 'children'>): ReactNode {
+type AverageCellProps = Pick<CategoryLevel, 'category' | 'average'> & Pick<Props, 'onOpenCategory'>;
+
+function AverageCell({ category, average, onOpenCategory }: AverageCellProps): ReactNode {
   const { isLargeType } = useMetrics();
   return (
-    <View style={styles.grid}>
-      {levels.map(({ category, average }) => (
-        <Press
-          key={category}
-          label={`${category} average: ${average === undefined ? 'not rated' : formatAverage(average)}`}
-          onPress={() => onOpenCategory(category)}
-          style={[styles.cell, isLargeType && styles.wideCell]}
-        >
-          <Text variant="heading" tabular tone={average === undefined ? 'muted' : 'text'}>
-            {formatAverage(average)}
-          </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {category}
-          </Text>
-        </Press>
-      ))}
-    </View>
+    <Press
+      label={`${category} average: ${average === undefined ? 'not rated' : formatAverage(average)}`}
+      onPress={() => onOpenCategory(category)}
+      style={[styles.cell, isLargeType && styles.wideCell]}
+    >
+      <Text variant="heading" tabular tone={average === undefined ? 'muted' : 'text'}>
+        {formatAverage(average)}
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {category}
+      </Text>
+    </Press>
   );
-});
+}
 
-export function SummaryCard({ children, ...gridProps }: Props): ReactNode {
+export function SummaryCard({ levels, onOpenCategory, children }: Props): ReactNode {
   return (
     <Card style={styles.card}>
-      <AverageGrid {...gridProps} />
+      <View style={styles.grid}>
+        {levels.map(({ category, average }) => (
+          <AverageCell key={category} category={category} average={average} onOpenCategory={onOpenCategory} />
+        ))}
+      </View>
       {children}
     </Card>
   );

@@ -27,11 +27,11 @@ interface Props {
 
 const rowsOf = cached((weeks: readonly Week[]) => weeks.flatMap((week) => [week, ...week.workouts]));
 
-export function FitnessScreen({ summary, weeks, load, onAdd, ...shared }: Props): ReactNode {
-  const charted = chartedWeeks(weeks, shared.today);
+export function FitnessScreen({ summary, weeks, load, unit, today, onAdd, onOpen, onDelete }: Props): ReactNode {
+  const charted = chartedWeeks(weeks, today);
   const titleOf = ({ start }: Week): string => {
     if (start === charted.at(-1)?.start) return 'This Week';
-    return start === charted.at(-2)?.start ? 'Last Week' : `Week of ${shortDate(start, shared.today)}`;
+    return start === charted.at(-2)?.start ? 'Last Week' : `Week of ${shortDate(start, today)}`;
   };
   return (
     <ListBody
@@ -40,24 +40,21 @@ export function FitnessScreen({ summary, weeks, load, onAdd, ...shared }: Props)
       getItemType={(row) => ('id' in row ? 'workout' : 'week')}
       render={(row) =>
         'id' in row ? (
-          <WorkoutRow workout={row} {...shared} />
+          <WorkoutRow workout={row} unit={unit} today={today} onOpen={onOpen} onDelete={onDelete} />
         ) : (
           <GroupHeading title={titleOf(row)} total={`${row.minutes} min`} />
         )
       }
-      header={
-        <>
-          {summary}
-          {(weeks.length > 0 || load.hours > 0) && (
-            <Card style={layout.cards}>
-              <WeekBars weeks={charted} />
-              <LoadSummary load={load} />
-            </Card>
-          )}
-        </>
-      }
       empty={<EmptyState title="No Workouts Yet" hint="Add a run, a stretch or a practice to see the weeks add up." />}
       action={{ title: 'Add Workout', onPress: onAdd }}
-    />
+    >
+      {summary}
+      {(weeks.length > 0 || load.hours > 0) && (
+        <Card style={layout.cards}>
+          <WeekBars weeks={charted} />
+          <LoadSummary load={load} />
+        </Card>
+      )}
+    </ListBody>
   );
 }

@@ -32,16 +32,19 @@ function SeasonHeading({ season }: { season: Season }): ReactNode {
   );
 }
 
-export function GamesScreen({ summary, seasons, onAdd, ...on }: Props): ReactNode {
+export function GamesScreen({ summary, seasons, onAdd, onOpen, onDelete }: Props): ReactNode {
   return (
     <ListBody
       items={rowsOf(seasons)}
       keyOf={(row) => ('games' in row ? row.name : row.id)}
       getItemType={(row) => ('games' in row ? 'season' : 'game')}
-      render={(row) => ('games' in row ? <SeasonHeading season={row} /> : <GameRow game={row} {...on} />)}
-      header={summary}
+      render={(row) =>
+        'games' in row ? <SeasonHeading season={row} /> : <GameRow game={row} onOpen={onOpen} onDelete={onDelete} />
+      }
       empty={<EmptyState title="No Games Yet" hint="Review a game to keep its score and what you learned." />}
       action={{ title: 'Review Game', onPress: onAdd }}
-    />
+    >
+      {summary}
+    </ListBody>
   );
 }

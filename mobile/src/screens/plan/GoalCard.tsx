@@ -35,15 +35,22 @@ export interface GoalActions {
   onTick(stepId: string, isDone: boolean): void;
 }
 
-export function GoalCard({ standing, today, ...on }: GoalActions & { standing: GoalStanding; today: Day }): ReactNode {
+interface Props extends GoalActions {
+  standing: GoalStanding;
+  today: Day;
+}
+
+export function GoalCard({ standing, today, onOpen, onDelete, onTick }: Props): ReactNode {
   const { goal, steps, progress, status } = standing;
-  const [percent, measure, timing] = [formatProgress(progress), measureOf(standing), timingOf(standing, today)];
+  const percent = formatProgress(progress);
+  const measure = measureOf(standing);
+  const timing = timingOf(standing, today);
   return (
-    <SwipeToDelete id={goal.id} label={`Delete ${goal.title}`} onDelete={() => on.onDelete(goal.id)}>
+    <SwipeToDelete id={goal.id} label={`Delete ${goal.title}`} onDelete={() => onDelete(goal.id)}>
       <RowGroup>
         <Press
           label={details(goal.title, measure, percent, capitalized(status), timing)}
-          onPress={() => on.onOpen(goal.id)}
+          onPress={() => onOpen(goal.id)}
           style={styles.head}
         >
           <View>
@@ -72,7 +79,7 @@ export function GoalCard({ standing, today, ...on }: GoalActions & { standing: G
         {steps.length > 0 && (
           <View style={styles.steps}>
             {steps.map(({ id, text, done }) => (
-              <StepCheck key={id} label={text} isDone={done} onChange={(isDone) => on.onTick(id, isDone)}>
+              <StepCheck key={id} label={text} isDone={done} onChange={(isDone) => onTick(id, isDone)}>
                 <Text tone={done ? 'muted' : 'text'} style={layout.fill}>
                   {text}
                 </Text>

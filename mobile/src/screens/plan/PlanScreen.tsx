@@ -17,7 +17,7 @@ interface Props extends GoalActions {
   onAdd(): void;
 }
 
-export function PlanScreen({ summary, standings, onAdd, ...shared }: Props): ReactNode {
+export function PlanScreen({ summary, standings, today, onAdd, onOpen, onDelete, onTick }: Props): ReactNode {
   const [showsArchive, setShowsArchive] = useState(false);
   const open = standings.filter(isOpen);
   const archived = standings.filter((standing) => !isOpen(standing)).reverse();
@@ -35,21 +35,18 @@ export function PlanScreen({ summary, standings, onAdd, ...shared }: Props): Rea
             onToggle={() => setShowsArchive(!showsArchive)}
           />
         ) : (
-          <GoalCard standing={row} {...shared} />
+          <GoalCard standing={row} today={today} onOpen={onOpen} onDelete={onDelete} onTick={onTick} />
         )
       }
-      header={
-        <>
-          {summary}
-          {open.length === 0 && (
-            <EmptyState
-              title={archived.length > 0 ? 'No Open Goals' : 'No Goals Yet'}
-              hint="Pick one thing to get better at, and a date to aim for."
-            />
-          )}
-        </>
-      }
       action={{ title: 'New Goal', onPress: onAdd }}
-    />
+    >
+      {summary}
+      {open.length === 0 && (
+        <EmptyState
+          title={archived.length > 0 ? 'No Open Goals' : 'No Goals Yet'}
+          hint="Pick one thing to get better at, and a date to aim for."
+        />
+      )}
+    </ListBody>
   );
 }

@@ -2,6 +2,7 @@ import { moreLine, type Summary, type SummaryRow, type SummarySection } from '@c
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { useDeferredChildren } from '../../ui/deferred';
 import { Figures } from '../../ui/Figures';
 import { details } from '../../ui/format';
 import { useMetrics } from '../../ui/metrics';
@@ -10,10 +11,11 @@ import { layout, space } from '../../ui/theme';
 
 const TONES = { up: 'green', down: 'red' } as const;
 
-function Part({ title, note, rows, more }: SummarySection): ReactNode {
+function PreviewRow({ title, url, detail, value, trend }: SummaryRow): ReactNode {
   const { isLargeType } = useMetrics();
-  const renderRow = ({ title, url, detail = url, value, trend }: SummaryRow, index: number): ReactNode => (
-    <View key={index} accessible>
+  const secondLine = detail ?? url;
+  return (
+    <View accessible>
       <View style={!isLargeType && styles.line}>
         <Text numberOfLines={2} style={!isLargeType && layout.fill}>
           {title}
@@ -22,19 +24,24 @@ function Part({ title, note, rows, more }: SummarySection): ReactNode {
           {value}
         </Text>
       </View>
-      {!!detail && (
+      {!!secondLine && (
         <Text variant="detail" tone="muted" numberOfLines={url ? 1 : undefined}>
-          {detail}
+          {secondLine}
         </Text>
       )}
     </View>
   );
+}
+
+function Part({ title, note, rows, more }: SummarySection): ReactNode {
   return (
     <View style={styles.part}>
       <Text role="heading" variant="detail" tone="muted">
         {details(title, note)}
       </Text>
-      {rows.map(renderRow)}
+      {rows.map((row, index) => (
+        <PreviewRow key={index} {...row} />
+      ))}
       {more > 0 && (
         <Text variant="detail" tone="muted">
           {moreLine(more)}
@@ -46,6 +53,10 @@ function Part({ title, note, rows, more }: SummarySection): ReactNode {
 
 /** Exactly what will be shared. */
 export function PreviewCard({ summary }: { summary: Summary }): ReactNode {
+  const sections = useDeferredChildren(
+    summary.sections.map((section) => <Part key={section.title} {...section} />),
+    0,
+  );
   return (
     <Card style={layout.cards}>
       <View style={layout.lines}>
@@ -55,9 +66,7 @@ export function PreviewCard({ summary }: { summary: Summary }): ReactNode {
         <Text variant="strong">{summary.lead}</Text>
       </View>
       <Figures figures={summary.figures} />
-      {summary.sections.map((section) => (
-        <Part key={section.title} {...section} />
-      ))}
+      {sections}
     </Card>
   );
 }

@@ -78,7 +78,15 @@ export function ReportsScreen({
       >
         {coaches.length === 0 && <Text tone="muted">No coaches yet. With one here, a report is one tap away.</Text>}
         {coaches.map((coach) => (
-          <CoachCard key={coach.id} {...on} coach={coach} isParent={isParent} />
+          <CoachCard
+            key={coach.id}
+            coach={coach}
+            isParent={isParent}
+            onMail={on.onMail}
+            onText={on.onText}
+            onEditCoach={on.onEditCoach}
+            onDeleteCoach={on.onDeleteCoach}
+          />
         ))}
       </Section>
       <WeeklySection {...weekly} today={today} isParent={isParent} />

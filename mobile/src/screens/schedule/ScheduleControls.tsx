@@ -2,7 +2,7 @@ import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Choices } from '../../ui/Chip';
 import { useMetrics } from '../../ui/metrics';
@@ -40,14 +40,15 @@ export function ScheduleControls({ view, onView, today, occurrences }: Props): R
   const { isLargeType, isNarrow } = useMetrics();
   const { mode, from } = view;
   const move = (days: number): void => onView({ mode, from: shiftDay(weekStart(from), days) });
-  const modes = (
-    <Choices
-      label="View"
-      options={MODES}
-      value={mode}
-      onChange={(chosen) => onView(chosen === 'week' ? weekOf(today) : { mode: chosen, from: today })}
-    />
-  );
+  // The chip responds first, because the other mode replaces every row.
+  const [selectedMode, setSelectedMode] = useOptimistic(mode);
+  const selectMode = (newMode: Viewpoint['mode']): void =>
+    startTransition(() => {
+      setSelectedMode(newMode);
+      onView(newMode === 'week' ? weekOf(today) : { mode: newMode, from: today });
+    });
+  const modes = <Choices label="View" options={MODES} value={selectedMode} onChange={selectMode} />;
+
   if (mode === 'list') {
     return (
       <View style={layout.spread}>

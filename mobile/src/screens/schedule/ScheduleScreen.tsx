@@ -12,10 +12,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { shortWeekday, weekdayDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { layout } from '../../ui/theme';
-import { EventRow } from './EventRow';
 import { ScheduleControls, type Viewpoint, weekOf } from './ScheduleControls';
+import { ScheduleRow } from './ScheduleRow';
 import { weekTitle } from './wording';
 
 interface Props {
@@ -24,12 +23,11 @@ interface Props {
   view: Viewpoint;
   occurrences: readonly Occurrence[];
   feeds: readonly Live<'calendarFeed'>[];
-  /** What says that an event's notes have another version. */
-  markFor(occurrence: Occurrence): ReactNode;
+  hasOtherVersion(occurrence: Occurrence): boolean;
   onView(view: Viewpoint): void;
   onAdd(): void;
-  onOpen(occurrence: Occurrence): void;
-  onDelete(occurrence: Occurrence): void;
+  onOpen(id: string): void;
+  onDelete(id: string): void;
   onOpenCalendars(): void;
 }
 
@@ -51,7 +49,7 @@ function emptyWords({ mode, from, picked }: Viewpoint, today: Day): { title: str
 }
 
 export function ScheduleScreen(props: Props): ReactNode {
-  const { summary, today, view, occurrences, feeds, markFor, onView, onAdd, onOpen, onDelete } = props;
+  const { summary, today, view, occurrences, feeds, hasOtherVersion, onView, onAdd, onOpen, onDelete } = props;
   const isWeek = view.mode === 'week';
   const thisMonday = weekStart(today);
   const isFailing = feeds.some((feed) => feed.lastError);
@@ -62,11 +60,13 @@ export function ScheduleScreen(props: Props): ReactNode {
       return <Section isMinor title={item === thisMonday ? 'This Week' : weekTitle(item, today)} />;
     const date = item.day === today ? 'Today' : (isWeek ? shortWeekday : weekdayDate)(item.day);
     return (
-      <SwipeToDelete id={item.id} label={`Delete ${item.title}`} onDelete={() => onDelete(item)}>
-        <EventRow occurrence={item} date={date} onPress={() => onOpen(item)}>
-          {markFor(item)}
-        </EventRow>
-      </SwipeToDelete>
+      <ScheduleRow
+        occurrence={item}
+        date={date}
+        hasOtherVersion={hasOtherVersion(item)}
+        onOpen={onOpen}
+        onDelete={onDelete}
+      />
     );
   };
   return (
@@ -75,12 +75,6 @@ export function ScheduleScreen(props: Props): ReactNode {
       keyOf={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       render={render}
-      header={
-        <>
-          {summary}
-          <ScheduleControls view={view} onView={onView} today={today} occurrences={occurrences} />
-        </>
-      }
       empty={<EmptyState {...emptyWords(view, today)} />}
       footer={
         <View style={layout.cards}>
@@ -96,6 +90,9 @@ export function ScheduleScreen(props: Props): ReactNode {
         </View>
       }
       action={{ title: 'Add Event', onPress: onAdd }}
-    />
+    >
+      {summary}
+      <ScheduleControls view={view} onView={onView} today={today} occurrences={occurrences} />
+    </ListBody>
   );
 }

@@ -1,4 +1,5 @@
 import type { CategoryLevel, SkillLevel } from '@cleatbook/domain/skills/levels';
+import type { SkillCategory } from '@cleatbook/domain/skills/records';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,13 +16,13 @@ import { layout, size, space } from '../../ui/theme';
 
 const ARROW = 18;
 
-function SkillRow({ level: { skill, stars, change }, onPress }: { level: SkillLevel; onPress(): void }): ReactNode {
+function SkillRow({ skill, stars, change, onPick }: SkillLevel & Pick<Props, 'onPick'>): ReactNode {
   const { isLargeType } = useMetrics();
   const trend = change === 0 ? '' : change > 0 ? ', trending up' : ', trending down';
   return (
     <Press
       label={`${skill.name}, ${spokenStars(stars)}${trend}`}
-      onPress={onPress}
+      onPress={() => onPick({ skill, stars, change })}
       style={[styles.row, !isLargeType && layout.inline]}
     >
       <Text style={!isLargeType && layout.fill}>{skill.name}</Text>
@@ -40,9 +41,9 @@ function SkillRow({ level: { skill, stars, change }, onPress }: { level: SkillLe
 interface Props {
   level: CategoryLevel;
   isOpen: boolean;
-  onToggle(): void;
+  onToggle(category: SkillCategory): void;
   onPick(level: SkillLevel): void;
-  onAddSkill?(): void;
+  onAddSkill?(category: SkillCategory): void;
 }
 
 export function CategoryCard({
@@ -54,10 +55,19 @@ export function CategoryCard({
 }: Props): ReactNode {
   return (
     <RowGroup>
-      <Disclosure title={category} tally={`${rated} of ${skills.length} rated`} isOpen={isOpen} onToggle={onToggle} />
-      {isOpen && skills.map((level) => <SkillRow key={level.skill.id} level={level} onPress={() => onPick(level)} />)}
+      <Disclosure
+        title={category}
+        tally={`${rated} of ${skills.length} rated`}
+        isOpen={isOpen}
+        onToggle={() => onToggle(category)}
+      />
+      {isOpen && skills.map((level) => <SkillRow key={level.skill.id} {...level} onPick={onPick} />)}
       {isOpen && onAddSkill && (
-        <Press label={`Add Skill to ${category}`} onPress={onAddSkill} style={[styles.row, layout.inline]}>
+        <Press
+          label={`Add Skill to ${category}`}
+          onPress={() => onAddSkill(category)}
+          style={[styles.row, layout.inline]}
+        >
           <Icon glyph={Plus} tone="muted" size={ARROW} />
           <Text tone="muted">Add Skill</Text>
         </Press>

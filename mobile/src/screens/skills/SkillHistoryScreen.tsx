@@ -77,14 +77,6 @@ export function SkillHistoryScreen({ skill, history, today, nameOf, ...on }: Pro
       </SwipeToDelete>
     );
   };
-  const header = history.length > 0 && (
-    <>
-      <Section isMinor title="Rating" end={<SpokenStars stars={history[0]?.stars} />}>
-        <RatingChart history={history} today={today} />
-      </Section>
-      <Section title="History" />
-    </>
-  );
   return (
     <Page
       title={skill.name}
@@ -95,10 +87,16 @@ export function SkillHistoryScreen({ skill, history, today, nameOf, ...on }: Pro
         items={history}
         keyOf={(rating) => rating.id}
         render={renderRating}
-        header={header}
         empty={<EmptyState title="No Ratings Yet" hint="Rate it now and again later to see it grow." />}
         action={{ title: 'Rate Skill', onPress: on.onRate }}
-      />
+      >
+        {history.length > 0 && (
+          <Section isMinor title="Rating" end={<SpokenStars stars={history[0]?.stars} />}>
+            <RatingChart history={history} today={today} />
+          </Section>
+        )}
+        {history.length > 0 && <Section title="History" />}
+      </ListBody>
     </Page>
   );
 }

@@ -1,9 +1,8 @@
-import type { CategoryLevel } from '@cleatbook/domain/skills/levels';
+import type { CategoryLevel, SkillLevel } from '@cleatbook/domain/skills/levels';
 import type { SkillCategory } from '@cleatbook/domain/skills/records';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { ScrollBody } from '../../ui/Body';
-import { useIsInitialRender } from '../../ui/deferred';
 import { Row } from '../../ui/Row';
 import { layout } from '../../ui/theme';
 import { CategoryCard } from './CategoryCard';
@@ -20,7 +19,16 @@ interface Props {
   onOpenProgress(): void;
 }
 
-export function SkillsScreen({ summary, levels, wanted, onShown, ...on }: Props): ReactNode {
+export function SkillsScreen({
+  summary,
+  levels,
+  wanted,
+  onShown,
+  onRate,
+  onAddSkill,
+  onAssess,
+  onOpenProgress,
+}: Props): ReactNode {
   const [expanded, setExpanded] = useState<readonly SkillCategory[]>([]);
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -35,26 +43,25 @@ export function SkillsScreen({ summary, levels, wanted, onShown, ...on }: Props)
     if (wanted) show();
   }, [wanted]);
 
-  // A category can be scrolled to only once it is mounted.
-  const mountedLevels = useIsInitialRender() && expanded.length === 0 ? [] : levels;
+  const rateSkill = ({ skill }: SkillLevel): void => onRate(skill.id);
   const toggle = (category: SkillCategory): void =>
     setExpanded(expanded.includes(category) ? expanded.filter((other) => other !== category) : [...expanded, category]);
   return (
-    <ScrollBody ref={scroll} action={{ title: 'Assess Skills', onPress: on.onAssess }}>
+    <ScrollBody ref={scroll} action={{ title: 'Assess Skills', onPress: onAssess }}>
       <View ref={content} collapsable={false} style={layout.sections}>
         {summary}
         <View style={layout.cards}>
           {levels.some(({ rated }) => rated > 0) && (
-            <Row isCard title="Progress" value="Then and now" onPress={on.onOpenProgress} />
+            <Row isCard title="Progress" value="Then and now" onPress={onOpenProgress} />
           )}
-          {mountedLevels.map((level) => (
+          {levels.map((level) => (
             <View key={level.category} ref={level.category === wanted ? wantedCard : undefined} collapsable={false}>
               <CategoryCard
                 level={level}
                 isOpen={expanded.includes(level.category)}
-                onToggle={() => toggle(level.category)}
-                onPick={({ skill }) => on.onRate(skill.id)}
-                onAddSkill={() => on.onAddSkill(level.category)}
+                onToggle={toggle}
+                onPick={rateSkill}
+                onAddSkill={onAddSkill}
               />
             </View>
           ))}

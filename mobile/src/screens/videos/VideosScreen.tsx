@@ -1,13 +1,13 @@
 import { filterVideos, NO_FILTER, tagsIn, type Video, type VideoFilter } from '@cleatbook/domain/videos/library';
 import { counted } from '@cleatbook/domain/words';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { ListBody } from '../../ui/Body';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/theme';
-import { TileRow, useTileRows } from './TileRow';
+import { useColumnCount } from './TileGrid';
 import { VideoFilters } from './VideoFilters';
 
 const FILTER_DELAY_MS = 120;
@@ -28,7 +28,8 @@ export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): Rea
   const [filter, setFilter] = useState(NO_FILTER);
   // `leading` applies a single tap immediately. Only a burst of changes is delayed.
   const [debouncedFilter] = useDebounce(filter, FILTER_DELAY_MS, { leading: true });
-  const shown = useMemo(() => filterVideos(videos, among(videos, debouncedFilter)), [videos, debouncedFilter]);
+  const appliedFilter = useDeferredValue(debouncedFilter);
+  const shown = filterVideos(videos, among(videos, appliedFilter));
   const showAll = (): void => setFilter(NO_FILTER);
   // A filter would hide the new video, as if it had not been saved.
   const add = (): void => {
@@ -37,22 +38,10 @@ export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): Rea
   };
   return (
     <ListBody
-      items={useTileRows(shown)}
-      keyOf={(row) => row.key}
-      render={(row) => <TileRow row={row} renderTile={renderTile} />}
-      header={
-        <>
-          {summary}
-          {videos.length > 0 && (
-            <VideoFilters
-              filter={among(videos, filter)}
-              tags={tagsIn(videos)}
-              videoCount={videos.length}
-              onChange={setFilter}
-            />
-          )}
-        </>
-      }
+      items={shown}
+      numColumns={useColumnCount()}
+      keyOf={(video) => video.id}
+      render={renderTile}
       empty={
         videos.length > 0 ? (
           <EmptyState title="No Videos Match" hint="Turn off a filter to see more." />
@@ -75,6 +64,16 @@ export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): Rea
         )
       }
       action={{ title: 'Add Video', onPress: add }}
-    />
+    >
+      {summary}
+      {videos.length > 0 && (
+        <VideoFilters
+          filter={among(videos, filter)}
+          tags={tagsIn(videos)}
+          videoCount={videos.length}
+          onChange={setFilter}
+        />
+      )}
+    </ListBody>
   );
 }

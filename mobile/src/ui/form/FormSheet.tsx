@@ -1,22 +1,18 @@
-import { type ComponentRef, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { sentenceFor } from '../../state/problem';
-import { useBodyPadding } from '../Body';
 import { Button } from '../Button';
-import { useDeferredChildren } from '../deferred';
+import { useIsDeferred } from '../deferred';
 import { floating, FloatingAction, useClearance } from '../FloatingAction';
 import { feel } from '../haptics';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
-import { layout, size, space } from '../theme';
-import { FieldErrorsContext } from './Field';
+import { layout, space } from '../theme';
+import { FormBody } from './FormBody';
 import { useLeaving } from './leaving';
 import { changesIn, type Outcome, type SheetForm } from './sheet-form';
-
-/** The remaining fields mount while the sheet slides up. */
-const INITIAL_FIELD_COUNT = 2;
 
 interface Props<Input extends FieldValues, Output> {
   form: SheetForm<Input, Output>;
@@ -38,22 +34,11 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const { source } = form;
   const { remove } = source;
   const leave = useLeaving(form);
-  const fields = useDeferredChildren(children, INITIAL_FIELD_COUNT);
-  const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const content = useRef<View>(null);
-  const topError = useRef(Infinity);
+  // The sheet starts to slide up with its title and action, and the fields mount while it does.
+  const isDeferred = useIsDeferred();
   const [refusals, setRefusals] = useState(0);
   const [failure, setFailure] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
-
-  const reveal = useCallback((field: View) => {
-    if (!content.current) return;
-    field.measureLayout(content.current, (_x, y) => {
-      topError.current = Math.min(topError.current, y);
-      scroll.current?.scrollTo({ y: topError.current - space.section });
-    });
-  }, []);
-  const errors = useMemo(() => ({ refusals, reveal }), [refusals, reveal]);
 
   const finish = (act: () => Outcome): Promise<void> => {
     setFailure(undefined);
@@ -67,27 +52,21 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
     setIsBusy(true);
     return outcome.finally(() => setIsBusy(false));
   };
-  const refuse = (): void => {
-    topError.current = Infinity;
-    setRefusals(refusals + 1);
-  };
+  const refuse = (): void => setRefusals(refusals + 1);
   const submit = (): void => void form.handleSubmit((values) => finish(() => save(values)), refuse)();
 
   return (
     <Page {...page} onClose={source.onClose}>
       <View style={layout.fill}>
-        <KeyboardAwareScrollView
-          ref={scroll}
-          bottomOffset={size.action + size.fade}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={useBodyPadding(true)}
-        >
-          <View ref={content} collapsable={false} style={styles.fields}>
-            {source.draft && <Notice text="Here is what you entered last time. It is not saved yet." />}
-            <FieldErrorsContext value={errors}>{fields}</FieldErrorsContext>
-            {remove && <Button kind="danger" title={remove.title} onPress={() => void finish(remove.run)} />}
-          </View>
-        </KeyboardAwareScrollView>
+        {!isDeferred && (
+          <FormBody
+            refusals={refusals}
+            header={source.draft && <Notice text="Here is what you entered last time. It is not saved yet." />}
+            footer={remove && <Button kind="danger" title={remove.title} onPress={() => void finish(remove.run)} />}
+          >
+            {children}
+          </FormBody>
+        )}
         <KeyboardStickyView
           offset={{ opened: useClearance(false) - space.card }}
           pointerEvents="box-none"
@@ -101,5 +80,3 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: 20, paddingTop: space.tight } });

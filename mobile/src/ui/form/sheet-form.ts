@@ -44,7 +44,9 @@ export function useSheetForm<Input extends FieldValues, Output extends FieldValu
   source: FormSource<NoInfer<Input>, NoInfer<Output>>,
 ): SheetForm<Input, Output> {
   const defaultValues = { ...source.initial, ...source.draft } as DefaultValues<Input>;
-  return { ...useForm({ resolver: zodResolver(schema), defaultValues, shouldFocusError: false }), source };
+  // A form validates once or twice, which does not repay the time that zod takes to compile a schema.
+  const resolver = zodResolver(schema, { jitless: true });
+  return { ...useForm({ resolver, defaultValues, shouldFocusError: false }), source };
 }
 
 /** Those of `values` whose field no longer holds what it opened with, or nothing if there are none. */

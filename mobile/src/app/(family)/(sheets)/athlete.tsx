@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../hooks/clock';
 import { useServices, useSession } from '../../../hooks/context';
 import { useEditor } from '../../../hooks/editor';
-import { goBack, goHome } from '../../../hooks/navigation';
+import { goHome } from '../../../hooks/navigation';
 import { useIsParent } from '../../../hooks/records';
 import { AthleteForm } from '../../../screens/athletes/AthleteForm';
 import { confirm } from '../../../ui/Dialog';
@@ -28,7 +28,11 @@ export default function AthleteRoute(): ReactNode {
   const remove = editor.remove && isParent ? { ...editor.remove, run } : undefined;
   return (
     <AthleteForm
-      editor={{ ...editor, remove, onDone: () => (replica.book.get('athlete', editor.id) ? goBack() : goHome()) }}
+      editor={{
+        ...editor,
+        remove,
+        onDone: () => (replica.book.get('athlete', editor.id) ? editor.onClose() : goHome()),
+      }}
       today={today}
     />
   );

@@ -5,6 +5,7 @@ import { useServices, useSession } from '../../../hooks/context';
 import { goBack, goHome } from '../../../hooks/navigation';
 import { useBook, useIsParent } from '../../../hooks/records';
 import { RestoreScreen } from '../../../screens/settings/RestoreScreen';
+import { waitForPaint } from '../../../ui/deferred';
 import { Gone } from '../../../ui/Gone';
 import { feel } from '../../../ui/haptics';
 import { showToast } from '../../../ui/Toast';
@@ -29,9 +30,14 @@ export default function RestoreRoute(): ReactNode {
     const read = sizeProblem(picked.bytes) ?? readExport(await picked.readText());
     return typeof read === 'string' ? { problem: read } : { file: { ...read, name: picked.name } };
   };
-  const restore = (): void => {
+  const restore = async (): Promise<void> => {
+    if (!file || !preview) return;
+    setChoice({ isBusy: true, file });
+    await waitForPaint();
+    // A pull may have changed the records while the busy state was painted.
+    const plan = replica.book === book ? preview.plan : planRestore(replica.book, file);
     setChoice({ isBusy: true });
-    replica.put(preview?.plan.records ?? []);
+    replica.put(plan.records);
     feel('success');
     showToast('Your data is back');
     goHome();
@@ -44,7 +50,7 @@ export default function RestoreRoute(): ReactNode {
       onChoose={() =>
         void choose().then(setChoice, () => setChoice({ problem: 'This phone could not open that file.' }))
       }
-      onRestore={restore}
+      onRestore={() => void restore()}
       onClose={goBack}
     />
   );

@@ -7,7 +7,6 @@ import { useClip, useUploads } from '../../../hooks/clips';
 import { useToday } from '../../../hooks/clock';
 import { useSession } from '../../../hooks/context';
 import { useEditor } from '../../../hooks/editor';
-import { goBack } from '../../../hooks/navigation';
 import { useList, useRecord } from '../../../hooks/records';
 import { VideoForm } from '../../../screens/videos/VideoForm';
 import type { FormSource } from '../../../ui/form/sheet-form';
@@ -55,7 +54,7 @@ export default function VideoRoute(): ReactNode {
       if (picked) shelf.keep(editor.id, picked);
     },
     // The player under this sheet is about the video, so a delete leaves it too.
-    onDone: () => (from && !replica.book.get('video', editor.id) ? router.dismiss(2) : goBack()),
+    onDone: () => (from && !replica.book.get('video', editor.id) ? router.dismiss(2) : editor.onClose()),
   };
   return (
     <VideoForm

@@ -1,7 +1,7 @@
 import type { Live } from '@cleatbook/domain/records/registry';
 import { useLocalSearchParams } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useState } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Dashboard, DashboardContext } from '../../../../hooks/dashboard';
 import { goBack, open } from '../../../../hooks/navigation';
@@ -9,6 +9,7 @@ import { useRecord } from '../../../../hooks/records';
 import { useSyncStatus } from '../../../../hooks/sync-status';
 import { TABS } from '../../../../screens/dashboard/tabs';
 import { DashboardSummary } from '../../../../shell/DashboardSummary';
+import { IsDeferralEnabledContext, useIsDeferred } from '../../../../ui/deferred';
 import { Gone } from '../../../../ui/Gone';
 import { Page } from '../../../../ui/Page';
 import { SyncBadge } from '../../../../ui/SyncBadge';
@@ -25,13 +26,47 @@ function DashboardProvider({ athlete, children }: { athlete: Live<'athlete'>; ch
   return <DashboardContext value={dashboard}>{children}</DashboardContext>;
 }
 
+interface DashboardTabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+  athleteId: string;
+  bottomInset: number;
+}
+
+function DashboardTabBar({ state, navigation, athleteId, bottomInset }: DashboardTabBarProps): ReactNode {
+  return (
+    <TabBar
+      tabs={TABS}
+      active={state.routeNames[state.index]}
+      bottomInset={bottomInset}
+      onSelect={(name) => navigation.navigate(name, { athleteId })}
+    />
+  );
+}
+
+function DashboardTabs({ athleteId }: { athleteId: string }): ReactNode {
+  const insets = useSafeAreaInsets();
+  // The push transition starts with the header. The tabs mount while the page slides in.
+  if (useIsDeferred()) return null;
+  return (
+    // The tab bar keeps clear of the home bar, so the tabs above it need not.
+    <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+      <IsDeferralEnabledContext value={false}>
+        <Tabs
+          backBehavior="none"
+          screenOptions={{ headerShown: false }}
+          tabBar={({ state, navigation }) => (
+            <DashboardTabBar state={state} navigation={navigation} athleteId={athleteId} bottomInset={insets.bottom} />
+          )}
+        />
+      </IsDeferralEnabledContext>
+    </SafeAreaInsetsContext>
+  );
+}
+
 export default function DashboardLayout(): ReactNode {
   const { athleteId } = useLocalSearchParams<{ athleteId: string }>();
   const athlete = useRecord('athlete', athleteId);
-  const insets = useSafeAreaInsets();
-  // The tab bar keeps clear of the home bar, so the tabs above it need not.
-  const tabInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   if (!athlete) return <Gone />;
+
   return (
     <Page
       title={athlete.name}
@@ -40,20 +75,7 @@ export default function DashboardLayout(): ReactNode {
       onBack={goBack}
     >
       <DashboardProvider athlete={athlete}>
-        <SafeAreaInsetsContext value={tabInsets}>
-          <Tabs
-            backBehavior="none"
-            screenOptions={{ headerShown: false }}
-            tabBar={({ state, navigation }) => (
-              <TabBar
-                tabs={TABS.filter(({ name }) => state.routeNames.includes(name))}
-                active={state.routeNames[state.index]}
-                bottomInset={insets.bottom}
-                onSelect={(name) => navigation.navigate(name, { athleteId })}
-              />
-            )}
-          />
-        </SafeAreaInsetsContext>
+        <DashboardTabs athleteId={athleteId} />
       </DashboardProvider>
     </Page>
   );

@@ -4,7 +4,7 @@ import { coachesOf, recipientsOf } from '@cleatbook/domain/reports/recipients';
 import { buildReport } from '@cleatbook/domain/reports/report';
 import { plainText, shortText } from '@cleatbook/domain/reports/text';
 import { useNavigation } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useBusy } from '../../../../hooks/busy';
 import { useToday } from '../../../../hooks/clock';
@@ -54,7 +54,7 @@ export default function ReportsRoute(): ReactNode {
   const today = useToday();
   const [span, setSpan] = useState<Span>(7);
   const [, run] = useBusy();
-  const report = useMemo(() => buildReport(book, athlete, rangeOf(span, today), almanac), [book, athlete, span, today]);
+  const report = buildReport(book, athlete, rangeOf(span, today), almanac);
   const { title } = report;
   const athleteId = athlete.id;
   const tab = useNavigation<AthleteRoute & { getParent(): AthleteRoute }>();

@@ -2,8 +2,9 @@ import { shiftDay, weekStart } from '@cleatbook/domain/days';
 import { day as dayField } from '@cleatbook/domain/records/fields';
 import { LAST_DAY, type Occurrence, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { withCoveredNotes } from '@cleatbook/domain/schedule/series';
+import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useToday } from '../../../../hooks/clock';
 import { useDashboard } from '../../../../hooks/dashboard';
 import { open } from '../../../../hooks/navigation';
@@ -11,7 +12,6 @@ import { useBook } from '../../../../hooks/records';
 import { openOccurrence, useDeleteOccurrence, savedDay } from '../../../../hooks/schedule';
 import { weekOf } from '../../../../screens/schedule/ScheduleControls';
 import { ScheduleScreen } from '../../../../screens/schedule/ScheduleScreen';
-import { OtherVersionMark } from '../../../../ui/OtherVersionMark';
 
 const linkedDay = dayField('Date');
 
@@ -35,19 +35,16 @@ export default function ScheduleRoute(): ReactNode {
   );
 
   const { mode, from } = view;
-  const occurrences = useMemo(
-    () => occurrencesBetween(book, athleteId, from, mode === 'week' ? shiftDay(from, 6) : LAST_DAY, today),
-    [book, athleteId, mode, from, today],
-  );
+  const occurrences = occurrencesBetween(book, athleteId, from, mode === 'week' ? shiftDay(from, 6) : LAST_DAY, today);
   const feeds = book.list('calendarFeed', athleteId);
   const otherWeek = mode === 'week' && from !== weekStart(today) ? from : undefined;
 
-  const markFor = ({ id, source }: Occurrence): ReactNode => (
-    <OtherVersionMark
-      record={book.get('event', id) ?? book.get('feedEventNote', id)}
-      isShown={source.kind === 'series' && withCoveredNotes(book, athleteId, source).length > 0}
-    />
-  );
+  const hasOtherVersion = ({ id, source }: Occurrence): boolean => {
+    const record = book.get('event', id) ?? book.get('feedEventNote', id);
+    if (record && hasOtherVersions(record)) return true;
+    return source.kind === 'series' && withCoveredNotes(book, athleteId, source).length > 0;
+  };
+
   return (
     <ScheduleScreen
       summary={summary}
@@ -55,11 +52,11 @@ export default function ScheduleRoute(): ReactNode {
       view={view}
       occurrences={occurrences}
       feeds={feeds}
-      markFor={markFor}
+      hasOtherVersion={hasOtherVersion}
       onView={setView}
       onAdd={() => open('/event', { athleteId, day: view.picked ?? otherWeek })}
-      onOpen={openOccurrence}
-      onDelete={(occurrence) => void remove(occurrence)}
+      onOpen={(id) => openOccurrence({ id, athleteId })}
+      onDelete={(id) => void remove({ id, athleteId })}
       onOpenCalendars={() => open('/calendars', { athleteId })}
     />
   );
