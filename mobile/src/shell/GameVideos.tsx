@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../hooks/clock';
 import { open } from '../hooks/navigation';
 import { useList, useRecord } from '../hooks/records';
-import { TileGrid } from '../screens/videos/TileGrid';
+import { TileRow, useTileRows } from '../screens/videos/TileRow';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { LiveVideoTile } from './LiveVideoTile';
@@ -13,15 +13,13 @@ import { LiveVideoTile } from './LiveVideoTile';
 export function GameVideos({ athleteId, gameId }: { athleteId: string; gameId: string }): ReactNode {
   const today = useToday();
   const game = useRecord('gameReview', gameId);
-  const videos = newestVideos(useList('video', athleteId)).filter((video) => video.gameId === gameId);
+  const rows = useTileRows(newestVideos(useList('video', athleteId)).filter((video) => video.gameId === gameId));
   if (!game) return null;
   return (
     <Section isMinor title="Videos">
-      <TileGrid>
-        {videos.map((video) => (
-          <LiveVideoTile key={video.id} video={video} today={today} />
-        ))}
-      </TileGrid>
+      {rows.map((row) => (
+        <TileRow key={row.key} row={row} renderTile={(video) => <LiveVideoTile video={video} today={today} />} />
+      ))}
       <Button icon={Plus} title="Add Video" onPress={() => open('/video', { athleteId, gameId })} />
     </Section>
   );

@@ -9,8 +9,6 @@ import { layout, space } from './theme';
 
 /** In points. How far outside the viewport a list keeps rows mounted. */
 const DRAW_DISTANCE = 250;
-/** Half of the gap between two columns. */
-const CELL_PADDING = space.card / 2;
 
 function Frame({ action, children }: { action?: Action; children: ReactNode }): ReactNode {
   return (
@@ -63,7 +61,7 @@ function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): Rea
   return <View {...props} onLayout={(event) => listener.current?.(event)} />;
 }
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached' | 'numColumns'> {
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
   keyOf(item: Item): string;
   /** Rows are recycled, so one that holds state resets it with FlashList's `useRecyclingState`. */
@@ -79,23 +77,21 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'on
 function List<Item>({ items, keyOf, render, children, empty, footer, action, ...list }: ListProps<Item>): ReactNode {
   // The visible rows of new items mount first, then the rows near the viewport.
   const drawDistance = useIsCommitted(items) ? DRAW_DISTANCE : 0;
-  const { paddingHorizontal, paddingBottom } = useBodyPadding(!!action);
   return (
     <FlashList
       {...list}
       data={items}
       drawDistance={drawDistance}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => <View style={[styles.item, styles.row]}>{render(item, index)}</View>}
+      renderItem={({ item, index }) => <View style={styles.item}>{render(item, index)}</View>}
       ListHeaderComponent={Children.toArray(children).length > 0 ? <>{children}</> : null}
       ListHeaderComponentStyle={[layout.sections, styles.item]}
       CellRendererComponent={Cell}
       ListEmptyComponent={<>{empty}</>}
       ListFooterComponent={<>{footer}</>}
-      ListFooterComponentStyle={styles.footer}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: paddingHorizontal - CELL_PADDING, paddingBottom }}
+      contentContainerStyle={useBodyPadding(!!action)}
     />
   );
 }
@@ -109,8 +105,4 @@ export function ListBody<Item>(props: ListProps<Item>): ReactNode {
 /** Otherwise a row added at the top would push itself out of view. */
 const STAY_PUT = { disabled: true };
 
-const styles = StyleSheet.create({
-  item: { paddingHorizontal: CELL_PADDING, paddingBottom: space.card },
-  row: { flexGrow: 1 },
-  footer: { paddingHorizontal: CELL_PADDING },
-});
+const styles = StyleSheet.create({ item: { paddingBottom: space.card } });

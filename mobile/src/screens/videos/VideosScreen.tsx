@@ -7,7 +7,7 @@ import { ListBody } from '../../ui/Body';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/theme';
-import { useColumnCount } from './TileGrid';
+import { TileRow, useTileRows } from './TileRow';
 import { VideoFilters } from './VideoFilters';
 
 const FILTER_DELAY_MS = 120;
@@ -38,10 +38,9 @@ export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): Rea
   };
   return (
     <ListBody
-      items={shown}
-      numColumns={useColumnCount()}
-      keyOf={(video) => video.id}
-      render={renderTile}
+      items={useTileRows(shown)}
+      keyOf={(row) => row.key}
+      render={(row) => <TileRow row={row} renderTile={renderTile} />}
       empty={
         videos.length > 0 ? (
           <EmptyState title="No Videos Match" hint="Turn off a filter to see more." />
