@@ -1,5 +1,5 @@
 import { type Day, weekDays } from '../days';
-import { cached, compareText } from '../lists';
+import { cached, compareText, getOrCreate } from '../lists';
 import type { Book } from '../records/book';
 import type { Live } from '../records/registry';
 import { logsOn } from '../today/logging';
@@ -27,21 +27,44 @@ export interface Activity {
   day: Day;
 }
 
-export function lastActivity(book: Book, athleteId: string, today: Day): Activity | undefined {
-  let last: (Activity & { stamp: string }) | undefined;
-  const consider = (day: Day, stamp: string, what: () => string): void => {
-    const isLater = !last || day > last.day || (day === last.day && stamp > last.stamp);
-    if (day <= today && isLater) last = { day, stamp, what: what() };
-  };
-  for (const rating of book.list('skillRating', athleteId)) {
-    consider(rating.ratedAt, rating.updatedAt, () => `Rated ${book.get('skill', rating.skillId)?.name}`);
+type ActivityRecord = Live<'skillRating'> | Live<'workout'> | Live<'gameReview'> | Live<'video'>;
+
+const ACTIVITY_TYPES = ['skillRating', 'workout', 'gameReview', 'video'] as const;
+const ACTIVITY_LABELS = { workout: 'Logged a workout', gameReview: 'Played a game', video: 'Added a video' };
+
+function getActivityDay(record: ActivityRecord): Day {
+  return record.recordType === 'skillRating' ? record.ratedAt : record.date;
+}
+
+/** The record with the latest day up to `today`. Within a day, the one that was edited last. */
+function findLatest(records: readonly ActivityRecord[], today: Day): ActivityRecord | undefined {
+  let latest: ActivityRecord | undefined;
+  let latestDay = '';
+  for (const record of records) {
+    const day = getActivityDay(record);
+    const isLater = !latest || day > latestDay || (day === latestDay && record.updatedAt > latest.updatedAt);
+    if (!isLater || day > today) continue;
+    latest = record;
+    latestDay = day;
   }
-  for (const { date, updatedAt } of book.list('workout', athleteId))
-    consider(date, updatedAt, () => 'Logged a workout');
-  for (const { date, updatedAt } of book.list('gameReview', athleteId))
-    consider(date, updatedAt, () => 'Played a game');
-  for (const { date, updatedAt } of book.list('video', athleteId)) consider(date, updatedAt, () => 'Added a video');
-  return last && { what: last.what, day: last.day };
+  return latest;
+}
+
+/** For each list, the result of `findLatest` by `today`. */
+const getLatestCache = cached((_records: readonly ActivityRecord[]) => new Map<Day, ActivityRecord | undefined>());
+
+export function lastActivity(book: Book, athleteId: string, today: Day): Activity | undefined {
+  const latestOfEachType = ACTIVITY_TYPES.flatMap((type) => {
+    const records = book.list(type, athleteId) as readonly ActivityRecord[];
+    return getOrCreate(getLatestCache(records), today, () => findLatest(records, today)) ?? [];
+  });
+  const latest = findLatest(latestOfEachType, today);
+  if (!latest) return undefined;
+  const what =
+    latest.recordType === 'skillRating'
+      ? `Rated ${book.get('skill', latest.skillId)?.name}`
+      : ACTIVITY_LABELS[latest.recordType];
+  return { what, day: getActivityDay(latest) };
 }
 
 export interface ActivityDay {

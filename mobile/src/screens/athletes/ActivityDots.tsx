@@ -9,19 +9,25 @@ import { color, radius, space } from '../../ui/theme';
 
 const DOT = 24;
 
-export function ActivityDots({ week, today }: { week: readonly ActivityDay[]; today: Day }): ReactNode {
+function DayDot({ day, isActive, today }: ActivityDay & { today: Day }): ReactNode {
   const { isLargeType } = useMetrics();
+  return (
+    <View style={styles.day}>
+      <Text variant="caption" tone={day === today ? 'text' : 'muted'}>
+        {isLargeType ? shortWeekday(day).charAt(0) : shortWeekday(day)}
+      </Text>
+      <View style={[styles.dot, isActive && styles.filled]} />
+    </View>
+  );
+}
+
+export function ActivityDots({ week, today }: { week: readonly ActivityDay[]; today: Day }): ReactNode {
   const active = week.filter(({ isActive }) => isActive).map(({ day }) => longWeekday(day));
   const spoken = active.length > 0 ? `Active this week on ${active.join(', ')}` : 'No workouts or games this week';
   return (
     <View role="img" aria-label={spoken} style={styles.week}>
-      {week.map(({ day, isActive }) => (
-        <View key={day} style={styles.day}>
-          <Text variant="caption" tone={day === today ? 'text' : 'muted'}>
-            {isLargeType ? shortWeekday(day).charAt(0) : shortWeekday(day)}
-          </Text>
-          <View style={[styles.dot, isActive && styles.filled]} />
-        </View>
+      {week.map((activityDay) => (
+        <DayDot key={activityDay.day} {...activityDay} today={today} />
       ))}
     </View>
   );

@@ -41,18 +41,21 @@ export function AthletesScreen({
   return (
     <Page title="Athletes" end={<RoundButton icon={Settings} label="Settings" onPress={() => onSettings()} />}>
       <ScrollBody action={{ title: 'Add Athlete', onPress: onAdd }}>
-        {header}
-        <View style={layout.cards}>
-          {cards.length === 0 && empty}
-          {cards.map((facts) => (
-            <AthleteCard
-              key={facts.athlete.id}
-              {...facts}
-              today={today}
-              status={status}
-              onPress={() => onOpen(facts.athlete.id)}
-            />
-          ))}
+        {/* One section, so that the athletes are in the first frame after launch. */}
+        <View style={layout.sections}>
+          {header}
+          <View style={layout.cards}>
+            {cards.length === 0 && empty}
+            {cards.map((facts) => (
+              <AthleteCard
+                key={facts.athlete.id}
+                {...facts}
+                today={today}
+                status={status}
+                onPress={() => onOpen(facts.athlete.id)}
+              />
+            ))}
+          </View>
         </View>
       </ScrollBody>
     </Page>

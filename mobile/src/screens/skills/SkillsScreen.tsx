@@ -45,7 +45,9 @@ export function SkillsScreen({
 
   const rateSkill = ({ skill }: SkillLevel): void => onRate(skill.id);
   const toggle = (category: SkillCategory): void =>
-    setExpanded(expanded.includes(category) ? expanded.filter((other) => other !== category) : [...expanded, category]);
+    setExpanded((previous) =>
+      previous.includes(category) ? previous.filter((other) => other !== category) : [...previous, category],
+    );
   return (
     <ScrollBody ref={scroll} action={{ title: 'Assess Skills', onPress: onAssess }}>
       <View ref={content} collapsable={false} style={layout.sections}>
