@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day } from '../days';
 import { DURATION_LIMIT } from '../fitness/records';
+import { compareText } from '../lists';
 import type { Book } from '../records/book';
 import type { Fields, Live } from '../records/registry';
 import type { Occurrence } from '../schedule/occurrences';
@@ -12,9 +13,10 @@ export type Log = Live<'workout'> | Live<'gameReview'>;
 
 const USUAL_MINUTES = 60;
 
+/** Ordered by id, so that editing a log does not change which event it is matched to. */
 export function logsOn(book: Book, athleteId: string, day: Day): Log[] {
   const familyLogs = [...book.listBy('workout', 'date', day), ...book.listBy('gameReview', 'date', day)];
-  return familyLogs.filter((log) => log.athleteId === athleteId);
+  return familyLogs.filter((log) => log.athleteId === athleteId).sort((a, b) => compareText(a.id, b.id));
 }
 
 export function logTypeFor({ type, cancelled }: Occurrence): LogType | undefined {
