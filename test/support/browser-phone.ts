@@ -89,8 +89,10 @@ export class BrowserPhone {
     return others.reduce((all, next) => all.or(next), this.button(name));
   }
 
-  tap(name: Name): Promise<void> {
-    return this.getControl(name).click();
+  /** Resolves after the next paint, which is when the app switches to a new tab or updates an uncovered screen. */
+  async tap(name: Name): Promise<void> {
+    await this.getControl(name).click();
+    await this.page.evaluate('new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))');
   }
 
   /** Types into fields by their labels. A date is `YYYY-MM-DD` and a time `HH:MM`. */
