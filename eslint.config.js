@@ -44,8 +44,8 @@ export default defineConfig(
   }),
   ban(['server/**'], outside('mobile', ...unshipped)),
   ban(['mobile/**'], outside('server', ...unshipped), wholeLibraries),
-  ban(['mobile/src/state/**'], outside('server', ...unshipped), wholeLibraries, {
-    regex: '^(react|expo|@react-native)|/(services/phone|ui|screens|hooks|shell)/',
+  ban(['mobile/src/store/**'], outside('server', ...unshipped), wholeLibraries, {
+    regex: '^(react|expo|@react-native)|/(services/phone|components|features)/',
     message: 'State knows services only by their interfaces, so that it runs in Node.',
   }),
   {

@@ -1,9 +1,11 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 /** Files that call `vi.mock`. The rest share one module cache per worker, since importing the server takes seconds. */
 const ISOLATED_FILES = ['server/src/videos/routes.test.ts'];
 
 export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) } },
   test: {
     projects: [
       { extends: true, test: { name: 'isolated', include: ISOLATED_FILES } },

@@ -1,4 +1,4 @@
-import { definitionOf, RECORD_TYPES, type RecordType } from '@cleatbook/domain/records/registry';
+import { getDefinition, RECORD_TYPES, type RecordType } from '@cleatbook/domain/records/registry';
 import { buildServer } from '@cleatbook/server/server';
 import { readSettings } from '@cleatbook/server/settings';
 import type { RouteOptions } from 'fastify';
@@ -65,7 +65,7 @@ function callSection({ method, url, config, schema = {}, bodyLimit }: RouteOptio
 }
 
 function recordSection(type: RecordType): string {
-  const { fields, serverFields, writer = 'member' } = definitionOf(type);
+  const { fields, serverFields, writer = 'member' } = getDefinition(type);
   return `### \`${type}\`\n\n${table('Written by', [...rows(writer, fields), ...rows('server', serverFields, true)])}`;
 }
 

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { compressor } from './src/services/phone/compressor';
 import { phoneServices } from './src/services/phone/services';
-import { createApp } from './src/shell/create-app';
+import { createApp } from './src/features/app/create-app';
 
 const { serverUrl } = Constants.expoConfig?.extra as { serverUrl: string };
 

@@ -1,5 +1,5 @@
 import { phoneServices } from '@cleatbook/mobile/src/services/phone/services';
-import { createApp } from '@cleatbook/mobile/src/shell/create-app';
+import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
 import Constants from 'expo-constants';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);

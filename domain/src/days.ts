@@ -4,7 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 export type Day = string;
 
 /** The date on the wall where this code runs. */
-export function dayOf(moment: Date | number): Day {
+export function toDay(moment: Date | number): Day {
   return formatISO(moment, { representation: 'date' });
 }
 

@@ -4,14 +4,14 @@ import { z } from 'zod';
 export const errorReply = z.object({ code: z.string(), message: z.string() });
 
 /** Why a token no longer works. A phone wipes its records for these codes and no others. */
-export const FAREWELLS = ['removed', 'familyDeleted'] as const;
-export type Farewell = (typeof FAREWELLS)[number];
+export const REVOCATION_REASONS = ['removed', 'familyDeleted'] as const;
+export type RevocationReason = (typeof REVOCATION_REASONS)[number];
 
-export function isFarewell(code: string): code is Farewell {
-  return (FAREWELLS as readonly string[]).includes(code);
+export function isRevocationReason(code: string): code is RevocationReason {
+  return (REVOCATION_REASONS as readonly string[]).includes(code);
 }
 
-export const FAREWELL_MESSAGES: Record<Farewell, string> = {
+export const REVOCATION_MESSAGES: Record<RevocationReason, string> = {
   removed: 'This phone is no longer in the family.',
   familyDeleted: 'This family has been deleted.',
 };

@@ -20,7 +20,7 @@ export function compareText(a: string, b: string): number {
 }
 
 /** Computes once for each immutable input, such as one of a book's lists. */
-export function cached<Input extends object, Result>(compute: (input: Input) => Result): (input: Input) => Result {
+export function memoize<Input extends object, Result>(compute: (input: Input) => Result): (input: Input) => Result {
   const results = new WeakMap<Input, Result>();
   return (input) => {
     if (!results.has(input)) results.set(input, compute(input));

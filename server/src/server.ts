@@ -8,7 +8,7 @@ import { databaseOn, inTransaction, openPool } from './db/database';
 import { guard } from './http/caller';
 import { createDeviceLoader } from './http/device-loader';
 import { loggerOptions } from './http/logging';
-import { answerError, Refusal } from './http/refusal';
+import { answerError, HttpError } from './http/refusal';
 import { createJobs, type Jobs } from './jobs';
 import { SUBJECTS } from './subjects';
 import { writeLocked } from './sync/write';
@@ -63,7 +63,7 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(answerError);
   http.setNotFoundHandler(() => {
-    throw new Refusal(404, 'notFound', 'There is no such call.');
+    throw new HttpError(404, 'notFound', 'There is no such call.');
   });
   await extend?.(http);
   await http.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });

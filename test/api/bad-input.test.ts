@@ -1,5 +1,5 @@
 import { request } from 'node:http';
-import { definitionOf, RECORD_TYPES } from '@cleatbook/domain/records/registry';
+import { getDefinition, RECORD_TYPES } from '@cleatbook/domain/records/registry';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { record } from '../support/records';
@@ -120,7 +120,7 @@ test('in a push with bad fields of every type, each record is stored whole or re
       'deleted',
       'stamps',
       'recordType',
-      ...Object.keys(definitionOf(type).fields.shape),
+      ...Object.keys(getDefinition(type).fields.shape),
     ]),
     stamps.map((bad) => record(type, { stamps: bad })),
   ]);
@@ -138,7 +138,7 @@ test('in a push with bad fields of every type, each record is stored whole or re
       expect(stored.length + rejected.length).toBe(batch.length);
       for (const { reason } of rejected) expect(reason).toMatch(/\w/);
       for (const each of stored.filter(({ deleted }) => !deleted))
-        expect(definitionOf(each.recordType)?.fields.safeParse(each).error).toBeUndefined();
+        expect(getDefinition(each.recordType)?.fields.safeParse(each).error).toBeUndefined();
     },
   );
   await fc.assert(property, { numRuns: 60 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { type Backup, readExport, sizeProblem, writeExport } from '@cleatbook/domain/backup/export';
 import { planRestore } from '@cleatbook/domain/backup/restore';
-import { Book } from '@cleatbook/domain/records/book';
+import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { otherVersions } from '@cleatbook/domain/sync/edit';
 import { expect, test } from 'vitest';
 import { at, deletionOf, record } from '../support/records';
@@ -16,12 +16,12 @@ function changed(change: (file: any) => unknown) {
 const first = (file: any, type: string) => file.records.find(({ recordType }: any) => recordType === type);
 
 test('a version 1 export still opens, and the preview says what does not come back as it was', () => {
-  const { records, counts, notes } = planRestore(Book.empty, readExport(SAMPLE) as Backup);
-  const book = Book.empty.with(records);
+  const { records, counts, notes } = planRestore(RecordSet.empty, readExport(SAMPLE) as Backup);
+  const recordSet = RecordSet.empty.with(records);
   expect(counts).toHaveLength(13);
-  expect(otherVersions(book.list('gameReview')[0]!, 'reflection')).toMatchObject([{ text: 'I was tired.' }]);
-  expect(book.list('reportSchedule')).toMatchObject([{ enabled: false, recipientIds: ['coachContact'] }]);
-  expect(book.list('video')).toMatchObject([{ clipMissing: true }]);
+  expect(otherVersions(recordSet.list('gameReview')[0]!, 'reflection')).toMatchObject([{ text: 'I was tired.' }]);
+  expect(recordSet.list('reportSchedule')).toMatchObject([{ enabled: false, recipientIds: ['coachContact'] }]);
+  expect(recordSet.list('video')).toMatchObject([{ clipMissing: true }]);
   expect(notes).toEqual([
     'Members are skipped. Invite anyone who is missing.',
     'Auto-reports come back turned off.',

@@ -1,12 +1,18 @@
 import { type Backup, readExport, RESTORABLE_TYPES, writeExport } from '@cleatbook/domain/backup/export';
 import { planRestore } from '@cleatbook/domain/backup/restore';
-import { Book } from '@cleatbook/domain/records/book';
-import { definitionOf, keyOf, parentsOf, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { RecordSet } from '@cleatbook/domain/records/record-set';
+import {
+  getDefinition,
+  getRecordKey,
+  getParents,
+  type RecordType,
+  type SyncRecord,
+} from '@cleatbook/domain/records/registry';
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { ratingHistory } from '@cleatbook/domain/skills/levels';
-import { applyChanges, type Ledger } from '@cleatbook/domain/sync/apply';
+import { applyChanges, type RecordRepository } from '@cleatbook/domain/sync/apply';
 import { otherVersions } from '@cleatbook/domain/sync/edit';
-import { screenPush } from '@cleatbook/domain/sync/intake';
+import { validatePush } from '@cleatbook/domain/sync/intake';
 import { canonical, plainFields } from '@cleatbook/domain/sync/parts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -15,25 +21,25 @@ import { at, deletionOf, record } from '../support/records';
 const TODAY = '2027-03-10';
 
 /** A family's rows, changed only as the server changes them for a push. */
-class Family implements Ledger {
+class Family implements RecordRepository {
   readonly rows = new Map<string, SyncRecord>();
 
-  get book() {
-    return Book.empty.with(this.rows.values());
+  get recordSet() {
+    return RecordSet.empty.with(this.rows.values());
   }
   async read(recordType: RecordType, ids: readonly string[]) {
-    return ids.flatMap((id) => this.rows.get(keyOf({ recordType, id })) ?? []);
+    return ids.flatMap((id) => this.rows.get(getRecordKey({ recordType, id })) ?? []);
   }
   async readOwnedBy(type: RecordType, ids: readonly string[]) {
     return [...this.rows.values()].filter(
-      (row) => row.recordType === type && ids.includes(row[parentsOf(type)[0]!.field] as string),
+      (row) => row.recordType === type && ids.includes(row[getParents(type)[0]!.field] as string),
     );
   }
   async put(records: readonly SyncRecord[]) {
-    for (const row of records) this.rows.set(keyOf(row), row);
+    for (const row of records) this.rows.set(getRecordKey(row), row);
   }
   async push(...records: SyncRecord[]) {
-    const { accepted, rejected } = screenPush(records, { familyId: 'family', memberId: 'alex', role: 'parent' });
+    const { accepted, rejected } = validatePush(records, { familyId: 'family', memberId: 'alex', role: 'parent' });
     expect(rejected).toEqual([]);
     await applyChanges(this, accepted, 'alex');
     return this;
@@ -42,29 +48,31 @@ class Family implements Ledger {
     return readExport(writeExport([...this.rows.values()], Date.parse(TODAY))) as Backup;
   }
   async restore(backup: Backup) {
-    await this.push(...planRestore(this.book, backup).records.map((change) => ({ stamps: {}, ...change })));
-    expect(planRestore(this.book, backup).records).toEqual([]);
+    await this.push(...planRestore(this.recordSet, backup).records.map((change) => ({ stamps: {}, ...change })));
+    expect(planRestore(this.recordSet, backup).records).toEqual([]);
     return this;
   }
   days() {
-    const { book } = this;
-    return book
+    const { recordSet } = this;
+    return recordSet
       .list('athlete')
-      .flatMap(({ id }) => occurrencesBetween(book, id, TODAY, '2027-03-26', TODAY).map(({ day }) => day.slice(8)));
+      .flatMap(({ id }) =>
+        occurrencesBetween(recordSet, id, TODAY, '2027-03-26', TODAY).map(({ day }) => day.slice(8)),
+      );
   }
   /** All that a user can see, with the mark of a restored athlete's ids taken off. */
   content() {
-    const { book } = this;
+    const { recordSet } = this;
     const lines = RESTORABLE_TYPES.flatMap((type) =>
-      book.list(type).map((row: SyncRecord) => {
+      recordSet.list(type).map((row: SyncRecord) => {
         const { clipMissing, enabled, ...fields } = plainFields(type, row);
-        const texts = definitionOf(type).prose?.map((field) => [row[field], otherVersions(row, field)]);
+        const texts = getDefinition(type).prose?.map((field) => [row[field], otherVersions(row, field)]);
         return canonical([type, row.id, fields, texts]);
       }),
     );
-    const histories = book.list('athlete').flatMap(({ id }) =>
-      book.list('skill').map((skill) =>
-        ratingHistory(book, id, skill.id)
+    const histories = recordSet.list('athlete').flatMap(({ id }) =>
+      recordSet.list('skill').map((skill) =>
+        ratingHistory(recordSet, id, skill.id)
           .map((rating) => rating.id)
           .join(),
       ),
@@ -83,7 +91,7 @@ const draws = fc.array(
 const families = draws.map((drawn) => {
   const made: SyncRecord[] = [];
   for (const type of RESTORABLE_TYPES) {
-    const { parents, links, prose = [], idField } = definitionOf(type);
+    const { parents, links, prose = [], idField } = getDefinition(type);
     for (const { pick, second, text } of [drawn[0]!, ...drawn.filter((draw) => draw.type === type)]) {
       const row = record(type, { id: `${type}${made.length}`, updatedAt: at(second + 1) });
       for (const [field, target] of Object.entries({ ...parents, ...links })) {
@@ -130,7 +138,7 @@ test('what was edited or added since stays', async () => {
   const family = await new Family().push(record('athlete'), workout, record('reportSchedule', { enabled: true }));
   const backup = family.export();
   await family.push({ ...workout, title: 'Hills', notes: 'After', updatedAt: at(5) }, record('goal'));
-  expect(planRestore(family.book, backup).records).toEqual([]);
+  expect(planRestore(family.recordSet, backup).records).toEqual([]);
 });
 
 test('an edit that was made after a delete, and is still on its way, beats the restored copy', async () => {
@@ -139,7 +147,7 @@ test('an edit that was made after a delete, and is still on its way, beats the r
   const backup = family.export();
   await (await family.push(deletionOf(workout, at(5)))).restore(backup);
   await family.push({ ...workout, title: 'Hills', updatedAt: at(6) });
-  expect(family.book.get('workout', workout.id)?.title).toBe('Hills');
+  expect(family.recordSet.get('workout', workout.id)?.title).toBe('Hills');
 });
 
 const practice = record('eventSeries', { id: 'practice' });
@@ -158,8 +166,8 @@ test('a deleted athlete comes back with deleted dates still gone and a logged pr
   const backup = family.export();
   await (await family.push(deletionOf(record('athlete'), at(9)))).restore(backup);
   expect(family.days()).toEqual(['11', '18', '23', '25']);
-  const [first] = occurrencesBetween(family.book, 'restored1.sam', TODAY, '2027-03-11', TODAY);
-  expect(family.book.list('workout', 'restored1.sam')).toMatchObject([{ id: first!.id, eventId: first!.id }]);
+  const [first] = occurrencesBetween(family.recordSet, 'restored1.sam', TODAY, '2027-03-11', TODAY);
+  expect(family.recordSet.list('workout', 'restored1.sam')).toMatchObject([{ id: first!.id, eventId: first!.id }]);
 });
 
 test('dates deleted since come back, one or all future, and those deleted before do not', async () => {

@@ -2,8 +2,8 @@ import { File, Paths, UploadType } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
 import { Video } from 'react-native-compressor';
-import { createClips } from '../../mobile/src/services/phone/clips';
-import { compressor } from '../../mobile/src/services/phone/compressor';
+import { createClips } from '@cleatbook/mobile/src/services/phone/clips';
+import { compressor } from '@cleatbook/mobile/src/services/phone/compressor';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),

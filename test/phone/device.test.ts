@@ -1,6 +1,6 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { device } from '../../mobile/src/services/phone/device';
+import { device } from '@cleatbook/mobile/src/services/phone/device';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
 

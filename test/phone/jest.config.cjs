@@ -16,6 +16,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/native-modules.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
   transform: {
     // As in a release build, React Compiler runs on the app's source and not on libraries.
     '/mobile/src/.+\\.tsx?$': createTransformer({ platform, supportsReactCompiler: true }),

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
-import { phoneServices } from '../../mobile/src/services/phone/services';
-import { createApp } from '../../mobile/src/shell/create-app';
+import { phoneServices } from '@cleatbook/mobile/src/services/phone/services';
+import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 

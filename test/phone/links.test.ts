@@ -1,6 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
-import { links } from '../../mobile/src/services/phone/links';
+import { links } from '@cleatbook/mobile/src/services/phone/links';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 

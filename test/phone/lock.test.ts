@@ -1,4 +1,4 @@
-import { lock } from '../../mobile/src/services/phone/lock';
+import { lock } from '@cleatbook/mobile/src/services/phone/lock';
 
 jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
   getEnrolledLevelAsync: jest.fn(),

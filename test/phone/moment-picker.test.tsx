@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { MomentPicker } from '../../mobile/src/services/phone/MomentPicker';
+import { MomentPicker } from '@cleatbook/mobile/src/services/phone/moment-picker';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 

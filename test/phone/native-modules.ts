@@ -40,7 +40,7 @@ jest.mock('expo-constants', () => {
 });
 
 // `require.context` is the bundler's. This reads the same folder from disk.
-jest.mock('../../mobile/src/shell/routes', () => ({
+jest.mock('@cleatbook/mobile/src/features/app/routes', () => ({
   routes: require('expo-router/internal/testing').requireContext(
     require('node:path').resolve(__dirname, '../../mobile/src/app'),
   ),

@@ -4,9 +4,9 @@ import { shareAsync } from 'expo-sharing';
 import { sendSMSAsync } from 'expo-sms';
 import { File, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
-import { composers } from '../../mobile/src/services/phone/composers';
-import { pdf } from '../../mobile/src/services/phone/pdf';
-import { sharedFile } from '../../mobile/src/services/phone/sharing';
+import { composers } from '@cleatbook/mobile/src/services/phone/composers';
+import { pdf } from '@cleatbook/mobile/src/services/phone/pdf';
+import { sharedFile } from '@cleatbook/mobile/src/services/phone/sharing';
 
 jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(async () => ({ status: 'cancelled' })) }));
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'cancelled' })) }));

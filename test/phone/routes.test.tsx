@@ -1,7 +1,7 @@
 import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
-import { Archive } from '@cleatbook/mobile/src/state/archive';
-import { Replica } from '@cleatbook/mobile/src/state/replica';
-import { SYNC_ENABLED } from '@cleatbook/mobile/src/state/sync';
+import { LocalStore } from '@cleatbook/mobile/src/store/local-store';
+import { RecordStore } from '@cleatbook/mobile/src/store/record-store';
+import { SYNC_ENABLED } from '@cleatbook/mobile/src/store/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, screen, userEvent } from '@testing-library/react-native';
 import { record } from '../support/records';
@@ -15,11 +15,15 @@ jest.mock('expo-secure-store', () => ({
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeAll(async () => {
-  const archive = await Archive.open(AsyncStorage, 'family');
+  const localStore = await LocalStore.open(AsyncStorage, 'family');
   const family = [record('family', { id: 'family' }), record('member', { id: 'alex', role: 'parent' })];
-  new Replica(archive).receive([...family, ...CATALOGUE.map((skill) => record('skill', skill)), ...LONG_TEXT_RECORDS]);
-  archive.set(SYNC_ENABLED, false);
-  await archive.close();
+  new RecordStore(localStore).receive([
+    ...family,
+    ...CATALOGUE.map((skill) => record('skill', skill)),
+    ...LONG_TEXT_RECORDS,
+  ]);
+  localStore.set(SYNC_ENABLED, false);
+  await localStore.close();
 });
 
 test('every signed-in route renders from the phone’s store', async () => {

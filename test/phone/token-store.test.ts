@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { tokenStore } from '../../mobile/src/services/phone/token-store';
+import { tokenStore } from '@cleatbook/mobile/src/services/phone/token-store';
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { Dice } from '@cleatbook/dev/sample/dice';
 import type { Role } from '@cleatbook/domain/family/records';
-import { Problem } from '@cleatbook/mobile/src/state/problem';
+import { UserFacingError } from '@cleatbook/mobile/src/services/user-facing-error';
 import type { InternalAxiosRequestConfig } from 'axios';
 import { addMember, createFamily } from '../support/client';
 import { TestPhone } from '../support/phone';
@@ -61,11 +61,11 @@ async function runHistory(server: TestServer, backUp: BackUp, seed: number) {
   /** One exchange. After a 401, the person joins again. */
   async function sync(person: Person) {
     const { phone } = person;
-    const { archive } = phone.session;
+    const { localStore } = phone.session;
     await phone.sync().catch((error: unknown) => {
-      if (!(error instanceof Problem)) throw error;
+      if (!(error instanceof UserFacingError)) throw error;
     });
-    await archive.flush();
+    await localStore.flush();
     while (phone.app.state.getState().phase === 'loading') await setImmediate();
     if (phone.app.state.getState().session) return;
     person.endToast('commit');
@@ -115,11 +115,11 @@ async function runHistory(server: TestServer, backUp: BackUp, seed: number) {
       await sync(person);
       // A name changed before rejoining belongs to a member that this phone no longer is.
       for (const { record: mine, rejected } of phone.queue)
-        if (rejected && mine.recordType === 'member') phone.session.replica.drop(mine);
+        if (rejected && mine.recordType === 'member') phone.session.recordStore.drop(mine);
     }
     for (const { phone } of people) {
       if (phone.queue.length > 0) throw new Error(`A queue never emptied: ${JSON.stringify(phone.queue)}`);
-      await phone.session.archive.flush();
+      await phone.session.localStore.flush();
     }
     for (const person of people) await person.confirm().then(() => person.phone.restart());
     judge(

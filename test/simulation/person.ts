@@ -1,7 +1,7 @@
 import type { Dice } from '@cleatbook/dev/sample/dice';
 import type { Role } from '@cleatbook/domain/family/records';
 import type { RecordType } from '@cleatbook/domain/records/registry';
-import type { Undoable } from '@cleatbook/mobile/src/state/replica';
+import type { Undoable } from '@cleatbook/mobile/src/store/record-store';
 import type { TestPhone } from '../support/phone';
 import { VALID_FIELDS } from '../support/records';
 import { KINDS } from './kinds';
@@ -39,7 +39,7 @@ export class Person {
 
   async confirm() {
     const waiting = this.unconfirmed.length;
-    if (await this.phone.session.archive.flush()) for (const settle of this.unconfirmed.splice(0, waiting)) settle();
+    if (await this.phone.session.localStore.flush()) for (const settle of this.unconfirmed.splice(0, waiting)) settle();
   }
 
   /** The app was killed. */
@@ -58,10 +58,10 @@ export class Person {
   }
 
   view(): View {
-    const { archive, replica } = this.phone.session;
+    const { localStore, recordStore } = this.phone.session;
     return {
-      stored: [...archive.entries.values()].map(({ record }) => record),
-      shown: TYPES.flatMap((type): readonly Row[] => replica.book.list(type)),
+      stored: [...localStore.entries.values()].map(({ record }) => record),
+      shown: TYPES.flatMap((type): readonly Row[] => recordStore.recordSet.list(type)),
     };
   }
 
@@ -71,7 +71,7 @@ export class Person {
   }
 
   private note({ recordType, id }: { recordType: string; id: string }, what: Pick<Deed, 'wrote' | 'replaced'> = {}) {
-    const deed: Deed = { row: this.phone.book.stored(recordType, id)!, ...what, isSaved: false };
+    const deed: Deed = { row: this.phone.recordSet.stored(recordType, id)!, ...what, isSaved: false };
     this.deeds.push(deed);
     if (!deed.row.deleted) this.unconfirmed.push(() => (deed.isSaved = true));
     return deed;
@@ -112,7 +112,7 @@ export class Person {
       ...(wrote && { [wrote.field]: isCleared ? '' : wrote.text }),
     };
     this.phone.records.save(seen.recordType as RecordType, seen.id, changes, { seen });
-    if (!this.phone.book.stored(seen.recordType, seen.id)?.deleted)
+    if (!this.phone.recordSet.stored(seen.recordType, seen.id)?.deleted)
       this.note(seen, { wrote: isCleared ? undefined : wrote, replaced: wrote && seen[wrote.field] });
   }
 
@@ -132,7 +132,9 @@ export class Person {
       (recordType === 'athlete' && (this.role !== 'parent' || this.dice.chance(60)))
     )
       return;
-    const change = this.phone.session.replica.undoable(() => this.phone.records.remove(recordType as RecordType, id));
+    const change = this.phone.session.recordStore.undoable(() =>
+      this.phone.records.remove(recordType as RecordType, id),
+    );
     this.toast = { change, deed: this.note(row) };
   }
 }

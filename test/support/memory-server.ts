@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
-import { keyOf, parentsOf, type SyncRecord } from '@cleatbook/domain/records/registry';
-import { applyChanges, type Ledger } from '@cleatbook/domain/sync/apply';
-import { screenPush } from '@cleatbook/domain/sync/intake';
+import { getRecordKey, getParents, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { applyChanges, type RecordRepository } from '@cleatbook/domain/sync/apply';
+import { validatePush } from '@cleatbook/domain/sync/intake';
 import type { Author } from '@cleatbook/domain/sync/permission';
 import { nextCursor, PUSH_BYTE_LIMIT, PUSH_RECORD_LIMIT } from '@cleatbook/domain/sync/protocol';
 import Fastify from 'fastify';
@@ -43,19 +43,20 @@ export async function startMemoryServer(): Promise<MemoryServer> {
       return reply.status(400).send({ code: 'invalid', message: 'Not a batch.' });
     const { space, ...author } = members.get(headers.authorization)!;
     const cursor = nextCursor(Date.now(), space.cursors.at(-1)!);
-    const ledger: Ledger = {
-      read: async (recordType, ids) => ids.flatMap((id) => space.rows.get(keyOf({ recordType, id }))?.record ?? []),
+    const repository: RecordRepository = {
+      read: async (recordType, ids) =>
+        ids.flatMap((id) => space.rows.get(getRecordKey({ recordType, id }))?.record ?? []),
       readOwnedBy: async (type, ids) =>
         [...space.rows.values()]
           .map(({ record }) => record)
-          .filter((record) => record.recordType === type && ids.includes(record[parentsOf(type)[0]!.field] as string)),
+          .filter((record) => record.recordType === type && ids.includes(record[getParents(type)[0]!.field] as string)),
       async put(records) {
-        for (const record of records) space.rows.set(keyOf(record), { record, cursor });
+        for (const record of records) space.rows.set(getRecordKey(record), { record, cursor });
         if (records.length > 0 && space.cursors.at(-1) !== cursor) space.cursors.push(cursor);
       },
     };
-    const { accepted, rejected } = screenPush(body, author);
-    await applyChanges(ledger, accepted, author.memberId);
+    const { accepted, rejected } = validatePush(body, author);
+    await applyChanges(repository, accepted, author.memberId);
     return { rejected, cursor: space.cursors.at(-1) };
   });
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Storage } from '@cleatbook/mobile/src/services/storage';
-import { type CoreServices, Phone } from '@cleatbook/mobile/src/state/phone';
-import type { Session } from '@cleatbook/mobile/src/state/session';
+import { type CoreServices, SessionManager } from '@cleatbook/mobile/src/store/session-manager';
+import type { Session } from '@cleatbook/mobile/src/store/session';
 
 export class MemoryStorage implements Storage {
   /** Called before each write. What it throws, the write fails with. */
@@ -43,7 +43,7 @@ export class TestPhone {
   clockError = 0;
   now = (): number => Date.now();
   serverUrl: string;
-  app!: Phone;
+  app!: SessionManager;
   readonly signals = new EventEmitter<{ foreground: [boolean]; connection: [boolean] }>();
 
   private constructor(serverUrl: string, credentials: Credentials | undefined) {
@@ -71,12 +71,12 @@ export class TestPhone {
     return this.session.records;
   }
 
-  get book(): Session['replica']['book'] {
-    return this.session.replica.book;
+  get recordSet(): Session['recordStore']['recordSet'] {
+    return this.session.recordStore.recordSet;
   }
 
-  get queue(): ReturnType<Session['replica']['state']['getState']>['queue'] {
-    return this.session.replica.state.getState().queue;
+  get queue(): ReturnType<Session['recordStore']['state']['getState']>['queue'] {
+    return this.session.recordStore.state.getState().queue;
   }
 
   /** Pushes all that is queued and pulls all that is new, once. */
@@ -117,7 +117,7 @@ export class TestPhone {
         onConnection: listen('connection'),
       },
     };
-    this.app = new Phone(services);
+    this.app = new SessionManager(services);
     await this.app.load();
   }
 }

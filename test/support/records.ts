@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Book } from '@cleatbook/domain/records/book';
+import { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
 
 const athleteId = 'sam';
@@ -84,6 +84,6 @@ export function deletionOf({ recordType, id }: SyncRecord, updatedAt: string): S
 }
 
 /** A book that has the athlete "sam" and these records. */
-export function bookOf(...records: SyncRecord[]): Book {
-  return Book.empty.with([record('athlete'), ...records]);
+export function createRecordSet(...records: SyncRecord[]): RecordSet {
+  return RecordSet.empty.with([record('athlete'), ...records]);
 }

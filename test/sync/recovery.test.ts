@@ -1,5 +1,5 @@
 import { administer } from '@cleatbook/dev/database';
-import { FOUND_DAMAGE } from '@cleatbook/mobile/src/state/archive';
+import { FOUND_DAMAGE } from '@cleatbook/mobile/src/store/local-store';
 import { afterAll, expect, test } from 'vitest';
 import { addMember, createFamily } from '../support/client';
 import { TestPhone } from '../support/phone';
@@ -71,7 +71,7 @@ test('an unreadable chunk is set aside and never overwritten, the rest loads, an
   await family.push(record('athlete'), ...Array.from({ length: 400 }, () => record('workout')));
   const phone = await TestPhone.start(server, family);
   await phone.sync();
-  await phone.session.archive.flush();
+  await phone.session.localStore.flush();
   const [key, text] = [...phone.storage.items]
     .filter(([stored]) => stored.includes('chunk'))
     .sort()
@@ -79,15 +79,15 @@ test('an unreadable chunk is set aside and never overwritten, the rest loads, an
   phone.storage.items.set(key, text.slice(0, 100));
 
   await phone.restart();
-  expect(phone.session.archive.get(FOUND_DAMAGE)).toBe(true);
-  expect(phone.book.list('workout')).toHaveLength(400 - JSON.parse(text).entries.length);
-  phone.session.archive.set(FOUND_DAMAGE, false);
+  expect(phone.session.localStore.get(FOUND_DAMAGE)).toBe(true);
+  expect(phone.recordSet.list('workout')).toHaveLength(400 - JSON.parse(text).entries.length);
+  phone.session.localStore.set(FOUND_DAMAGE, false);
   phone.records.save('workout', 'new', VALID_FIELDS.workout);
   await phone.sync();
-  await phone.session.archive.flush();
+  await phone.session.localStore.flush();
 
   await phone.restart();
-  expect(phone.book.list('workout')).toHaveLength(401);
+  expect(phone.recordSet.list('workout')).toHaveLength(401);
   expect(phone.storage.items.get(key)).toBe(text.slice(0, 100));
-  expect(phone.session.archive.get(FOUND_DAMAGE)).toBe(false);
+  expect(phone.session.localStore.get(FOUND_DAMAGE)).toBe(false);
 });

@@ -1,5 +1,5 @@
 import type { MomentPickerProps } from '@cleatbook/mobile/src/services/moment-picker';
-import { font } from '@cleatbook/mobile/src/ui/theme';
+import { font } from '@cleatbook/mobile/src/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
-import { type Action, Button } from '@cleatbook/mobile/src/ui/Button';
-import { Panel } from '@cleatbook/mobile/src/ui/Panel';
-import { Text } from '@cleatbook/mobile/src/ui/Text';
+import { type Action, Button } from '@cleatbook/mobile/src/components/page/button';
+import { Panel } from '@cleatbook/mobile/src/components/overlay/panel';
+import { Text } from '@cleatbook/mobile/src/components/text';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 

@@ -1,5 +1,5 @@
-import { createApp } from '@cleatbook/mobile/src/shell/create-app';
-import { TextZoom } from '@cleatbook/mobile/src/ui/metrics';
+import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
+import { TextZoom } from '@cleatbook/mobile/src/theme/metrics';
 import type { ComponentType, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PAGE_STYLE } from './page-style';

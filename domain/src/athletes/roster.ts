@@ -1,24 +1,26 @@
 import { type Day, weekDays } from '../days';
-import { cached, compareText, getOrCreate } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { memoize, compareText, getOrCreate } from '../lists';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { logsOn } from '../today/logging';
 
-const inOrderAdded = cached((athletes: readonly Live<'athlete'>[]) =>
+const inOrderAdded = memoize((athletes: readonly ActiveRecord<'athlete'>[]) =>
   [...athletes].sort((a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id)),
 );
 
 /** The family's athletes, in the same order on every phone. */
-export function roster(book: Book): readonly Live<'athlete'>[] {
-  return inOrderAdded(book.list('athlete'));
+export function roster(recordSet: RecordSet): readonly ActiveRecord<'athlete'>[] {
+  return inOrderAdded(recordSet.list('athlete'));
 }
 
 const firstName = (name: string): string => name.replace(/ .*/, '');
 
 /** What the family calls an athlete: the first name, unless a sibling shares it. */
-export function shortName(book: Book, athleteId: string): string {
-  const name = book.get('athlete', athleteId)?.name ?? '';
-  const isShared = roster(book).some((other) => other.id !== athleteId && firstName(other.name) === firstName(name));
+export function shortName(recordSet: RecordSet, athleteId: string): string {
+  const name = recordSet.get('athlete', athleteId)?.name ?? '';
+  const isShared = roster(recordSet).some(
+    (other) => other.id !== athleteId && firstName(other.name) === firstName(name),
+  );
   return isShared ? name : firstName(name);
 }
 
@@ -27,7 +29,8 @@ export interface Activity {
   day: Day;
 }
 
-type ActivityRecord = Live<'skillRating'> | Live<'workout'> | Live<'gameReview'> | Live<'video'>;
+type ActivityRecord =
+  ActiveRecord<'skillRating'> | ActiveRecord<'workout'> | ActiveRecord<'gameReview'> | ActiveRecord<'video'>;
 
 const ACTIVITY_TYPES = ['skillRating', 'workout', 'gameReview', 'video'] as const;
 const ACTIVITY_LABELS = { workout: 'Logged a workout', gameReview: 'Played a game', video: 'Added a video' };
@@ -51,18 +54,18 @@ function findLatest(records: readonly ActivityRecord[], today: Day): ActivityRec
 }
 
 /** For each list, the result of `findLatest` by `today`. */
-const getLatestCache = cached((_records: readonly ActivityRecord[]) => new Map<Day, ActivityRecord | undefined>());
+const getLatestCache = memoize((_records: readonly ActivityRecord[]) => new Map<Day, ActivityRecord | undefined>());
 
-export function lastActivity(book: Book, athleteId: string, today: Day): Activity | undefined {
+export function lastActivity(recordSet: RecordSet, athleteId: string, today: Day): Activity | undefined {
   const latestOfEachType = ACTIVITY_TYPES.flatMap((type) => {
-    const records = book.list(type, athleteId) as readonly ActivityRecord[];
+    const records = recordSet.list(type, athleteId) as readonly ActivityRecord[];
     return getOrCreate(getLatestCache(records), today, () => findLatest(records, today)) ?? [];
   });
   const latest = findLatest(latestOfEachType, today);
   if (!latest) return undefined;
   const what =
     latest.recordType === 'skillRating'
-      ? `Rated ${book.get('skill', latest.skillId)?.name}`
+      ? `Rated ${recordSet.get('skill', latest.skillId)?.name}`
       : ACTIVITY_LABELS[latest.recordType];
   return { what, day: getActivityDay(latest) };
 }
@@ -73,6 +76,6 @@ export interface ActivityDay {
 }
 
 /** This week's days, and which of them have a workout or a game. */
-export function weekActivity(book: Book, athleteId: string, today: Day): ActivityDay[] {
-  return weekDays(today).map((day) => ({ day, isActive: logsOn(book, athleteId, day).length > 0 }));
+export function weekActivity(recordSet: RecordSet, athleteId: string, today: Day): ActivityDay[] {
+  return weekDays(today).map((day) => ({ day, isActive: logsOn(recordSet, athleteId, day).length > 0 }));
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { compareText } from '../lists';
-import { Book } from '../records/book';
+import { RecordSet } from '../records/record-set';
 import { firstProblem, instant } from '../records/fields';
-import { definitionOf, isRecordType, keyOf, RECORD_TYPES, type SyncRecord } from '../records/registry';
+import { getDefinition, isRecordType, getRecordKey, RECORD_TYPES, type SyncRecord } from '../records/registry';
 import { slotNamed } from '../schedule/series';
-import { screenPush } from '../sync/intake';
+import { validatePush } from '../sync/intake';
 import { tombstone } from '../sync/parts';
 import { nounFor } from './nouns';
 
@@ -15,7 +15,7 @@ const HARMLESS_SERVER_FIELDS = ['role', 'createdAt'];
 
 /** Not who is in the family, nor what the server writes, nor a club calendar, whose link is a secret. */
 export const RESTORABLE_TYPES = RECORD_TYPES.filter((type) => {
-  const { writer, remover } = definitionOf(type);
+  const { writer, remover } = getDefinition(type);
   return writer !== 'server' && remover !== 'server' && type !== 'calendarFeed';
 });
 
@@ -32,22 +32,22 @@ const isRestorable = ({ recordType }: { recordType: string }): boolean =>
   (RESTORABLE_TYPES as string[]).includes(recordType);
 
 /** By the rules of a parent's push, which is how restored records reach the server. */
-const check = (records: readonly unknown[]): ReturnType<typeof screenPush> =>
-  screenPush(records, { familyId: '', memberId: '', role: 'parent' });
+const check = (records: readonly unknown[]): ReturnType<typeof validatePush> =>
+  validatePush(records, { familyId: '', memberId: '', role: 'parent' });
 
 /** What the family can see, and the tombstones without which deleted dates of a series would show again. */
 function meaningful(records: readonly SyncRecord[]): SyncRecord[] {
-  const book = Book.empty.with(records);
+  const recordSet = RecordSet.empty.with(records);
   return records.flatMap((record) => {
     const { recordType, id, deleted, updatedAt } = record;
-    if (!deleted) return !isRecordType(recordType) || book.get(recordType, id) ? record : [];
-    const series = recordType === 'event' && book.get('eventSeries', slotNamed(id)?.seriesId);
+    if (!deleted) return !isRecordType(recordType) || recordSet.get(recordType, id) ? record : [];
+    const series = recordType === 'event' && recordSet.get('eventSeries', slotNamed(id)?.seriesId);
     return series ? tombstone({ ...record, athleteId: series.athleteId }, updatedAt) : [];
   });
 }
 
 function exported(record: SyncRecord): object {
-  const owned = definitionOf(record.recordType)?.serverFields?.shape ?? {};
+  const owned = getDefinition(record.recordType)?.serverFields?.shape ?? {};
   const fields = Object.entries(record).filter(
     ([field]) => !(field in owned) || HARMLESS_SERVER_FIELDS.includes(field),
   );
@@ -103,7 +103,7 @@ export function readExport(text: string): Backup | string {
     rejected: [broken],
   } = check(known.filter(isRestorable));
   if (broken) return `That export has a damaged ${nounFor(broken.recordType)}. ${broken.reason}`;
-  const unique = [...new Map(accepted.map((record) => [keyOf(record), record])).values()];
+  const unique = [...new Map(accepted.map((record) => [getRecordKey(record), record])).values()];
   const records = meaningful(unique);
   const [unknown, orphans] = [data.records.length - known.length, unique.length - records.length];
   if (orphans > 0 && unknown === 0)

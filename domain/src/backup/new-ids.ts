@@ -1,5 +1,5 @@
-import { Book } from '../records/book';
-import { definitionOf, parentsOf, type SyncRecord } from '../records/registry';
+import { RecordSet } from '../records/record-set';
+import { getDefinition, getParents, type SyncRecord } from '../records/registry';
 import { slotId, slotNamed } from '../schedule/series';
 import { RESTORABLE_TYPES } from './export';
 
@@ -7,28 +7,29 @@ import { RESTORABLE_TYPES } from './export';
 const firstId = (id: string): string => id.replace(/^restored\d+\./, '');
 
 function isAthletes(type: string): boolean {
-  const [owner] = parentsOf(type);
+  const [owner] = getParents(type);
   return owner ? isAthletes(owner.type) : type === 'athlete';
 }
 
-function athleteIdOf(book: Book, record: SyncRecord | undefined): string | undefined {
+function athleteIdOf(recordSet: RecordSet, record: SyncRecord | undefined): string | undefined {
   if (!record || record.recordType === 'athlete') return record?.id;
-  const [owner] = parentsOf(record.recordType);
-  return owner && athleteIdOf(book, book.stored(owner.type, record[owner.field] as string));
+  const [owner] = getParents(record.recordType);
+  return owner && athleteIdOf(recordSet, recordSet.stored(owner.type, record[owner.field] as string));
 }
 
 /**
  * How one athlete's ids in a file become ids in the family. It depends on the id alone, so a series and its dates, or an
  * event and its workout, still match afterwards.
  */
-function renamer(book: Book, athleteId: string): (id: string) => string {
-  const present = book.list('athlete').find(({ id }) => firstId(id) === firstId(athleteId));
+function renamer(recordSet: RecordSet, athleteId: string): (id: string) => string {
+  const present = recordSet.list('athlete').find(({ id }) => firstId(id) === firstId(athleteId));
   let target = present?.id ?? athleteId;
-  for (let life = 1; book.stored('athlete', target)?.deleted; life++) target = `restored${life}.${firstId(athleteId)}`;
+  for (let life = 1; recordSet.stored('athlete', target)?.deleted; life++)
+    target = `restored${life}.${firstId(athleteId)}`;
   const prefix = target.slice(0, -firstId(target).length);
   const held = new Map(
-    RESTORABLE_TYPES.flatMap((type): readonly SyncRecord[] => book.list(type))
-      .filter((record) => athleteIdOf(book, record) === target)
+    RESTORABLE_TYPES.flatMap((type): readonly SyncRecord[] => recordSet.list(type))
+      .filter((record) => athleteIdOf(recordSet, record) === target)
       .map(({ id }) => [firstId(id), id]),
   );
   return function rename(id): string {
@@ -42,15 +43,15 @@ function renamer(book: Book, athleteId: string): (id: string) => string {
  * Deleting an athlete is final, so one comes back under new ids. They derive from the old, and a record that is already
  * there under any of them keeps it, so no file doubles anything on any phone.
  */
-export function withFamilyIds(book: Book, records: readonly SyncRecord[]): SyncRecord[] {
-  const file = Book.empty.with(records);
+export function withFamilyIds(recordSet: RecordSet, records: readonly SyncRecord[]): SyncRecord[] {
+  const file = RecordSet.empty.with(records);
   const renamers = new Map<unknown, (id: string) => string>(
-    file.list('athlete').map(({ id }) => [id, renamer(book, id)]),
+    file.list('athlete').map(({ id }) => [id, renamer(recordSet, id)]),
   );
   return records.map((record) => {
     const rename = renamers.get(athleteIdOf(file, record));
     if (!rename) return record;
-    const { parents, links } = definitionOf(record.recordType) ?? {};
+    const { parents, links } = getDefinition(record.recordType) ?? {};
     const renamed: SyncRecord = { ...record, id: rename(record.id) };
     for (const [field, type] of Object.entries({ ...parents, ...links })) {
       const link = record[field] as string | string[] | null | undefined;

@@ -1,12 +1,19 @@
 import { compareText, groupBy } from '../lists';
-import { Book } from '../records/book';
-import { definitionOf, keyOf, parentsOf, type RecordType, registry, type SyncRecord } from '../records/registry';
+import { RecordSet } from '../records/record-set';
+import {
+  getDefinition,
+  getRecordKey,
+  getParents,
+  type RecordType,
+  registry,
+  type SyncRecord,
+} from '../records/registry';
 import { LAST_DAY, occurrencesBetween } from '../schedule/occurrences';
 import type { Segment } from '../schedule/series';
 import { merge } from '../sync/merge';
 import { assemble, fieldsStamp, isSame, serverOwned, takeApart, tombstone } from '../sync/parts';
 import { nextStamp } from '../sync/stamps';
-import { counted } from '../words';
+import { pluralize } from '../words';
 import { type Backup, RESTORABLE_TYPES } from './export';
 import { withFamilyIds } from './new-ids';
 
@@ -25,11 +32,12 @@ function stampedAbove(record: SyncRecord, stamp: string): SyncRecord {
 }
 
 /** What a record of the file becomes beside the family's copy, or nothing if that copy stays as it is. */
-function restored(book: Book, fromFile: SyncRecord): SyncRecord | undefined {
+function restored(recordSet: RecordSet, fromFile: SyncRecord): SyncRecord | undefined {
   const { recordType, id } = fromFile;
-  const held = book.stored(recordType, id);
+  const held = recordSet.stored(recordType, id);
   const live = held?.deleted ? undefined : held;
-  const isDeletion = fromFile.deleted || (fromFile.isEnding && book.get('eventSeries', fromFile.seriesId as string));
+  const isDeletion =
+    fromFile.deleted || (fromFile.isEnding && recordSet.get('eventSeries', fromFile.seriesId as string));
   if (isDeletion) return held ? undefined : fromFile;
   if (recordType === 'reportSchedule' && live) return undefined;
 
@@ -43,11 +51,11 @@ function restored(book: Book, fromFile: SyncRecord): SyncRecord | undefined {
 }
 
 /** A date that was deleted since has no record in the file, so it comes back as an event of its own. */
-function deletedDates(book: Book, file: Book, exportedAt: string): SyncRecord[] {
+function deletedDates(recordSet: RecordSet, file: RecordSet, exportedAt: string): SyncRecord[] {
   return file.list('athlete').flatMap((athlete) =>
     occurrencesBetween(file, athlete.id, '1990-01-01', LAST_DAY, exportedAt.slice(0, 10)).flatMap(
       ({ id, source, ...details }) => {
-        if (source.kind !== 'series' || file.stored('event', id) || !book.stored('event', id)?.deleted) return [];
+        if (source.kind !== 'series' || file.stored('event', id) || !recordSet.stored('event', id)?.deleted) return [];
         const fields = registry.event.fields.parse({ ...details, seriesId: source.seriesId });
         return { ...fields, recordType: 'event', id, updatedAt: exportedAt, deleted: false };
       },
@@ -56,8 +64,8 @@ function deletedDates(book: Book, file: Book, exportedAt: string): SyncRecord[] 
 }
 
 /** Deleting all future dates adds an ending, so bringing them back takes it away. One with a sequel was only a move. */
-function liftedEndings(book: Book, file: Book): SyncRecord[] {
-  const segments = book.list('eventSeries');
+function liftedEndings(recordSet: RecordSet, file: RecordSet): SyncRecord[] {
+  const segments = recordSet.list('eventSeries');
   const hasSequel = (ending: Segment): boolean =>
     segments.some(
       (next) => next.seriesId === ending.seriesId && !next.isEnding && fieldsStamp(next) > fieldsStamp(ending),
@@ -71,11 +79,11 @@ function liftedEndings(book: Book, file: Book): SyncRecord[] {
 }
 
 /** Where stamps rank records, one that was stamped above its tombstone must not pass those that outranked it. */
-function reranked(before: Book, file: Book, after: Book): SyncRecord[] {
+function reranked(before: RecordSet, file: RecordSet, after: RecordSet): SyncRecord[] {
   const raised: SyncRecord[] = [];
   for (const type of RESTORABLE_TYPES) {
-    const { rankedWithin } = definitionOf(type);
-    const [owner] = parentsOf(type);
+    const { rankedWithin } = getDefinition(type);
+    const [owner] = getParents(type);
     if (!rankedWithin || !owner) continue;
     const rank = (record: SyncRecord): string =>
       fieldsStamp((before.stored(type, record.id)?.deleted && file.stored(type, record.id)) || record);
@@ -99,25 +107,25 @@ function notesOn(changed: readonly SyncRecord[], { hasCalendars, skipped }: Back
   return [
     'Members are skipped. Invite anyone who is missing.',
     changed.some(({ recordType }) => recordType === 'reportSchedule') && 'Auto-reports come back turned off.',
-    clips > 0 && `Clips are not in the file, so ${counted(clips, 'video')} will show as missing.`,
+    clips > 0 && `Clips are not in the file, so ${pluralize(clips, 'video')} will show as missing.`,
     hasCalendars &&
       'Club calendars are skipped. Add any that are missing in Schedule; notes on their events may not show again.',
-    skipped > 0 && `This version of Cleatbook cannot read ${counted(skipped, 'record')} in the file.`,
+    skipped > 0 && `This version of Cleatbook cannot read ${pluralize(skipped, 'record')} in the file.`,
   ].filter((note) => note !== false);
 }
 
 /** Adds what the family lacks and brings back what it deleted. It removes nothing, and a second run changes nothing. */
-export function planRestore(book: Book, backup: Backup): RestorePlan {
-  const inFile = withFamilyIds(book, backup.records);
-  const file = Book.empty.with(inFile);
-  const lifted = liftedEndings(book, file);
-  const changed = [...inFile, ...deletedDates(book, file, backup.exportedAt)].flatMap(
-    (record) => restored(book, record) ?? [],
+export function planRestore(recordSet: RecordSet, backup: Backup): RestorePlan {
+  const inFile = withFamilyIds(recordSet, backup.records);
+  const file = RecordSet.empty.with(inFile);
+  const lifted = liftedEndings(recordSet, file);
+  const changed = [...inFile, ...deletedDates(recordSet, file, backup.exportedAt)].flatMap(
+    (record) => restored(recordSet, record) ?? [],
   );
-  const all = [...changed, ...reranked(book, file, book.with(changed)), ...lifted];
+  const all = [...changed, ...reranked(recordSet, file, recordSet.with(changed)), ...lifted];
   const shown = groupBy([...changed.filter(({ deleted }) => !deleted), ...lifted], ({ recordType }) => recordType);
   return {
-    records: [...new Map(all.map((record) => [keyOf(record), record])).values()],
+    records: [...new Map(all.map((record) => [getRecordKey(record), record])).values()],
     counts: RESTORABLE_TYPES.map((type) => {
       const things = shown.get(type)?.map(({ id, seriesId }) => (type === 'eventSeries' && seriesId) || id);
       return { type, count: new Set(things).size };

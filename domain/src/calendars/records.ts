@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { flag, instant, line, optionalLine, prose, recordId } from '../records/fields';
+import { booleanField, instant, textField, optionalTextField, longTextField, recordId } from '../records/fields';
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
-  fields: z.object({ athleteId: recordId, name: line('Name'), reminderMinutes }),
+  fields: z.object({ athleteId: recordId, name: textField('Name'), reminderMinutes }),
   serverFields: z.object({
     refreshedAt: instant.nullable(),
     lastError: z.string().nullable(),
@@ -23,13 +23,13 @@ export const feedEvent = {
     /** How the club's calendar names it, hashed. A refresh recognizes a moved event by this. */
     sourceKey: z.string().nullish(),
     type: eventType.nullish(),
-    title: line('Title'),
+    title: textField('Title'),
     start: z.string(),
     end: z.string(),
-    allDay: flag('All day'),
-    cancelled: flag('Cancelled'),
-    location: optionalLine('Location', LOCATION_LIMIT),
-    opponent: optionalLine('Opponent'),
+    allDay: booleanField('All day'),
+    cancelled: booleanField('Cancelled'),
+    location: optionalTextField('Location', LOCATION_LIMIT),
+    opponent: optionalTextField('Opponent'),
     homeAway: homeAway.nullish(),
   }),
   parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
@@ -44,9 +44,9 @@ export const feedEventNote = {
   fields: z.object({
     athleteId: recordId,
     type: eventType.nullish(),
-    notes: prose('Notes'),
+    notes: longTextField('Notes'),
     reminderMinutes,
-    hidden: flag('Hidden'),
+    hidden: booleanField('Hidden'),
   }),
   parents: { athleteId: 'athlete' },
   prose: ['notes'],

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { choice, instant, line, NAME_LIMIT, recordId } from '../records/fields';
+import { enumField, instant, textField, NAME_LIMIT, recordId } from '../records/fields';
 import { isTimeZone, tidyZone } from './time-zones';
 
-export const role = choice('Role', ['parent', 'athlete']);
+export const role = enumField('Role', ['parent', 'athlete']);
 export type Role = z.infer<typeof role>;
 
 export const family = {
   fields: z.object({
-    name: line('Family name', NAME_LIMIT),
-    unit: choice('Unit', ['km', 'mi']),
-    timeZone: line('Time zone', NAME_LIMIT)
+    name: textField('Family name', NAME_LIMIT),
+    unit: enumField('Unit', ['km', 'mi']),
+    timeZone: textField('Time zone', NAME_LIMIT)
       .overwrite(tidyZone)
       .refine(isTimeZone, 'Time zone must be a name like America/Chicago.'),
   }),
@@ -19,7 +19,7 @@ export const family = {
 } as const satisfies RecordDefinition;
 
 export const member = {
-  fields: z.object({ displayName: line('Your name', NAME_LIMIT) }),
+  fields: z.object({ displayName: textField('Your name', NAME_LIMIT) }),
   serverFields: z.object({ familyId: recordId, role, deviceIds: z.array(recordId) }),
   writer: 'self',
   remover: 'server',

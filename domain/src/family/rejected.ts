@@ -1,4 +1,4 @@
-import { definitionOf, type SyncRecord } from '../records/registry';
+import { getDefinition, type SyncRecord } from '../records/registry';
 import { otherVersions } from '../sync/edit';
 import { capitalized } from '../words';
 
@@ -20,7 +20,7 @@ function textOf(value: unknown): string {
 
 /** All that someone entered into a record, so that they know what dropping it would lose. */
 export function typedIn(record: SyncRecord): { label: string; text: string }[] {
-  const { fields, parents, links } = definitionOf(record.recordType) ?? {};
+  const { fields, parents, links } = getDefinition(record.recordType) ?? {};
   return Object.keys(fields?.shape ?? {})
     .filter((field) => !parents?.[field] && !links?.[field] && !UNTYPED.includes(field))
     .flatMap((field) => [

@@ -1,11 +1,11 @@
-import { bookOf, record } from '@cleatbook/test/support/records';
+import { createRecordSet, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
 import { trainingLoad } from './load';
 
 function load(...records: SyncRecord[]) {
-  const book = bookOf(...records);
-  return trainingLoad(book, book.get('athlete', 'sam')!, '2027-03-10');
+  const recordSet = createRecordSet(...records);
+  return trainingLoad(recordSet, recordSet.get('athlete', 'sam')!, '2027-03-10');
 }
 const practice = record('event', { id: 'practice', type: 'practice', title: 'Practice' });
 const game = record('event', { id: 'game' });

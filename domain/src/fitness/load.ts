@@ -1,7 +1,7 @@
 import { ageOn } from '../athletes/age';
 import { type Day, shiftDay, weekDays, weekStart } from '../days';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
 import { isOn } from '../today/agenda';
 import { logsFor, logsOn, logTypeFor, minutesOf } from '../today/logging';
@@ -26,16 +26,16 @@ function noteOn(hours: number, restDays: number, age: number): string | undefine
 }
 
 /** This whole week, done and planned. An event that has its workout or review counts as that alone. */
-export function trainingLoad(book: Book, athlete: Live<'athlete'>, today: Day): TrainingLoad {
+export function trainingLoad(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, today: Day): TrainingLoad {
   const monday = weekStart(today);
-  const events = occurrencesBetween(book, athlete.id, monday, shiftDay(monday, 6), today);
-  const logs = logsFor(book, events);
+  const events = occurrencesBetween(recordSet, athlete.id, monday, shiftDay(monday, 6), today);
+  const logs = logsFor(recordSet, events);
   const unlogged = events.filter((event) => logTypeFor(event) && !logs.has(event.id));
   const sum = (numbers: readonly number[]): number => numbers.reduce((all, one) => all + one, 0);
   const daily = weekDays(today).map((day) =>
     sum([
       ...unlogged.filter((event) => (event.allDay ? isOn(event, day) : event.day === day)).map(minutesOf),
-      ...logsOn(book, athlete.id, day).map((log) =>
+      ...logsOn(recordSet, athlete.id, day).map((log) =>
         log.recordType === 'workout' ? log.durationMin : log.minutesPlayed,
       ),
     ]),

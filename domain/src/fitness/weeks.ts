@@ -1,8 +1,8 @@
 import { type Day, shiftDay, weekStart } from '../days';
-import { cached, compareText } from '../lists';
-import type { Live } from '../records/registry';
+import { memoize, compareText } from '../lists';
+import type { ActiveRecord } from '../records/registry';
 
-type Workout = Live<'workout'>;
+type Workout = ActiveRecord<'workout'>;
 
 export interface Week {
   start: Day;
@@ -13,14 +13,14 @@ export interface Week {
 const WEEKS_CHARTED = 6;
 const REPEATS_OFFERED = 4;
 
-const newestFirst = cached((workouts: readonly Workout[]) =>
+const newestFirst = memoize((workouts: readonly Workout[]) =>
   [...workouts].sort(
     (a, b) => compareText(b.date, a.date) || compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
   ),
 );
 
 /** The weeks that have a workout. Weeks and workouts are newest first. */
-export const workoutWeeks = cached((workouts: readonly Workout[]): readonly Week[] => {
+export const workoutWeeks = memoize((workouts: readonly Workout[]): readonly Week[] => {
   const weeks: Week[] = [];
   let week: Week | undefined;
   for (const workout of newestFirst(workouts)) {

@@ -1,10 +1,10 @@
 import type { Day } from '../days';
-import { cached, compareText, groupBy } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { memoize, compareText, groupBy } from '../lists';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { type Result, resultOf } from './results';
 
-type Review = Live<'gameReview'>;
+type Review = ActiveRecord<'gameReview'>;
 
 export interface Season {
   /** "2026–27" */
@@ -32,18 +32,18 @@ function total(name: string, games: readonly Review[]): Season {
   return { name, games, record, minutes: sum('minutesPlayed'), goals: sum('goals'), assists: sum('assists') };
 }
 
-const bySeason = cached((reviews: readonly Review[]) => {
+const bySeason = memoize((reviews: readonly Review[]) => {
   const games = [...reviews].sort((a, b) => compareText(b.date, a.date) || compareText(b.id, a.id));
   return [...groupBy(games, (game) => seasonName(game.date))].map(([name, played]) => total(name, played));
 });
 
 /** The seasons that have a game, newest first. */
-export function seasons(book: Book, athleteId: string): readonly Season[] {
-  return bySeason(book.list('gameReview', athleteId));
+export function seasons(recordSet: RecordSet, athleteId: string): readonly Season[] {
+  return bySeason(recordSet.list('gameReview', athleteId));
 }
 
 /** The season that a day falls in or, until that has a game, the last one that does. */
-export function seasonOn(book: Book, athleteId: string, day: Day): Season {
+export function seasonOn(recordSet: RecordSet, athleteId: string, day: Day): Season {
   const name = seasonName(day);
-  return seasons(book, athleteId).find((season) => season.name <= name) ?? total(name, []);
+  return seasons(recordSet, athleteId).find((season) => season.name <= name) ?? total(name, []);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
-import { optionalLine, recordId } from '../records/fields';
-import type { Fields, Live } from '../records/registry';
+import { optionalTextField, recordId } from '../records/fields';
+import type { Fields, ActiveRecord } from '../records/registry';
 import type { SkillLevel } from '../skills/levels';
 import { actionStep, goal, STEP_LIMIT } from './records';
 
@@ -13,7 +13,7 @@ const USUAL_GOAL_DAYS = 56;
  */
 const plannedStep = actionStep.fields.omit({ goalId: true }).extend({
   stepId: recordId,
-  text: optionalLine('Step', STEP_LIMIT),
+  text: optionalTextField('Step', STEP_LIMIT),
   isRemoved: z.boolean().optional(),
   opened: z.object({ text: z.string(), done: z.boolean() }).optional(),
 });
@@ -23,7 +23,7 @@ export const goalWithSteps = goal.fields.safeExtend({ steps: z.array(plannedStep
 export type GoalInput = z.input<typeof goalWithSteps>;
 export type GoalOutput = z.output<typeof goalWithSteps>;
 
-export function asPlanned({ id, text, done, order }: Live<'actionStep'>): PlannedStep {
+export function asPlanned({ id, text, done, order }: ActiveRecord<'actionStep'>): PlannedStep {
   return { stepId: id, text, done, order, opened: { text, done } };
 }
 

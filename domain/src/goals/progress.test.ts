@@ -1,4 +1,4 @@
-import { at, bookOf, deletionOf, record } from '@cleatbook/test/support/records';
+import { at, createRecordSet, deletionOf, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
 import { goalStandings } from './progress';
@@ -7,7 +7,8 @@ const skill = record('skill', { id: 'close-control' });
 const goal = record('goal', { id: 'goal', skillId: skill.id, startDate: '2027-03-10', targetDate: '2027-06-01' });
 const rated = (stars: number, ratedAt: string, second = 0) =>
   record('skillRating', { stars, ratedAt, updatedAt: at(second) });
-const on = (day: string, ...records: SyncRecord[]) => goalStandings(bookOf(skill, goal, ...records), 'sam', day)[0]!;
+const on = (day: string, ...records: SyncRecord[]) =>
+  goalStandings(createRecordSet(skill, goal, ...records), 'sam', day)[0]!;
 
 test('a linked goal runs from its current level to its target, and no further either way', () => {
   expect(on('2027-04-01').progress).toBe(0);

@@ -1,18 +1,18 @@
 import type { Day } from '../days';
-import { cached, compareText } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { memoize, compareText } from '../lists';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { closingRatings, ratingHistory, starsOn } from '../skills/levels';
 
-type Goal = Live<'goal'>;
-type Step = Live<'actionStep'>;
+type Goal = ActiveRecord<'goal'>;
+type Step = ActiveRecord<'actionStep'>;
 
 export type GoalStatus = Goal['status'];
 
 export interface GoalStanding {
   goal: Goal;
   /** None when the goal has no link, or its skill was deleted. Then the steps measure it. */
-  skill: Live<'skill'> | undefined;
+  skill: ActiveRecord<'skill'> | undefined;
   steps: readonly Step[];
   /** From 0 to 1. It follows the skill down again, even after the goal was achieved. */
   progress: number;
@@ -21,27 +21,27 @@ export interface GoalStanding {
   achievedOn: Day | undefined;
 }
 
-const inOrder = cached((steps: readonly Step[]) =>
+const inOrder = memoize((steps: readonly Step[]) =>
   [...steps].sort((a, b) => a.order - b.order || compareText(a.id, b.id)),
 );
 
-export function stepsOf(book: Book, goalId: string): readonly Step[] {
-  return inOrder(book.list('actionStep', goalId));
+export function stepsOf(recordSet: RecordSet, goalId: string): readonly Step[] {
+  return inOrder(recordSet.list('actionStep', goalId));
 }
 
-const dayReachedIn = cached((history: readonly Live<'skillRating'>[]) =>
-  cached(({ startDate, targetLevel }: Goal): Day | undefined => {
+const dayReachedIn = memoize((history: readonly ActiveRecord<'skillRating'>[]) =>
+  memoize(({ startDate, targetLevel }: Goal): Day | undefined => {
     if ((starsOn(history, startDate) ?? 0) >= targetLevel) return startDate;
     return closingRatings(history).find(({ ratedAt, stars }) => ratedAt > startDate && stars >= targetLevel)?.ratedAt;
   }),
 );
 
 /** How a goal stands at the end of a day. A tick has no date, so steps count as they are now. */
-export function goalStanding(book: Book, goal: Goal, day: Day): GoalStanding {
+export function goalStanding(recordSet: RecordSet, goal: Goal, day: Day): GoalStanding {
   const { currentLevel, targetLevel } = goal;
-  const skill = book.get('skill', goal.skillId);
-  const steps = stepsOf(book, goal.id);
-  const history = skill && ratingHistory(book, goal.athleteId, skill.id);
+  const skill = recordSet.get('skill', goal.skillId);
+  const steps = stepsOf(recordSet, goal.id);
+  const history = skill && ratingHistory(recordSet, goal.athleteId, skill.id);
   const share = history
     ? ((starsOn(history, day) ?? 0) - currentLevel) / (targetLevel - currentLevel)
     : steps.filter((step) => step.done).length / Math.max(1, steps.length);
@@ -54,13 +54,13 @@ export function goalStanding(book: Book, goal: Goal, day: Day): GoalStanding {
   return { goal, skill, steps, progress: Math.min(1, Math.max(0, share)), status, achievedOn };
 }
 
-const soonestFirst = cached((goals: readonly Goal[]) =>
+const soonestFirst = memoize((goals: readonly Goal[]) =>
   [...goals].sort((a, b) => compareText(a.targetDate, b.targetDate) || compareText(a.id, b.id)),
 );
 
 /** An athlete's goals, with the soonest target date first. */
-export function goalStandings(book: Book, athleteId: string, day: Day): GoalStanding[] {
-  return soonestFirst(book.list('goal', athleteId)).map((goal) => goalStanding(book, goal, day));
+export function goalStandings(recordSet: RecordSet, athleteId: string, day: Day): GoalStanding[] {
+  return soonestFirst(recordSet.list('goal', athleteId)).map((goal) => goalStanding(recordSet, goal, day));
 }
 
 /** Still being worked on. */

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { choice, day, flag, line, recordId, whole } from '../records/fields';
+import { enumField, dateField, booleanField, textField, recordId, integerField } from '../records/fields';
 
 export const goal = {
   fields: z
     .object({
       athleteId: recordId,
       skillId: recordId.nullish(),
-      title: line('Title'),
-      currentLevel: whole('Current level', 1, 5),
-      targetLevel: whole('Target level', 1, 5),
-      startDate: day('Start date'),
-      targetDate: day('Target date'),
+      title: textField('Title'),
+      currentLevel: integerField('Current level', 1, 5),
+      targetLevel: integerField('Target level', 1, 5),
+      startDate: dateField('Start date'),
+      targetDate: dateField('Target date'),
       /** Achieved and overdue are derived, so both are stored as active. */
-      status: choice('Status', ['active', 'achieved', 'overdue', 'abandoned'])
+      status: enumField('Status', ['active', 'achieved', 'overdue', 'abandoned'])
         .overwrite((status) => (status === 'abandoned' ? status : 'active'))
         .default('active'),
     })
@@ -30,9 +30,9 @@ export const STEP_LIMIT = 200;
 export const actionStep = {
   fields: z.object({
     goalId: recordId,
-    text: line('Step', STEP_LIMIT),
-    done: flag('Done'),
-    order: whole('Order', 0, 1_000_000),
+    text: textField('Step', STEP_LIMIT),
+    done: booleanField('Done'),
+    order: integerField('Order', 0, 1_000_000),
   }),
   parents: { goalId: 'goal' },
 } as const satisfies RecordDefinition;

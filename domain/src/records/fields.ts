@@ -3,7 +3,7 @@ import { readNumber } from '../numbers';
 
 export const NAME_LIMIT = 60;
 export const TITLE_LIMIT = 120;
-export const PROSE_LIMIT = 2000;
+export const LONG_TEXT_LIMIT = 2000;
 
 /** PostgreSQL stores neither NUL nor half an emoji, and nobody can see them to take them out. */
 function storable(text: string): string {
@@ -28,20 +28,20 @@ function blankAsNull(schema: z.ZodString): OptionalText {
     .optional();
 }
 
-export function line(label: string, limit = TITLE_LIMIT): z.ZodString {
+export function textField(label: string, limit = TITLE_LIMIT): z.ZodString {
   return text(label, limit, oneLine).min(1, `${label} is required.`);
 }
 
-export function optionalLine(label: string, limit = TITLE_LIMIT): OptionalText {
+export function optionalTextField(label: string, limit = TITLE_LIMIT): OptionalText {
   return blankAsNull(text(label, limit, oneLine));
 }
 
-export function prose(label: string): OptionalText {
-  return blankAsNull(text(label, PROSE_LIMIT, (typed) => typed.replace(/\r\n?/g, '\n')));
+export function longTextField(label: string): OptionalText {
+  return blankAsNull(text(label, LONG_TEXT_LIMIT, (typed) => typed.replace(/\r\n?/g, '\n')));
 }
 
 /** A form hands over what it could not read as a number as text, and the message says why. */
-export function decimal(label: string, min: number, max: number): z.ZodNumber {
+export function decimalField(label: string, min: number, max: number): z.ZodNumber {
   const range = `${label} must be between ${min} and ${max}.`;
   const error = ({ input }: { input?: unknown }): string => {
     if (input == null) return `${label} is required.`;
@@ -51,11 +51,11 @@ export function decimal(label: string, min: number, max: number): z.ZodNumber {
   return z.number({ error }).min(min, range).max(max, range);
 }
 
-export function whole(label: string, min: number, max: number): z.ZodNumber {
-  return decimal(label, min, max).int(`${label} must be a whole number.`);
+export function integerField(label: string, min: number, max: number): z.ZodNumber {
+  return decimalField(label, min, max).int(`${label} must be a whole number.`);
 }
 
-export function choice<const Options extends readonly string[]>(
+export function enumField<const Options extends readonly string[]>(
   label: string,
   options: Options,
 ): z.ZodEnum<z.core.util.ToEnum<Options[number]>> {
@@ -64,7 +64,7 @@ export function choice<const Options extends readonly string[]>(
   });
 }
 
-export function day(label: string): z.ZodISODate {
+export function dateField(label: string): z.ZodISODate {
   return z.iso
     .date({
       error: ({ input }) => (input ? `${label} must be a real date, like 2027-03-16.` : `${label} is required.`),
@@ -72,7 +72,7 @@ export function day(label: string): z.ZodISODate {
     .refine((value) => value >= '1990' && value < '2200', `${label} must be between 1990 and 2199.`);
 }
 
-export function clockTime(label: string): z.ZodISOTime {
+export function timeField(label: string): z.ZodISOTime {
   return z.iso.time({
     precision: -1,
     error: ({ input }) => (input ? `${label} must be a time, like 17:00.` : `${label} is required.`),
@@ -89,7 +89,7 @@ export const recordId = z
   .string('An id is required.')
   .regex(/^[\w.:@-]{1,160}$/, 'An id has up to 160 letters, digits and the marks . : @ _ -');
 
-export function flag(label: string): z.ZodDefault<z.ZodBoolean> {
+export function booleanField(label: string): z.ZodDefault<z.ZodBoolean> {
   return z.boolean(`${label} must be true or false.`).default(false);
 }
 

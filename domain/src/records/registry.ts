@@ -52,7 +52,8 @@ type Envelope<Type extends string> = {
 };
 
 /** A record that is not deleted. */
-export type Live<Type extends RecordType> = Envelope<Type> & { deleted: false } & Fields<Type> & ServerFields<Type>;
+export type ActiveRecord<Type extends RecordType> = Envelope<Type> & { deleted: false } & Fields<Type> &
+  ServerFields<Type>;
 
 /** Any record or tombstone, including one of a type that only a newer release knows. */
 export type SyncRecord = Envelope<string> & { deleted: boolean; [field: string]: unknown };
@@ -61,9 +62,9 @@ export function isRecordType(type: string): type is RecordType {
   return Object.hasOwn(registry, type);
 }
 
-export function definitionOf(type: RecordType): RecordDefinition;
-export function definitionOf(type: string): RecordDefinition | undefined;
-export function definitionOf(type: string): RecordDefinition | undefined {
+export function getDefinition(type: RecordType): RecordDefinition;
+export function getDefinition(type: string): RecordDefinition | undefined;
+export function getDefinition(type: string): RecordDefinition | undefined {
   return isRecordType(type) ? registry[type] : undefined;
 }
 
@@ -75,12 +76,12 @@ export interface Parent {
 const parents = new Map<string, Parent[]>(
   RECORD_TYPES.map((child) => [
     child,
-    Object.entries(definitionOf(child).parents ?? {}).map(([field, type]) => ({ field, type: type as RecordType })),
+    Object.entries(getDefinition(child).parents ?? {}).map(([field, type]) => ({ field, type: type as RecordType })),
   ]),
 );
 
 /** The first is the owner. */
-export function parentsOf(type: string): readonly Parent[] {
+export function getParents(type: string): readonly Parent[] {
   return parents.get(type) ?? [];
 }
 
@@ -89,6 +90,6 @@ export interface RecordRef {
   id: string;
 }
 
-export function keyOf({ recordType, id }: RecordRef): string {
+export function getRecordKey({ recordType, id }: RecordRef): string {
   return `${recordType}/${id}`;
 }

@@ -1,8 +1,8 @@
 import { shiftDay } from '../days';
 import { goalStanding, type GoalStanding, goalStandings } from '../goals/progress';
 import { compareText } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { ratingHistory, starsOn } from '../skills/levels';
 import { newest } from '../sync/stamps';
 import { type DayRange, isWithin } from './range';
@@ -25,15 +25,15 @@ export interface GoalChange extends GoalStanding {
 /** What happened in a range. Each list has its most telling entries first. */
 export interface Facts {
   skills: SkillChange[];
-  games: Live<'gameReview'>[];
-  workouts: Live<'workout'>[];
+  games: ActiveRecord<'gameReview'>[];
+  workouts: ActiveRecord<'workout'>[];
   goals: GoalChange[];
 }
 
-function skillChanges(book: Book, athleteId: string, range: DayRange): SkillChange[] {
+function skillChanges(recordSet: RecordSet, athleteId: string, range: DayRange): SkillChange[] {
   const eve = shiftDay(range.from, -1);
-  const changes = book.list('skill').flatMap(({ id, name }) => {
-    const history = ratingHistory(book, athleteId, id);
+  const changes = recordSet.list('skill').flatMap(({ id, name }) => {
+    const history = ratingHistory(recordSet, athleteId, id);
     const after = history.find(({ ratedAt }) => isWithin(range, ratedAt))?.stars;
     const before = starsOn(history, eve);
     return after ? [{ name, before, after, change: after - (before ?? after) }] : [];
@@ -43,31 +43,31 @@ function skillChanges(book: Book, athleteId: string, range: DayRange): SkillChan
   return changes.sort((a, b) => weight(b) - weight(a) || b.after - a.after || compareText(a.name, b.name));
 }
 
-function goalChanges(book: Book, athleteId: string, range: DayRange, { dayOf }: Almanac): GoalChange[] {
+function goalChanges(recordSet: RecordSet, athleteId: string, range: DayRange, { toDay }: Almanac): GoalChange[] {
   const eve = shiftDay(range.from, -1);
-  const changes = goalStandings(book, athleteId, range.to).flatMap((standing) => {
+  const changes = goalStandings(recordSet, athleteId, range.to).flatMap((standing) => {
     const { goal, skill, steps, status, progress } = standing;
     if (status === 'abandoned' || goal.startDate > range.to) return [];
     // A tick has no date of its own, so its step's last change stands in for one.
     const lastTick = !skill && newest(steps.map(({ done, updatedAt }) => (done ? updatedAt : undefined)));
-    const movedOn = lastTick ? dayOf(Date.parse(lastTick)) : standing.achievedOn;
+    const movedOn = lastTick ? toDay(Date.parse(lastTick)) : standing.achievedOn;
     if (status === 'achieved' && movedOn && movedOn < range.from) return [];
-    const before = status === 'achieved' ? progress : goalStanding(book, goal, eve).progress;
+    const before = status === 'achieved' ? progress : goalStanding(recordSet, goal, eve).progress;
     return [{ ...standing, before, hasMoved: before !== progress || (!!movedOn && isWithin(range, movedOn)) }];
   });
   const weight = ({ hasMoved, status }: GoalChange): number => (hasMoved ? (status === 'achieved' ? 2 : 1) : 0);
   return changes.sort((a, b) => weight(b) - weight(a));
 }
 
-export function factsIn(book: Book, athleteId: string, range: DayRange, almanac: Almanac): Facts {
+export function factsIn(recordSet: RecordSet, athleteId: string, range: DayRange, almanac: Almanac): Facts {
   const within = <Entry extends { id: string; date: string }>(entries: readonly Entry[]): Entry[] =>
     entries
       .filter(({ date }) => isWithin(range, date))
       .sort((a, b) => compareText(b.date, a.date) || compareText(a.id, b.id));
   return {
-    skills: skillChanges(book, athleteId, range),
-    games: within(book.list('gameReview', athleteId)),
-    workouts: within(book.list('workout', athleteId)),
-    goals: goalChanges(book, athleteId, range, almanac),
+    skills: skillChanges(recordSet, athleteId, range),
+    games: within(recordSet.list('gameReview', athleteId)),
+    workouts: within(recordSet.list('workout', athleteId)),
+    goals: goalChanges(recordSet, athleteId, range, almanac),
   };
 }

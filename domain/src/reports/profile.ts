@@ -1,8 +1,8 @@
 import { type Day, shiftDay } from '../days';
 import { opponentLine } from '../games/results';
 import { seasonOn } from '../games/seasons';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
 import { categoryLevels, formatAverage } from '../skills/levels';
 import { newestVideos } from '../videos/library';
@@ -12,19 +12,19 @@ const DAYS_AHEAD = 365;
 
 /** For tryouts and recruiting. It goes to strangers, so it has no place or time of day, and no uploaded clip. */
 export function buildProfile(
-  book: Book,
-  { id, name, birthYear, position, club, jerseyNumber }: Live<'athlete'>,
+  recordSet: RecordSet,
+  { id, name, birthYear, position, club, jerseyNumber }: ActiveRecord<'athlete'>,
   { today, hasRatings }: { today: Day; hasRatings: boolean },
   { fullDate }: Almanac,
 ): Summary {
-  const season = seasonOn(book, id, today);
-  const highlights = newestVideos(book.list('video', id)).filter(
+  const season = seasonOn(recordSet, id, today);
+  const highlights = newestVideos(recordSet.list('video', id)).filter(
     ({ highlight, source }) => highlight && source === 'link',
   );
-  const games = occurrencesBetween(book, id, today, shiftDay(today, DAYS_AHEAD), today).filter(
+  const games = occurrencesBetween(recordSet, id, today, shiftDay(today, DAYS_AHEAD), today).filter(
     ({ type, cancelled }) => type === 'game' && !cancelled,
   );
-  const levels = hasRatings ? categoryLevels(book, id).filter(({ rated }) => rated > 0) : [];
+  const levels = hasRatings ? categoryLevels(recordSet, id).filter(({ rated }) => rated > 0) : [];
   return {
     title: `${name}’s player profile`,
     kind: 'Player Profile',

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
-import type { Book } from '../records/book';
-import { day } from '../records/fields';
+import type { RecordSet } from '../records/record-set';
+import { dateField } from '../records/fields';
 import { fieldsStamp } from '../sync/parts';
 
 /** Both ends count. */
-export const dayRange = z.object({ from: day('From'), to: day('To') });
+export const dayRange = z.object({ from: dateField('From'), to: dateField('To') });
 export type DayRange = z.infer<typeof dayRange>;
 
 export function lastDays(count: number, to: Day): DayRange {
@@ -20,11 +20,11 @@ export function isWithin({ from, to }: DayRange, date: Day): boolean {
  * The seven days up to a weekly report. Last week's went out partway through its last day, so that day comes along
  * again if something was logged for it afterwards. Otherwise a Sunday evening game would be in neither.
  */
-export function weekSince(book: Book, athleteId: string, to: Day, previousAt: number): DayRange {
+export function weekSince(recordSet: RecordSet, athleteId: string, to: Day, previousAt: number): DayRange {
   const longer = lastDays(8, to);
   const cutoff = new Date(previousAt).toISOString();
   const hasMissed = (['skillRating', 'workout', 'gameReview'] as const).some((type) =>
-    book
+    recordSet
       .list(type, athleteId)
       .some((entry) => ('date' in entry ? entry.date : entry.ratedAt) === longer.from && fieldsStamp(entry) > cutoff),
   );

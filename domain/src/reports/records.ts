@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { emailAddress, phoneNumber } from '../contacts';
 import type { RecordDefinition } from '../records/definition';
-import { instant, line, NAME_LIMIT, recordId, whole } from '../records/fields';
+import { instant, textField, NAME_LIMIT, recordId, integerField } from '../records/fields';
 
 const MOST_RECIPIENTS = 10;
 
 export const coachContact = {
-  fields: z.object({ athleteId: recordId, name: line('Name', NAME_LIMIT), email: emailAddress, phone: phoneNumber }),
+  fields: z.object({
+    athleteId: recordId,
+    name: textField('Name', NAME_LIMIT),
+    email: emailAddress,
+    phone: phoneNumber,
+  }),
   serverFields: z.object({ emailStopped: z.boolean(), phoneStopped: z.boolean() }),
   parents: { athleteId: 'athlete' },
   writer: 'parent',
@@ -14,8 +19,8 @@ export const coachContact = {
 
 export const reportSettings = z.object({
   enabled: z.boolean('Enabled must be true or false.'),
-  weekday: whole('Weekday', 0, 6),
-  hour: whole('Hour', 0, 23),
+  weekday: integerField('Weekday', 0, 6),
+  hour: integerField('Hour', 0, 23),
   recipientIds: z
     .array(recordId, 'Recipients must be a list of coach ids.')
     .max(MOST_RECIPIENTS, `A report can go to up to ${MOST_RECIPIENTS} coaches.`),

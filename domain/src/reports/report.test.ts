@@ -1,4 +1,4 @@
-import { bookOf, record } from '@cleatbook/test/support/records';
+import { createRecordSet, record } from '@cleatbook/test/support/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
@@ -13,14 +13,14 @@ import { plainText, shortText } from './text';
 const almanac: Almanac = {
   monthDay: (day) => day.slice(5),
   fullDate: (day) => day,
-  dayOf: (moment) => new Date(moment).toISOString().slice(0, 10),
+  toDay: (moment) => new Date(moment).toISOString().slice(0, 10),
 };
 const WEEK = lastDays(7, '2027-03-14');
 const STOP = `Stop: https://reports.a-rather-long-club-name.example/stop/${'f'.repeat(24)}`;
 
 function reportOf(records: SyncRecord[], range = WEEK) {
-  const book = bookOf(...records);
-  return buildReport(book, book.get('athlete', 'sam')!, range, almanac);
+  const recordSet = createRecordSet(...records);
+  return buildReport(recordSet, recordSet.get('athlete', 'sam')!, range, almanac);
 }
 
 const rated = (name: string, history: Record<string, number>) => [
@@ -105,21 +105,21 @@ test('ten years stay short, and the totals count everything', () => {
 
 test('no note, reflection or place is in a report or a profile', () => {
   const notes = 'SECRET';
-  const book = bookOf(
+  const recordSet = createRecordSet(
     record('skill', { id: 'close-control' }),
     ...(['skillRating', 'workout'] as const).map((type) => record(type, { notes })),
     record('video', { notes, highlight: true }),
     record('gameReview', { strengths: notes, improve: notes, coachFeedback: notes, reflection: notes }),
     record('event', { notes, location: notes }),
   );
-  const sam = book.get('athlete', 'sam')!;
-  const profile = buildProfile(book, sam, { today: '2027-03-10', hasRatings: true }, almanac);
+  const sam = recordSet.get('athlete', 'sam')!;
+  const profile = buildProfile(recordSet, sam, { today: '2027-03-10', hasRatings: true }, almanac);
   expect(profile.sections).toHaveLength(3);
-  expect(JSON.stringify([buildReport(book, sam, WEEK, almanac), profile])).not.toContain(notes);
+  expect(JSON.stringify([buildReport(recordSet, sam, WEEK, almanac), profile])).not.toContain(notes);
 });
 
 test('a profile has the season, highlight links and coming games, and ratings only if chosen', () => {
-  const book = bookOf(
+  const recordSet = createRecordSet(
     record('athlete', { position: 'Forward', club: 'Riverside', jerseyNumber: 0 }),
     ...rated('Turns', { '01-01': 4 }),
     record('gameReview', { date: '2026-09-01' }),
@@ -132,7 +132,12 @@ test('a profile has the season, highlight links and coming games, and ratings on
     record('calendarFeed', { id: 'feed' }),
     record('feedEvent', { cancelled: true }),
   );
-  const profile = buildProfile(book, book.get('athlete', 'sam')!, { today: '2027-03-01', hasRatings: false }, almanac);
+  const profile = buildProfile(
+    recordSet,
+    recordSet.get('athlete', 'sam')!,
+    { today: '2027-03-01', hasRatings: false },
+    almanac,
+  );
   expect(profile.lead).toBe('Born 2013 · #0 · Forward · Riverside');
   expect(profile.figures.map(({ value }) => value)).toEqual([1, 60, 1, 0]);
   expect(profile.sections.map(({ rows }) => rows)).toEqual([

@@ -2,9 +2,9 @@ import type { Day } from '../days';
 import { formatDistance, type Unit } from '../fitness/distance';
 import { opponentLine, resultLine } from '../games/results';
 import { formatProgress } from '../goals/progress';
-import type { Book } from '../records/book';
-import type { Live, RecordType } from '../records/registry';
-import { counted, signed } from '../words';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord, RecordType } from '../records/registry';
+import { pluralize, signed } from '../words';
 import { type Facts, factsIn, type GoalChange, type SkillChange } from './facts';
 import type { DayRange } from './range';
 import { type Almanac, listed, section, type Summary, type SummaryRow, type SummarySection, tally } from './summary';
@@ -30,9 +30,9 @@ function sum<Field extends string>(entries: readonly { [Key in Field]?: number |
 const trendOf = (change: number): SummaryRow['trend'] => (change === 0 ? undefined : change > 0 ? 'up' : 'down');
 const isGain = ({ change }: SkillChange): boolean => change > 0;
 
-function scoring(games: readonly Live<'gameReview'>[]): string[] {
+function scoring(games: readonly ActiveRecord<'gameReview'>[]): string[] {
   const [goals, assists] = [sum(games, 'goals'), sum(games, 'assists')];
-  return [...(goals ? [counted(goals, 'goal')] : []), ...(assists ? [counted(assists, 'assist')] : [])];
+  return [...(goals ? [pluralize(goals, 'goal')] : []), ...(assists ? [pluralize(assists, 'assist')] : [])];
 }
 
 function skillSection({ skills }: Facts): SummarySection[] {
@@ -85,18 +85,23 @@ function news({ skills, games, workouts, goals }: Facts): string {
   const sentences = [
     moved?.status === 'achieved' && `Achieved “${moved.goal.title}”.`,
     gain && `${gain.name} is up to ${gain.after} stars.`,
-    games.length && `${played} in ${counted(games.length, 'game')}.`,
-    workouts.length && `${sum(workouts, 'durationMin')} min in ${counted(workouts.length, 'workout')}.`,
-    !gain && skills.length && `${counted(skills.length, 'skill')} rated.`,
+    games.length && `${played} in ${pluralize(games.length, 'game')}.`,
+    workouts.length && `${sum(workouts, 'durationMin')} min in ${pluralize(workouts.length, 'workout')}.`,
+    !gain && skills.length && `${pluralize(skills.length, 'skill')} rated.`,
     moved && !moved.skill && moved.status !== 'achieved' && `Worked on “${moved.goal.title}”.`,
   ];
   return sentences.filter(Boolean).slice(0, 2).join(' ') || 'Nothing was logged on these days.';
 }
 
 /** The one report, wherever it is shown or sent. It reads no prose and no event, so neither can reach a coach. */
-export function buildReport(book: Book, athlete: Live<'athlete'>, range: DayRange, almanac: Almanac): Summary {
+export function buildReport(
+  recordSet: RecordSet,
+  athlete: ActiveRecord<'athlete'>,
+  range: DayRange,
+  almanac: Almanac,
+): Summary {
   const { from, to } = range;
-  const facts = factsIn(book, athlete.id, range, almanac);
+  const facts = factsIn(recordSet, athlete.id, range, almanac);
   const dateOf: DateWords = (day) => (day.slice(0, 4) === to.slice(0, 4) ? almanac.monthDay : almanac.fullDate)(day);
   const dates = from === to ? almanac.fullDate(to) : `${dateOf(from)} – ${almanac.fullDate(to)}`;
   return {
@@ -113,7 +118,7 @@ export function buildReport(book: Book, athlete: Live<'athlete'>, range: DayRang
     sections: [
       ...skillSection(facts),
       ...gameSection(facts, dateOf),
-      ...workoutSection(facts, dateOf, book.list('family')[0]?.unit ?? 'km'),
+      ...workoutSection(facts, dateOf, recordSet.list('family')[0]?.unit ?? 'km'),
       ...section({ title: 'Development Goals', most: 3 }, facts.goals, (goal) => goalRow(goal, dateOf)),
     ],
   };

@@ -34,7 +34,7 @@ export interface Summary {
 export interface Almanac {
   monthDay(day: Day): string;
   fullDate(day: Day): string;
-  dayOf(moment: number): Day;
+  toDay(moment: number): Day;
 }
 
 /** The first `most` items as a section, or none when there is nothing to say. */

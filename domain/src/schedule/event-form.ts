@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
-import type { Book } from '../records/book';
-import { clockTime, day } from '../records/fields';
-import type { Live } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import { timeField, dateField } from '../records/fields';
+import type { ActiveRecord } from '../records/registry';
 import { findOccurrence } from './occurrences';
 import { END_AFTER_START, eventDetails, type EventType, PICK_A_DAY } from './records';
 import { governing, lastDayOf, notesSeenAfter, type Slot } from './series';
@@ -17,12 +17,12 @@ export const TYPE_NAMES: Record<EventType, string> = {
 };
 
 const fields = eventDetails.extend({
-  date: day('Date'),
-  startTime: clockTime('Start time'),
-  endTime: clockTime('End time'),
+  date: dateField('Date'),
+  startTime: timeField('Start time'),
+  endTime: timeField('End time'),
   repeats: z.boolean(),
   weekdays: z.array(z.number()),
-  endDate: day('End date').nullish(),
+  endDate: dateField('End date').nullish(),
 });
 
 export type EventValues = z.infer<typeof fields>;
@@ -34,7 +34,7 @@ export interface OpenedEvent {
   isNew: boolean;
   initial: EventValues;
   /** Its own record, which a date of a series has only after "this one". */
-  seen?: Live<'event'>;
+  seen?: ActiveRecord<'event'>;
   slot?: Slot;
   notesSeen?: string[];
 }
@@ -84,12 +84,12 @@ export function newEvent(athleteId: string, id: string, date: Day): OpenedEvent 
   return { id, athleteId, isNew: true, initial };
 }
 
-export function openEvent(book: Book, athleteId: string, id: string): OpenedEvent | undefined {
-  const occurrence = findOccurrence(book, athleteId, id);
+export function openEvent(recordSet: RecordSet, athleteId: string, id: string): OpenedEvent | undefined {
+  const occurrence = findOccurrence(recordSet, athleteId, id);
   if (occurrence?.athleteId !== athleteId) return undefined;
   const { source, day: date, start, end, allDay } = occurrence;
   const slot = source.kind === 'series' ? { seriesId: source.seriesId, date: source.date } : undefined;
-  const segment = slot && governing(book, athleteId, slot);
+  const segment = slot && governing(recordSet, athleteId, slot);
   const initial = {
     ...newEvent(athleteId, id, date).initial,
     ...eventDetails.parse(occurrence),
@@ -97,11 +97,11 @@ export function openEvent(book: Book, athleteId: string, id: string): OpenedEven
     ...(segment && {
       repeats: true,
       weekdays: [...segment.weekdays].sort(),
-      endDate: lastDayOf(book, athleteId, slot.seriesId),
+      endDate: lastDayOf(recordSet, athleteId, slot.seriesId),
     }),
   };
   const notesSeen = segment && notesSeenAfter(segment);
-  return { id, athleteId, isNew: false, initial, seen: book.get('event', id), slot, notesSeen };
+  return { id, athleteId, isNew: false, initial, seen: recordSet.get('event', id), slot, notesSeen };
 }
 
 /** The end that keeps an event as long as it was when its start moves, within the day. */

@@ -1,8 +1,8 @@
 import type { ClubEvent } from '../calendars/calls';
 import { type Day, shiftDay } from '../days';
-import { cached, compareText, groupBy } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { memoize, compareText, groupBy } from '../lists';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import type { EventType, HomeAway } from './records';
 import { governing, hasEnded, repeats, type Segment, type Slot, slotId, slotNamed, slotOf } from './series';
 import { onThisWall, type WallTime } from './wall-time';
@@ -36,8 +36,8 @@ export interface Occurrence {
   source: Source;
 }
 
-type Details = Pick<Live<'feedEvent'>, 'id' | 'athleteId' | 'type' | 'title' | 'start' | 'end'> &
-  Pick<Live<'event'>, 'allDay' | 'location' | 'opponent' | 'homeAway' | 'notes' | 'reminderMinutes'>;
+type Details = Pick<ActiveRecord<'feedEvent'>, 'id' | 'athleteId' | 'type' | 'title' | 'start' | 'end'> &
+  Pick<ActiveRecord<'event'>, 'allDay' | 'location' | 'opponent' | 'homeAway' | 'notes' | 'reminderMinutes'>;
 
 function occurrenceOf(details: Details, source: Source, cancelled = false): Occurrence {
   const start = onThisWall(details.start);
@@ -61,9 +61,9 @@ function occurrenceOf(details: Details, source: Source, cancelled = false): Occu
   };
 }
 
-function typed(book: Book, event: Live<'event'>): Occurrence | undefined {
-  const slot = slotOf(book, event);
-  const segment = slot && governing(book, event.athleteId, slot);
+function typed(recordSet: RecordSet, event: ActiveRecord<'event'>): Occurrence | undefined {
+  const slot = slotOf(recordSet, event);
+  const segment = slot && governing(recordSet, event.athleteId, slot);
   if (!segment) return occurrenceOf(event, { kind: 'single' });
   return hasEnded(segment, slot.date) ? undefined : occurrenceOf(event, { kind: 'series', ...slot });
 }
@@ -74,12 +74,12 @@ function repeated([slot, segment]: [Slot, Segment]): Occurrence {
 }
 
 /** A club's event with what the family added to it, whether or not they hid it. */
-export function imported(book: Book, event: Live<'feedEvent'>): Occurrence {
-  const note = book.get('feedEventNote', event.id);
+export function imported(recordSet: RecordSet, event: ActiveRecord<'feedEvent'>): Occurrence {
+  const note = recordSet.get('feedEventNote', event.id);
   const added = {
     type: note?.type ?? event.type,
     notes: note?.notes,
-    reminderMinutes: note?.reminderMinutes ?? book.get('calendarFeed', event.feedId)?.reminderMinutes,
+    reminderMinutes: note?.reminderMinutes ?? recordSet.get('calendarFeed', event.feedId)?.reminderMinutes,
   };
   return occurrenceOf({ ...event, ...added }, { kind: 'feed', feedId: event.feedId }, event.cancelled);
 }
@@ -89,7 +89,7 @@ export function previewed(event: ClubEvent): Occurrence {
   return occurrenceOf({ ...event, id: '', athleteId: '' }, { kind: 'feed', feedId: '' }, event.cancelled);
 }
 
-const byMonth = cached((events: readonly { start: string }[]) => groupBy(events, ({ start }) => start.slice(0, 7)));
+const byMonth = memoize((events: readonly { start: string }[]) => groupBy(events, ({ start }) => start.slice(0, 7)));
 
 /** The index is by the date as written, which a change of this phone's zone cannot make stale. */
 function writtenBetween<Event extends { start: string }>(events: readonly Event[], from: Day, before: Day): Event[] {
@@ -104,34 +104,40 @@ export function earlierFirst(a: Occurrence, b: Occurrence): number {
 }
 
 /** What starts from one day to another, both included, in order. Cancelled events are among them; hidden ones are not. */
-export function occurrencesBetween(book: Book, athleteId: string, from: Day, to: Day, today: Day): Occurrence[] {
+export function occurrencesBetween(
+  recordSet: RecordSet,
+  athleteId: string,
+  from: Day,
+  to: Day,
+  today: Day,
+): Occurrence[] {
   // Two zones can be two dates apart.
   const near = [shiftDay(from, -2), shiftDay(to < LAST_DAY ? to : LAST_DAY, 3)] as const;
   return [
-    ...writtenBetween(book.list('event', athleteId), ...near).flatMap((event) => typed(book, event) ?? []),
-    ...Array.from(repeats(book, athleteId, from, to, today), repeated),
-    ...writtenBetween(book.list('feedEvent', athleteId), ...near)
-      .filter(({ id }) => !book.get('feedEventNote', id)?.hidden)
-      .map((event) => imported(book, event)),
+    ...writtenBetween(recordSet.list('event', athleteId), ...near).flatMap((event) => typed(recordSet, event) ?? []),
+    ...Array.from(repeats(recordSet, athleteId, from, to, today), repeated),
+    ...writtenBetween(recordSet.list('feedEvent', athleteId), ...near)
+      .filter(({ id }) => !recordSet.get('feedEventNote', id)?.hidden)
+      .map((event) => imported(recordSet, event)),
   ]
     .filter(({ day }) => day >= from && day <= to)
     .sort(earlierFirst);
 }
 
-export function hiddenOccurrences(book: Book, athleteId: string): Occurrence[] {
-  return book
+export function hiddenOccurrences(recordSet: RecordSet, athleteId: string): Occurrence[] {
+  return recordSet
     .list('feedEventNote', athleteId)
-    .flatMap(({ id, hidden }) => (hidden && book.get('feedEvent', id)) || [])
-    .map((event) => imported(book, event))
+    .flatMap(({ id, hidden }) => (hidden && recordSet.get('feedEvent', id)) || [])
+    .map((event) => imported(recordSet, event))
     .sort(earlierFirst);
 }
 
 /** What is on now, or else comes next. */
-export function nextOccurrence(book: Book, athleteId: string, now: WallTime): Occurrence | undefined {
+export function nextOccurrence(recordSet: RecordSet, athleteId: string, now: WallTime): Occurrence | undefined {
   const today = now.slice(0, 10);
   // Most athletes have something this week, and then the rest of the season need not be worked out.
   for (const to of [shiftDay(today, 7), LAST_DAY]) {
-    const coming = occurrencesBetween(book, athleteId, today, to, today).filter(
+    const coming = occurrencesBetween(recordSet, athleteId, today, to, today).filter(
       ({ cancelled, allDay, end }) => !cancelled && (allDay || end > now),
     );
     const [first] = coming;
@@ -140,13 +146,13 @@ export function nextOccurrence(book: Book, athleteId: string, now: WallTime): Oc
   return undefined;
 }
 
-export function findOccurrence(book: Book, athleteId: string, id: string): Occurrence | undefined {
-  const fromClub = book.get('feedEvent', id);
-  if (fromClub) return imported(book, fromClub);
-  const event = book.get('event', id);
-  if (event) return typed(book, event);
+export function findOccurrence(recordSet: RecordSet, athleteId: string, id: string): Occurrence | undefined {
+  const fromClub = recordSet.get('feedEvent', id);
+  if (fromClub) return imported(recordSet, fromClub);
+  const event = recordSet.get('event', id);
+  if (event) return typed(recordSet, event);
   const date = slotNamed(id)?.date;
   return date
-    ? Array.from(repeats(book, athleteId, date, date, date), repeated).find((one) => one.id === id)
+    ? Array.from(repeats(recordSet, athleteId, date, date, date), repeated).find((one) => one.id === id)
     : undefined;
 }

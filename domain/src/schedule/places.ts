@@ -1,5 +1,5 @@
-import { cached, compareText } from '../lists';
-import type { Book } from '../records/book';
+import { memoize, compareText } from '../lists';
+import type { RecordSet } from '../records/record-set';
 
 const SHOWN = 3;
 
@@ -8,7 +8,7 @@ interface Placed {
   updatedAt: string;
 }
 
-const lastUses = cached((records: readonly Placed[]) => {
+const lastUses = memoize((records: readonly Placed[]) => {
   const uses = new Map<string, string>();
   for (const { location, updatedAt } of records)
     if (location && updatedAt > (uses.get(location) ?? '')) uses.set(location, updatedAt);
@@ -16,7 +16,7 @@ const lastUses = cached((records: readonly Placed[]) => {
 });
 
 /** The locations that were last typed for an athlete, newest first. */
-export function recentPlaces(book: Book, athleteId: string): string[] {
-  const uses = [...lastUses(book.list('event', athleteId)), ...lastUses(book.list('eventSeries', athleteId))];
+export function recentPlaces(recordSet: RecordSet, athleteId: string): string[] {
+  const uses = [...lastUses(recordSet.list('event', athleteId)), ...lastUses(recordSet.list('eventSeries', athleteId))];
   return [...new Set(uses.sort(([, a], [, b]) => compareText(b, a)).map(([place]) => place))].slice(0, SHOWN);
 }

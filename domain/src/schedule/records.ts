@@ -1,14 +1,23 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { choice, clockTime, day, line, optionalLine, prose, recordId, whole } from '../records/fields';
+import {
+  enumField,
+  timeField,
+  dateField,
+  textField,
+  optionalTextField,
+  longTextField,
+  recordId,
+  integerField,
+} from '../records/fields';
 
 export const LOCATION_LIMIT = 200;
 
-export const eventType = choice('Type', ['practice', 'game', 'training', 'rest']);
-export const homeAway = choice('Home or away', ['home', 'away']);
+export const eventType = enumField('Type', ['practice', 'game', 'training', 'rest']);
+export const homeAway = enumField('Home or away', ['home', 'away']);
 export type EventType = z.infer<typeof eventType>;
 export type HomeAway = z.infer<typeof homeAway>;
-export const reminderMinutes = whole('Reminder', 0, 10_080).nullish();
+export const reminderMinutes = integerField('Reminder', 0, 10_080).nullish();
 
 /** Typed times are wall-clock (`2027-03-16T17:00`); one with a zone is an instant. */
 const eventTime = z.iso
@@ -18,12 +27,12 @@ const eventTime = z.iso
 /** What the form, an event and a series have in common. */
 export const eventDetails = z.object({
   type: eventType,
-  title: line('Title'),
-  location: optionalLine('Location', LOCATION_LIMIT),
-  notes: prose('Notes'),
+  title: textField('Title'),
+  location: optionalTextField('Location', LOCATION_LIMIT),
+  notes: longTextField('Notes'),
   reminderMinutes,
   allDay: z.boolean().nullish(),
-  opponent: optionalLine('Opponent'),
+  opponent: optionalTextField('Opponent'),
   homeAway: homeAway.nullish(),
 });
 
@@ -52,13 +61,13 @@ export const eventSeries = {
     .object({
       ...details,
       weekdays: z
-        .array(whole('Weekday', 0, 6))
+        .array(integerField('Weekday', 0, 6))
         .min(1, PICK_A_DAY)
         .max(7),
-      startDate: day('Date'),
-      endDate: day('End date').nullish(),
-      startTime: clockTime('Start time'),
-      endTime: clockTime('End time'),
+      startDate: dateField('Date'),
+      endDate: dateField('End date').nullish(),
+      startTime: timeField('Start time'),
+      endTime: timeField('End time'),
       /** A segment that ends its run from `startDate` on. */
       isEnding: z.boolean().nullish(),
       /** Hashes of the notes that were edited on the way to this segment's. */

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { sub } from 'date-fns/sub';
-import { dayOf } from '../days';
-import type { Book } from '../records/book';
+import { toDay } from '../days';
+import type { RecordSet } from '../records/record-set';
 import { LAST_DAY, type Occurrence, occurrencesBetween } from './occurrences';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
@@ -24,12 +24,12 @@ function dueAt({ allDay, day, start }: Occurrence, minutes: number): number {
 }
 
 /** The family's nearest reminders, soonest first. */
-export function comingReminders(book: Book, now: number): DueReminder[] {
-  const today = dayOf(now);
-  return book
+export function comingReminders(recordSet: RecordSet, now: number): DueReminder[] {
+  const today = toDay(now);
+  return recordSet
     .list('athlete')
     .flatMap(({ id, name: athleteName }) =>
-      occurrencesBetween(book, id, today, LAST_DAY, today).flatMap((occurrence) =>
+      occurrencesBetween(recordSet, id, today, LAST_DAY, today).flatMap((occurrence) =>
         occurrence.reminderMinutes
           ? { at: dueAt(occurrence, occurrence.reminderMinutes), athleteName, occurrence }
           : [],

@@ -1,16 +1,16 @@
 import hash from '@emotion/hash';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { parseISO } from 'date-fns/parseISO';
-import { type Day, dayOf, shiftDay } from '../days';
-import { cached, compareText, groupBy } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { type Day, toDay, shiftDay } from '../days';
+import { memoize, compareText, groupBy } from '../lists';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { fieldsStamp } from '../sync/parts';
 import { NOTES_SEEN_LIMIT } from './records';
 
 export const HORIZON_DAYS = 84;
 
-export type Segment = Live<'eventSeries'>;
+export type Segment = ActiveRecord<'eventSeries'>;
 
 /** One date of a repeating event. `seriesId` is its first series, whichever segment governs the date. */
 export interface Slot {
@@ -52,7 +52,7 @@ function runOf(segments: Segment[]): Run {
   return { segments, spans };
 }
 
-const byFirstSeries = cached(
+const byFirstSeries = memoize(
   (all: readonly Segment[]) =>
     new Map(
       Array.from(
@@ -62,18 +62,19 @@ const byFirstSeries = cached(
     ),
 );
 
-const runs = (book: Book, athleteId: string): Map<string, Run> => byFirstSeries(book.list('eventSeries', athleteId));
+const runs = (recordSet: RecordSet, athleteId: string): Map<string, Run> =>
+  byFirstSeries(recordSet.list('eventSeries', athleteId));
 
 /** Of the segments that have begun by a date, the highest stamp governs it. */
-export function governing(book: Book, athleteId: string, { seriesId, date }: Slot): Segment | undefined {
-  return runs(book, athleteId)
+export function governing(recordSet: RecordSet, athleteId: string, { seriesId, date }: Slot): Segment | undefined {
+  return runs(recordSet, athleteId)
     .get(seriesId)
     ?.segments.find(({ startDate }) => startDate <= date);
 }
 
 /** The day after which nothing repeats, whether an end date or "delete all future" set it. */
-export function lastDayOf(book: Book, athleteId: string, seriesId: string): Day | undefined {
-  return runs(book, athleteId).get(seriesId)?.spans[0]?.last;
+export function lastDayOf(recordSet: RecordSet, athleteId: string, seriesId: string): Day | undefined {
+  return runs(recordSet, athleteId).get(seriesId)?.spans[0]?.last;
 }
 
 /** The `notesSeen` of a segment that is made from this one. */
@@ -82,8 +83,8 @@ export function notesSeenAfter({ notes, notesSeen }: Segment): string[] {
 }
 
 /** Segments whose notes now show on no date, because this date's segment was written without sight of them. */
-export function withCoveredNotes(book: Book, athleteId: string, slot: Slot): Segment[] {
-  const { segments = [], spans = [] } = runs(book, athleteId).get(slot.seriesId) ?? {};
+export function withCoveredNotes(recordSet: RecordSet, athleteId: string, slot: Slot): Segment[] {
+  const { segments = [], spans = [] } = runs(recordSet, athleteId).get(slot.seriesId) ?? {};
   const [shown, ...beneath] = segments.filter(({ startDate }) => startDate <= slot.date);
   return beneath.filter(
     ({ notes }) =>
@@ -96,16 +97,22 @@ export function hasEnded({ isEnding, endDate }: Segment, date: Day): boolean {
 }
 
 /** The date that an event stands in for. One that was made to repeat later keeps its id, and stands in for the first. */
-export function slotOf(book: Book, { id, seriesId, start }: Live<'event'>): Slot | undefined {
+export function slotOf(recordSet: RecordSet, { id, seriesId, start }: ActiveRecord<'event'>): Slot | undefined {
   const named = slotNamed(id);
-  if (named && (named.seriesId === seriesId || book.get('eventSeries', named.seriesId))) return named;
-  const first = book.get('eventSeries', seriesId);
+  if (named && (named.seriesId === seriesId || recordSet.get('eventSeries', named.seriesId))) return named;
+  const first = recordSet.get('eventSeries', seriesId);
   return first && { seriesId: first.id, date: first.id === id ? first.startDate : start.slice(0, 10) };
 }
 
 /** The dates in a range that repeat, less those that "this one" has changed or deleted. */
-export function* repeats(book: Book, athleteId: string, from: Day, to: Day, today: Day): Generator<[Slot, Segment]> {
-  for (const [seriesId, { spans }] of runs(book, athleteId)) {
+export function* repeats(
+  recordSet: RecordSet,
+  athleteId: string,
+  from: Day,
+  to: Day,
+  today: Day,
+): Generator<[Slot, Segment]> {
+  for (const [seriesId, { spans }] of runs(recordSet, athleteId)) {
     for (const { segment, last = to } of spans) {
       const { startDate, weekdays } = segment;
       const start = startDate > from ? startDate : from;
@@ -115,8 +122,8 @@ export function* repeats(book: Book, athleteId: string, from: Day, to: Day, toda
       if (start > end) continue;
       for (const moment of eachDayOfInterval({ start: parseISO(start), end: parseISO(end) })) {
         if (!weekdays.includes(moment.getDay())) continue;
-        const slot = { seriesId, date: dayOf(moment) };
-        if (!book.stored('event', slotId(slot))) yield [slot, segment];
+        const slot = { seriesId, date: toDay(moment) };
+        if (!recordSet.stored('event', slotId(slot))) yield [slot, segment];
       }
     }
   }

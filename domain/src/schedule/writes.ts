@@ -1,6 +1,6 @@
 import { type Day, shiftDay } from '../days';
-import type { Book } from '../records/book';
-import type { Fields, Live } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import type { Fields, ActiveRecord } from '../records/registry';
 import { isSame } from '../sync/parts';
 import { type EventValues, hasSamePattern, type OpenedEvent, repeatsAtAll, weekdayOf } from './event-form';
 import { eventDetails } from './records';
@@ -14,7 +14,7 @@ export interface Write {
   id: string;
   changes?: Partial<Fields<'event'> | Fields<'eventSeries'>>;
   defaults?: Fields<'event'>;
-  seen?: Live<'event'>;
+  seen?: ActiveRecord<'event'>;
 }
 
 function detailsOf({ athleteId, slot }: OpenedEvent, values: EventValues): Omit<Fields<'event'>, 'start' | 'end'> {
@@ -63,16 +63,24 @@ function withMovedWeekday({ initial }: OpenedEvent, slot: Slot, values: EventVal
   return { ...values, weekdays: [...kept, weekdayOf(date)].sort() };
 }
 
-function splitWrites(book: Book, opened: OpenedEvent, slot: Slot, typed: EventValues, newId: () => string): Write[] {
+function splitWrites(
+  recordSet: RecordSet,
+  opened: OpenedEvent,
+  slot: Slot,
+  typed: EventValues,
+  newId: () => string,
+): Write[] {
   const { id, athleteId, initial } = opened;
   const values = withMovedWeekday(opened, slot, typed);
   const isMoved = values.date !== initial.date;
   const from = isMoved ? values.date : slot.date;
   // The new segment outranks every other, so it has to carry the run's end, or deleted weeks would come back.
-  const endDate = isSame(values.endDate, initial.endDate) ? lastDayOf(book, athleteId, slot.seriesId) : values.endDate;
+  const endDate = isSame(values.endDate, initial.endDate)
+    ? lastDayOf(recordSet, athleteId, slot.seriesId)
+    : values.endDate;
   const writes = from > slot.date ? [endingWrite(opened, newId(), slot.date)] : [];
   writes.push(segmentWrite(opened, newId(), { ...values, date: from, endDate }));
-  if (!book.get('event', id)) return writes;
+  if (!recordSet.get('event', id)) return writes;
 
   const staysOn = values.weekdays.includes(weekdayOf(slot.date)) || (!isMoved && hasSamePattern(values, initial));
   const own = { ...values, date: isMoved ? slot.date : values.date };
@@ -86,7 +94,7 @@ export function scopesFor(opened: OpenedEvent, slot: Slot, values: EventValues):
 }
 
 export function writesToSave(
-  book: Book,
+  recordSet: RecordSet,
   opened: OpenedEvent,
   values: EventValues,
   scope: Scope,
@@ -96,7 +104,7 @@ export function writesToSave(
   if (slot ? scope === 'thisOne' : !values.repeats) return [eventWrite(opened, values)];
   if (slot) {
     return values.repeats
-      ? splitWrites(book, opened, slot, values, newId)
+      ? splitWrites(recordSet, opened, slot, values, newId)
       : [eventWrite(opened, values), endingWrite(opened, newId(), shiftDay(slot.date, 1))];
   }
   const series = segmentWrite(opened, id, values);

@@ -1,11 +1,11 @@
-import { bookOf, record } from '@cleatbook/test/support/records';
+import { createRecordSet, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import { assessmentsFor, findingsOf } from './assessment';
 import { CATALOGUE } from './catalogue';
 import { categoryLevels } from './levels';
 import { SKILL_CATEGORIES } from './records';
 
-const levels = categoryLevels(bookOf(...CATALOGUE.map((skill) => record('skill', skill))), 'sam');
+const levels = categoryLevels(createRecordSet(...CATALOGUE.map((skill) => record('skill', skill))), 'sam');
 const starter = (age: number) => assessmentsFor(levels, age).starter;
 
 test('the starter has one skill of each category, and still eight without Heading', () => {

@@ -1,8 +1,8 @@
-import type { Live } from '../records/registry';
+import type { ActiveRecord } from '../records/registry';
 import type { CategoryLevel } from './levels';
 import type { SkillCategory } from './records';
 
-type Skill = Live<'skill'>;
+type Skill = ActiveRecord<'skill'>;
 
 /** US Soccer and the FA advise against heading up to this age. */
 export const NO_HEADING_AGE = 10;

@@ -1,15 +1,15 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
-import { type Day, dayOf } from '../days';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { type Day, toDay } from '../days';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { categoryLevels, mean, ratingHistory, starsOn } from './levels';
 import type { SkillCategory } from './records';
 
 const GAINS_SHOWN = 4;
 
 export interface SkillGrowth {
-  skill: Live<'skill'>;
+  skill: ActiveRecord<'skill'>;
   before: number;
   now: number;
 }
@@ -29,12 +29,12 @@ export interface Growth {
   gains: SkillGrowth[];
 }
 
-export function growthOver(book: Book, athleteId: string, today: Day, months: number): Growth {
-  const since = dayOf(subMonths(parseISO(today), months));
-  const pairs = categoryLevels(book, athleteId).map(({ category, skills }) => ({
+export function growthOver(recordSet: RecordSet, athleteId: string, today: Day, months: number): Growth {
+  const since = toDay(subMonths(parseISO(today), months));
+  const pairs = categoryLevels(recordSet, athleteId).map(({ category, skills }) => ({
     category,
     skills: skills.flatMap(({ skill, stars: now }): SkillGrowth[] => {
-      const before = starsOn(ratingHistory(book, athleteId, skill.id), since);
+      const before = starsOn(ratingHistory(recordSet, athleteId, skill.id), since);
       return before && now ? [{ skill, before, now }] : [];
     }),
   }));

@@ -1,4 +1,4 @@
-import { at, bookOf, deletionOf, record } from '@cleatbook/test/support/records';
+import { at, createRecordSet, deletionOf, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import { stampToBeat } from '../sync/edit';
 import { categoryLevels, formatAverage } from './levels';
@@ -7,7 +7,7 @@ const skills = ['close-control', 'turns', 'feints'].map((id, sortOrder) => recor
 const rating = (skillId: string, stars: number, ratedAt: string, second = 0) =>
   record('skillRating', { skillId, stars, ratedAt, updatedAt: at(second) });
 const dribbling = (...records: ReturnType<typeof record>[]) =>
-  categoryLevels(bookOf(...skills, ...records), 'sam').find(({ category }) => category === 'Dribbling')!;
+  categoryLevels(createRecordSet(...skills, ...records), 'sam').find(({ category }) => category === 'Dribbling')!;
 
 test('the level is the latest rating by date, then by stamp, and the trend is its step from the one before', () => {
   const level = dribbling(
@@ -33,12 +33,12 @@ test('a deleted skill takes its ratings out of the average', () => {
 });
 
 test('a new rating must be stamped above that skill’s other ratings of the day', () => {
-  const book = bookOf(
+  const recordSet = createRecordSet(
     ...skills,
     rating('turns', 3, '2027-02-01', 50),
     rating('turns', 3, '2027-01-01', 70),
     rating('feints', 3, '2027-02-01', 90),
   );
   const changes = { athleteId: 'sam', skillId: 'turns', ratedAt: '2027-02-01' };
-  expect(stampToBeat(book, { recordType: 'skillRating', id: 'new', changes, seen: undefined })).toBe(at(50));
+  expect(stampToBeat(recordSet, { recordType: 'skillRating', id: 'new', changes, seen: undefined })).toBe(at(50));
 });

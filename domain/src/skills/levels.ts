@@ -1,25 +1,25 @@
 import type { Day } from '../days';
-import { cached, compareText, groupBy } from '../lists';
-import type { Book } from '../records/book';
-import type { Live } from '../records/registry';
+import { memoize, compareText, groupBy } from '../lists';
+import type { RecordSet } from '../records/record-set';
+import type { ActiveRecord } from '../records/registry';
 import { fieldsStamp } from '../sync/parts';
 import { SKILL_CATEGORIES, type SkillCategory } from './records';
 
-type Rating = Live<'skillRating'>;
+type Rating = ActiveRecord<'skillRating'>;
 
 /** Mending a note does not make a rating the day's latest, so ties go by the stamp of its stars. */
 function newestFirst(a: Rating, b: Rating): number {
   return compareText(b.ratedAt, a.ratedAt) || compareText(fieldsStamp(b), fieldsStamp(a)) || compareText(b.id, a.id);
 }
 
-const groupByAthlete = cached((ratings: readonly Rating[]) => groupBy(ratings, (rating) => rating.athleteId));
-const sortNewestFirst = cached((ratings: readonly Rating[]) => [...ratings].sort(newestFirst));
+const groupByAthlete = memoize((ratings: readonly Rating[]) => groupBy(ratings, (rating) => rating.athleteId));
+const sortNewestFirst = memoize((ratings: readonly Rating[]) => [...ratings].sort(newestFirst));
 
 const UNRATED: readonly Rating[] = [];
 
 /** One skill's ratings, newest first. */
-export function ratingHistory(book: Book, athleteId: string, skillId: string): readonly Rating[] {
-  const skillRatings = book.listBy('skillRating', 'skillId', skillId);
+export function ratingHistory(recordSet: RecordSet, athleteId: string, skillId: string): readonly Rating[] {
+  const skillRatings = recordSet.listBy('skillRating', 'skillId', skillId);
   return sortNewestFirst(groupByAthlete(skillRatings).get(athleteId) ?? UNRATED);
 }
 
@@ -29,12 +29,12 @@ export function starsOn(history: readonly Rating[], day: Day): number | undefine
 }
 
 /** The rating that each rated day of a history ended with, oldest first. */
-export const closingRatings = cached((history: readonly Rating[]): readonly Rating[] =>
+export const closingRatings = memoize((history: readonly Rating[]): readonly Rating[] =>
   history.filter((rating, index) => rating.ratedAt !== history[index - 1]?.ratedAt).reverse(),
 );
 
 export interface SkillLevel {
-  skill: Live<'skill'>;
+  skill: ActiveRecord<'skill'>;
   stars: number | undefined;
   /** The latest rating less the one before it. */
   change: number;
@@ -47,7 +47,7 @@ export interface CategoryLevel {
   average: number | undefined;
 }
 
-const byCategory = cached((skills: readonly Live<'skill'>[]) =>
+const byCategory = memoize((skills: readonly ActiveRecord<'skill'>[]) =>
   groupBy(
     [...skills].sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.name, b.name)),
     (skill) => skill.category,
@@ -58,10 +58,10 @@ export function mean(stars: readonly number[]): number | undefined {
   return stars.length ? stars.reduce((sum, value) => sum + value) / stars.length : undefined;
 }
 
-export function categoryLevels(book: Book, athleteId: string): readonly CategoryLevel[] {
+export function categoryLevels(recordSet: RecordSet, athleteId: string): readonly CategoryLevel[] {
   return SKILL_CATEGORIES.map((category) => {
-    const skills = (byCategory(book.list('skill')).get(category) ?? []).map((skill) => {
-      const [latest, before] = ratingHistory(book, athleteId, skill.id);
+    const skills = (byCategory(recordSet.list('skill')).get(category) ?? []).map((skill) => {
+      const [latest, before] = ratingHistory(recordSet, athleteId, skill.id);
       return { skill, stars: latest?.stars, change: latest && before ? latest.stars - before.stars : 0 };
     });
     const stars = skills.flatMap((level) => level.stars ?? []);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { choice, day, line, NAME_LIMIT, prose, recordId, whole } from '../records/fields';
+import { enumField, dateField, textField, NAME_LIMIT, longTextField, recordId, integerField } from '../records/fields';
 
 export const SKILL_CATEGORIES = [
   'Ball Control',
@@ -16,10 +16,10 @@ export type SkillCategory = (typeof SKILL_CATEGORIES)[number];
 
 export const skill = {
   fields: z.object({
-    category: choice('Category', SKILL_CATEGORIES),
-    name: line('Name', NAME_LIMIT),
+    category: enumField('Category', SKILL_CATEGORIES),
+    name: textField('Name', NAME_LIMIT),
     isCustom: z.boolean().default(true),
-    sortOrder: whole('Sort order', 0, 1_000_000).default(1000),
+    sortOrder: integerField('Sort order', 0, 1_000_000).default(1000),
   }),
   serverFields: z.object({ familyId: recordId }),
 } as const satisfies RecordDefinition;
@@ -28,9 +28,9 @@ export const skillRating = {
   fields: z.object({
     athleteId: recordId,
     skillId: recordId,
-    stars: whole('A star rating', 1, 5),
-    notes: prose('Notes'),
-    ratedAt: day('Date'),
+    stars: integerField('A star rating', 1, 5),
+    notes: longTextField('Notes'),
+    ratedAt: dateField('Date'),
     authorMemberId: recordId.nullish(),
   }),
   parents: { athleteId: 'athlete', skillId: 'skill' },

@@ -1,12 +1,12 @@
 import { groupBy } from '../lists';
-import { definitionOf, parentsOf, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
+import { getDefinition, getParents, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
 import { merge } from './merge';
 import { assemble, fieldsStamp, isSame, mapProse, plainFields, proseOf, tombstone } from './parts';
 import { newerFirst, rewrite, UNWRITTEN } from './prose';
 import { newest } from './stamps';
 
 /** One family's rows, inside one write. */
-export interface Ledger {
+export interface RecordRepository {
   read(type: RecordType, ids: readonly string[]): Promise<SyncRecord[]>;
   /** Tombstones too. */
   readOwnedBy(type: RecordType, ownerIds: readonly string[]): Promise<SyncRecord[]>;
@@ -38,47 +38,55 @@ function withStamps(change: SyncRecord, held: SyncRecord | undefined): SyncRecor
 }
 
 /** Those of these records that a final delete, their own or an owner's, has taken. */
-async function erasedAmong(ledger: Ledger, type: RecordType, records: readonly SyncRecord[]): Promise<SyncRecord[]> {
-  const [owner] = parentsOf(type);
+async function erasedAmong(
+  repository: RecordRepository,
+  type: RecordType,
+  records: readonly SyncRecord[],
+): Promise<SyncRecord[]> {
+  const [owner] = getParents(type);
   const ownerIds = new Set(owner ? records.flatMap((record) => (record[owner.field] as string | undefined) ?? []) : []);
   const owners =
     owner && ownerIds.size > 0
-      ? await erasedAmong(ledger, owner.type, await ledger.read(owner.type, [...ownerIds]))
+      ? await erasedAmong(repository, owner.type, await repository.read(owner.type, [...ownerIds]))
       : [];
   const erased = new Set<unknown>(owners.map(({ id }) => id));
   return records.filter(
-    (record) => (record.deleted && definitionOf(type).deleteIsFinal) || (owner && erased.has(record[owner.field])),
+    (record) => (record.deleted && getDefinition(type).deleteIsFinal) || (owner && erased.has(record[owner.field])),
   );
 }
 
 async function eraseBeneath(
-  ledger: Ledger,
+  repository: RecordRepository,
   type: RecordType,
   owners: readonly SyncRecord[],
   updatedBy: string,
 ): Promise<void> {
   if (owners.length === 0) return;
-  for (const childType of RECORD_TYPES.filter((child) => parentsOf(child)[0]?.type === type)) {
-    const children = await ledger.readOwnedBy(
+  for (const childType of RECORD_TYPES.filter((child) => getParents(child)[0]?.type === type)) {
+    const children = await repository.readOwnedBy(
       childType,
       owners.map(({ id }) => id),
     );
-    await ledger.put(
+    await repository.put(
       children.filter((child) => !child.deleted).map((child) => ({ ...tombstone(child, child.updatedAt), updatedBy })),
     );
-    await eraseBeneath(ledger, childType, children, updatedBy);
+    await eraseBeneath(repository, childType, children, updatedBy);
   }
 }
 
 /** Merges checked records into a family's rows, parents first. Applying the same ones again writes nothing. */
-export async function applyChanges(ledger: Ledger, changes: readonly SyncRecord[], updatedBy: string): Promise<void> {
+export async function applyChanges(
+  repository: RecordRepository,
+  changes: readonly SyncRecord[],
+  updatedBy: string,
+): Promise<void> {
   const byType = groupBy(changes, (change) => change.recordType);
   for (const type of RECORD_TYPES) {
     const batch = byType.get(type);
     if (!batch) continue;
     const held = new Map(
       (
-        await ledger.read(
+        await repository.read(
           type,
           batch.map(({ id }) => id),
         )
@@ -90,7 +98,7 @@ export async function applyChanges(ledger: Ledger, changes: readonly SyncRecord[
       merged.set(change.id, merge(before, change.deleted ? change : withStamps(change, before)));
     }
 
-    const erased = await erasedAmong(ledger, type, [...merged.values()]);
+    const erased = await erasedAmong(repository, type, [...merged.values()]);
     for (const record of erased) {
       const before = held.get(record.id);
       merged.set(
@@ -101,7 +109,7 @@ export async function applyChanges(ledger: Ledger, changes: readonly SyncRecord[
     const changed = [...merged.values()].filter(
       (record) => !held.has(record.id) || !isSame(record, held.get(record.id)),
     );
-    await ledger.put(changed.map((record) => ({ ...record, updatedBy })));
-    await eraseBeneath(ledger, type, erased, updatedBy);
+    await repository.put(changed.map((record) => ({ ...record, updatedBy })));
+    await eraseBeneath(repository, type, erased, updatedBy);
   }
 }

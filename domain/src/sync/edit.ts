@@ -1,5 +1,5 @@
-import type { Book } from '../records/book';
-import { definitionOf, parentsOf, type RecordType, type SyncRecord } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import { getDefinition, getParents, type RecordType, type SyncRecord } from '../records/registry';
 import { assemble, fieldsStamp, isSame, mapProse, plainFields, proseOf, serverOwned, takeApart } from './parts';
 import { mergeProse, nameOf, rewrite, UNWRITTEN, type Version } from './prose';
 import { newest } from './stamps';
@@ -16,12 +16,12 @@ export interface Edit {
 }
 
 /** The newest stamp among the records that this edit must rank above. */
-export function stampToBeat(book: Book, { recordType, changes, defaults, seen }: Edit): string | undefined {
-  const { rankedWithin } = definitionOf(recordType);
-  const [owner] = parentsOf(recordType);
+export function stampToBeat(recordSet: RecordSet, { recordType, changes, defaults, seen }: Edit): string | undefined {
+  const { rankedWithin } = getDefinition(recordType);
+  const [owner] = getParents(recordType);
   if (!rankedWithin || !owner) return undefined;
   const values: Record<string, unknown> = { ...(seen ?? defaults), ...changes };
-  const siblings: readonly SyncRecord[] = book.list(recordType, values[owner.field] as string);
+  const siblings: readonly SyncRecord[] = recordSet.list(recordType, values[owner.field] as string);
   return newest(
     siblings
       .filter((other) => rankedWithin.every((field) => other[field] === values[field]))
@@ -32,7 +32,7 @@ export function stampToBeat(book: Book, { recordType, changes, defaults, seen }:
 /** Applies an edit to the stored copy, stamping only the parts that it changes. Throws if the result breaks a rule. */
 export function applyEdit(stored: SyncRecord | undefined, edit: Edit, stamp: string): SyncRecord {
   const { recordType, changes, defaults, seen } = edit;
-  const schema = definitionOf(recordType).fields;
+  const schema = getDefinition(recordType).fields;
   const current = stored?.deleted ? undefined : stored;
   const base = current ?? seen;
 

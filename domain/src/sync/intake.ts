@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { firstProblem, recordId } from '../records/fields';
-import { definitionOf, parentsOf, type SyncRecord } from '../records/registry';
+import { getDefinition, getParents, type SyncRecord } from '../records/registry';
 import { tombstone } from './parts';
-import { type Author, refusalFor } from './permission';
+import { type Author, getPermissionError } from './permission';
 import { envelope, type Rejection } from './protocol';
 
 const label = z
@@ -12,13 +12,13 @@ const label = z
 function readRecord(pushed: unknown, author: Author): SyncRecord | string {
   const head = envelope.safeParse(pushed);
   if (!head.success) return firstProblem(head.error);
-  const definition = definitionOf(head.data.recordType);
+  const definition = getDefinition(head.data.recordType);
   if (!definition) return 'The server does not know this kind of record.';
-  const refusal = refusalFor(author, head.data);
+  const refusal = getPermissionError(author, head.data);
   if (refusal) return refusal;
 
   if (head.data.deleted) {
-    const [owner] = parentsOf(head.data.recordType);
+    const [owner] = getParents(head.data.recordType);
     const link = owner && { [owner.field]: recordId.safeParse((pushed as SyncRecord)[owner.field]).data };
     return tombstone({ ...head.data, ...link }, head.data.updatedAt);
   }
@@ -30,7 +30,7 @@ function readRecord(pushed: unknown, author: Author): SyncRecord | string {
 }
 
 /** Checks each pushed record alone, so that a bad one holds up no other. */
-export function screenPush(
+export function validatePush(
   batch: readonly unknown[],
   author: Author,
 ): { accepted: SyncRecord[]; rejected: Rejection[] } {

@@ -1,5 +1,5 @@
 import { compareText } from '../lists';
-import { definitionOf, type SyncRecord } from '../records/registry';
+import { getDefinition, type SyncRecord } from '../records/registry';
 import {
   assemble,
   canonical,
@@ -21,7 +21,7 @@ import { newest } from './stamps';
 export function merge(held: SyncRecord | undefined, change: SyncRecord): SyncRecord {
   const type = change.recordType;
   const beats = (grave: SyncRecord, other: SyncRecord): boolean =>
-    definitionOf(type)?.deleteIsFinal || grave.updatedAt >= other.updatedAt;
+    getDefinition(type)?.deleteIsFinal || grave.updatedAt >= other.updatedAt;
 
   if (held?.deleted && beats(held, change)) return held;
   if (change.deleted) {

@@ -1,4 +1,4 @@
-import { definitionOf, parentsOf, type RecordRef, type SyncRecord } from '../records/registry';
+import { getDefinition, getParents, type RecordRef, type SyncRecord } from '../records/registry';
 import { type Prose, UNWRITTEN } from './prose';
 import { newest, type Stamps } from './stamps';
 
@@ -14,11 +14,11 @@ export interface Parts {
 const ENVELOPE = ['recordType', 'id', 'updatedAt', 'deleted', 'stamps'];
 
 function proseFields(type: string): readonly string[] {
-  return definitionOf(type)?.prose ?? [];
+  return getDefinition(type)?.prose ?? [];
 }
 
 function isServerOwned(type: string, field: string): boolean {
-  return field === 'updatedBy' || field in (definitionOf(type)?.serverFields?.shape ?? {});
+  return field === 'updatedBy' || field in (getDefinition(type)?.serverFields?.shape ?? {});
 }
 
 function pick(values: Values, wanted: (field: string) => boolean): Values {
@@ -85,7 +85,7 @@ export function assemble({ recordType, id }: RecordRef, { fields, fieldsAt, pros
 
 /** It keeps no content, only its owner's id, by which an athlete's deletion finds what lies beneath it. */
 export function tombstone(record: RecordRef & Values, updatedAt: string): SyncRecord {
-  const [owner] = parentsOf(record.recordType);
+  const [owner] = getParents(record.recordType);
   return {
     recordType: record.recordType,
     id: record.id,

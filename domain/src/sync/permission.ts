@@ -1,5 +1,5 @@
 import type { Role } from '../family/records';
-import { definitionOf, type RecordRef } from '../records/registry';
+import { getDefinition, type RecordRef } from '../records/registry';
 
 export interface Author {
   familyId: string;
@@ -8,8 +8,8 @@ export interface Author {
 }
 
 /** Why a member may not write this record, or nothing if they may. */
-export function refusalFor(author: Author, record: RecordRef & { deleted: boolean }): string | undefined {
-  const { writer, remover } = definitionOf(record.recordType) ?? {};
+export function getPermissionError(author: Author, record: RecordRef & { deleted: boolean }): string | undefined {
+  const { writer, remover } = getDefinition(record.recordType) ?? {};
   const allowed = (record.deleted && remover) || writer;
   const verb = record.deleted ? 'delete' : 'change';
   if (record.recordType === 'family' && record.id !== author.familyId) return 'That is not your family.';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, prose } from '../records/fields';
+import { instant, longTextField } from '../records/fields';
 
 export const REPLACED_LIMIT = 200;
 export const OTHERS_LIMIT = 50;
@@ -14,7 +14,7 @@ const proseStamp = z.object({
     .optional(),
   /** Texts written without sight of it: "Another version". */
   others: z
-    .array(z.object({ at: instant, text: prose('Another version') }))
+    .array(z.object({ at: instant, text: longTextField('Another version') }))
     .max(OTHERS_LIMIT)
     .optional(),
 });

@@ -1,11 +1,11 @@
-import { bookOf, record } from '@cleatbook/test/support/records';
+import { createRecordSet, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
 import { familyAgenda } from './agenda';
 
 const event = (id: string, day: string, from: string, to: string, fields: object = {}) =>
   record('event', { id, title: id, start: `2027-${day}T${from}`, end: `2027-${day}T${to}`, ...fields });
-const agenda = (...records: SyncRecord[]) => familyAgenda(bookOf(...records), '2027-03-10T12:00');
+const agenda = (...records: SyncRecord[]) => familyAgenda(createRecordSet(...records), '2027-03-10T12:00');
 
 test('an empty day gives way to the next one that has an event, however far off', () => {
   expect(agenda().items).toEqual([]);

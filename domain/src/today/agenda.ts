@@ -1,6 +1,6 @@
 import { roster, shortName } from '../athletes/roster';
 import { type Day, shiftDay } from '../days';
-import type { Book } from '../records/book';
+import type { RecordSet } from '../records/record-set';
 import { earlierFirst, LAST_DAY, type Occurrence, occurrencesBetween } from '../schedule/occurrences';
 import type { WallTime } from '../schedule/wall-time';
 import { type Log, logsFor, type LogType, logTypeFor } from './logging';
@@ -35,11 +35,11 @@ export function isOn({ day: firstDay, end, allDay }: Occurrence, day: Day): bool
   return firstDay === day || (firstDay < day && end > (allDay ? day : `${day}T00:00`));
 }
 
-export function familyAgenda(book: Book, now: WallTime): Agenda {
+export function familyAgenda(recordSet: RecordSet, now: WallTime): Agenda {
   const today = now.slice(0, 10);
   const between = (from: Day, to: Day): Occurrence[] =>
-    roster(book)
-      .flatMap(({ id }) => occurrencesBetween(book, id, from, to, today))
+    roster(recordSet)
+      .flatMap(({ id }) => occurrencesBetween(recordSet, id, from, to, today))
       .sort(earlierFirst);
   const recent = between(shiftDay(today, -REVIEW_OFFER_DAYS), today);
   const todays = recent.filter((event) => isOn(event, today));
@@ -47,8 +47,8 @@ export function familyAgenda(book: Book, now: WallTime): Agenda {
   const next = todays.length > 0 ? undefined : (between(today, shiftDay(today, 7))[0] ?? between(today, LAST_DAY)[0]);
   const shown = next ? between(next.day, next.day) : todays;
 
-  const logs = logsFor(book, recent);
-  const nameOf = ({ athleteId }: Occurrence): string => shortName(book, athleteId);
+  const logs = logsFor(recordSet, recent);
+  const nameOf = ({ athleteId }: Occurrence): string => shortName(recordSet, athleteId);
   const itemFor = (event: Occurrence): AgendaItem => {
     const log = logs.get(event.id);
     const overlaps = shown

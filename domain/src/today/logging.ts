@@ -3,19 +3,19 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Day } from '../days';
 import { DURATION_LIMIT } from '../fitness/records';
 import { compareText } from '../lists';
-import type { Book } from '../records/book';
-import type { Fields, Live } from '../records/registry';
+import type { RecordSet } from '../records/record-set';
+import type { Fields, ActiveRecord } from '../records/registry';
 import type { Occurrence } from '../schedule/occurrences';
 
 /** The record types that say what became of an event. One made from an event takes its id, on every phone. */
 export type LogType = 'workout' | 'gameReview';
-export type Log = Live<'workout'> | Live<'gameReview'>;
+export type Log = ActiveRecord<'workout'> | ActiveRecord<'gameReview'>;
 
 const USUAL_MINUTES = 60;
 
 /** Ordered by id, so that editing a log does not change which event it is matched to. */
-export function logsOn(book: Book, athleteId: string, day: Day): Log[] {
-  const familyLogs = [...book.listBy('workout', 'date', day), ...book.listBy('gameReview', 'date', day)];
+export function logsOn(recordSet: RecordSet, athleteId: string, day: Day): Log[] {
+  const familyLogs = [...recordSet.listBy('workout', 'date', day), ...recordSet.listBy('gameReview', 'date', day)];
   return familyLogs.filter((log) => log.athleteId === athleteId).sort((a, b) => compareText(a.id, b.id));
 }
 
@@ -33,19 +33,23 @@ function isNamedAfter(log: Log, { title, opponent }: Occurrence): boolean {
  * The workout or review of each event that has one, by the event's id. One that was typed from scratch stands for an
  * event of its day too: first by name, and then any review for any game.
  */
-export function logsFor(book: Book, events: readonly Occurrence[]): Map<string, Log> {
+export function logsFor(recordSet: RecordSet, events: readonly Occurrence[]): Map<string, Log> {
   const found = new Map<string, Log>();
   const claim = (find: (event: Occurrence, type: LogType, free: Log[]) => Log | undefined): void => {
     for (const event of events) {
       const type = logTypeFor(event);
       if (!type || found.has(event.id)) continue;
       const taken = new Set(found.values());
-      const free = logsOn(book, event.athleteId, event.day).filter((log) => log.recordType === type && !taken.has(log));
+      const free = logsOn(recordSet, event.athleteId, event.day).filter(
+        (log) => log.recordType === type && !taken.has(log),
+      );
       const log = find(event, type, free);
       if (log) found.set(event.id, log);
     }
   };
-  claim(({ id }, type, free) => (book.get(type, id) as Log | undefined) ?? free.find(({ eventId }) => eventId === id));
+  claim(
+    ({ id }, type, free) => (recordSet.get(type, id) as Log | undefined) ?? free.find(({ eventId }) => eventId === id),
+  );
   claim((event, _, free) => free.find((log) => isNamedAfter(log, event)));
   claim((_, type, free) => (type === 'gameReview' ? free[0] : undefined));
   return found;

@@ -1,4 +1,4 @@
-import { bookOf, record, VALID_FIELDS } from '@cleatbook/test/support/records';
+import { createRecordSet, record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import { clipLength } from './clips';
 import { videoForm } from './form';
@@ -7,7 +7,7 @@ import { video } from './records';
 import { readTags, suggestTags } from './tags';
 
 const videos = newestVideos(
-  bookOf(
+  createRecordSet(
     record('video', { id: 'drill', date: '2027-01-05', tags: ['left foot'], notes: 'With Zoë’s help' }),
     record('video', { id: 'goal', date: '2027-02-01', tags: ['1v1', 'left foot'], highlight: true }),
     record('video', { id: 'save', date: '2026-12-01', highlight: true }),
@@ -40,7 +40,7 @@ test.each([
 
 test('the games on offer are those round the date, and the linked one', () => {
   const days = [1, 2, 3, 4, 5, 6, 7, 8, 9];
-  const games = bookOf(...days.map((day) => record('gameReview', { id: `${day}`, date: `2027-03-0${day}` })));
+  const games = createRecordSet(...days.map((day) => record('gameReview', { id: `${day}`, date: `2027-03-0${day}` })));
   expect(
     gamesAround(games.list('gameReview'), '2027-03-07', '1')
       .map(({ id }) => id)

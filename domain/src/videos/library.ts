@@ -1,21 +1,21 @@
 import type { Day } from '../days';
-import { cached, compareText, groupBy } from '../lists';
-import type { Live } from '../records/registry';
+import { memoize, compareText, groupBy } from '../lists';
+import type { ActiveRecord } from '../records/registry';
 
-export type Video = Live<'video'>;
-type Game = Live<'gameReview'>;
+export type Video = ActiveRecord<'video'>;
+type Game = ActiveRecord<'gameReview'>;
 
 function byNewest(a: Video | Game, b: Video | Game): number {
   return compareText(b.date, a.date);
 }
 
 /** A day's videos go by title, so that an edit of anything else moves no tile. */
-export const newestVideos = cached((videos: readonly Video[]): readonly Video[] =>
+export const newestVideos = memoize((videos: readonly Video[]): readonly Video[] =>
   [...videos].sort((a, b) => byNewest(a, b) || compareText(a.title, b.title) || compareText(a.id, b.id)),
 );
 
 /** The most used first. */
-export const tagsIn = cached((videos: readonly Video[]): readonly string[] => {
+export const tagsIn = memoize((videos: readonly Video[]): readonly string[] => {
   const uses = groupBy(
     videos.flatMap(({ tags }) => tags),
     (tag) => tag,
@@ -37,7 +37,7 @@ const folded = (text: string): string =>
     .normalize('NFD')
     .replace(/[\u0300-\u036F'’]/g, '')
     .toLowerCase();
-const wordsOf = cached(({ title, tags, notes }: Video) => folded([title, ...tags, notes].join(' ')));
+const wordsOf = memoize(({ title, tags, notes }: Video) => folded([title, ...tags, notes].join(' ')));
 
 export function filterVideos(videos: readonly Video[], { highlightsOnly, tags, search }: VideoFilter): Video[] {
   const wanted = folded(search)
@@ -51,7 +51,7 @@ export function filterVideos(videos: readonly Video[], { highlightsOnly, tags, s
   );
 }
 
-const newestGames = cached((games: readonly Game[]) => [...games].sort(byNewest));
+const newestGames = memoize((games: readonly Game[]) => [...games].sort(byNewest));
 
 /** The games that a video of this day may show: the one after it, the last four up to it, and the one it has. */
 export function gamesAround(games: readonly Game[], day: Day, linkedId: string | null | undefined): Game[] {

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { choice, day, flag, line, prose, recordId, whole } from '../records/fields';
+import {
+  enumField,
+  dateField,
+  booleanField,
+  textField,
+  longTextField,
+  recordId,
+  integerField,
+} from '../records/fields';
 import { readLink } from './links';
 import { tidyTags } from './tags';
 
@@ -15,20 +23,20 @@ export const video = {
   fields: z
     .object({
       athleteId: recordId,
-      kind: choice('Kind', ['training', 'game']),
-      source: choice('Source', ['link', 'upload']),
+      kind: enumField('Kind', ['training', 'game']),
+      source: enumField('Source', ['link', 'upload']),
       url: link.nullish(),
-      title: line('Title'),
-      date: day('Date'),
+      title: textField('Title'),
+      date: dateField('Date'),
       tags: z
-        .array(line('A tag', 30), 'Tags must be a list.')
+        .array(textField('A tag', 30), 'Tags must be a list.')
         .overwrite(tidyTags)
         .max(TAG_LIMIT, `A video can have up to ${TAG_LIMIT} tags.`)
         .default([]),
-      notes: prose('Notes'),
-      highlight: flag('Highlight'),
+      notes: longTextField('Notes'),
+      highlight: booleanField('Highlight'),
       gameId: recordId.nullish(),
-      durationSec: whole('Length', 0, 1_000_000).nullish(),
+      durationSec: integerField('Length', 0, 1_000_000).nullish(),
       /** No phone is expected to send the clip, as when the video came from an export. */
       clipMissing: z.boolean().nullish(),
     })

@@ -1,1 +1,1 @@
-export { Gone as default } from '../ui/Gone';
+export { NotFoundScreen as default } from '@/components/page/not-found-screen';

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { CoreServices } from '../state/phone';
+import type { CoreServices } from '@/store/session-manager';
 import type { MomentPickerProps } from './moment-picker';
 import type { Reminders } from './reminders';
 import type { Lock } from './lock';

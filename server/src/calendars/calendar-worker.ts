@@ -1,4 +1,4 @@
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { workInThread } from '../threads';
 import type { CalendarProblem } from './problems';
 import { type Range, readCalendar, type Reading } from './reader';
@@ -11,6 +11,6 @@ workInThread((request: ReadRequest): ReadReply => {
   try {
     return readCalendar(...request);
   } catch (error) {
-    return error instanceof Refusal ? (error.code as CalendarProblem) : 'damagedCalendar';
+    return error instanceof HttpError ? (error.code as CalendarProblem) : 'damagedCalendar';
   }
 });

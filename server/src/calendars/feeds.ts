@@ -2,8 +2,8 @@ import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
 import { shiftDay } from '@cleatbook/domain/days';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { Refusal } from '../http/refusal';
-import { readBook } from '../sync/read';
+import { HttpError } from '../http/refusal';
+import { readRecordSet } from '../sync/read';
 import { createThread, OverLimit } from '../threads';
 import { wallIn } from '../zones';
 import type { ReadReply, ReadRequest } from './calendar-worker';
@@ -33,7 +33,7 @@ export interface Feeds {
   refresh(familyId: string, feedId: string): Promise<CalendarOutcome>;
 }
 
-const noSuchCalendar = (): Refusal => new Refusal(404, 'notFound', 'That calendar has been removed.');
+const noSuchCalendar = (): HttpError => new HttpError(404, 'notFound', 'That calendar has been removed.');
 
 export function createFeeds(context: Context): Feeds {
   const { db, pool } = context;
@@ -42,7 +42,7 @@ export function createFeeds(context: Context): Feeds {
   const pausedUntil = new Map<string, number>();
 
   const read: Feeds['read'] = async (familyId, { url, text = '' }, range = {}) => {
-    const family = (await readBook(pool, familyId, ['family'])).get('family', familyId);
+    const family = (await readRecordSet(pool, familyId, ['family'])).get('family', familyId);
     const timeZone = family?.timeZone ?? 'UTC';
     const calendar = url ? await fetchFeed(url) : text;
     const now = context.now();
@@ -50,7 +50,7 @@ export function createFeeds(context: Context): Feeds {
     const { from = shiftDay(today, -DAYS_BACK), to = shiftDay(today, DAYS_AHEAD) } = range;
     const request = (): ReadRequest => {
       if (now < (pausedUntil.get(familyId) ?? 0))
-        throw new Refusal(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
+        throw new HttpError(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
       return [calendar, { from, to, timeZone }];
     };
     const reply = await readInThread(request, context.feedPolicy?.readLimitMs ?? READ_LIMIT_MS).catch(
@@ -78,7 +78,7 @@ export function createFeeds(context: Context): Feeds {
     const reading =
       link &&
       (await readToStore(familyId, link).catch(async (error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
+        if (!(error instanceof HttpError)) throw error;
         const lastError = error.message;
         await context.write(familyId, (write) => write.setServerFields('calendarFeed', feedId, { lastError }));
         throw error;

@@ -1,5 +1,5 @@
 import { CALENDAR_TOO_LARGE, EMPTY_CALENDAR } from '@cleatbook/domain/calendars/calls';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 
 export const OCCURRENCE_LIMIT = 10_000;
 export const FEED_LIMIT = 10;
@@ -27,6 +27,6 @@ const MESSAGES = {
 export type CalendarProblem = keyof typeof MESSAGES;
 
 /** The wording is fixed, so that neither a link nor anything that a site answered can get into it. */
-export function calendarRefusal(problem: CalendarProblem): Refusal {
-  return new Refusal(422, problem, MESSAGES[problem]);
+export function calendarRefusal(problem: CalendarProblem): HttpError {
+  return new HttpError(422, problem, MESSAGES[problem]);
 }

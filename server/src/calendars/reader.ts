@@ -3,12 +3,12 @@ import { type ClubEvent, clubEvent } from '@cleatbook/domain/calendars/calls';
 import { type KeyedEvent, startAndTitle } from '@cleatbook/domain/calendars/matching';
 import { meaningOf } from '@cleatbook/domain/calendars/wording';
 import type { Day } from '@cleatbook/domain/days';
-import { cached, compareText, groupBy } from '@cleatbook/domain/lists';
-import { PROSE_LIMIT, TITLE_LIMIT } from '@cleatbook/domain/records/fields';
+import { memoize, compareText, groupBy } from '@cleatbook/domain/lists';
+import { LONG_TEXT_LIMIT, TITLE_LIMIT } from '@cleatbook/domain/records/fields';
 import { LOCATION_LIMIT } from '@cleatbook/domain/schedule/records';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import ICAL from 'ical.js';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { wallIn } from '../zones';
 import { calendarRefusal, OCCURRENCE_LIMIT } from './problems';
 import { type Entry, type Instance, instancesOf, readEntry } from './recurrence';
@@ -67,7 +67,7 @@ const words = clubEvent.omit({ start: true, end: true, allDay: true });
 function wordsOf({ component }: Entry, team: string | undefined): Omit<ClubEvent, 'start' | 'end' | 'allDay'> {
   const title = textOf(component, 'summary', TITLE_LIMIT)?.replace(/\s+/g, ' ') ?? 'Event';
   const location = textOf(component, 'location', LOCATION_LIMIT);
-  const meaning = meaningOf({ title, location, team, description: textOf(component, 'description', PROSE_LIMIT) });
+  const meaning = meaningOf({ title, location, team, description: textOf(component, 'description', LONG_TEXT_LIMIT) });
   return words.parse({
     ...meaning,
     title,
@@ -101,12 +101,12 @@ export function readCalendar(text: string, { from, to, timeZone }: Range): Readi
   const all = (kind: string): ICAL.Component[] => calendars.flatMap((calendar) => calendar.getAllSubcomponents(kind));
   const name = textOf(calendars[0], 'x-wr-calname', TITLE_LIMIT)?.replace(/\\(?=[,;])/g, '');
   const zones = zonesOf(all('vtimezone'));
-  const describe = cached((entry: Entry) => wordsOf(entry, name));
+  const describe = memoize((entry: Entry) => wordsOf(entry, name));
   const [first, last] = [Date.parse(from), Date.parse(to) + DAY - 1];
 
   const found = new Map<string, { wall: number; event: KeyedEvent }>();
   const unreadable: string[] = [];
-  for (const [uid, components] of groupBy(all('vevent'), (event) => textOf(event, 'uid', PROSE_LIMIT) ?? event)) {
+  for (const [uid, components] of groupBy(all('vevent'), (event) => textOf(event, 'uid', LONG_TEXT_LIMIT) ?? event)) {
     const key = typeof uid === 'string' ? digest(uid) : undefined;
     try {
       const entries = components.map((component) => readEntry(component, zones));
@@ -119,7 +119,7 @@ export function readCalendar(text: string, { from, to, timeZone }: Range): Readi
         if (found.size > OCCURRENCE_LIMIT) throw calendarRefusal('tooManyEvents');
       }
     } catch (error) {
-      if (error instanceof Refusal) throw error;
+      if (error instanceof HttpError) throw error;
       unreadable.push(`${key}`);
     }
   }

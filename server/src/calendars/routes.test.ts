@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { Book } from '@cleatbook/domain/records/book';
+import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { LAST_DAY, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { MOCK_FEEDS_ONLY, type MockFeed, serveFeed, vcalendar, vevent } from '../../../test/support/calendars';
@@ -34,7 +34,7 @@ async function newFamily() {
     ...family,
     add: (source: object) => family.call('POST', '/calendars', { athleteId: 'sam', name: 'Comets', ...source }),
     schedule: async () =>
-      occurrencesBetween(Book.empty.with(await family.pullAll()), 'sam', '2020-01-01', LAST_DAY, '2027-03-10'),
+      occurrencesBetween(RecordSet.empty.with(await family.pullAll()), 'sam', '2020-01-01', LAST_DAY, '2027-03-10'),
   };
 }
 

@@ -6,12 +6,12 @@ import {
   linkRequest,
   newCalendar,
 } from '@cleatbook/domain/calendars/calls';
-import { day, recordId } from '@cleatbook/domain/records/fields';
+import { dateField, recordId } from '@cleatbook/domain/records/fields';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context, Subject } from '../context';
 import { createLimit } from '../http/limit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { createFeeds } from './feeds';
 import type { Reading } from './reader';
 import { addCalendar, forgetCalendars } from './storing';
@@ -21,7 +21,7 @@ import { feedLinks } from './tables';
 const LANES = 4;
 
 const range = z
-  .object({ from: day('From').optional(), to: day('To').optional() })
+  .object({ from: dateField('From').optional(), to: dateField('To').optional() })
   .refine(({ from, to }) => !from || !to || from <= to, 'From must not be after To.');
 
 function previewOf({ name, events, unreadable }: Reading): CalendarPreview {
@@ -128,7 +128,7 @@ export function calendarSubject(context: Context): Subject {
           .orderBy(feedLinks.feedId);
         for (const { feedId } of links) {
           await feeds.refresh(familyId, feedId).catch((error: unknown) => {
-            if (!(error instanceof Refusal)) throw error;
+            if (!(error instanceof HttpError)) throw error;
           });
         }
       },

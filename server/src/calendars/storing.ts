@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
 import { type KeyedEvent, Pairing, startAndTitle } from '@cleatbook/domain/calendars/matching';
 import { compareText } from '@cleatbook/domain/lists';
-import type { Fields, Live, RecordType } from '@cleatbook/domain/records/registry';
+import type { Fields, ActiveRecord, RecordType } from '@cleatbook/domain/records/registry';
 import { isSame, plainFields, tombstone } from '@cleatbook/domain/sync/parts';
 import { nextStamp } from '@cleatbook/domain/sync/stamps';
 import { and, eq, inArray } from 'drizzle-orm';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { BY_SERVER, type FamilyWrite } from '../sync/write';
 import { wallIn } from '../zones';
 import { calendarRefusal, FEED_LIMIT } from './problems';
@@ -20,10 +20,14 @@ export interface DatedReading extends Reading {
   timeZone: string;
 }
 
-type Stored = Live<'feedEvent'>;
+type Stored = ActiveRecord<'feedEvent'>;
 
-async function ownedBy<Type extends RecordType>(write: FamilyWrite, type: Type, id: string): Promise<Live<Type>[]> {
-  return (await write.readOwnedBy(type, [id])).filter(({ deleted }) => !deleted) as unknown as Live<Type>[];
+async function ownedBy<Type extends RecordType>(
+  write: FamilyWrite,
+  type: Type,
+  id: string,
+): Promise<ActiveRecord<Type>[]> {
+  return (await write.readOwnedBy(type, [id])).filter(({ deleted }) => !deleted) as unknown as ActiveRecord<Type>[];
 }
 
 function pastIn({ now, timeZone }: DatedReading): (event: KeyedEvent) => boolean {
@@ -50,7 +54,7 @@ async function noteNewKeys(write: FamilyWrite, pairs: Map<KeyedEvent, Stored>): 
 /** Brings a calendar's events into line with a reading, writing only those that differ. */
 export async function storeReading(
   write: FamilyWrite,
-  { id: feedId, athleteId }: Pick<Live<'calendarFeed'>, 'id' | 'athleteId'>,
+  { id: feedId, athleteId }: Pick<ActiveRecord<'calendarFeed'>, 'id' | 'athleteId'>,
   reading: DatedReading,
 ): Promise<CalendarOutcome> {
   const isPast = pastIn(reading);
@@ -108,7 +112,7 @@ export async function addCalendar(
   const { familyId, db } = write;
   const { athleteId } = fields;
   if (!(await write.get('athlete', athleteId)))
-    throw new Refusal(404, 'notFound', 'This athlete has not reached the server yet. Sync, then try again.');
+    throw new HttpError(404, 'notFound', 'This athlete has not reached the server yet. Sync, then try again.');
   const feeds = await ownedBy(write, 'calendarFeed', athleteId);
   const events = await ownedBy(write, 'feedEvent', athleteId);
   const links = await db.select().from(feedLinks).where(eq(feedLinks.familyId, familyId));

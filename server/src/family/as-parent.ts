@@ -1,7 +1,7 @@
 import type { Author } from '@cleatbook/domain/sync/permission';
 import type { Context } from '../context';
 import { farewell } from '../http/caller';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import type { FamilyWrite } from '../sync/write';
 
 /** Checks the role again under the family's lock: two parents may be removing or demoting each other at once. */
@@ -13,7 +13,7 @@ export function asParent<Result>(
   return context.write(familyId, async (write) => {
     const self = await write.get('member', memberId);
     if (!self) throw farewell('removed');
-    if (self.role !== 'parent') throw new Refusal(403, 'parentOnly', 'Only a parent can do this.');
+    if (self.role !== 'parent') throw new HttpError(403, 'parentOnly', 'Only a parent can do this.');
     return work(write);
   });
 }

@@ -11,7 +11,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { databaseOn, inTransaction } from '../db/database';
 import { spaces } from '../db/tables';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { type FamilyWrite, writeLocked } from '../sync/write';
 import { issueInvite } from './invites';
 import { admit } from './members';
@@ -41,7 +41,7 @@ export async function createFamily(context: Context, { displayName, ...family }:
 }
 
 export async function joinFamily(context: Context, { code, displayName }: JoinRequest): Promise<Credentials> {
-  const wrongCode = new Refusal(404, 'wrongCode', 'That code is wrong, used or expired. Ask a parent for a new one.');
+  const wrongCode = new HttpError(404, 'wrongCode', 'That code is wrong, used or expired. Ask a parent for a new one.');
   const isOpen = and(
     eq(invites.codeHash, hashSecret(code)),
     gt(invites.expiresAt, new Date(context.now()).toISOString()),
@@ -59,7 +59,7 @@ export async function recoverFamily(
   context: Context,
   { recoveryKey, displayName }: RecoveryRequest,
 ): Promise<Credentials> {
-  const wrongKey = new Refusal(
+  const wrongKey = new HttpError(
     404,
     'wrongKey',
     'That key is wrong or no longer works. Check it, or ask a parent for an invite code.',

@@ -5,7 +5,7 @@ import type { Author } from '@cleatbook/domain/sync/permission';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { createLimit } from '../http/limit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { SendFailure } from '../messages/channels';
 import { createOutgoing } from '../messages/outgoing';
 import type { FamilyWrite } from '../sync/write';
@@ -49,9 +49,9 @@ export function createInviter(context: Context): (parent: Author, request: Invit
     } catch (error) {
       await context.db.delete(invites).where(eq(invites.codeHash, hashSecret(invite.inviteCode)));
       if (!(error instanceof SendFailure)) throw error;
-      throw error.cause instanceof Refusal
+      throw error.cause instanceof HttpError
         ? error.cause
-        : new Refusal(422, 'notSent', `${error.message} Share a code yourself instead.`);
+        : new HttpError(422, 'notSent', `${error.message} Share a code yourself instead.`);
     }
     return invite;
   };

@@ -4,7 +4,7 @@ import { recordId } from '@cleatbook/domain/records/fields';
 import { envelope } from '@cleatbook/domain/sync/protocol';
 import { z } from 'zod';
 import type { Api, Context } from '../context';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import type { FamilyWrite } from '../sync/write';
 import { asParent } from './as-parent';
 import { createInviter, voidInvites } from './invites';
@@ -76,7 +76,7 @@ export function memberRoutes(api: Api, context: Context): void {
     '/families/:id',
     { config, schema: { summary: 'Erase the family and all its data', params, response } },
     ({ caller, params: { id } }) => {
-      if (id !== caller.familyId) throw new Refusal(404, 'notFound', 'That is not your family.');
+      if (id !== caller.familyId) throw new HttpError(404, 'notFound', 'That is not your family.');
       return asParent(context, caller, answering(eraseFamily));
     },
   );

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Farewell } from '@cleatbook/domain/errors';
+import type { RevocationReason } from '@cleatbook/domain/errors';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { LAST_PARENT } from '@cleatbook/domain/family/wording';
 import { tombstone } from '@cleatbook/domain/sync/parts';
 import { nextStamp } from '@cleatbook/domain/sync/stamps';
 import { and, eq } from 'drizzle-orm';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { CHANGES_CHANNEL } from '../sync/change-feed';
 import { BY_SERVER, type FamilyWrite } from '../sync/write';
 import { voidInvites } from './invites';
@@ -14,7 +14,7 @@ import { voidRecoveryKey } from './recovery-key';
 import { hashSecret, newToken } from './secrets';
 import { devices, members, revokedTokens } from './tables';
 
-const noSuchMember = (): Refusal => new Refusal(404, 'notFound', 'That person is not in your family.');
+const noSuchMember = (): HttpError => new HttpError(404, 'notFound', 'That person is not in your family.');
 
 export async function admit(write: FamilyWrite, displayName: string, role: Role): Promise<Credentials> {
   const { familyId } = write;
@@ -25,7 +25,7 @@ export async function admit(write: FamilyWrite, displayName: string, role: Role)
 }
 
 /** One member's phones, or else the whole family's. */
-async function revokeTokens({ db, familyId }: FamilyWrite, reason: Farewell, memberId?: string): Promise<void> {
+async function revokeTokens({ db, familyId }: FamilyWrite, reason: RevocationReason, memberId?: string): Promise<void> {
   const revoked = await db
     .delete(devices)
     .where(and(eq(devices.familyId, familyId), memberId ? eq(devices.memberId, memberId) : undefined))
@@ -37,7 +37,7 @@ async function revokeTokens({ db, familyId }: FamilyWrite, reason: Farewell, mem
 /** Someone who stops being a parent may still hold the key or a code, and either would let them back in as one. */
 async function closeWaysBack(write: FamilyWrite): Promise<void> {
   const parents = await write.db.$count(members, and(eq(members.familyId, write.familyId), eq(members.role, 'parent')));
-  if (parents === 0) throw new Refusal(409, 'lastParent', LAST_PARENT);
+  if (parents === 0) throw new HttpError(409, 'lastParent', LAST_PARENT);
   await voidRecoveryKey(write);
   await voidInvites(write);
 }

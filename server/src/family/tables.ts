@@ -1,4 +1,4 @@
-import type { Farewell } from '@cleatbook/domain/errors';
+import type { RevocationReason } from '@cleatbook/domain/errors';
 import type { Role } from '@cleatbook/domain/family/records';
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { familyKey, moment, recordTable } from '../db/record-table';
@@ -26,7 +26,7 @@ export const devices = pgTable(
 /** All that is kept of a removed member or a deleted family, so that their phones learn why and clear themselves. */
 export const revokedTokens = pgTable('revoked_tokens', {
   tokenHash: text().primaryKey(),
-  reason: text().$type<Farewell>().notNull(),
+  reason: text().$type<RevocationReason>().notNull(),
 });
 
 export const invites = pgTable(

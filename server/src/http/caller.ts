@@ -1,9 +1,9 @@
-import { type Farewell, FAREWELL_MESSAGES } from '@cleatbook/domain/errors';
+import { type RevocationReason, REVOCATION_MESSAGES } from '@cleatbook/domain/errors';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { hashSecret } from '../family/secrets';
 import type { DeviceOwner } from './device-loader';
-import { Refusal } from './refusal';
+import { HttpError } from './refusal';
 
 export interface Caller extends DeviceOwner {
   /** Just before the cursor was read, on the performance clock. */
@@ -20,8 +20,8 @@ declare module 'fastify' {
   }
 }
 
-export function farewell(reason: Farewell): Refusal {
-  return new Refusal(401, reason, FAREWELL_MESSAGES[reason]);
+export function farewell(reason: RevocationReason): HttpError {
+  return new HttpError(401, reason, REVOCATION_MESSAGES[reason]);
 }
 
 export async function identify({ pool, devices }: Context, request: FastifyRequest): Promise<Caller> {
@@ -32,11 +32,13 @@ export async function identify({ pool, devices }: Context, request: FastifyReque
     const caller = await devices.load(tokenHash);
     if (caller) return { ...caller, checkedAt };
     const [revoked] = (
-      await pool.query<{ reason: Farewell }>('select reason from revoked_tokens where token_hash = $1', [tokenHash])
+      await pool.query<{ reason: RevocationReason }>('select reason from revoked_tokens where token_hash = $1', [
+        tokenHash,
+      ])
     ).rows;
     if (revoked) throw farewell(revoked.reason);
   }
-  throw new Refusal(401, 'unauthorized', 'This phone is signed out. Join your family again to keep syncing.');
+  throw new HttpError(401, 'unauthorized', 'This phone is signed out. Join your family again to keep syncing.');
 }
 
 /** A route needs a member's token unless it says otherwise. This runs before any body is read. */
@@ -46,6 +48,6 @@ export function guard(context: Context): (request: FastifyRequest) => Promise<vo
     if (access === 'public' || request.is404) return;
     request.caller = await identify(context, request);
     if (access === 'parent' && request.caller.role !== 'parent')
-      throw new Refusal(403, 'parentOnly', 'Only a parent can do this.');
+      throw new HttpError(403, 'parentOnly', 'Only a parent can do this.');
   };
 }

@@ -1,4 +1,4 @@
-import { counted } from '@cleatbook/domain/words';
+import { pluralize } from '@cleatbook/domain/words';
 import { getTableName } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
@@ -6,7 +6,7 @@ import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rateLimits } from '../db/tables';
 import { hashSecret } from '../family/secrets';
-import { Refusal } from './refusal';
+import { HttpError } from './refusal';
 
 export interface LimitRule {
   name: string;
@@ -39,8 +39,9 @@ export function createLimit(pool: pg.Pool, { name, points, seconds, message }: L
       await limiter.consume(hashSecret(key)).catch((result: unknown) => {
         if (!(result instanceof RateLimiterRes)) throw result;
         const wait = Math.max(1, Math.ceil(result.msBeforeNext / 1000));
-        const inWords = wait > 7200 ? counted(Math.ceil(wait / 3600), 'hour') : counted(Math.ceil(wait / 60), 'minute');
-        throw new Refusal(429, 'tooMany', `${message} Try again in ${inWords}.`, { 'retry-after': wait });
+        const inWords =
+          wait > 7200 ? pluralize(Math.ceil(wait / 3600), 'hour') : pluralize(Math.ceil(wait / 60), 'minute');
+        throw new HttpError(429, 'tooMany', `${message} Try again in ${inWords}.`, { 'retry-after': wait });
       });
     },
     async refund(key) {

@@ -2,7 +2,7 @@ import { countryOf } from '@cleatbook/domain/contacts';
 import { fitsInText } from '@cleatbook/domain/sms';
 import type { Context } from '../context';
 import { createLimit, type Limit } from '../http/limit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { type Channel, type Mail, SendFailure, type Text } from './channels';
 
 /** Messages a day. Each purpose is counted apart, so that nobody's invites can use up a coach's reports. */
@@ -52,7 +52,7 @@ export function createOutgoing({ pool, channels, settings, log }: Context, purpo
       for (const [limit, key] of counts) await limit.spend(key);
       await channel.send(message);
     } catch (error) {
-      if (error instanceof Refusal) throw new SendFailure(error.message, false, { cause: error });
+      if (error instanceof HttpError) throw new SendFailure(error.message, false, { cause: error });
       log.warn({ err: error, purpose }, 'A message was not sent');
       // Otherwise the retries during an outage would use up the day's messages.
       if (error instanceof SendFailure && error.isPassing)

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { hashSecret } from '../family/secrets';
 import { mailboxOf } from '../messages/outgoing';
-import { readBook } from '../sync/read';
+import { readRecordSet } from '../sync/read';
 import type { FamilyWrite } from '../sync/write';
 import { reportConsents } from './tables';
 
@@ -31,8 +31,8 @@ export async function markStopped(write: FamilyWrite): Promise<void> {
     .where(and(eq(reportConsents.familyId, write.familyId), reportConsents.isStopped));
   const isStopped = (address: string | null | undefined): boolean =>
     !!address && stops.some(({ addressHash }) => addressHash === hashOf(address));
-  const book = await readBook(write.client, write.familyId, ['athlete', 'coachContact']);
-  for (const coach of book.list('coachContact')) {
+  const recordSet = await readRecordSet(write.client, write.familyId, ['athlete', 'coachContact']);
+  for (const coach of recordSet.list('coachContact')) {
     const [emailStopped, phoneStopped] = [isStopped(coach.email), isStopped(coach.phone)];
     if (emailStopped !== !!coach.emailStopped || phoneStopped !== !!coach.phoneStopped)
       await write.setServerFields('coachContact', coach.id, { emailStopped, phoneStopped });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Book } from '@cleatbook/domain/records/book';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { recipientsOf } from '@cleatbook/domain/reports/recipients';
 import { lte, not, or } from 'drizzle-orm';
 import type pg from 'pg';
-import { readBook } from '../sync/read';
+import { readRecordSet } from '../sync/read';
 import type { FamilyWrite } from '../sync/write';
 import { reportMessages } from './tables';
 import { almanacFor, latestSend, nextSend } from './timetable';
@@ -13,10 +13,10 @@ export const SETUP_TYPES = ['family', 'athlete', 'coachContact', 'reportSchedule
 
 const iso = (moment: number): string => new Date(moment).toISOString();
 
-export const zoneOf = (book: Book): string => book.list('family')[0]?.timeZone ?? 'UTC';
+export const zoneOf = (recordSet: RecordSet): string => recordSet.list('family')[0]?.timeZone ?? 'UTC';
 
-export function readSetup({ client, familyId }: FamilyWrite): Promise<Book> {
-  return readBook(client, familyId, SETUP_TYPES);
+export function readSetup({ client, familyId }: FamilyWrite): Promise<RecordSet> {
+  return readRecordSet(client, familyId, SETUP_TYPES);
 }
 
 /**
@@ -48,9 +48,9 @@ export async function queueReport(
   now: number,
   weekly?: { dueAt: number; previousAt: number },
 ): Promise<number> {
-  const book = await readSetup(write);
-  const recipients = recipientsOf(book, athleteId);
-  const day = almanacFor(zoneOf(book)).dayOf(weekly?.dueAt ?? now);
+  const recordSet = await readSetup(write);
+  const recipients = recipientsOf(recordSet, athleteId);
+  const day = almanacFor(zoneOf(recordSet)).toDay(weekly?.dueAt ?? now);
   for (const { coach, channel } of recipients) {
     const id = randomUUID();
     const message = { id, day, previousAt: weekly?.previousAt ?? null, dueAt: now, isSending: false, attempts: 0 };
@@ -69,10 +69,10 @@ export async function queueReport(
 
 /** Queues the latest report that is due, if one is. Moving `nextSendAt` under the family's lock makes that happen once. */
 export async function startWeekly(write: FamilyWrite, athleteId: string, now: number): Promise<void> {
-  const book = await readSetup(write);
-  const schedule = book.get('reportSchedule', athleteId);
+  const recordSet = await readSetup(write);
+  const schedule = recordSet.get('reportSchedule', athleteId);
   if (!schedule?.nextSendAt || schedule.nextSendAt > iso(now)) return;
-  const slot = { ...schedule, timeZone: zoneOf(book) };
+  const slot = { ...schedule, timeZone: zoneOf(recordSet) };
   const dueAt = latestSend(slot, now);
   await queueReport(write, athleteId, now, { dueAt, previousAt: latestSend(slot, dueAt - 1) });
   await write.setServerFields('reportSchedule', athleteId, { nextSendAt: iso(nextSend(slot, now)) });

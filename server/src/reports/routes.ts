@@ -4,8 +4,8 @@ import { pushReply } from '@cleatbook/domain/sync/protocol';
 import { nextStamp } from '@cleatbook/domain/sync/stamps';
 import { z } from 'zod';
 import type { Context, Subject } from '../context';
-import { Refusal } from '../http/refusal';
-import { readBook } from '../sync/read';
+import { HttpError } from '../http/refusal';
+import { readRecordSet } from '../sync/read';
 import { push } from '../sync/routes';
 import { markStopped } from './consent';
 import { queueDueJobs, queueReport, readSetup, SETUP_TYPES, startWeekly } from './queue';
@@ -18,7 +18,7 @@ const scheduleBody = reportSettings.extend({
   updatedAt: instant.nullish().describe('When the change was made. Without it, the change is the newest.'),
 });
 
-const noAthlete = (): Refusal => new Refusal(404, 'notFound', 'There is no such athlete in your family.');
+const noAthlete = (): HttpError => new HttpError(404, 'notFound', 'There is no such athlete in your family.');
 
 export function reportSubject(context: Context): Subject {
   const { pool, now } = context;
@@ -32,9 +32,9 @@ export function reportSubject(context: Context): Subject {
           schema: { summary: 'Save auto-report settings', params, body: scheduleBody, response: { 200: pushReply } },
         },
         async ({ caller, params: { athleteId }, body }) => {
-          const book = await readBook(pool, caller.familyId, ['athlete', 'reportSchedule']);
-          if (!book.get('athlete', athleteId)) throw noAthlete();
-          const updatedAt = body.updatedAt ?? nextStamp(now(), book.get('reportSchedule', athleteId)?.updatedAt);
+          const recordSet = await readRecordSet(pool, caller.familyId, ['athlete', 'reportSchedule']);
+          if (!recordSet.get('athlete', athleteId)) throw noAthlete();
+          const updatedAt = body.updatedAt ?? nextStamp(now(), recordSet.get('reportSchedule', athleteId)?.updatedAt);
           return push(context, caller, [
             { ...body, recordType: 'reportSchedule', id: athleteId, athleteId, updatedAt },
           ]);
@@ -59,9 +59,9 @@ export function reportSubject(context: Context): Subject {
     async afterWrite(write, records) {
       if (!records.some(({ recordType }) => SETUP_TYPES.some((type) => type === recordType))) return;
       await markStopped(write);
-      const book = await readSetup(write);
-      await planSends(write, book, now());
-      await listFailures(write, book);
+      const recordSet = await readSetup(write);
+      await planSends(write, recordSet, now());
+      await listFailures(write, recordSet);
     },
     tasks: {
       findDueReports: () => queueDueJobs(pool, now()),

@@ -8,7 +8,7 @@ import { and, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { SendFailure } from '../messages/channels';
 import { createOutgoing } from '../messages/outgoing';
-import { readBook } from '../sync/read';
+import { readRecordSet } from '../sync/read';
 import { stopToken } from './consent';
 import { readSetup, zoneOf } from './queue';
 import { listFailures } from './status';
@@ -81,17 +81,17 @@ export function createSender(context: Context): (id: string) => Promise<void> {
       return settle(message, new SendFailure('The server stopped while sending, so it may not have arrived.', false));
 
     const { familyId, athleteId, day, previousAt } = message;
-    const book = await readBook(pool, familyId, [...REPORT_TYPES, 'coachContact', 'reportSchedule']);
-    const athlete = book.get('athlete', athleteId);
-    const recipient = recipientsOf(book, athleteId).find(
+    const recordSet = await readRecordSet(pool, familyId, [...REPORT_TYPES, 'coachContact', 'reportSchedule']);
+    const athlete = recordSet.get('athlete', athleteId);
+    const recipient = recipientsOf(recordSet, athleteId).find(
       ({ coach, channel }) => coach.id === message.coachId && channel === message.channel,
     );
-    const nextSendAt = book.get('reportSchedule', athleteId)?.nextSendAt;
+    const nextSendAt = recordSet.get('reportSchedule', athleteId)?.nextSendAt;
     const isOvertaken = !!nextSendAt && Date.parse(nextSendAt) <= now();
     if (!athlete || !recipient || isOvertaken) return;
 
-    const range = previousAt ? weekSince(book, athleteId, day, previousAt) : lastDays(7, day);
-    const report = buildReport(book, athlete, range, almanacFor(zoneOf(book)));
+    const range = previousAt ? weekSince(recordSet, athleteId, day, previousAt) : lastDays(7, day);
+    const report = buildReport(recordSet, athlete, range, almanacFor(zoneOf(recordSet)));
     const [claimed] = await db
       .update(reportMessages)
       .set({ isSending: true, attempts: message.attempts + 1, dueAt: now() + LONGEST_SEND_MINUTES * MINUTE })

@@ -1,4 +1,4 @@
-import type { Book } from '@cleatbook/domain/records/book';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { recipientsOf } from '@cleatbook/domain/reports/recipients';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { FamilyWrite } from '../sync/write';
@@ -9,10 +9,10 @@ import { nextSend } from './timetable';
 const CHANNEL_WORDS = { email: 'Email', phone: 'Text' };
 
 /** Keeps each schedule's `nextSendAt` true to its settings and to the family's time zone. */
-export async function planSends(write: FamilyWrite, book: Book, now: number): Promise<void> {
-  for (const schedule of book.list('reportSchedule')) {
+export async function planSends(write: FamilyWrite, recordSet: RecordSet, now: number): Promise<void> {
+  for (const schedule of recordSet.list('reportSchedule')) {
     const { id, enabled, nextSendAt } = schedule;
-    const slot = { ...schedule, timeZone: zoneOf(book) };
+    const slot = { ...schedule, timeZone: zoneOf(recordSet) };
     const planned = nextSendAt && Date.parse(nextSendAt);
     // A time that still fits the settings stands even if it has passed: that report is yet to go.
     if (enabled && !(planned && nextSend(slot, planned - 1) === planned)) {
@@ -28,12 +28,12 @@ export async function planSends(write: FamilyWrite, book: Book, now: number): Pr
 }
 
 /** Keeps each schedule's `lastError` at one line for every recipient whose last send failed, and forgets the others. */
-export async function listFailures(write: FamilyWrite, book: Book): Promise<void> {
+export async function listFailures(write: FamilyWrite, recordSet: RecordSet): Promise<void> {
   const messages = await write.db.select().from(reportMessages).where(eq(reportMessages.familyId, write.familyId));
   const unwanted = new Set(messages.map(({ id }) => id));
-  for (const schedule of book.list('reportSchedule')) {
+  for (const schedule of recordSet.list('reportSchedule')) {
     const lines: string[] = [];
-    for (const { coach, channel } of recipientsOf(book, schedule.id)) {
+    for (const { coach, channel } of recipientsOf(recordSet, schedule.id)) {
       const message = messages.find(
         (other) => other.athleteId === schedule.id && other.coachId === coach.id && other.channel === channel,
       );

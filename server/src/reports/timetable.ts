@@ -1,4 +1,4 @@
-import { dayOf } from '@cleatbook/domain/days';
+import { toDay } from '@cleatbook/domain/days';
 import type { ReportSettings } from '@cleatbook/domain/reports/records';
 import type { Almanac } from '@cleatbook/domain/reports/summary';
 import { TZDate } from '@date-fns/tz';
@@ -30,6 +30,6 @@ export function almanacFor(timeZone: string): Almanac {
   return {
     monthDay: (day) => format(parseISO(day), 'MMM d'),
     fullDate: (day) => format(parseISO(day), 'MMM d, y'),
-    dayOf: (moment) => dayOf(new TZDate(moment, timeZone)),
+    toDay: (moment) => toDay(new TZDate(moment, timeZone)),
   };
 }

@@ -1,4 +1,4 @@
-import { Book } from '@cleatbook/domain/records/book';
+import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { RECORD_TYPES, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
 import type pg from 'pg';
 import { selectAcross } from './statements';
@@ -39,11 +39,11 @@ export async function readPage(
 }
 
 /** A family's records of some types, for the same domain functions that the phone uses. */
-export async function readBook(
+export async function readRecordSet(
   pool: pg.Pool | pg.PoolClient,
   familyId: string,
   types: readonly RecordType[],
-): Promise<Book> {
+): Promise<RecordSet> {
   const { rows } = await pool.query<{ record: SyncRecord }>(selectAcross(types, 'not deleted'), [familyId]);
-  return Book.empty.with(rows.map(({ record }) => record));
+  return RecordSet.empty.with(rows.map(({ record }) => record));
 }

@@ -1,5 +1,5 @@
 import { applyChanges } from '@cleatbook/domain/sync/apply';
-import { screenPush } from '@cleatbook/domain/sync/intake';
+import { validatePush } from '@cleatbook/domain/sync/intake';
 import {
   envelope,
   PUSH_BYTE_LIMIT,
@@ -43,7 +43,7 @@ export async function push(context: Context, caller: Caller, batch: readonly unk
     // The caller may have been removed or demoted while the body was arriving.
     const { role } = (await write.get('member', caller.memberId)) ?? {};
     if (!role) throw farewell('removed');
-    const { accepted, rejected } = screenPush(batch, { ...caller, role });
+    const { accepted, rejected } = validatePush(batch, { ...caller, role });
     await applyChanges(write, accepted, caller.memberId);
     return { write, rejected };
   });

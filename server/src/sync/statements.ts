@@ -1,4 +1,4 @@
-import { definitionOf, parentsOf, RECORD_TYPES, type RecordType } from '@cleatbook/domain/records/registry';
+import { getDefinition, getParents, RECORD_TYPES, type RecordType } from '@cleatbook/domain/records/registry';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { recordTables } from './record-tables';
@@ -21,7 +21,7 @@ function statementsFor(type: RecordType): Statements {
     .map(([field, spec]) => ({ field, name: column(field), sqlType: spec.getSQLType(), generated: spec.generated }));
 
   const shown = all
-    .filter(({ field }) => field !== 'familyId' || field in (definitionOf(type).serverFields?.shape ?? {}))
+    .filter(({ field }) => field !== 'familyId' || field in (getDefinition(type).serverFields?.shape ?? {}))
     .map(({ field, name, sqlType }) =>
       sqlType.startsWith('timestamp')
         ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`
@@ -36,7 +36,7 @@ function statementsFor(type: RecordType): Statements {
   return {
     select,
     byId: select('id = any($2)'),
-    byOwner: select(`${column(parentsOf(type)[0]?.field ?? 'familyId')} = any($2)`),
+    byOwner: select(`${column(getParents(type)[0]?.field ?? 'familyId')} = any($2)`),
     upsert: `insert into ${table} (family_id, ${names.join()})
       select $1, $2, r.* from json_to_recordset($3) as r(${written.map(({ field, sqlType }) => `"${field}" ${sqlType}`).join()})
       on conflict (family_id, id) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`,

@@ -1,6 +1,6 @@
 import { groupBy } from '@cleatbook/domain/lists';
-import type { Fields, Live, RecordType, ServerFields, SyncRecord } from '@cleatbook/domain/records/registry';
-import type { Ledger } from '@cleatbook/domain/sync/apply';
+import type { Fields, ActiveRecord, RecordType, ServerFields, SyncRecord } from '@cleatbook/domain/records/registry';
+import type { RecordRepository } from '@cleatbook/domain/sync/apply';
 import { nextCursor } from '@cleatbook/domain/sync/protocol';
 import type pg from 'pg';
 import { type Database, databaseOn } from '../db/database';
@@ -12,7 +12,7 @@ import { statements } from './statements';
 export const BY_SERVER = 'server';
 
 /** One transaction on one family's records. Whatever it stores is marked with one new cursor. */
-export class FamilyWrite implements Ledger {
+export class FamilyWrite implements RecordRepository {
   readonly familyId: string;
   readonly client: pg.PoolClient;
   readonly stored: SyncRecord[] = [];
@@ -44,9 +44,9 @@ export class FamilyWrite implements Ledger {
     return this.select(type, 'byOwner', ownerIds);
   }
 
-  async get<Type extends RecordType>(type: Type, id: string): Promise<Live<Type> | undefined> {
+  async get<Type extends RecordType>(type: Type, id: string): Promise<ActiveRecord<Type> | undefined> {
     const [record] = await this.read(type, [id]);
-    return record?.deleted ? undefined : (record as Live<Type> | undefined);
+    return record?.deleted ? undefined : (record as ActiveRecord<Type> | undefined);
   }
 
   /** Stores records as they are, with no merging. */

@@ -5,7 +5,7 @@ import multipart from '@fastify/multipart';
 import send from '@fastify/send';
 import { z } from 'zod';
 import type { Api, Context, Subject } from '../context';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/refusal';
 import { ClipFolder } from './folder';
 import { receiveFile } from './receive';
 import { notArrived } from './refusals';
@@ -84,7 +84,7 @@ export function videoSubject(context: Context): Subject {
           if (sent.type !== 'error') return reply.status(sent.statusCode).headers(sent.headers).send(sent.stream);
           if (sent.statusCode >= 500) throw sent.metadata.error;
           const range = sent.headers['Content-Range'];
-          throw new Refusal(
+          throw new HttpError(
             sent.statusCode,
             'invalid',
             'The clip has no such part.',

@@ -1,5 +1,5 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
-import type { ClipAddress, ClipFrame } from '../clips';
+import type { ClipAddress, ClipFrame } from '@/services/clips';
 
 const LOAD_LIMIT_MS = 15_000;
 const FRAME_SIZE = { maxWidth: 480, maxHeight: 480 };

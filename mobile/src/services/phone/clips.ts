@@ -1,6 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import type { ClipAddress, ClipPlace, Clips, OnProgress } from '../clips';
+import type { ClipAddress, ClipPlace, Clips, OnProgress } from '@/services/clips';
 import { firstFrame } from './clip-frame';
 
 /** Answers with the address of a new file, or with the same one when it made none. */

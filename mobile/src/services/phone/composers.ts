@@ -1,6 +1,6 @@
 import { composeAsync } from 'expo-mail-composer';
 import { sendSMSAsync } from 'expo-sms';
-import type { Composers } from '../composers';
+import type { Composers } from '@/services/composers';
 import { sharing } from './sharing';
 
 /** A composer throws on an iPhone with no account in Mail, or a tablet with no number. Those still have the share sheet. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import type { Device } from '../device';
+import type { Device } from '@/services/device';
 
 export const device: Device = {
   now: () => Date.now(),

@@ -1,5 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import type { Lock } from '../lock';
+import type { Lock } from '@/services/lock';
 
 export const lock: Lock = {
   // `isEnrolledAsync` knows only faces and fingerprints, and a passcode is enough.

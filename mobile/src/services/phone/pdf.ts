@@ -2,7 +2,7 @@ import { PAPER_MARGIN } from '@cleatbook/domain/reports/page';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Pdf } from '../pdf';
+import type { Pdf } from '@/services/pdf';
 import { sharedFile } from './sharing';
 
 /** For iOS. Android takes them from the page's own style. */

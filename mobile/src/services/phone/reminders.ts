@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { ReminderPermission, Reminders } from '../reminders';
+import type { ReminderPermission, Reminders } from '@/services/reminders';
 
 const channelId = 'reminders';
 

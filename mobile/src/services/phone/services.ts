@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Services } from '../services';
+import type { Services } from '@/services/services';
 import { device } from './device';
-import { MomentPicker } from './MomentPicker';
+import { MomentPicker } from './moment-picker';
 import { reminders } from './reminders';
 import { lock } from './lock';
 import { type Compressor, createClips } from './clips';

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { Sharing } from '../sharing';
+import type { Sharing } from '@/services/sharing';
 
 const SHARED_FOLDER = 'Shared';
 /** Where expo-document-picker puts its copy of a picked file. */

@@ -1,6 +1,6 @@
 import { credentials } from '@cleatbook/domain/family/entry';
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStore } from '../token-store';
+import type { TokenStore } from '@/services/token-store';
 
 const KEY = 'cleatbook.credentials';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

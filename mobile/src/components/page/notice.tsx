@@ -1,0 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Action, Button } from './button';
+import { type Glyph, Icon } from '@/components/icon';
+import { useMetrics } from '@/theme/metrics';
+import { Text } from '@/components/text';
+import { color, layout, space } from '@/theme/tokens';
+
+interface Props {
+  text: string;
+  isError?: boolean;
+  icon?: Glyph;
+  action?: Action;
+}
+
+/** One sentence about the state of things, with at most one thing to do about it. */
+export function Notice({ text, isError, icon, action }: Props): ReactNode {
+  const { isLargeType } = useMetrics();
+  const button = action && <Button shape="pill" {...action} />;
+  return (
+    <View role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
+      <View style={layout.inline}>
+        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} size={18} tone={isError ? 'red' : 'muted'} />
+        <Text variant="detail" tone={isError ? 'red' : 'text'} style={layout.fill}>
+          {text}
+        </Text>
+        {!isLargeType && button}
+      </View>
+      {isLargeType && button}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    ...layout.surface,
+    gap: space.tight,
+    backgroundColor: color.card,
+    paddingHorizontal: space.card,
+    paddingVertical: 10,
+  },
+});

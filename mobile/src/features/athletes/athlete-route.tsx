@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useToday } from '@/features/app/use-clock';
+import { useServices, useSession } from '@/features/app/context';
+import { useEditor } from '@/features/records/use-editor';
+import { goHome } from '@/features/app/navigation';
+import { useIsParent } from '@/features/records/use-records';
+import { AthleteForm } from './athlete-form';
+import { confirm } from '@/components/overlay/dialog';
+import { NotFoundScreen } from '@/components/page/not-found-screen';
+
+export function AthleteRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { records, recordStore } = useSession();
+  const isParent = useIsParent();
+  const today = useToday();
+  const createdAt = new Date(useServices().device.now()).toISOString();
+  const editor = useEditor('athlete', { noun: 'Athlete', id, defaults: { createdAt } });
+  if (!editor) return <NotFoundScreen />;
+
+  const run = async (): Promise<boolean> => {
+    const message =
+      'Every rating, event, workout, goal, video and game goes too, on all your family’s phones. This cannot be undone.';
+    const isSure = await confirm({ title: `Delete ${editor.initial.name}?`, message, action: 'Delete Forever' });
+    if (isSure) records.remove('athlete', editor.id);
+    return isSure;
+  };
+  const remove = editor.remove && isParent ? { ...editor.remove, run } : undefined;
+  return (
+    <AthleteForm
+      editor={{
+        ...editor,
+        remove,
+        onDone: () => (recordStore.recordSet.get('athlete', editor.id) ? editor.onClose() : goHome()),
+      }}
+      today={today}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { type Backup, readExport, sizeProblem } from '@cleatbook/domain/backup/export';
+import { planRestore } from '@cleatbook/domain/backup/restore';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useServices, useSession } from '@/features/app/context';
+import { goBack, goHome } from '@/features/app/navigation';
+import { useRecordSet, useIsParent } from '@/features/records/use-records';
+import { RestoreScreen } from './restore-screen';
+import { waitForPaint } from '@/components/deferred';
+import { NotFoundScreen } from '@/components/page/not-found-screen';
+import { feel } from '@/components/haptics';
+import { showToast } from '@/components/overlay/toast';
+
+type Choice = { isBusy?: boolean; problem?: string; file?: Backup & { name: string } };
+
+export function RestoreRoute(): ReactNode {
+  const { sharing } = useServices();
+  const { recordStore } = useSession();
+  const recordSet = useRecordSet();
+  const [{ isBusy = false, problem, file }, setChoice] = useState<Choice>({});
+  const preview = useMemo(
+    () => file && { fileName: file.name, exportedAt: file.exportedAt, plan: planRestore(recordSet, file) },
+    [recordSet, file],
+  );
+  if (!useIsParent()) return <NotFoundScreen />;
+
+  const choose = async (): Promise<Choice> => {
+    setChoice({ isBusy: true });
+    const picked = await sharing.pickFile();
+    if (!picked) return {};
+    const read = sizeProblem(picked.bytes) ?? readExport(await picked.readText());
+    return typeof read === 'string' ? { problem: read } : { file: { ...read, name: picked.name } };
+  };
+  const restore = async (): Promise<void> => {
+    if (!file || !preview) return;
+    setChoice({ isBusy: true, file });
+    await waitForPaint();
+    // A pull may have changed the records while the busy state was painted.
+    const plan = recordStore.recordSet === recordSet ? preview.plan : planRestore(recordStore.recordSet, file);
+    setChoice({ isBusy: true });
+    recordStore.put(plan.records);
+    feel('success');
+    showToast('Your data is back');
+    goHome();
+  };
+  return (
+    <RestoreScreen
+      preview={preview}
+      problem={problem}
+      isBusy={isBusy}
+      onChoose={() =>
+        void choose().then(setChoice, () => setChoice({ problem: 'This phone could not open that file.' }))
+      }
+      onRestore={() => void restore()}
+      onClose={goBack}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { CalendarPreview } from '@cleatbook/domain/calendars/calls';
+import { calendarFeed } from '@cleatbook/domain/calendars/records';
+import type { Day } from '@cleatbook/domain/days';
+import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
+import { previewed } from '@cleatbook/domain/schedule/occurrences';
+import { pluralize } from '@cleatbook/domain/words';
+import { type ReactNode, useMemo, useState } from 'react';
+import type { ReminderAccess } from '@/features/reminders/use-reminders';
+import { Button } from '@/components/page/button';
+import { Card } from '@/components/page/card';
+import { Figures } from '@/components/page/figures';
+import { FormSheet } from '@/components/form/form-sheet';
+import { type FormSource, useSheetForm } from '@/components/form/sheet-form';
+import { nearDate } from '@/components/format';
+import { Notice } from '@/components/page/notice';
+import { Section } from '@/components/page/section';
+import { EventRow } from '@/features/schedule/event-row';
+import { CalendarFields } from './calendar-fields';
+
+const PAGE = 10;
+
+interface Props {
+  source: FormSource<FieldsInput<'calendarFeed'>, Fields<'calendarFeed'>>;
+  preview: CalendarPreview;
+  today: Day;
+  reminders: ReminderAccess;
+}
+
+/** What was found, before anything is saved. */
+export function CalendarReview({ source, preview: { events, unreadable }, today, reminders }: Props): ReactNode {
+  const form = useSheetForm(calendarFeed.fields, source);
+  const [shown, setShown] = useState(PAGE);
+  const all = useMemo(() => events.map(previewed), [events]);
+  const coming = all.filter(({ day }) => day >= today);
+  const listed = coming.length > 0 ? coming : all;
+  const games = all.filter(({ type }) => type === 'game').length;
+  const practices = all.filter(({ type }) => type === 'practice' || type === 'training').length;
+  const figures = [
+    { title: 'Games', value: games },
+    { title: 'Practices', value: practices },
+    { title: 'Other', value: all.length - games - practices },
+  ];
+  return (
+    <FormSheet
+      form={form}
+      title={pluralize(all.length, 'Event')}
+      subtitle="Here is what was found. Nothing is saved yet."
+      action="Add to Schedule"
+    >
+      <Card>
+        <Figures figures={figures} />
+      </Card>
+      {unreadable > 0 && <Notice text={`Left out: ${pluralize(unreadable, 'event')} whose dates can’t be read.`} />}
+      <CalendarFields form={form} reminders={reminders} />
+      <Section isMinor title={coming.length > 0 ? 'Coming Up' : 'All in the Past'}>
+        {listed.slice(0, shown).map((occurrence, index) => (
+          <EventRow key={index} occurrence={occurrence} date={nearDate(occurrence.day, today)} />
+        ))}
+        {listed.length > shown && <Button kind="quiet" title="Show More" onPress={() => setShown(shown + PAGE)} />}
+      </Section>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { nextOccurrence } from '@cleatbook/domain/schedule/occurrences';
+import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import { categoryLevels } from '@cleatbook/domain/skills/levels';
+import type { ReactNode } from 'react';
+import { useNow } from '@/features/app/use-clock';
+import { open } from '@/features/app/navigation';
+import { useRecordSet } from '@/features/records/use-records';
+import { NextEvent } from './next-event';
+import { SummaryCard } from './summary-card';
+
+export function DashboardSummary({ athleteId }: { athleteId: string }): ReactNode {
+  const recordSet = useRecordSet();
+  const now = wallTimeOf(useNow());
+  const next = nextOccurrence(recordSet, athleteId, now);
+  const openCategory = (category: string): void => open(`/athletes/${athleteId}/skills`, { category });
+  const nextDay = next?.day;
+  return (
+    <SummaryCard levels={categoryLevels(recordSet, athleteId)} onOpenCategory={openCategory}>
+      <NextEvent next={next} now={now} onPress={() => open(`/athletes/${athleteId}/schedule`, { day: nextDay })} />
+    </SummaryCard>
+  );
+}

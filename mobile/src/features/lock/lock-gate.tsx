@@ -1,0 +1,39 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { createContext, type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useProvided } from '@/features/app/context';
+import { StoppedScreen } from '@/features/app/stopped-screen';
+import type { AppLock } from '@/store/app-lock';
+import { PanelsHidden } from '@/components/overlay/panel';
+import { layout } from '@/theme/tokens';
+
+export const AppLockContext = createContext<AppLock | undefined>(undefined);
+
+/** What lies beneath the lock stays mounted, so that a half-written note is still there afterwards. */
+export function LockGate({ children }: { children: ReactNode }): ReactNode {
+  const appLock = useProvided(AppLockContext);
+  const { isLocked } = useStore(appLock.state);
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+  return (
+    <>
+      <View collapsable={false} aria-hidden={isLocked} style={[layout.fill, isLocked && styles.hidden]}>
+        <PanelsHidden value={isLocked}>{children}</PanelsHidden>
+      </View>
+      {isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <StoppedScreen
+            icon={Lock}
+            title="Locked"
+            hint="Use your face, fingerprint or passcode."
+            action={{ title: 'Unlock', onPress: () => void appLock.unlock() }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -1,0 +1,56 @@
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import type { ActiveRecord, RecordType } from '@cleatbook/domain/records/registry';
+import { useStore } from 'zustand';
+import type { LocalValue } from '@/store/local-store';
+import type { RecordStoreState } from '@/store/record-store';
+import { showToast } from '@/components/overlay/toast';
+import { useSession } from '@/features/app/context';
+import { useFocusedStore } from './use-focused-store';
+
+/** Selects a value from the replica. A screen that is not focused does not re-render. */
+export function useRecordStore<Selected>(selector: (state: RecordStoreState) => Selected): Selected {
+  return useFocusedStore(useSession().recordStore.state, selector);
+}
+
+/** Renders again on any change to any record. Prefer `useList` and `useRecord` where they are enough. */
+export function useRecordSet(): RecordSet {
+  return useRecordStore(({ recordSet }) => recordSet);
+}
+
+export function useList<Type extends RecordType>(type: Type, ownerId?: string): readonly ActiveRecord<Type>[] {
+  return useRecordStore(({ recordSet }) => recordSet.list(type, ownerId));
+}
+
+export function useRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null | undefined,
+): ActiveRecord<Type> | undefined {
+  return useRecordStore(({ recordSet }) => recordSet.get(type, id));
+}
+
+/** Absent until the first pull has arrived. */
+export function useFamily(): ActiveRecord<'family'> | undefined {
+  return useRecord('family', useSession().familyId);
+}
+
+export function useIsParent(): boolean {
+  return useRecord('member', useSession().memberId)?.role === 'parent';
+}
+
+export function useLocalValue<Value>(local: LocalValue<Value>): [Value, (value: Value) => void] {
+  const { localStore } = useSession();
+  return [useStore(localStore.state, () => localStore.get(local)), (value) => localStore.set(local, value)];
+}
+
+/** Makes any changes to records, says so, and keeps them from the server until Undo has passed. */
+export function useUndoable(): (message: string, change: () => void) => void {
+  const { recordStore } = useSession();
+  return (message, change) => showToast(message, recordStore.undoable(change));
+}
+
+/** Deletes a record, with Undo. `noun` is what the user calls it, as in "Workout". */
+export function useRemove(type: RecordType, noun: string): (id: string) => void {
+  const { records } = useSession();
+  const undoable = useUndoable();
+  return (id) => undoable(`${noun} deleted`, () => records.remove(type, id));
+}

@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+import type { ReminderPermission } from '@/services/reminders';
+import { HAS_ASKED } from '@/store/reminders';
+import { permissionStore } from '@/store/reminders-permission';
+import { showFailure } from '@/components/overlay/toast';
+import { useServices, useSession } from '@/features/app/context';
+import { open } from '@/features/app/navigation';
+
+export interface ReminderAccess {
+  permission: ReminderPermission | undefined;
+  onAsk(): void;
+  onOpenSettings(): void;
+}
+
+export function useReminderAccess(): ReminderAccess {
+  const { localStore } = useSession();
+  const store = permissionStore(useServices().reminders);
+  return {
+    permission: useStore(store, (state) => state.permission),
+    onAsk() {
+      localStore.set(HAS_ASKED, true);
+      store.getState().ask().catch(showFailure);
+    },
+    onOpenSettings: () => open('/settings'),
+  };
+}

@@ -1,0 +1,70 @@
+import type { Day } from '@cleatbook/domain/days';
+import { dayRange, type DayRange, lastDays } from '@cleatbook/domain/reports/range';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Choices } from '@/components/page/chip';
+import { FieldPair } from '@/components/form/field';
+import { MomentField } from '@/components/form/moment-field';
+
+/** So many days up to today, which moves on at midnight, or two dates. */
+export type Span = number | DayRange;
+
+const CUSTOM = 0;
+const SPANS = [
+  { value: 7, title: 'Last 7 Days' },
+  { value: 30, title: '30 Days' },
+  { value: CUSTOM, title: 'Custom' },
+];
+
+export function rangeOf(span: Span, today: Day): DayRange {
+  return typeof span === 'number' ? lastDays(span, today) : span;
+}
+
+function DatePair({ range, onChange }: { range: DayRange; onChange(range: DayRange): void }): ReactNode {
+  const form = useForm({ resolver: zodResolver(dayRange), values: range, mode: 'onChange' });
+  // A date picked past the other end takes that end along.
+  const pick = (from: Day, to: Day): void => {
+    if (dayRange.safeParse({ from, to }).success) onChange({ from, to });
+  };
+  return (
+    <FieldPair>
+      <MomentField
+        form={form}
+        name="from"
+        label="From"
+        mode="date"
+        onPick={(from) => pick(from, from > range.to ? from : range.to)}
+      />
+      <MomentField
+        form={form}
+        name="to"
+        label="To"
+        mode="date"
+        onPick={(to) => pick(to < range.from ? to : range.from, to)}
+      />
+    </FieldPair>
+  );
+}
+
+export function RangePicker({
+  span,
+  today,
+  onChange,
+}: {
+  span: Span;
+  today: Day;
+  onChange(span: Span): void;
+}): ReactNode {
+  return (
+    <>
+      <Choices
+        label="Dates"
+        options={SPANS}
+        value={typeof span === 'number' ? span : CUSTOM}
+        onChange={(days) => onChange(days === CUSTOM ? rangeOf(span, today) : days)}
+      />
+      {typeof span !== 'number' && <DatePair range={span} onChange={onChange} />}
+    </>
+  );
+}

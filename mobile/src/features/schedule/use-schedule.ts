@@ -1,0 +1,53 @@
+import type { Day } from '@cleatbook/domain/days';
+import { openEvent } from '@cleatbook/domain/schedule/event-form';
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { type Scope, writesToDelete } from '@cleatbook/domain/schedule/writes';
+import { createStore } from 'zustand';
+import { applyWrites } from '@/store/schedule';
+import { ask } from '@/components/overlay/dialog';
+import { useServices, useSession } from '@/features/app/context';
+import { open } from '@/features/app/navigation';
+import { useUndoable } from '@/features/records/use-records';
+
+type OccurrenceRef = Pick<Occurrence, 'id' | 'athleteId'>;
+
+const SCOPE_TITLES: Record<Scope, string> = { thisOne: 'This One', allFuture: 'All Future' };
+
+/** The date of the event that was saved last. The week view turns to it, so that a save is always seen. */
+export const savedDay = createStore<{ day?: Day }>(() => ({}));
+
+export function openOccurrence({ id, athleteId }: OccurrenceRef): void {
+  open('/event', { athleteId, id });
+}
+
+export function askScope(verb: 'Change' | 'Delete', scopes: readonly Scope[]): Promise<Scope | undefined> {
+  if (!scopes.includes('allFuture')) return Promise.resolve('thisOne');
+  const message = scopes.includes('thisOne')
+    ? `${verb} only this one, or this one and all that come after it?`
+    : 'You changed how it repeats. That changes this one and all that come after it.';
+  return ask(
+    { title: `${verb} Repeating Event`, message },
+    scopes.map((value) => ({ value, title: SCOPE_TITLES[value], kind: verb === 'Delete' ? 'danger' : 'neutral' })),
+  );
+}
+
+/** Deletes a typed event or hides a club's, with Undo. Answers false when the user backs out. */
+export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<boolean> {
+  const { device } = useServices();
+  const { records, recordStore } = useSession();
+  const undoable = useUndoable();
+  return async ({ id, athleteId }) => {
+    if (recordStore.recordSet.get('feedEvent', id)) {
+      undoable('Event hidden', () => records.save('feedEventNote', id, { athleteId, hidden: true }));
+      return true;
+    }
+    const opened = openEvent(recordStore.recordSet, athleteId, id);
+    if (!opened) return true;
+    const scope = opened.slot ? await askScope('Delete', ['thisOne', 'allFuture']) : 'thisOne';
+    if (!scope) return false;
+    undoable(scope === 'thisOne' ? 'Event deleted' : 'Events deleted', () =>
+      applyWrites(records, writesToDelete(opened, scope, device.newId)),
+    );
+    return true;
+  };
+}

@@ -1,0 +1,61 @@
+import { type Day, toDay, shiftDay } from '@cleatbook/domain/days';
+import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { type EventType, eventType } from '@cleatbook/domain/schedule/records';
+import type { DueReminder } from '@cleatbook/domain/schedule/reminders';
+import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Moon from 'lucide-react-native/icons/moon';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { clock, details, monthDay, nearDate } from '@/components/format';
+
+export const TYPE_OPTIONS = eventType.options.map((value) => ({ value, title: TYPE_NAMES[value] }));
+
+const GLYPHS: Record<EventType, LucideIcon> = { practice: TrafficCone, game: Trophy, training: Dumbbell, rest: Moon };
+
+export function eventGlyph({ type }: Pick<Occurrence, 'type'>): LucideIcon {
+  return type ? GLYPHS[type] : CalendarDays;
+}
+
+/** "Game vs Northside", unless the title names the opponent already. */
+export function eventHeading({ title, opponent }: Pick<Occurrence, 'title' | 'opponent'>): string {
+  return opponent && !title.toLowerCase().includes(opponent.toLowerCase()) ? `${title} vs ${opponent}` : title;
+}
+
+/** "17:00 – 18:30", "All day" or "Until Jan 9". */
+export function eventTimes({ start, end, allDay }: Pick<Occurrence, 'start' | 'end' | 'allDay'>): string {
+  const lastDay = end.slice(0, 10);
+  const later = start.startsWith(lastDay) ? undefined : monthDay(lastDay);
+  if (allDay) return later ? `Until ${later}` : 'All day';
+  const from = clock(timeOfDay(start));
+  return end === start ? from : `${from} – ${later ? `${later}, ` : ''}${clock(timeOfDay(end))}`;
+}
+
+/** "Jan 4 – 10", "4 – 10 Jan" or "Jan 25 – Feb 1", with the year when it is not this one. */
+export function weekTitle(monday: Day, today: Day): string {
+  const sunday = shiftDay(monday, 6);
+  let [first, last] = [monthDay(monday), monthDay(sunday)];
+  if (monday.slice(0, 7) === sunday.slice(0, 7)) {
+    if (/^\D+\d+$/.test(last)) last = dayOfMonth(sunday);
+    else if (/^\d+ \D+$/.test(first)) first = dayOfMonth(monday);
+  }
+  const isThisYear = [monday, sunday].some((day) => day.startsWith(today.slice(0, 4)));
+  return `${first} – ${last}${isThisYear ? '' : `, ${sunday.slice(0, 4)}`}`;
+}
+
+export function dayOfMonth(day: Day): string {
+  return String(Number(day.slice(8)));
+}
+
+/** It names the time and not the wait, because Android may show a reminder late. */
+export function reminderWords({ at, athleteName, occurrence }: DueReminder): { title: string; body: string } {
+  const { day, start, allDay, location } = occurrence;
+  const date = nearDate(day, toDay(at));
+  return {
+    title: `${athleteName}: ${eventHeading(occurrence)}`,
+    body: details(allDay ? date : `${date} at ${clock(timeOfDay(start))}`, location),
+  };
+}

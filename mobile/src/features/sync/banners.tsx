@@ -1,0 +1,28 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useSession } from '@/features/app/context';
+import { useLocalValue } from '@/features/records/use-records';
+import { useSyncStatus } from './use-sync-status';
+import { FOUND_DAMAGE } from '@/store/local-store';
+import { Notice } from '@/components/page/notice';
+
+export function Banners(): ReactNode {
+  const status = useSyncStatus();
+  const isFailing = useStore(useSession().localStore.state, (state) => state.isFailing);
+  const [foundDamage, setFoundDamage] = useLocalValue(FOUND_DAMAGE);
+  return (
+    <>
+      {status === 'offline' && <Notice icon={WifiOff} text="Offline – changes will sync" />}
+      {isFailing && (
+        <Notice isError text="Can’t save to this phone. Free some space and keep Cleatbook open: it keeps trying." />
+      )}
+      {foundDamage && (
+        <Notice
+          text="Some data on this phone could not be read. Your family’s copy fills the gap, but a change that had not synced may be missing."
+          action={{ title: 'OK', onPress: () => setFoundDamage(false) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useToday } from '@/features/app/use-clock';
+import { useSession } from '@/features/app/context';
+import { useLocalValue } from '@/features/records/use-records';
+import { SyncSection } from './sync-section';
+import { LAST_SYNC_AT, SYNC_ENABLED } from '@/store/sync';
+
+export function SyncSettings(): ReactNode {
+  const queue = useStore(useSession().recordStore.state, (state) => state.queue);
+  const [isOn, setIsOn] = useLocalValue(SYNC_ENABLED);
+  const [lastSyncAt] = useLocalValue(LAST_SYNC_AT);
+  return (
+    <SyncSection isOn={isOn} lastSyncAt={lastSyncAt} unsent={queue.length} today={useToday()} onChange={setIsOn} />
+  );
+}

@@ -1,0 +1,7 @@
+import { showToast } from '@/components/overlay/toast';
+import { useServices } from '@/features/app/context';
+
+export function useOpenLink(): (url: string) => void {
+  const { links } = useServices();
+  return (url) => void links.open(url).catch(() => showToast("Can't open this link"));
+}

@@ -1,0 +1,121 @@
+import type { Day } from '@cleatbook/domain/days';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { type EnteredVideo, type VideoEntry, videoForm } from '@cleatbook/domain/videos/form';
+import { gamesAround } from '@cleatbook/domain/videos/library';
+import { readLink } from '@cleatbook/domain/videos/links';
+import { suggestTags } from '@cleatbook/domain/videos/tags';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { Clip } from './use-clips';
+import { Chip, ChipRow } from '@/components/page/chip';
+import { ChoiceField } from '@/components/form/choice-field';
+import { FormSheet } from '@/components/form/form-sheet';
+import { MomentField } from '@/components/form/moment-field';
+import { ProseField } from '@/components/form/prose-field';
+import { type FormSource, type SheetForm, useSheetForm } from '@/components/form/sheet-form';
+import { TextField } from '@/components/form/text-field';
+import { ToggleField } from '@/components/form/toggle-field';
+import { details, shortDate } from '@/components/format';
+import { ClipField, type PickClip } from './clip-field';
+import { ClipNotice } from './clip-notice';
+
+const SOURCES = [
+  { value: 'link', title: 'Link' },
+  { value: 'upload', title: 'Clip from this phone' },
+];
+const KINDS = [
+  { value: 'training', title: 'Training' },
+  { value: 'game', title: 'Game' },
+];
+
+type Form = SheetForm<VideoEntry, EnteredVideo>;
+
+interface Props {
+  source: FormSource<VideoEntry, EnteredVideo>;
+  isNew: boolean;
+  /** The clip that the saved video has. */
+  clip: Clip | undefined;
+  earlierTags: readonly string[];
+  games: readonly ActiveRecord<'gameReview'>[];
+  today: Day;
+  onPickClip: PickClip;
+}
+
+function LinkField({ form }: { form: Form }): ReactNode {
+  const typed = useWatch({ control: form.control, name: 'url' }) ?? '';
+  const { url } = readLink(typed);
+  return (
+    <TextField
+      form={form}
+      name="url"
+      label="Link"
+      placeholder="Paste the video’s link"
+      hint={url && url !== typed.trim() ? `Opens ${url}` : undefined}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}
+
+function TagsField({ form, earlierTags }: { form: Form } & Pick<Props, 'earlierTags'>): ReactNode {
+  const suggestions = suggestTags(useWatch({ control: form.control, name: 'tags' }), earlierTags);
+  return (
+    <TextField form={form} name="tags" label="Tags" placeholder="goal, left foot" autoCapitalize="none">
+      {suggestions.length > 0 && (
+        <ChipRow label="Earlier tags">
+          {suggestions.map(({ tag, text }) => (
+            <Chip
+              key={tag}
+              icon={Plus}
+              title={tag}
+              label={`Add tag ${tag}`}
+              onPress={() => form.setValue('tags', text)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </TextField>
+  );
+}
+
+function GameField({ form, games, today }: { form: Form } & Pick<Props, 'games' | 'today'>): ReactNode {
+  const [date, gameId] = useWatch({ control: form.control, name: ['date', 'gameId'] });
+  const near = gamesAround(games, date, gameId);
+  // A link to a deleted game reads as none.
+  const none = { value: near.some(({ id }) => id === gameId) ? null : gameId, title: 'None' };
+  return (
+    <ChoiceField
+      form={form}
+      name="gameId"
+      label="Linked game"
+      hint={near.length < games.length ? 'Change the date to see other games.' : undefined}
+      options={[
+        none,
+        ...near.map((game) => ({ value: game.id, title: details(shortDate(game.date, today), game.opponent) })),
+      ]}
+      onChoose={(id) => id !== none.value && form.setValue('kind', 'game')}
+    />
+  );
+}
+
+export function VideoForm({ source, isNew, clip, earlierTags, games, today, onPickClip }: Props): ReactNode {
+  const form = useSheetForm(videoForm(isNew), source);
+  const isLink = useWatch({ control: form.control, name: 'source' }) === 'link';
+  const mayPick = !clip?.place || clip.stage === 'failed';
+  return (
+    <FormSheet form={form} title={isNew ? 'Add Video' : 'Edit Video'} action="Save Video">
+      {isNew && <ChoiceField form={form} name="source" label="Source" options={SOURCES} />}
+      {clip && !isNew && <ClipNotice clip={clip} />}
+      {isLink ? <LinkField form={form} /> : (isNew || mayPick) && <ClipField form={form} onPick={onPickClip} />}
+      <TextField form={form} name="title" label="Title" placeholder="What does it show?" />
+      <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />
+      <MomentField form={form} name="date" label="Date" mode="date" />
+      {games.length > 0 && <GameField form={form} games={games} today={today} />}
+      <ToggleField form={form} name="highlight" label="Highlight" hint="Give it a star" />
+      <TagsField form={form} earlierTags={earlierTags} />
+      <ProseField form={form} name="notes" label="Notes" placeholder="What should we watch for?" />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,102 @@
+import { addMember, createFamily, inviteCode } from '@cleatbook/test/support/client';
+import { TestPhone } from '@cleatbook/test/support/phone';
+import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
+import { startServer } from '@cleatbook/test/support/server';
+import { afterAll, expect, test } from 'vitest';
+import { LAST_INVITE, makeInvite, setRole } from './access';
+import { SYNC_ENABLED } from './sync';
+
+const server = await startServer();
+const { pool } = server.context;
+afterAll(() => server.stop());
+
+async function familyWithPhone() {
+  const family = await createFamily(server);
+  await family.push(record('athlete'));
+  const phone = await TestPhone.start(server, await addMember(server, family, 'athlete'));
+  await phone.sync();
+  return { family, phone };
+}
+const queueWorkouts = (phone: TestPhone, count: number) =>
+  Array.from({ length: count }, (_, n) => phone.records.save('workout', `run${n}`, VALID_FIELDS.workout));
+const workoutsOf = async (family: Awaited<ReturnType<typeof createFamily>>) =>
+  (await family.pullAll()).filter(({ recordType }) => recordType === 'workout');
+
+async function loseToken(phone: TestPhone) {
+  await pool.query('delete from devices where member_id = $1', [phone.session.memberId]);
+  await expect(phone.sync()).rejects.toMatchObject({ status: 401 });
+  await expect.poll(() => phone.app.state.getState().phase).toBe('signedOut');
+}
+
+async function join(phone: TestPhone, family: { familyId: string }) {
+  await phone.app.joinFamily({ code: await inviteCode(server, family, 'athlete'), displayName: 'Sam' });
+  await phone.sync();
+}
+
+test('a 401 arrives with five changes queued, and all five are pushed when the phone rejoins', async () => {
+  const { family, phone } = await familyWithPhone();
+  queueWorkouts(phone, 5);
+  await loseToken(phone);
+  await phone.restart();
+  await join(phone, family);
+  expect(await workoutsOf(family)).toHaveLength(5);
+});
+
+test.each([
+  ['leaves', (phone: TestPhone) => phone.app.leave(phone.session), false],
+  ['is signed out of', loseToken, true],
+])(
+  'a phone %s one family and joins another: all of that arrives, and none of the first is sent',
+  async (_how, go, keepsRecords) => {
+    const { phone } = await familyWithPhone();
+    queueWorkouts(phone, 1);
+    await go(phone);
+    expect(phone.storage.items.size > 0).toBe(keepsRecords);
+
+    const next = await createFamily(server);
+    await next.push(record('athlete', { id: 'mia' }));
+    await join(phone, next);
+    expect(phone.session.localStore.entries.size).toBe((await next.pullAll()).length);
+    expect(phone.recordSet.list('athlete')).toMatchObject([{ id: 'mia' }]);
+    expect(await workoutsOf(next)).toEqual([]);
+  },
+);
+
+test('a reinstall that finds its token pulls everything and makes no second family', async () => {
+  const { phone } = await familyWithPhone();
+  const families = async () => (await pool.query('select from spaces')).rowCount;
+  const before = await families();
+  const reinstalled = await TestPhone.start(server, phone.credentials);
+  await reinstalled.sync();
+  expect(reinstalled.session.localStore.entries).toEqual(phone.session.localStore.entries);
+  expect(await families()).toBe(before);
+});
+
+test('a Wi-Fi sign-in page that answers for the server erases nothing', async () => {
+  const { phone } = await familyWithPhone();
+  phone.session.http.defaults.adapter = async (config) => ({
+    config,
+    status: 200,
+    statusText: '',
+    headers: {},
+    data: '<html>',
+  });
+  await expect(phone.app.leave(phone.session)).rejects.toThrow('Can’t reach the server');
+  expect(phone.recordSet.list('athlete')).toHaveLength(1);
+});
+
+test('a role change shows on a phone whose sync is off', async () => {
+  const family = await createFamily(server);
+  const { memberId } = await addMember(server, family, 'athlete');
+  const phone = await TestPhone.start(server, family);
+  await phone.sync();
+  phone.session.localStore.set(SYNC_ENABLED, false);
+  await setRole(phone.session, memberId, 'parent');
+  expect(phone.recordSet.get('member', memberId)).toMatchObject({ role: 'parent', displayName: 'Sam' });
+});
+
+test('an invite code expires an hour later by the clock of the phone that made it', async () => {
+  const phone = await TestPhone.start(server, await createFamily(server));
+  await makeInvite(phone.session, { role: 'parent' }, Date.parse('2099-05-01T10:00:00Z'));
+  expect(phone.session.localStore.get(LAST_INVITE)?.expiresAt).toBe('2099-05-01T11:00:00.000Z');
+});

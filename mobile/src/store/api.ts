@@ -1,0 +1,73 @@
+import { errorReply } from '@cleatbook/domain/errors';
+import { type PullReply, type PullRequest, pushReply, type PushReply } from '@cleatbook/domain/sync/protocol';
+import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { type AxiosError, type AxiosInstance, create } from 'axios';
+import { UserFacingError } from '@/services/user-facing-error';
+
+const TIMEOUT_MS = 20_000;
+/** A full page or batch has to get through on a weak signal. */
+const SYNC_TIMEOUT_MS = 60_000;
+
+export class ApiError extends UserFacingError {
+  readonly code: string;
+  /** Absent when our server was not reached. */
+  readonly status: number | undefined;
+
+  constructor(code: string, message: string, status?: number) {
+    super(message);
+    this.code = code;
+    this.status = status;
+  }
+}
+
+const unreachable = (): ApiError =>
+  new ApiError('offline', 'Can’t reach the server. Check your connection and try again.');
+
+/** A refusal that is not in our server's words comes from something in between, such as a Wi-Fi sign-in page. */
+export function apiErrorFor(status: number | undefined, body: unknown): ApiError {
+  const { data } = errorReply.safeParse(body);
+  if (data) return new ApiError(data.code, data.message, status);
+  return status && status >= 500
+    ? new ApiError('serverError', 'The server had a problem. Try again soon.', status)
+    : unreachable();
+}
+
+/** Every failure is an `ApiError`. */
+export function createHttp(
+  serverUrl: string,
+  token?: string,
+  onUnauthorized?: (error: ApiError) => void,
+): AxiosInstance {
+  const http = create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  http.interceptors.response.use(undefined, ({ response }: AxiosError) => {
+    const error = apiErrorFor(response?.status, response?.data);
+    if (error.status === 401) onUnauthorized?.(error);
+    throw error;
+  });
+  return http;
+}
+
+export interface SyncApi {
+  push(records: readonly SyncRecord[], signal?: AbortSignal): Promise<PushReply>;
+  pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
+}
+
+export function syncApiOver(http: AxiosInstance): SyncApi {
+  return {
+    async push(records, signal) {
+      const reply = await http.post<unknown>('/sync/push', records, { signal, timeout: SYNC_TIMEOUT_MS });
+      const { data } = pushReply.safeParse(reply.data);
+      if (!data) throw unreachable();
+      return data;
+    },
+    async pull(params, signal) {
+      const { data } = await http.get<PullReply | null>('/sync/pull', { params, signal, timeout: SYNC_TIMEOUT_MS });
+      if (!Array.isArray(data?.records)) throw unreachable();
+      return data;
+    },
+  };
+}

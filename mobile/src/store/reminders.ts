@@ -1,0 +1,94 @@
+import { comingReminders, type DueReminder } from '@cleatbook/domain/schedule/reminders';
+import { nameOf } from '@cleatbook/domain/sync/prose';
+import type { Device } from '@/services/device';
+import type { Reminder, Reminders } from '@/services/reminders';
+import type { LocalValue } from './local-store';
+import { permissionStore } from './reminders-permission';
+import type { Session } from './session';
+
+/** Long enough for a save to paint first, and for a burst of changes to count as one. */
+const SETTLE_MS = 250;
+const SOURCES = ['athlete', 'event', 'eventSeries', 'calendarFeed', 'feedEvent', 'feedEventNote'] as const;
+
+export const HAS_ASKED: LocalValue<boolean> = { name: 'hasAskedForReminders', fallback: false };
+
+export interface ReminderOptions {
+  reminders: Reminders;
+  device: Pick<Device, 'now' | 'onForeground'>;
+  describe(due: DueReminder): Pick<Reminder, 'title' | 'body'>;
+  onOpen(occurrence: { athleteId: string; id: string }): void;
+}
+
+/** Keeps the phone's notifications the same as the family's nearest reminders. Returns what stops it. */
+export function keepReminders(session: Session, { reminders, device, describe, onOpen }: ReminderOptions): () => void {
+  const { localStore, recordStore } = session;
+  const permissions = permissionStore(reminders);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let working = Promise.resolve();
+  let isStopped = false;
+
+  /** The id changes with the time and the words, so comparing ids finds every edit. */
+  function reminderFor(due: DueReminder): Reminder {
+    const { at, occurrence } = due;
+    const words = describe(due);
+    const version = nameOf({ at: String(at), text: words.title + words.body });
+    return { id: [occurrence.athleteId, occurrence.id, version].join('/'), at, ...words };
+  }
+
+  async function reconcile(): Promise<void> {
+    const permission = await permissions.getState().check();
+    const pending = await reminders.pending();
+    if (isStopped) return;
+    const due = comingReminders(recordStore.recordSet, device.now());
+    // This phone's first reminder may have been set on another.
+    if (permission === 'askable' && due.length > 0 && !localStore.get(HAS_ASKED)) {
+      localStore.set(HAS_ASKED, true);
+      permissions.getState().ask().catch(tryLater);
+    }
+    const wanted = permission === 'on' ? due.map(reminderFor) : [];
+    for (const id of pending) if (!wanted.some((reminder) => reminder.id === id)) await reminders.cancel(id);
+    for (const reminder of wanted) if (!pending.includes(reminder.id)) await reminders.set(reminder).catch(tryLater);
+  }
+
+  function reconcileNow(): void {
+    clearTimeout(timer);
+    working = working.then(reconcile).catch(tryLater);
+  }
+
+  function reconcileSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(reconcileNow, SETTLE_MS);
+  }
+
+  const subscriptions = [
+    recordStore.state.subscribe(({ recordSet }, before) => {
+      if (SOURCES.some((type) => recordSet.list(type) !== before.recordSet.list(type))) reconcileSoon();
+    }),
+    permissions.subscribe(({ permission }, before) => {
+      if (permission === 'on' && before.permission !== 'on') reconcileSoon();
+    }),
+    // On leaving too: timers stop in the background, and a reminder saved a moment ago must still be set.
+    device.onForeground(reconcileNow),
+    reminders.onTap((reminderId) => {
+      const [athleteId, id] = reminderId.split('/');
+      if (athleteId && id) onOpen({ athleteId, id });
+    }),
+  ];
+
+  function stop(): void {
+    isStopped = true;
+    clearTimeout(timer);
+    for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+  }
+
+  session.onClose(async () => {
+    stop();
+    await working;
+    await reminders.clear();
+  });
+  reconcileSoon();
+  return stop;
+}
+
+/** What the system refused is still missing at the next change or opening, and is set then. */
+function tryLater(): void {}

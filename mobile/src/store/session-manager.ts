@@ -1,0 +1,131 @@
+import { REVOCATION_MESSAGES, isRevocationReason } from '@cleatbook/domain/errors';
+import {
+  type CreatedFamily,
+  createdFamily,
+  type Credentials,
+  credentials,
+  type JoinRequest,
+  type NewFamily,
+  type RecoveryRequest,
+} from '@cleatbook/domain/family/entry';
+import type { AxiosInstance } from 'axios';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '@/services/device';
+import type { Storage } from '@/services/storage';
+import type { TokenStore } from '@/services/token-store';
+import {
+  eraseFamily,
+  getLocalInviteExpiry,
+  HAS_RECOVERED,
+  LAST_INVITE,
+  lineupOf,
+  removeMember,
+  understood,
+} from './access';
+import { createHttp } from './api';
+import { UserFacingError } from '@/services/user-facing-error';
+import { openSession, type Session } from './session';
+
+export interface CoreServices {
+  serverUrl: string;
+  storage: Storage;
+  tokenStore: TokenStore;
+  device: Device;
+}
+
+export interface SessionState {
+  phase: 'loading' | 'unreadable' | 'signedOut' | 'signedIn';
+  session?: Session;
+  /** Why the data could not be read, or why the phone was signed out. */
+  reason?: string;
+  /** The code and key of a family that was made just now. They are stored nowhere. */
+  founded?: CreatedFamily;
+}
+
+/** Whether this phone is in a family, and the ways in and out. Whoever shows a session starts its sync. */
+export class SessionManager {
+  readonly state = createStore<SessionState>(() => ({ phase: 'loading' }));
+  private readonly services: CoreServices;
+  private readonly http: AxiosInstance;
+
+  constructor(services: CoreServices) {
+    this.services = services;
+    this.http = createHttp(services.serverUrl);
+  }
+
+  /** Waits on no network. */
+  async load(): Promise<void> {
+    this.state.setState({ phase: 'loading' }, true);
+    await this.open(() => this.services.tokenStore.read());
+  }
+
+  async createFamily(family: NewFamily): Promise<void> {
+    const founded = understood(createdFamily, await this.http.post('/families', family));
+    await this.enter(credentials.parse(founded), founded);
+    const { inviteCode, memberId } = founded;
+    const expiresAt = getLocalInviteExpiry(this.services.device.now());
+    const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
+    this.state.getState().session?.localStore.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
+  }
+
+  async joinFamily(request: JoinRequest): Promise<void> {
+    await this.enter(understood(credentials, await this.http.post('/families/join', request)));
+  }
+
+  async recover(request: RecoveryRequest): Promise<void> {
+    await this.enter(understood(credentials, await this.http.post('/families/recover', request)));
+    this.state.getState().session?.localStore.set(HAS_RECOVERED, true);
+  }
+
+  /** Nothing is erased here until the server has agreed. */
+  async leave(session: Session): Promise<void> {
+    await removeMember(session, session.memberId);
+    await this.signOut({ erase: true, reason: REVOCATION_MESSAGES.removed });
+  }
+
+  async deleteFamily(session: Session): Promise<void> {
+    await eraseFamily(session);
+    await this.signOut({ erase: true, reason: REVOCATION_MESSAGES.familyDeleted });
+  }
+
+  /** Unless erased, the records and the queue stay under their family's id, for when this phone rejoins it. */
+  async signOut({ erase, reason }: { erase: boolean; reason?: string }): Promise<void> {
+    const { session } = this.state.getState();
+    if (!session) return;
+    this.state.setState({ phase: 'loading' }, true);
+    await this.open(
+      async () => {
+        await session.close(erase);
+        // Last, so that after a kill the server's answer to this token starts the erasing again.
+        await this.services.tokenStore.clear();
+        return undefined;
+      },
+      { reason },
+    );
+  }
+
+  private async enter(granted: Credentials, founded?: CreatedFamily): Promise<void> {
+    await this.services.tokenStore.write(granted);
+    await this.open(() => Promise.resolve(granted), { founded });
+  }
+
+  private async open(
+    read: () => Promise<Credentials | undefined>,
+    details: Pick<SessionState, 'reason' | 'founded'> = {},
+  ): Promise<void> {
+    try {
+      const granted = await read();
+      const session =
+        granted &&
+        (await openSession(this.services, granted, (refused, { code, message }) => {
+          if (refused === this.state.getState().session)
+            void this.signOut({ erase: isRevocationReason(code), reason: message });
+        }));
+      this.state.setState({ phase: session ? 'signedIn' : 'signedOut', session, ...details }, true);
+    } catch (error) {
+      const reason =
+        error instanceof UserFacingError ? error.message : 'This phone’s storage did not answer. Nothing was lost.';
+      this.state.setState({ phase: 'unreadable', reason }, true);
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import { clientFor } from '@cleatbook/test/support/client';
+import { startMemoryServer } from '@cleatbook/test/support/memory-server';
+import { TestPhone } from '@cleatbook/test/support/phone';
+import { VALID_FIELDS } from '@cleatbook/test/support/records';
+import { AxiosError } from 'axios';
+import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { SYNC_ENABLED } from './sync';
+
+const server = await startMemoryServer();
+afterAll(() => server.stop());
+
+let phone: TestPhone;
+const connection = () => phone.session.sync.state.getState().connection;
+const save = (id: string) => phone.records.save('workout', id, VALID_FIELDS.workout);
+const onServer = () => clientFor(server.url, phone.credentials!).pullAll();
+
+beforeEach(async () => {
+  server.mode = 'working';
+  phone = await TestPhone.start(server, server.admit('parent'));
+});
+afterEach(async () => {
+  await phone.stop();
+  vi.useRealTimers();
+});
+
+test.each(['offline', 'failing'] as const)('a server that is %s keeps the queue until it is back', async (mode) => {
+  server.mode = mode;
+  phone.session.sync.start();
+  save('run');
+  await expect.poll(connection).toBe(mode);
+  expect(phone.queue).toHaveLength(1);
+  server.mode = 'working';
+  await expect.poll(connection).toBe('online');
+  expect([phone.queue, await onServer()]).toMatchObject([[], [{ id: 'run' }]]);
+});
+
+test('two workouts saved with sync off are pushed when it is on again', async () => {
+  phone.session.sync.start();
+  phone.session.localStore.set(SYNC_ENABLED, false);
+  save('one');
+  save('two');
+  expect(await onServer()).toEqual([]);
+  phone.session.localStore.set(SYNC_ENABLED, true);
+  await expect.poll(onServer).toHaveLength(2);
+});
+
+test('a Wi-Fi sign-in page is no answer, and its 401 signs nobody out', async () => {
+  save('run');
+  for (const status of [200, 401]) {
+    const response = { status, data: '<html>Sign in</html>', headers: {} } as never;
+    phone.session.http.defaults.adapter = () =>
+      status === 200 ? Promise.resolve(response) : Promise.reject(new AxiosError('', '', undefined, {}, response));
+    await expect(phone.sync()).rejects.toMatchObject({ code: 'offline' });
+  }
+  expect(phone.queue).toHaveLength(1);
+});
+
+describe('on a clock of its own', () => {
+  /** The second at which each call was made. */
+  function watchCalls(isAnswered: boolean) {
+    vi.useFakeTimers({ now: 0, toFake: ['setTimeout', 'clearTimeout', 'Date', 'performance'] });
+    const calls: number[] = [];
+    phone.session.http.defaults.adapter = async () => {
+      calls.push(Math.round(Date.now() / 1000));
+      if (!isAnswered) throw new AxiosError('Network Error');
+      return { status: 200, data: { records: [], cursor: 0, more: false }, headers: {} } as never;
+    };
+    phone.session.sync.start();
+    return calls;
+  }
+
+  test.each([
+    ['a save', () => save('run')],
+    ['reconnecting', () => phone.signals.emit('connection', true)],
+    ['coming to the foreground', () => phone.signals.emit('foreground', true)],
+  ])('retries back off to 60 seconds, and %s starts them over', async (_name, nudge) => {
+    const calls = watchCalls(false);
+    await vi.advanceTimersByTimeAsync(200_000);
+    nudge();
+    await vi.advanceTimersByTimeAsync(4000);
+    expect(calls).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183, 200, 201, 203]);
+  });
+
+  test('it polls every five seconds, and not in the background', async () => {
+    const calls = watchCalls(true);
+    await vi.advanceTimersByTimeAsync(16_000);
+    phone.signals.emit('foreground', false);
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect(calls).toEqual([0, 0, 5, 10, 15]);
+  });
+});

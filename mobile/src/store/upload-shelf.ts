@@ -1,0 +1,120 @@
+import { getRecordKey } from '@cleatbook/domain/records/registry';
+import type { Clips } from '@/services/clips';
+import type { Device } from '@/services/device';
+import type { LocalValue } from './local-store';
+import { UserFacingError } from '@/services/user-facing-error';
+import type { Session } from './session';
+import { SYNC_ENABLED } from './sync';
+
+/** For how long a clip waits for a form that the app was closed in. */
+const DRAFT_LIFE_MS = 7 * 24 * 60 * 60_000;
+
+export interface HeldClip {
+  name: string;
+  videoId: string;
+  /** When it was picked, while its form is still unsaved. */
+  draftAt?: number;
+  compressionsBegun?: number;
+  isCompressed?: boolean;
+  failedTries?: number;
+  /** Why it has stopped trying. */
+  failure?: string;
+}
+
+const HELD_CLIPS: LocalValue<readonly HeldClip[]> = { name: 'heldClips', fallback: [] };
+
+/** How many clips only this phone has. */
+export function countUnsentClips({ localStore, recordStore }: Session): number {
+  return localStore.get(HELD_CLIPS).filter(({ videoId, draftAt }) => {
+    const video = recordStore.recordSet.get('video', videoId);
+    return draftAt === undefined && video && !video.storageKey;
+  }).length;
+}
+
+/** Which clips this phone holds, and for which videos. Each is listed before its file is made and until it is gone. */
+export class ClipShelf {
+  private readonly session: Session;
+  private readonly clips: Clips;
+  private readonly device: Device;
+  private readonly leaving = new Set<string>();
+
+  constructor(session: Session, clips: Clips, device: Device) {
+    this.session = session;
+    this.clips = clips;
+    this.device = device;
+  }
+
+  /** The clips of saved videos, oldest first. */
+  get saved(): HeldClip[] {
+    return this.all.filter(({ name, draftAt }) => draftAt === undefined && !this.leaving.has(name));
+  }
+
+  has(name: string): boolean {
+    return this.all.some((clip) => clip.name === name);
+  }
+
+  /** The clip is a draft until `keep`. Nothing when the user cancels. */
+  async pick(videoId: string): Promise<{ name: string; seconds: number | undefined } | undefined> {
+    const name = `${this.session.familyId}/${this.device.newId()}`;
+    this.all = [...this.all, { name, videoId, draftAt: this.device.now() }];
+    const giveUp = (): void => this.drop((clip) => clip.name === name);
+    const picked = await this.clips.pick(name).catch(() => {
+      giveUp();
+      throw new UserFacingError(
+        'Can’t get this clip. The phone may be full, or the clip may need a connection to download.',
+      );
+    });
+    if (!picked) giveUp();
+    return picked && { name, seconds: picked.seconds };
+  }
+
+  /** Makes a draft its video's only clip. */
+  keep(videoId: string, name: string): void {
+    this.drop((clip) => clip.videoId === videoId && clip.name !== name);
+    this.change(name, { draftAt: undefined });
+  }
+
+  dropDrafts(videoId: string): void {
+    this.drop((clip) => clip.videoId === videoId && clip.draftAt !== undefined);
+  }
+
+  change(name: string, changes: Partial<HeldClip>): void {
+    this.all = this.all.map((clip) => (clip.name === name ? { ...clip, ...changes } : clip));
+  }
+
+  dropUnwanted(): void {
+    const { recordSet } = this.session.recordStore;
+    this.drop(({ videoId, draftAt }) => {
+      if (draftAt !== undefined) return draftAt < this.device.now() - DRAFT_LIFE_MS;
+      const athleteId = String(recordSet.stored('video', videoId)?.athleteId);
+      return this.isDeletedForGood('video', videoId) || this.isDeletedForGood('athlete', athleteId);
+    });
+  }
+
+  /** A delete can be undone, and then refused by the server or beaten by a newer edit. */
+  private isDeletedForGood(type: 'video' | 'athlete', id: string): boolean {
+    const { localStore, recordStore } = this.session;
+    const entry = localStore.entries.get(getRecordKey({ recordType: type, id }));
+    if (!entry?.record.deleted) return false;
+    return !entry.unsent || (!localStore.get(SYNC_ENABLED) && recordStore.outgoing().includes(entry));
+  }
+
+  private get all(): readonly HeldClip[] {
+    return this.session.localStore.get(HELD_CLIPS);
+  }
+
+  private set all(clips: readonly HeldClip[]) {
+    this.session.localStore.set(HELD_CLIPS, clips);
+  }
+
+  /** A file that will not go stays listed, and is tried again at the next launch. */
+  private drop(isUnwanted: (clip: HeldClip) => boolean): void {
+    for (const { name } of this.all.filter((clip) => !this.leaving.has(clip.name) && isUnwanted(clip))) {
+      this.leaving.add(name);
+      this.clips.remove(name).then(
+        () => (this.all = this.all.filter((clip) => clip.name !== name)),
+        () => this.change(name, { draftAt: 0 }),
+      );
+    }
+  }
+}
