@@ -64,7 +64,7 @@ export default defineConfig(
   },
   // Drizzle infers a table's type from its columns.
   {
-    files: ['server/src/**/{tables,record-table}.ts'],
+    files: ['server/src/db/record-table.ts', 'server/src/db/tables/*.ts'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {

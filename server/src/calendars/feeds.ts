@@ -11,7 +11,7 @@ import { createFeedFetcher } from './fetching';
 import { calendarRefusal } from './problems';
 import type { Range } from './reader';
 import { type DatedReading, storeReading } from './storing';
-import { feedLinks } from './tables';
+import { feedLinks } from '../db/tables/calendars';
 import { isoOf } from './times';
 
 const DAYS_BACK = 365;

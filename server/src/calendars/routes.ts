@@ -15,7 +15,7 @@ import { HttpError } from '../http/refusal';
 import { createFeeds } from './feeds';
 import type { Reading } from './reader';
 import { addCalendar, forgetCalendars } from './storing';
-import { feedLinks } from './tables';
+import { feedLinks } from '../db/tables/calendars';
 
 /** Each runs one job at a time, so slow club sites never take up all of the job queue's workers. */
 const LANES = 4;

@@ -11,7 +11,7 @@ import { BY_SERVER, type FamilyWrite } from '../sync/write';
 import { wallIn } from '../zones';
 import { calendarRefusal, FEED_LIMIT } from './problems';
 import { digest, type Reading } from './reader';
-import { feedEvents, feedLinks } from './tables';
+import { feedEvents, feedLinks } from '../db/tables/calendars';
 import { isoOf } from './times';
 
 /** A reading, with the moment and the family's zone that tell its past from its future. */

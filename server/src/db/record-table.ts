@@ -10,7 +10,7 @@ import {
   text,
   timestamp,
 } from 'drizzle-orm/pg-core';
-import { spaces } from './tables';
+import { spaces } from './tables/core';
 
 export const moment = () => timestamp({ withTimezone: true, precision: 3, mode: 'string' });
 

@@ -10,14 +10,14 @@ import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { databaseOn, inTransaction } from '../db/database';
-import { spaces } from '../db/tables';
+import { spaces } from '../db/tables/core';
 import { HttpError } from '../http/refusal';
 import { type FamilyWrite, writeLocked } from '../sync/write';
 import { issueInvite } from './invites';
 import { admit } from './members';
 import { issueRecoveryKey } from './recovery-key';
 import { hashSecret } from './secrets';
-import { invites } from './tables';
+import { invites } from '../db/tables/family';
 
 export async function createFamily(context: Context, { displayName, ...family }: NewFamily): Promise<CreatedFamily> {
   const [id, now] = [randomUUID(), context.now()];

@@ -11,7 +11,7 @@ import { createOutgoing } from '../messages/outgoing';
 import type { FamilyWrite } from '../sync/write';
 import { asParent } from './as-parent';
 import { hashSecret, newInviteCode } from './secrets';
-import { invites } from './tables';
+import { invites } from '../db/tables/family';
 
 export async function issueInvite({ db, familyId }: FamilyWrite, role: Role, now: number): Promise<Invite> {
   const expiresAt = new Date(now + INVITE_LIFETIME_MS).toISOString();

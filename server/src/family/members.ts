@@ -12,7 +12,7 @@ import { BY_SERVER, type FamilyWrite } from '../sync/write';
 import { voidInvites } from './invites';
 import { voidRecoveryKey } from './recovery-key';
 import { hashSecret, newToken } from './secrets';
-import { devices, members, revokedTokens } from './tables';
+import { devices, members, revokedTokens } from '../db/tables/family';
 
 const noSuchMember = (): HttpError => new HttpError(404, 'notFound', 'That person is not in your family.');
 

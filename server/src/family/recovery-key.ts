@@ -1,6 +1,6 @@
 import { tidyCode } from '@cleatbook/domain/family/entry';
 import { eq } from 'drizzle-orm';
-import { spaces } from '../db/tables';
+import { spaces } from '../db/tables/core';
 import type { FamilyWrite } from '../sync/write';
 import { hashSecret, newRecoveryKey } from './secrets';
 

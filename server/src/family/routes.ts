@@ -1,12 +1,12 @@
 import { createdFamily, credentials, joinRequest, newFamily, recoveryRequest } from '@cleatbook/domain/family/entry';
 import { lt } from 'drizzle-orm';
 import type { Context, Subject } from '../context';
-import { rateLimits } from '../db/tables';
+import { rateLimits } from '../db/tables/core';
 import { addressOf, createLimit } from '../http/limit';
 import { createFamily, joinFamily, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
 import { memberRoutes } from './member-routes';
-import { invites } from './tables';
+import { invites } from '../db/tables/family';
 
 export function familySubject(context: Context): Subject {
   const { db, pool } = context;

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { rateLimits } from '../db/tables';
+import { rateLimits } from '../db/tables/core';
 import { hashSecret } from '../family/secrets';
 import { HttpError } from './refusal';
 

@@ -5,7 +5,7 @@ import { hashSecret } from '../family/secrets';
 import { mailboxOf } from '../messages/outgoing';
 import { readRecordSet } from '../sync/read';
 import type { FamilyWrite } from '../sync/write';
-import { reportConsents } from './tables';
+import { reportConsents } from '../db/tables/reports';
 
 /** 96 bits, in characters that no messaging app leaves off the end of a link. */
 const TOKEN_BYTES = 12;

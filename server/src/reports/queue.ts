@@ -5,7 +5,7 @@ import { lte, not, or } from 'drizzle-orm';
 import type pg from 'pg';
 import { readRecordSet } from '../sync/read';
 import type { FamilyWrite } from '../sync/write';
-import { reportMessages } from './tables';
+import { reportMessages } from '../db/tables/reports';
 import { almanacFor, latestSend, nextSend } from './timetable';
 
 /** The records that say who gets a report, and when. */

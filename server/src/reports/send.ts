@@ -12,7 +12,7 @@ import { readRecordSet } from '../sync/read';
 import { stopToken } from './consent';
 import { readSetup, zoneOf } from './queue';
 import { listFailures } from './status';
-import { reportMessages } from './tables';
+import { reportMessages } from '../db/tables/reports';
 import { almanacFor } from './timetable';
 
 type Message = typeof reportMessages.$inferSelect;

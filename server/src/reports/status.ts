@@ -3,7 +3,7 @@ import { recipientsOf } from '@cleatbook/domain/reports/recipients';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { FamilyWrite } from '../sync/write';
 import { zoneOf } from './queue';
-import { reportMessages } from './tables';
+import { reportMessages } from '../db/tables/reports';
 import { nextSend } from './timetable';
 
 const CHANNEL_WORDS = { email: 'Email', phone: 'Text' };

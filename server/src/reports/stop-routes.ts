@@ -6,7 +6,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Api, Context } from '../context';
 import { markStopped } from './consent';
-import { reportConsents } from './tables';
+import { reportConsents } from '../db/tables/reports';
 
 function notice(title: string, text: string, button?: { title: string; action: string }): string {
   const form =

@@ -1,7 +1,7 @@
 import { getDefinition, getParents, RECORD_TYPES, type RecordType } from '@cleatbook/domain/records/registry';
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { recordTables } from './record-tables';
+import { recordTables } from '../db/record-tables';
 
 /** Records cross to and from PostgreSQL as JSON, so one prepared statement a table serves a batch of any size. */
 interface Statements {

@@ -7,7 +7,7 @@ import type { FamilyWrite } from '../sync/write';
 import { type ClipFolder, storageKeyOf } from './folder';
 import { diskFull, isDiskFull, isLink, noSuchVideo, overQuota, tooLarge, tooManyAtOnce } from './refusals';
 import { remuxClip } from './remux';
-import { videos } from './tables';
+import { videos } from '../db/tables/videos';
 
 const GIGABYTE = 1024 ** 3;
 /** A phone sends one at a time. Partial files count toward no quota, so this bounds them. */

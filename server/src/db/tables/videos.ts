@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
-import { recordTable } from '../db/record-table';
+import { recordTable } from '../record-table';
 
 export const videos = recordTable('videos', {
   athleteId: text(),

@@ -1,7 +1,7 @@
 import type { RevocationReason } from '@cleatbook/domain/errors';
 import type { Role } from '@cleatbook/domain/family/records';
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
-import { familyKey, moment, recordTable } from '../db/record-table';
+import { familyKey, moment, recordTable } from '../record-table';
 
 export const families = recordTable('families', {
   name: text(),

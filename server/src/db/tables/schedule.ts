@@ -1,5 +1,5 @@
 import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
-import { recordTable } from '../db/record-table';
+import { recordTable } from '../record-table';
 
 const details = () => ({
   athleteId: text(),

@@ -1,6 +1,6 @@
 import type { ReportChannel } from '@cleatbook/domain/reports/recipients';
 import { bigint, boolean, date, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { familyKey, moment, recordTable } from '../db/record-table';
+import { familyKey, moment, recordTable } from '../record-table';
 
 export const coachContacts = recordTable('coach_contacts', {
   athleteId: text(),

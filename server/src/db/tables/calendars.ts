@@ -1,5 +1,5 @@
 import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { familyKey, moment, recordTable } from '../db/record-table';
+import { familyKey, moment, recordTable } from '../record-table';
 
 export const calendarFeeds = recordTable('calendar_feeds', {
   athleteId: text(),

@@ -1,11 +1,11 @@
 import type { Fields, RecordType, ServerFields } from '@cleatbook/domain/records/registry';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { calendarFeeds, feedEventNotes, feedEvents } from '../calendars/tables';
-import { families, members } from '../family/tables';
-import { coachContacts, reportSchedules } from '../reports/tables';
-import { events, eventSeries } from '../schedule/tables';
-import { videos } from '../videos/tables';
-import { actionSteps, athletes, gameReviews, goals, skillRatings, skills, workouts } from './tables';
+import { calendarFeeds, feedEventNotes, feedEvents } from './tables/calendars';
+import { families, members } from './tables/family';
+import { coachContacts, reportSchedules } from './tables/reports';
+import { events, eventSeries } from './tables/schedule';
+import { videos } from './tables/videos';
+import { actionSteps, athletes, gameReviews, goals, skillRatings, skills, workouts } from './tables/athletes';
 
 const tables = {
   family: families,

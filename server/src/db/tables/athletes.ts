@@ -1,5 +1,5 @@
 import { boolean, date, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../db/record-table';
+import { moment, recordTable } from '../record-table';
 
 export const athletes = recordTable('athletes', {
   name: text(),
