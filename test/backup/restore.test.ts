@@ -66,7 +66,7 @@ class Family implements RecordRepository {
     const lines = RESTORABLE_TYPES.flatMap((type) =>
       recordSet.list(type).map((row: SyncRecord) => {
         const { clipMissing, enabled, ...fields } = plainFields(type, row);
-        const texts = getDefinition(type).prose?.map((field) => [row[field], otherVersions(row, field)]);
+        const texts = getDefinition(type).longText?.map((field) => [row[field], otherVersions(row, field)]);
         return canonical([type, row.id, fields, texts]);
       }),
     );
@@ -91,7 +91,7 @@ const draws = fc.array(
 const families = draws.map((drawn) => {
   const made: SyncRecord[] = [];
   for (const type of RESTORABLE_TYPES) {
-    const { parents, links, prose = [], idField } = getDefinition(type);
+    const { parents, links, longText: prose = [], idField } = getDefinition(type);
     for (const { pick, second, text } of [drawn[0]!, ...drawn.filter((draw) => draw.type === type)]) {
       const row = record(type, { id: `${type}${made.length}`, updatedAt: at(second + 1) });
       for (const [field, target] of Object.entries({ ...parents, ...links })) {

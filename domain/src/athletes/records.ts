@@ -3,6 +3,8 @@ import type { RecordDefinition } from '../records/definition';
 import { instant, textField, NAME_LIMIT, optionalTextField, recordId, integerField } from '../records/fields';
 
 export const athlete = {
+  noun: 'athlete',
+  plural: 'athletes',
   fields: z.object({
     name: textField('Name', NAME_LIMIT),
     birthYear: integerField('Birth year', 1900, 2199),
@@ -13,5 +15,6 @@ export const athlete = {
   }),
   serverFields: z.object({ familyId: recordId }),
   remover: 'parent',
-  deleteIsFinal: true,
+  onDelete: 'final',
+  titleField: 'name',
 } as const satisfies RecordDefinition;

@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { compareText } from '../lists';
 import { RecordSet } from '../records/record-set';
 import { firstProblem, instant } from '../records/fields';
-import { getDefinition, isRecordType, getRecordKey, RECORD_TYPES, type SyncRecord } from '../records/registry';
+import { getDefinition, getNoun, isRecordType, getRecordKey, RECORD_TYPES, type SyncRecord } from '../records/registry';
 import { slotNamed } from '../schedule/series';
 import { validatePush } from '../sync/intake';
 import { tombstone } from '../sync/parts';
-import { nounFor } from './nouns';
 
 const FORMAT_VERSION = 1;
 const MOST_MEGABYTES = 50;
@@ -14,10 +13,7 @@ const MOST_MEGABYTES = 50;
 const HARMLESS_SERVER_FIELDS = ['role', 'createdAt'];
 
 /** Not who is in the family, nor what the server writes, nor a club calendar, whose link is a secret. */
-export const RESTORABLE_TYPES = RECORD_TYPES.filter((type) => {
-  const { writer, remover } = getDefinition(type);
-  return writer !== 'server' && remover !== 'server' && type !== 'calendarFeed';
-});
+export const RESTORABLE_TYPES = RECORD_TYPES.filter((type) => getDefinition(type).restore?.mode !== 'skip');
 
 export interface Backup {
   exportedAt: string;
@@ -102,7 +98,7 @@ export function readExport(text: string): Backup | string {
     accepted,
     rejected: [broken],
   } = check(known.filter(isRestorable));
-  if (broken) return `That export has a damaged ${nounFor(broken.recordType)}. ${broken.reason}`;
+  if (broken) return `That export has a damaged ${getNoun(broken.recordType)}. ${broken.reason}`;
   const unique = [...new Map(accepted.map((record) => [getRecordKey(record), record])).values()];
   const records = meaningful(unique);
   const [unknown, orphans] = [data.records.length - known.length, unique.length - records.length];

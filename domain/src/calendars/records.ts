@@ -4,6 +4,8 @@ import { booleanField, instant, textField, optionalTextField, longTextField, rec
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
+  noun: 'club calendar',
+  plural: 'club calendars',
   fields: z.object({ athleteId: recordId, name: textField('Name'), reminderMinutes }),
   serverFields: z.object({
     refreshedAt: instant.nullable(),
@@ -13,10 +15,19 @@ export const calendarFeed = {
   }),
   parents: { athleteId: 'athlete' },
   writer: 'parent',
+  titleField: 'name',
+  onDelete: 'erase',
+  restore: {
+    mode: 'skip',
+    getNote: () =>
+      'Club calendars are skipped. Add any that are missing in Schedule; notes on their events may not show again.',
+  },
 } as const satisfies RecordDefinition;
 
 /** One occurrence from a club's calendar. */
 export const feedEvent = {
+  noun: 'club event',
+  plural: 'club events',
   fields: z.object({
     athleteId: recordId,
     feedId: recordId,
@@ -34,6 +45,10 @@ export const feedEvent = {
   }),
   parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
   writer: 'server',
+  titleField: 'title',
+  fieldGroups: [['start', 'end', 'allDay']],
+  onDelete: 'erase',
+  restore: { mode: 'skip' },
 } as const satisfies RecordDefinition;
 
 /** In a note, no value means the calendar's reminder, so turning that off takes a value of its own. */
@@ -41,6 +56,8 @@ export const NO_REMINDER = 0;
 
 /** What the family adds to an imported occurrence, under the same id, so that a refresh leaves it alone. */
 export const feedEventNote = {
+  noun: 'club event note',
+  plural: 'club event notes',
   fields: z.object({
     athleteId: recordId,
     type: eventType.nullish(),
@@ -49,5 +66,5 @@ export const feedEventNote = {
     hidden: booleanField('Hidden'),
   }),
   parents: { athleteId: 'athlete' },
-  prose: ['notes'],
+  longText: ['notes'],
 } as const satisfies RecordDefinition;

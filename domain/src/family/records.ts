@@ -7,6 +7,8 @@ export const role = enumField('Role', ['parent', 'athlete']);
 export type Role = z.infer<typeof role>;
 
 export const family = {
+  noun: 'family setting',
+  plural: 'family settings',
   fields: z.object({
     name: textField('Family name', NAME_LIMIT),
     unit: enumField('Unit', ['km', 'mi']),
@@ -16,11 +18,17 @@ export const family = {
   }),
   serverFields: z.object({ createdAt: instant, hasRecoveryKey: z.boolean() }),
   remover: 'server',
+  restore: { mode: 'skip' },
 } as const satisfies RecordDefinition;
 
 export const member = {
+  noun: 'member',
+  plural: 'members',
   fields: z.object({ displayName: textField('Your name', NAME_LIMIT) }),
   serverFields: z.object({ familyId: recordId, role, deviceIds: z.array(recordId) }),
   writer: 'self',
   remover: 'server',
+  titleField: 'displayName',
+  onDelete: 'erase',
+  restore: { mode: 'skip', getNote: () => 'Members are skipped. Invite anyone who is missing.' },
 } as const satisfies RecordDefinition;

@@ -14,6 +14,8 @@ export const DURATION_LIMIT = 600;
 export const DISTANCE_LIMIT_KM = 1000;
 
 export const workout = {
+  noun: 'workout',
+  plural: 'workouts',
   fields: z.object({
     athleteId: recordId,
     eventId: recordId.nullish(),
@@ -29,5 +31,6 @@ export const workout = {
   }),
   parents: { athleteId: 'athlete' },
   links: { eventId: 'event' },
-  prose: ['notes'],
+  longText: ['notes'],
+  titleField: 'title',
 } as const satisfies RecordDefinition;

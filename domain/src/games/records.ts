@@ -4,6 +4,8 @@ import { dateField, textField, longTextField, recordId, integerField } from '../
 import { homeAway } from '../schedule/records';
 
 export const gameReview = {
+  noun: 'game review',
+  plural: 'game reviews',
   fields: z.object({
     athleteId: recordId,
     eventId: recordId.nullish(),
@@ -23,5 +25,6 @@ export const gameReview = {
   }),
   parents: { athleteId: 'athlete' },
   links: { eventId: 'event' },
-  prose: ['strengths', 'improve', 'coachFeedback', 'reflection'],
+  longText: ['strengths', 'improve', 'coachFeedback', 'reflection'],
+  titleField: 'opponent',
 } as const satisfies RecordDefinition;

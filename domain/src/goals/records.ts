@@ -3,6 +3,8 @@ import type { RecordDefinition } from '../records/definition';
 import { enumField, dateField, booleanField, textField, recordId, integerField } from '../records/fields';
 
 export const goal = {
+  noun: 'goal',
+  plural: 'goals',
   fields: z
     .object({
       athleteId: recordId,
@@ -23,11 +25,15 @@ export const goal = {
     }),
   parents: { athleteId: 'athlete' },
   links: { skillId: 'skill' },
+  titleField: 'title',
+  fieldGroups: [['skillId', 'currentLevel', 'targetLevel']],
 } as const satisfies RecordDefinition;
 
 export const STEP_LIMIT = 200;
 
 export const actionStep = {
+  noun: 'action step',
+  plural: 'action steps',
   fields: z.object({
     goalId: recordId,
     text: textField('Step', STEP_LIMIT),
@@ -35,4 +41,5 @@ export const actionStep = {
     order: integerField('Order', 0, 1_000_000),
   }),
   parents: { goalId: 'goal' },
+  titleField: 'text',
 } as const satisfies RecordDefinition;

@@ -1,7 +1,22 @@
 import type { z } from 'zod';
 
+export type FieldValues = Record<string, unknown>;
+
+/** What restoring an export does with the records of one type. */
+export interface RestorePolicy {
+  /** `merge` merges each with the family's copy, `ifMissing` leaves an active copy alone, and `skip` restores none. */
+  mode: 'merge' | 'ifMissing' | 'skip';
+  /** Values that replace the file's when the family has no content for the record. */
+  getOverrides?: (exported: FieldValues) => FieldValues | undefined;
+  /** A sentence for the restore preview, given how many records were skipped or overridden. */
+  getNote?: (recordCount: number) => string;
+}
+
 /** Everything that the forms, the store, sync, export and the server need to know about a record type. */
 export interface RecordDefinition {
+  /** What users call one record, in lower case. */
+  noun: string;
+  plural: string;
   /** What a member writes, with the rules that span fields. */
   fields: z.ZodObject;
   /** What only the server writes. A push may leave these out and cannot change them. */
@@ -12,14 +27,23 @@ export interface RecordDefinition {
   links?: Readonly<Record<string, string>>;
   /** The field whose value is also the record's id. */
   idField?: string;
-  /** Fields that are stamped apart from the rest. */
-  prose?: readonly string[];
+  /** The text field that identifies a record in a list of mixed types. */
+  titleField?: string;
+  /** Fields that merge as one value. All the fields of a rule that spans fields must be in one group. */
+  fieldGroups?: readonly (readonly string[])[];
+  /** Fields that keep the losing text of a conflict as "Another version". */
+  longText?: readonly string[];
   /** Where stamps rank records: a save is stamped above its owner's other records that match it in these fields. */
   rankedWithin?: readonly string[];
   /** Who may write it, when not every member. */
   writer?: 'parent' | 'self' | 'server';
   /** Who may delete it, when fewer than may write it. */
   remover?: 'parent' | 'server';
-  /** No later edit brings it back, and the server erases what it owns. */
-  deleteIsFinal?: boolean;
+  /**
+   * By default a deleted record keeps its content for 30 days. `erase` drops the content at once. `final` also erases
+   * all that the record owns, and no later edit revives it.
+   */
+  onDelete?: 'erase' | 'final';
+  /** The default is `{ mode: 'merge' }`. */
+  restore?: RestorePolicy;
 }

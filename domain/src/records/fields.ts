@@ -93,6 +93,20 @@ export function booleanField(label: string): z.ZodDefault<z.ZodBoolean> {
   return z.boolean(`${label} must be true or false.`).default(false);
 }
 
+/** Checks the length before any item, which `z.array().max()` does not, so a huge array is refused in constant time. */
+export function arrayField<Item extends z.ZodType>(
+  label: string,
+  item: Item,
+  maxLength: number,
+  tooLongMessage = `${label} can have up to ${maxLength} entries.`,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  const checkLength = (input: z.input<Item>[], context: z.RefinementCtx): z.input<Item>[] => {
+    if (Array.isArray(input) && input.length > maxLength) context.addIssue(tooLongMessage);
+    return input;
+  };
+  return z.preprocess(checkLength, z.array(item, `${label} must be a list.`).max(maxLength));
+}
+
 /** Our own messages are sentences that name their field. The library's are not, so they get its path. */
 export function firstProblem({
   issues: [issue],

@@ -68,6 +68,12 @@ export function getDefinition(type: string): RecordDefinition | undefined {
   return isRecordType(type) ? registry[type] : undefined;
 }
 
+/** What users call `count` records of a type. */
+export function getNoun(type: string, count = 1): string {
+  const { noun, plural } = getDefinition(type) ?? { noun: 'record', plural: 'records' };
+  return count === 1 ? noun : plural;
+}
+
 export interface Parent {
   field: string;
   type: RecordType;

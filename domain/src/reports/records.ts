@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { emailAddress, phoneNumber } from '../contacts';
 import type { RecordDefinition } from '../records/definition';
-import { instant, textField, NAME_LIMIT, recordId, integerField } from '../records/fields';
+import { arrayField, instant, textField, NAME_LIMIT, recordId, integerField } from '../records/fields';
 
-const MOST_RECIPIENTS = 10;
+const MAX_RECIPIENTS = 10;
 
 export const coachContact = {
+  noun: 'coach contact',
+  plural: 'coach contacts',
   fields: z.object({
     athleteId: recordId,
     name: textField('Name', NAME_LIMIT),
@@ -15,19 +17,26 @@ export const coachContact = {
   serverFields: z.object({ emailStopped: z.boolean(), phoneStopped: z.boolean() }),
   parents: { athleteId: 'athlete' },
   writer: 'parent',
+  titleField: 'name',
+  onDelete: 'erase',
 } as const satisfies RecordDefinition;
 
 export const reportSettings = z.object({
   enabled: z.boolean('Enabled must be true or false.'),
   weekday: integerField('Weekday', 0, 6),
   hour: integerField('Hour', 0, 23),
-  recipientIds: z
-    .array(recordId, 'Recipients must be a list of coach ids.')
-    .max(MOST_RECIPIENTS, `A report can go to up to ${MOST_RECIPIENTS} coaches.`),
+  recipientIds: arrayField(
+    'Recipients',
+    recordId,
+    MAX_RECIPIENTS,
+    `A report can go to up to ${MAX_RECIPIENTS} coaches.`,
+  ),
 });
 export type ReportSettings = z.infer<typeof reportSettings>;
 
 export const reportSchedule = {
+  noun: 'auto-report',
+  plural: 'auto-reports',
   fields: z.object({ athleteId: recordId, ...reportSettings.shape }),
   serverFields: z.object({
     nextSendAt: instant.nullable(),
@@ -38,6 +47,12 @@ export const reportSchedule = {
   idField: 'athleteId',
   links: { recipientIds: 'coachContact' },
   writer: 'parent',
+  onDelete: 'erase',
+  restore: {
+    mode: 'ifMissing',
+    getOverrides: () => ({ enabled: false }),
+    getNote: () => 'Auto-reports come back turned off.',
+  },
 } as const satisfies RecordDefinition;
 
 export const sendReply = z.object({ queued: z.number().describe('How many messages are on their way.') });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
+  arrayField,
   enumField,
   timeField,
   dateField,
@@ -48,22 +49,25 @@ export const PICK_A_DAY = 'Pick at least one day.';
 export const NOTES_SEEN_LIMIT = 200;
 
 export const event = {
+  noun: 'event',
+  plural: 'events',
   fields: z
     .object({ ...details, start: eventTime, end: eventTime })
     .refine(({ allDay, start, end }) => allDay || end > start, { path: ['end'], error: END_AFTER_START }),
   parents: { athleteId: 'athlete' },
   links: { seriesId: 'eventSeries' },
-  prose: ['notes'],
+  longText: ['notes'],
+  titleField: 'title',
+  fieldGroups: [['start', 'end', 'allDay']],
 } as const satisfies RecordDefinition;
 
 export const eventSeries = {
+  noun: 'repeating event',
+  plural: 'repeating events',
   fields: z
     .object({
       ...details,
-      weekdays: z
-        .array(integerField('Weekday', 0, 6))
-        .min(1, PICK_A_DAY)
-        .max(7),
+      weekdays: arrayField('Weekdays', integerField('Weekday', 0, 6), 7).check(z.minLength(1, PICK_A_DAY)),
       startDate: dateField('Date'),
       endDate: dateField('End date').nullish(),
       startTime: timeField('Start time'),
@@ -71,7 +75,7 @@ export const eventSeries = {
       /** A segment that ends its run from `startDate` on. */
       isEnding: z.boolean().nullish(),
       /** Hashes of the notes that were edited on the way to this segment's. */
-      notesSeen: z.array(recordId).max(NOTES_SEEN_LIMIT).nullish(),
+      notesSeen: arrayField('notesSeen', recordId, NOTES_SEEN_LIMIT).nullish(),
     })
     .refine(({ allDay, startTime, endTime }) => allDay || endTime > startTime, {
       path: ['endTime'],
@@ -79,6 +83,8 @@ export const eventSeries = {
     }),
   parents: { athleteId: 'athlete' },
   links: { seriesId: 'eventSeries' },
-  prose: ['notes'],
+  longText: ['notes'],
   rankedWithin: [],
+  titleField: 'title',
+  fieldGroups: [['startTime', 'endTime', 'allDay']],
 } as const satisfies RecordDefinition;

@@ -15,6 +15,8 @@ export const SKILL_CATEGORIES = [
 export type SkillCategory = (typeof SKILL_CATEGORIES)[number];
 
 export const skill = {
+  noun: 'custom skill',
+  plural: 'custom skills',
   fields: z.object({
     category: enumField('Category', SKILL_CATEGORIES),
     name: textField('Name', NAME_LIMIT),
@@ -22,9 +24,12 @@ export const skill = {
     sortOrder: integerField('Sort order', 0, 1_000_000).default(1000),
   }),
   serverFields: z.object({ familyId: recordId }),
+  titleField: 'name',
 } as const satisfies RecordDefinition;
 
 export const skillRating = {
+  noun: 'rating',
+  plural: 'ratings',
   fields: z.object({
     athleteId: recordId,
     skillId: recordId,
@@ -35,6 +40,6 @@ export const skillRating = {
   }),
   parents: { athleteId: 'athlete', skillId: 'skill' },
   links: { authorMemberId: 'member' },
-  prose: ['notes'],
+  longText: ['notes'],
   rankedWithin: ['skillId', 'ratedAt'],
 } as const satisfies RecordDefinition;

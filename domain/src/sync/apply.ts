@@ -51,7 +51,8 @@ async function erasedAmong(
       : [];
   const erased = new Set<unknown>(owners.map(({ id }) => id));
   return records.filter(
-    (record) => (record.deleted && getDefinition(type).deleteIsFinal) || (owner && erased.has(record[owner.field])),
+    (record) =>
+      (record.deleted && getDefinition(type).onDelete === 'final') || (owner && erased.has(record[owner.field])),
   );
 }
 

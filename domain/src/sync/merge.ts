@@ -21,7 +21,7 @@ import { newest } from './stamps';
 export function merge(held: SyncRecord | undefined, change: SyncRecord): SyncRecord {
   const type = change.recordType;
   const beats = (grave: SyncRecord, other: SyncRecord): boolean =>
-    getDefinition(type)?.deleteIsFinal || grave.updatedAt >= other.updatedAt;
+    getDefinition(type)?.onDelete === 'final' || grave.updatedAt >= other.updatedAt;
 
   if (held?.deleted && beats(held, change)) return held;
   if (change.deleted) {

@@ -14,7 +14,7 @@ export interface Parts {
 const ENVELOPE = ['recordType', 'id', 'updatedAt', 'deleted', 'stamps'];
 
 function proseFields(type: string): readonly string[] {
-  return getDefinition(type)?.prose ?? [];
+  return getDefinition(type)?.longText ?? [];
 }
 
 function isServerOwned(type: string, field: string): boolean {

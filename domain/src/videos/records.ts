@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
+  arrayField,
   enumField,
   dateField,
   booleanField,
@@ -9,6 +10,7 @@ import {
   recordId,
   integerField,
 } from '../records/fields';
+import { pluralize } from '../words';
 import { readLink } from './links';
 import { tidyTags } from './tags';
 
@@ -20,6 +22,8 @@ const link = z
   .refine((typed) => readLink(typed).url, { error: ({ input }) => readLink(String(input)).problem });
 
 export const video = {
+  noun: 'video',
+  plural: 'videos',
   fields: z
     .object({
       athleteId: recordId,
@@ -28,10 +32,8 @@ export const video = {
       url: link.nullish(),
       title: textField('Title'),
       date: dateField('Date'),
-      tags: z
-        .array(textField('A tag', 30), 'Tags must be a list.')
+      tags: arrayField('Tags', textField('A tag', 30), TAG_LIMIT, `A video can have up to ${TAG_LIMIT} tags.`)
         .overwrite(tidyTags)
-        .max(TAG_LIMIT, `A video can have up to ${TAG_LIMIT} tags.`)
         .default([]),
       notes: longTextField('Notes'),
       highlight: booleanField('Highlight'),
@@ -47,5 +49,12 @@ export const video = {
   serverFields: z.object({ storageKey: z.string(), uploadState: z.enum(['pending', 'done']) }),
   parents: { athleteId: 'athlete' },
   links: { gameId: 'gameReview' },
-  prose: ['notes'],
+  longText: ['notes'],
+  titleField: 'title',
+  fieldGroups: [['source', 'url']],
+  restore: {
+    mode: 'merge',
+    getOverrides: ({ source }) => (source === 'upload' ? { clipMissing: true } : undefined),
+    getNote: (videoCount) => `Clips are not in the file, so ${pluralize(videoCount, 'video')} will show as missing.`,
+  },
 } as const satisfies RecordDefinition;

@@ -1,4 +1,4 @@
-import { nounFor } from '@cleatbook/domain/backup/nouns';
+import { getNoun } from '@cleatbook/domain/records/registry';
 import type { RestorePlan } from '@cleatbook/domain/backup/restore';
 import { toDay } from '@cleatbook/domain/days';
 import { capitalized } from '@cleatbook/domain/words';
@@ -37,7 +37,7 @@ function Preview({ fileName, exportedAt, plan }: NonNullable<Props['preview']>):
           <Card>
             <Facts
               facts={plan.counts.map(({ type, count }) => ({
-                label: capitalized(nounFor(type, 2)),
+                label: capitalized(getNoun(type, 2)),
                 text: String(count),
               }))}
             />

@@ -1,6 +1,5 @@
-import { nounFor } from '@cleatbook/domain/backup/nouns';
 import { typedIn } from '@cleatbook/domain/family/rejected';
-import { getRecordKey } from '@cleatbook/domain/records/registry';
+import { getNoun, getRecordKey } from '@cleatbook/domain/records/registry';
 import { capitalized } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import type { Entry } from '@/store/chunks';
@@ -28,7 +27,7 @@ export function RejectedScreen({ entries, fixFor, onRetry, onDrop, onBack }: Pro
     const fix = fixFor(entry);
     return (
       <Card>
-        <Section isMinor title={capitalized(`${record.deleted ? 'deleted ' : ''}${nounFor(record.recordType)}`)}>
+        <Section isMinor title={capitalized(`${record.deleted ? 'deleted ' : ''}${getNoun(record.recordType)}`)}>
           <Text tone="red">{rejected}</Text>
           <Facts facts={typedIn(record.deleted ? (server ?? record) : record)} />
           {fix && <Button title="Fix" onPress={fix} />}
