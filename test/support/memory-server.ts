@@ -20,6 +20,8 @@ export interface MemoryServer {
   /** When each call came, answered or not. */
   calls: number[];
   admit(role: Role, familyId?: string): Credentials;
+  /** Stores `records` unvalidated, as the server stores those that it owns. */
+  seed(familyId: string, records: SyncRecord[]): void;
   stop(): Promise<void>;
 }
 
@@ -79,6 +81,12 @@ export async function startMemoryServer(): Promise<MemoryServer> {
       spaces.set(familyId, space);
       members.set(`Bearer ${token}`, { familyId, memberId, role, space });
       return { familyId, memberId, token };
+    },
+    seed(familyId, records) {
+      const space = spaces.get(familyId)!;
+      const cursor = nextCursor(Date.now(), space.cursors.at(-1)!);
+      for (const record of records) space.rows.set(getRecordKey(record), { record, cursor });
+      space.cursors.push(cursor);
     },
     stop: () => http.close(),
   };
