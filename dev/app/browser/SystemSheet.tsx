@@ -33,7 +33,7 @@ export function SystemSheetHost(): ReactNode {
     close();
   };
   return (
-    <Panel title={title} onClose={close}>
+    <Panel isUrgent title={title} onClose={close}>
       {lines.map((line, index) => (
         <Text key={index} selectable>
           {line}

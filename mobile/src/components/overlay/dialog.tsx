@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from '@/components/page/button';
-import { Panel } from './panel';
 import { Text } from '@/components/text';
+import { Panel } from './panel';
+import { blockDoubleTap } from './touch-blocker';
 
 interface Answer<Value> {
   value: Value;
@@ -13,23 +14,25 @@ interface Answer<Value> {
 export interface Question {
   title: string;
   message?: string;
+  /** The title of the button that cancels. */
   cancel?: string;
 }
 
-type Open = Question & { answers: readonly Answer<unknown>[]; settle(value: unknown): void };
+interface PendingDialog extends Question {
+  answers: readonly Answer<unknown>[];
+  resolve(value: unknown): void;
+}
 
-const useOpen = create<{ open?: Open }>(() => ({}));
+const useDialogs = create<{ dialogs: readonly PendingDialog[] }>(() => ({ dialogs: [] }));
 
-/** Resolves with the chosen answer's value, or with nothing when the user backs out. */
+/**
+ * Shows a question or a menu, after those that are already pending. Resolves with the chosen answer's `value`, or with
+ * `undefined` if the user cancels or a double tap has already opened a dialog with this `title`.
+ */
 export function ask<Value>(question: Question, answers: readonly Answer<Value>[]): Promise<Value | undefined> {
-  useOpen.getState().open?.settle(undefined);
-  return new Promise((resolve) => {
-    const settle = (value: unknown): void => {
-      useOpen.setState({ open: undefined });
-      resolve(value as Value | undefined);
-    };
-    useOpen.setState({ open: { ...question, answers, settle } });
-  });
+  const { dialogs } = useDialogs.getState();
+  if (dialogs.some(({ title }) => title === question.title)) return Promise.resolve(undefined);
+  return new Promise((resolve) => useDialogs.setState({ dialogs: [...dialogs, { ...question, answers, resolve }] }));
 }
 
 /** Asks before something that cannot be undone. */
@@ -37,17 +40,26 @@ export async function confirm({ action, ...question }: Question & { action: stri
   return (await ask(question, [{ value: true, title: action, kind: 'danger' }])) ?? false;
 }
 
-export function DialogHost(): ReactNode {
-  const { open } = useOpen();
-  if (!open) return null;
-  const cancel = (): void => open.settle(undefined);
+export function DialogQueue(): ReactNode {
+  const dialog = useDialogs((state) => state.dialogs[0]);
+  if (!dialog) return null;
+  const closeDialog = (value?: unknown): void => {
+    blockDoubleTap();
+    useDialogs.setState(({ dialogs }) => ({ dialogs: dialogs.filter((other) => other !== dialog) }));
+    dialog.resolve(value);
+  };
+  // Urgent, because an open panel may be waiting for the answer.
   return (
-    <Panel title={open.title} onClose={cancel}>
-      {!!open.message && <Text tone="muted">{open.message}</Text>}
-      {open.answers.map(({ value, title, kind }) => (
-        <Button key={title} title={title} kind={kind} onPress={() => open.settle(value)} />
+    <Panel key={dialog.title} isUrgent title={dialog.title} onClose={() => closeDialog()}>
+      {!!dialog.message && (
+        <Text tone="muted" centered>
+          {dialog.message}
+        </Text>
+      )}
+      {dialog.answers.map(({ value, title, kind }, index) => (
+        <Button key={index} title={title} kind={kind} onPress={() => closeDialog(value)} />
       ))}
-      <Button title={open.cancel ?? 'Cancel'} onPress={cancel} />
+      <Button title={dialog.cancel ?? 'Cancel'} onPress={() => closeDialog()} />
     </Panel>
   );
 }

@@ -1,52 +1,54 @@
-import { createContext, type ReactNode, useContext } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/text';
-import { layout, radius, space } from '@/theme/tokens';
+import { color, layout, MOTION_MS, radius, space } from '@/theme/tokens';
+import { Overlay, type OverlayProps } from './overlay';
 
-/** A panel is drawn above every view, the app lock included, unless this hides it. */
-export const PanelsHidden = createContext(false);
-
-interface Props {
+interface Props extends Omit<OverlayProps, 'label'> {
   title: string;
-  onClose(): void;
-  children: ReactNode;
 }
 
-/** A question over the page, at the bottom, where a thumb is. */
-export function Panel({ title, onClose, children }: Props): ReactNode {
+/** A titled overlay at the bottom of the screen. Its content scrolls, and stays above the keyboard. */
+export function Panel({ title, children, ...overlayProps }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  if (useContext(PanelsHidden)) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.backdrop, { paddingTop: top + space.section, paddingBottom: bottom + space.card }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <ScrollView bounces={false} style={styles.panel} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
-      </View>
-    </Modal>
+    <Overlay label={title} {...overlayProps}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View
+          entering={SlideInDown.duration(MOTION_MS)}
+          style={[styles.panel, { marginTop: top + space.section }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" centered>
+              {title}
+            </Text>
+          </View>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.inset }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    paddingHorizontal: space.card,
-    backgroundColor: 'rgba(0, 0, 0, 0.7)',
+  container: { ...layout.fill, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: color.page,
   },
-  panel: { ...layout.surface, flexGrow: 0, width: '100%', maxWidth: 440, borderRadius: radius.panel },
-  content: { gap: space.card, padding: 20 },
+  header: { padding: space.inset },
+  content: { gap: space.card, paddingHorizontal: space.inset },
 });

@@ -1,50 +1,56 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
-import { sentenceFor } from '@/services/user-facing-error';
-import type { Undoable } from '@/store/record-store';
 import { Button } from '@/components/page/button';
-import { useMetrics } from '@/theme/metrics';
 import { Text } from '@/components/text';
+import { sentenceFor } from '@/services/user-facing-error';
+import { useMetrics } from '@/theme/metrics';
 import { color, layout, size, space } from '@/theme/tokens';
 
-const SHOWN_MS = 6000;
+export const TOAST_DURATION_MS = 6000;
 
-const useShown = create<{ message?: string; change?: Undoable }>(() => ({}));
-
-function endToast(outcome: keyof Undoable): void {
-  useShown.getState().change?.[outcome]();
-  useShown.setState({}, true);
+interface ToastAction {
+  title: string;
+  onPress(): void;
 }
 
-/** Says what has just happened. A change that comes with it can be undone for as long as it shows. */
-export function showToast(message: string, change?: Undoable): void {
-  endToast('commit');
-  useShown.setState({ message, change }, true);
+const useToast = create<{ toast?: { message: string; action?: ToastAction } }>(() => ({}));
+
+function hideToast(): void {
+  useToast.setState({ toast: undefined });
+}
+
+/** Shows and announces `message` for `TOAST_DURATION_MS`, in place of any earlier toast. */
+export function showToast(message: string, action?: ToastAction): void {
+  useToast.setState({ toast: { message, action } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** For a failure outside a form, which has its own place for one. */
+/** Reports an error outside a form. A form shows its own. */
 export function showFailure(error: unknown): void {
   showToast(sentenceFor(error));
 }
 
-export function ToastHost(): ReactNode {
-  const shown = useShown();
+export function Toast(): ReactNode {
+  const { toast } = useToast();
   const { margin } = useMetrics();
   useEffect(() => {
-    if (!shown.message) return undefined;
-    const timer = setTimeout(() => endToast('commit'), SHOWN_MS);
+    if (!toast) return undefined;
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [shown]);
-  if (!shown.message) return null;
+  }, [toast]);
+  if (!toast) return null;
+  const { message, action } = toast;
+  const runAction = (): void => {
+    hideToast();
+    action?.onPress();
+  };
   return (
     <View role="status" style={[styles.toast, { left: margin, right: margin }]}>
       <View style={styles.message}>
-        <Text variant="strong">{shown.message}</Text>
+        <Text variant="strong">{message}</Text>
       </View>
-      {shown.change && <Button shape="pill" icon={Undo2} title="Undo" onPress={() => endToast('undo')} />}
+      {action && <Button shape="pill" title={action.title} onPress={runAction} />}
     </View>
   );
 }

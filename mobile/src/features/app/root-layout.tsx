@@ -1,26 +1,27 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { useSessionManager } from './context';
+import { SessionContext, useSessionManager } from './context';
 import { StoppedScreen } from './stopped-screen';
 import { Crash, useFatalErrors } from './crash';
 import { LockGate } from '@/features/lock/lock-gate';
 import { stackOptions } from './stack-options';
-import { DialogHost } from '@/components/overlay/dialog';
+import { OverlayHost } from '@/components/overlay/overlay-host';
 import { color } from '@/theme/tokens';
-import { ToastHost } from '@/components/overlay/toast';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.page } };
 
 export const ErrorBoundary = Crash;
 
 export function RootLayout(): ReactNode {
-  const phone = useSessionManager();
-  const { phase, reason } = useStore(phone.state);
+  const sessionManager = useSessionManager();
+  const { phase, reason, session } = useStore(sessionManager.state);
+  // An overlay unmounts one render after the screen that opened it, so it still needs the session on sign-out.
+  const previousSession = useDeferredValue(session);
   useFatalErrors();
   return (
     <GestureHandlerRootView>
@@ -28,25 +29,27 @@ export function RootLayout(): ReactNode {
         <ThemeProvider value={THEME}>
           <StatusBar style="light" />
           <LockGate>
-            {phase === 'unreadable' ? (
-              <StoppedScreen
-                icon={CircleAlert}
-                title="Can’t Open Your Data"
-                hint={reason ?? ''}
-                action={{ title: 'Try Again', onPress: () => void phone.load() }}
-              />
-            ) : (
-              <Stack screenOptions={stackOptions}>
-                <Stack.Protected guard={phase !== 'signedOut'}>
-                  <Stack.Screen name="(family)" />
-                </Stack.Protected>
-                <Stack.Protected guard={phase === 'signedOut'}>
-                  <Stack.Screen name="(welcome)" />
-                </Stack.Protected>
-              </Stack>
-            )}
-            <ToastHost />
-            <DialogHost />
+            <SessionContext value={session ?? previousSession}>
+              <OverlayHost>
+                {phase === 'unreadable' ? (
+                  <StoppedScreen
+                    icon={CircleAlert}
+                    title="Can’t open your data"
+                    hint={reason ?? ''}
+                    action={{ title: 'Try again', onPress: () => void sessionManager.load() }}
+                  />
+                ) : (
+                  <Stack screenOptions={stackOptions}>
+                    <Stack.Protected guard={phase !== 'signedOut'}>
+                      <Stack.Screen name="(family)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={phase === 'signedOut'}>
+                      <Stack.Screen name="(welcome)" />
+                    </Stack.Protected>
+                  </Stack>
+                )}
+              </OverlayHost>
+            </SessionContext>
           </LockGate>
         </ThemeProvider>
       </KeyboardProvider>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useProvided } from '@/features/app/context';
 import { StoppedScreen } from '@/features/app/stopped-screen';
 import type { AppLock } from '@/store/app-lock';
-import { PanelsHidden } from '@/components/overlay/panel';
+import { AreOverlaysHiddenContext } from '@/components/overlay/overlay-host';
 import { layout } from '@/theme/tokens';
 
 export const AppLockContext = createContext<AppLock | undefined>(undefined);
@@ -20,7 +20,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View collapsable={false} aria-hidden={isLocked} style={[layout.fill, isLocked && styles.hidden]}>
-        <PanelsHidden value={isLocked}>{children}</PanelsHidden>
+        <AreOverlaysHiddenContext value={isLocked}>{children}</AreOverlaysHiddenContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -3,7 +3,7 @@ import type { ActiveRecord, RecordType } from '@cleatbook/domain/records/registr
 import { useStore } from 'zustand';
 import type { LocalValue } from '@/store/local-store';
 import type { RecordStoreState } from '@/store/record-store';
-import { showToast } from '@/components/overlay/toast';
+import { showToast, TOAST_DURATION_MS } from '@/components/overlay/toast';
 import { useSession } from '@/features/app/context';
 import { useFocusedStore } from './use-focused-store';
 
@@ -45,7 +45,11 @@ export function useLocalValue<Value>(local: LocalValue<Value>): [Value, (value: 
 /** Makes any changes to records, says so, and keeps them from the server until Undo has passed. */
 export function useUndoable(): (message: string, change: () => void) => void {
   const { recordStore } = useSession();
-  return (message, change) => showToast(message, recordStore.undoable(change));
+  return (message, change) => {
+    const { undo, commit } = recordStore.undoable(change);
+    setTimeout(commit, TOAST_DURATION_MS);
+    showToast(message, { title: 'Undo', onPress: undo });
+  };
 }
 
 /** Deletes a record, with Undo. `noun` is what the user calls it, as in "Workout". */
