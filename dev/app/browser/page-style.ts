@@ -1,10 +1,12 @@
 /** CSS that makes the browser preview follow a phone's layout behaviour. */
 export const PAGE_STYLE = `
-  html { background: #0D0D0D; color-scheme: dark }
+  html { background: #151514; color-scheme: dark }
   /* Text can be selected only where a component sets the selectable prop. */
   #root { user-select: none }
   /* A date or time input is transparent, so its icon need not be loaded. */
   ::-webkit-calendar-picker-indicator { display: none }
+  /* Siblings are painted in source order, so an icon covers a gradient before it. */
+  svg { position: relative }
   /* A multiline input grows with its content. */
   textarea { field-sizing: content }
   /* An inactive screen keeps its size. FlashList renders every row, or none, when it measures rows as 0 high. */

@@ -1,5 +1,4 @@
 import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
-import { TextZoom } from '@cleatbook/mobile/src/theme/metrics';
 import type { ComponentType, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PAGE_STYLE } from './page-style';
@@ -32,16 +31,12 @@ function PhoneColumn(): ReactNode {
 
 function createPreview(): ComponentType {
   const Cleatbook = createApp(browserServices);
-  // The browser's own text size stands in for the phone's.
-  const zoom = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
   return function Preview(): ReactNode {
     return (
-      <TextZoom value={zoom}>
-        <SafeAreaProvider initialMetrics={NO_INSETS}>
-          <Cleatbook />
-          <SystemSheetHost />
-        </SafeAreaProvider>
-      </TextZoom>
+      <SafeAreaProvider initialMetrics={NO_INSETS}>
+        <Cleatbook />
+        <SystemSheetHost />
+      </SafeAreaProvider>
     );
   };
 }

@@ -1,12 +1,24 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
 
-const FEEDBACK = {
-  selection: () => impactAsync(ImpactFeedbackStyle.Light),
+const HAPTICS = {
+  selection: () => selectionAsync(),
+  key: () => impactAsync(ImpactFeedbackStyle.Light),
+  largeKey: () => impactAsync(ImpactFeedbackStyle.Heavy),
   save: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-/** A phone that cannot vibrate stays still. */
-export function feel(kind: keyof typeof FEEDBACK): void {
-  FEEDBACK[kind]().catch(() => undefined);
+/** Does nothing on a phone without a haptic engine. */
+export function triggerHaptic(kind: keyof typeof HAPTICS): void {
+  HAPTICS[kind]().catch(() => undefined);
 }
+
+/** @deprecated Use `triggerHaptic`. */
+export const feel = triggerHaptic;

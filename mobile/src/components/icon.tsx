@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { color, type Tone } from '@/theme/tokens';
 
@@ -12,11 +12,18 @@ interface Props {
   filled?: boolean;
 }
 
-/** Always decoration: what holds it carries the label. */
-export const Icon = memo(function Icon({ glyph: Drawing, size = 20, tone = 'text', filled }: Props): ReactNode {
+/** Always decoration: its container carries the accessibility label. */
+export function Icon({ glyph: Drawing, size = 20, tone = 'text', filled }: Props): ReactNode {
   return (
-    <Drawing aria-hidden size={size} color={color[tone]} fill={filled ? color[tone] : 'none'} style={styles.icon} />
+    <Drawing
+      aria-hidden
+      size={size}
+      strokeWidth={2.25}
+      color={color[tone]}
+      fill={filled ? color[tone] : 'none'}
+      style={styles.icon}
+    />
   );
-});
+}
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,10 +1,13 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
+import { duration } from '@/theme/motion';
 
 export interface PressProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says, when the text inside is not enough. */
   label?: string;
+  /** A button shrinks, and a row fades. With Reduce Motion both fade. */
+  feedback?: 'scale' | 'fade';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -12,18 +15,42 @@ export interface PressProps extends Omit<PressableProps, 'style' | 'children'> {
 /** True inside a row that is being swiped, where letting go is no tap. */
 export const PressesPaused = createContext(false);
 
-/** Anything that can be tapped. */
-export function Press({ label, style, onPress, ...props }: PressProps): ReactNode {
-  const feedback = useReducedMotion() ? styles.faded : styles.scaled;
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const TRANSITION: CSSTransitionProperties = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: duration.press,
+};
+
+/** Anything that can be tapped. Its feedback is a transition on the UI thread. */
+export function Press({
+  label,
+  feedback = 'scale',
+  style,
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...props
+}: PressProps): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  const isPaused = useContext(PressesPaused);
+  const pressedStyle = useReducedMotion() ? styles.fade : styles[feedback];
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
       aria-label={label}
       {...props}
-      onPress={useContext(PressesPaused) ? undefined : onPress}
-      style={({ pressed }) => [style, pressed && feedback]}
+      onPress={isPaused ? undefined : onPress}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
+      style={[TRANSITION, style, isPressed && pressedStyle]}
     />
   );
 }
 
-const styles = StyleSheet.create({ scaled: { transform: [{ scale: 0.96 }] }, faded: { opacity: 0.7 } });
+const styles = StyleSheet.create({ scale: { transform: [{ scale: 0.96 }] }, fade: { opacity: 0.6 } });

@@ -1,9 +1,10 @@
-import { type ReactNode, useContext } from 'react';
-import { Text as NativeText, type StyleProp, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { TextZoom } from '@/theme/metrics';
-import { color, type Tone, typeScale } from '@/theme/tokens';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { color, type Tone } from '@/theme/tokens';
+import { canUseDotMatrix, font, getMaxFontScale, typeScale, type TypeStyle } from '@/theme/typography';
 
-export type Variant = keyof typeof typeScale;
+/** A name in the type scale, or a style from one layer's own theme file. */
+export type Variant = keyof typeof typeScale | TypeStyle;
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -13,33 +14,39 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
-/** A variant's props for a text or a text input. Type that is large already grows less, as in the system's own styles. */
-export function useType(variant: Variant): { style: StyleProp<TextStyle>; maxFontSizeMultiplier: number } {
-  const { fontSize, lineHeight } = typeScale[variant];
-  const most = fontSize > 32 ? 1 : fontSize > 20 ? 1.3 : fontSize > 16 ? 1.7 : 2;
-  const zoom = Math.min(useContext(TextZoom), most);
-  const style =
-    zoom === 1 ? variants[variant] : [variants[variant], { fontSize: fontSize * zoom, lineHeight: lineHeight * zoom }];
-  return { style, maxFontSizeMultiplier: most };
+/** Returns a variant's props for a text or a text input. */
+export function getTypeProps(variant: Variant): { style: TypeStyle; maxFontSizeMultiplier: number } {
+  const style = typeof variant === 'string' ? typeScale[variant] : variant;
+  return { style, maxFontSizeMultiplier: getMaxFontScale(style.fontSize) };
 }
 
+/** @deprecated Use `getTypeProps`. */
+export const useType = getTypeProps;
+
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child !== 'object')
+    .join('');
+}
+
+/** Text in a dot-matrix variant is set in the monospaced font where Doto cannot show it. */
 export function Text({ variant = 'body', tone = 'text', centered, tabular, style, ...props }: Props): ReactNode {
-  const type = useType(variant);
+  const type = getTypeProps(variant);
+  const needsFallback = type.style.fontFamily === font.dotMatrix && !canUseDotMatrix(getPlainText(props.children));
   return (
     <NativeText
       {...type}
       {...props}
-      style={[type.style, tones[tone], centered && styles.centered, tabular && styles.tabular, style]}
+      style={[
+        type.style,
+        { color: color[tone] },
+        needsFallback && { fontFamily: font.monoBold },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
     />
   );
 }
 
-const variants = StyleSheet.create(typeScale);
-const tones = StyleSheet.create({
-  text: { color: color.text },
-  muted: { color: color.muted },
-  green: { color: color.green },
-  red: { color: color.red },
-  page: { color: color.page },
-});
 const styles = StyleSheet.create({ centered: { textAlign: 'center' }, tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,55 +1,70 @@
 import { StyleSheet } from 'react-native';
+import { font as fontFamily } from './typography';
 
 export const color = {
-  page: '#0D0D0D',
-  card: '#1A1A1A',
-  raised: '#242424',
-  divider: '#2E2E2E',
-  ring: 'rgba(255, 255, 255, 0.08)',
-  text: '#FFFFFF',
-  muted: '#969696',
-  /** Only for what nobody must read. */
-  faint: '#707070',
-  green: '#A8FF3E',
+  page: '#151514',
+  /** The transparent end of a fade into the page. */
+  pageClear: '#15151400',
+  card: '#232321',
+  control: '#262624',
+  controlOnCard: '#2E2D2A',
+  divider: '#2E2E2B',
+  /** An empty star, a light that is off, or a toggle's track. */
+  inactive: '#3D3C38',
+  text: '#F3F2EE',
+  controlText: '#CFCCC4',
+  muted: '#A3A19A',
+  /** For chevrons and other decoration, not for text. */
+  faint: '#8B8982',
+  pill: '#FBFAF7',
+  white: '#FFFFFF',
+  display: '#121211',
+  displayDot: '#FFFFFF0A',
+  /** Selected, current, or acted on next. */
+  orange: '#FF6A1A',
+  orangeDim: '#D9692A',
+  /** Done, and nothing else. */
+  green: '#5DAA68',
+  /** A personal best, and nothing else. */
+  yellow: '#F5C542',
+  /** Errors and deletion. A value that went down is not red. */
   red: '#FF6B6B',
-  scrim: 'rgba(13, 13, 13, 0.88)',
+  /** Text on the scoreboard's body, on keys and on paper. */
+  ink: '#2A2925',
+  inkMuted: '#55534E',
+  scrim: '#000000B3',
+  /** @deprecated Use `controlOnCard`. */
+  raised: '#2E2D2A',
+  /** @deprecated Cards have no border. */
+  ring: '#00000000',
 } as const;
 
-export type Tone = 'text' | 'muted' | 'green' | 'red' | 'page';
+export type Tone = keyof typeof color;
 
-/** One family a weight: Android falls back to the system font when a loaded font is given a weight. */
-export const font = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+export const shadow = {
+  display: 'inset 0 2px 8px #000000CC',
+  orangeGlow: '0 0 6px #FF6A1A99',
+  greenGlow: '0 0 6px #5DAA6899',
 } as const;
 
-export const typeScale = {
-  result: { fontFamily: font.bold, fontSize: 96, lineHeight: 108 },
-  brand: { fontFamily: font.bold, fontSize: 48, lineHeight: 56 },
-  title: { fontFamily: font.bold, fontSize: 32, lineHeight: 38 },
-  section: { fontFamily: font.semibold, fontSize: 24, lineHeight: 30 },
-  heading: { fontFamily: font.semibold, fontSize: 20, lineHeight: 25 },
-  lead: { fontFamily: font.regular, fontSize: 20, lineHeight: 26 },
-  strong: { fontFamily: font.medium, fontSize: 16, lineHeight: 21 },
-  body: { fontFamily: font.regular, fontSize: 16, lineHeight: 21 },
-  detail: { fontFamily: font.medium, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 16 },
-} as const;
-
-export const space = { hair: 4, tight: 8, card: 12, inset: 16, section: 24 } as const;
-export const radius = { bar: 6, card: 12, panel: 20, round: 999 } as const;
+export const space = { hair: 4, tight: 8, card: 12, inset: 16, row: 18, section: 24 } as const;
+export const radius = { bar: 6, chip: 12, segment: 14, control: 18, card: 24, panel: 28, round: 999 } as const;
 export const size = {
   target: 44,
-  round: 45,
-  field: 54,
+  row: 56,
   action: 56,
-  actionWidth: 312,
+  actionWidth: 322,
   fade: 48,
-  tabBar: 82,
   column: 640,
+  /** @deprecated Use `target`. */
+  round: 44,
+  /** @deprecated Use `row`. */
+  field: 56,
+  /** @deprecated */
+  tabBar: 82,
 } as const;
+
+/** @deprecated Use `duration` of theme/motion. */
 export const MOTION_MS = 220;
 
 /** Arrangements that every screen uses. */
@@ -70,6 +85,10 @@ export const layout = StyleSheet.create({
   cards: { gap: space.card },
   sections: { gap: space.section },
   center: { alignItems: 'center', justifyContent: 'center' },
-  surface: { backgroundColor: color.card, borderColor: color.ring, borderWidth: 1, borderRadius: radius.card },
+  surface: { backgroundColor: color.card, borderRadius: radius.card },
   divided: { borderTopWidth: 1, borderTopColor: color.divider },
 });
+
+/** @deprecated Import from theme/typography. */
+export const font = { ...fontFamily, regular: fontFamily.semibold, medium: fontFamily.semibold };
+export { typeScale } from './typography';

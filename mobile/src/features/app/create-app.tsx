@@ -1,7 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -11,10 +7,8 @@ import type { Services } from '@/services/services';
 import { AppLock } from '@/store/app-lock';
 import { SessionManager } from '@/store/session-manager';
 import { AppLockContext } from '@/features/lock/lock-gate';
-import { preloadRoutes } from './preload-routes';
+import { FONT_ASSETS } from '@/theme/font-assets';
 import { routes } from './routes';
-
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 /** The whole app, on the services that an entry point hands in. */
 export function createApp(given: Services): ComponentType {
@@ -36,14 +30,12 @@ export function createApp(given: Services): ComponentType {
   const loading = phone.load();
 
   return function App(): ReactNode {
-    const [hasFonts, fontError] = useFonts(FONTS);
+    const [hasFonts, fontError] = useFonts(FONT_ASSETS);
     const [hasData, setHasData] = useState(false);
     const isReady = hasData && (hasFonts || fontError !== null);
     useEffect(() => void loading.then(() => setHasData(true)), []);
     useEffect(() => {
-      if (!isReady) return undefined;
-      SplashScreen.hide();
-      return preloadRoutes();
+      if (isReady) SplashScreen.hide();
     }, [isReady]);
     return (
       <ServicesContext value={services}>
