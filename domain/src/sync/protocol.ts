@@ -5,6 +5,8 @@ import { stamps } from './stamps';
 
 export const PUSH_RECORD_LIMIT = 500;
 export const PUSH_BYTE_LIMIT = 16 * 1024 * 1024;
+/** The largest page of a pull, in bytes of JSON before compression. */
+export const PULL_BYTE_LIMIT = 2 * 1024 * 1024;
 export const POLL_SECONDS = 5;
 
 export const envelope = z.object({
@@ -28,12 +30,21 @@ export interface PullRequest {
   wait: number;
   /** A later cursor that the phone relies on, such as its last push's. A server that does not know it has lost data. */
   seen?: number;
+  /** Lowers PULL_BYTE_LIMIT, and lets a page end inside a write. A page holds at least one record, whatever its size. */
+  maxBytes?: number;
+  /** The previous reply's `after`, sent with that reply's `cursor` as `since`. */
+  after?: string;
 }
 
 export interface PullReply {
   records: SyncRecord[];
+  /** Advances only past whole writes. */
   cursor: number;
   more: boolean;
+  /** An opaque continuation, present when the page ended inside a write. */
+  after?: string;
+  /** Present with `after`: the cursor of the write that the page ended in. */
+  seen?: number;
   resync?: boolean;
 }
 
