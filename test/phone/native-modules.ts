@@ -12,6 +12,7 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() } }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-video', () => {
   const player = { status: 'idle', playbackRate: 1, pause: jest.fn(), addListener: () => ({ remove() {} }) };
   return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player), createVideoPlayer: jest.fn() };

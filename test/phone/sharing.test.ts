@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Share, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { sharing } from '@cleatbook/mobile/src/services/phone/sharing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -31,4 +32,18 @@ test('a picked file can be read, and a cancel gives none', async () => {
   const picked = await sharing.pickFile();
   expect([picked?.name, picked?.bytes, await picked?.readText()]).toEqual(['export.json', 2, '{}']);
   expect(await sharing.pickFile()).toBeUndefined();
+});
+
+test.each([
+  ['a file URI', (uri: string) => uri],
+  ['a bare path', (uri: string) => uri.replace('file://', '')],
+])('a view that was captured to %s is shared as a named PNG', async (_name, getLocation) => {
+  const capturedFile = new File(Paths.cache, 'capture.png');
+  capturedFile.write('pixels');
+  jest.mocked(captureRef).mockResolvedValueOnce(getLocation(capturedFile.uri));
+  await sharing.shareView({} as View, 'ticket.png');
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(uri).toMatch(/^file:.*\/ticket\.png$/);
+  expect(options).toMatchObject({ mimeType: 'image/png' });
+  expect(await new File(uri).text()).toBe('pixels');
 });

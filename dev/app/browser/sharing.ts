@@ -1,4 +1,5 @@
 import type { Sharing } from '@cleatbook/mobile/src/services/sharing';
+import { captureRef } from 'react-native-view-shot';
 import { showSystemSheet } from './SystemSheet';
 
 export function chooseFile(accept = ''): Promise<File | undefined> {
@@ -9,11 +10,17 @@ export function chooseFile(accept = ''): Promise<File | undefined> {
   });
 }
 
+function downloadFile(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
 export const sharing: Sharing = {
   shareText: (text) => showSystemSheet({ title: 'Share', lines: [text] }),
   async shareFile({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
+    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name);
+  },
+  async shareView(view, fileName) {
+    downloadFile(await captureRef(view, { result: 'data-uri' }), fileName);
   },
   async pickFile() {
     const file = await chooseFile();

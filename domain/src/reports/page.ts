@@ -1,10 +1,13 @@
 import { html, type Html } from './html';
 import { moreLine, type Summary, type SummaryRow, type SummarySection } from './summary';
 
-const INK = '#0D0D0D';
-const MUTED = '#5C5C5C';
-const RULE = '#E4E4E4';
-const TRENDS = { up: '#2F6B00', down: '#B3261E' };
+export const INK = '#2A2925';
+export const ACCENT = '#FF6A1A';
+/** The accent for text, darkened to a contrast of 4.5 on white. */
+const ACCENT_TEXT = '#B93C08';
+const MUTED = '#55534E';
+const RULE = '#E6E4DE';
+const TRENDS = { up: ACCENT_TEXT, down: INK };
 const SMALL = `font-size:13px;color:${MUTED};`;
 const ONE_LINE = 'white-space:nowrap;overflow:hidden;text-overflow:ellipsis;';
 
@@ -47,7 +50,7 @@ export function page(title: string, body: Html, width = 560): string {
 }
 
 export function heading(kind: string, title: string, size = 28): Html {
-  return html`<div style="border-left:6px solid #A8FF3E;padding-left:14px">
+  return html`<div style="border-left:6px solid ${ACCENT};padding-left:14px">
     <div style="${SMALL}font-weight:600">${kind}</div>
     <h1 style="margin:0;padding-top:6px;font-size:${size}px;line-height:1.15">${title}</h1>
   </div>`;
@@ -88,7 +91,7 @@ function stackedRow(row: SummaryRow): Html {
 /** One line of a fixed height whatever was typed, so that a bounded number of rows fits a sheet of paper. */
 function paperRow(row: SummaryRow): Html {
   const cell = `padding:0;border-top:1px solid ${RULE};font-size:14px;line-height:25px;`;
-  const detail = row.url ? html`<a href="${row.url}" style="color:${TRENDS.up}">${row.url}</a>` : row.detail;
+  const detail = row.url ? html`<a href="${row.url}" style="color:${ACCENT_TEXT}">${row.url}</a>` : row.detail;
   return html`<tr>
     <td style="${cell}width:100%;max-width:0">
       <div style="display:flex;gap:10px;height:25px">

@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 export interface TextFile {
   name: string;
   mimeType: string;
@@ -14,6 +16,8 @@ export interface PickedFile {
 export interface Sharing {
   shareText(text: string, subject?: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** Shares a PNG image of `view`, which needs `collapsable={false}` on Android. */
+  shareView(view: View, fileName: string): Promise<void>;
   /** Nothing when the user cancels. */
   pickFile(): Promise<PickedFile | undefined>;
   /** Deletes the copies that sharing and picking have left on this phone. */

@@ -1,6 +1,6 @@
 import { recordId } from '@cleatbook/domain/records/fields';
 import { html } from '@cleatbook/domain/reports/html';
-import { heading, page } from '@cleatbook/domain/reports/page';
+import { ACCENT, heading, INK, page } from '@cleatbook/domain/reports/page';
 import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ function notice(title: string, text: string, button?: { title: string; action: s
     button &&
     html`<form method="post" action="${button.action}">
       <button
-        style="width:100%;min-height:56px;border:0;border-radius:12px;background:#0D0D0D;color:#FFFFFF;font:inherit;font-weight:600"
+        style="width:100%;min-height:56px;border:0;border-radius:28px;background:${ACCENT};color:${INK};font:inherit;font-weight:700"
       >
         ${button.title}
       </button>

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '@/services/sharing';
 
 const SHARED_FOLDER = 'Shared';
@@ -24,6 +25,14 @@ export const sharing: Sharing = {
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+  async shareView(view, fileName) {
+    // Android returns a file URI and iOS a bare path.
+    const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
+    const capturedFile = new File(location.startsWith('/') ? `file://${location}` : location);
+    const file = sharedFile(fileName);
+    await capturedFile.move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
   async pickFile() {
     const [asset] = (await getDocumentAsync()).assets ?? [];
