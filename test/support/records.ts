@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
-import type { RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
+import { getDefinition, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
 
 const athleteId = 'sam';
 const date = '2027-03-10';
@@ -69,14 +69,34 @@ export const VALID_FIELDS: Record<RecordType, object> = {
   },
   coachContact: { athleteId, name: 'Coach Rivera', email: 'rivera@club.example' },
   reportSchedule: { athleteId, enabled: false, weekday: 0, hour: 18, recipientIds: [] },
+  team: { athleteId, name: 'Lakeside FC' },
+  season: { athleteId, startDate: '2026-08-01', endDate: date },
+  skillSetting: { athleteId, skillId: 'close-control', hidden: false },
+  evaluation: { athleteId, coachName: 'Coach Rivera', date },
+  evaluationMark: { evaluationId: 'evaluation', skillId: 'close-control', stars: 2 },
+  note: { athleteId, date },
+  timeOff: { athleteId, reason: 'away', startDate: date },
+  absence: { athleteId, eventId: 'event' },
+  drill: { name: 'Garden slalom' },
+  homePlan: { athleteId },
+  fitnessTest: { name: 'Crossbar hits', measure: 'count', better: 'higher' },
+  testResult: { athleteId, testId: 'juggling', date, value: 12 },
+  gameLog: { athleteId, gameId: 'game', date, periodCount: 2 },
+  gameLogEntry: { logId: 'log', kind: 'periodStart', occurredAt: `${date}T15:00:00.000Z` },
+  videoMoment: { videoId: 'video', offsetSec: 42, text: 'Good first touch' },
+  drillSetting: { athleteId, drillId: 'drill' },
+  playerProfile: { athleteId },
 };
 
 /** A stamp so many seconds into a fixed day. */
 export const at = (seconds: number): string => new Date(Date.UTC(2020, 0, 1) + seconds * 1000).toISOString();
 
 export function record(recordType: RecordType, fields: object = {}): SyncRecord {
-  const id = recordType === 'athlete' || recordType === 'reportSchedule' ? athleteId : randomUUID();
-  return { recordType, id, updatedAt: at(0), deleted: false, ...VALID_FIELDS[recordType], ...fields };
+  const { idField } = getDefinition(recordType);
+  const defaultId = recordType === 'athlete' ? athleteId : randomUUID();
+  const values: Record<string, unknown> = { ...VALID_FIELDS[recordType], ...fields };
+  const id = idField ? String(values[idField]) : defaultId;
+  return { recordType, id, updatedAt: at(0), deleted: false, ...values };
 }
 
 export function deletionOf({ recordType, id }: SyncRecord, updatedAt: string): SyncRecord {

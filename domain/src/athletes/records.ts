@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { instant, textField, NAME_LIMIT, optionalTextField, recordId, integerField } from '../records/fields';
+import { instant, integerField, NAME_LIMIT, optionalTextField, recordId, textField } from '../records/fields';
 
 export const athlete = {
   noun: 'athlete',
@@ -8,6 +8,7 @@ export const athlete = {
   fields: z.object({
     name: textField('Name', NAME_LIMIT),
     birthYear: integerField('Birth year', 1900, 2199),
+    birthMonth: integerField('Birth month', 1, 12).nullish(),
     position: optionalTextField('Position', NAME_LIMIT),
     club: optionalTextField('Club'),
     jerseyNumber: integerField('Jersey number', 0, 999).nullish(),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { booleanField, instant, textField, optionalTextField, longTextField, recordId } from '../records/fields';
+import { booleanField, instant, longTextField, optionalTextField, recordId, textField } from '../records/fields';
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
   noun: 'club calendar',
   plural: 'club calendars',
-  fields: z.object({ athleteId: recordId, name: textField('Name'), reminderMinutes }),
+  fields: z.object({ athleteId: recordId, name: textField('Name'), reminderMinutes, teamId: recordId.nullish() }),
   serverFields: z.object({
     refreshedAt: instant.nullable(),
     lastError: z.string().nullable(),
@@ -14,6 +14,7 @@ export const calendarFeed = {
     hasLink: z.boolean().nullable(),
   }),
   parents: { athleteId: 'athlete' },
+  links: { teamId: 'team' },
   writer: 'parent',
   titleField: 'name',
   onDelete: 'erase',

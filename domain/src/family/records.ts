@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { enumField, instant, textField, NAME_LIMIT, recordId } from '../records/fields';
+import { enumField, instant, NAME_LIMIT, recordId, textField } from '../records/fields';
 import { isTimeZone, tidyZone } from './time-zones';
 
 export const role = enumField('Role', ['parent', 'athlete']);
@@ -24,8 +24,13 @@ export const family = {
 export const member = {
   noun: 'member',
   plural: 'members',
-  fields: z.object({ displayName: textField('Your name', NAME_LIMIT) }),
+  fields: z.object({
+    displayName: textField('Your name', NAME_LIMIT),
+    /** The athlete that this member is, on an athlete's own phone. */
+    athleteId: recordId.nullish(),
+  }),
   serverFields: z.object({ familyId: recordId, role, deviceIds: z.array(recordId) }),
+  links: { athleteId: 'athlete' },
   writer: 'self',
   remover: 'server',
   titleField: 'displayName',

@@ -1,17 +1,20 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
-  enumField,
+  arrayField,
   dateField,
   decimalField,
-  textField,
+  enumField,
+  integerField,
   longTextField,
   recordId,
-  integerField,
+  textField,
 } from '../records/fields';
+import { skillIds } from '../skills/records';
 
 export const DURATION_LIMIT = 600;
 export const DISTANCE_LIMIT_KM = 1000;
+const MAX_SESSION_DRILLS = 20;
 
 export const workout = {
   noun: 'workout',
@@ -28,9 +31,13 @@ export const workout = {
     reps: integerField('Reps', 0, 9999).nullish(),
     distanceKm: decimalField('Distance', 0, DISTANCE_LIMIT_KM).nullish(),
     notes: longTextField('Notes'),
+    teamId: recordId.nullish(),
+    /** Present only on a home session: the drills that were done, and the skills that they practiced. */
+    drillIds: arrayField('Drills', recordId, MAX_SESSION_DRILLS).nullish(),
+    skillIds,
   }),
   parents: { athleteId: 'athlete' },
-  links: { eventId: 'event' },
+  links: { eventId: 'event', teamId: 'team', drillIds: 'drill', skillIds: 'skill' },
   longText: ['notes'],
   titleField: 'title',
 } as const satisfies RecordDefinition;

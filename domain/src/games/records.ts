@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { dateField, textField, longTextField, recordId, integerField } from '../records/fields';
+import { dateField, enumField, integerField, longTextField, recordId, textField } from '../records/fields';
 import { homeAway } from '../schedule/records';
+import { skillIds } from '../skills/records';
 
 export const gameReview = {
   noun: 'game review',
@@ -18,13 +19,21 @@ export const gameReview = {
     goals: integerField('Goals', 0, 999),
     assists: integerField('Assists', 0, 999),
     rating: integerField('Overall rating', 1, 10),
+    teamId: recordId.nullish(),
+    saves: integerField('Saves', 0, 999).nullish(),
+    goalsConceded: integerField('Goals conceded', 0, 999).nullish(),
+    teamShootoutScore: integerField('Team penalties', 0, 99).nullish(),
+    oppShootoutScore: integerField('Opponent penalties', 0, 99).nullish(),
+    feeling: enumField('Feeling', ['sad', 'okay', 'happy']).nullish(),
+    /** The skills to work on. */
+    skillIds,
     strengths: longTextField('Strengths'),
     improve: longTextField('Areas to improve'),
     coachFeedback: longTextField('Coach feedback'),
     reflection: longTextField('Athlete reflection'),
   }),
   parents: { athleteId: 'athlete' },
-  links: { eventId: 'event' },
+  links: { eventId: 'event', teamId: 'team', skillIds: 'skill' },
   longText: ['strengths', 'improve', 'coachFeedback', 'reflection'],
   titleField: 'opponent',
 } as const satisfies RecordDefinition;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { enumField, dateField, booleanField, textField, recordId, integerField } from '../records/fields';
+import { booleanField, dateField, enumField, integerField, recordId, textField } from '../records/fields';
+import { testValueField } from '../fitness-tests/records';
 
 export const goal = {
   noun: 'goal',
@@ -12,6 +13,11 @@ export const goal = {
       title: textField('Title'),
       currentLevel: integerField('Current level', 1, 5),
       targetLevel: integerField('Target level', 1, 5),
+      testId: recordId.nullish(),
+      baselineValue: testValueField('Starting result').nullish(),
+      targetValue: testValueField('Target').nullish(),
+      /** A parent allowed the title in reports that the server sends. */
+      isTitleShared: z.boolean().nullish(),
       startDate: dateField('Start date'),
       targetDate: dateField('Target date'),
       /** Achieved and overdue are derived, so both are stored as active. */
@@ -24,9 +30,9 @@ export const goal = {
       error: 'Target level must be higher than the current level.',
     }),
   parents: { athleteId: 'athlete' },
-  links: { skillId: 'skill' },
+  links: { skillId: 'skill', testId: 'fitnessTest' },
   titleField: 'title',
-  fieldGroups: [['skillId', 'currentLevel', 'targetLevel']],
+  fieldGroups: [['skillId', 'currentLevel', 'targetLevel', 'testId', 'baselineValue', 'targetValue']],
 } as const satisfies RecordDefinition;
 
 export const STEP_LIMIT = 200;
@@ -38,8 +44,10 @@ export const actionStep = {
     goalId: recordId,
     text: textField('Step', STEP_LIMIT),
     done: booleanField('Done'),
+    doneOn: dateField('Date done').nullish(),
     order: integerField('Order', 0, 1_000_000),
   }),
   parents: { goalId: 'goal' },
   titleField: 'text',
+  fieldGroups: [['done', 'doneOn']],
 } as const satisfies RecordDefinition;

@@ -1,15 +1,23 @@
 import type { z } from 'zod';
 import { athlete } from '../athletes/records';
 import { calendarFeed, feedEvent, feedEventNote } from '../calendars/records';
+import { evaluation, evaluationMark } from '../evaluations/records';
 import { family, member } from '../family/records';
+import { fitnessTest, testResult } from '../fitness-tests/records';
 import { workout } from '../fitness/records';
 import { gameReview } from '../games/records';
 import { actionStep, goal } from '../goals/records';
+import { note } from '../notes/records';
+import { playerProfile } from '../profile/records';
 import { coachContact, reportSchedule } from '../reports/records';
 import { event, eventSeries } from '../schedule/records';
-import { skill, skillRating } from '../skills/records';
+import { gameLog, gameLogEntry } from '../sideline/records';
+import { skill, skillRating, skillSetting } from '../skills/records';
 import type { Stamps } from '../sync/stamps';
-import { video } from '../videos/records';
+import { season, team } from '../teams/records';
+import { absence, timeOff } from '../time-off/records';
+import { drill, drillSetting, homePlan } from '../training/records';
+import { video, videoMoment } from '../videos/records';
 import type { RecordDefinition } from './definition';
 
 /** Parents come before their children. */
@@ -17,20 +25,37 @@ export const registry = {
   family,
   member,
   athlete,
+  team,
+  season,
   skill,
   skillRating,
+  skillSetting,
+  evaluation,
+  evaluationMark,
+  note,
   eventSeries,
   event,
   calendarFeed,
   feedEvent,
   feedEventNote,
+  timeOff,
+  absence,
+  drill,
+  homePlan,
+  fitnessTest,
+  testResult,
   workout,
   goal,
   actionStep,
   gameReview,
+  gameLog,
+  gameLogEntry,
   video,
+  videoMoment,
+  drillSetting,
   coachContact,
   reportSchedule,
+  playerProfile,
 };
 
 type Registry = typeof registry;

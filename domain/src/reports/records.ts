@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emailAddress, phoneNumber } from '../contacts';
 import type { RecordDefinition } from '../records/definition';
-import { arrayField, instant, textField, NAME_LIMIT, recordId, integerField } from '../records/fields';
+import { arrayField, instant, integerField, NAME_LIMIT, recordId, textField } from '../records/fields';
 
 const MAX_RECIPIENTS = 10;
 
@@ -13,9 +13,11 @@ export const coachContact = {
     name: textField('Name', NAME_LIMIT),
     email: emailAddress,
     phone: phoneNumber,
+    teamId: recordId.nullish(),
   }),
   serverFields: z.object({ emailStopped: z.boolean(), phoneStopped: z.boolean() }),
   parents: { athleteId: 'athlete' },
+  links: { teamId: 'team' },
   writer: 'parent',
   titleField: 'name',
   onDelete: 'erase',

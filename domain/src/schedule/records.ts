@@ -2,14 +2,14 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
   arrayField,
-  enumField,
-  timeField,
   dateField,
-  textField,
-  optionalTextField,
-  longTextField,
-  recordId,
+  enumField,
   integerField,
+  longTextField,
+  optionalTextField,
+  recordId,
+  textField,
+  timeField,
 } from '../records/fields';
 
 export const LOCATION_LIMIT = 200;
@@ -35,6 +35,7 @@ export const eventDetails = z.object({
   allDay: z.boolean().nullish(),
   opponent: optionalTextField('Opponent'),
   homeAway: homeAway.nullish(),
+  teamId: recordId.nullish(),
 });
 
 const details = {
@@ -55,7 +56,7 @@ export const event = {
     .object({ ...details, start: eventTime, end: eventTime })
     .refine(({ allDay, start, end }) => allDay || end > start, { path: ['end'], error: END_AFTER_START }),
   parents: { athleteId: 'athlete' },
-  links: { seriesId: 'eventSeries' },
+  links: { seriesId: 'eventSeries', teamId: 'team' },
   longText: ['notes'],
   titleField: 'title',
   fieldGroups: [['start', 'end', 'allDay']],
@@ -82,7 +83,7 @@ export const eventSeries = {
       error: END_AFTER_START,
     }),
   parents: { athleteId: 'athlete' },
-  links: { seriesId: 'eventSeries' },
+  links: { seriesId: 'eventSeries', teamId: 'team' },
   longText: ['notes'],
   rankedWithin: [],
   titleField: 'title',

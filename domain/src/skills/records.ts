@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { enumField, dateField, textField, NAME_LIMIT, longTextField, recordId, integerField } from '../records/fields';
+import {
+  arrayField,
+  booleanField,
+  dateField,
+  enumField,
+  instant,
+  integerField,
+  longTextField,
+  NAME_LIMIT,
+  recordId,
+  textField,
+} from '../records/fields';
 
 export const SKILL_CATEGORIES = [
   'Ball Control',
@@ -13,6 +24,9 @@ export const SKILL_CATEGORIES = [
   'Teamwork',
 ] as const;
 export type SkillCategory = (typeof SKILL_CATEGORIES)[number];
+
+const MAX_LINKED_SKILLS = 40;
+export const skillIds = arrayField('Skills', recordId, MAX_LINKED_SKILLS).nullish();
 
 export const skill = {
   noun: 'custom skill',
@@ -37,9 +51,19 @@ export const skillRating = {
     notes: longTextField('Notes'),
     ratedAt: dateField('Date'),
     authorMemberId: recordId.nullish(),
+    /** Orders the ratings of one day. An edit leaves it unchanged. Without it, `updatedAt` orders them. */
+    createdAt: instant.nullish(),
   }),
   parents: { athleteId: 'athlete', skillId: 'skill' },
   links: { authorMemberId: 'member' },
   longText: ['notes'],
   rankedWithin: ['skillId', 'ratedAt'],
+} as const satisfies RecordDefinition;
+
+/** One athlete's choice about one skill. Its id derives from both, so that two phones write one record. */
+export const skillSetting = {
+  noun: 'skill setting',
+  plural: 'skill settings',
+  fields: z.object({ athleteId: recordId, skillId: recordId, hidden: booleanField('Hidden') }),
+  parents: { athleteId: 'athlete', skillId: 'skill' },
 } as const satisfies RecordDefinition;

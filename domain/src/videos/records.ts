@@ -2,13 +2,13 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
   arrayField,
-  enumField,
-  dateField,
   booleanField,
-  textField,
+  dateField,
+  enumField,
+  integerField,
   longTextField,
   recordId,
-  integerField,
+  textField,
 } from '../records/fields';
 import { pluralize } from '../words';
 import { readLink } from './links';
@@ -57,4 +57,13 @@ export const video = {
     getOverrides: ({ source }) => (source === 'upload' ? { clipMissing: true } : undefined),
     getNote: (videoCount) => `Clips are not in the file, so ${pluralize(videoCount, 'video')} will show as missing.`,
   },
+} as const satisfies RecordDefinition;
+
+/** A note at an offset into a video. */
+export const videoMoment = {
+  noun: 'video moment',
+  plural: 'video moments',
+  fields: z.object({ videoId: recordId, offsetSec: integerField('Time', 0, 1_000_000), text: textField('Note') }),
+  parents: { videoId: 'video' },
+  titleField: 'text',
 } as const satisfies RecordDefinition;

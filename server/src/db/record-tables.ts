@@ -1,11 +1,19 @@
 import type { Fields, RecordType, ServerFields } from '@cleatbook/domain/records/registry';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { absences, athletes, seasons, teams, timeOffEntries } from './tables/athletes';
 import { calendarFeeds, feedEventNotes, feedEvents } from './tables/calendars';
 import { families, members } from './tables/family';
+import { fitnessTests, testResults, workouts } from './tables/fitness';
+import { gameReviews } from './tables/games';
+import { actionSteps, goals } from './tables/goals';
+import { evaluationMarks, evaluations, notes } from './tables/notes';
+import { playerProfiles } from './tables/profile';
 import { coachContacts, reportSchedules } from './tables/reports';
-import { events, eventSeries } from './tables/schedule';
-import { videos } from './tables/videos';
-import { actionSteps, athletes, gameReviews, goals, skillRatings, skills, workouts } from './tables/athletes';
+import { eventSeries, events } from './tables/schedule';
+import { gameLogEntries, gameLogs } from './tables/sideline';
+import { skillRatings, skillSettings, skills } from './tables/skills';
+import { drillSettings, drills, homePlans } from './tables/training';
+import { videoMoments, videos } from './tables/videos';
 
 const tables = {
   family: families,
@@ -25,6 +33,23 @@ const tables = {
   video: videos,
   coachContact: coachContacts,
   reportSchedule: reportSchedules,
+  team: teams,
+  season: seasons,
+  skillSetting: skillSettings,
+  evaluation: evaluations,
+  evaluationMark: evaluationMarks,
+  note: notes,
+  timeOff: timeOffEntries,
+  absence: absences,
+  drill: drills,
+  homePlan: homePlans,
+  fitnessTest: fitnessTests,
+  testResult: testResults,
+  gameLog: gameLogs,
+  gameLogEntry: gameLogEntries,
+  videoMoment: videoMoments,
+  drillSetting: drillSettings,
+  playerProfile: playerProfiles,
 };
 
 /** Compiles only while each table has a column of the right type for every field in the registry. */

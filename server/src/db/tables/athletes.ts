@@ -1,77 +1,37 @@
-import { boolean, date, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
+import { date, integer, text } from 'drizzle-orm/pg-core';
 import { moment, recordTable } from '../record-table';
 
 export const athletes = recordTable('athletes', {
   name: text(),
   birthYear: integer(),
+  birthMonth: integer(),
   position: text(),
   club: text(),
   jerseyNumber: integer(),
   createdAt: moment(),
 });
 
-export const skills = recordTable('skills', {
-  category: text(),
+export const teams = recordTable('teams', {
+  athleteId: text(),
   name: text(),
-  isCustom: boolean(),
-  sortOrder: integer(),
 });
 
-export const skillRatings = recordTable('skill_ratings', {
+export const seasons = recordTable('seasons', {
   athleteId: text(),
-  skillId: text(),
-  stars: integer(),
-  notes: text(),
-  ratedAt: date(),
-  authorMemberId: text(),
-});
-
-export const workouts = recordTable('workouts', {
-  athleteId: text(),
-  eventId: text(),
-  category: text(),
-  title: text(),
-  date: date(),
-  durationMin: integer(),
-  intensity: integer(),
-  sets: integer(),
-  reps: integer(),
-  distanceKm: doublePrecision(),
-  notes: text(),
-});
-
-export const goals = recordTable('goals', {
-  athleteId: text(),
-  skillId: text(),
-  title: text(),
-  currentLevel: integer(),
-  targetLevel: integer(),
+  teamId: text(),
   startDate: date(),
-  targetDate: date(),
-  status: text(),
+  endDate: date(),
 });
 
-export const actionSteps = recordTable('action_steps', {
-  goalId: text(),
-  text: text(),
-  done: boolean(),
-  order: integer(),
+export const timeOffEntries = recordTable('time_off_entries', {
+  athleteId: text(),
+  reason: text(),
+  startDate: date(),
+  endDate: date(),
+  notes: text(),
 });
 
-export const gameReviews = recordTable('game_reviews', {
+export const absences = recordTable('absences', {
   athleteId: text(),
   eventId: text(),
-  date: date(),
-  opponent: text(),
-  homeAway: text(),
-  teamScore: integer(),
-  oppScore: integer(),
-  minutesPlayed: integer(),
-  goals: integer(),
-  assists: integer(),
-  rating: integer(),
-  strengths: text(),
-  improve: text(),
-  coachFeedback: text(),
-  reflection: text(),
 });

@@ -4,6 +4,7 @@ import { familyKey, moment, recordTable } from '../record-table';
 export const calendarFeeds = recordTable('calendar_feeds', {
   athleteId: text(),
   name: text(),
+  teamId: text(),
   reminderMinutes: integer(),
   refreshedAt: moment(),
   lastError: text(),

@@ -13,6 +13,7 @@ export const families = recordTable('families', {
 
 export const members = recordTable('members', {
   displayName: text(),
+  athleteId: text(),
   role: text().$type<Role>(),
   deviceIds: text().array(),
 });

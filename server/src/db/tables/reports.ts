@@ -7,6 +7,7 @@ export const coachContacts = recordTable('coach_contacts', {
   name: text(),
   email: text(),
   phone: text(),
+  teamId: text(),
   emailStopped: boolean(),
   phoneStopped: boolean(),
 });

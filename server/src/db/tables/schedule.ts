@@ -11,6 +11,7 @@ const details = () => ({
   allDay: boolean(),
   opponent: text(),
   homeAway: text(),
+  teamId: text(),
   seriesId: text(),
 });
 

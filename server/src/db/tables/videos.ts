@@ -20,3 +20,9 @@ export const videos = recordTable('videos', {
     sql`case when source = 'upload' then case when storage_key is null then 'pending' else 'done' end end`,
   ),
 });
+
+export const videoMoments = recordTable('video_moments', {
+  videoId: text(),
+  offsetSec: integer(),
+  text: text(),
+});

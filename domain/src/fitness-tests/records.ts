@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { RecordDefinition } from '../records/definition';
+import {
+  dateField,
+  decimalField,
+  enumField,
+  instant,
+  integerField,
+  NAME_LIMIT,
+  recordId,
+  textField,
+} from '../records/fields';
+
+/** A family's own test. The bundled tests are not records, and share the space of test ids. */
+export const fitnessTest = {
+  noun: 'test',
+  plural: 'tests',
+  fields: z.object({
+    name: textField('Name', NAME_LIMIT),
+    measure: enumField('Measure', ['count', 'time', 'distance']),
+    better: enumField('Better', ['higher', 'lower']),
+    countdownSec: integerField('Time limit', 1, 3600).nullish(),
+  }),
+  titleField: 'name',
+} as const satisfies RecordDefinition;
+
+/** A count, seconds or meters, whatever unit the family reads. */
+export function testValueField(label: string): z.ZodNumber {
+  return decimalField(label, 0, 1_000_000);
+}
+
+export const testResult = {
+  noun: 'test result',
+  plural: 'test results',
+  fields: z.object({
+    athleteId: recordId,
+    testId: recordId,
+    date: dateField('Date'),
+    value: testValueField('Result'),
+    /** Orders the results of one day. A correction leaves it unchanged. */
+    createdAt: instant.nullish(),
+  }),
+  parents: { athleteId: 'athlete' },
+  links: { testId: 'fitnessTest' },
+} as const satisfies RecordDefinition;

@@ -1,0 +1,34 @@
+import { date, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
+import { moment, recordTable } from '../record-table';
+
+export const workouts = recordTable('workouts', {
+  athleteId: text(),
+  eventId: text(),
+  category: text(),
+  title: text(),
+  date: date(),
+  durationMin: integer(),
+  intensity: integer(),
+  sets: integer(),
+  reps: integer(),
+  distanceKm: doublePrecision(),
+  notes: text(),
+  teamId: text(),
+  drillIds: text().array(),
+  skillIds: text().array(),
+});
+
+export const fitnessTests = recordTable('fitness_tests', {
+  name: text(),
+  measure: text(),
+  better: text(),
+  countdownSec: integer(),
+});
+
+export const testResults = recordTable('test_results', {
+  athleteId: text(),
+  testId: text(),
+  date: date(),
+  value: doublePrecision(),
+  createdAt: moment(),
+});

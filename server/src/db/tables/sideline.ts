@@ -1,0 +1,18 @@
+import { date, integer, text } from 'drizzle-orm/pg-core';
+import { moment, recordTable } from '../record-table';
+
+export const gameLogs = recordTable('game_logs', {
+  athleteId: text(),
+  gameId: text(),
+  date: date(),
+  opponent: text(),
+  teamId: text(),
+  periodCount: integer(),
+  scorerId: text(),
+});
+
+export const gameLogEntries = recordTable('game_log_entries', {
+  logId: text(),
+  kind: text(),
+  occurredAt: moment(),
+});
