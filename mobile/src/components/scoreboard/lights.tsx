@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { scoreboardColor, scoreboardShadow } from '@/theme/scoreboard';
+import { color, radius, shadow } from '@/theme/tokens';
+
+export type LightState = 'off' | 'done' | 'current';
+
+const MAX_VISIBLE_LIGHTS = 8;
+const LIGHT_SIZE = 10;
+const CELL_WIDTH = 17;
+const SLOT_PADDING = 9;
+
+/** Always decoration: text beside it, or its container's accessibility label, gives the same state. */
+export function Light({ state }: { state: LightState }): ReactNode {
+  return <View aria-hidden style={[styles.light, styles[state]]} />;
+}
+
+/** Of a long sequence, returns the page that has the current light. */
+function getVisibleLights(lights: readonly LightState[]): readonly LightState[] {
+  const currentIndex = Math.max(lights.indexOf('current'), 0);
+  const startIndex = currentIndex - (currentIndex % MAX_VISIBLE_LIGHTS);
+  return lights.slice(startIndex, startIndex + MAX_VISIBLE_LIGHTS);
+}
+
+/** Lights in a recessed slot, which narrows to fit its row. */
+export function LightStrip({ lights }: { lights: readonly LightState[] }): ReactNode {
+  const visibleLights = getVisibleLights(lights);
+  return (
+    <View style={[styles.slot, { width: visibleLights.length * CELL_WIDTH + 2 * SLOT_PADDING }]}>
+      {visibleLights.map((state, index) => (
+        <Light key={index} state={state} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    gap: 2,
+    height: 30,
+    paddingHorizontal: SLOT_PADDING,
+    borderRadius: radius.round,
+    backgroundColor: scoreboardColor.lightSlot,
+    boxShadow: scoreboardShadow.lightSlot,
+  },
+  light: { width: LIGHT_SIZE, aspectRatio: 1, flexShrink: 1, borderRadius: radius.round },
+  off: { backgroundColor: scoreboardColor.lightOff },
+  done: { backgroundColor: color.green, boxShadow: shadow.greenGlow },
+  current: { backgroundColor: color.orange, boxShadow: shadow.orangeGlow },
+});

@@ -1,0 +1,72 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Line, Svg } from 'react-native-svg';
+import { Gradient } from '@/components/gradient';
+import { SCOREBOARD_MAX_WIDTH, scoreboardColor, scoreboardGradient } from '@/theme/scoreboard';
+import { layout } from '@/theme/tokens';
+import { useScoreboardLayout } from './use-scoreboard-layout';
+
+interface Props {
+  /** The row of keys at the top. */
+  header?: ReactNode;
+  /** The `Display`, and what lies under it. */
+  children: ReactNode;
+  /** The keys that stay pinned to the bottom. */
+  controls: ReactNode;
+}
+
+/** Brushed metal: the dashes of a line as thick as the window are its vertical grain. */
+function BodyBackground(): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const line = { x1: 0, x2: width, y1: height / 2, y2: height / 2, strokeWidth: height };
+  return (
+    <View aria-hidden style={styles.background}>
+      <Gradient {...scoreboardGradient.body} />
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Line {...line} stroke={scoreboardColor.grainLight} strokeDasharray="1 2" />
+        <Line {...line} x1={1} stroke={scoreboardColor.grainDark} strokeDasharray="2 1" />
+      </Svg>
+    </View>
+  );
+}
+
+/** The frame of every scoreboard screen. */
+export function Scoreboard({ header, children, controls }: Props): ReactNode {
+  const { margin, gap, isBodyScrollable } = useScoreboardLayout();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bodyStyle = { paddingHorizontal: margin, paddingTop: Math.max(gap - insets.top, 0), paddingBottom: gap, gap };
+  const body = (
+    <>
+      {header && <View style={[styles.header, { gap: margin }]}>{header}</View>}
+      {children}
+    </>
+  );
+  return (
+    <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, gap) }]}>
+      {isFocused && <StatusBar style="dark" />}
+      <BodyBackground />
+      <View style={styles.column}>
+        {isBodyScrollable ? (
+          <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={[styles.scrollContent, bodyStyle]}>
+            {body}
+          </ScrollView>
+        ) : (
+          <View style={[layout.fill, bodyStyle]}>{body}</View>
+        )}
+        <View style={{ paddingHorizontal: margin, gap }}>{controls}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  column: { flex: 1, width: '100%', maxWidth: SCOREBOARD_MAX_WIDTH, alignSelf: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  scrollView: { marginBottom: 6 },
+  scrollContent: { flexGrow: 1 },
+});
