@@ -68,7 +68,7 @@ export function pastDate(day: Day, today: Day): string {
   );
 }
 
-/** Joins the details that there are: "Age 14 · Midfielder". */
+/** Joins the details that there are: "Midfielder, 14". */
 export function details(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(', ');
 }

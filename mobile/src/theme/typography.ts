@@ -20,7 +20,7 @@ export const typeScale = {
   /** The one large number of a page. */
   hero: { fontFamily: font.extraBold, fontSize: 54, lineHeight: 64 },
   /** A figure in a card, the unit beside the large number, or a dialog's title. */
-  heading: { fontFamily: font.extraBold, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: font.extraBold, fontSize: 23, lineHeight: 29 },
   title: { fontFamily: font.extraBold, fontSize: 18, lineHeight: 23 },
   /** A row's title. */
   strong: { fontFamily: font.bold, fontSize: 17, lineHeight: 22 },
@@ -29,6 +29,8 @@ export const typeScale = {
   label: { fontFamily: font.bold, fontSize: 15, lineHeight: 20 },
   detail: { fontFamily: font.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: font.bold, fontSize: 12, lineHeight: 16 },
+  /** Only where seven or eight captions share a narrow line. */
+  micro: { fontFamily: font.bold, fontSize: 11, lineHeight: 15 },
   displayNumber: { fontFamily: font.dotMatrix, fontSize: 56, lineHeight: 62 },
   displayHeading: { fontFamily: font.dotMatrix, fontSize: 32, lineHeight: 38, textTransform: 'uppercase' },
   displayTitle: { fontFamily: font.dotMatrix, fontSize: 21, lineHeight: 26, textTransform: 'uppercase' },

@@ -1,22 +1,25 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Children, type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import type { Action } from './button';
-import { useDeferredChildren, useIsCommitted, useIsDeferred } from '@/components/deferred';
-import { floating, FloatingAction, useClearance } from './floating-action';
 import { useMetrics } from '@/theme/metrics';
 import { layout, space } from '@/theme/tokens';
+import type { Action } from './button';
+import { floating, FloatingAction, useClearance } from './floating-action';
+import { RowBoundary } from './row-boundary';
 
-/** In points. How far outside the viewport a list keeps rows mounted. */
-const DRAW_DISTANCE = 250;
+interface BodyProps {
+  /** The page's one main action, drawn as the light pill. */
+  action?: Action;
+  children?: ReactNode;
+}
 
-function Frame({ action, children }: { action?: Action; children: ReactNode }): ReactNode {
+function BodyFrame({ action, children }: BodyProps): ReactNode {
   return (
     <View style={layout.fill}>
       {children}
       {action && (
         <View style={floating.foot}>
-          <FloatingAction title={action.title} isBusy={action.isBusy} onPress={action.onPress} />
+          <FloatingAction {...action} />
         </View>
       )}
     </View>
@@ -27,27 +30,19 @@ export function useBodyPadding(hasAction: boolean): { paddingHorizontal: number;
   return { paddingHorizontal: useMetrics().margin, paddingBottom: useClearance(hasAction) };
 }
 
-/** A page's content when there is a bounded amount of it. Its children are sections. */
-export function ScrollBody({
-  action,
-  children,
-  ref,
-}: {
-  action?: Action;
-  children: ReactNode;
-  ref?: Ref<ScrollView>;
-}): ReactNode {
-  const sections = useDeferredChildren(children, 1);
+function addBoundaries(children: ReactNode): ReactNode {
+  return Children.map(children, (child) => child && <RowBoundary>{child}</RowBoundary>);
+}
+
+/** A page's content when there is a bounded amount of it. It spaces its children, which are cards and sections. */
+export function ScrollBody({ action, children, ref }: BodyProps & { ref?: Ref<ScrollView> }): ReactNode {
+  const padding = useBodyPadding(!!action);
   return (
-    <Frame action={action}>
-      <ScrollView
-        ref={ref}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.sections, useBodyPadding(!!action)]}
-      >
-        {sections}
+    <BodyFrame action={action}>
+      <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.cards, padding]}>
+        {addBoundaries(children)}
       </ScrollView>
-    </Frame>
+    </BodyFrame>
   );
 }
 
@@ -56,53 +51,70 @@ function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): Rea
   const listener = useRef(onLayout);
   useLayoutEffect(() => {
     listener.current = onLayout;
-    return () => (listener.current = undefined);
+    return () => {
+      listener.current = undefined;
+    };
   }, [onLayout]);
   return <View {...props} onLayout={(event) => listener.current?.(event)} />;
 }
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
-  items: readonly Item[];
-  keyOf(item: Item): string;
-  /** Rows are recycled, so one that holds state resets it with FlashList's `useRecyclingState`. */
-  render(item: Item, index: number): ReactNode;
-  /** Sections that scroll away above the rows. */
-  children?: ReactNode;
+/** `children` are cards and sections that scroll away above the items. */
+export interface ListFrameProps extends BodyProps {
   empty?: ReactNode;
   footer?: ReactNode;
-  action?: Action;
+  onEndReached?(): void;
+}
+
+interface ListBodyProps<Item> extends ListFrameProps, Pick<FlashListProps<Item>, 'getItemType'> {
+  items: readonly Item[];
+  getKey?(item: Item): string;
+  /** @deprecated Use `getKey`. */
+  keyOf?(item: Item): string;
+  /** Views are recycled, so one that holds state resets it with FlashList's `useRecyclingState`. */
+  render(item: Item, index: number): ReactNode;
+  /** The space under each item. */
+  gap?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
-function List<Item>({ items, keyOf, render, children, empty, footer, action, ...list }: ListProps<Item>): ReactNode {
-  // The visible rows of new items mount first, then the rows near the viewport.
-  const drawDistance = useIsCommitted(items) ? DRAW_DISTANCE : 0;
+/** Calls `render` under the item's error boundary. */
+function ListItem({ render }: { render(): ReactNode }): ReactNode {
+  return render();
+}
+
+/** Otherwise an item added at the top would push itself out of view. */
+const CONTENT_POSITION = { disabled: true };
+
+/** A virtualized list of free-standing items, such as tiles. Rows go in a `GroupedList`. */
+export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
+  const { items, getKey, keyOf, render, gap, children, empty, footer, action, ...list } = props;
+  const padding = useBodyPadding(!!action);
+  const itemStyle = { paddingBottom: gap ?? space.card };
   return (
-    <FlashList
-      {...list}
-      data={items}
-      drawDistance={drawDistance}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => <View style={styles.item}>{render(item, index)}</View>}
-      ListHeaderComponent={Children.toArray(children).length > 0 ? <>{children}</> : null}
-      ListHeaderComponentStyle={[layout.sections, styles.item]}
-      CellRendererComponent={Cell}
-      ListEmptyComponent={<>{empty}</>}
-      ListFooterComponent={<>{footer}</>}
-      maintainVisibleContentPosition={STAY_PUT}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useBodyPadding(!!action)}
-    />
+    <BodyFrame action={action}>
+      <FlashList
+        {...list}
+        data={items}
+        keyExtractor={getKey ?? keyOf}
+        renderItem={({ item, index }) => (
+          <View style={itemStyle}>
+            <RowBoundary>
+              <ListItem render={() => render(item, index)} />
+            </RowBoundary>
+          </View>
+        )}
+        CellRendererComponent={Cell}
+        ListHeaderComponent={Children.toArray(children).length > 0 ? <>{addBoundaries(children)}</> : null}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<>{empty}</>}
+        ListFooterComponent={<>{footer}</>}
+        ListFooterComponentStyle={layout.cards}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+      />
+    </BodyFrame>
   );
 }
 
-/** A page's content when it grows with the family's data. Only the rows in view are drawn. */
-export function ListBody<Item>(props: ListProps<Item>): ReactNode {
-  const isDeferred = useIsDeferred();
-  return <Frame action={props.action}>{!isDeferred && <List {...props} />}</Frame>;
-}
-
-/** Otherwise a row added at the top would push itself out of view. */
-const STAY_PUT = { disabled: true };
-
-const styles = StyleSheet.create({ item: { paddingBottom: space.card } });
+const styles = StyleSheet.create({ header: { ...layout.cards, paddingBottom: space.card } });

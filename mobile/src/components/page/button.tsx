@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Glyph, Icon } from '@/components/icon';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
 import { color, layout, radius, size, space } from '@/theme/tokens';
+import { IsOnCardContext } from './card';
 
 export interface Action {
   title: string;
@@ -12,25 +13,32 @@ export interface Action {
 }
 
 interface Props extends Action {
-  /** `main` is green, and a screen has one. `danger` is red text, and `quiet` is text alone. */
+  /** `main` is light, and a screen has one. `accent` is orange text, `danger` red text, and `quiet` has no fill. */
   kind?: keyof typeof TONES;
-  /** `large` is the foot of a page, and `pill` sits inside a row. */
-  shape?: 'large' | 'regular' | 'pill';
+  /** `large` is the foot of a page, and `pill` sits in a header or a row. */
+  shape?: keyof typeof VARIANTS;
   icon?: Glyph;
   label?: string;
 }
 
-const TONES = { main: 'page', neutral: 'text', danger: 'red', quiet: 'muted' } as const;
-const VARIANTS = { large: 'section', regular: 'strong', pill: 'detail' } as const;
+const TONES = { main: 'page', neutral: 'controlText', accent: 'orange', danger: 'red', quiet: 'muted' } as const;
+const VARIANTS = { large: 'title', regular: 'strong', pill: 'label' } as const;
 
 export function Button({ title, onPress, isBusy, kind = 'neutral', shape = 'regular', icon, label }: Props): ReactNode {
+  const isOnCard = useContext(IsOnCardContext);
   const tone = TONES[kind];
   return (
     <Press
       label={label}
       aria-busy={isBusy}
       onPress={() => isBusy || onPress()}
-      style={[styles.button, styles[kind], styles[shape]]}
+      style={[
+        styles.button,
+        isOnCard && styles.onCard,
+        kind === 'main' && styles.main,
+        kind === 'quiet' && styles.quiet,
+        styles[shape],
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={color[tone]} />
@@ -47,16 +55,16 @@ export function Button({ title, onPress, isBusy, kind = 'neutral', shape = 'regu
 const styles = StyleSheet.create({
   button: {
     ...layout.inline,
-    ...layout.surface,
     justifyContent: 'center',
     paddingHorizontal: space.inset,
-    paddingVertical: space.tight,
+    paddingVertical: 6,
+    borderRadius: radius.panel,
+    backgroundColor: color.control,
   },
-  main: { backgroundColor: color.green, borderColor: color.green },
-  neutral: { backgroundColor: color.raised },
-  danger: {},
-  quiet: { backgroundColor: 'transparent', borderColor: 'transparent' },
+  onCard: { backgroundColor: color.controlOnCard },
+  main: { backgroundColor: color.pill },
+  quiet: { backgroundColor: 'transparent' },
   large: { minHeight: size.action, width: '100%', maxWidth: size.actionWidth, alignSelf: 'center' },
-  regular: { minHeight: 48 },
-  pill: { minHeight: size.target, borderRadius: radius.round, gap: 6 },
+  regular: { minHeight: 52 },
+  pill: { minHeight: size.target, paddingHorizontal: 14, gap: 6 },
 });

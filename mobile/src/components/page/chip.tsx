@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { feel } from '@/components/haptics';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { triggerHaptic } from '@/components/haptics';
 import { type Glyph, Icon } from '@/components/icon';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
 import { color, layout, radius, size, space } from '@/theme/tokens';
 
 interface ChipProps {
@@ -12,16 +13,20 @@ interface ChipProps {
   /** A `button` acts, a `radio` is one of a set, and a `checkbox` is on or off. */
   role?: 'button' | 'radio' | 'checkbox';
   isOn?: boolean;
+  /** Orange text, for a chip that adds something. */
+  tone?: 'text' | 'orange';
   /** Removes the horizontal padding, for a chip whose parent sets its width. */
   isCompact?: boolean;
   icon?: Glyph;
+  endIcon?: Glyph;
   label?: string;
 }
 
-export function Chip({ title, onPress, role = 'button', isOn = false, isCompact, icon, label }: ChipProps): ReactNode {
-  const tone = isOn ? 'page' : 'text';
-  const press = (): void => {
-    feel('selection');
+export function Chip(props: ChipProps): ReactNode {
+  const { title, onPress, role = 'button', isOn = false, isCompact, icon, endIcon, label } = props;
+  const tone = isOn ? 'page' : props.tone;
+  const handlePress = (): void => {
+    triggerHaptic('selection');
     onPress();
   };
   return (
@@ -29,32 +34,46 @@ export function Chip({ title, onPress, role = 'button', isOn = false, isCompact,
       role={role}
       label={label}
       aria-checked={role === 'button' ? undefined : isOn}
-      onPress={press}
+      onPress={handlePress}
       style={styles.target}
     >
       <View style={[styles.chip, isCompact && styles.compact, isOn && styles.on]}>
-        {icon && <Icon glyph={icon} size={14} tone={tone} />}
-        <Text variant="detail" tone={tone} numberOfLines={1} style={layout.shrink}>
+        {icon && <Icon glyph={icon} size={15} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1} style={layout.shrink}>
           {title}
         </Text>
+        {endIcon && <Icon glyph={endIcon} size={15} tone={tone} />}
       </View>
     </Press>
   );
 }
 
-export function ChipRow({
-  label,
-  role = 'group',
-  children,
-}: {
+interface ChipRowProps {
   label: string;
   role?: 'group' | 'radiogroup';
+  /** One line that scrolls sideways across the page's margins, for filters. Otherwise the chips wrap. */
+  isScrollable?: boolean;
   children: ReactNode;
-}): ReactNode {
-  return (
-    <View role={role} aria-label={label} style={styles.row}>
+}
+
+export function ChipRow({ label, role = 'group', isScrollable, children }: ChipRowProps): ReactNode {
+  const { margin } = useMetrics();
+  const chips = (
+    <View role={role} aria-label={label} style={[styles.row, !isScrollable && styles.wrapping]}>
       {children}
     </View>
+  );
+  if (!isScrollable) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, { marginHorizontal: -margin }]}
+      contentContainerStyle={{ paddingHorizontal: margin }}
+    >
+      {chips}
+    </ScrollView>
   );
 }
 
@@ -64,23 +83,24 @@ export interface Option<Value> {
   label?: string;
 }
 
-interface ChoicesProps<Value> {
+export interface ChoicesProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
 }
 
-/** Chips of which one is chosen. */
-export function Choices<Value>({ label, options, value: chosen, onChange }: ChoicesProps<Value>): ReactNode {
+/** Chips of which one is selected, for options that are many or long. A few short ones are `Segments`. */
+export function Choices<Value>(props: ChoicesProps<Value> & Pick<ChipRowProps, 'isScrollable'>): ReactNode {
+  const { options, value: selectedValue, onChange, ...row } = props;
   return (
-    <ChipRow role="radiogroup" label={label}>
-      {options.map(({ value, ...words }) => (
+    <ChipRow {...row} role="radiogroup">
+      {options.map(({ value, ...texts }) => (
         <Chip
           key={String(value)}
-          {...words}
+          {...texts}
           role="radio"
-          isOn={(value ?? null) === (chosen ?? null)}
+          isOn={(value ?? null) === (selectedValue ?? null)}
           onPress={() => onChange(value)}
         />
       ))}
@@ -89,17 +109,20 @@ export function Choices<Value>({ label, options, value: chosen, onChange }: Choi
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.tight },
-  target: { paddingVertical: space.hair, minWidth: size.target, maxWidth: '100%' },
+  row: { flexDirection: 'row', columnGap: space.tight },
+  // A chip's target is taller than its fill. The negative margins space a row by what is seen.
+  wrapping: { flexWrap: 'wrap', marginVertical: -space.hair },
+  scroller: { flexGrow: 0, marginVertical: -space.hair },
+  target: { paddingVertical: space.hair, minWidth: size.target, flexShrink: 1 },
   chip: {
-    ...layout.surface,
     ...layout.inline,
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
     paddingHorizontal: 14,
     borderRadius: radius.round,
+    backgroundColor: color.controlOnCard,
   },
   compact: { paddingHorizontal: 0 },
-  on: { backgroundColor: color.green, borderColor: color.green },
+  on: { backgroundColor: color.orange },
 });

@@ -1,39 +1,36 @@
-import { type ReactNode, useId } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { type Action, Button } from './button';
+import { Gradient } from '@/components/gradient';
+import { useMetrics } from '@/theme/metrics';
 import { color, size, space } from '@/theme/tokens';
+import { type Action, Button } from './button';
 
 /** How far a list must scroll past its end to come clear of the action, or of the home bar. */
 export function useClearance(hasAction: boolean): number {
   return useSafeAreaInsets().bottom + space.section + (hasAction ? size.action + size.fade : 0);
 }
 
-/** The screen's one main action, over a fade into the page. `children` sit just above it. */
-export function FloatingAction({
-  children,
-  kind = 'main',
-  ...action
-}: Action & { kind?: 'main' | 'danger'; children?: ReactNode }): ReactNode {
-  const fade = useId();
+interface Props extends Action {
+  kind?: 'main' | 'danger';
+  /** Sit just above the pill. */
+  children?: ReactNode;
+}
+
+/** The screen's one main action: a pill over a fade into the page. */
+export function FloatingAction({ children, kind = 'main', ...action }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { margin } = useMetrics();
   return (
-    <View style={styles.holder}>
-      <View style={styles.fade}>
-        <Svg aria-hidden width="100%" height={size.fade}>
-          <Defs>
-            <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={color.page} stopOpacity={0} />
-              <Stop offset="1" stopColor={color.page} stopOpacity={0.88} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${fade})`} />
-        </Svg>
+    <View style={[styles.container, { paddingHorizontal: margin, paddingBottom: Math.max(bottom, space.card) }]}>
+      <View style={styles.backdrop}>
+        <View style={styles.fade}>
+          <Gradient colors={[color.pageClear, color.page]} />
+        </View>
+        <View style={styles.solid} />
       </View>
-      <View style={[styles.scrim, { paddingBottom: useClearance(false) }]}>
-        {children}
-        <Button kind={kind} shape="large" {...action} />
-      </View>
+      {children}
+      <Button kind={kind} shape="large" {...action} />
     </View>
   );
 }
@@ -43,7 +40,9 @@ export const floating = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  holder: { pointerEvents: 'box-none' },
-  fade: { pointerEvents: 'none' },
-  scrim: { gap: space.card, paddingHorizontal: space.inset, backgroundColor: color.scrim },
+  container: { gap: space.card, paddingTop: size.fade - space.card, pointerEvents: 'box-none' },
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  fade: { height: size.fade, pointerEvents: 'none' },
+  // Takes touches, so that a near miss of the pill does not press a hidden row.
+  solid: { flex: 1, backgroundColor: color.page },
 });

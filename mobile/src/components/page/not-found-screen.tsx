@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { goBack } from '@/features/app/navigation';
 import { ScrollBody } from './body';
 import { EmptyState } from './empty-state';
+import { goBack } from './go-back';
 import { Page } from './page';
 
 /** What a link to a deleted record, or to no page, shows. */

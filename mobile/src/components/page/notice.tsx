@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Action, Button } from './button';
 import { type Glyph, Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
 import { Text } from '@/components/text';
-import { color, layout, space } from '@/theme/tokens';
+import { useMetrics } from '@/theme/metrics';
+import { color, layout, radius, space } from '@/theme/tokens';
+import { type Action, Button } from './button';
+import { IsOnCardContext } from './card';
 
 interface Props {
   text: string;
@@ -15,10 +16,14 @@ interface Props {
   action?: Action;
 }
 
-/** One sentence about the state of things, with at most one thing to do about it. */
+/** A banner: one sentence about the state of things, with at most one thing to do about it. */
 export function Notice({ text, isError, icon, action }: Props): ReactNode {
   const { isLargeType } = useMetrics();
-  const button = action && <Button shape="pill" {...action} />;
+  const button = action && (
+    <IsOnCardContext value>
+      <Button kind="accent" shape="pill" {...action} />
+    </IsOnCardContext>
+  );
   return (
     <View role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
       <View style={layout.inline}>
@@ -35,10 +40,10 @@ export function Notice({ text, isError, icon, action }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   notice: {
-    ...layout.surface,
     gap: space.tight,
+    padding: 10,
+    paddingLeft: space.inset,
+    borderRadius: radius.control,
     backgroundColor: color.card,
-    paddingHorizontal: space.card,
-    paddingVertical: 10,
   },
 });

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from './chip';
-import { space } from '@/theme/tokens';
+import { Segments } from './segments';
 
 interface Props {
   label: string;
@@ -11,26 +9,8 @@ interface Props {
   onChange(number: number): void;
 }
 
-/** Chips of which one is chosen, five to a line, so that a number is always in the same place. */
-export function NumberChoices({ label, numbers, spoken, value, onChange }: Props): ReactNode {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {numbers.map((number) => (
-        <View key={number} style={styles.cell}>
-          <Chip
-            role="radio"
-            title={String(number)}
-            label={spoken(number)}
-            isOn={number === value}
-            onPress={() => onChange(number)}
-          />
-        </View>
-      ))}
-    </View>
-  );
+/** @deprecated Use `Segments` with `columnCount`. */
+export function NumberChoices({ numbers, spoken, value, ...props }: Props): ReactNode {
+  const options = numbers.map((number) => ({ value: number, title: String(number), label: spoken(number) }));
+  return <Segments {...props} columnCount={5} options={options} value={numbers.find((number) => number === value)} />;
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.hair },
-  cell: { minWidth: '19%', flexGrow: 1, paddingHorizontal: space.hair },
-});

@@ -1,66 +1,76 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMetrics } from '@/theme/metrics';
 import { Press } from '@/components/press';
-import { RoundButton } from './round-button';
 import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
 import { color, layout, size, space } from '@/theme/tokens';
-
-/** In characters. A longer title uses the smaller heading style. */
-const MAX_TITLE_LENGTH = { regular: 16, narrow: 13 };
+import { RoundButton } from './round-button';
 
 /** What every page pins under its title, such as the offline banner. */
 export const PageBanners = createContext<ReactNode>(null);
 
 export interface PageProps {
   title: string;
+  /** A page about one child names the child here, unless the title does. */
   subtitle?: string;
   /** A page that was pushed goes back. A sheet closes. */
   onBack?(): void;
   onClose?(): void;
   titleAction?: { label: string; onPress(): void };
+  /** One or two `RoundButton`s, or a small `Button`. */
   end?: ReactNode;
-  /** A `ScrollBody` or a `ListBody`. */
+  /** A `ScrollBody`, a `GroupedList` or a `ListBody`. */
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, onBack, onClose, titleAction, end, children }: PageProps): ReactNode {
-  const { margin, isNarrow } = useMetrics();
-  const { top } = useSafeAreaInsets();
-  const banners = useContext(PageBanners);
-  const isLongTitle = title.length > (isNarrow ? MAX_TITLE_LENGTH.narrow : MAX_TITLE_LENGTH.regular);
-  const heading = (
-    <Text role="heading" variant={isLongTitle ? 'section' : 'title'} numberOfLines={2}>
-      {title}
-    </Text>
+function PageHeader({ title, subtitle, onBack, onClose, titleAction, end }: Omit<PageProps, 'children'>): ReactNode {
+  const [endWidth, setEndWidth] = useState(0);
+  const titles = (
+    <>
+      <Text role="heading" variant="title" centered numberOfLines={2}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="detail" tone="muted" centered numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+    </>
   );
   return (
-    <View style={styles.page}>
-      <View
-        style={[styles.head, { paddingHorizontal: margin, paddingTop: Math.max(top + space.tight, space.section) }]}
-      >
-        <View style={layout.inline}>
-          {onBack && (
-            <RoundButton isBare icon={ChevronLeft} label="Back" onPress={() => onBack()} style={styles.back} />
-          )}
-          {titleAction ? (
-            <Press {...titleAction} style={styles.title}>
-              {heading}
-            </Press>
-          ) : (
-            <View style={styles.title}>{heading}</View>
-          )}
+    <View style={layout.inline}>
+      <View style={styles.side}>
+        {onBack && <RoundButton icon={ChevronLeft} label="Back" onPress={() => onBack()} />}
+        {onClose && !onBack && <RoundButton icon={X} label="Close" onPress={() => onClose()} />}
+      </View>
+      {titleAction ? (
+        <Press {...titleAction} feedback="fade" style={styles.titles}>
+          {titles}
+        </Press>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      <View style={[styles.side, { minWidth: Math.max(size.target, endWidth) }]}>
+        <View style={styles.end} onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}>
           {end}
-          {onClose && <RoundButton icon={X} label="Close" onPress={() => onClose()} />}
+          {onClose && onBack && <RoundButton icon={X} label="Close" onPress={() => onClose()} />}
         </View>
-        {!!subtitle && (
-          <Text variant="detail" tone="muted" numberOfLines={2} style={styles.subtitle}>
-            {subtitle}
-          </Text>
-        )}
+      </View>
+    </View>
+  );
+}
+
+export function Page({ children, ...header }: PageProps): ReactNode {
+  const { margin } = useMetrics();
+  const { top } = useSafeAreaInsets();
+  const banners = useContext(PageBanners);
+  return (
+    <View style={styles.page}>
+      <View style={[styles.head, { paddingHorizontal: margin, paddingTop: Math.max(top + space.hair, space.inset) }]}>
+        <PageHeader {...header} />
         {banners}
       </View>
       {children}
@@ -71,7 +81,9 @@ export function Page({ title, subtitle, onBack, onClose, titleAction, end, child
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },
   head: { gap: space.tight, paddingBottom: space.card },
-  back: { marginLeft: -space.card, marginRight: -space.tight },
-  title: { ...layout.fill, minHeight: size.target, justifyContent: 'center' },
-  subtitle: { marginTop: -space.tight },
+  // Equal sides centre the title, until it is so long that it pushes them to their minimum widths.
+  side: { flex: 1, flexDirection: 'row', minWidth: size.target, minHeight: size.target },
+  // Absolute, so that the controls are measured at their natural width and not at the side's.
+  end: { ...layout.inline, position: 'absolute', top: 0, bottom: 0, right: 0 },
+  titles: { flexShrink: 1, minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
 });

@@ -6,11 +6,14 @@ interface Props {
   label: string;
   /** From 0 to 1. */
   share: number;
+  /** Green is what a child has done. Orange is work that is running, such as an upload. */
+  tone?: 'green' | 'orange';
+  /** @deprecated */
   height?: number;
 }
 
-export function ProgressBar({ label, share, height = 24 }: Props): ReactNode {
-  const percent = Math.round(share * 100);
+export function ProgressBar({ label, share, tone = 'green' }: Props): ReactNode {
+  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
     <View
       accessible
@@ -19,14 +22,20 @@ export function ProgressBar({ label, share, height = 24 }: Props): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { height }]}
+      style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={{ width: `${percent}%`, backgroundColor: color[tone] }} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { backgroundColor: color.divider, borderRadius: radius.bar, overflow: 'hidden' },
-  fill: { height: '100%', backgroundColor: color.green, borderRadius: radius.bar },
+  track: {
+    flexDirection: 'row',
+    height: 6,
+    marginVertical: 2,
+    backgroundColor: color.inactive,
+    borderRadius: radius.bar,
+    overflow: 'hidden',
+  },
 });

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '@/components/icon';
 import { Press, type PressProps } from '@/components/press';
 import { color, layout, radius, size, type Tone } from '@/theme/tokens';
+import { IsOnCardContext } from './card';
 
 interface Props extends PressProps {
   icon: Glyph;
@@ -12,24 +13,24 @@ interface Props extends PressProps {
   tone?: Tone;
 }
 
-export function RoundButton({ icon, isBare, tone, style, ...props }: Props): ReactNode {
+export function RoundButton({ icon, isBare, tone = 'controlText', style, ...props }: Props): ReactNode {
+  const backgroundColor = useContext(IsOnCardContext) ? color.controlOnCard : color.control;
   return (
-    <Press {...props} style={[styles.target, !isBare && styles.disc, style]}>
-      <Icon glyph={icon} size={isBare ? 26 : 22} tone={tone} />
+    <Press {...props} style={[styles.target, !isBare && { backgroundColor }, style]}>
+      <Icon glyph={icon} tone={tone} />
     </Press>
   );
 }
 
-/** The same disc as a picture, at the head of a row. */
+/** @deprecated Rows have no leading icon. */
 export function Disc({ icon, tone }: { icon: Glyph; tone?: Tone }): ReactNode {
   return (
-    <View style={[styles.target, styles.disc]}>
+    <View style={styles.target}>
       <Icon glyph={icon} tone={tone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { ...layout.center, width: size.round, height: size.round },
-  disc: { ...layout.surface, backgroundColor: color.raised, borderRadius: radius.round },
+  target: { ...layout.center, width: size.target, height: size.target, borderRadius: radius.round },
 });

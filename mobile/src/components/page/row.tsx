@@ -1,72 +1,165 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useContext } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
-import { Press } from '@/components/press';
-import { Disc } from './round-button';
+import { Press, type PressProps } from '@/components/press';
 import { Text } from '@/components/text';
-import { layout, size, space, type Tone } from '@/theme/tokens';
+import { useMetrics } from '@/theme/metrics';
+import { color, layout, size, space, type Tone } from '@/theme/tokens';
+import { Divider, IsOnCardContext } from './card';
 
-interface Props {
+interface RowFrameProps extends Pick<PressProps, 'label' | 'role' | 'aria-checked' | 'aria-expanded' | 'aria-busy'> {
+  onPress?(): void;
+  /** Buttons or segments at the far end. They sit outside the row's own press target. */
+  controls?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A row's padding, height and press target around any content. Outside a group it is a card of its own. */
+export function RowFrame({ onPress, controls, children, ...accessibility }: RowFrameProps): ReactNode {
+  const isOnCard = useContext(IsOnCardContext);
+  const { isLargeType } = useMetrics();
+  const { label } = accessibility;
+  const style = [styles.target, !!controls && [styles.besideControls, isLargeType && styles.wide]];
+  return (
+    <View style={[!isOnCard && layout.surface, !!controls && styles.wrapping]}>
+      {onPress ? (
+        <Press {...accessibility} feedback="fade" onPress={() => onPress()} style={style}>
+          {children}
+        </Press>
+      ) : (
+        <View accessible={!!label} role={label ? 'group' : undefined} aria-label={label} style={style}>
+          {children}
+        </View>
+      )}
+      {!!controls && (
+        <View style={styles.controls}>
+          <IsOnCardContext value>{controls}</IsOnCardContext>
+        </View>
+      )}
+      {isOnCard && <Divider />}
+    </View>
+  );
+}
+
+const ACCESSORIES = {
+  chevron: <Icon glyph={ChevronRight} tone="faint" />,
+  check: <Icon glyph={Check} tone="green" size={22} />,
+  selected: <Icon glyph={Check} tone="orange" size={22} />,
+  add: <Icon glyph={Plus} tone="orange" />,
+  play: <Icon glyph={Play} tone="orange" size={18} filled />,
+  expand: <Icon glyph={ChevronDown} />,
+  collapse: <Icon glyph={ChevronUp} />,
+  busy: <ActivityIndicator aria-hidden color={color.muted} />,
+  none: null,
+};
+
+export interface RowProps extends Omit<RowFrameProps, 'aria-expanded' | 'aria-busy'> {
   title: string;
+  /** Of the title: orange adds or starts, red deletes. */
+  tone?: 'text' | 'muted' | 'orange' | 'red';
   detail?: string;
   detailTone?: Tone;
-  /** A short answer at the far end, as in "4 ratings". */
+  /** Cuts a long `detail`, such as a note, after this many lines. */
+  detailLines?: number;
+  /** A short answer at the far end, as in "Allowed". */
   value?: string;
-  icon?: Glyph;
-  /** Takes the place of the chevron. It must hold no button when the row is one. */
+  /** Before the title, as a time is. */
+  start?: ReactNode;
+  /** A `ValueChip`, `Stars` or other picture at the far end. Buttons go in `controls`. */
   end?: ReactNode;
-  onPress?(): void;
-  label?: string;
-  /** Draws its own card, for use outside a `RowGroup`. */
+  /** The last icon. A plain row that can be pressed has a chevron by default. */
+  accessory?: keyof typeof ACCESSORIES;
+  /** For a row that shows or hides the rows under it. */
+  isExpanded?: boolean;
+  isBusy?: boolean;
+  /** @deprecated Rows have no leading icon. */
+  icon?: Glyph;
+  /** @deprecated A row outside a group is a card by itself. */
   isCard?: boolean;
 }
 
-export function Row({
-  title,
-  detail,
-  detailTone = 'muted',
-  value,
-  icon,
-  end,
-  onPress,
-  label,
-  isCard,
-}: Props): ReactNode {
+function getAccessory({ accessory, isBusy, isExpanded, onPress, end, controls, tone }: RowProps): ReactNode {
+  if (isBusy) return ACCESSORIES.busy;
+  if (accessory) return ACCESSORIES[accessory];
+  if (isExpanded !== undefined) return isExpanded ? ACCESSORIES.collapse : ACCESSORIES.expand;
+  const isPlain = !end && !controls && tone !== 'red' && tone !== 'orange';
+  return onPress && isPlain ? ACCESSORIES.chevron : null;
+}
+
+/** `children` are further lines under the detail. */
+export function Row(props: RowProps): ReactNode {
+  const { title, tone, detail, detailTone = 'muted', detailLines, value, start, end, children } = props;
   const { isLargeType } = useMetrics();
-  const style = [styles.row, isCard && styles.card];
-  const answer = value !== undefined && (
-    <Text variant="detail" tone="muted" style={!isLargeType && styles.value}>
-      {value}
-    </Text>
-  );
-  const content = (
-    <>
-      {icon && !isLargeType && <Disc icon={icon} />}
-      <View style={layout.fill}>
-        <Text variant="strong">{title}</Text>
-        {!!detail && (
-          <Text variant="detail" tone={detailTone}>
-            {detail}
-          </Text>
-        )}
-        {isLargeType && answer}
-      </View>
-      {!isLargeType && answer}
-      {end ?? (onPress && <Icon glyph={ChevronRight} tone="muted" />)}
-    </>
-  );
-  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Press label={label} onPress={() => onPress()} style={style}>
-      {content}
-    </Press>
+    <RowFrame
+      label={props.label}
+      role={props.role ?? 'button'}
+      aria-checked={props['aria-checked']}
+      aria-expanded={props.isExpanded}
+      aria-busy={props.isBusy}
+      onPress={props.onPress}
+      controls={props.controls}
+    >
+      <View style={styles.line}>
+        {!!start && !isLargeType && <View style={styles.start}>{start}</View>}
+        <View style={styles.content}>
+          <View style={[styles.texts, isLargeType && styles.wide]}>
+            {isLargeType && start}
+            <Text variant="strong" tone={tone}>
+              {title}
+            </Text>
+            {!!detail && (
+              <Text variant="detail" tone={detailTone} numberOfLines={detailLines}>
+                {detail}
+              </Text>
+            )}
+            {children}
+          </View>
+          {!!value && (
+            <Text tone="muted" numberOfLines={2} style={layout.shrink}>
+              {value}
+            </Text>
+          )}
+          {!!end && <View style={layout.inline}>{end}</View>}
+        </View>
+        {getAccessory(props)}
+      </View>
+    </RowFrame>
   );
 }
 
+/** The orange row that ends a list, as in "Add goal". */
+export function AddRow(props: Pick<RowProps, 'title' | 'label' | 'isBusy'> & { onPress(): void }): ReactNode {
+  return <Row {...props} tone="orange" accessory="add" />;
+}
+
 const styles = StyleSheet.create({
-  row: { ...layout.row, minHeight: size.field, paddingVertical: space.card },
-  card: { ...layout.surface, paddingVertical: space.inset, paddingHorizontal: space.inset },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  target: {
+    minHeight: size.row,
+    justifyContent: 'center',
+    gap: space.hair,
+    paddingHorizontal: space.row,
+    paddingVertical: 10,
+  },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  besideControls: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingRight: 0 },
+  controls: {
+    ...layout.inline,
+    maxWidth: '100%',
+    paddingLeft: space.tight,
+    paddingRight: 14,
+    paddingVertical: space.tight,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  start: { minWidth: 66 },
+  // What does not fit beside the title's minimum width wraps under it.
+  content: { ...layout.fill, ...layout.spread, rowGap: space.hair },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 1 },
+  wide: { flexBasis: '68%' },
 });

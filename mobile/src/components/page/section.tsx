@@ -1,27 +1,40 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
-import { layout } from '@/theme/tokens';
+import { layout, space } from '@/theme/tokens';
 
-interface Props {
+export interface SectionProps {
   title: string;
-  /** Sits across from the title. */
+  /** Sits across from the title: a total, or `Lights`. */
   end?: ReactNode;
-  /** For a part of a tab or a form, where a full section title would shout. */
+  /** Draws the title in orange, as for today. */
+  isCurrent?: boolean;
+  /** @deprecated */
   isMinor?: boolean;
   children?: ReactNode;
 }
 
-export function Section({ title, end, isMinor, children }: Props): ReactNode {
+/** A dot-matrix label over its cards. */
+export function Section({ title, end, isCurrent, children }: SectionProps): ReactNode {
   return (
     <View style={layout.cards}>
-      <View style={layout.spread}>
-        <Text role="heading" variant={isMinor ? 'heading' : 'section'} style={layout.shrink}>
+      <View style={styles.label}>
+        <Text role="heading" variant="displayLabel" tone={isCurrent ? 'orange' : 'muted'} style={layout.shrink}>
           {title}
         </Text>
-        {end}
+        {typeof end === 'string' ? (
+          <Text variant="detail" tone="muted" tabular>
+            {end}
+          </Text>
+        ) : (
+          end
+        )}
       </View>
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { ...layout.spread, paddingTop: space.tight, paddingHorizontal: space.tight },
+});

@@ -2,41 +2,55 @@ import { pluralize } from '@cleatbook/domain/words';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { feel } from '@/components/haptics';
+import { triggerHaptic } from '@/components/haptics';
 import { Press } from '@/components/press';
 import { color, layout, size } from '@/theme/tokens';
 
 const LEVELS = [1, 2, 3, 4, 5];
 const CELL = 24;
 
-function starAt(index: number): string {
+function getStarPath(index: number): string {
   const corners = Array.from({ length: 10 }, (_, corner) => {
-    const [reach, angle] = [corner % 2 ? 5.2 : 10.2, (corner * Math.PI) / 5];
-    return `${((index + 0.5) * CELL + reach * Math.sin(angle)).toFixed(1)} ${(13 - reach * Math.cos(angle)).toFixed(1)}`;
+    const [radius, angle] = [corner % 2 ? 5.6 : 10.6, (corner * Math.PI) / 5];
+    return `${((index + 0.5) * CELL + radius * Math.sin(angle)).toFixed(1)} ${(13 - radius * Math.cos(angle)).toFixed(1)}`;
   });
   return `M${corners.join('L')}Z`;
 }
 
-const OUTLINES = LEVELS.map((_, index) => starAt(index));
+const OUTLINES = LEVELS.map((_, index) => getStarPath(index));
 
 /** Two paths draw a whole row, which keeps a long list of ratings cheap. */
-const Drawing = memo(function Drawing({ lit, of, height }: { lit: number; of: number; height: number }): ReactNode {
+const Drawing = memo(function Drawing({
+  filledCount,
+  starCount,
+  height,
+}: {
+  filledCount: number;
+  starCount: number;
+  height: number;
+}): ReactNode {
   return (
-    <Svg aria-hidden width={height * of} height={height} viewBox={`0 0 ${CELL * of} ${CELL}`} style={styles.drawing}>
-      {lit > 0 && (
+    <Svg
+      aria-hidden
+      width={height * starCount}
+      height={height}
+      viewBox={`0 0 ${CELL * starCount} ${CELL}`}
+      style={styles.drawing}
+    >
+      {filledCount > 0 && (
         <Path
-          d={OUTLINES.slice(0, lit).join('')}
-          fill={color.green}
-          stroke={color.green}
+          d={OUTLINES.slice(0, filledCount).join('')}
+          fill={color.text}
+          stroke={color.text}
           strokeWidth={1.8}
           strokeLinejoin="round"
         />
       )}
-      {lit < of && (
+      {filledCount < starCount && (
         <Path
-          d={OUTLINES.slice(lit, of).join('')}
-          fill="none"
-          stroke={color.faint}
+          d={OUTLINES.slice(filledCount, starCount).join('')}
+          fill={color.inactive}
+          stroke={color.inactive}
           strokeWidth={1.8}
           strokeLinejoin="round"
         />
@@ -50,8 +64,8 @@ export function spokenStars(stars: number | undefined): string {
 }
 
 /** A picture only. Put `spokenStars` in the label of what holds it. */
-export function Stars({ stars = 0, height = 19 }: { stars: number | undefined; height?: number }): ReactNode {
-  return <Drawing lit={stars} of={LEVELS.length} height={height} />;
+export function Stars({ stars = 0, height = 16 }: { stars: number | undefined; height?: number }): ReactNode {
+  return <Drawing filledCount={stars} starCount={LEVELS.length} height={height} />;
 }
 
 interface PickerProps {
@@ -61,8 +75,8 @@ interface PickerProps {
 }
 
 export function StarPicker({ label, stars = 0, onChange }: PickerProps): ReactNode {
-  const pick = (level: number): void => {
-    feel('selection');
+  const selectLevel = (level: number): void => {
+    triggerHaptic('selection');
     onChange(level);
   };
   return (
@@ -73,10 +87,10 @@ export function StarPicker({ label, stars = 0, onChange }: PickerProps): ReactNo
           role="radio"
           label={spokenStars(level)}
           aria-checked={level === stars}
-          onPress={() => pick(level)}
+          onPress={() => selectLevel(level)}
           style={styles.star}
         >
-          <Drawing lit={level <= stars ? 1 : 0} of={1} height={48} />
+          <Drawing filledCount={level <= stars ? 1 : 0} starCount={1} height={48} />
         </Press>
       ))}
     </View>

@@ -1,67 +1,89 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useMemo, useState } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useContext, useLayoutEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/icon';
 import { Press, PressesPaused } from '@/components/press';
 import { Text } from '@/components/text';
-import { layout, MOTION_MS, space } from '@/theme/tokens';
+import { duration } from '@/theme/motion';
+import { color, layout } from '@/theme/tokens';
+import { IsOnCardContext } from './card';
 
-const REVEAL = 88;
+const ACTION_WIDTH = 88;
+/** In points: how far a finger moves before it counts as a swipe or a scroll. */
+const DRAG_THRESHOLD = 12;
+/** In seconds: how far ahead a flick's velocity is projected. */
+const FLICK_PROJECTION = 0.1;
 
 interface Props {
   /** Of the record that the row shows: a recycled row closes. */
   id: string;
-  /** As in "Delete Easy Run". */
+  /** As in "Delete Easy run". */
   label: string;
   onDelete(): void;
   children: ReactNode;
 }
 
-/** A shortcut only: the row's form has Delete too, for those who cannot swipe. */
+/** A shortcut only: the row's form has Delete too, for those who cannot swipe. The drag runs on the UI thread. */
 export function SwipeToDelete({ id, label, onDelete, children }: Props): ReactNode {
-  const [offset] = useState(() => new Animated.Value(0));
-  const [phase, setPhase] = useRecyclingState<'closed' | 'opening' | 'open'>('closed', [id]);
-  const duration = useReducedMotion() ? 0 : MOTION_MS;
-  const rest = phase === 'open' ? -REVEAL : 0;
+  const isOnCard = useContext(IsOnCardContext);
+  const offset = useSharedValue(0);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [id]);
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useLayoutEffect(() => offset.set(0), [id, offset]);
 
-  const { pan, settle } = useMemo(() => {
-    const settle = (isOpen: boolean): void =>
-      Animated.timing(offset, { toValue: isOpen ? -REVEAL : 0, duration, useNativeDriver: false }).start(() =>
-        setPhase(isOpen ? 'open' : 'closed', true),
-      );
-    const pan = Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX(rest ? [-12, 12] : -12)
-      .failOffsetY([-12, 12])
-      .onStart(() => rest || setPhase('opening', true))
-      .onUpdate(({ translationX }) => offset.setValue(Math.min(0, rest + translationX)))
-      .onEnd(({ translationX }) => settle(rest + translationX < -REVEAL / 2));
-    return { pan, settle };
-  }, [offset, duration, rest, setPhase]);
-
-  const isMoved = phase !== 'closed';
-  const remove = (): void => {
-    setPhase('closed', true);
+  // The second argument skips the list's layout pass, since the row's height does not change.
+  const revealAction = (isVisible: boolean): void => setIsRevealed(isVisible, true);
+  const animateTo = (target: number): void => {
+    'worklet';
+    offset.set(
+      withTiming(target, { duration: duration.change }, (isFinished) => {
+        if (isFinished && target === 0) scheduleOnRN(revealAction, false);
+      }),
+    );
+  };
+  const pan = Gesture.Pan()
+    .activeOffsetX(isRevealed ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : -DRAG_THRESHOLD)
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(revealAction, true);
+    })
+    .onChange(({ changeX }) => {
+      'worklet';
+      offset.set(Math.min(0, offset.get() + changeX));
+    })
+    .onEnd(({ velocityX }) => {
+      'worklet';
+      const shouldOpen = offset.get() + velocityX * FLICK_PROJECTION < -ACTION_WIDTH / 2;
+      animateTo(shouldOpen ? -ACTION_WIDTH : 0);
+    });
+  const deleteRow = (): void => {
+    offset.set(0);
+    revealAction(false);
     onDelete();
   };
+
   return (
-    <View>
-      {isMoved && (
-        <Press label={label} onPress={remove} style={styles.action}>
-          <Icon glyph={Trash} tone="red" />
-          <Text variant="caption" tone="red" numberOfLines={1}>
-            Delete
-          </Text>
-        </Press>
+    <View style={!isOnCard && styles.card}>
+      {isRevealed && (
+        <View style={styles.backdrop}>
+          <Press label={label} onPress={deleteRow} style={styles.action}>
+            <Icon glyph={Trash} tone="page" />
+            <Text variant="caption" tone="page" numberOfLines={1}>
+              Delete
+            </Text>
+          </Press>
+        </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={isMoved && { transform: [{ translateX: offset }] }}>
-          <PressesPaused value={isMoved}>{children}</PressesPaused>
-          {isMoved && (
-            <Pressable aria-hidden tabIndex={-1} onPress={() => settle(false)} style={StyleSheet.absoluteFill} />
+      <GestureDetector gesture={pan}>
+        <Animated.View style={[styles.row, rowStyle]}>
+          <PressesPaused value={isRevealed}>{children}</PressesPaused>
+          {isRevealed && (
+            <Pressable aria-hidden tabIndex={-1} onPress={() => animateTo(0)} style={StyleSheet.absoluteFill} />
           )}
         </Animated.View>
       </GestureDetector>
@@ -70,5 +92,8 @@ export function SwipeToDelete({ id, label, onDelete, children }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  action: { ...layout.center, gap: space.hair, position: 'absolute', top: 0, bottom: 0, right: 0, width: REVEAL },
+  card: { ...layout.surface, overflow: 'hidden' },
+  row: { backgroundColor: color.card },
+  backdrop: { position: 'absolute', inset: 0, alignItems: 'flex-end', backgroundColor: color.red },
+  action: { ...layout.center, flex: 1, gap: 2, width: ACTION_WIDTH },
 });

@@ -5,52 +5,68 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
-import { layout, radius, size, space } from '@/theme/tokens';
+import { useMetrics } from '@/theme/metrics';
+import { color, radius, size } from '@/theme/tokens';
+import { Light } from './light';
 
-const LOOKS = {
-  synced: { word: 'Synced', glyph: CloudCheck, tone: 'green' },
-  pending: { word: 'Pending', glyph: CloudUpload, tone: 'muted' },
-  offline: { word: 'Offline', glyph: CloudOff, tone: 'muted' },
-  off: { word: 'Sync Off', glyph: CloudOff, tone: 'muted' },
-  rejected: { word: 'Needs a Fix', glyph: CloudAlert, tone: 'red' },
+const APPEARANCES = {
+  synced: { light: 'done', glyph: CloudCheck },
+  pending: { light: 'current', glyph: CloudUpload },
+  offline: { light: 'waiting', glyph: CloudOff },
+  off: { light: 'waiting', glyph: CloudOff },
+  failing: { light: 'error', glyph: CloudAlert },
+  rejected: { light: 'error', glyph: CloudAlert },
 } as const;
 
-export type SyncStatus = keyof typeof LOOKS;
+export type SyncStatus = keyof typeof APPEARANCES;
 
-export function SyncBadge({ status, onPress }: { status: SyncStatus; onPress?(): void }): ReactNode {
-  const { word, glyph, tone } = LOOKS[status];
+export const SYNC_STATUS_LABELS: Record<SyncStatus, string> = {
+  synced: 'Synced',
+  pending: 'Pending',
+  offline: 'Offline',
+  off: 'Sync off',
+  failing: 'Can’t sync',
+  rejected: 'Needs a fix',
+};
+
+interface Props {
+  status: SyncStatus;
+  /** With it the badge is a button for a page's header. Without it, it is dark text for a scoreboard key. */
+  onPress?(): void;
+}
+
+/** Under large type an icon stands for the text, which would crowd out the name beside it. */
+export function SyncBadge({ status, onPress }: Props): ReactNode {
+  const { light, glyph } = APPEARANCES[status];
+  const text = SYNC_STATUS_LABELS[status];
   const { isLargeType } = useMetrics();
-  const label = `Sync status: ${word}`;
-  const content = (
+  const label = `Sync status: ${text}`;
+  const tone = onPress ? 'controlText' : 'inkMuted';
+  const content = isLargeType ? (
+    <Icon glyph={glyph} tone={tone} size={22} />
+  ) : (
     <>
-      <Icon glyph={glyph} tone={tone} size={isLargeType ? 22 : 16} />
-      {!isLargeType && (
-        <Text variant={onPress ? 'detail' : 'caption'} tone={onPress ? 'text' : 'muted'}>
-          {word}
-        </Text>
-      )}
+      <Light state={light} />
+      <Text variant={onPress ? 'label' : 'caption'} tone={tone} numberOfLines={1}>
+        {text}
+      </Text>
     </>
   );
   return onPress ? (
-    <Press label={label} onPress={() => onPress()} style={styles.pill}>
+    <Press label={label} onPress={() => onPress()} style={[styles.badge, styles.pill, isLargeType && styles.round]}>
       {content}
     </Press>
   ) : (
-    <View role="img" aria-label={label} style={layout.inline}>
+    <View role="img" aria-label={label} style={styles.badge}>
       {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    ...layout.inline,
-    ...layout.surface,
-    minHeight: size.target,
-    paddingHorizontal: space.card,
-    borderRadius: radius.round,
-  },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  pill: { minHeight: size.target, paddingHorizontal: 14, borderRadius: radius.round, backgroundColor: color.control },
+  round: { paddingHorizontal: 11 },
 });

@@ -1,11 +1,10 @@
-import { type ReactNode, startTransition, useEffect, useOptimistic, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { waitForPaint } from '@/components/deferred';
-import { feel } from '@/components/haptics';
+import { triggerHaptic } from '@/components/haptics';
 import { type Glyph, Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
 import { color, size, space } from '@/theme/tokens';
 
 export interface Tab {
@@ -26,51 +25,40 @@ interface TabButtonProps extends Tab, Pick<Props, 'onSelect'> {
   isActive: boolean;
 }
 
+/** Seven titles do not fit under large type. As in the system's tab bar, a long press then shows one enlarged. */
 function TabButton({ name, title, icon, isActive, onSelect }: TabButtonProps): ReactNode {
   const { isNarrow, isLargeType } = useMetrics();
-  const tone = isActive ? 'green' : 'muted';
+  const tone = isActive ? 'orange' : 'muted';
   const selectTab = (): void => {
-    feel('selection');
+    triggerHaptic('selection');
     onSelect(name);
   };
   return (
-    <Press role="tab" label={title} aria-selected={isActive} onPress={selectTab} style={styles.tab}>
-      <Icon glyph={icon} size={26} tone={tone} />
+    <Press
+      role="tab"
+      label={title}
+      aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon glyph={icon} size={isLargeType ? 28 : 24} tone={tone} />
       {!isLargeType && (
-        <Text
-          variant="caption"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1}
-          style={isNarrow && styles.narrow}
-        >
+        <Text variant={isNarrow ? 'micro' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1}>
           {title}
         </Text>
       )}
-      {isActive && <View style={styles.mark} />}
+      {isActive && <View style={styles.indicator} />}
     </Press>
   );
 }
 
 export function TabBar({ tabs, active, bottomInset, onSelect }: Props): ReactNode {
-  const [highlightedTab, setHighlightedTab] = useOptimistic(active);
-  const mountedTabs = useRef(new Set<string | undefined>());
-  useEffect(() => void mountedTabs.current.add(active), [active]);
-
-  // Mounting a tab takes several frames, so the highlight moves first and the old tab stays until the new one is whole.
-  const selectTab = (name: string): void => {
-    if (mountedTabs.current.has(name)) return onSelect(name);
-    startTransition(async () => {
-      setHighlightedTab(name);
-      await waitForPaint();
-      onSelect(name);
-    });
-  };
-
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottomInset }]}>
       {tabs.map((tab) => (
-        <TabButton key={tab.name} {...tab} isActive={tab.name === highlightedTab} onSelect={selectTab} />
+        <TabButton key={tab.name} {...tab} isActive={tab.name === active} onSelect={onSelect} />
       ))}
     </View>
   );
@@ -80,20 +68,20 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     justifyContent: 'center',
-    minHeight: size.tabBar,
-    backgroundColor: color.card,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: space.hair,
+    backgroundColor: color.page,
+    borderTopWidth: 1,
     borderTopColor: color.divider,
   },
   tab: {
     flexGrow: 1,
     minWidth: size.target,
     maxWidth: 96,
-    minHeight: size.target,
+    minHeight: size.row,
     alignItems: 'center',
-    gap: space.hair,
-    paddingTop: space.card,
+    justifyContent: 'center',
+    gap: 3,
+    paddingTop: space.hair,
   },
-  narrow: { fontSize: 11 },
-  mark: { position: 'absolute', top: 0, width: 20, height: 2, backgroundColor: color.green },
+  indicator: { position: 'absolute', top: -1, width: 24, height: 2, backgroundColor: color.orange },
 });

@@ -1,43 +1,45 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { feel } from '@/components/haptics';
-import { Icon } from '@/components/icon';
-import { Press } from '@/components/press';
-import { Row } from './row';
-import { color, layout, radius } from '@/theme/tokens';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
+import { triggerHaptic } from '@/components/haptics';
+import { duration } from '@/theme/motion';
+import { color, radius } from '@/theme/tokens';
+import { Row, type RowProps } from './row';
 
-interface Props {
-  title: string;
-  detail?: string;
+interface Props extends Pick<RowProps, 'title' | 'detail' | 'detailTone' | 'isCard'> {
   isOn: boolean;
   onChange(isOn: boolean): void;
-  isCard?: boolean;
 }
+
+const TRANSITION: CSSTransitionProperties = {
+  transitionProperty: ['backgroundColor', 'transform'],
+  transitionDuration: duration.change,
+};
 
 /** A row that is a switch all over, so that a thumb cannot miss it. */
 export function Toggle({ isOn, onChange, ...row }: Props): ReactNode {
-  const flip = (): void => {
-    feel('selection');
+  const isMotionReduced = useReducedMotion();
+  const toggleValue = (): void => {
+    triggerHaptic('selection');
     onChange(!isOn);
   };
   const track = (
-    <View style={[styles.track, isOn && styles.on]}>
-      <View style={[styles.thumb, isOn && styles.thumbOn]}>
-        {isOn && <Icon glyph={Check} size={14} tone="green" />}
-      </View>
-    </View>
+    <Animated.View style={[styles.track, TRANSITION, isOn && styles.trackOn]}>
+      <Animated.View style={[styles.thumb, !isMotionReduced && TRANSITION, isOn && styles.thumbOn]} />
+    </Animated.View>
   );
-  return (
-    <Press role="switch" label={row.title} aria-checked={isOn} onPress={flip}>
-      <Row {...row} end={track} />
-    </Press>
-  );
+  return <Row {...row} role="switch" label={row.title} aria-checked={isOn} onPress={toggleValue} end={track} />;
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: color.divider },
-  on: { alignItems: 'flex-end', backgroundColor: color.green },
-  thumb: { ...layout.center, width: 24, height: 24, borderRadius: radius.round, backgroundColor: color.muted },
-  thumbOn: { backgroundColor: color.page },
+  track: { width: 51, padding: 2, borderRadius: radius.round, backgroundColor: color.inactive },
+  trackOn: { backgroundColor: color.orange },
+  thumb: {
+    width: 27,
+    height: 27,
+    borderRadius: radius.round,
+    backgroundColor: color.white,
+    transform: [{ translateX: 0 }],
+  },
+  thumbOn: { transform: [{ translateX: 20 }] },
 });

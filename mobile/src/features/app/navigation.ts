@@ -1,14 +1,11 @@
 import { router, useNavigation } from 'expo-router';
+import { goBack } from '@/components/page/go-back';
+
+export { goBack };
 
 /** A second tap finds the route already open, and opens no other. */
 export function open(pathname: string, params?: Record<string, string | undefined>): void {
   router.navigate({ pathname, params });
-}
-
-/** After a link or a reload there may be nothing to go back to. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 /** Like `goBack`, but skips the router's action queue, so that a saved form unmounts without rendering once more. */

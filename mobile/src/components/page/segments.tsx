@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import { triggerHaptic } from '@/components/haptics';
+import { Press } from '@/components/press';
+import { Text } from '@/components/text';
+import { duration } from '@/theme/motion';
+import { color, layout, radius, size, space } from '@/theme/tokens';
+import type { ChoicesProps } from './chip';
+
+interface Props<Value> extends ChoicesProps<Value> {
+  /** As wide as its options, to sit in a row or beside other controls. */
+  isCompact?: boolean;
+  /** Lays the options out in a grid, as for a scale from 1 to 10. */
+  columnCount?: number;
+}
+
+const TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'backgroundColor',
+  transitionDuration: duration.press,
+};
+
+/** The percentage of the width that segments share equally. The rest lets a long title grow before the line wraps. */
+const EQUAL_WIDTH_PERCENT = 80;
+
+/** A few short options, of which one is selected. */
+export function Segments<Value>(props: Props<Value>): ReactNode {
+  const { label, options, value: selectedValue, onChange, isCompact, columnCount } = props;
+  const width: ViewStyle = columnCount
+    ? { width: `${Math.floor(100 / columnCount) - 1}%` }
+    : { minWidth: isCompact ? size.row : `${EQUAL_WIDTH_PERCENT / options.length}%` };
+  const selectValue = (value: Value): void => {
+    triggerHaptic('selection');
+    onChange(value);
+  };
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, !isCompact && styles.wrapping]}>
+      {options.map((option) => {
+        const isSelected = (option.value ?? null) === (selectedValue ?? null);
+        return (
+          <Press
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={[styles.target, width]}
+          >
+            <Animated.View
+              style={[styles.segment, TRANSITION, isCompact && styles.compact, isSelected && styles.selected]}
+            >
+              <Text variant="label" tone={isSelected ? 'page' : 'muted'} numberOfLines={1}>
+                {option.title}
+              </Text>
+            </Animated.View>
+          </Press>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: space.hair,
+    borderRadius: radius.control,
+    backgroundColor: color.card,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: space.hair },
+  segment: {
+    ...layout.center,
+    minHeight: 36,
+    paddingHorizontal: 6,
+    borderRadius: radius.segment,
+    backgroundColor: color.card,
+  },
+  compact: { paddingHorizontal: 14 },
+  selected: { backgroundColor: color.orange },
+});
