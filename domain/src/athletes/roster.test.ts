@@ -1,6 +1,6 @@
 import { at, createRecordSet, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
-import { lastActivity } from './roster';
+import { getLastActivity } from './roster';
 
 test('the last activity of a day is the one edited last', () => {
   const recordSet = createRecordSet(
@@ -9,11 +9,11 @@ test('the last activity of a day is the one edited last', () => {
     record('skillRating', { ratedAt: '2027-03-10', updatedAt: at(2) }),
     record('video', { date: '2027-03-09', updatedAt: at(3) }),
   );
-  expect(lastActivity(recordSet, 'sam', '2027-03-10')).toEqual({ what: 'Rated Close Control', day: '2027-03-10' });
+  expect(getLastActivity(recordSet, 'sam', '2027-03-10')).toEqual({ label: 'Rated', day: '2027-03-10' });
 });
 
 test('a record dated in the future counts only from its date', () => {
   const recordSet = createRecordSet(record('workout', { date: '2027-03-11' }));
-  expect(lastActivity(recordSet, 'sam', '2027-03-10')).toBeUndefined();
-  expect(lastActivity(recordSet, 'sam', '2027-03-11')).toEqual({ what: 'Logged a workout', day: '2027-03-11' });
+  expect(getLastActivity(recordSet, 'sam', '2027-03-10')).toBeUndefined();
+  expect(getLastActivity(recordSet, 'sam', '2027-03-11')).toEqual({ label: 'Workout', day: '2027-03-11' });
 });

@@ -24,8 +24,8 @@ export function shortName(recordSet: RecordSet, athleteId: string): string {
   return isShared ? name : firstName(name);
 }
 
-export interface Activity {
-  what: string;
+interface Activity {
+  label: string;
   day: Day;
 }
 
@@ -33,7 +33,7 @@ type ActivityRecord =
   ActiveRecord<'skillRating'> | ActiveRecord<'workout'> | ActiveRecord<'gameReview'> | ActiveRecord<'video'>;
 
 const ACTIVITY_TYPES = ['skillRating', 'workout', 'gameReview', 'video'] as const;
-const ACTIVITY_LABELS = { workout: 'Logged a workout', gameReview: 'Played a game', video: 'Added a video' };
+const ACTIVITY_LABELS = { skillRating: 'Rated', workout: 'Workout', gameReview: 'Game', video: 'Video' };
 
 function getActivityDay(record: ActivityRecord): Day {
   return record.recordType === 'skillRating' ? record.ratedAt : record.date;
@@ -56,26 +56,16 @@ function findLatest(records: readonly ActivityRecord[], today: Day): ActivityRec
 /** For each list, the result of `findLatest` by `today`. */
 const getLatestCache = memoize((_records: readonly ActivityRecord[]) => new Map<Day, ActivityRecord | undefined>());
 
-export function lastActivity(recordSet: RecordSet, athleteId: string, today: Day): Activity | undefined {
+export function getLastActivity(recordSet: RecordSet, athleteId: string, today: Day): Activity | undefined {
   const latestOfEachType = ACTIVITY_TYPES.flatMap((type) => {
     const records = recordSet.list(type, athleteId) as readonly ActivityRecord[];
     return getOrCreate(getLatestCache(records), today, () => findLatest(records, today)) ?? [];
   });
   const latest = findLatest(latestOfEachType, today);
-  if (!latest) return undefined;
-  const what =
-    latest.recordType === 'skillRating'
-      ? `Rated ${recordSet.get('skill', latest.skillId)?.name}`
-      : ACTIVITY_LABELS[latest.recordType];
-  return { what, day: getActivityDay(latest) };
+  return latest && { label: ACTIVITY_LABELS[latest.recordType], day: getActivityDay(latest) };
 }
 
-export interface ActivityDay {
-  day: Day;
-  isActive: boolean;
-}
-
-/** This week's days, and which of them have a workout or a game. */
-export function weekActivity(recordSet: RecordSet, athleteId: string, today: Day): ActivityDay[] {
-  return weekDays(today).map((day) => ({ day, isActive: logsOn(recordSet, athleteId, day).length > 0 }));
+/** Returns the days of this week on which any of `athleteIds` has a workout or a game. */
+export function getActiveDays(recordSet: RecordSet, athleteIds: readonly string[], today: Day): Day[] {
+  return weekDays(today).filter((day) => athleteIds.some((id) => logsOn(recordSet, id, day).length > 0));
 }

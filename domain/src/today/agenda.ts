@@ -5,11 +5,11 @@ import { earlierFirst, LAST_DAY, type Occurrence, occurrencesBetween } from '../
 import type { WallTime } from '../schedule/wall-time';
 import { type Log, logsFor, type LogType, logTypeFor } from './logging';
 
-const REVIEW_OFFER_DAYS = 7;
+/** For how many days after an event its log is still offered. */
+const OFFER_DAYS: Record<LogType, number> = { gameReview: 7, workout: 1 };
 
 export interface AgendaItem {
   event: Occurrence;
-  athleteName: string;
   /** The siblings who are busy at the same time, and the titles of the athlete's own events that are. */
   overlaps: string[];
   log: Log | undefined;
@@ -17,15 +17,7 @@ export interface AgendaItem {
   offer: LogType | undefined;
 }
 
-export interface Agenda {
-  /** Today, or the next day that has an event. */
-  day: Day;
-  items: AgendaItem[];
-  /** The last week's games that have no review, newest first. */
-  toReview: AgendaItem[];
-}
-
-function overlap(a: Occurrence, b: Occurrence): boolean {
+function doOverlap(a: Occurrence, b: Occurrence): boolean {
   const takeTime = [a, b].every(({ allDay, cancelled, type }) => !allDay && !cancelled && type !== 'rest');
   return a !== b && takeTime && (a.start === b.start || (a.start < b.end && b.start < a.end));
 }
@@ -35,32 +27,55 @@ export function isOn({ day: firstDay, end, allDay }: Occurrence, day: Day): bool
   return firstDay === day || (firstDay < day && end > (allDay ? day : `${day}T00:00`));
 }
 
-export function familyAgenda(recordSet: RecordSet, now: WallTime): Agenda {
-  const today = now.slice(0, 10);
-  const between = (from: Day, to: Day): Occurrence[] =>
-    roster(recordSet)
-      .flatMap(({ id }) => occurrencesBetween(recordSet, id, from, to, today))
-      .sort(earlierFirst);
-  const recent = between(shiftDay(today, -REVIEW_OFFER_DAYS), today);
-  const todays = recent.filter((event) => isOn(event, today));
-  // The coming week nearly always has the answer, and is far less work than the whole future.
-  const next = todays.length > 0 ? undefined : (between(today, shiftDay(today, 7))[0] ?? between(today, LAST_DAY)[0]);
-  const shown = next ? between(next.day, next.day) : todays;
+function listFamilyEvents(recordSet: RecordSet, from: Day, to: Day, today: Day): Occurrence[] {
+  return roster(recordSet)
+    .flatMap(({ id }) => occurrencesBetween(recordSet, id, from, to, today))
+    .sort(earlierFirst);
+}
 
-  const logs = logsFor(recordSet, recent);
-  const nameOf = ({ athleteId }: Occurrence): string => shortName(recordSet, athleteId);
-  const itemFor = (event: Occurrence): AgendaItem => {
+function listRecentEvents(recordSet: RecordSet, today: Day): Occurrence[] {
+  return listFamilyEvents(recordSet, shiftDay(today, -OFFER_DAYS.gameReview), today, today);
+}
+
+function createItems(recordSet: RecordSet, events: readonly Occurrence[], now: WallTime): AgendaItem[] {
+  const logs = logsFor(recordSet, events);
+  return events.map((event) => {
     const log = logs.get(event.id);
-    const overlaps = shown
-      .filter((other) => overlap(event, other))
-      .map((other) => (other.athleteId === event.athleteId ? other.title : nameOf(other)));
+    const overlaps = events
+      .filter((other) => doOverlap(event, other))
+      .map((other) => (other.athleteId === event.athleteId ? other.title : shortName(recordSet, other.athleteId)));
     const offer = log || event.start > now ? undefined : logTypeFor(event);
-    return { event, athleteName: nameOf(event), overlaps: [...new Set(overlaps)], log, offer };
-  };
-  const earlier = recent.filter((event) => !todays.includes(event)).map(itemFor);
-  return {
-    day: next?.day ?? today,
-    items: shown.map(itemFor),
-    toReview: earlier.filter(({ offer }) => offer === 'gameReview').reverse(),
-  };
+    return { event, overlaps: [...new Set(overlaps)], log, offer };
+  });
+}
+
+/** Returns the whole family's events of today, in order. */
+export function getTodayItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
+  const today = now.slice(0, 10);
+  const events = listRecentEvents(recordSet, today).filter((event) => isOn(event, today));
+  return createItems(recordSet, events, now);
+}
+
+/** Returns the events of the first day after today that has any. */
+export function getNextDayItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
+  const today = now.slice(0, 10);
+  const tomorrow = shiftDay(today, 1);
+  // The coming week nearly always has the answer, and is far less work than the whole future.
+  const comingWeek = listFamilyEvents(recordSet, tomorrow, shiftDay(today, 7), today);
+  const future = comingWeek.length > 0 ? comingWeek : listFamilyEvents(recordSet, tomorrow, LAST_DAY, today);
+  const events = future.filter(({ day }) => day === future[0]?.day);
+  return createItems(recordSet, events, now);
+}
+
+/** Returns the events of earlier days that still wait for a workout or a review, newest first. */
+export function getUnloggedItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
+  const today = now.slice(0, 10);
+  const events = listRecentEvents(recordSet, today).filter((event) => {
+    const logType = logTypeFor(event);
+    return logType && !isOn(event, today) && event.day >= shiftDay(today, -OFFER_DAYS[logType]);
+  });
+  return createItems(recordSet, events, now)
+    .filter(({ offer }) => offer)
+    .map((item) => ({ ...item, overlaps: [] }))
+    .reverse();
 }

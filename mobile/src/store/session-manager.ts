@@ -1,6 +1,5 @@
 import { REVOCATION_MESSAGES, isRevocationReason } from '@cleatbook/domain/errors';
 import {
-  type CreatedFamily,
   createdFamily,
   type Credentials,
   credentials,
@@ -23,6 +22,7 @@ import {
   understood,
 } from './access';
 import { createHttp } from './api';
+import { IS_RECOVERY_KEY_UNSAVED } from './first-run';
 import { UserFacingError } from '@/services/user-facing-error';
 import { openSession, type Session } from './session';
 
@@ -38,8 +38,8 @@ export interface SessionState {
   session?: Session;
   /** Why the data could not be read, or why the phone was signed out. */
   reason?: string;
-  /** The code and key of a family that was made just now. They are stored nowhere. */
-  founded?: CreatedFamily;
+  /** The recovery key of a family that was created just now, until its user has saved it. It is stored nowhere. */
+  initialRecoveryKey?: string;
 }
 
 /** Whether this phone is in a family, and the ways in and out. Whoever shows a session starts its sync. */
@@ -60,12 +60,14 @@ export class SessionManager {
   }
 
   async createFamily(family: NewFamily): Promise<void> {
-    const founded = understood(createdFamily, await this.http.post('/families', family));
-    await this.enter(credentials.parse(founded), founded);
-    const { inviteCode, memberId } = founded;
+    const response = understood(createdFamily, await this.http.post('/families', family));
+    const { inviteCode, memberId, recoveryKey } = response;
+    await this.enter(credentials.parse(response), recoveryKey);
     const expiresAt = getLocalInviteExpiry(this.services.device.now());
     const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
-    this.state.getState().session?.localStore.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
+    const localStore = this.state.getState().session?.localStore;
+    localStore?.set(IS_RECOVERY_KEY_UNSAVED, true);
+    localStore?.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
   }
 
   async joinFamily(request: JoinRequest): Promise<void> {
@@ -104,14 +106,14 @@ export class SessionManager {
     );
   }
 
-  private async enter(granted: Credentials, founded?: CreatedFamily): Promise<void> {
+  private async enter(granted: Credentials, initialRecoveryKey?: string): Promise<void> {
     await this.services.tokenStore.write(granted);
-    await this.open(() => Promise.resolve(granted), { founded });
+    await this.open(() => Promise.resolve(granted), { initialRecoveryKey });
   }
 
   private async open(
     read: () => Promise<Credentials | undefined>,
-    details: Pick<SessionState, 'reason' | 'founded'> = {},
+    details: Pick<SessionState, 'reason' | 'initialRecoveryKey'> = {},
   ): Promise<void> {
     try {
       const granted = await read();

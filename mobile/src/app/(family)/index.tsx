@@ -1,1 +1,1 @@
-export { HomeRoute as default } from '@/features/home/home-route';
+export { HomeScreen as default } from '@/features/home/home-screen';

@@ -1,1 +1,1 @@
-export { WelcomeRoute as default } from '@/features/welcome/welcome-route';
+export { WelcomeScreen as default } from '@/features/welcome/welcome-screen';

@@ -5,7 +5,7 @@ import { scoreboardColor, scoreboardRadius } from '@/theme/scoreboard';
 import { color, size } from '@/theme/tokens';
 import { DisplayLine, type DisplayTone, type DisplayVariant } from './display-text';
 
-export interface DisplayRowDetail {
+interface DisplayRowDetail {
   text: string;
   value?: string;
 }
@@ -17,6 +17,7 @@ interface Props extends ViewProps {
   valueVariant?: DisplayVariant;
   /** Small lines under the title. */
   details?: readonly DisplayRowDetail[];
+  detailsStyle?: ViewProps['style'];
   /** Draws the row filled. */
   isDone?: boolean;
   /** Draws the row framed. */
@@ -36,6 +37,7 @@ export function DisplayRow({
   value,
   valueVariant,
   details = [],
+  detailsStyle,
   isDone = false,
   isSelected = false,
   isBright = isSelected,
@@ -59,9 +61,11 @@ export function DisplayRow({
           numberOfLines={3}
         />
       )}
-      {details.map((detail, index) => (
-        <DisplayLine key={index} isFlush tone={tone} {...detail} numberOfLines={4} />
-      ))}
+      <View style={detailsStyle}>
+        {details.map((detail, index) => (
+          <DisplayLine key={index} isFlush tone={tone} {...detail} numberOfLines={4} />
+        ))}
+      </View>
       {children}
       {isSelected && <View style={[styles.frame, isDone && styles.inverseFrame]} />}
     </>

@@ -1,39 +1,23 @@
-import { type ReactNode, type Ref, useId } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Circle, Defs, Pattern, Rect, Svg } from 'react-native-svg';
+import { DotGrid } from '@/components/page/display-panel';
 import { duration } from '@/theme/motion';
 import { scoreboardRadius, scoreboardShadow } from '@/theme/scoreboard';
 import { color, layout, space } from '@/theme/tokens';
+import { ScrollArea } from './scroll-area';
 import { useScoreboardLayout } from './use-scoreboard-layout';
 
-const DOT_PITCH = 5;
 const FADE_IN = { from: { opacity: 0 } };
 
 interface Props {
   /** When it changes, the content remounts, scrolled to the top, and fades in. */
   contentKey?: string | number;
-  /** Unset while the body scrolls instead of the display. */
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-function DotGrid(): ReactNode {
-  const patternId = useId();
-  return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <Pattern id={patternId} width={DOT_PITCH} height={DOT_PITCH} patternUnits="userSpaceOnUse">
-          <Circle cx={DOT_PITCH / 2} cy={DOT_PITCH / 2} r={1} fill={color.displayDot} />
-        </Pattern>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-    </Svg>
-  );
-}
-
 /** The recessed dot-matrix panel. It takes the height that is left, and its children stack 8 points apart. */
-export function Display({ contentKey, scrollRef, children }: Props): ReactNode {
+export function Display({ contentKey, children }: Props): ReactNode {
   const { isBodyScrollable, displayPadding } = useScoreboardLayout();
   const content = (
     <Animated.View
@@ -55,15 +39,9 @@ export function Display({ contentKey, scrollRef, children }: Props): ReactNode {
         {isBodyScrollable ? (
           content
         ) : (
-          <ScrollView
-            key={contentKey}
-            ref={scrollRef}
-            tabIndex={0}
-            indicatorStyle="white"
-            contentContainerStyle={styles.grow}
-          >
+          <ScrollArea key={contentKey} indicatorStyle="white">
             {content}
-          </ScrollView>
+          </ScrollArea>
         )}
         <View style={styles.insetShadow} />
       </View>

@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Line, Svg } from 'react-native-svg';
 import { Gradient } from '@/components/gradient';
 import { SCOREBOARD_MAX_WIDTH, scoreboardColor, scoreboardGradient } from '@/theme/scoreboard';
 import { layout } from '@/theme/tokens';
+import { ScrollArea } from './scroll-area';
 import { useScoreboardLayout } from './use-scoreboard-layout';
 
 interface Props {
@@ -51,9 +52,9 @@ export function Scoreboard({ header, children, controls }: Props): ReactNode {
       <BodyBackground />
       <View style={styles.column}>
         {isBodyScrollable ? (
-          <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={[styles.scrollContent, bodyStyle]}>
+          <ScrollArea style={styles.scrollArea} contentContainerStyle={bodyStyle}>
             {body}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[layout.fill, bodyStyle]}>{body}</View>
         )}
@@ -67,6 +68,5 @@ const styles = StyleSheet.create({
   background: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   column: { flex: 1, width: '100%', maxWidth: SCOREBOARD_MAX_WIDTH, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  scrollView: { marginBottom: 6 },
-  scrollContent: { flexGrow: 1 },
+  scrollArea: { marginBottom: 6 },
 });

@@ -13,6 +13,7 @@ interface Props {
   isBusy: boolean;
   onMake(): void;
   onSave(key: string): void;
+  onConfirmSaved(): void;
   onClose(): void;
 }
 
@@ -21,19 +22,27 @@ const WITH_KEY = {
   detail: 'It cannot be shown again. Make a new one if it is lost or someone else has seen it.',
 };
 const WITHOUT_KEY = {
-  title: 'Your family has no key',
-  detail: 'The old one stopped working when a parent left, was removed or became an athlete.',
+  title: 'Your family has no saved key',
+  detail: 'A key stops working when a parent leaves, is removed or becomes an athlete.',
 };
 
-export function RecoveryKeyScreen({ hasKey, newKey, isBusy, onMake, onSave, onClose }: Props): ReactNode {
+export function RecoveryKeyScreen({
+  hasKey,
+  newKey,
+  isBusy,
+  onMake,
+  onSave,
+  onConfirmSaved,
+  onClose,
+}: Props): ReactNode {
   return (
-    <Page title="Recovery Key" onClose={onClose}>
+    <Page title="Recovery key" onClose={onClose}>
       {newKey ? (
-        <ScrollBody action={{ title: 'I Saved It', onPress: onClose }}>
+        <ScrollBody action={{ title: 'I saved it', onPress: onConfirmSaved }}>
           <RecoveryKeyCard recoveryKey={newKey} onSave={() => onSave(newKey)} />
         </ScrollBody>
       ) : (
-        <ScrollBody action={{ title: 'Make New Key', isBusy, onPress: onMake }}>
+        <ScrollBody action={{ title: 'Make new key', isBusy, onPress: onMake }}>
           <Text tone="muted">
             Cleatbook has no passwords. If no parent has their phone, this key is the only way back in.
           </Text>

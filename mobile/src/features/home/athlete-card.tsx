@@ -1,52 +1,48 @@
 import { ageOn } from '@cleatbook/domain/athletes/age';
-import type { Activity, ActivityDay } from '@cleatbook/domain/athletes/roster';
 import type { Day } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card } from '@/components/page/card';
-import { details, pastDate } from '@/components/format';
-import { Icon } from '@/components/icon';
+import { StyleSheet, View } from 'react-native';
 import { SyncBadge, type SyncStatus } from '@/components/page/sync-badge';
+import { PressableKey } from '@/components/scoreboard/key-surface';
 import { Text } from '@/components/text';
-import { layout } from '@/theme/tokens';
-import { ActivityDots } from './activity-dots';
+import { keyType, scoreboardRadius } from '@/theme/scoreboard';
+import { layout, space } from '@/theme/tokens';
 
-export interface AthleteFacts {
+interface Props {
   athlete: ActiveRecord<'athlete'>;
-  activity: Activity | undefined;
-  week: readonly ActivityDay[];
-}
-
-interface Props extends AthleteFacts {
+  lastActivity: string;
+  syncStatus: SyncStatus;
   today: Day;
-  status: SyncStatus;
+  width: number;
   onPress(): void;
 }
 
-export function AthleteCard({ athlete, activity, week, today, status, onPress }: Props): ReactNode {
-  const age = ageOn(today, athlete.birthYear);
+export function AthleteCard({ athlete, lastActivity, syncStatus, today, width, onPress }: Props): ReactNode {
+  const { name, position, birthYear } = athlete;
+  const age = ageOn(today, birthYear);
+  const ageText = age < 0 ? `Born ${birthYear}` : `Age ${age}`;
+  const shortAgeText = age < 0 ? ageText : age;
   return (
-    <Card onPress={onPress} style={layout.cards}>
-      <View style={layout.lines}>
-        <View style={layout.inline}>
-          <View style={[layout.fill, layout.lines]}>
-            <Text variant="heading" numberOfLines={2}>
-              {athlete.name}
-            </Text>
-            <Text variant="detail" tone="muted">
-              {details(age < 0 ? `Born ${athlete.birthYear}` : `Age ${age}`, athlete.position)}
-            </Text>
-          </View>
-          <SyncBadge status={status} />
-          <Icon glyph={ChevronRight} tone="muted" />
-        </View>
-        <Text variant="detail" tone="muted">
-          {activity ? `${activity.what} ${pastDate(activity.day, today)}` : 'No activity yet'}
+    <PressableKey onPress={onPress} borderRadius={scoreboardRadius.key} style={{ width }} faceStyle={styles.face}>
+      <View style={styles.heading}>
+        <Text variant={keyType.name} tone="ink" numberOfLines={1} style={styles.name}>
+          {name}
         </Text>
+        <SyncBadge status={syncStatus} />
       </View>
-      <ActivityDots week={week} today={today} />
-    </Card>
+      <Text variant="detail" tone="inkMuted" numberOfLines={1} ellipsizeMode="middle">
+        {position ? `${position}, ${shortAgeText}` : ageText}
+      </Text>
+      <Text variant="detail" tone="inkMuted" numberOfLines={2}>
+        {lastActivity}
+      </Text>
+    </PressableKey>
   );
 }
+
+const styles = StyleSheet.create({
+  face: { paddingHorizontal: 14, paddingTop: 9, paddingBottom: space.card },
+  heading: { ...layout.spread, columnGap: space.hair, marginBottom: 1 },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,62 @@
+import { getLastActivity, roster } from '@cleatbook/domain/athletes/roster';
+import { type Day, toDay } from '@cleatbook/domain/days';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { pastDate } from '@/components/format';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
+import { open } from '@/features/app/navigation';
+import { useSyncStatus } from '@/features/sync/use-sync-status';
+import { useMetrics } from '@/theme/metrics';
+import { space } from '@/theme/tokens';
+import { AthleteCard } from './athlete-card';
+
+/** The width of a card that scrolls, as a fraction of the list's, so that the next card shows. */
+const CARD_FRACTION = { regular: 0.44, narrow: 0.6, largeType: 0.85 };
+const MIN_TWO_CARD_WIDTH = 320;
+
+function formatLastActivity(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, today: Day): string {
+  const activity = getLastActivity(recordSet, athlete.id, today);
+  if (activity) return `${activity.label} ${pastDate(activity.day, today)}`;
+  return athlete.createdAt ? `Added ${pastDate(toDay(Date.parse(athlete.createdAt)), today)}` : 'No activity yet';
+}
+
+function getCardWidth(listWidth: number, cardCount: number, isLargeType: boolean): number {
+  if (cardCount === 1) return listWidth;
+  if (isLargeType) return listWidth * CARD_FRACTION.largeType;
+  if (cardCount === 2) return (listWidth - space.card) / 2;
+  return listWidth * (listWidth < MIN_TWO_CARD_WIDTH ? CARD_FRACTION.narrow : CARD_FRACTION.regular);
+}
+
+export function AthleteList({ recordSet, today }: { recordSet: RecordSet; today: Day }): ReactNode {
+  const { margin, gap, contentWidth } = useScoreboardLayout();
+  const { isLargeType } = useMetrics();
+  const syncStatus = useSyncStatus();
+  const athletes = roster(recordSet);
+  const cardWidth = getCardWidth(contentWidth, athletes.length, isLargeType);
+  // The list reaches into the margins and gaps around it, so that it clips no card's shadow.
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={[styles.list, { marginHorizontal: -margin, marginVertical: -gap }]}
+      contentContainerStyle={{ paddingHorizontal: margin, paddingVertical: gap, gap: space.card }}
+    >
+      {athletes.map((athlete) => (
+        <AthleteCard
+          key={athlete.id}
+          athlete={athlete}
+          lastActivity={formatLastActivity(recordSet, athlete, today)}
+          syncStatus={syncStatus}
+          today={today}
+          width={cardWidth}
+          onPress={() => open(`/athletes/${athlete.id}/skills`)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flexGrow: 0, flexShrink: 0 } });

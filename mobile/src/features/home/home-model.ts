@@ -1,0 +1,49 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import type { HomeContext, HomeRow, HomeRowSource } from './home-row';
+
+export interface VisibleRow extends HomeRow {
+  /** Absent for a row about the family, and where Home shows a single athlete. */
+  athleteName?: string;
+}
+
+export interface HomeModel {
+  rows: VisibleRow[];
+  /** A source threw, so its rows are missing. */
+  isIncomplete: boolean;
+}
+
+/** The row that the user tapped, as it was then. */
+export type RowSelection = Pick<HomeRow, 'id' | 'urgency'>;
+
+export function buildHomeModel(sources: readonly HomeRowSource[], context: HomeContext): HomeModel {
+  const { athletes, recordSet } = context;
+  const rowsById = new Map<string, HomeRow>();
+  let isIncomplete = false;
+  for (const getRows of sources) {
+    try {
+      for (const row of getRows(context)) rowsById.set(row.id, row);
+    } catch {
+      isIncomplete = true;
+    }
+  }
+  const rows = [...rowsById.values()]
+    .filter(({ athleteId }) => !athleteId || athletes.some(({ id }) => id === athleteId))
+    .map((row) =>
+      row.athleteId && athletes.length > 1 ? { ...row, athleteName: shortName(recordSet, row.athleteId) } : row,
+    );
+  return { rows, isIncomplete };
+}
+
+/** Returns the tapped row until it is gone or its urgency changes, as when it is logged. Then the most urgent row. */
+export function getSelectedRow(rows: readonly VisibleRow[], selection?: RowSelection): VisibleRow | undefined {
+  const maxUrgency = Math.max(...rows.map(({ urgency }) => urgency));
+  return (
+    rows.find(({ id, urgency }) => id === selection?.id && urgency === selection.urgency) ??
+    rows.find(({ urgency }) => urgency === maxUrgency)
+  );
+}
+
+/** Returns "Sam: Practice", for accessibility labels. */
+export function getRowName({ athleteName, title }: VisibleRow): string {
+  return athleteName ? `${athleteName}: ${title}` : title;
+}

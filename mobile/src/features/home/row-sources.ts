@@ -1,0 +1,17 @@
+import type { HomeRowSource } from './home-row';
+import { getDraftRows } from './sources/drafts';
+import { getFirstRunRows } from './sources/first-run';
+import { getLostPhoneRows } from './sources/lost-phone';
+import { getNextEventRows } from './sources/next-events';
+import { getTodayEventRows } from './sources/today-events';
+import { getUnloggedEventRows } from './sources/unlogged-events';
+
+/** In display order: today, then what still waits, then what is to come. */
+export const ROW_SOURCES: readonly HomeRowSource[] = [
+  getLostPhoneRows,
+  getTodayEventRows,
+  getUnloggedEventRows,
+  getDraftRows,
+  getNextEventRows,
+  getFirstRunRows,
+];

@@ -1,0 +1,67 @@
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
+import { type AgendaItem, isOn } from '@cleatbook/domain/today/agenda';
+import { type Log, minutesOf, workoutFrom } from '@cleatbook/domain/today/logging';
+import { pluralize } from '@cleatbook/domain/words';
+import { type HomeCommands, type HomeContext, type HomeHandler, type HomeRow, URGENCY } from '../home-row';
+
+function logWorkout({ session, runUndoable }: HomeCommands, event: Occurrence): void {
+  const defaults = workoutFrom(event);
+  runUndoable(`Logged ${pluralize(defaults.durationMin, 'minute')}`, () =>
+    session.records.save('workout', event.id, {}, { defaults, isPrefilled: true }),
+  );
+}
+
+function getLogSummary(log: Log): string {
+  return log.recordType === 'workout' ? `Logged ${log.durationMin} min` : 'Reviewed';
+}
+
+function getTimeFacts(event: Occurrence, { today, formatDay, formatTime }: HomeContext): string[] {
+  const time = event.allDay ? 'All day' : formatTime(timeOfDay(event.start));
+  if (event.day === today) return [time];
+  if (event.day > today) return [formatDay(event.day), time];
+  return [isOn(event, today) ? `Since ${formatDay(event.day)}` : formatDay(event.day)];
+}
+
+/** Returns an event's row. A source that offers something else for the event can spread it and keep its id. */
+export function createEventRow({ event, overlaps, log, offer }: AgendaItem, context: HomeContext): HomeRow {
+  const { id, athleteId } = event;
+  const timeFacts = getTimeFacts(event, context);
+  const identity = { id: `event:${id}`, athleteId, title: event.opponent ? `vs ${event.opponent}` : event.title };
+  if (log) {
+    return {
+      ...identity,
+      urgency: URGENCY.none,
+      isDone: true,
+      details: [{ facts: timeFacts, value: getLogSummary(log) }],
+      action: {
+        title: 'Open',
+        run: ({ open }) => open(log.recordType === 'workout' ? '/workout' : '/review', { id: log.id }),
+      },
+    };
+  }
+
+  const isOver = event.day < context.today && !isOn(event, context.today);
+  const openEvent: HomeHandler = ({ open }) => open('/event', { athleteId, id });
+  const row: HomeRow = {
+    ...identity,
+    urgency: event.cancelled || event.start <= context.now ? URGENCY.none : URGENCY.upcoming,
+    value: offer === 'workout' ? `${minutesOf(event)} min` : undefined,
+    details: [
+      { facts: [...timeFacts, !isOver && event.location], value: event.cancelled ? 'Canceled' : undefined },
+      { facts: [overlaps.length > 0 && `Overlaps with ${overlaps.join(' and ')}`] },
+    ],
+    action: { title: 'Open', run: openEvent },
+  };
+  if (!offer) return row;
+  return {
+    ...row,
+    urgency: isOver ? URGENCY.overdue : URGENCY.dueToday,
+    action:
+      offer === 'workout'
+        ? { title: 'Log', run: (commands) => logWorkout(commands, event) }
+        : { title: 'Review', run: ({ open }) => open('/review', { id }) },
+    hasShortcut: true,
+    open: openEvent,
+  };
+}
