@@ -1,31 +1,61 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
-import { Choices, type Option } from '@/components/page/chip';
+import type { FieldValues } from 'react-hook-form';
+import { Chip, ChipRow, Choices, type Option } from '@/components/page/chip';
 import { Field } from './field';
-import type { FieldProps } from './sheet-form';
+import { toggleValue } from './select-model';
+import { type FieldProps, useField } from './use-field';
 
-interface Props<Values extends FieldValues, Output, Value> extends FieldProps<Values, Output> {
+interface Props<Values extends FieldValues, Output, Value, Selection> extends FieldProps<Values, Output, Selection> {
   options: readonly Option<Value>[];
-  /** Called after the field has taken the value. */
-  onChoose?(value: Value): void;
+  /** True where the options explain themselves. Screen readers still get the label. */
+  isLabelHidden?: boolean;
 }
 
-export function ChoiceField<Values extends FieldValues, Output, Value>({
-  form,
-  name,
-  label,
-  hint,
-  options,
-  onChoose,
-}: Props<Values, Output, Value>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const choose = (value: Value): void => {
-    field.onChange(value);
-    onChoose?.(value);
-  };
+/** One of two to four short options, side by side. */
+export function SegmentField<Values extends FieldValues, Output, Value>(
+  props: Props<Values, Output, Value, NoInfer<Value>>,
+): ReactNode {
+  const { label, hint, options, isLabelHidden } = props;
+  const { value, setValue, error } = useField(props);
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Choices<Value> label={label} options={options} value={field.value} onChange={choose} />
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+      <Choices<Value> label={label} options={options} value={value} onChange={setValue} />
+    </Field>
+  );
+}
+
+/** One of a few options, as chips that wrap. */
+export function ChoiceField<Values extends FieldValues, Output, Value>(
+  props: Props<Values, Output, Value, NoInfer<Value>>,
+): ReactNode {
+  const { label, hint, options, isLabelHidden } = props;
+  const { value, setValue, error } = useField(props);
+  return (
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+      <Choices<Value> label={label} options={options} value={value} onChange={setValue} />
+    </Field>
+  );
+}
+
+/** Any of a few options, as chips that wrap. The field holds an array. */
+export function MultiChoiceField<Values extends FieldValues, Output, Value>(
+  props: Props<Values, Output, Value, NoInfer<Value>[]>,
+): ReactNode {
+  const { label, hint, options, isLabelHidden } = props;
+  const { value: selection = [], setValue, error } = useField(props);
+  return (
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+      <ChipRow label={label}>
+        {options.map(({ value, ...chipProps }) => (
+          <Chip
+            key={String(value)}
+            {...chipProps}
+            role="checkbox"
+            isOn={selection.includes(value)}
+            onPress={() => setValue(toggleValue(selection, value))}
+          />
+        ))}
+      </ChipRow>
     </Field>
   );
 }

@@ -1,62 +1,113 @@
-import { Children, createContext, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useMetrics } from '@/theme/metrics';
+import { type ReactNode, type RefObject, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { Text } from '@/components/text';
-import { layout, space } from '@/theme/tokens';
-
-/** Counts the saves that were refused. After each, a field with an error asks to be scrolled to. */
-export const FieldErrorsContext = createContext<{ refusals: number; reveal?(field: View): void }>({ refusals: 0 });
+import { useMetrics } from '@/theme/metrics';
+import { layout, size, space } from '@/theme/tokens';
+import { dividerStyle, FieldHeading, IsGroupedContext } from './field-group';
+import { ExpandFieldsContext } from './more-fields';
+import { ErrorReporterContext } from './use-error-reporter';
 
 interface Props {
   label?: string;
   hint?: string;
   error?: string;
-  children: ReactNode;
+  /** Sits at the end of the label's line. */
+  end?: ReactNode;
+  children?: ReactNode;
 }
 
-/** A control under its label, with its error or hint beneath. */
-export function Field({ label, hint, error, children }: Props): ReactNode {
-  const frame = useRef<View>(null);
-  const revealed = useRef(0);
-  const { refusals, reveal } = useContext(FieldErrorsContext);
+/** Returns the ref for the view that the form scrolls to while it has `error`. */
+function useErrorTarget(error: string | undefined): RefObject<View | null> {
+  const viewRef = useRef<View>(null);
+  const { submitCount, reportError } = useContext(ErrorReporterContext);
+  const expandFields = useContext(ExpandFieldsContext);
+  const revealError = useEffectEvent((message: string) => {
+    expandFields?.();
+    if (viewRef.current) reportError(viewRef.current, message);
+  });
   useEffect(() => {
-    if (!error || !frame.current || revealed.current === refusals) return;
-    revealed.current = refusals;
-    reveal?.(frame.current);
-  }, [error, refusals, reveal]);
-  const note = error ?? hint;
+    if (error) revealError(error);
+  }, [error, submitCount]);
+  return viewRef;
+}
+
+function FieldMessage({ hint, error, style }: Pick<Props, 'hint' | 'error'> & { style: TextStyle }): ReactNode {
+  if (!error && !hint) return null;
   return (
-    <View ref={frame} collapsable={false} style={styles.field}>
-      {label !== undefined && (
-        <Text variant="detail" tone="muted">
-          {label}
-        </Text>
-      )}
-      {children}
-      {note !== undefined && (
-        <Text role={error ? 'alert' : undefined} aria-live="polite" variant="detail" tone={error ? 'red' : 'muted'}>
-          {note}
-        </Text>
-      )}
+    <Text role={error ? 'alert' : undefined} variant="detail" tone={error ? 'red' : 'muted'} style={style}>
+      {error ?? hint}
+    </Text>
+  );
+}
+
+/** A row's label, with `children` at the end of the line, or under it when both do not fit. */
+export function LabelLine({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const { isLargeType } = useMetrics();
+  return (
+    <View style={styles.line}>
+      <Text variant="strong" style={[styles.label, !isLargeType && styles.wrappingLabel]}>
+        {label}
+      </Text>
+      {!!children && <View style={styles.end}>{children}</View>}
     </View>
   );
 }
 
-/** Two fields side by side, or one over the other under large type. */
-export function FieldPair({ children }: { children: ReactNode }): ReactNode {
-  const { isLargeType, isNarrow } = useMetrics();
-  if (isLargeType) return children;
+/** Content under the label's line of a `FieldRow`. */
+export function RowContent({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.content}>{children}</View>;
+}
+
+/** A row of a `FieldGroup`, or a card of its own outside one. `children` and the message sit under the label's line. */
+export function FieldRow({ label, hint, error, end, children }: Props): ReactNode {
+  const viewRef = useErrorTarget(error);
+  const isGrouped = useContext(IsGroupedContext);
   return (
-    <View style={[styles.pair, isNarrow && styles.tight]}>
-      {Children.map(children, (child) => (
-        <View style={layout.fill}>{child}</View>
-      ))}
+    <View ref={viewRef} collapsable={false} style={[styles.row, isGrouped ? dividerStyle : layout.surface]}>
+      {label !== undefined && <LabelLine label={label}>{end}</LabelLine>}
+      {children}
+      <FieldMessage hint={hint} error={error} style={styles.rowMessage} />
     </View>
+  );
+}
+
+function FieldSection({ label, hint, error, end, children }: Props): ReactNode {
+  const viewRef = useErrorTarget(error);
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.section}>
+      {label !== undefined && <FieldHeading title={label} end={end} />}
+      {children}
+      <FieldMessage hint={hint} error={error} style={styles.sectionMessage} />
+    </View>
+  );
+}
+
+/** Any control under its label, with its error or hint beneath. */
+export function Field({ children, ...props }: Props): ReactNode {
+  if (!useContext(IsGroupedContext)) return <FieldSection {...props}>{children}</FieldSection>;
+  return (
+    <FieldRow {...props}>
+      <View style={[styles.content, props.label === undefined && styles.unlabelled]}>{children}</View>
+    </FieldRow>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.tight },
-  pair: { flexDirection: 'row', gap: space.section },
-  tight: { gap: space.card },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.tight,
+    minHeight: size.row,
+  },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
+  wrappingLabel: { flexBasis: 84 },
+  end: { ...layout.inline, flexShrink: 1, gap: 6, marginLeft: 'auto', paddingVertical: 6, marginRight: -space.tight },
+  content: { gap: space.tight, paddingBottom: space.card },
+  row: { paddingHorizontal: space.row },
+  unlabelled: { paddingTop: space.card },
+  rowMessage: { marginTop: -space.hair, paddingBottom: space.card },
+  section: { gap: space.tight },
+  sectionMessage: { paddingHorizontal: space.tight },
 });

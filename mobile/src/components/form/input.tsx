@@ -1,42 +1,47 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useType } from '@/components/text';
-import { color, layout, size, space } from '@/theme/tokens';
+import { getTypeProps, type Variant } from '@/components/text';
+import { color, radius, space } from '@/theme/tokens';
 
 export interface InputProps extends TextInputProps {
   label: string;
+  variant?: Variant;
   isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
-/** A text box. In a form, use `TextField`. */
-export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps): ReactNode {
-  const type = useType('body');
-  const [isFocused, setIsFocused] = useState(false);
+/** A text input in the theme's type and colours, with no box around it. */
+export function BareInput({ label, variant = 'body', isInvalid, style, ...props }: InputProps): ReactNode {
+  const typeProps = getTypeProps(variant);
   return (
     <TextInput
       aria-label={label}
       keyboardAppearance="dark"
-      placeholderTextColor={color.muted}
-      selectionColor={color.green}
-      {...type}
+      placeholderTextColor={isInvalid ? color.red : color.muted}
+      selectionColor={color.orange}
+      {...typeProps}
       {...props}
-      onFocus={() => setIsFocused(true)}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
-      style={[type.style, box.plain, styles.text, isFocused && styles.focused, isInvalid && box.invalid, style]}
+      style={[typeProps.style, styles.text, style, isInvalid && styles.invalid]}
     />
   );
 }
 
-export const box = StyleSheet.create({
-  plain: { ...layout.surface, minHeight: size.field, paddingHorizontal: space.inset, paddingVertical: space.card },
-  invalid: { borderColor: color.red },
-});
+/** A text box outside a form's rows, such as a search box. */
+export function Input({ style, ...props }: InputProps): ReactNode {
+  return <BareInput {...props} style={[styles.box, style]} />;
+}
+
+/** @deprecated Use `SelectField` or `FieldRow`. */
+export const box = StyleSheet.create({ plain: { minHeight: 56, padding: space.inset } });
 
 const styles = StyleSheet.create({
-  text: { color: color.text, outlineWidth: 0, outlineStyle: 'solid' },
-  focused: { borderColor: color.muted },
+  text: { padding: 0, color: color.text },
+  invalid: { color: color.red },
+  box: {
+    minHeight: 48,
+    paddingHorizontal: space.row,
+    paddingVertical: space.card,
+    borderRadius: radius.control,
+    backgroundColor: color.control,
+  },
 });

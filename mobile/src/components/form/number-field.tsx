@@ -1,35 +1,36 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
-import { Field } from './field';
-import { Input } from './input';
-import type { FieldProps } from './sheet-form';
-import { useTypedNumber } from './typed-number';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/text';
+import { space } from '@/theme/tokens';
+import { FieldRow } from './field';
+import { NumberInput } from './number-input';
+import { type FieldProps, useField } from './use-field';
+import type { NumberValue } from './use-number-input';
 
-type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output, NumberValue> {
   isDecimal?: boolean;
+  /** Follows the number, as in "cm". */
+  unit?: string;
+  /** A few characters, as in "YYYY". */
   placeholder?: string;
-};
-
-/** A number that is typed, such as a year. One that is counted takes a `StepperField`. */
-export function NumberField<Values extends FieldValues, Output>({
-  form,
-  name,
-  label,
-  hint,
-  isDecimal,
-  placeholder,
-}: Props<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const typed = useTypedNumber(field.value, field.onChange);
-  return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Input
-        label={label}
-        placeholder={placeholder}
-        isInvalid={fieldState.invalid}
-        inputMode={isDecimal ? 'decimal' : 'numeric'}
-        {...typed}
-      />
-    </Field>
-  );
 }
+
+/** A number that is typed, such as a year. A count takes a `StepperField`. */
+export function NumberField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
+  const { label, hint, isDecimal, unit, placeholder } = props;
+  const { value, setValue, error } = useField(props);
+  const control = (
+    <>
+      <NumberInput label={label} value={value} onChange={setValue} isDecimal={isDecimal} isInvalid={!!error} placeholder={placeholder} />
+      {unit !== undefined && (
+        <Text variant="label" tone="muted" style={styles.unit}>
+          {unit}
+        </Text>
+      )}
+    </>
+  );
+  return <FieldRow label={label} hint={hint} error={error} end={control} />;
+}
+
+const styles = StyleSheet.create({ unit: { paddingRight: space.tight } });

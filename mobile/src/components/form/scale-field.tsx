@@ -1,28 +1,41 @@
-import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
-import { NumberChoices } from '@/components/page/number-choices';
+import { type ReactNode, useContext } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Press } from '@/components/press';
+import { Text } from '@/components/text';
+import { layout, size, space } from '@/theme/tokens';
 import { Field } from './field';
-import type { FieldProps } from './sheet-form';
+import { IsGroupedContext } from './field-group';
+import { NumberGrid } from './number-grid';
+import { type FieldProps, useField } from './use-field';
 
-/** A whole number from 1 to `top`, in one tap. */
-export function ScaleField<Values extends FieldValues, Output>({
-  form,
-  name,
-  label,
-  hint,
-  top,
-}: FieldProps<Values, Output> & { top: number }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const numbers = Array.from({ length: top }, (_, index) => index + 1);
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output, number> {
+  max: number;
+  /** Offers "Clear" while a number is selected. */
+  isOptional?: boolean;
+}
+
+/** A whole number from 1 to `max`, in one tap. */
+export function ScaleField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
+  const { label, hint, max, isOptional } = props;
+  const { value, setValue, clearValue, error } = useField(props);
+  const isGrouped = useContext(IsGroupedContext);
+  const numbers = Array.from({ length: max }, (_, index) => index + 1);
+  const clearButton = isOptional && value !== undefined && (
+    <Press label={`Clear ${label.toLowerCase()}`} feedback="fade" onPress={clearValue} style={styles.clear}>
+      <Text variant="label" tone="orange">
+        Clear
+      </Text>
+    </Press>
+  );
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <NumberChoices
-        label={label}
-        numbers={numbers}
-        spoken={(number) => `${label} ${number}`}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <Field label={label} hint={hint} error={error} end={clearButton}>
+      <NumberGrid label={label} numbers={numbers} value={value} isOnCard={isGrouped} onChange={setValue} />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the heading's height, so that the grid does not move when the button appears.
+  clear: { ...layout.center, minHeight: size.target, marginVertical: -space.card, paddingHorizontal: space.tight },
+});

@@ -1,7 +1,7 @@
 import { isSame } from '@cleatbook/domain/sync/parts';
 import type { Version } from '@cleatbook/domain/sync/prose';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, type FieldPath, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 export interface OtherVersions {
@@ -13,11 +13,13 @@ export interface OtherVersions {
 /** The values and callbacks that a form takes. `useEditor` makes them for a record. */
 export interface FormSource<Input, Output = Input> {
   initial: Partial<Input>;
+  /** The athlete that the form is about. The header shows it. */
+  athleteName?: string;
   /** What was typed before the app last closed. */
   draft?: object;
   onDraft?(changes: object | undefined): void;
   versions?: OtherVersions;
-  /** `changes` are the fields that the user touched. The message of a `Problem` that it throws shows in the form. */
+  /** `changes` are the fields that the user touched. The message of a `UserFacingError` that it throws shows in the form. */
   onSave(values: Output, changes: Partial<Output>): Outcome;
   remove?: { title: string; run(): Outcome };
   /** Where to go after saving or deleting, when that is not just closing. */
@@ -32,13 +34,6 @@ export type SheetForm<Input extends FieldValues, Output = Input> = UseFormReturn
   source: FormSource<Input, Output>;
 };
 
-export interface FieldProps<Input extends FieldValues, Output> {
-  form: SheetForm<Input, Output>;
-  name: FieldPath<Input>;
-  label: string;
-  hint?: string;
-}
-
 export function useSheetForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   source: FormSource<NoInfer<Input>, NoInfer<Output>>,
@@ -49,14 +44,14 @@ export function useSheetForm<Input extends FieldValues, Output extends FieldValu
   return { ...useForm({ resolver, defaultValues, shouldFocusError: false }), source };
 }
 
-/** Those of `values` whose field no longer holds what it opened with, or nothing if there are none. */
-export function changesIn<Input extends FieldValues, Output, Values extends FieldValues>(
+/** Returns the entries of `values` whose input differs from `source.initial`, or `undefined` if none does. */
+export function getChanges<Input extends FieldValues, Output, Values extends FieldValues>(
   { getValues, source }: SheetForm<Input, Output>,
   values: Values,
 ): Partial<Values> | undefined {
-  const blankless = (value: unknown): unknown => (value === '' ? null : value);
+  const normalize = (value: unknown): unknown => (value === '' ? null : value);
   const fields = Object.entries(getValues()).filter(
-    ([field, typed]) => !isSame(blankless(typed), blankless(source.initial[field])),
+    ([field, input]) => !isSame(normalize(input), normalize(source.initial[field])),
   );
   return fields.length > 0
     ? (Object.fromEntries(fields.map(([field]) => [field, values[field] ?? null])) as Partial<Values>)

@@ -1,32 +1,37 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
-import { Field } from './field';
-import { Input } from './input';
-import type { FieldProps } from './sheet-form';
+import type { FieldValues } from 'react-hook-form';
+import { Chip, ChipRow } from '@/components/page/chip';
+import { RowContent } from './field';
+import { TextRow, type TextRowInputProps } from './text-row';
+import { type FieldProps, useField } from './use-field';
 
-type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & TextInputProps;
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output, string>, TextRowInputProps {
+  /** Shown as chips while the field is empty. */
+  suggestions?: readonly string[];
+}
 
-/** `children` sit under the box, as suggestions do. Nothing is cut off at a limit: too long a text gets an error. */
+/** One line of text, with `children` beneath it. It has no `maxLength`: the schema refuses a text that is too long. */
 export function TextField<Values extends FieldValues, Output>({
   form,
   name,
-  label,
-  hint,
+  onChange,
+  suggestions = [],
   children,
-  ...input
+  ...rowProps
 }: Props<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { value = '', setValue, error } = useField({ form, name, onChange });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Input
-        label={label}
-        isInvalid={fieldState.invalid}
-        value={field.value ?? ''}
-        onChangeText={field.onChange}
-        {...input}
-      />
-      {children}
-    </Field>
+    <TextRow error={error} value={value} onChangeText={setValue} {...rowProps}>
+      {value === '' && suggestions.length > 0 && (
+        <RowContent>
+          <ChipRow label={`${rowProps.label} suggestions`}>
+            {suggestions.map((suggestion) => (
+              <Chip key={suggestion} title={suggestion} onPress={() => setValue(suggestion)} />
+            ))}
+          </ChipRow>
+        </RowContent>
+      )}
+      {!!children && <RowContent>{children}</RowContent>}
+    </TextRow>
   );
 }

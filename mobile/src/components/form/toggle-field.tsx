@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Toggle } from '@/components/page/toggle';
-import type { FieldProps } from './sheet-form';
+import { space } from '@/theme/tokens';
+import { FieldRow } from './field';
+import { type FieldProps, useField } from './use-field';
 
-export function ToggleField<Values extends FieldValues, Output>({
-  form,
-  name,
-  label,
-  hint,
-}: FieldProps<Values, Output>): ReactNode {
-  const { field } = useController({ control: form.control, name });
-  return <Toggle isCard title={label} detail={hint} isOn={!!field.value} onChange={field.onChange} />;
+export function ToggleField<Values extends FieldValues, Output>(props: FieldProps<Values, Output, boolean>): ReactNode {
+  const { value = false, setValue, error } = useField(props);
+  return (
+    <FieldRow error={error}>
+      <View style={styles.fullWidth}>
+        <Toggle title={props.label} detail={props.hint} isOn={value} onChange={setValue} />
+      </View>
+    </FieldRow>
+  );
 }
+
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -space.row } });

@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { color, layout, MOTION_MS } from '@/theme/tokens';
+import { duration } from '@/theme/motion';
+import { color, layout } from '@/theme/tokens';
 import { DialogQueue } from './dialog';
 import { IsInsideOverlayContext } from './overlay';
 import { type OverlayEntry, useOverlayStore } from './overlay-store';
@@ -59,7 +60,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       </View>
       {isOpen && (
         <View style={StyleSheet.absoluteFill}>
-          <Animated.View entering={FadeIn.duration(MOTION_MS)} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+          <Animated.View entering={FadeIn.duration(duration.change)} style={[StyleSheet.absoluteFill, styles.backdrop]} />
           <IsInsideOverlayContext value>
             {stack.map((entry) => (
               <OverlayLayer key={entry.id} entry={entry} isVisible={!isHidden && entry === stack.at(-1)} />

@@ -4,35 +4,34 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/text';
-import { color, layout, MOTION_MS, radius, space } from '@/theme/tokens';
+import { duration } from '@/theme/motion';
+import { color, layout, radius, space } from '@/theme/tokens';
 import { Overlay, type OverlayProps } from './overlay';
 
 interface Props extends Omit<OverlayProps, 'label'> {
   title: string;
+  /** Pinned under the title. A panel with a search box takes the full height, so that filtering does not resize it. */
+  searchBox?: ReactNode;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
 }
 
 /** A titled overlay at the bottom of the screen. Its content scrolls, and stays above the keyboard. */
-export function Panel({ title, children, ...overlayProps }: Props): ReactNode {
+export function Panel({ title, searchBox, footer, children, ...overlayProps }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const insets = { marginTop: top + space.section, paddingBottom: bottom + space.inset };
   return (
     <Overlay label={title} {...overlayProps}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Animated.View
-          entering={SlideInDown.duration(MOTION_MS)}
-          style={[styles.panel, { marginTop: top + space.section }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" centered>
-              {title}
-            </Text>
-          </View>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.inset }]}
-          >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.container}>
+        <Animated.View entering={SlideInDown.duration(duration.change)} style={[styles.panel, insets, !!searchBox && styles.fullHeight]}>
+          <Text role="heading" variant="title" centered numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {searchBox}
+          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.cards}>
             {children}
           </ScrollView>
+          {!!footer && <View style={layout.cards}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -43,12 +42,14 @@ const styles = StyleSheet.create({
   container: { ...layout.fill, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
+    gap: space.card,
     width: '100%',
     maxWidth: 480,
+    paddingHorizontal: space.inset,
     borderTopLeftRadius: radius.panel,
     borderTopRightRadius: radius.panel,
     backgroundColor: color.page,
   },
-  header: { padding: space.inset },
-  content: { gap: space.card, paddingHorizontal: space.inset },
+  fullHeight: { flexGrow: 1 },
+  title: { flexShrink: 0, paddingTop: space.section, paddingBottom: space.hair },
 });

@@ -1,0 +1,25 @@
+export interface SelectOption<Value> {
+  value: Value;
+  title: string;
+  detail?: string;
+  /** Options with the same `group` are listed under it as a heading. */
+  group?: string;
+}
+
+function normalizeText(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+}
+
+/** Returns the options that contain every word of `query`, ignoring case and accents. */
+export function filterOptions<Value>(options: readonly SelectOption<Value>[], query: string): readonly SelectOption<Value>[] {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return options;
+  return options.filter(({ title, detail, group }) => {
+    const text = normalizeText([title, detail, group].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export function toggleValue<Value>(selection: readonly Value[], value: Value): Value[] {
+  return selection.includes(value) ? selection.filter((other) => other !== value) : [...selection, value];
+}

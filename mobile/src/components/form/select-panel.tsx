@@ -1,0 +1,110 @@
+import { groupBy } from '@cleatbook/domain/lists';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { triggerHaptic } from '@/components/haptics';
+import { Icon } from '@/components/icon';
+import { Panel } from '@/components/overlay/panel';
+import { blockDoubleTap } from '@/components/overlay/touch-blocker';
+import { Button } from '@/components/page/button';
+import { Press } from '@/components/press';
+import { Text } from '@/components/text';
+import { layout, size, space } from '@/theme/tokens';
+import { FieldGroup } from './field-group';
+import { Input } from './input';
+import { filterOptions, type SelectOption } from './select-model';
+
+const MIN_SEARCHABLE_COUNT = 9;
+const PAGE_SIZE = 50;
+
+interface RowProps {
+  option: SelectOption<unknown>;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function OptionRow({ option: { title, detail }, role, isSelected, onPress }: RowProps): ReactNode {
+  return (
+    <Press role={role} label={title} accessibilityHint={detail} aria-checked={isSelected} feedback="fade" onPress={onPress} style={styles.row}>
+      <View style={layout.fill}>
+        <Text variant="strong" tone={isSelected ? 'orange' : 'text'}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="detail" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {isSelected && <Icon glyph={Check} tone="orange" />}
+    </Press>
+  );
+}
+
+export interface SelectSource<Value> {
+  options: readonly SelectOption<Value>[];
+  /** Offers a value that `options` lacks, when nothing matches `query`. */
+  createOption?(query: string): SelectOption<Value> | undefined;
+}
+
+interface Props<Value> extends SelectSource<Value> {
+  title: string;
+  selection: readonly (Value | undefined)[];
+  /** True keeps the panel open after a tap, until Done. */
+  isMultiple?: boolean;
+  onSelect(value: Value): void;
+  onClose(): void;
+}
+
+/** Lists `options` in a panel, with a search box if there are many. */
+export function SelectPanel<Value>({ title, options, createOption, selection, isMultiple, onSelect, onClose }: Props<Value>): ReactNode {
+  const [query, setQuery] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const matches = filterOptions(options, query);
+  const createdOption = matches.length === 0 && query.trim() !== '' ? createOption?.(query.trim()) : undefined;
+  const visibleOptions = createdOption ? [createdOption] : matches.slice(0, visibleCount);
+  const groups = groupBy(visibleOptions, ({ group }) => group ?? '');
+
+  const closePanel = (): void => {
+    Keyboard.dismiss();
+    blockDoubleTap();
+    onClose();
+  };
+  const selectValue = (value: Value): void => {
+    triggerHaptic('selection');
+    onSelect(value);
+    if (!isMultiple) closePanel();
+  };
+  const searchBox = (options.length >= MIN_SEARCHABLE_COUNT || !!createOption) && (
+    <Input label="Search" placeholder="Search" inputMode="search" autoCorrect={false} clearButtonMode="while-editing" onChangeText={setQuery} />
+  );
+  const footer = isMultiple ? <Button kind="main" title="Done" onPress={closePanel} /> : <Button title="Cancel" onPress={closePanel} />;
+  return (
+    <Panel title={title} searchBox={searchBox} footer={footer} onClose={closePanel}>
+      {[...groups].map(([group, groupOptions]) => (
+        <FieldGroup key={group} title={group || undefined}>
+          {groupOptions.map((option) => (
+            <OptionRow
+              key={String(option.value)}
+              option={option}
+              role={isMultiple ? 'checkbox' : 'radio'}
+              isSelected={selection.includes(option.value)}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </FieldGroup>
+      ))}
+      {matches.length > visibleCount && <Button kind="quiet" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+      {visibleOptions.length === 0 && (
+        <Text tone="muted" centered>
+          {query ? 'Nothing matches. Try another word.' : 'There is nothing to choose yet.'}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, minHeight: size.row, paddingHorizontal: space.row, paddingVertical: space.tight },
+});
