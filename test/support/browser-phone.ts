@@ -95,9 +95,16 @@ export class BrowserPhone {
     await this.page.evaluate('new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))');
   }
 
-  /** Types into fields by their labels. A date is `YYYY-MM-DD` and a time `HH:MM`. */
+  /** Types into fields by their labels. */
   async fill(values: Record<string, string>): Promise<void> {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
+  }
+
+  /** Sets a date field to `YYYY-MM-DD`, or a time field to `HH:MM`. */
+  async pickDateTime(label: string, value: string): Promise<void> {
+    await this.tap(new RegExp(`^${label}: `));
+    await this.page.getByLabel(/^Pick a (date|time)$/).fill(value);
+    await this.tap('Done');
   }
 
   async swipeLeft(row: Locator): Promise<void> {

@@ -3,8 +3,8 @@ export const PAGE_STYLE = `
   html { background: #151514; color-scheme: dark }
   /* Text can be selected only where a component sets the selectable prop. */
   #root { user-select: none }
-  /* A date or time input is transparent, so its icon need not be loaded. */
-  ::-webkit-calendar-picker-indicator { display: none }
+  /* A focused input shows its caret, and no outline. */
+  input, textarea { outline: none }
   /* Siblings are painted in source order, so an icon covers a gradient before it. */
   svg { position: relative }
   /* A multiline input grows with its content. */

@@ -1,6 +1,6 @@
 import { device } from '@cleatbook/mobile/src/services/phone/device';
 import type { Services } from '@cleatbook/mobile/src/services/services';
-import { MomentPicker } from './MomentPicker';
+import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
 import { lock } from './lock';
 import { clips } from './clips';
@@ -29,5 +29,5 @@ export const browserServices: Services = {
   clips,
   lock,
   reminders,
-  MomentPicker,
+  dateTimePicker,
 };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { family } from './records';
-import { suggestZones } from './time-zones';
+import { listTimeZones } from './time-zones';
 
 test.each([
   [' new york ', 'America/New_York'],
@@ -12,6 +12,6 @@ test.each([
   expect(family.fields.shape.timeZone.parse(typed)).toBe(zone);
 });
 
-test('the phone’s own zone is offered before those that begin like what was typed', () => {
-  expect(suggestZones('lo', 'Asia/Tokyo')).toEqual(['Asia/Tokyo', 'America/Los_Angeles', 'Europe/London']);
+test('a preferred zone is listed only once, before the common ones', () => {
+  expect(listTimeZones('Asia/Tokyo').lastIndexOf('Asia/Tokyo')).toBe(0);
 });

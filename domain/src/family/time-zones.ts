@@ -9,8 +9,6 @@ const COMMON_ZONES = Object.entries({
   Pacific: 'Auckland Honolulu',
 }).flatMap(([area, cities]) => cities.split(' ').map((city) => `${area}/${city}`));
 
-const MOST_SUGGESTIONS = 6;
-
 function resolve(timeZone: string): string {
   try {
     return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
@@ -35,12 +33,7 @@ export function tidyZone(typed: string): string {
   return [...COMMON_ZONES, resolve(name)].find(isNamed) ?? name;
 }
 
-/** The phone's own zone, then the cities that begin like an unfinished name, or else the phone's neighbors. */
-export function suggestZones(typed: string, phoneZone: string): string[] {
-  const start = zoneCity(typed).trim().toLowerCase();
-  const isSearch = start !== '' && !isTimeZone(typed);
-  const others = COMMON_ZONES.filter((zone) =>
-    isSearch ? zoneCity(zone).toLowerCase().startsWith(start) : zone.startsWith(phoneZone.replace(/\/.*/, '')),
-  );
-  return [...new Set([phoneZone, ...others])].slice(0, MOST_SUGGESTIONS);
+/** Returns `preferredZones`, then the other common zones. */
+export function listTimeZones(...preferredZones: string[]): string[] {
+  return [...new Set([...preferredZones, ...COMMON_ZONES])];
 }

@@ -1,6 +1,5 @@
-import type { ComponentType } from 'react';
 import type { CoreServices } from '@/store/session-manager';
-import type { MomentPickerProps } from './moment-picker';
+import type { DateTimePicker } from './date-time-picker';
 import type { Reminders } from './reminders';
 import type { Lock } from './lock';
 import type { Clips } from './clips';
@@ -18,5 +17,5 @@ export interface Services extends CoreServices {
   clips: Clips;
   lock: Lock;
   reminders: Reminders;
-  MomentPicker: ComponentType<MomentPickerProps>;
+  dateTimePicker: DateTimePicker;
 }

@@ -21,7 +21,9 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<Values, O
   emptyText?: string;
 }
 
-function DateTimeField<Values extends FieldValues, Output>(props: Props<Values, Output> & { mode: PickerMode }): ReactNode {
+function DateTimeField<Values extends FieldValues, Output>(
+  props: Props<Values, Output> & { mode: PickerMode },
+): ReactNode {
   const { label, hint, emptyText, mode } = props;
   const { dateTimePicker: picker, device } = useServices();
   const { value, setValue, clearValue, error } = useField(props);

@@ -89,7 +89,11 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
             )}
           </View>
         </KeyboardAwareScrollView>
-        <KeyboardStickyView offset={{ opened: useClearance(false) - space.card }} pointerEvents="box-none" style={floating.foot}>
+        <KeyboardStickyView
+          offset={{ opened: useClearance(false) - space.card }}
+          pointerEvents="box-none"
+          style={floating.foot}
+        >
           <FloatingAction title={action} kind={actionKind} isBusy={isBusy} onPress={() => runAction(submitForm)}>
             {formError !== undefined && <Notice isError text={formError} />}
           </FloatingAction>

@@ -44,7 +44,8 @@ export function LongTextField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactNode {
   const { value = '', setValue, error } = useField({ form, name, onChange });
   const { versions } = form.source;
-  const formatCounter = (): string => `${value.length.toLocaleString()} of ${LONG_TEXT_LIMIT.toLocaleString()} characters`;
+  const formatCounter = (): string =>
+    `${value.length.toLocaleString()} of ${LONG_TEXT_LIMIT.toLocaleString()} characters`;
   const takeVersion = (version: Version, ...keptTexts: string[]): void => {
     setValue([...keptTexts, version.text].join('\n\n'));
     versions?.onTake(name, version);

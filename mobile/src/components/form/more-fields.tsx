@@ -13,6 +13,7 @@ export const ExpandFieldsContext = createContext<(() => void) | undefined>(undef
 interface Props {
   /** Names what is inside, as in "Sets, reps, distance". */
   summary?: string;
+  /** True when a field inside has a value. It also expands the fields when it becomes true, as after a prefill. */
   isInitiallyOpen?: boolean;
   children: ReactNode;
 }
@@ -20,6 +21,11 @@ interface Props {
 /** Folds seldom-used fields away. They stay mounted, so that one with an error or another version can expand it. */
 export function MoreFields({ summary, isInitiallyOpen = false, children }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const [hasAutoOpened, setHasAutoOpened] = useState(isInitiallyOpen);
+  if (isInitiallyOpen && !hasAutoOpened) {
+    setHasAutoOpened(true);
+    setIsOpen(true);
+  }
   return (
     <View style={layout.cards}>
       <Press

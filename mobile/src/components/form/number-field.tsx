@@ -22,7 +22,14 @@ export function NumberField<Values extends FieldValues, Output>(props: Props<Val
   const { value, setValue, error } = useField(props);
   const control = (
     <>
-      <NumberInput label={label} value={value} onChange={setValue} isDecimal={isDecimal} isInvalid={!!error} placeholder={placeholder} />
+      <NumberInput
+        label={label}
+        value={value}
+        onChange={setValue}
+        isDecimal={isDecimal}
+        isInvalid={!!error}
+        placeholder={placeholder}
+      />
       {unit !== undefined && (
         <Text variant="label" tone="muted" style={styles.unit}>
           {unit}

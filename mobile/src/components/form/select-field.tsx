@@ -8,18 +8,21 @@ import { Text } from '@/components/text';
 import { layout } from '@/theme/tokens';
 import { Field } from './field';
 import { PickerRow } from './picker-row';
-import { toggleValue } from './select-model';
+import { type SelectOption, toggleValue } from './select-model';
 import { SelectPanel, type SelectSource } from './select-panel';
 import { type FieldProps, useField } from './use-field';
 
-interface SelectProps<Values extends FieldValues, Output, Value> extends FieldProps<Values, Output, NoInfer<Value>>, SelectSource<Value> {
+interface SelectProps<Values extends FieldValues, Output, Value>
+  extends FieldProps<Values, Output, NoInfer<Value>>, SelectSource<Value> {
   /** What no value means, as in "No team". It makes the field clearable. */
   emptyText?: string;
 }
 
 /** One option of a long list, chosen in a panel. */
-export function SelectField<Values extends FieldValues, Output, Value>(props: SelectProps<Values, Output, Value>): ReactNode {
-  const { label, hint, options, createOption, emptyText } = props;
+export function SelectField<Values extends FieldValues, Output, Value>(
+  props: SelectProps<Values, Output, Value>,
+): ReactNode {
+  const { label, hint, options, createOption, noMatchText, emptyText } = props;
   const { value, setValue, clearValue, error } = useField(props);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => (option.value ?? undefined) === value);
@@ -27,7 +30,14 @@ export function SelectField<Values extends FieldValues, Output, Value>(props: Se
   const isClearable = emptyText !== undefined && selectedOption !== undefined;
   return (
     <>
-      <PickerRow label={label} valueText={valueText} hint={hint} error={error} onPress={() => setIsOpen(true)} onClear={isClearable ? clearValue : undefined}>
+      <PickerRow
+        label={label}
+        valueText={valueText}
+        hint={hint}
+        error={error}
+        onPress={() => setIsOpen(true)}
+        onClear={isClearable ? clearValue : undefined}
+      >
         <Text tone={selectedOption ? 'text' : 'muted'} numberOfLines={2} style={layout.shrink}>
           {valueText}
         </Text>
@@ -38,6 +48,7 @@ export function SelectField<Values extends FieldValues, Output, Value>(props: Se
           title={label}
           options={options}
           createOption={createOption}
+          noMatchText={noMatchText}
           selection={[selectedOption?.value]}
           onSelect={setValue}
           onClose={() => setIsOpen(false)}
@@ -47,14 +58,20 @@ export function SelectField<Values extends FieldValues, Output, Value>(props: Se
   );
 }
 
-interface MultiSelectProps<Values extends FieldValues, Output, Value> extends FieldProps<Values, Output, NoInfer<Value>[]> {
+interface MultiSelectProps<Values extends FieldValues, Output, Value> extends FieldProps<
+  Values,
+  Output,
+  NoInfer<Value>[]
+> {
   options: readonly SelectOption<Value>[];
   /** The title of the chip that opens the list, as in "Add skill". */
   addTitle: string;
 }
 
 /** Any options of a long list, chosen in a panel and shown as chips. The field holds an array. */
-export function MultiSelectField<Values extends FieldValues, Output, Value>(props: MultiSelectProps<Values, Output, Value>): ReactNode {
+export function MultiSelectField<Values extends FieldValues, Output, Value>(
+  props: MultiSelectProps<Values, Output, Value>,
+): ReactNode {
   const { label, hint, options, addTitle } = props;
   const { value: selection = [], setValue, error } = useField(props);
   const [isOpen, setIsOpen] = useState(false);
@@ -69,7 +86,14 @@ export function MultiSelectField<Values extends FieldValues, Output, Value>(prop
         <Chip icon={Plus} title={addTitle} onPress={() => setIsOpen(true)} />
       </ChipRow>
       {isOpen && (
-        <SelectPanel isMultiple title={label} options={options} selection={selection} onSelect={toggleOption} onClose={() => setIsOpen(false)} />
+        <SelectPanel
+          isMultiple
+          title={label}
+          options={options}
+          selection={selection}
+          onSelect={toggleOption}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

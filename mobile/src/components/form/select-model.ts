@@ -7,11 +7,17 @@ export interface SelectOption<Value> {
 }
 
 function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
 }
 
 /** Returns the options that contain every word of `query`, ignoring case and accents. */
-export function filterOptions<Value>(options: readonly SelectOption<Value>[], query: string): readonly SelectOption<Value>[] {
+export function filterOptions<Value>(
+  options: readonly SelectOption<Value>[],
+  query: string,
+): readonly SelectOption<Value>[] {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return options;
   return options.filter(({ title, detail, group }) => {

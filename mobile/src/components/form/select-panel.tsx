@@ -26,7 +26,15 @@ interface RowProps {
 
 function OptionRow({ option: { title, detail }, role, isSelected, onPress }: RowProps): ReactNode {
   return (
-    <Press role={role} label={title} accessibilityHint={detail} aria-checked={isSelected} feedback="fade" onPress={onPress} style={styles.row}>
+    <Press
+      role={role}
+      label={title}
+      accessibilityHint={detail}
+      aria-checked={isSelected}
+      feedback="fade"
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={layout.fill}>
         <Text variant="strong" tone={isSelected ? 'orange' : 'text'}>
           {title}
@@ -46,6 +54,7 @@ export interface SelectSource<Value> {
   options: readonly SelectOption<Value>[];
   /** Offers a value that `options` lacks, when nothing matches `query`. */
   createOption?(query: string): SelectOption<Value> | undefined;
+  noMatchText?: string;
 }
 
 interface Props<Value> extends SelectSource<Value> {
@@ -58,7 +67,16 @@ interface Props<Value> extends SelectSource<Value> {
 }
 
 /** Lists `options` in a panel, with a search box if there are many. */
-export function SelectPanel<Value>({ title, options, createOption, selection, isMultiple, onSelect, onClose }: Props<Value>): ReactNode {
+export function SelectPanel<Value>({
+  title,
+  options,
+  createOption,
+  noMatchText = 'Nothing matches. Try another word.',
+  selection,
+  isMultiple,
+  onSelect,
+  onClose,
+}: Props<Value>): ReactNode {
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const matches = filterOptions(options, query);
@@ -77,9 +95,20 @@ export function SelectPanel<Value>({ title, options, createOption, selection, is
     if (!isMultiple) closePanel();
   };
   const searchBox = (options.length >= MIN_SEARCHABLE_COUNT || !!createOption) && (
-    <Input label="Search" placeholder="Search" inputMode="search" autoCorrect={false} clearButtonMode="while-editing" onChangeText={setQuery} />
+    <Input
+      label="Search"
+      placeholder="Search"
+      inputMode="search"
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      onChangeText={setQuery}
+    />
   );
-  const footer = isMultiple ? <Button kind="main" title="Done" onPress={closePanel} /> : <Button title="Cancel" onPress={closePanel} />;
+  const footer = isMultiple ? (
+    <Button kind="main" title="Done" onPress={closePanel} />
+  ) : (
+    <Button title="Cancel" onPress={closePanel} />
+  );
   return (
     <Panel title={title} searchBox={searchBox} footer={footer} onClose={closePanel}>
       {[...groups].map(([group, groupOptions]) => (
@@ -95,10 +124,12 @@ export function SelectPanel<Value>({ title, options, createOption, selection, is
           ))}
         </FieldGroup>
       ))}
-      {matches.length > visibleCount && <Button kind="quiet" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+      {matches.length > visibleCount && (
+        <Button kind="quiet" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+      )}
       {visibleOptions.length === 0 && (
         <Text tone="muted" centered>
-          {query ? 'Nothing matches. Try another word.' : 'There is nothing to choose yet.'}
+          {query ? noMatchText : 'There is nothing to choose yet.'}
         </Text>
       )}
     </Panel>

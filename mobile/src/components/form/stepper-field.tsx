@@ -29,9 +29,17 @@ export function StepperField<Values extends FieldValues, Output>(props: Props<Va
   };
   const control = (
     <>
-      <StepButton direction={-1} label={`Decrease ${label.toLowerCase()}`} onStep={(isRepeat) => applyStep(-step, isRepeat)} />
+      <StepButton
+        direction={-1}
+        label={`Decrease ${label.toLowerCase()}`}
+        onStep={(isRepeat) => applyStep(-step, isRepeat)}
+      />
       <NumberInput label={label} value={value} onChange={setValue} isInvalid={!!error} />
-      <StepButton direction={1} label={`Increase ${label.toLowerCase()}`} onStep={(isRepeat) => applyStep(step, isRepeat)} />
+      <StepButton
+        direction={1}
+        label={`Increase ${label.toLowerCase()}`}
+        onStep={(isRepeat) => applyStep(step, isRepeat)}
+      />
     </>
   );
   return (

@@ -1,8 +1,7 @@
-import { type FieldPath, type FieldPathValue, type FieldValues, useController } from 'react-hook-form';
-import type { SheetForm } from './sheet-form';
+import { type Control, type FieldPath, type FieldPathValue, type FieldValues, useController } from 'react-hook-form';
 
 interface FieldBinding<Values extends FieldValues, Output, Value> {
-  form: Pick<SheetForm<Values, Output>, 'control'>;
+  form: { control: Control<Values, unknown, Output> };
   name: FieldPath<Values>;
   /** Called after the user has changed the field. */
   onChange?(value: Value, previousValue: Value | undefined): void;
@@ -30,11 +29,12 @@ export function findErrorMessage(errors: unknown): string | undefined {
 }
 
 /** Binds a control to the field `name` of `form`. */
-export function useField<Values extends FieldValues, Output, Name extends FieldPath<Values>, Value = FieldPathValue<Values, Name>>({
-  form,
-  name,
-  onChange,
-}: FieldBinding<Values, Output, Value> & { name: Name }): FieldState<Value> {
+export function useField<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values>,
+  Value = FieldPathValue<Values, Name>,
+>({ form, name, onChange }: FieldBinding<Values, Output, Value> & { name: Name }): FieldState<Value> {
   const { field, fieldState } = useController<Values, FieldPath<Values>, Output>({ control: form.control, name });
   const value: Value | undefined = field.value ?? undefined;
   return {

@@ -60,7 +60,10 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       </View>
       {isOpen && (
         <View style={StyleSheet.absoluteFill}>
-          <Animated.View entering={FadeIn.duration(duration.change)} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+          <Animated.View
+            entering={FadeIn.duration(duration.change)}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
           <IsInsideOverlayContext value>
             {stack.map((entry) => (
               <OverlayLayer key={entry.id} entry={entry} isVisible={!isHidden && entry === stack.at(-1)} />

@@ -23,7 +23,10 @@ export function Panel({ title, searchBox, footer, children, ...overlayProps }: P
   return (
     <Overlay label={title} {...overlayProps}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.container}>
-        <Animated.View entering={SlideInDown.duration(duration.change)} style={[styles.panel, insets, !!searchBox && styles.fullHeight]}>
+        <Animated.View
+          entering={SlideInDown.duration(duration.change)}
+          style={[styles.panel, insets, !!searchBox && styles.fullHeight]}
+        >
           <Text role="heading" variant="title" centered numberOfLines={3} style={styles.title}>
             {title}
           </Text>

@@ -4,35 +4,45 @@ import type { Day } from '@cleatbook/domain/days';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Editor } from '@/features/records/use-editor';
-import { Choices } from '@/components/page/chip';
-import { FormSheet } from '@/components/form/form-sheet';
-import { NumberField } from '@/components/form/number-field';
-import { useSheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
-import { Notice } from '@/components/page/notice';
+import { FieldGroup, FormSheet, NumberField, TextField, useSheetForm } from '@/components/form';
 
-const POSITIONS = ['Goalkeeper', 'Defender', 'Midfielder', 'Forward'].map((title) => ({ value: title, title }));
+const POSITIONS = ['Goalkeeper', 'Defender', 'Midfielder', 'Forward'];
 
 export function AthleteForm({ editor, today }: { editor: Editor<'athlete'>; today: Day }): ReactNode {
   const form = useSheetForm(athlete.fields, editor);
-  const [typedYear, position] = useWatch({ control: form.control, name: ['birthYear', 'position'] });
-  const birthYear = athlete.fields.shape.birthYear.safeParse(typedYear).data;
+  const birthYearInput = useWatch({ control: form.control, name: 'birthYear' });
+  const birthYear = athlete.fields.shape.birthYear.safeParse(birthYearInput).data;
   const warning = birthYear === undefined ? undefined : ageWarning(today, birthYear);
   return (
-    <FormSheet form={form} title={editor.isNew ? 'New Athlete' : 'Edit Athlete'} action="Save Athlete">
-      <TextField form={form} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
-      <NumberField form={form} name="birthYear" label="Birth year" placeholder="Four digits" />
-      {warning !== undefined && <Notice text={warning} />}
-      <TextField form={form} name="position" label="Position" placeholder="Optional" autoCapitalize="words">
-        <Choices
-          label="Common positions"
-          options={POSITIONS}
-          value={position ?? undefined}
-          onChange={(value) => form.setValue('position', value)}
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'New athlete' : 'Edit athlete'}
+      subtitle={editor.initial.name}
+      action="Save athlete"
+    >
+      <FieldGroup>
+        <TextField
+          form={form}
+          name="name"
+          label="Name"
+          placeholder="First name or nickname"
+          autoCapitalize="words"
+          autoCorrect={false}
         />
-      </TextField>
-      <TextField form={form} name="club" label="Club" placeholder="Optional" autoCapitalize="words" />
-      <NumberField form={form} name="jerseyNumber" label="Jersey number" placeholder="Optional" />
+        <NumberField form={form} name="birthYear" label="Birth year" placeholder="YYYY" hint={warning} />
+      </FieldGroup>
+      <FieldGroup>
+        <TextField
+          form={form}
+          name="position"
+          label="Position"
+          placeholder="Optional"
+          autoCapitalize="words"
+          suggestions={POSITIONS}
+        />
+        <TextField form={form} name="club" label="Club" placeholder="Optional" autoCapitalize="words" />
+        <NumberField form={form} name="jerseyNumber" label="Jersey number" />
+      </FieldGroup>
     </FormSheet>
   );
 }

@@ -21,7 +21,7 @@ export function AthleteRoute(): ReactNode {
   const run = async (): Promise<boolean> => {
     const message =
       'Every rating, event, workout, goal, video and game goes too, on all your family’s phones. This cannot be undone.';
-    const isSure = await confirm({ title: `Delete ${editor.initial.name}?`, message, action: 'Delete Forever' });
+    const isSure = await confirm({ title: `Delete ${editor.initial.name}?`, message, action: 'Delete forever' });
     if (isSure) records.remove('athlete', editor.id);
     return isSure;
   };

@@ -29,7 +29,8 @@ export function AddCalendarRoute(): ReactNode {
     return (
       <CalendarReview
         source={{
-          initial: { athleteId, name: found.preview.name ?? athlete.club ?? 'Club Calendar' },
+          initial: { athleteId, name: found.preview.name ?? athlete.club ?? 'Club calendar' },
+          athleteName: athlete.name,
           onSave: async (fields) => showToast(outcomeLine(await addCalendar(session, fields, found.source))),
           onClose: goBack,
         }}
@@ -50,6 +51,9 @@ export function AddCalendarRoute(): ReactNode {
     if (file) await look(await sourceIn(file));
   };
   return (
-    <CalendarSourceForm source={{ initial: {}, onSave: look, onDone: stay, onClose: goBack }} onPickFile={pickFile} />
+    <CalendarSourceForm
+      source={{ initial: {}, athleteName: athlete.name, onSave: look, onDone: stay, onClose: goBack }}
+      onPickFile={pickFile}
+    />
   );
 }

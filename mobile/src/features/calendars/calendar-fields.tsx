@@ -2,8 +2,7 @@ import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
-import type { SheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
+import { type SheetForm, TextField } from '@/components/form';
 import { ReminderField } from '@/features/schedule/reminder-field';
 
 interface Props {

@@ -2,8 +2,7 @@ import { calendarFeed } from '@cleatbook/domain/calendars/records';
 import type { ReactNode } from 'react';
 import type { Editor } from '@/features/records/use-editor';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
-import { FormSheet } from '@/components/form/form-sheet';
-import { useSheetForm } from '@/components/form/sheet-form';
+import { FormSheet, useSheetForm } from '@/components/form';
 import { Text } from '@/components/text';
 import { CalendarFields } from './calendar-fields';
 
@@ -15,9 +14,9 @@ interface Props {
 export function CalendarForm({ editor, reminders }: Props): ReactNode {
   const form = useSheetForm(calendarFeed.fields, editor);
   return (
-    <FormSheet form={form} title="Edit Calendar" action="Save Calendar">
+    <FormSheet form={form} title="Edit calendar" action="Save calendar">
       <CalendarFields form={form} reminders={reminders} />
-      <Text variant="detail" tone="muted">
+      <Text variant="detail" tone="muted" centered>
         Deleting a calendar takes its events off the schedule. Workouts and game reviews stay.
       </Text>
     </FormSheet>

@@ -9,15 +9,14 @@ import type { ReminderAccess } from '@/features/reminders/use-reminders';
 import { Button } from '@/components/page/button';
 import { Card } from '@/components/page/card';
 import { Figures } from '@/components/page/figures';
-import { FormSheet } from '@/components/form/form-sheet';
-import { type FormSource, useSheetForm } from '@/components/form/sheet-form';
+import { FormSheet, type FormSource, useSheetForm } from '@/components/form';
 import { nearDate } from '@/components/format';
 import { Notice } from '@/components/page/notice';
 import { Section } from '@/components/page/section';
 import { EventRow } from '@/features/schedule/event-row';
 import { CalendarFields } from './calendar-fields';
 
-const PAGE = 10;
+const PAGE_SIZE = 10;
 
 interface Props {
   source: FormSource<FieldsInput<'calendarFeed'>, Fields<'calendarFeed'>>;
@@ -29,7 +28,7 @@ interface Props {
 /** What was found, before anything is saved. */
 export function CalendarReview({ source, preview: { events, unreadable }, today, reminders }: Props): ReactNode {
   const form = useSheetForm(calendarFeed.fields, source);
-  const [shown, setShown] = useState(PAGE);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const all = useMemo(() => events.map(previewed), [events]);
   const coming = all.filter(({ day }) => day >= today);
   const listed = coming.length > 0 ? coming : all;
@@ -41,22 +40,19 @@ export function CalendarReview({ source, preview: { events, unreadable }, today,
     { title: 'Other', value: all.length - games - practices },
   ];
   return (
-    <FormSheet
-      form={form}
-      title={pluralize(all.length, 'Event')}
-      subtitle="Here is what was found. Nothing is saved yet."
-      action="Add to Schedule"
-    >
+    <FormSheet form={form} title={`${pluralize(all.length, 'event')} found`} action="Add to schedule">
       <Card>
         <Figures figures={figures} />
       </Card>
       {unreadable > 0 && <Notice text={`Left out: ${pluralize(unreadable, 'event')} whose dates can’t be read.`} />}
       <CalendarFields form={form} reminders={reminders} />
-      <Section isMinor title={coming.length > 0 ? 'Coming Up' : 'All in the Past'}>
-        {listed.slice(0, shown).map((occurrence, index) => (
+      <Section isMinor title={coming.length > 0 ? 'Coming up' : 'All in the past'}>
+        {listed.slice(0, visibleCount).map((occurrence, index) => (
           <EventRow key={index} occurrence={occurrence} date={nearDate(occurrence.day, today)} />
         ))}
-        {listed.length > shown && <Button kind="quiet" title="Show More" onPress={() => setShown(shown + PAGE)} />}
+        {listed.length > visibleCount && (
+          <Button kind="quiet" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        )}
       </Section>
     </FormSheet>
   );

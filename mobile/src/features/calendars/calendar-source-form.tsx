@@ -3,10 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { sentenceFor } from '@/services/user-facing-error';
 import { Button } from '@/components/page/button';
-import { Field } from '@/components/form/field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { type FormSource, useSheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
+import { Field, FormSheet, type FormSource, TextField, useSheetForm } from '@/components/form';
 
 interface Props {
   source: FormSource<{ url: string }>;
@@ -24,7 +21,7 @@ export function CalendarSourceForm({ source, onPickFile }: Props): ReactNode {
     );
   };
   return (
-    <FormSheet form={form} title="Add Calendar" action="Find Events">
+    <FormSheet form={form} title="Add calendar" action="Find events">
       <TextField
         form={form}
         name="url"
@@ -37,7 +34,7 @@ export function CalendarSourceForm({ source, onPickFile }: Props): ReactNode {
         autoCorrect={false}
       />
       <Field label="No link?" hint="An .ics file works too, but it does not update by itself." error={file.failure}>
-        <Button icon={FileUp} title="Choose File" isBusy={file.isBusy} onPress={pickFile} />
+        <Button icon={FileUp} title="Choose file" isBusy={file.isBusy} onPress={pickFile} />
       </Field>
     </FormSheet>
   );

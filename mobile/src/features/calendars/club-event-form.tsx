@@ -7,10 +7,7 @@ import { useWatch } from 'react-hook-form';
 import type { Editor } from '@/features/records/use-editor';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
 import { Choices } from '@/components/page/chip';
-import { Field } from '@/components/form/field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { ProseField } from '@/components/form/prose-field';
-import { type Outcome, useSheetForm } from '@/components/form/sheet-form';
+import { Field, FormSheet, LongTextField, type Outcome, useSheetForm } from '@/components/form';
 import { nearDate } from '@/components/format';
 import { EventRow } from '@/features/schedule/event-row';
 import { ReminderField } from '@/features/schedule/reminder-field';
@@ -27,10 +24,10 @@ interface Props {
 
 /** The type and the reminder follow the club's calendar until someone chooses another here. */
 export function ClubEventForm({ editor, occurrence, feed, today, reminders, onHide }: Props): ReactNode {
-  const form = useSheetForm(feedEventNote.fields, { ...editor, remove: { title: 'Hide Event', run: onHide } });
+  const form = useSheetForm(feedEventNote.fields, { ...editor, remove: { title: 'Hide event', run: onHide } });
   const [type, minutes] = useWatch({ control: form.control, name: ['type', 'reminderMinutes'] });
   return (
-    <FormSheet form={form} title="Club Event" subtitle={feed?.name} action="Save Event">
+    <FormSheet form={form} title="Club event" subtitle={feed?.name} action="Save event">
       <Field hint="The club sets the time and place. What you add here stays when they change.">
         <EventRow occurrence={occurrence} date={nearDate(occurrence.day, today)} />
       </Field>
@@ -50,7 +47,7 @@ export function ClubEventForm({ editor, occurrence, feed, today, reminders, onHi
           isAllDay={occurrence.allDay}
         />
       )}
-      <ProseField form={form} name="notes" label="Notes" placeholder="What to bring, who drives" />
+      <LongTextField form={form} name="notes" label="Notes" placeholder="What to bring, who drives" />
     </FormSheet>
   );
 }

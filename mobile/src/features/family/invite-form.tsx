@@ -4,22 +4,19 @@ import { type Role, role } from '@cleatbook/domain/family/records';
 import { firstProblem, textField } from '@cleatbook/domain/records/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { ChoiceField } from '@/components/form/choice-field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { type FormSource, useSheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
+import { FieldGroup, FormSheet, type FormSource, SegmentField, TextField, useSheetForm } from '@/components/form';
 
 const ROLES = [
   { value: 'parent', title: 'Parent' },
   { value: 'athlete', title: 'Athlete' },
 ];
 
-interface Typed {
+interface InviteInput {
   role: Role;
   address: string;
 }
 
-function schemaFor(region: string | null): z.ZodType<InviteRequest, Typed> {
+function createSchema(region: string | null): z.ZodType<InviteRequest, InviteInput> {
   return z
     .object({ role, address: textField('An email or a phone number', 254) })
     .transform(({ role, address }, context) => {
@@ -36,27 +33,23 @@ export function InviteForm({
   source,
   region,
 }: {
-  source: FormSource<Typed, InviteRequest>;
+  source: FormSource<InviteInput, InviteRequest>;
   region: string | null;
 }): ReactNode {
-  const form = useSheetForm(schemaFor(region), source);
+  const form = useSheetForm(createSchema(region), source);
   return (
-    <FormSheet
-      form={form}
-      title="Send an Invite"
-      subtitle="They get a code that works once, for an hour."
-      action="Send Invite"
-    >
-      <ChoiceField form={form} name="role" label="They join as" options={ROLES} />
-      <TextField
-        form={form}
-        name="address"
-        label="Email or phone number"
-        hint="Check it well: whoever gets the code can join. The message has no names in it."
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+    <FormSheet form={form} title="Send an invite" action="Send invite">
+      <SegmentField form={form} name="role" label="They join as" options={ROLES} />
+      <FieldGroup footer="Whoever gets the code can join. It works once, for an hour. The message has no names in it.">
+        <TextField
+          form={form}
+          name="address"
+          label="Email or phone number"
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </FieldGroup>
     </FormSheet>
   );
 }

@@ -5,12 +5,15 @@ import { type CategoryLevel, levelOf, type SkillLevel } from '@cleatbook/domain/
 import { capitalized } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField } from '@/components/form/choice-field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { MomentField } from '@/components/form/moment-field';
-import { ScaleField } from '@/components/form/scale-field';
-import { type FormSource, useSheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
+import {
+  ChoiceField,
+  DateField,
+  FormSheet,
+  type FormSource,
+  ScaleField,
+  TextField,
+  useSheetForm,
+} from '@/components/form';
 import { SkillLinkField } from './skill-link-field';
 import { StepsField } from './steps-field';
 
@@ -58,14 +61,13 @@ export function GoalForm({ source, levels, status, newId }: Props): ReactNode {
         onUnlink={() => form.setValue('skillId', null)}
       />
       <TextField form={form} name="title" label="Title" placeholder="What do you want to get better at?" />
-      <ScaleField form={form} name="currentLevel" label="Current level" hint={STAR_MEANINGS[current - 1]} top={5} />
-      <ScaleField form={form} name="targetLevel" label="Target level" hint={STAR_MEANINGS[target - 1]} top={5} />
-      <MomentField form={form} name="startDate" label="Start date" mode="date" />
-      <MomentField
+      <ScaleField form={form} name="currentLevel" label="Current level" hint={STAR_MEANINGS[current - 1]} max={5} />
+      <ScaleField form={form} name="targetLevel" label="Target level" hint={STAR_MEANINGS[target - 1]} max={5} />
+      <DateField form={form} name="startDate" label="Start date" />
+      <DateField
         form={form}
         name="targetDate"
         label="Target date"
-        mode="date"
         hint={targetDate < startDate ? 'That is before the start date, but you can still save.' : undefined}
       />
       <StepsField form={form} newId={newId} />

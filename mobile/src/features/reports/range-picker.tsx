@@ -4,16 +4,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Choices } from '@/components/page/chip';
-import { FieldPair } from '@/components/form/field';
-import { MomentField } from '@/components/form/moment-field';
+import { DateField, FieldGroup } from '@/components/form';
 
 /** So many days up to today, which moves on at midnight, or two dates. */
 export type Span = number | DayRange;
 
 const CUSTOM = 0;
 const SPANS = [
-  { value: 7, title: 'Last 7 Days' },
-  { value: 30, title: '30 Days' },
+  { value: 7, title: 'Last 7 days' },
+  { value: 30, title: '30 days' },
   { value: CUSTOM, title: 'Custom' },
 ];
 
@@ -28,22 +27,15 @@ function DatePair({ range, onChange }: { range: DayRange; onChange(range: DayRan
     if (dayRange.safeParse({ from, to }).success) onChange({ from, to });
   };
   return (
-    <FieldPair>
-      <MomentField
+    <FieldGroup>
+      <DateField
         form={form}
         name="from"
         label="From"
-        mode="date"
-        onPick={(from) => pick(from, from > range.to ? from : range.to)}
+        onChange={(from) => pick(from, from > range.to ? from : range.to)}
       />
-      <MomentField
-        form={form}
-        name="to"
-        label="To"
-        mode="date"
-        onPick={(to) => pick(to < range.from ? to : range.from, to)}
-      />
-    </FieldPair>
+      <DateField form={form} name="to" label="To" onChange={(to) => pick(to < range.from ? to : range.from, to)} />
+    </FieldGroup>
   );
 }
 

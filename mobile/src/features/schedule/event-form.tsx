@@ -1,38 +1,41 @@
 import { endAfterMove, eventForm, type EventValues, TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { EventType } from '@cleatbook/domain/schedule/records';
 import { type ReactNode, useMemo } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { EventEditor } from './use-event-editor';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
-import { Chip, ChipRow } from '@/components/page/chip';
-import { ChoiceField } from '@/components/form/choice-field';
-import { Field, FieldPair } from '@/components/form/field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { MomentField } from '@/components/form/moment-field';
-import { ProseField } from '@/components/form/prose-field';
-import { type SheetForm, useSheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
-import { ToggleField } from '@/components/form/toggle-field';
+import {
+  ChoiceField,
+  DateField,
+  Field,
+  FieldGroup,
+  FormSheet,
+  LongTextField,
+  SegmentField,
+  type SheetForm,
+  TextField,
+  TimeField,
+  ToggleField,
+  toggleValue,
+  useField,
+  useSheetForm,
+} from '@/components/form';
 import { WeekdayChips } from '@/components/page/weekday-chips';
 import { ReminderField } from './reminder-field';
 import { TYPE_OPTIONS } from './wording';
 
-const SIDES = [
+const VENUE_OPTIONS = [
   { value: 'home', title: 'Home' },
   { value: 'away', title: 'Away' },
-  { value: null, title: 'Not Sure' },
+  { value: null, title: 'Not sure' },
 ];
 
 function WeekdaysField({ form }: { form: SheetForm<EventValues> }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
-  const selected = field.value;
-  const toggleWeekday = (weekday: number): void =>
-    field.onChange(
-      selected.includes(weekday) ? selected.filter((other) => other !== weekday) : [...selected, weekday].sort(),
-    );
+  const { value: weekdays = [], setValue, error } = useField({ form, name: 'weekdays' });
+  const toggleWeekday = (weekday: number): void => setValue(toggleValue(weekdays, weekday).sort());
   return (
-    <Field label="Every week on" error={fieldState.error?.message}>
-      <WeekdayChips label="Every week on" role="checkbox" selected={selected} onPress={toggleWeekday} />
+    <Field label="Every week on" error={error}>
+      <WeekdayChips label="Every week on" role="checkbox" selected={weekdays} onPress={toggleWeekday} />
     </Field>
   );
 }
@@ -53,57 +56,74 @@ export function EventForm({ editor, reminders, places }: Props): ReactNode {
     control,
     name: ['type', 'allDay', 'repeats', 'reminderMinutes'],
   });
-  const hasLocation = useWatch({ control, name: 'location', compute: Boolean });
 
-  const followType = (chosen: EventType): void => {
+  const applyTypeDefaults = (chosen: EventType): void => {
     const title = getValues('title');
     if (!title || title === TYPE_NAMES[type]) setValue('title', TYPE_NAMES[chosen], { shouldValidate: true });
     if ((chosen === 'rest') !== (type === 'rest')) setValue('allDay', chosen === 'rest');
   };
-  const followStart = (start: string, before = start): void =>
-    setValue('endTime', endAfterMove(getValues('endTime'), before, start), { shouldValidate: true });
+  const moveEndTime = (start: string, previousStart = start): void =>
+    setValue('endTime', endAfterMove(getValues('endTime'), previousStart, start), { shouldValidate: true });
 
   return (
-    <FormSheet form={form} title={opened.isNew ? 'Add Event' : 'Edit Event'} action="Save Event">
-      <ChoiceField form={form} name="type" label="Type" options={TYPE_OPTIONS} onChoose={followType} />
-      <TextField form={form} name="title" label="Title" autoCapitalize="words" />
-      {type === 'game' && (
-        <>
-          <TextField form={form} name="opponent" label="Opponent" autoCapitalize="words" />
-          <ChoiceField form={form} name="homeAway" label="Home or away" options={SIDES} />
-        </>
-      )}
-      <MomentField form={form} name="date" label="Date" mode="date" />
-      {!allDay && (
-        <FieldPair>
-          <MomentField form={form} name="startTime" label="Start time" mode="time" onPick={followStart} />
-          <MomentField form={form} name="endTime" label="End time" mode="time" />
-        </FieldPair>
-      )}
-      <ToggleField form={form} name="allDay" label="All day" />
-      <ToggleField form={form} name="repeats" label="Repeat" />
-      {repeats && (
-        <>
-          <WeekdaysField form={form} />
-          <MomentField form={form} name="endDate" label="End date" mode="date" emptyText="No end date" />
-        </>
-      )}
-      <TextField form={form} name="location" label="Location" autoCapitalize="words">
-        {!hasLocation && places.length > 0 && (
-          <ChipRow label="Recent locations">
-            {places.map((place) => (
-              <Chip key={place} title={place} onPress={() => setValue('location', place)} />
-            ))}
-          </ChipRow>
+    <FormSheet form={form} title={opened.isNew ? 'Add event' : 'Edit event'} action="Save event">
+      <ChoiceField
+        isLabelHidden
+        form={form}
+        name="type"
+        label="Type"
+        options={TYPE_OPTIONS}
+        onChange={applyTypeDefaults}
+      />
+      <FieldGroup>
+        <TextField form={form} name="title" label="Title" placeholder="What is it?" autoCapitalize="words" />
+        {type === 'game' && (
+          <>
+            <TextField
+              form={form}
+              name="opponent"
+              label="Opponent"
+              placeholder="Who do you play?"
+              autoCapitalize="words"
+            />
+            <SegmentField isLabelHidden form={form} name="homeAway" label="Home or away" options={VENUE_OPTIONS} />
+          </>
         )}
-      </TextField>
+        <TextField
+          form={form}
+          name="location"
+          label="Location"
+          placeholder="Field or address"
+          autoCapitalize="words"
+          suggestions={places}
+        />
+      </FieldGroup>
+      <FieldGroup>
+        <DateField form={form} name="date" label="Date" />
+        {!allDay && (
+          <>
+            <TimeField form={form} name="startTime" label="Start time" onChange={moveEndTime} />
+            <TimeField form={form} name="endTime" label="End time" />
+          </>
+        )}
+        <ToggleField form={form} name="allDay" label="All day" />
+      </FieldGroup>
+      <FieldGroup>
+        <ToggleField form={form} name="repeats" label="Repeat" />
+        {repeats && (
+          <>
+            <WeekdaysField form={form} />
+            <DateField form={form} name="endDate" label="End date" emptyText="None" />
+          </>
+        )}
+      </FieldGroup>
       <ReminderField
         minutes={minutes}
         onChange={(chosen) => setValue('reminderMinutes', chosen)}
         access={reminders}
         isAllDay={!!allDay}
       />
-      <ProseField form={form} name="notes" label="Notes" placeholder="What to bring, who drives" />
+      <LongTextField form={form} name="notes" label="Notes" placeholder="What to bring, who drives" />
     </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
 import { Choices } from '@/components/page/chip';
-import { Field } from '@/components/form/field';
+import { Field } from '@/components/form';
 import { clock } from '@/components/format';
 import { Notice } from '@/components/page/notice';
 

@@ -68,6 +68,7 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
   return {
     opened,
     initial: opened.initial,
+    athleteName: recordStore.recordSet.get('athlete', athleteId)?.name,
     draft,
     onDraft,
     versions,
@@ -76,7 +77,7 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
       if (Object.keys(changes).length === 0) return true;
       return askScope('Change', scopesFor(opened, opened.slot, values)).then((scope) => save(values, scope));
     },
-    remove: opened.isNew ? undefined : { title: 'Delete Event', run: () => remove(opened) },
+    remove: opened.isNew ? undefined : { title: 'Delete event', run: () => remove(opened) },
     onClose: closeSheet,
   };
 }

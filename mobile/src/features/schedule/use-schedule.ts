@@ -26,7 +26,7 @@ export function askScope(verb: 'Change' | 'Delete', scopes: readonly Scope[]): P
     ? `${verb} only this one, or this one and all that come after it?`
     : 'You changed how it repeats. That changes this one and all that come after it.';
   return ask(
-    { title: `${verb} Repeating Event`, message },
+    { title: `${verb} repeating event`, message },
     scopes.map((value) => ({ value, title: SCOPE_TITLES[value], kind: verb === 'Delete' ? 'danger' : 'neutral' })),
   );
 }

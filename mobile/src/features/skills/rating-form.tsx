@@ -5,11 +5,7 @@ import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Editor } from '@/features/records/use-editor';
-import { Field } from '@/components/form/field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { MomentField } from '@/components/form/moment-field';
-import { ProseField } from '@/components/form/prose-field';
-import { useSheetForm } from '@/components/form/sheet-form';
+import { DateField, Field, FormSheet, LongTextField, useSheetForm } from '@/components/form';
 import { details, pastDate } from '@/components/format';
 import { Row } from '@/components/page/row';
 import { spokenStars } from '@/components/page/stars';
@@ -41,8 +37,8 @@ export function RatingForm({ editor, skill, history, today, onOpenHistory }: Pro
       <Field error={fieldState.error?.message}>
         <RatingPanel skillId={skill.id} stars={field.value} onChange={field.onChange} />
       </Field>
-      <MomentField form={form} name="ratedAt" label="Date" mode="date" />
-      <ProseField form={form} name="notes" label="Notes" placeholder="What did you see?" />
+      <DateField form={form} name="ratedAt" label="Date" />
+      <LongTextField form={form} name="notes" label="Notes" placeholder="What did you see?" />
       {onOpenHistory && (
         <Row
           isCard

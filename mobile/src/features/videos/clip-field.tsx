@@ -9,8 +9,7 @@ import { useClipFrame } from './use-clips';
 import { sentenceFor } from '@/services/user-facing-error';
 import { Button } from '@/components/page/button';
 import { Card } from '@/components/page/card';
-import { Field } from '@/components/form/field';
-import type { SheetForm } from '@/components/form/sheet-form';
+import { Field, type SheetForm } from '@/components/form';
 import { details } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -58,7 +57,7 @@ export function ClipField({
       )}
       <Button
         icon={Film}
-        title={field.value ? 'Choose Another' : 'Choose Clip'}
+        title={field.value ? 'Choose another' : 'Choose clip'}
         isBusy={isBusy}
         onPress={() => void pick()}
       />
@@ -72,8 +71,8 @@ const styles = StyleSheet.create({
     ...layout.center,
     width: 96,
     height: 54,
-    borderRadius: radius.bar,
+    borderRadius: radius.control,
     overflow: 'hidden',
-    backgroundColor: color.raised,
+    backgroundColor: color.controlOnCard,
   },
 });

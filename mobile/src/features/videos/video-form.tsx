@@ -9,20 +9,27 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Clip } from './use-clips';
 import { Chip, ChipRow } from '@/components/page/chip';
-import { ChoiceField } from '@/components/form/choice-field';
-import { FormSheet } from '@/components/form/form-sheet';
-import { MomentField } from '@/components/form/moment-field';
-import { ProseField } from '@/components/form/prose-field';
-import { type FormSource, type SheetForm, useSheetForm } from '@/components/form/sheet-form';
-import { TextField } from '@/components/form/text-field';
-import { ToggleField } from '@/components/form/toggle-field';
+import {
+  ChoiceField,
+  DateField,
+  FieldGroup,
+  FormSheet,
+  type FormSource,
+  LongTextField,
+  MoreFields,
+  SegmentField,
+  type SheetForm,
+  TextField,
+  ToggleField,
+  useSheetForm,
+} from '@/components/form';
 import { details, shortDate } from '@/components/format';
 import { ClipField, type PickClip } from './clip-field';
 import { ClipNotice } from './clip-notice';
 
 const SOURCES = [
   { value: 'link', title: 'Link' },
-  { value: 'upload', title: 'Clip from this phone' },
+  { value: 'upload', title: 'From this phone' },
 ];
 const KINDS = [
   { value: 'training', title: 'Training' },
@@ -43,15 +50,15 @@ interface Props {
 }
 
 function LinkField({ form }: { form: Form }): ReactNode {
-  const typed = useWatch({ control: form.control, name: 'url' }) ?? '';
-  const { url } = readLink(typed);
+  const input = useWatch({ control: form.control, name: 'url' }) ?? '';
+  const { url } = readLink(input);
   return (
     <TextField
       form={form}
       name="url"
       label="Link"
       placeholder="Paste the video’s link"
-      hint={url && url !== typed.trim() ? `Opens ${url}` : undefined}
+      hint={url && url !== input.trim() ? `Opens ${url}` : undefined}
       inputMode="url"
       autoCapitalize="none"
       autoCorrect={false}
@@ -95,7 +102,7 @@ function GameField({ form, games, today }: { form: Form } & Pick<Props, 'games' 
         none,
         ...near.map((game) => ({ value: game.id, title: details(shortDate(game.date, today), game.opponent) })),
       ]}
-      onChoose={(id) => id !== none.value && form.setValue('kind', 'game')}
+      onChange={(id) => id !== none.value && form.setValue('kind', 'game')}
     />
   );
 }
@@ -103,19 +110,33 @@ function GameField({ form, games, today }: { form: Form } & Pick<Props, 'games' 
 export function VideoForm({ source, isNew, clip, earlierTags, games, today, onPickClip }: Props): ReactNode {
   const form = useSheetForm(videoForm(isNew), source);
   const isLink = useWatch({ control: form.control, name: 'source' }) === 'link';
+  const hasTagsOrNotes = useWatch({
+    control: form.control,
+    name: ['tags', 'notes'],
+    compute: (values) => values.some(Boolean),
+  });
   const mayPick = !clip?.place || clip.stage === 'failed';
   return (
-    <FormSheet form={form} title={isNew ? 'Add Video' : 'Edit Video'} action="Save Video">
-      {isNew && <ChoiceField form={form} name="source" label="Source" options={SOURCES} />}
+    <FormSheet form={form} title={isNew ? 'Add video' : 'Edit video'} action="Save video">
+      {isNew && <SegmentField isLabelHidden form={form} name="source" label="Source" options={SOURCES} />}
       {clip && !isNew && <ClipNotice clip={clip} />}
-      {isLink ? <LinkField form={form} /> : (isNew || mayPick) && <ClipField form={form} onPick={onPickClip} />}
-      <TextField form={form} name="title" label="Title" placeholder="What does it show?" />
-      <ChoiceField form={form} name="kind" label="Kind" options={KINDS} />
-      <MomentField form={form} name="date" label="Date" mode="date" />
-      {games.length > 0 && <GameField form={form} games={games} today={today} />}
-      <ToggleField form={form} name="highlight" label="Highlight" hint="Give it a star" />
-      <TagsField form={form} earlierTags={earlierTags} />
-      <ProseField form={form} name="notes" label="Notes" placeholder="What should we watch for?" />
+      {!isLink && (isNew || mayPick) && <ClipField form={form} onPick={onPickClip} />}
+      <FieldGroup>
+        {isLink && <LinkField form={form} />}
+        <TextField form={form} name="title" label="Title" placeholder="What does it show?" />
+      </FieldGroup>
+      <FieldGroup>
+        <SegmentField isLabelHidden form={form} name="kind" label="Kind" options={KINDS} />
+        <DateField form={form} name="date" label="Date" />
+        {games.length > 0 && <GameField form={form} games={games} today={today} />}
+        <ToggleField form={form} name="highlight" label="Highlight" />
+      </FieldGroup>
+      <MoreFields summary="Tags, notes" isInitiallyOpen={hasTagsOrNotes}>
+        <FieldGroup>
+          <TagsField form={form} earlierTags={earlierTags} />
+          <LongTextField form={form} name="notes" label="Notes" placeholder="What should we watch for?" />
+        </FieldGroup>
+      </MoreFields>
     </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services/services';
 import { device } from './device';
-import { MomentPicker } from './moment-picker';
+import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
 import { lock } from './lock';
 import { type Compressor, createClips } from './clips';
@@ -25,6 +25,6 @@ export function phoneServices(serverUrl: string, compressor: Compressor): Servic
     clips: createClips(compressor),
     lock,
     reminders,
-    MomentPicker,
+    dateTimePicker,
   };
 }
