@@ -4,24 +4,54 @@ import { configs as typescript } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
-const outside = (...workspaces) => ({
+const UNSHIPPED = ['dev', 'dev-app', 'test', 'bench'];
+
+const banWorkspaces = (...workspaces) => ({
   regex: `^(@cleatbook/|(\\.\\./){2,})(${workspaces.join('|')})(/|$)`,
   message: 'The app and the server share only the domain, and nothing that ships imports dev, test or bench code.',
 });
-const unshipped = ['dev', 'dev-app', 'test', 'bench'];
-const ban = (files, ...patterns) => ({
-  files,
-  ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+const banLayers = (...layers) => ({
+  regex: `^(@/|(\\.\\./)+)(${layers.join('|')})(/|$)`,
+  message: 'Imports run one way: app → features → components, store → services → domain.',
 });
-const wholeLibraries = {
-  regex: '^(date-fns|lucide-react-native|@expo-google-fonts/inter)$',
+const ROOT_IMPORTS = {
+  regex: '^(date-fns|lucide-react-native|@expo-google-fonts/[^/]+)$',
   allowTypeImports: true,
   message: 'Import one function, icon or font at a time: the bundler ships all of a root import.',
 };
 
+const restrictImports = (files, ...patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+/** A later entry replaces an earlier one's patterns, so each layer repeats those of the whole app. */
+const restrictAppImports = (files, ...patterns) =>
+  restrictImports(files, banWorkspaces('server', ...UNSHIPPED), ROOT_IMPORTS, ...patterns);
+
+const RAW_COLOR = String.raw`/#[0-9a-f]{3,8}\b|\b(rgb|hsl)a?\(/i`;
+const RAW_DESIGN_VALUES = [
+  {
+    selector: `Literal[value=${RAW_COLOR}], TemplateElement[value.raw=${RAW_COLOR}]`,
+    message: 'Colours are defined in mobile/src/theme.',
+  },
+  {
+    selector:
+      ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/^(fill|stroke)$|color$/i]) > Literal[value=/^(?!transparent$|none$)[a-z]+$/]',
+    message: 'Colours are defined in mobile/src/theme.',
+  },
+  {
+    selector: [
+      'Property[key.name=/^font(Size|Family|Weight)$/] > Literal',
+      'JSXAttribute[name.name=/^font(Size|Family|Weight)$/] > Literal',
+      'JSXAttribute[name.name=/^font(Size|Family|Weight)$/] > JSXExpressionContainer > Literal',
+    ].join(', '),
+    message: 'Type styles are defined in mobile/src/theme.',
+  },
+];
+
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/expo-env.d.ts', 'test-results/']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],
@@ -38,16 +68,38 @@ export default defineConfig(
       'import/default': 'off',
     },
   },
-  ban(['domain/**'], outside('mobile', 'server', ...unshipped), wholeLibraries, {
-    regex: '^(node:|react|expo|axios|zustand|pg$|fastify)',
+  restrictImports('domain/**', banWorkspaces('mobile', 'server', ...UNSHIPPED), ROOT_IMPORTS, {
+    regex: '^(@/|node:|react|expo|axios|zustand|pg$|fastify)',
     message: 'The domain imports no platform code.',
   }),
-  ban(['server/**'], outside('mobile', ...unshipped)),
-  ban(['mobile/**'], outside('server', ...unshipped), wholeLibraries),
-  ban(['mobile/src/store/**'], outside('server', ...unshipped), wholeLibraries, {
-    regex: '^(react|expo|@react-native)|/(services/phone|components|features)/',
-    message: 'State knows services only by their interfaces, so that it runs in Node.',
+  restrictImports('server/**', banWorkspaces('mobile', ...UNSHIPPED)),
+  restrictImports('server/src/{db,http,jobs,lib}/**', banWorkspaces('mobile', ...UNSHIPPED), {
+    regex: '^(\\.\\./)+(?!(db|http|jobs|lib)/)[a-z-]+/',
+    message: 'The server’s plumbing imports no subject.',
   }),
+  restrictAppImports('mobile/**'),
+  restrictAppImports('mobile/src/features/**', { ...banLayers('app'), regex: '^(@/|\\.\\./\\.\\./)app/' }),
+  restrictAppImports('mobile/src/components/**', banLayers('app', 'features', 'store', 'services/phone')),
+  restrictAppImports('mobile/src/store/**', banLayers('app', 'features', 'components', 'theme', 'services/phone'), {
+    regex: '^(react|expo|@react-native)',
+    message: 'The store knows services only by their interfaces, so that it runs in Node.',
+  }),
+  restrictAppImports('mobile/src/services/**', banLayers('app', 'features', 'components', 'store')),
+  restrictAppImports('mobile/src/theme/**', banLayers('app', 'features', 'components', 'store', 'services')),
+  {
+    files: ['mobile/src/**'],
+    ignores: [...TESTS, 'mobile/src/theme/**'],
+    rules: { 'no-restricted-syntax': ['error', ...RAW_DESIGN_VALUES] },
+  },
+  {
+    files: ['mobile/src/app/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ImportDeclaration, :function', message: 'A route only re-exports a screen from features/.' },
+      ],
+    },
+  },
   {
     files: ['domain/**'],
     ignores: TESTS,

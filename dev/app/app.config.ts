@@ -13,7 +13,8 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
-  experiments,
+  // The route types are generated in mobile/, where the routes are.
+  experiments: { ...experiments, typedRoutes: false },
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
   plugins: [['expo-router', { sitemap: false }]],

@@ -1,6 +1,7 @@
 import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
 import type { ComponentType, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { emulateFontScale } from './font-scale';
 import { PAGE_STYLE } from './page-style';
 import { browserServices } from './services';
 import { SystemSheetHost } from './SystemSheet';
@@ -30,6 +31,7 @@ function PhoneColumn(): ReactNode {
 }
 
 function createPreview(): ComponentType {
+  emulateFontScale();
   const Cleatbook = createApp(browserServices);
   return function Preview(): ReactNode {
     return (

@@ -44,6 +44,7 @@ export const typeScale = {
   /** Small display text. */
   monoCaps: { fontFamily: font.mono, fontSize: 14, lineHeight: 20, textTransform: 'uppercase' },
   mono: { fontFamily: font.mono, fontSize: 14, lineHeight: 20 },
+  monoLabel: { fontFamily: font.monoBold, fontSize: 14, lineHeight: 20 },
   /** Times, decimals and value chips. */
   monoValue: { fontFamily: font.monoBold, fontSize: 17, lineHeight: 22 },
   /** @deprecated */

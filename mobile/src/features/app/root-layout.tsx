@@ -9,7 +9,7 @@ import { SessionContext, useSessionManager } from './context';
 import { StoppedScreen } from './stopped-screen';
 import { Crash, useFatalErrors } from './crash';
 import { LockGate } from '@/features/lock/lock-gate';
-import { stackOptions } from './stack-options';
+import { AppStack } from './app-stack';
 import { OverlayHost } from '@/components/overlay/overlay-host';
 import { color } from '@/theme/tokens';
 
@@ -39,14 +39,14 @@ export function RootLayout(): ReactNode {
                     action={{ title: 'Try again', onPress: () => void sessionManager.load() }}
                   />
                 ) : (
-                  <Stack screenOptions={stackOptions}>
+                  <AppStack>
                     <Stack.Protected guard={phase !== 'signedOut'}>
                       <Stack.Screen name="(family)" />
                     </Stack.Protected>
                     <Stack.Protected guard={phase === 'signedOut'}>
                       <Stack.Screen name="(welcome)" />
                     </Stack.Protected>
-                  </Stack>
+                  </AppStack>
                 )}
               </OverlayHost>
             </SessionContext>

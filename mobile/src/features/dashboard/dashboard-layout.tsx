@@ -1,3 +1,4 @@
+import { ageOn } from '@cleatbook/domain/athletes/age';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { useLocalSearchParams } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
@@ -9,7 +10,8 @@ import { useRecord } from '@/features/records/use-records';
 import { useSyncStatus } from '@/features/sync/use-sync-status';
 import { TABS } from './tabs';
 import { DashboardSummary } from './dashboard-summary';
-import { IsDeferralEnabledContext, useIsDeferred } from '@/components/deferred';
+import { useToday } from '@/features/app/use-clock';
+import { details } from '@/components/format';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Page } from '@/components/page/page';
 import { SyncBadge } from '@/components/page/sync-badge';
@@ -50,20 +52,16 @@ function DashboardTabBar({ state, navigation, athleteId, bottomInset }: Dashboar
 
 function DashboardTabs({ athleteId }: { athleteId: string }): ReactNode {
   const insets = useSafeAreaInsets();
-  // The push transition starts with the header. The tabs mount while the page slides in.
-  if (useIsDeferred()) return null;
   return (
     // The tab bar keeps clear of the home bar, so the tabs above it need not.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      <IsDeferralEnabledContext value={false}>
-        <Tabs
-          backBehavior="none"
-          screenOptions={{ headerShown: false }}
-          tabBar={({ state, navigation }) => (
-            <DashboardTabBar state={state} navigation={navigation} athleteId={athleteId} bottomInset={insets.bottom} />
-          )}
-        />
-      </IsDeferralEnabledContext>
+      <Tabs
+        backBehavior="none"
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => (
+          <DashboardTabBar state={state} navigation={navigation} athleteId={athleteId} bottomInset={insets.bottom} />
+        )}
+      />
     </SafeAreaInsetsContext>
   );
 }
@@ -71,11 +69,14 @@ function DashboardTabs({ athleteId }: { athleteId: string }): ReactNode {
 export function DashboardLayout(): ReactNode {
   const { athleteId } = useLocalSearchParams<{ athleteId: string }>();
   const athlete = useRecord('athlete', athleteId);
+  const today = useToday();
   if (!athlete) return <NotFoundScreen />;
+  const age = ageOn(today, athlete.birthYear);
 
   return (
     <Page
       title={athlete.name}
+      subtitle={athlete.position ? details(athlete.position, String(age)) : `Age ${age}`}
       titleAction={{ label: `Edit ${athlete.name}`, onPress: () => open('/athlete', { id: athleteId }) }}
       end={<Badge />}
       onBack={goBack}

@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/features/app/use-clock';
 import { open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
+import { DisplayPanel } from '@/components/page/display-panel';
+import { AverageStrip } from './average-strip';
 import { NextEvent } from './next-event';
-import { SummaryCard } from './summary-card';
 
 export function DashboardSummary({ athleteId }: { athleteId: string }): ReactNode {
   const recordSet = useRecordSet();
@@ -15,8 +16,9 @@ export function DashboardSummary({ athleteId }: { athleteId: string }): ReactNod
   const openCategory = (category: string): void => open(`/athletes/${athleteId}/skills`, { category });
   const nextDay = next?.day;
   return (
-    <SummaryCard levels={categoryLevels(recordSet, athleteId)} onOpenCategory={openCategory}>
+    <DisplayPanel>
+      <AverageStrip levels={categoryLevels(recordSet, athleteId)} onOpenCategory={openCategory} />
       <NextEvent next={next} now={now} onPress={() => open(`/athletes/${athleteId}/schedule`, { day: nextDay })} />
-    </SummaryCard>
+    </DisplayPanel>
   );
 }

@@ -1,16 +1,12 @@
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { clock, nearDate } from '@/components/format';
-import { Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
+import { StyleSheet } from 'react-native';
+import { clock, details, nearDate } from '@/components/format';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
-import { layout, size, space } from '@/theme/tokens';
 import { eventHeading } from '@/features/schedule/wording';
+import { layout, size, space } from '@/theme/tokens';
 
 interface Props {
   next: Occurrence | undefined;
@@ -18,41 +14,37 @@ interface Props {
   onPress(): void;
 }
 
-function when({ day, start, allDay }: Occurrence, now: WallTime): string {
+function formatStart({ day, start, allDay }: Occurrence, now: WallTime): string {
   const date = nearDate(day, now.slice(0, 10));
   if (allDay) return date;
   return start <= now ? 'Now' : `${date}, ${clock(timeOfDay(start))}`;
 }
 
 export function NextEvent({ next, now, onPress }: Props): ReactNode {
-  const { isLargeType } = useMetrics();
   const title = next ? eventHeading(next) : 'Nothing scheduled';
-  const time = next && when(next, now);
+  const time = next && formatStart(next, now);
   return (
-    <Press label={`Next event: ${title}${time ? `, ${time}` : ''}`} onPress={() => onPress()} style={styles.row}>
-      {!isLargeType && <Icon glyph={CalendarDays} size={18} tone="muted" />}
-      <View style={styles.words}>
-        <Text variant="strong" tone={next ? 'text' : 'muted'} numberOfLines={1} style={layout.shrink}>
-          {title}
+    <Press label={`Next event: ${details(title, time)}`} feedback="fade" onPress={() => onPress()} style={styles.line}>
+      <Text variant="monoCaps" tone="orangeDim" numberOfLines={1} style={styles.title}>
+        {next ? `Next \u00A0${title}` : title}
+      </Text>
+      {!!time && (
+        <Text variant="monoCaps" tone="orangeDim" style={layout.shrink}>
+          {time.replaceAll(',', '')}
         </Text>
-        {time !== undefined && (
-          <Text variant="detail" tone="muted" style={layout.shrink}>
-            {time}
-          </Text>
-        )}
-      </View>
-      <Icon glyph={ChevronRight} tone="muted" />
+      )}
     </Press>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...layout.inline,
-    ...layout.divided,
+  line: {
+    ...layout.spread,
+    alignContent: 'center',
     minHeight: size.target,
-    marginHorizontal: space.card,
+    marginTop: -6,
+    paddingHorizontal: 14,
     paddingVertical: space.tight,
   },
-  words: { ...layout.fill, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.tight },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

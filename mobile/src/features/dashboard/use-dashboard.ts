@@ -5,7 +5,7 @@ import { useRecord } from '@/features/records/use-records';
 
 export interface Dashboard {
   athlete: ActiveRecord<'athlete'>;
-  /** The card of averages and the next event, which heads every tab's list. */
+  /** The strip of averages and the next event, which heads every tab's list. */
   summary: ReactNode;
 }
 

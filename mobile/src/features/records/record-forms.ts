@@ -1,6 +1,7 @@
 import type { RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
+import type { RoutePath } from '@/features/app/navigation';
 
-type Form = [pathname: string, params?: Record<string, string | undefined>];
+type Form = [pathname: RoutePath, params?: Record<string, string | undefined>];
 
 const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>) => Form>> = {
   family: () => ['/family'],

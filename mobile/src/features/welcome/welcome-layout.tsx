@@ -1,7 +1,6 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { stackOptions } from '@/features/app/stack-options';
+import { AppStack } from '@/features/app/app-stack';
 
 export function WelcomeLayout(): ReactNode {
-  return <Stack initialRouteName="welcome" screenOptions={stackOptions} />;
+  return <AppStack initialRouteName="welcome" />;
 }
