@@ -58,9 +58,9 @@ export class Person {
   }
 
   view(): View {
-    const { localStore, recordStore } = this.phone.session;
+    const { recordStore } = this.phone.session;
     return {
-      stored: [...localStore.entries.values()].map(({ record }) => record),
+      stored: recordStore.recordSet.listStored(),
       shown: TYPES.flatMap((type): readonly Row[] => recordStore.recordSet.list(type)),
     };
   }

@@ -81,7 +81,7 @@ export class TestPhone {
 
   /** Pushes all that is queued and pulls all that is new, once. */
   sync(): Promise<void> {
-    return this.session.exchange(0);
+    return this.session.sync.runCycle();
   }
 
   /** Kills the app, so that nothing more reaches storage, and starts it again. */

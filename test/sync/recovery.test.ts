@@ -1,10 +1,10 @@
 import { administer } from '@cleatbook/dev/database';
-import { FOUND_DAMAGE } from '@cleatbook/mobile/src/store/local-store';
 import { afterAll, expect, test } from 'vitest';
 import { addMember, createFamily } from '../support/client';
 import { TestPhone } from '../support/phone';
 import { record, VALID_FIELDS } from '../support/records';
 import { startServer } from '../support/server';
+import { FOUND_DAMAGE } from '@cleatbook/mobile/src/store/settings/storage';
 
 const server = await startServer();
 await server.jobs.start();
@@ -79,9 +79,9 @@ test('an unreadable chunk is set aside and never overwritten, the rest loads, an
   phone.storage.items.set(key, text.slice(0, 100));
 
   await phone.restart();
-  expect(phone.session.localStore.get(FOUND_DAMAGE)).toBe(true);
-  expect(phone.recordSet.list('workout')).toHaveLength(400 - JSON.parse(text).entries.length);
-  phone.session.localStore.set(FOUND_DAMAGE, false);
+  expect(phone.session.settings.get(FOUND_DAMAGE)).toBe(true);
+  expect(phone.recordSet.list('workout')).toHaveLength(400 - JSON.parse(text).records.length);
+  phone.session.settings.set(FOUND_DAMAGE, false);
   phone.records.save('workout', 'new', VALID_FIELDS.workout);
   await phone.sync();
   await phone.session.localStore.flush();
@@ -89,5 +89,5 @@ test('an unreadable chunk is set aside and never overwritten, the rest loads, an
   await phone.restart();
   expect(phone.recordSet.list('workout')).toHaveLength(401);
   expect(phone.storage.items.get(key)).toBe(text.slice(0, 100));
-  expect(phone.session.localStore.get(FOUND_DAMAGE)).toBe(false);
+  expect(phone.session.settings.get(FOUND_DAMAGE)).toBe(false);
 });

@@ -2,6 +2,7 @@ import { at, createRecordSet, deletionOf, record } from '@cleatbook/test/support
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { compareText } from '../lists';
+import { runToCompletion } from '../tasks';
 import { RecordSet } from './record-set';
 import { getRecordKey, type SyncRecord } from './registry';
 
@@ -17,7 +18,7 @@ test('a record of one athlete keeps the identity of another athlete’s list', (
   expect(recordSet.with([record('workout', { athleteId: 'mia' })]).list('workout', 'sam')).toBe(workouts);
 });
 
-test('a change leaves the previous book’s lists as they were', () => {
+test('a change leaves the previous record set’s lists as they were', () => {
   const workout = record('workout');
   const recordSet = createRecordSet(workout);
   recordSet.list('workout', 'sam');
@@ -39,7 +40,7 @@ const anyRecord = fc
   .map(({ type, ...fields }) => record(type, fields));
 const anyChange = fc.record({
   records: fc.array(anyRecord, { maxLength: 4 }),
-  forgotten: fc.array(anyRecord, { maxLength: 1 }),
+  removedRefs: fc.array(anyRecord, { maxLength: 1 }),
 });
 
 function readLists(recordSet: RecordSet) {
@@ -53,16 +54,18 @@ function readLists(recordSet: RecordSet) {
   return lists.map((list) => [...list].sort((a, b) => compareText(a.id, b.id)));
 }
 
-test('incrementally updated lists equal those of a book built from scratch', () => {
+test('incrementally updated lists equal those of a record set built from scratch', () => {
   fc.assert(
     fc.property(fc.array(anyChange, { minLength: 30, maxLength: 30 }), (changes) => {
       let recordSet = RecordSet.empty;
       const expectedRecords = new Map<string, SyncRecord>();
-      for (const { records, forgotten } of changes) {
-        recordSet = recordSet.with(records, forgotten);
+      for (const { records, removedRefs } of changes) {
+        recordSet = recordSet.with(records, removedRefs);
         for (const changed of records) expectedRecords.set(getRecordKey(changed), changed);
-        for (const removed of forgotten) expectedRecords.delete(getRecordKey(removed));
-        expect(readLists(recordSet)).toEqual(readLists(RecordSet.empty.with(expectedRecords.values())));
+        for (const removed of removedRefs) expectedRecords.delete(getRecordKey(removed));
+        expect(readLists(recordSet)).toEqual(
+          readLists(runToCompletion(RecordSet.build([[...expectedRecords.values()]]))),
+        );
       }
     }),
   );

@@ -1,4 +1,5 @@
 import { getOrCreate, groupBy } from '../lists';
+import type { Task } from '../tasks';
 import { createIndex, type RecordDiff, type RecordIndex, updateIndex } from './record-index';
 import { type ActiveRecord, getParents, type RecordRef, type RecordType, type SyncRecord } from './registry';
 
@@ -10,7 +11,7 @@ type IndexCache = Map<string, RecordIndex>;
 const NONE: readonly SyncRecord[] = [];
 
 /**
- * An immutable view of one family's records. It shows a record only while its parents are there. A list keeps its
+ * An immutable view of one family's records. A record is visible only while its parents are. A list keeps its
  * identity until one of its records changes, or a record of a parent's type is added or removed.
  */
 export class RecordSet {
@@ -23,9 +24,31 @@ export class RecordSet {
     this.tables = tables;
   }
 
+  /** Builds a set with its owner indexes, one batch or index a step. Of two copies of a record, the later wins. */
+  static *build(batches: Iterable<readonly SyncRecord[]>): Task<RecordSet> {
+    const tables = new Map<string, Map<string, SyncRecord>>();
+    for (const batch of batches) {
+      for (const record of batch) {
+        const table = tables.get(record.recordType);
+        if (table) table.set(record.id, record);
+        else tables.set(record.recordType, new Map([[record.id, record]]));
+      }
+      yield;
+    }
+    const recordSet = new RecordSet(tables);
+    for (const type of tables.keys()) {
+      recordSet.listVisible(type);
+      yield;
+      const [owner] = getParents(type);
+      if (owner) recordSet.getIndex(type, owner.field);
+      yield;
+    }
+    return recordSet;
+  }
+
   /** A deleted record, a hidden one and a dangling link all read as none. */
   get<Type extends RecordType>(type: Type, id: string | null | undefined): ActiveRecord<Type> | undefined {
-    return (id ? this.getShown(type, id) : undefined) as ActiveRecord<Type> | undefined;
+    return (id ? this.getVisible(type, id) : undefined) as ActiveRecord<Type> | undefined;
   }
 
   /** The records of a type, or those of one owner, in no particular order. */
@@ -48,18 +71,25 @@ export class RecordSet {
     return this.tables.get(type)?.get(id);
   }
 
-  with(records: Iterable<SyncRecord>, forgotten: readonly RecordRef[] = []): RecordSet {
+  /** All that is kept of `type`, or of every type, with tombstones and hidden records. Each call makes a new array. */
+  listStored(type?: string): SyncRecord[] {
+    if (type === undefined) return [...this.tables.keys()].flatMap((storedType) => this.listStored(storedType));
+    return [...(this.tables.get(type)?.values() ?? [])];
+  }
+
+  /** Returns a copy with `records` added or replaced, and with no trace of `removedRefs`. */
+  with(records: Iterable<SyncRecord>, removedRefs: readonly RecordRef[] = []): RecordSet {
     const changedRecords = [...records].filter((record) => this.stored(record.recordType, record.id) !== record);
-    if (changedRecords.length + forgotten.length === 0) return this;
+    if (changedRecords.length + removedRefs.length === 0) return this;
 
     const copiedTables = new Map<string, Map<string, SyncRecord>>();
     const getTableCopy = (type: string): Map<string, SyncRecord> =>
       getOrCreate(copiedTables, type, () => new Map(this.tables.get(type)));
     for (const record of changedRecords) getTableCopy(record.recordType).set(record.id, record);
-    for (const { recordType, id } of forgotten) getTableCopy(recordType).delete(id);
+    for (const { recordType, id } of removedRefs) getTableCopy(recordType).delete(id);
 
     const next = new RecordSet(new Map([...this.tables, ...copiedTables]));
-    next.inheritIndexes(this, [...changedRecords, ...forgotten]);
+    next.inheritIndexes(this, [...changedRecords, ...removedRefs]);
     return next;
   }
 
@@ -69,7 +99,7 @@ export class RecordSet {
     const refsByType = groupBy(changedRefs, (ref) => ref.recordType);
     const getChangedIds = (type: string): string[] => [...new Set(refsByType.get(type)?.map((ref) => ref.id))];
     const hasAddedOrRemoved = (type: string): boolean =>
-      getChangedIds(type).some((id) => !previous.getShown(type, id) !== !this.getShown(type, id));
+      getChangedIds(type).some((id) => !previous.getVisible(type, id) !== !this.getVisible(type, id));
     const needsRebuild = (type: string): boolean =>
       getParents(type).some((parent) => hasAddedOrRemoved(parent.type) || needsRebuild(parent.type));
 
@@ -77,8 +107,8 @@ export class RecordSet {
       if (needsRebuild(type)) continue;
       const ids = getChangedIds(type);
       const diff: RecordDiff = {
-        removed: ids.flatMap((id) => previous.getShown(type, id) ?? []),
-        added: ids.flatMap((id) => this.getShown(type, id) ?? []),
+        removed: ids.flatMap((id) => previous.getVisible(type, id) ?? []),
+        added: ids.flatMap((id) => this.getVisible(type, id) ?? []),
       };
       const updatedCache: IndexCache = new Map(indexCache);
       if (ids.length > 0)
@@ -87,25 +117,34 @@ export class RecordSet {
     }
   }
 
-  private getShown(type: string, id: string): SyncRecord | undefined {
+  private getVisible(type: string, id: string): SyncRecord | undefined {
     const record = this.stored(type, id);
-    return record && this.isShown(record) ? record : undefined;
+    if (!record || record.deleted) return undefined;
+    const hasParents = getParents(type).every((parent) => this.getVisible(parent.type, record[parent.field] as string));
+    return hasParents ? record : undefined;
   }
 
-  private isShown(record: SyncRecord): boolean {
-    return (
-      !record.deleted &&
-      getParents(record.recordType).every(({ type, field }) => this.getShown(type, record[field] as string))
-    );
+  private listVisible(type: string): readonly SyncRecord[] {
+    return this.getIndex(type, 'recordType').get(type) ?? NONE;
   }
 
-  /** The index on `recordType` has a single group, with every shown record. The other indexes are built from it. */
+  /** The bulk form of `getVisible`: it resolves each parent once, and not once for each of its children. */
+  private filterVisible(type: string, records: readonly SyncRecord[]): SyncRecord[] {
+    let visibleRecords = records.filter((record) => !record.deleted);
+    for (const { type: parentType, field } of getParents(type)) {
+      const parentIds = new Set<unknown>(this.listVisible(parentType).map((parent) => parent.id));
+      visibleRecords = visibleRecords.filter((record) => parentIds.has(record[field]));
+    }
+    return visibleRecords;
+  }
+
+  /** The index on `recordType` has a single group, with every visible record. The other indexes are built from it. */
   private getIndex(type: string, field: string): RecordIndex {
     const indexCache = getOrCreate(this.indexCaches, type, (): IndexCache => new Map());
-    return getOrCreate(indexCache, field, () => {
-      if (field !== 'recordType') return createIndex(this.getIndex(type, 'recordType').get(type) ?? NONE, field);
-      const storedRecords = [...(this.tables.get(type)?.values() ?? [])];
-      return new Map([[type, storedRecords.filter((record) => this.isShown(record))]]);
-    });
+    return getOrCreate(indexCache, field, () =>
+      field === 'recordType'
+        ? new Map([[type, this.filterVisible(type, this.listStored(type))]])
+        : createIndex(this.listVisible(type), field),
+    );
   }
 }

@@ -3,8 +3,9 @@ import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
 import { afterAll, expect, test } from 'vitest';
-import { LAST_INVITE, makeInvite, setRole } from './access';
-import { SYNC_ENABLED } from './sync';
+import { makeInvite, setRole } from './access';
+import { LAST_INVITE } from './settings/access';
+import { SYNC_ENABLED } from './settings/sync';
 
 const server = await startServer();
 const { pool } = server.context;
@@ -56,7 +57,7 @@ test.each([
     const next = await createFamily(server);
     await next.push(record('athlete', { id: 'mia' }));
     await join(phone, next);
-    expect(phone.session.localStore.entries.size).toBe((await next.pullAll()).length);
+    expect(phone.recordSet.listStored().length).toBe((await next.pullAll()).length);
     expect(phone.recordSet.list('athlete')).toMatchObject([{ id: 'mia' }]);
     expect(await workoutsOf(next)).toEqual([]);
   },
@@ -68,7 +69,7 @@ test('a reinstall that finds its token pulls everything and makes no second fami
   const before = await families();
   const reinstalled = await TestPhone.start(server, phone.credentials);
   await reinstalled.sync();
-  expect(reinstalled.session.localStore.entries).toEqual(phone.session.localStore.entries);
+  expect(new Set(reinstalled.recordSet.listStored())).toEqual(new Set(phone.recordSet.listStored()));
   expect(await families()).toBe(before);
 });
 
@@ -90,7 +91,7 @@ test('a role change shows on a phone whose sync is off', async () => {
   const { memberId } = await addMember(server, family, 'athlete');
   const phone = await TestPhone.start(server, family);
   await phone.sync();
-  phone.session.localStore.set(SYNC_ENABLED, false);
+  phone.session.settings.set(SYNC_ENABLED, false);
   await setRole(phone.session, memberId, 'parent');
   expect(phone.recordSet.get('member', memberId)).toMatchObject({ role: 'parent', displayName: 'Sam' });
 });
@@ -98,5 +99,5 @@ test('a role change shows on a phone whose sync is off', async () => {
 test('an invite code expires an hour later by the clock of the phone that made it', async () => {
   const phone = await TestPhone.start(server, await createFamily(server));
   await makeInvite(phone.session, { role: 'parent' }, Date.parse('2099-05-01T10:00:00Z'));
-  expect(phone.session.localStore.get(LAST_INVITE)?.expiresAt).toBe('2099-05-01T11:00:00.000Z');
+  expect(phone.session.settings.get(LAST_INVITE)?.expiresAt).toBe('2099-05-01T11:00:00.000Z');
 });

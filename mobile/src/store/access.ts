@@ -1,22 +1,11 @@
-import { type Invite, invite, INVITE_LIFETIME_MS, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
+import { invite, INVITE_LIFETIME_MS, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { z } from 'zod';
 import { apiErrorFor } from './api';
-import type { LocalValue } from './local-store';
 import type { Session } from './session';
-import { SYNC_ENABLED } from './sync';
-
-export interface OpenInvite extends Invite {
-  role: Role;
-  /** Who was in the family when it was made. Any change may have used or voided the code. */
-  lineup: string;
-}
-
-/** The server keeps only a code's hash, so only the phone that made one can show it again. */
-export const LAST_INVITE: LocalValue<OpenInvite | undefined> = { name: 'lastInvite', fallback: undefined };
-/** This phone came in by the recovery key, and has yet to say which phone was lost. */
-export const HAS_RECOVERED: LocalValue<boolean> = { name: 'hasRecovered', fallback: false };
+import { LAST_INVITE } from './settings/access';
+import { SYNC_ENABLED } from './settings/sync';
 
 export function lineupOf(members: readonly { id: string; role?: Role }[]): string {
   return members
@@ -36,7 +25,7 @@ export function understood<Reply>(schema: z.ZodType<Reply>, { data }: { data: un
 
 async function change(session: Session, method: string, url: string, data?: object): Promise<unknown> {
   const reply = understood(changeReply, await session.http.request({ method, url, data }));
-  if (!session.localStore.get(SYNC_ENABLED)) session.recordStore.receive(reply.records);
+  if (!session.settings.get(SYNC_ENABLED)) session.recordStore.receive(reply.records);
   return reply;
 }
 
@@ -46,12 +35,12 @@ export function getLocalInviteExpiry(now: number): string {
 }
 
 export async function makeInvite(
-  { http, localStore, recordStore }: Session,
+  { http, settings, recordStore }: Session,
   request: InviteRequest,
   now: number,
 ): Promise<void> {
   const { inviteCode } = understood(invite, await http.post('/families/invites', request));
-  localStore.set(LAST_INVITE, {
+  settings.set(LAST_INVITE, {
     inviteCode,
     expiresAt: getLocalInviteExpiry(now),
     role: request.role,
@@ -61,7 +50,7 @@ export async function makeInvite(
 
 export async function cancelInvites(session: Session): Promise<void> {
   await change(session, 'DELETE', '/families/invites');
-  session.localStore.set(LAST_INVITE, undefined);
+  session.settings.set(LAST_INVITE, undefined);
 }
 
 export async function replaceRecoveryKey(session: Session): Promise<string> {

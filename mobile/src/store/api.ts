@@ -5,8 +5,8 @@ import { type AxiosError, type AxiosInstance, create } from 'axios';
 import { UserFacingError } from '@/services/user-facing-error';
 
 const TIMEOUT_MS = 20_000;
-/** A full page or batch has to get through on a weak signal. */
-const SYNC_TIMEOUT_MS = 60_000;
+/** A page or batch that takes longer is retried at a quarter of its size. */
+const SYNC_TIMEOUT_MS = 30_000;
 
 export class ApiError extends UserFacingError {
   readonly code: string;
@@ -56,7 +56,7 @@ export interface SyncApi {
   pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
 }
 
-export function syncApiOver(http: AxiosInstance): SyncApi {
+export function createSyncApi(http: AxiosInstance): SyncApi {
   return {
     async push(records, signal) {
       const reply = await http.post<unknown>('/sync/push', records, { signal, timeout: SYNC_TIMEOUT_MS });

@@ -1,11 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/services/device';
 import type { Lock } from '@/services/lock';
-import type { LocalValue } from './local-store';
 import type { SessionManager } from './session-manager';
 import { UserFacingError } from '@/services/user-facing-error';
-
-export const LOCK_ENABLED: LocalValue<boolean> = { name: 'lockEnabled', fallback: false };
+import { LOCK_ENABLED } from './settings/lock';
 
 /** Android answers a call for its share sheet before the sheet covers the app. */
 const HANDOVER_MS = 1500;
@@ -41,7 +39,7 @@ export class AppLock {
   async setEnabled(isEnabled: boolean): Promise<void> {
     if (isEnabled && !(await this.lock.isSetUp()))
       throw new UserFacingError('Set a passcode in this phone’s settings first.');
-    if (await this.ask()) this.phone.state.getState().session?.localStore.set(LOCK_ENABLED, isEnabled);
+    if (await this.ask()) this.phone.state.getState().session?.settings.set(LOCK_ENABLED, isEnabled);
   }
 
   /** The service, with those of its calls that open the system's own screens excused from locking. */
@@ -61,7 +59,7 @@ export class AppLock {
   }
 
   private engage(): boolean {
-    const isLocked = this.phone.state.getState().session?.localStore.get(LOCK_ENABLED) ?? false;
+    const isLocked = this.phone.state.getState().session?.settings.get(LOCK_ENABLED) ?? false;
     this.state.setState({ isLocked });
     return isLocked;
   }

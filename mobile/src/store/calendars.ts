@@ -11,14 +11,13 @@ import type { Fields } from '@cleatbook/domain/records/registry';
 import type { PickedFile } from '@/services/sharing';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { Session } from './session';
-import { SYNC_ENABLED } from './sync';
+import { SYNC_ENABLED } from './settings/sync';
 
 /** The server may wait on the club's site, and a large file has to get through on a weak signal. */
 const PATIENT = { timeout: 60_000 };
 
-function serverOf({ localStore, http }: Session): Session['http'] {
-  if (!localStore.get(SYNC_ENABLED))
-    throw new UserFacingError('Club calendars need cloud sync. Turn it on in Settings.');
+function serverOf({ settings, http }: Session): Session['http'] {
+  if (!settings.get(SYNC_ENABLED)) throw new UserFacingError('Club calendars need cloud sync. Turn it on in Settings.');
   return http;
 }
 

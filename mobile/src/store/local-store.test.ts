@@ -5,8 +5,7 @@ import { startMemoryServer } from '@cleatbook/test/support/memory-server';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { afterAll, expect, test, vi } from 'vitest';
-import { CURSOR } from './local-store';
-import { STORE_FORMAT } from './chunks';
+import { STORE_FORMAT } from './storage/formats';
 
 const server = await startMemoryServer();
 afterAll(() => server.stop());
@@ -101,6 +100,7 @@ test('a record type and a field from a newer release are kept, through an edit a
 
 async function phoneFrom(sample: object) {
   const phone = await TestPhone.start(server, { familyId: 'family', memberId: 'member', token: '' });
+  await phone.session.localStore.erase();
   for (const [key, value] of Object.entries(sample)) phone.storage.items.set(key, JSON.stringify(value));
   await phone.restart();
   return phone;
@@ -115,7 +115,7 @@ test('a store of format 1 opens whole', async () => {
     { text: 'A hard game' },
   ]);
   expect(queue.map(({ rejected }) => rejected)).toEqual([undefined, 'Only a parent can change this.', undefined]);
-  expect(session.localStore.get(CURSOR)).toBe(1577836800000);
+  expect(session.recordStore.checkpoint.cursor).toBe(1577836800000);
 });
 
 test('a store from a newer release is left as it is', async () => {

@@ -1,16 +1,21 @@
-import { RecordSet } from '@cleatbook/domain/records/record-set';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getRecordKey, type RecordRef, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { merge } from '@cleatbook/domain/sync/merge';
 import { isSame } from '@cleatbook/domain/sync/parts';
-import { PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
-import { createStore } from 'zustand/vanilla';
-import type { LocalStore } from './local-store';
-import type { Entry } from './chunks';
+import { type PullReply, PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { UserFacingError } from '@/services/user-facing-error';
+import type { LocalSettings } from './local-settings';
+import { FOUND_DAMAGE } from './settings/storage';
+import { CHECKPOINT, type Checkpoint } from './settings/sync';
+import type { EntryChange } from './storage/chunk-store';
+import type { Entry } from './storage/formats';
+import type { LoadedStore } from './storage/load';
+import type { WriteQueue } from './storage/write-queue';
 
-/** In characters. Small enough to get through on a weak signal. */
-const BATCH_SIZE = 500_000;
+export type { Entry };
 
-/** Changes that show at once and stay on the phone until one of these is called, or the app is started again. */
+/** Changes that are visible and stored at once, but not pushed until one of these is called or the app restarts. */
 export interface Undoable {
   undo(): void;
   commit(): void;
@@ -18,142 +23,226 @@ export interface Undoable {
 
 export interface RecordStoreState {
   recordSet: RecordSet;
+  /** The entries that the server has not confirmed. */
   queue: readonly Entry[];
 }
 
-type Update = readonly [RecordRef, Entry | undefined];
+/** For each record key that a transaction changed, the change that reverts it. */
+type UndoLog = Map<string, EntryChange>;
 
-/** This phone's copy of the family's records, and which of them the server has yet to confirm. */
+type CanWrite = (record: SyncRecord) => boolean;
+
+/** The one owner of this phone's records, of their sync state and of the pull's checkpoint. */
 export class RecordStore {
-  readonly state = createStore<RecordStoreState>(() => ({ recordSet: RecordSet.empty, queue: [] }));
-  private readonly localStore: LocalStore;
-  private readonly unsent = new Map<string, Entry>();
-  /** For each key that is held back, what its Undo would restore. */
-  private readonly held = new Map<string, Map<string, Entry | undefined>>();
-  private collecting: Map<string, Entry | undefined> | undefined;
+  /** Notifies once for each transaction, and never when nothing changed. */
+  readonly state: StoreApi<RecordStoreState>;
+  private readonly writeQueue: WriteQueue;
+  private readonly settings: LocalSettings;
+  private currentRecordSet: RecordSet;
+  private readonly pendingEntries: Map<string, Entry>;
+  /** The record keys that are withheld from pushes, each with the log of the Undo that withholds it. */
+  private readonly withheldKeys = new Map<string, UndoLog>();
+  private transactionLog: UndoLog | undefined;
+  private isQueueChanged = false;
 
-  constructor(localStore: LocalStore) {
-    this.localStore = localStore;
-    for (const [key, entry] of localStore.entries) if (entry.unsent) this.unsent.set(key, entry);
-    const records = Array.from(localStore.entries.values(), ({ record }) => record);
-    this.state.setState({ recordSet: RecordSet.empty.with(records), queue: [...this.unsent.values()] });
-  }
-
-  get recordSet(): RecordSet {
-    return this.state.getState().recordSet;
-  }
-
-  /** Stores changes made on this phone, and queues them. */
-  put(records: readonly SyncRecord[]): void {
-    this.update(
-      records.map((record) => {
-        const key = getRecordKey(record);
-        const before = this.localStore.entries.get(key);
-        if (!this.collecting) this.held.delete(key);
-        else if (!this.collecting.has(key)) this.held.set(key, this.collecting.set(key, before));
-        return [
-          record,
-          { record, unsent: (before?.unsent ?? 0) + 1, server: before?.unsent ? before.server : before?.record },
-        ];
-      }),
-    );
-  }
-
-  undoable(change: () => void): Undoable {
-    const before = (this.collecting = new Map<string, Entry | undefined>());
-    try {
-      change();
-    } finally {
-      this.collecting = undefined;
+  constructor({ recordSet, pending, damagedNumbers }: LoadedStore, writeQueue: WriteQueue, settings: LocalSettings) {
+    this.writeQueue = writeQueue;
+    this.settings = settings;
+    this.currentRecordSet = recordSet;
+    this.pendingEntries = new Map(pending.map((entry) => [getRecordKey(entry.record), entry]));
+    this.state = createStore<RecordStoreState>(() => ({ recordSet, queue: pending }));
+    if (damagedNumbers.some((chunkNumber) => !this.checkpoint.setAside?.includes(chunkNumber))) {
+      settings.set(FOUND_DAMAGE, true);
+      this.updateCheckpoint({ cursor: 0, after: undefined, setAside: damagedNumbers });
     }
-    const release = (restore: (entry: Entry, earlier: Entry | undefined) => Entry | undefined): void => {
-      const keys = [...before.keys()].filter((key) => this.held.get(key) === before && this.held.delete(key));
-      const entries = keys.flatMap((key) => this.unsent.get(key) ?? []);
-      this.update(entries.map((entry) => [entry.record, restore(entry, before.get(getRecordKey(entry.record)))]));
-    };
+  }
+
+  /** Inside a transaction, it includes the transaction's changes so far. */
+  get recordSet(): RecordSet {
+    return this.currentRecordSet;
+  }
+
+  /** Where the next pull starts, and as `seen` the newest cursor that the records rely on. */
+  get checkpoint(): Checkpoint & { seen: number } {
+    return { ...this.settings.get(CHECKPOINT), seen: this.writeQueue.seen };
+  }
+
+  /** Stores and queues records that were changed on this phone. */
+  put(records: readonly SyncRecord[]): void {
+    const changes = records.map((record): EntryChange => {
+      const key = getRecordKey(record);
+      const previous = this.getEntry(record);
+      if (this.transactionLog?.has(key) === false) this.transactionLog.set(key, { ref: record, entry: previous });
+      this.withheldKeys.delete(key);
+      const server = previous?.unsent ? previous.server : previous?.record;
+      return { ref: record, entry: { record, unsent: (previous?.unsent ?? 0) + 1, server } };
+    });
+    this.apply(changes);
+  }
+
+  /** Runs the synchronous `write` as one change: subscribers are notified once, and nothing changes if it throws. */
+  transact(write: () => void): void {
+    if (this.transactionLog) write();
+    else this.runTransaction(new Map(), write);
+  }
+
+  /** A transaction that can be undone. It must not be nested in another. */
+  undoable(write: () => void): Undoable {
+    const undoLog: UndoLog = new Map();
+    this.runTransaction(undoLog, () => {
+      write();
+      for (const key of undoLog.keys()) this.withheldKeys.set(key, undoLog);
+    });
     return {
-      commit: () => release((entry) => entry),
-      undo: () =>
-        release(({ server, unsent = 0 }, earlier) =>
-          earlier
-            ? { record: merge(server, earlier.record), unsent: unsent + 1, server }
-            : server && { record: server },
-        ),
+      commit: () => {
+        this.release(undoLog);
+        this.publish();
+      },
+      undo: () => this.apply(this.release(undoLog).map((change) => this.rebase(change))),
     };
   }
 
   /** Gives up an unsent change, and goes back to the server's copy. */
   drop(ref: RecordRef): void {
-    const entry = this.unsent.get(getRecordKey(ref));
-    if (entry) this.update([[ref, entry.server && { record: entry.server }]]);
+    const entry = this.pendingEntries.get(getRecordKey(ref));
+    if (entry) this.apply([{ ref, entry: entry.server && { record: entry.server } }]);
+  }
+
+  getEntry(ref: RecordRef): Entry | undefined {
+    const record = this.recordSet.stored(ref.recordType, ref.id);
+    return record && (this.pendingEntries.get(getRecordKey(ref)) ?? { record });
   }
 
   hasOutgoing(): boolean {
-    return !this.sendable().next().done;
+    return !this.iterateOutgoing().next().done;
   }
 
-  /** The next batch to push. */
-  outgoing(): Entry[] {
+  /** The next entries to push: at least one, and no more once their JSON has reached `maxLength` characters. */
+  getOutgoingBatch(maxLength: number): Entry[] {
     const batch: Entry[] = [];
-    let size = 0;
-    for (const entry of this.sendable()) {
+    let length = 0;
+    for (const entry of this.iterateOutgoing()) {
       batch.push(entry);
-      size += JSON.stringify(entry.record).length;
-      if (batch.length === PUSH_RECORD_LIMIT || size > BATCH_SIZE) break;
+      length += JSON.stringify(entry.record).length;
+      if (batch.length === PUSH_RECORD_LIMIT || length >= maxLength) break;
     }
     return batch;
   }
 
-  /** The server's copy is the truth, except beside an unsent change. */
+  /** Takes the server's copies. One that has an unsent change here is merged with it. */
   receive(records: readonly SyncRecord[]): void {
-    this.update(
-      records.map((server) => {
-        const mine = this.unsent.size > 0 && this.unsent.get(getRecordKey(server));
-        return [server, mine ? { ...mine, record: merge(server, mine.record), server } : { record: server }];
-      }),
-    );
-  }
-
-  /** Settles a pushed batch, once a pull after it has been stored. A record that changed since stays queued. */
-  settle(sent: readonly Entry[], rejections: readonly Rejection[]): void {
-    const reasons = new Map(rejections.map((rejection) => [getRecordKey(rejection), rejection.reason]));
-    this.update(
-      sent.flatMap(({ record, unsent }): Update[] => {
-        const entry = this.unsent.get(getRecordKey(record));
-        if (!entry || entry.unsent !== unsent) return [];
-        // A change that the server's copy superseded, such as an edit of a deleted athlete, has nothing left to repair.
-        const reason = reasons.get(getRecordKey(record));
-        const rejected = reason && !isSame(entry.record, entry.server) ? reason : undefined;
-        return [[record, rejected ? { ...entry, rejected } : { record: entry.server ?? entry.record }]];
-      }),
-    );
-  }
-
-  /** Queues again all that may be written, for a server whose copies can no longer be relied on. */
-  resend(mayWrite: (record: SyncRecord) => boolean): void {
-    const entries = [...this.localStore.entries.values()].filter(({ record, unsent }) => unsent || mayWrite(record));
-    this.update(entries.map(({ record, unsent = 0 }) => [record, { record, unsent: unsent + 1 }]));
-  }
-
-  private *sendable(): Generator<Entry> {
-    for (const [key, entry] of this.unsent) if (!entry.rejected && !this.held.has(key)) yield entry;
-  }
-
-  private update(updates: readonly Update[]): void {
-    if (updates.length === 0) return;
-    const kept: SyncRecord[] = [];
-    const forgotten: RecordRef[] = [];
-    let isQueueChanged = false;
-    for (const [ref, entry] of updates) {
-      const key = getRecordKey(ref);
-      if (this.localStore.entries.get(key) !== entry) this.localStore.setEntry(key, entry);
-      if (entry?.unsent ? this.unsent.set(key, entry) : this.unsent.delete(key)) isQueueChanged = true;
-      if (entry) kept.push(entry.record);
-      else forgotten.push(ref);
-    }
-    this.state.setState({
-      recordSet: this.recordSet.with(kept, forgotten),
-      ...(isQueueChanged && { queue: [...this.unsent.values()] }),
+    const changes = records.map((server): EntryChange => {
+      const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
+      const entry = pending ? { ...pending, record: merge(server, pending.record), server } : { record: server };
+      return { ref: server, entry };
     });
+    this.apply(changes);
+  }
+
+  /** Takes a pulled page, and advances the checkpoint past it. */
+  receivePage({ records, cursor, after, seen = cursor }: PullReply): void {
+    this.transact(() => {
+      this.receive(records);
+      this.writeQueue.seen = Math.max(this.writeQueue.seen, seen);
+      this.updateCheckpoint({ cursor, after });
+    });
+  }
+
+  /**
+   * Marks a pushed batch as confirmed, once the pull that followed it is stored. A record that changed since stays
+   * queued. Rejects when storage cannot be written.
+   */
+  async acknowledge(batch: readonly Entry[], rejections: readonly Rejection[], canWrite: CanWrite): Promise<void> {
+    if (!(await this.writeQueue.flush())) throw new UserFacingError('This phone is out of space.');
+    const reasons = new Map(rejections.map((rejection) => [getRecordKey(rejection), rejection.reason]));
+    const changes = batch.flatMap(({ record, unsent }): EntryChange[] => {
+      const entry = this.pendingEntries.get(getRecordKey(record));
+      if (!entry || entry.unsent !== unsent) return [];
+      const rejected = reasons.get(getRecordKey(record));
+      // Nothing is left to fix in a change that the server's copy superseded, or in a resend that was another member's.
+      const needsFix = rejected && !isSame(entry.record, entry.server) && (!entry.isResend || canWrite(record));
+      return [{ ref: record, entry: needsFix ? { ...entry, rejected } : { record: entry.server ?? entry.record } }];
+    });
+    this.apply(changes);
+  }
+
+  /** For a server that may have lost data: queues every record that passes `canWrite`, and restarts the pull. */
+  resync(memberId: string, canWrite: CanWrite): void {
+    const changes = this.recordSet.listStored().flatMap((record): EntryChange[] => {
+      const pending = this.pendingEntries.get(getRecordKey(record));
+      if (!pending && !canWrite(record)) return [];
+      const isResend = !pending || pending.isResend;
+      return [{ ref: record, entry: { record, unsent: (pending?.unsent ?? 0) + 1, isResend } }];
+    });
+    this.writeQueue.seen = 0;
+    this.updateCheckpoint({ cursor: 0, after: undefined, memberId });
+    this.apply(changes);
+  }
+
+  private updateCheckpoint(changes: Partial<Checkpoint>): void {
+    this.settings.update(CHECKPOINT, (checkpoint) => {
+      const nextCheckpoint = { ...checkpoint, ...changes };
+      return isSame(nextCheckpoint, checkpoint) ? checkpoint : nextCheckpoint;
+    });
+  }
+
+  private *iterateOutgoing(): Generator<Entry> {
+    for (const [key, entry] of this.pendingEntries) if (!entry.rejected && !this.withheldKeys.has(key)) yield entry;
+  }
+
+  private runTransaction(undoLog: UndoLog, write: () => void): void {
+    if (this.transactionLog) throw new Error('undoable() was called inside a transaction.');
+    this.transactionLog = undoLog;
+    try {
+      write();
+    } catch (error) {
+      this.apply([...undoLog.values()]);
+      throw error;
+    } finally {
+      this.transactionLog = undefined;
+      this.publish();
+    }
+  }
+
+  /** Stops withholding the records that have not been changed again since `undoLog`, and returns their part of it. */
+  private release(undoLog: UndoLog): EntryChange[] {
+    const released = [...undoLog].filter(([key]) => this.withheldKeys.get(key) === undoLog);
+    for (const [key] of released) this.withheldKeys.delete(key);
+    this.isQueueChanged ||= released.length > 0;
+    return released.filter(([key]) => this.pendingEntries.has(key)).map(([, change]) => change);
+  }
+
+  /** Merges an earlier entry with whatever the server has sent since. */
+  private rebase({ ref, entry }: EntryChange): EntryChange {
+    const { server, unsent = 0 } = this.getEntry(ref) ?? {};
+    if (!entry) return { ref, entry: server && { record: server } };
+    return { ref, entry: { record: merge(server, entry.record), unsent: unsent + 1, server } };
+  }
+
+  private apply(changes: readonly EntryChange[]): void {
+    const records: SyncRecord[] = [];
+    const removedRefs: RecordRef[] = [];
+    for (const { ref, entry } of changes) {
+      if (entry) records.push(entry.record);
+      else removedRefs.push(ref);
+      if (entry?.unsent || this.pendingEntries.size > 0) this.updatePending(getRecordKey(ref), entry);
+    }
+    this.currentRecordSet = this.currentRecordSet.with(records, removedRefs);
+    if (changes.length > 0) this.writeQueue.stageEntries(changes);
+    if (!this.transactionLog) this.publish();
+  }
+
+  private updatePending(key: string, entry: Entry | undefined): void {
+    this.isQueueChanged ||= !!entry?.unsent || this.pendingEntries.has(key);
+    if (entry?.unsent) this.pendingEntries.set(key, entry);
+    else this.pendingEntries.delete(key);
+  }
+
+  private publish(): void {
+    const { recordSet, queue } = this.state.getState();
+    if (recordSet === this.recordSet && !this.isQueueChanged) return;
+    const nextQueue = this.isQueueChanged ? [...this.pendingEntries.values()] : queue;
+    this.isQueueChanged = false;
+    this.state.setState({ recordSet: this.recordSet, queue: nextQueue });
   }
 }

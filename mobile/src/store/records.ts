@@ -4,7 +4,7 @@ import { merge } from '@cleatbook/domain/sync/merge';
 import { isSame, tombstone } from '@cleatbook/domain/sync/parts';
 import type { Version } from '@cleatbook/domain/sync/prose';
 import { nextStamp } from '@cleatbook/domain/sync/stamps';
-import type { RecordStore } from './record-store';
+import type { RecordStore, Undoable } from './record-store';
 
 export interface SaveOptions extends Partial<Pick<Edit, 'defaults' | 'seen'>> {
   /** The app filled it in and nobody typed it, so it is stamped below any edit, even one that is still on its way. */
@@ -23,6 +23,10 @@ export interface Records {
   /** The id need not be stored: cancelling one date of a series leaves only a tombstone. */
   remove(type: RecordType, id: string): void;
   dismissVersion(type: RecordType, id: string, field: string, version: Version): void;
+  /** Runs the synchronous `write` as one change: screens render once, and nothing changes if it throws. */
+  transact(write: () => void): void;
+  /** A transaction that is not pushed until it is committed, and can be undone until then. */
+  undoable(write: () => void): Undoable;
 }
 
 export function createRecords(recordStore: RecordStore, now: () => number): Records {
@@ -46,6 +50,8 @@ export function createRecords(recordStore: RecordStore, now: () => number): Reco
       const stored = recordStore.recordSet.stored(recordType, id);
       if (!stored?.deleted) store(tombstone(stored ?? { recordType, id }, nextStamp(now(), stored?.updatedAt)));
     },
+    transact: (write) => recordStore.transact(write),
+    undoable: (write) => recordStore.undoable(write),
     dismissVersion(recordType, id, field, version) {
       const stored = recordStore.recordSet.stored(recordType, id);
       if (stored && !stored.deleted) store(dismissVersion(stored, field, version));

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { TestPhone } from '../../../test/support/phone';
 import { at, deletionOf, record } from '../../../test/support/records';
 import type { Reminder, ReminderPermission, Reminders } from '@/services/reminders';
-import { keepReminders } from './reminders';
+import { startReminderWorker } from './reminders';
 
 beforeEach(() => void vi.useFakeTimers({ now: new Date('2027-03-01T08:00') }));
 afterEach(() => void vi.useRealTimers());
@@ -28,11 +28,10 @@ async function start(permission: ReminderPermission) {
     phone.signals.on('foreground', listener);
     return () => void phone.signals.off('foreground', listener);
   };
-  keepReminders(phone.session, {
+  startReminderWorker(phone.session, {
     reminders,
     device: { now: () => Date.now(), onForeground },
     describe: ({ athleteName, occurrence }) => ({ title: athleteName, body: occurrence.start }),
-    onOpen() {},
   });
   const starts = async (afterMs = 1000) => {
     await vi.advanceTimersByTimeAsync(afterMs);

@@ -2,26 +2,23 @@ import { comingReminders, type DueReminder } from '@cleatbook/domain/schedule/re
 import { nameOf } from '@cleatbook/domain/sync/prose';
 import type { Device } from '@/services/device';
 import type { Reminder, Reminders } from '@/services/reminders';
-import type { LocalValue } from './local-store';
 import { permissionStore } from './reminders-permission';
 import type { Session } from './session';
+import { HAS_ASKED } from './settings/reminders';
 
 /** Long enough for a save to paint first, and for a burst of changes to count as one. */
 const SETTLE_MS = 250;
 const SOURCES = ['athlete', 'event', 'eventSeries', 'calendarFeed', 'feedEvent', 'feedEventNote'] as const;
 
-export const HAS_ASKED: LocalValue<boolean> = { name: 'hasAskedForReminders', fallback: false };
-
 export interface ReminderOptions {
   reminders: Reminders;
   device: Pick<Device, 'now' | 'onForeground'>;
   describe(due: DueReminder): Pick<Reminder, 'title' | 'body'>;
-  onOpen(occurrence: { athleteId: string; id: string }): void;
 }
 
-/** Keeps the phone's notifications the same as the family's nearest reminders. Returns what stops it. */
-export function keepReminders(session: Session, { reminders, device, describe, onOpen }: ReminderOptions): () => void {
-  const { localStore, recordStore } = session;
+/** Keeps the phone's notifications the same as the family's nearest reminders. It stops when the session closes. */
+export function startReminderWorker(session: Session, { reminders, device, describe }: ReminderOptions): void {
+  const { settings, recordStore } = session;
   const permissions = permissionStore(reminders);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let working = Promise.resolve();
@@ -41,8 +38,8 @@ export function keepReminders(session: Session, { reminders, device, describe, o
     if (isStopped) return;
     const due = comingReminders(recordStore.recordSet, device.now());
     // This phone's first reminder may have been set on another.
-    if (permission === 'askable' && due.length > 0 && !localStore.get(HAS_ASKED)) {
-      localStore.set(HAS_ASKED, true);
+    if (permission === 'askable' && due.length > 0 && !settings.get(HAS_ASKED)) {
+      settings.set(HAS_ASKED, true);
       permissions.getState().ask().catch(tryLater);
     }
     const wanted = permission === 'on' ? due.map(reminderFor) : [];
@@ -69,10 +66,6 @@ export function keepReminders(session: Session, { reminders, device, describe, o
     }),
     // On leaving too: timers stop in the background, and a reminder saved a moment ago must still be set.
     device.onForeground(reconcileNow),
-    reminders.onTap((reminderId) => {
-      const [athleteId, id] = reminderId.split('/');
-      if (athleteId && id) onOpen({ athleteId, id });
-    }),
   ];
 
   function stop(): void {
@@ -87,7 +80,12 @@ export function keepReminders(session: Session, { reminders, device, describe, o
     await reminders.clear();
   });
   reconcileSoon();
-  return stop;
+}
+
+/** The event that a notification is for. */
+export function parseReminderId(reminderId: string): { athleteId: string; id: string } | undefined {
+  const [athleteId, id] = reminderId.split('/');
+  return athleteId && id ? { athleteId, id } : undefined;
 }
 
 /** What the system refused is still missing at the next change or opening, and is set then. */

@@ -13,7 +13,6 @@ import { MemoryStorage } from '../../../test/support/phone';
 import { record } from '../../../test/support/records';
 import { LocalStore } from './local-store';
 import { createRecords } from './records';
-import { RecordStore } from './record-store';
 import { applyWrites } from './schedule';
 
 /** The Tuesday of a week, counted from 1. */
@@ -24,7 +23,7 @@ const scheduleIn = (recordSet: RecordSet) =>
   occurrencesBetween(recordSet, 'sam', '2027-03-01', '2027-05-23', '2027-03-01');
 
 async function offlinePhone(now = Date.now, start = START) {
-  const recordStore = new RecordStore(await LocalStore.open(new MemoryStorage(), 'family'));
+  const { recordStore } = await LocalStore.open(new MemoryStorage(), 'family', Date.now());
   const records = createRecords(recordStore, now);
   recordStore.receive(start);
   const open = (id: string) => openEvent(recordStore.recordSet, 'sam', id)!;
@@ -33,7 +32,7 @@ async function offlinePhone(now = Date.now, start = START) {
     open,
     schedule: () => scheduleIn(recordStore.recordSet),
     days: () => scheduleIn(recordStore.recordSet).map(({ day }) => day),
-    unsent: () => recordStore.outgoing().map((entry) => entry.record),
+    unsent: () => recordStore.getOutgoingBatch(Infinity).map((entry) => entry.record),
     edit(id: string, scope: Scope, changes: Partial<EventValues>, opened = open(id)) {
       const values = eventForm(opened).parse({ ...opened.initial, ...changes });
       applyWrites(records, writesToSave(recordStore.recordSet, opened, values, scope, randomUUID));

@@ -12,19 +12,13 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/services/device';
 import type { Storage } from '@/services/storage';
 import type { TokenStore } from '@/services/token-store';
-import {
-  eraseFamily,
-  getLocalInviteExpiry,
-  HAS_RECOVERED,
-  LAST_INVITE,
-  lineupOf,
-  removeMember,
-  understood,
-} from './access';
+import { eraseFamily, getLocalInviteExpiry, lineupOf, removeMember, understood } from './access';
 import { createHttp } from './api';
-import { IS_RECOVERY_KEY_UNSAVED } from './first-run';
+import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
 import { UserFacingError } from '@/services/user-facing-error';
 import { openSession, type Session } from './session';
+import { HAS_RECOVERED, LAST_INVITE } from './settings/access';
+import { SYNC_ENABLED } from './settings/sync';
 
 export interface CoreServices {
   serverUrl: string;
@@ -42,21 +36,38 @@ export interface SessionState {
   initialRecoveryKey?: string;
 }
 
-/** Whether this phone is in a family, and the ways in and out. Whoever shows a session starts its sync. */
+/** Whether this phone is in a family, and the ways in and out. */
 export class SessionManager {
   readonly state = createStore<SessionState>(() => ({ phase: 'loading' }));
   private readonly services: CoreServices;
   private readonly http: AxiosInstance;
+  private loading: Promise<void> | undefined;
 
   constructor(services: CoreServices) {
     this.services = services;
     this.http = createHttp(services.serverUrl);
   }
 
+  /** Calls `listener` with each new session, at launch as well as on joining. */
+  onSignIn(listener: (session: Session) => void): void {
+    this.state.subscribe(({ session }, previous) => {
+      if (session && session !== previous.session) listener(session);
+    });
+  }
+
+  /** The entry point for a background task: waits for the launch, runs one sync cycle if sync is on, and stores it. */
+  async syncInBackground(): Promise<Session | undefined> {
+    await this.loading;
+    const { session } = this.state.getState();
+    if (session?.settings.get(SYNC_ENABLED)) await session.sync.runCycle().finally(() => session.localStore.flush());
+    return session;
+  }
+
   /** Waits on no network. */
   async load(): Promise<void> {
     this.state.setState({ phase: 'loading' }, true);
-    await this.open(() => this.services.tokenStore.read());
+    this.loading = this.open(() => this.services.tokenStore.read());
+    await this.loading;
   }
 
   async createFamily(family: NewFamily): Promise<void> {
@@ -65,9 +76,9 @@ export class SessionManager {
     await this.enter(credentials.parse(response), recoveryKey);
     const expiresAt = getLocalInviteExpiry(this.services.device.now());
     const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
-    const localStore = this.state.getState().session?.localStore;
-    localStore?.set(IS_RECOVERY_KEY_UNSAVED, true);
-    localStore?.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
+    const settings = this.state.getState().session?.settings;
+    settings?.set(IS_RECOVERY_KEY_UNSAVED, true);
+    settings?.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
   }
 
   async joinFamily(request: JoinRequest): Promise<void> {
@@ -76,7 +87,7 @@ export class SessionManager {
 
   async recover(request: RecoveryRequest): Promise<void> {
     await this.enter(understood(credentials, await this.http.post('/families/recover', request)));
-    this.state.getState().session?.localStore.set(HAS_RECOVERED, true);
+    this.state.getState().session?.settings.set(HAS_RECOVERED, true);
   }
 
   /** Nothing is erased here until the server has agreed. */

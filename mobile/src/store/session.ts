@@ -1,12 +1,12 @@
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { AxiosInstance } from 'axios';
-import { type ApiError, createHttp, syncApiOver } from './api';
+import { type ApiError, createHttp, createSyncApi } from './api';
+import type { LocalSettings } from './local-settings';
 import { LocalStore } from './local-store';
-import { createExchange, type Exchange } from './exchange';
-import type { CoreServices } from './session-manager';
+import type { RecordStore } from './record-store';
 import { createRecords, type Records } from './records';
-import { RecordStore } from './record-store';
-import { Sync } from './sync';
+import type { CoreServices } from './session-manager';
+import { SyncEngine } from './sync/sync-engine';
 
 /** `erase` is true when this phone is to keep nothing of the family. */
 export type CloseListener = (erase: boolean) => void | Promise<void>;
@@ -17,8 +17,8 @@ export interface Session extends Credentials {
   localStore: LocalStore;
   recordStore: RecordStore;
   records: Records;
-  exchange: Exchange;
-  sync: Sync;
+  settings: LocalSettings;
+  sync: SyncEngine;
   /** For whatever else works for the family or keeps something of it: reminders, uploads, clips. */
   onClose(listener: CloseListener): void;
   close(erase: boolean): Promise<void>;
@@ -29,11 +29,10 @@ export async function openSession(
   credentials: Credentials,
   onUnauthorized: (session: Session, error: ApiError) => void,
 ): Promise<Session> {
-  const localStore = await LocalStore.open(storage, credentials.familyId);
-  const recordStore = new RecordStore(localStore);
+  const localStore = await LocalStore.open(storage, credentials.familyId, device.now());
+  const { recordStore, settings } = localStore;
   const http = createHttp(serverUrl, credentials.token, (error) => onUnauthorized(session, error));
-  const exchange = createExchange(syncApiOver(http), localStore, recordStore, credentials);
-  const sync = new Sync(exchange, localStore, recordStore, device);
+  const sync = new SyncEngine(createSyncApi(http), localStore, credentials, device);
   const listeners: CloseListener[] = [];
   const session: Session = {
     ...credentials,
@@ -41,7 +40,7 @@ export async function openSession(
     localStore,
     recordStore,
     records: createRecords(recordStore, () => device.now()),
-    exchange,
+    settings,
     sync,
     onClose: (listener) => void listeners.push(listener),
     async close(erase) {

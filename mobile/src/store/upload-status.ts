@@ -1,5 +1,5 @@
 import type { Video } from '@cleatbook/domain/videos/library';
-import type { HeldClip } from './upload-shelf';
+import type { LocalClip } from './settings/videos';
 
 export interface ClipStatus {
   /** `elsewhere` is a clip that another phone has yet to send, and `local` one that waits for sync to be turned on. */
@@ -10,7 +10,7 @@ export interface ClipStatus {
 
 export function clipStatus(
   video: Video,
-  held: HeldClip | undefined,
+  held: LocalClip | undefined,
   percent: number | undefined,
   isSyncOn: boolean,
 ): ClipStatus {

@@ -8,9 +8,9 @@ import { startServer } from '@cleatbook/test/support/server';
 import { AxiosError } from 'axios';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { Clips } from '@/services/clips';
-import { SYNC_ENABLED } from './sync';
-import { countUnsentClips } from './upload-shelf';
+import { countUnsentClips } from './local-clip-store';
 import { Uploads } from './uploads';
+import { SYNC_ENABLED } from './settings/sync';
 
 const server = await startServer();
 afterAll(() => server.stop());
@@ -33,7 +33,7 @@ const clips = {
 
 let [family, phone, uploads] = [] as unknown as [Client, TestPhone, Uploads];
 let isOffline = false;
-const held = () => uploads.shelf.saved[0];
+const held = () => uploads.localClips.saved[0];
 const arrival = () => expect.poll(() => phone.recordSet.get('video', 'kick')?.storageKey).toBeDefined();
 
 /** Lets the waits between tries pass at once. */
@@ -60,9 +60,9 @@ function launch() {
 }
 
 async function addClip() {
-  const { name } = (await uploads.shelf.pick('kick'))!;
+  const { name } = (await uploads.localClips.pick('kick'))!;
   phone.records.save('video', 'kick', { ...VALID_FIELDS.video, source: 'upload', url: null });
-  uploads.shelf.keep('kick', name);
+  uploads.localClips.keep('kick', name);
 }
 
 beforeEach(async () => {
@@ -168,10 +168,10 @@ test('turning sync off ends an upload, and turning it on sends the clip', async 
   );
   await addClip();
   await expect.poll(() => clips.upload.mock.calls).toHaveLength(1);
-  phone.session.localStore.set(SYNC_ENABLED, false);
+  phone.session.settings.set(SYNC_ENABLED, false);
   await vi.advanceTimersByTimeAsync(60_000);
   expect(clips.upload.mock.settledResults).toMatchObject([{ type: 'rejected' }]);
-  phone.session.localStore.set(SYNC_ENABLED, true);
+  phone.session.settings.set(SYNC_ENABLED, true);
   await arrival();
 });
 
@@ -204,7 +204,7 @@ test('a clip that the server has lost goes up again', async () => {
 });
 
 test('a clip in an unsaved form outlasts a restart, but not a week', async () => {
-  await uploads.shelf.pick('kick');
+  await uploads.localClips.pick('kick');
   for (const [days, left] of [
     [6, 1],
     [8, 0],

@@ -1,4 +1,3 @@
-import { getRecordKey } from '@cleatbook/domain/records/registry';
 import { CLIP_BYTE_LIMIT, CLIP_TOO_LARGE } from '@cleatbook/domain/videos/clips';
 import { createStore } from 'zustand/vanilla';
 import type { Clips, OnProgress } from '@/services/clips';
@@ -6,9 +5,10 @@ import type { Device } from '@/services/device';
 import { ApiError } from './api';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { Session } from './session';
-import { SYNC_ENABLED } from './sync';
 import { assertUploaded, clipAddress, serverWantsClip } from './upload-api';
-import { ClipShelf, type HeldClip } from './upload-shelf';
+import { LocalClipStore } from './local-clip-store';
+import { SYNC_ENABLED } from './settings/sync';
+import { LOCAL_CLIPS, type LocalClip } from './settings/videos';
 
 /** One wait for each of the three retries. */
 const RETRY_WAITS_MS = [1000, 3000, 9000];
@@ -29,7 +29,7 @@ export interface UploadServices {
 export class Uploads {
   /** How far each clip in hand has come, in percent, by name. */
   readonly progress = createStore<Record<string, number | undefined>>(() => ({}));
-  readonly shelf: ClipShelf;
+  readonly localClips: LocalClipStore;
   private readonly session: Session;
   private readonly services: UploadServices;
   private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
@@ -39,7 +39,7 @@ export class Uploads {
   constructor(session: Session, services: UploadServices) {
     this.session = session;
     this.services = services;
-    this.shelf = new ClipShelf(session, services.clips, services.device);
+    this.localClips = new LocalClipStore(session, services.clips, services.device);
     session.onClose(async (erase) => {
       this.stop();
       if (erase) await services.clips.remove(session.familyId);
@@ -47,13 +47,14 @@ export class Uploads {
   }
 
   start(): void {
-    const { recordStore, localStore, sync } = this.session;
+    const { recordStore, settings, sync } = this.session;
     const { device } = this.services;
     const excuse = (isOn: boolean): void => {
       if (this.turn && !isOn) this.turn.isExcused = true;
     };
     this.subscriptions = [
-      ...[recordStore, localStore, sync].map(({ state }) => state.subscribe(() => this.review())),
+      ...[recordStore, sync].map(({ state }) => state.subscribe(() => this.review())),
+      ...[LOCAL_CLIPS, SYNC_ENABLED].map((setting) => settings.subscribe(setting, () => this.review())),
       device.onConnection(excuse),
       device.onForeground(excuse),
     ];
@@ -67,13 +68,13 @@ export class Uploads {
   }
 
   retry(name: string): void {
-    this.shelf.change(name, { failure: undefined, failedTries: 0, compressionsBegun: 0 });
+    this.localClips.change(name, { failure: undefined, failedTries: 0, compressionsBegun: 0 });
   }
 
   private review(): void {
     if (this.subscriptions.length === 0) return;
-    this.shelf.dropUnwanted();
-    const due = this.shelf.saved.filter((clip) => this.isDue(clip));
+    this.localClips.dropUnwanted();
+    const due = this.localClips.saved.filter((clip) => this.isDue(clip));
     const isDue = (name: string): boolean => due.some((clip) => clip.name === name);
     for (const name of this.resting.keys()) if (!isDue(name)) this.wake(name);
     if (this.turn) return isDue(this.turn.name) ? undefined : this.turn.controller.abort();
@@ -84,16 +85,16 @@ export class Uploads {
   }
 
   /** Compressing needs no server. Sending needs the video to have reached it. */
-  private isDue({ videoId, isCompressed, failure }: HeldClip): boolean {
-    const { recordStore, localStore } = this.session;
+  private isDue({ videoId, isCompressed, failure }: LocalClip): boolean {
+    const { recordStore, settings } = this.session;
     const video = recordStore.recordSet.get('video', videoId);
     if (failure || video?.source !== 'upload' || video.storageKey) return false;
-    const entry = localStore.entries.get(getRecordKey(video));
+    const entry = recordStore.getEntry(video);
     const isOnServer = !entry?.unsent || entry.server?.deleted === false;
-    return !isCompressed || (isOnServer && localStore.get(SYNC_ENABLED));
+    return !isCompressed || (isOnServer && settings.get(SYNC_ENABLED));
   }
 
-  private async take(clip: HeldClip): Promise<void> {
+  private async take(clip: LocalClip): Promise<void> {
     const { name } = clip;
     const turn = (this.turn = { name, controller: new AbortController(), isExcused: false });
     const { signal } = turn.controller;
@@ -108,20 +109,20 @@ export class Uploads {
     this.review();
   }
 
-  private async compress({ name, compressionsBegun = 0 }: HeldClip, onProgress: OnProgress): Promise<void> {
+  private async compress({ name, compressionsBegun = 0 }: LocalClip, onProgress: OnProgress): Promise<void> {
     if (compressionsBegun < COMPRESSION_TRIES) {
       onProgress(0);
-      this.shelf.change(name, { compressionsBegun: compressionsBegun + 1 });
+      this.localClips.change(name, { compressionsBegun: compressionsBegun + 1 });
       await this.session.localStore.flush();
       // A clip that cannot be compressed may be small enough as it is.
       await this.services.clips.compress(name, onProgress).catch(() => {});
     }
     if ((await this.bytesOf(name)) > CLIP_BYTE_LIMIT) throw new UserFacingError(CLIP_TOO_LARGE);
     this.show(name, undefined);
-    this.shelf.change(name, { isCompressed: true });
+    this.localClips.change(name, { isCompressed: true });
   }
 
-  private async send({ name, videoId }: HeldClip, onProgress: OnProgress, signal: AbortSignal): Promise<void> {
+  private async send({ name, videoId }: LocalClip, onProgress: OnProgress, signal: AbortSignal): Promise<void> {
     const bytes = await this.bytesOf(name);
     const isWanted = (): Promise<boolean> => serverWantsClip(this.session, videoId, bytes, signal);
     if (await isWanted()) {
@@ -146,15 +147,15 @@ export class Uploads {
     return bytes;
   }
 
-  private fail({ name, failedTries = 0 }: HeldClip, error: unknown, isExcused: boolean): void {
+  private fail({ name, failedTries = 0 }: LocalClip, error: unknown, isExcused: boolean): void {
     const code = error instanceof ApiError ? error.code : undefined;
     const failure = error instanceof UserFacingError ? error.message : 'The upload did not get through.';
     if (code ? FINAL_CODES.includes(code) : error instanceof UserFacingError)
-      return this.shelf.change(name, { failure });
+      return this.localClips.change(name, { failure });
     // A restored server does not know the video until sync has sent it again.
     if (isExcused || code === 'offline' || code === 'notFound') return this.rest(name, UNREACHED_WAIT_MS);
     const wait = RETRY_WAITS_MS[failedTries];
-    this.shelf.change(name, wait ? { failedTries: failedTries + 1 } : { failure });
+    this.localClips.change(name, wait ? { failedTries: failedTries + 1 } : { failure });
     if (wait) this.rest(name, wait);
   }
 

@@ -1,14 +1,14 @@
 import { reportSettings, sendReply } from '@cleatbook/domain/reports/records';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { Session } from './session';
-import { SYNC_ENABLED } from './sync';
+import { SYNC_ENABLED } from './settings/sync';
 
 const pathOf = (athleteId: string): string => `/report-schedules/${encodeURIComponent(athleteId)}`;
 
 /** Sends settings that are saved and queued already, under the same stamp. So if this fails, the push brings them. */
-export async function putSchedule({ http, recordStore, localStore, sync }: Session, athleteId: string): Promise<void> {
+export async function putSchedule({ http, recordStore, settings, sync }: Session, athleteId: string): Promise<void> {
   const schedule = recordStore.recordSet.get('reportSchedule', athleteId);
-  if (!schedule || !localStore.get(SYNC_ENABLED) || sync.state.getState().connection !== 'online') return;
+  if (!schedule || !settings.get(SYNC_ENABLED) || sync.state.getState().connection !== 'online') return;
   const body = { ...reportSettings.parse(schedule), updatedAt: schedule.updatedAt };
   await http.put(pathOf(athleteId), body).catch(() => undefined);
 }
@@ -28,7 +28,7 @@ function hasPushed({ recordStore, sync }: Session): Promise<boolean> {
 
 /** The server writes the report from its own copy, so it has to have this phone's changes first. */
 export async function sendNow(session: Session, athleteId: string): Promise<void> {
-  if (!session.localStore.get(SYNC_ENABLED)) throw new UserFacingError('Turn on sync in Settings first.');
+  if (!session.settings.get(SYNC_ENABLED)) throw new UserFacingError('Turn on sync in Settings first.');
   if (!(await hasPushed(session)))
     throw new UserFacingError('Your changes have not synced yet. Try again when they have.');
   const { queued } = sendReply.parse((await session.http.post(`${pathOf(athleteId)}/send`, {})).data);

@@ -9,12 +9,13 @@ import { SessionManager } from '@/store/session-manager';
 import { AppLockContext } from '@/features/lock/lock-gate';
 import { FONT_ASSETS } from '@/theme/font-assets';
 import { routes } from './routes';
+import { startWorkers } from './workers';
 
 /** The whole app, on the services that an entry point hands in. */
 export function createApp(given: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
-  const phone = new SessionManager(given);
-  const appLock = new AppLock(phone, given);
+  const sessionManager = new SessionManager(given);
+  const appLock = new AppLock(sessionManager, given);
   // On Android a picker, a composer or a share sheet sends the app to the background.
   const services: Services = {
     ...given,
@@ -24,10 +25,8 @@ export function createApp(given: Services): ComponentType {
     clips: appLock.excusing(given.clips, 'pick'),
     reminders: appLock.excusing(given.reminders, 'askPermission'),
   };
-  phone.state.subscribe(({ session }, before) => {
-    if (session !== before.session) session?.onClose((erase) => (erase ? given.sharing.forgetFiles() : undefined));
-  });
-  const loading = phone.load();
+  sessionManager.onSignIn((session) => startWorkers(session, services));
+  const loading = sessionManager.load();
 
   return function App(): ReactNode {
     const [hasFonts, fontError] = useFonts(FONT_ASSETS);
@@ -39,7 +38,7 @@ export function createApp(given: Services): ComponentType {
     }, [isReady]);
     return (
       <ServicesContext value={services}>
-        <SessionManagerContext value={phone}>
+        <SessionManagerContext value={sessionManager}>
           <AppLockContext value={appLock}>{isReady && <ExpoRoot context={routes} />}</AppLockContext>
         </SessionManagerContext>
       </ServicesContext>

@@ -3,7 +3,6 @@ import Send from 'lucide-react-native/icons/send';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { OpenInvite } from '@/store/access';
 import { Button } from '@/components/page/button';
 import { RowGroup } from '@/components/page/card';
 import { Icon } from '@/components/icon';
@@ -12,6 +11,7 @@ import { Section } from '@/components/page/section';
 import { color } from '@/theme/tokens';
 import { clockAt } from '@/features/settings/moment';
 import { InviteCodeCard } from './secret-card';
+import type { OpenInvite } from '@/store/settings/access';
 
 interface Props {
   invite: OpenInvite | undefined;

@@ -4,15 +4,16 @@ import { useBusy } from '@/components/use-busy';
 import { useNow } from '@/features/app/use-clock';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
-import { useList, useLocalValue } from '@/features/records/use-records';
+import { useList, useSetting } from '@/features/records/use-records';
 import { InviteSection } from './invite-section';
-import { cancelInvites, LAST_INVITE, lineupOf, makeInvite } from '@/store/access';
+import { cancelInvites, lineupOf, makeInvite } from '@/store/access';
 import { showToast } from '@/components/overlay/toast';
+import { LAST_INVITE } from '@/store/settings/access';
 
 export function Invites(): ReactNode {
   const session = useSession();
   const { shareCode } = useSecretSharing();
-  const [last] = useLocalValue(LAST_INVITE);
+  const [last] = useSetting(LAST_INVITE);
   const [lineup, now] = [lineupOf(useList('member')), useNow()];
   const [isBusy, run] = useBusy();
   return (

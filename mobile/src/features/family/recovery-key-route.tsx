@@ -3,9 +3,9 @@ import { confirm } from '@/components/overlay/dialog';
 import { useBusy } from '@/components/use-busy';
 import { useSession, useSessionManager } from '@/features/app/context';
 import { goBack } from '@/features/app/navigation';
-import { useFamily, useList, useLocalValue } from '@/features/records/use-records';
+import { useFamily, useList, useSetting } from '@/features/records/use-records';
 import { replaceRecoveryKey } from '@/store/access';
-import { IS_RECOVERY_KEY_UNSAVED } from '@/store/first-run';
+import { IS_RECOVERY_KEY_UNSAVED } from '@/store/settings/home';
 import { RecoveryKeyScreen } from './recovery-key-screen';
 import { useSecretSharing } from './use-access';
 
@@ -19,7 +19,7 @@ export function RecoveryKeyRoute(): ReactNode {
   const session = useSession();
   const sessionManager = useSessionManager();
   const { saveKey } = useSecretSharing();
-  const [isUnsaved, setIsUnsaved] = useLocalValue(IS_RECOVERY_KEY_UNSAVED);
+  const [isUnsaved, setIsUnsaved] = useSetting(IS_RECOVERY_KEY_UNSAVED);
   const serverHasKey = useFamily()?.hasRecoveryKey ?? true;
   // Another parent may have replaced the initial key and saved the new one.
   const isOnlyParent = !useList('member').some(({ id, role }) => role === 'parent' && id !== session.memberId);

@@ -2,11 +2,12 @@ import type { Role } from '@cleatbook/domain/family/records';
 import { A_ROLE, inviteText, LAST_PARENT, recoveryText } from '@cleatbook/domain/family/wording';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { pluralize } from '@cleatbook/domain/words';
-import { HAS_RECOVERED, removeMember, setRole } from '@/store/access';
-import { countUnsentClips } from '@/store/upload-shelf';
+import { removeMember, setRole } from '@/store/access';
+import { countUnsentClips } from '@/store/local-clip-store';
 import { ask, confirm } from '@/components/overlay/dialog';
 import { showFailure, showToast } from '@/components/overlay/toast';
 import { useSessionManager, useServices, useSession } from '@/features/app/context';
+import { HAS_RECOVERED } from '@/store/settings/access';
 
 type Member = ActiveRecord<'member'>;
 
@@ -30,7 +31,7 @@ export function useMemberActions(): {
     const message = `That phone is shut out now, and clears itself when it next connects. What they saved here stays.${role === 'parent' ? KEY_WARNING : ''}`;
     if (!(await confirm({ title: `Remove ${displayName}?`, message, action: 'Remove' }))) return;
     await removeMember(session, id);
-    if (role === 'parent') session.localStore.set(HAS_RECOVERED, false);
+    if (role === 'parent') session.settings.set(HAS_RECOVERED, false);
     showToast(`${displayName} was removed`);
   }
   async function manage(member: Member): Promise<void> {

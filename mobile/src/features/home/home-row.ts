@@ -3,7 +3,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { WallTime } from '@cleatbook/domain/schedule/wall-time';
 import type { open } from '@/features/app/navigation';
-import type { LocalValue } from '@/store/local-store';
+import type { Setting } from '@/store/local-settings';
 import type { Session } from '@/store/session';
 
 /** The row with the highest urgency is selected. Of equal ones, the first. */
@@ -95,7 +95,7 @@ export interface HomeContext {
   /** The start of the current minute. */
   now: WallTime;
   drafts: readonly HomeDraft[];
-  getSetting<Value>(setting: LocalValue<Value>): Value;
+  getSetting<Value>(setting: Setting<Value>): Value;
   /** Formats `HH:MM` as "5:00 PM" or "17:00". */
   formatTime(time: string): string;
   /** Returns "Yesterday", "Tomorrow" or "Sat, Mar 6". */

@@ -1,6 +1,6 @@
 import type { Day } from '@cleatbook/domain/days';
 import { LAST_DAY } from '@cleatbook/domain/schedule/occurrences';
-import { POSTPONED_ROWS } from '@/store/first-run';
+import { POSTPONED_ROWS } from '@/store/settings/home';
 import type { HomeAction, HomeContext } from './home-row';
 
 export function isPostponed({ getSetting, today }: HomeContext, rowId: string): boolean {
@@ -11,9 +11,9 @@ export function isPostponed({ getSetting, today }: HomeContext, rowId: string): 
 export function createPostponeAction({ today }: HomeContext, rowId: string, returnDay: Day = LAST_DAY): HomeAction {
   return {
     title: 'Not now',
-    run: ({ session: { localStore }, showToast }) => {
+    run: ({ session: { settings }, showToast }) => {
       const setReturnDay = (day: Day): void =>
-        localStore.set(POSTPONED_ROWS, { ...localStore.get(POSTPONED_ROWS), [rowId]: day });
+        settings.set(POSTPONED_ROWS, { ...settings.get(POSTPONED_ROWS), [rowId]: day });
       setReturnDay(returnDay);
       showToast('Put off', { title: 'Undo', onPress: () => setReturnDay(today) });
     },

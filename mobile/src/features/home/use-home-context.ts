@@ -4,16 +4,13 @@ import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { clock, nearDate } from '@/components/format';
 import { useSession } from '@/features/app/context';
 import { useNow } from '@/features/app/use-clock';
-import { useFocusedStore } from '@/features/records/use-focused-store';
-import { useIsParent, useRecordSet } from '@/features/records/use-records';
-import type { LocalValue } from '@/store/local-store';
+import { useIsParent, useRecordSet, useSettingReader } from '@/features/records/use-records';
 import type { HomeContext } from './home-row';
 
 /** Subscribes to everything that a row source can read. */
 export function useHomeContext(): HomeContext {
-  const { familyId, memberId, localStore } = useSession();
+  const { familyId, memberId, settings } = useSession();
   const recordSet = useRecordSet();
-  const values = useFocusedStore(localStore.state, (state) => state.values);
   const timestamp = useNow();
   const today = toDay(timestamp);
   return {
@@ -25,7 +22,7 @@ export function useHomeContext(): HomeContext {
     today,
     now: wallTimeOf(timestamp),
     drafts: [],
-    getSetting: <Value>({ name, fallback }: LocalValue<Value>) => (values[name] as Value | undefined) ?? fallback,
+    getSetting: useSettingReader(),
     formatTime: clock,
     formatDay: (day) => nearDate(day, today).replace(',', ''),
   };

@@ -1,26 +1,20 @@
 import { goalStanding } from '@cleatbook/domain/goals/progress';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { type ReactNode, useDeferredValue, useEffect } from 'react';
-import { useStore } from 'zustand';
 import { useToday } from '@/features/app/use-clock';
-import { useSession } from '@/features/app/context';
-import { useRecordSet, useLocalValue } from '@/features/records/use-records';
+import { useRecordSet, useSetting } from '@/features/records/use-records';
 import { AchievedPanel } from './achieved-panel';
-import type { LocalValue } from '@/store/local-store';
-import { LAST_SYNC_AT } from '@/store/sync';
-
-/** For each goal that this phone has seen, whether its celebration is over. */
-const CELEBRATED: LocalValue<Record<string, boolean>> = { name: 'celebratedGoals', fallback: {} };
+import { useHasSynced } from '@/features/sync/use-sync-status';
+import { CELEBRATED } from '@/store/settings/plan';
 
 /** Celebrates a goal once on each phone. One that was achieved before it got here is old news. */
 export function GoalCelebration(): ReactNode {
-  const { localStore } = useSession();
   // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
-  const isSynced = useDeferredValue(useStore(localStore.state, () => !!localStore.get(LAST_SYNC_AT)));
+  const isSynced = useDeferredValue(useHasSynced());
   // Deferred, because evaluating every goal would delay the frame that follows a save.
   const recordSet = useDeferredValue(useRecordSet(), RecordSet.empty);
   const today = useToday();
-  const [celebrated, setCelebrated] = useLocalValue(CELEBRATED);
+  const [celebrated, setCelebrated] = useSetting(CELEBRATED);
   const standings = recordSet
     .list('goal')
     .flatMap((goal) => (celebrated[goal.id] ? [] : goalStanding(recordSet, goal, today)));

@@ -1,7 +1,8 @@
 import { canonical } from '@cleatbook/domain/sync/parts';
 import { useRoute } from 'expo-router';
 import { useState } from 'react';
-import type { LocalValue } from '@/store/local-store';
+import { z } from 'zod';
+import { defineSetting } from '@/store/local-settings';
 import { useSession } from '@/features/app/context';
 
 interface Stored<Opened> {
@@ -18,14 +19,11 @@ export interface Draft<Opened> extends Stored<Opened> {
  * kept with the draft, so that a later save still knows which texts the user saw.
  */
 export function useDraft<Opened>(open: () => Opened): Draft<Opened> {
-  const { localStore } = useSession();
+  const { settings } = useSession();
   const { name, params } = useRoute();
   return useState((): Draft<Opened> => {
-    const local: LocalValue<Stored<Opened> | undefined> = {
-      name: `draft/${name}/${canonical(params ?? {})}`,
-      fallback: undefined,
-    };
-    const { opened, draft } = localStore.get(local) ?? { opened: open() };
-    return { opened, draft, onDraft: (changes) => localStore.set(local, changes && { opened, draft: changes }) };
+    const local = defineSetting(`draft/${name}/${canonical(params ?? {})}`, z.custom<Stored<Opened>>());
+    const { opened, draft } = settings.get(local) ?? { opened: open() };
+    return { opened, draft, onDraft: (changes) => settings.set(local, changes && { opened, draft: changes }) };
   })[0];
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
-import { waitForPaint } from '@/components/deferred';
 
 /**
  * Like zustand's `useStore`, but a screen that is not focused skips updates and reads the latest state when it regains
@@ -14,19 +13,11 @@ export function useFocusedStore<State, Selected>(
   const navigation = useNavigation();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      let isInactiveTab = false;
       const subscriptions = [
         store.subscribe(() => {
           if (navigation.isFocused()) onChange();
         }),
-        navigation.addListener('blur', () => {
-          isInactiveTab = navigation.getState()?.type === 'tab' && !!navigation.getParent()?.isFocused();
-        }),
-        // A tab appears at once. Any other screen is uncovered by a transition, which the update should not delay.
-        navigation.addListener('focus', () => {
-          if (isInactiveTab) onChange();
-          else void waitForPaint().then(onChange);
-        }),
+        navigation.addListener('focus', onChange),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },

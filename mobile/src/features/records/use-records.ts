@@ -1,13 +1,13 @@
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord, RecordType } from '@cleatbook/domain/records/registry';
-import { useStore } from 'zustand';
-import type { LocalValue } from '@/store/local-store';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { createSettingsObserver, type Setting, type SettingReader } from '@/store/local-settings';
 import type { RecordStoreState } from '@/store/record-store';
 import { showToast, TOAST_DURATION_MS } from '@/components/overlay/toast';
 import { useSession } from '@/features/app/context';
 import { useFocusedStore } from './use-focused-store';
 
-/** Selects a value from the replica. A screen that is not focused does not re-render. */
+/** Selects a value from the record store. A screen that is not focused does not re-render. */
 export function useRecordStore<Selected>(selector: (state: RecordStoreState) => Selected): Selected {
   return useFocusedStore(useSession().recordStore.state, selector);
 }
@@ -37,16 +37,33 @@ export function useIsParent(): boolean {
   return useRecord('member', useSession().memberId)?.role === 'parent';
 }
 
-export function useLocalValue<Value>(local: LocalValue<Value>): [Value, (value: Value) => void] {
-  const { localStore } = useSession();
-  return [useStore(localStore.state, () => localStore.get(local)), (value) => localStore.set(local, value)];
+/** Renders again only when `setting` changes and `selector` returns something else. */
+export function useSettingSelector<Value, Selected>(
+  setting: Setting<Value>,
+  selector: (value: Value) => Selected,
+): Selected {
+  const { settings } = useSession();
+  const subscribe = useCallback((onChange: () => void) => settings.subscribe(setting, onChange), [settings, setting]);
+  return useSyncExternalStore(subscribe, () => selector(settings.get(setting)));
+}
+
+export function useSetting<Value>(setting: Setting<Value>): [Value, (value: Value) => void] {
+  const { settings } = useSession();
+  return [useSettingSelector(setting, (value) => value), (value) => settings.set(setting, value)];
+}
+
+/** Returns a function that reads any setting. Renders again when one that it has read changes. */
+export function useSettingReader(): SettingReader {
+  const { settings } = useSession();
+  const { subscribe, getReader } = useMemo(() => createSettingsObserver(settings), [settings]);
+  return useSyncExternalStore(subscribe, getReader);
 }
 
 /** Makes any changes to records, says so, and keeps them from the server until Undo has passed. */
 export function useUndoable(): (message: string, change: () => void) => void {
-  const { recordStore } = useSession();
+  const { records } = useSession();
   return (message, change) => {
-    const { undo, commit } = recordStore.undoable(change);
+    const { undo, commit } = records.undoable(change);
     setTimeout(commit, TOAST_DURATION_MS);
     showToast(message, { title: 'Undo', onPress: undo });
   };

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import type { ReminderPermission } from '@/services/reminders';
-import { HAS_ASKED } from '@/store/reminders';
 import { permissionStore } from '@/store/reminders-permission';
 import { showFailure } from '@/components/overlay/toast';
 import { useServices, useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
+import { HAS_ASKED } from '@/store/settings/reminders';
 
 export interface ReminderAccess {
   permission: ReminderPermission | undefined;
@@ -13,12 +13,12 @@ export interface ReminderAccess {
 }
 
 export function useReminderAccess(): ReminderAccess {
-  const { localStore } = useSession();
+  const { settings } = useSession();
   const store = permissionStore(useServices().reminders);
   return {
     permission: useStore(store, (state) => state.permission),
     onAsk() {
-      localStore.set(HAS_ASKED, true);
+      settings.set(HAS_ASKED, true);
       store.getState().ask().catch(showFailure);
     },
     onOpenSettings: () => open('/settings'),

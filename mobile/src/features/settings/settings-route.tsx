@@ -5,17 +5,16 @@ import { useBusy } from '@/components/use-busy';
 import { useProvided, useSession } from '@/features/app/context';
 import { useExport } from '@/features/backup/use-export';
 import { goBack, open } from '@/features/app/navigation';
-import { useFamily, useIsParent, useList, useLocalValue } from '@/features/records/use-records';
+import { useFamily, useIsParent, useList, useSetting } from '@/features/records/use-records';
 import { FamilySections } from '@/features/family/family-sections';
 import { SettingsScreen } from './settings-screen';
 import { APP_VERSION } from '@/features/app/about';
-import { AccessNotices } from '@/features/family/access-notices';
 import { Invites } from '@/features/family/invites';
 import { AppLockContext } from '@/features/lock/lock-gate';
 import { ReminderSettings } from '@/features/reminders/reminder-settings';
 import { SyncSettings } from '@/features/sync/sync-settings';
-import { LOCK_ENABLED } from '@/store/app-lock';
 import { showFailure } from '@/components/overlay/toast';
+import { LOCK_ENABLED } from '@/store/settings/lock';
 
 export function SettingsRoute(): ReactNode {
   const { memberId, records, recordStore } = useSession();
@@ -23,7 +22,7 @@ export function SettingsRoute(): ReactNode {
   const family = useFamily();
   const members = useList('member');
   const isParent = useIsParent();
-  const [hasLock] = useLocalValue(LOCK_ENABLED);
+  const [hasLock] = useSetting(LOCK_ENABLED);
   const { manage } = useMemberActions();
   const leave = useLeaveFamily();
   const [isLeaving, run] = useBusy();
@@ -44,7 +43,6 @@ export function SettingsRoute(): ReactNode {
       onLeave={() => run(leave)}
       onDelete={() => open('/delete-family')}
     >
-      <AccessNotices />
       {family && (
         <FamilySections
           family={family}

@@ -2,15 +2,15 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/features/app/context';
-import { useLocalValue } from '@/features/records/use-records';
+import { useSetting } from '@/features/records/use-records';
 import { useSyncStatus } from './use-sync-status';
-import { FOUND_DAMAGE } from '@/store/local-store';
 import { Notice } from '@/components/page/notice';
+import { FOUND_DAMAGE } from '@/store/settings/storage';
 
 export function Banners(): ReactNode {
   const status = useSyncStatus();
   const isFailing = useStore(useSession().localStore.state, (state) => state.isFailing);
-  const [foundDamage, setFoundDamage] = useLocalValue(FOUND_DAMAGE);
+  const [foundDamage, setFoundDamage] = useSetting(FOUND_DAMAGE);
   return (
     <>
       {status === 'offline' && <Notice icon={WifiOff} text="Offline – changes will sync" />}

@@ -6,7 +6,7 @@ import { goBack, open } from '@/features/app/navigation';
 import { useIsParent } from '@/features/records/use-records';
 import { RejectedScreen } from './rejected-screen';
 import { formOf } from '@/features/records/record-forms';
-import type { Entry } from '@/store/chunks';
+import type { Entry } from '@/store/record-store';
 import { confirm } from '@/components/overlay/dialog';
 
 export function RejectedRoute(): ReactNode {

@@ -2,7 +2,7 @@ import { typedIn } from '@cleatbook/domain/family/rejected';
 import { getNoun, getRecordKey } from '@cleatbook/domain/records/registry';
 import { capitalized } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
-import type { Entry } from '@/store/chunks';
+import type { Entry } from '@/store/record-store';
 import { ListBody } from '@/components/page/body';
 import { Button } from '@/components/page/button';
 import { Card } from '@/components/page/card';

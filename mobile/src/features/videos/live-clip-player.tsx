@@ -1,17 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '@/features/app/context';
-import { useLocalValue } from '@/features/records/use-records';
+import { useSetting } from '@/features/records/use-records';
 import { ClipPlayer } from './clip-player';
 import type { ClipAddress, ClipPlace } from '@/services/clips';
-import { LOCK_ENABLED } from '@/store/app-lock';
 import { Notice } from '@/components/page/notice';
+import { LOCK_ENABLED } from '@/store/settings/lock';
 
 export function LiveClipPlayer({ place }: { place: ClipPlace }): ReactNode {
   const { clips } = useServices();
   const isInFront = useIsFocused();
   // The system's full-screen player lies over the app, where the lock could not cover it.
-  const [hasLock] = useLocalValue(LOCK_ENABLED);
+  const [hasLock] = useSetting(LOCK_ENABLED);
   const [tries, setTries] = useState(0);
   const [source, setSource] = useState<ClipAddress | 'failed'>();
   useEffect(() => void clips.source(place).then(setSource, () => setSource('failed')), [clips, place, tries]);

@@ -6,19 +6,20 @@ import type { ClipFrame, ClipPlace } from '@/services/clips';
 import type { Services } from '@/services/services';
 import { ClipFrames } from '@/store/clip-frames';
 import type { Session } from '@/store/session';
-import { SYNC_ENABLED } from '@/store/sync';
 import { clipAddress } from '@/store/upload-api';
 import { type ClipStatus, clipStatus } from '@/store/upload-status';
 import { Uploads } from '@/store/uploads';
 import { useServices, useSession } from '@/features/app/context';
-import { useLocalValue } from '@/features/records/use-records';
+import { useSetting, useSettingSelector } from '@/features/records/use-records';
+import { SYNC_ENABLED } from '@/store/settings/sync';
+import { LOCAL_CLIPS } from '@/store/settings/videos';
 
-const workersOf = memoize((services: Services) =>
+export const getClipWorkers = memoize((services: Services) =>
   memoize((session: Session) => ({ uploads: new Uploads(session, services), frames: new ClipFrames(services.clips) })),
 );
 
 export function useUploads(): Uploads {
-  return workersOf(useServices())(useSession()).uploads;
+  return getClipWorkers(useServices())(useSession()).uploads;
 }
 
 export interface Clip extends ClipStatus {
@@ -31,9 +32,9 @@ export interface Clip extends ClipStatus {
 export function useClip(video: Video | undefined): Clip | undefined {
   const session = useSession();
   const uploads = useUploads();
-  const [isSyncOn] = useLocalValue(SYNC_ENABLED);
+  const [isSyncOn] = useSetting(SYNC_ENABLED);
   const { id, storageKey } = video ?? {};
-  const held = useStore(session.localStore.state, () => uploads.shelf.saved.find(({ videoId }) => videoId === id));
+  const held = useSettingSelector(LOCAL_CLIPS, () => uploads.localClips.saved.find(({ videoId }) => videoId === id));
   const percent = useStore(uploads.progress, (progress) => held && progress[held.name]);
   const stream = useMemo(
     () => (id && storageKey ? clipAddress(session, id, 'stream') : undefined),
@@ -49,8 +50,8 @@ export function useClip(video: Video | undefined): Clip | undefined {
 
 export function useClipFrame(place: ClipPlace | undefined): ClipFrame {
   const session = useSession();
-  const { frames } = workersOf(useServices())(session);
-  const [isSyncOn] = useLocalValue(SYNC_ENABLED);
+  const { frames } = getClipWorkers(useServices())(session);
+  const [isSyncOn] = useSetting(SYNC_ENABLED);
   const isOnline = useStore(session.sync.state, ({ connection }) => connection === 'online');
   const [made, setMade] = useState<{ key: string; frame: ClipFrame }>();
   const key = typeof place === 'string' ? place : (place?.uri ?? '');

@@ -20,7 +20,7 @@ export function VideoRoute(): ReactNode {
     from?: 'player';
   }>();
   const { recordStore } = useSession();
-  const { shelf } = useUploads();
+  const { localClips } = useUploads();
   const today = useToday();
   const game = useRecord('gameReview', gameId);
   const editor = useEditor('video', {
@@ -44,14 +44,14 @@ export function VideoRoute(): ReactNode {
   const source: FormSource<VideoEntry, EnteredVideo> = {
     ...editor,
     initial: { ...editor.initial, tags: writeTags(editor.initial.tags ?? []) },
-    draft: draft?.clip && !shelf.has(draft.clip) ? { ...draft, clip: undefined } : draft,
+    draft: draft?.clip && !localClips.has(draft.clip) ? { ...draft, clip: undefined } : draft,
     onDraft(changes) {
       editor.onDraft?.(changes);
-      if (!changes) shelf.dropDrafts(editor.id);
+      if (!changes) localClips.dropDrafts(editor.id);
     },
     onSave({ clip: picked, ...values }, changes) {
       editor.onSave(values, picked ? { ...changes, clipMissing: null } : changes);
-      if (picked) shelf.keep(editor.id, picked);
+      if (picked) localClips.keep(editor.id, picked);
     },
     // The player under this sheet is about the video, so a delete leaves it too.
     onDone: () => (from && !recordStore.recordSet.get('video', editor.id) ? router.dismiss(2) : editor.onClose()),
@@ -64,7 +64,7 @@ export function VideoRoute(): ReactNode {
       earlierTags={earlierTags}
       games={games}
       today={today}
-      onPickClip={() => shelf.pick(editor.id)}
+      onPickClip={() => localClips.pick(editor.id)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { shiftDay } from '@cleatbook/domain/days';
-import { IS_RECOVERY_KEY_UNSAVED } from '@/store/first-run';
+import { IS_RECOVERY_KEY_UNSAVED } from '@/store/settings/home';
 import { type HomeCommands, type HomeContext, type HomeRow, URGENCY } from '../home-row';
 import { createPostponeAction, isPostponed } from '../postpone';
 

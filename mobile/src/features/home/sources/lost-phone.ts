@@ -1,4 +1,4 @@
-import { HAS_RECOVERED } from '@/store/access';
+import { HAS_RECOVERED } from '@/store/settings/access';
 import { type HomeContext, type HomeRow, URGENCY } from '../home-row';
 
 /** After a recovery, any other parent's phone may be the lost one. */
@@ -11,6 +11,6 @@ export function getLostPhoneRows({ recordSet, memberId, isParent, getSetting }: 
     title: `${member.displayName}’s phone lost?`,
     details: [{ facts: ['It can still open your data'] }],
     action: { title: 'Remove', run: ({ removeMember }) => removeMember(member) },
-    sideAction: { title: 'Not now', run: ({ session }) => session.localStore.set(HAS_RECOVERED, false) },
+    sideAction: { title: 'Not now', run: ({ session }) => session.settings.set(HAS_RECOVERED, false) },
   }));
 }

@@ -4,7 +4,7 @@ import { TestPhone } from '@cleatbook/test/support/phone';
 import { VALID_FIELDS } from '@cleatbook/test/support/records';
 import { AxiosError } from 'axios';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { SYNC_ENABLED } from './sync';
+import { SYNC_ENABLED } from '../settings/sync';
 
 const server = await startMemoryServer();
 afterAll(() => server.stop());
@@ -36,11 +36,11 @@ test.each(['offline', 'failing'] as const)('a server that is %s keeps the queue 
 
 test('two workouts saved with sync off are pushed when it is on again', async () => {
   phone.session.sync.start();
-  phone.session.localStore.set(SYNC_ENABLED, false);
+  phone.session.settings.set(SYNC_ENABLED, false);
   save('one');
   save('two');
   expect(await onServer()).toEqual([]);
-  phone.session.localStore.set(SYNC_ENABLED, true);
+  phone.session.settings.set(SYNC_ENABLED, true);
   await expect.poll(onServer).toHaveLength(2);
 });
 

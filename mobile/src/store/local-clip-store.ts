@@ -1,38 +1,23 @@
-import { getRecordKey } from '@cleatbook/domain/records/registry';
 import type { Clips } from '@/services/clips';
 import type { Device } from '@/services/device';
-import type { LocalValue } from './local-store';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { Session } from './session';
-import { SYNC_ENABLED } from './sync';
+import { SYNC_ENABLED } from './settings/sync';
+import { LOCAL_CLIPS, type LocalClip } from './settings/videos';
 
 /** For how long a clip waits for a form that the app was closed in. */
 const DRAFT_LIFE_MS = 7 * 24 * 60 * 60_000;
 
-export interface HeldClip {
-  name: string;
-  videoId: string;
-  /** When it was picked, while its form is still unsaved. */
-  draftAt?: number;
-  compressionsBegun?: number;
-  isCompressed?: boolean;
-  failedTries?: number;
-  /** Why it has stopped trying. */
-  failure?: string;
-}
-
-const HELD_CLIPS: LocalValue<readonly HeldClip[]> = { name: 'heldClips', fallback: [] };
-
 /** How many clips only this phone has. */
-export function countUnsentClips({ localStore, recordStore }: Session): number {
-  return localStore.get(HELD_CLIPS).filter(({ videoId, draftAt }) => {
+export function countUnsentClips({ settings, recordStore }: Session): number {
+  return settings.get(LOCAL_CLIPS).filter(({ videoId, draftAt }) => {
     const video = recordStore.recordSet.get('video', videoId);
     return draftAt === undefined && video && !video.storageKey;
   }).length;
 }
 
 /** Which clips this phone holds, and for which videos. Each is listed before its file is made and until it is gone. */
-export class ClipShelf {
+export class LocalClipStore {
   private readonly session: Session;
   private readonly clips: Clips;
   private readonly device: Device;
@@ -45,7 +30,7 @@ export class ClipShelf {
   }
 
   /** The clips of saved videos, oldest first. */
-  get saved(): HeldClip[] {
+  get saved(): LocalClip[] {
     return this.all.filter(({ name, draftAt }) => draftAt === undefined && !this.leaving.has(name));
   }
 
@@ -78,7 +63,7 @@ export class ClipShelf {
     this.drop((clip) => clip.videoId === videoId && clip.draftAt !== undefined);
   }
 
-  change(name: string, changes: Partial<HeldClip>): void {
+  change(name: string, changes: Partial<LocalClip>): void {
     this.all = this.all.map((clip) => (clip.name === name ? { ...clip, ...changes } : clip));
   }
 
@@ -93,22 +78,22 @@ export class ClipShelf {
 
   /** A delete can be undone, and then refused by the server or beaten by a newer edit. */
   private isDeletedForGood(type: 'video' | 'athlete', id: string): boolean {
-    const { localStore, recordStore } = this.session;
-    const entry = localStore.entries.get(getRecordKey({ recordType: type, id }));
+    const { settings, recordStore } = this.session;
+    const entry = recordStore.getEntry({ recordType: type, id });
     if (!entry?.record.deleted) return false;
-    return !entry.unsent || (!localStore.get(SYNC_ENABLED) && recordStore.outgoing().includes(entry));
+    return !entry.unsent || (!settings.get(SYNC_ENABLED) && recordStore.getOutgoingBatch(Infinity).includes(entry));
   }
 
-  private get all(): readonly HeldClip[] {
-    return this.session.localStore.get(HELD_CLIPS);
+  private get all(): readonly LocalClip[] {
+    return this.session.settings.get(LOCAL_CLIPS);
   }
 
-  private set all(clips: readonly HeldClip[]) {
-    this.session.localStore.set(HELD_CLIPS, clips);
+  private set all(clips: readonly LocalClip[]) {
+    this.session.settings.set(LOCAL_CLIPS, clips);
   }
 
   /** A file that will not go stays listed, and is tried again at the next launch. */
-  private drop(isUnwanted: (clip: HeldClip) => boolean): void {
+  private drop(isUnwanted: (clip: LocalClip) => boolean): void {
     for (const { name } of this.all.filter((clip) => !this.leaving.has(clip.name) && isUnwanted(clip))) {
       this.leaving.add(name);
       this.clips.remove(name).then(

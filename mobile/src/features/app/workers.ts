@@ -1,0 +1,17 @@
+import { reminderWords } from '@/features/schedule/wording';
+import { getClipWorkers } from '@/features/videos/use-clips';
+import type { Services } from '@/services/services';
+import { startReminderWorker } from '@/store/reminders';
+import type { Session } from '@/store/session';
+
+/**
+ * Starts the work that lasts as long as the sign-in. It runs outside React, so it continues behind the crash screen.
+ * Each worker stops itself in `session.onClose`.
+ */
+export function startWorkers(session: Session, services: Services): void {
+  const { reminders, device, sharing } = services;
+  session.sync.start();
+  getClipWorkers(services)(session).uploads.start();
+  startReminderWorker(session, { reminders, device, describe: reminderWords });
+  session.onClose((erase) => (erase ? sharing.forgetFiles() : undefined));
+}

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+import { defineSetting } from '../local-settings';
+
+export const HAS_ASKED = defineSetting('hasAskedForReminders', z.boolean(), false);

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { defineSetting } from '../local-settings';
+
+/** The format of all the settings. Each chunk carries its own. */
+export const SETTINGS_FORMAT = defineSetting('format', z.number(), 1);
+/** A chunk could not be read, and the user has not yet dismissed the notice. */
+export const FOUND_DAMAGE = defineSetting('foundDamage', z.boolean(), false);

@@ -1,0 +1,149 @@
+import { getOrCreate } from '@cleatbook/domain/lists';
+import { getRecordKey, type RecordRef } from '@cleatbook/domain/records/registry';
+import { mapInSteps, type Task } from '@cleatbook/domain/tasks';
+import { runSliced } from '../run-sliced';
+import type { FamilyStorage } from './family-storage';
+import { type Chunk, type Entry, STORE_FORMAT } from './formats';
+import { listChunkRecords, type LoadedChunks } from './load';
+
+/** In characters. A chunk over the maximum is split into parts that leave their records room to grow. */
+const MAX_CHUNK_LENGTH = 32_000;
+const SPLIT_CHUNK_LENGTH = 24_000;
+
+/** Without an `entry`, the record is removed from storage. */
+export interface EntryChange {
+  ref: RecordRef;
+  entry: Entry | undefined;
+}
+
+interface SerializedEntry {
+  entry: Entry;
+  json: string;
+}
+
+function splitEntries(entries: SerializedEntry[]): SerializedEntry[][] {
+  if (entries.reduce((length, { json }) => length + json.length, 0) <= MAX_CHUNK_LENGTH) return [entries];
+  const parts: SerializedEntry[][] = [];
+  let partLength = Infinity;
+  for (const entry of entries) {
+    if (partLength + entry.json.length > SPLIT_CHUNK_LENGTH) {
+      parts.push([]);
+      partLength = 0;
+    }
+    parts.at(-1)?.push(entry);
+    partLength += entry.json.length;
+  }
+  return parts;
+}
+
+function serializeChunk(entries: readonly SerializedEntry[], seen: number): string {
+  const records = entries.filter(({ entry }) => !entry.unsent).map(({ json }) => json);
+  const pending = entries.filter(({ entry }) => entry.unsent).map(({ json }) => json);
+  return `{"format":${STORE_FORMAT},"seen":${seen},"records":[${records.join()}],"pending":[${pending.join()}]}`;
+}
+
+/**
+ * Writes entries to numbered chunks. A record only ever moves to a higher number, and chunks are written in descending
+ * order, so a kill leaves it in two chunks, never in none, and the higher copy is the newer.
+ */
+export class ChunkStore {
+  private readonly storage: FamilyStorage;
+  /** Chunks as they were loaded. A chunk moves to `openChunks` when it is first changed. */
+  private readonly loadedChunks: Map<number, Chunk>;
+  private readonly openChunks = new Map<number, Entry[]>();
+  /** Chunk numbers by record type and id. Launch does not need them, so the first write fills them in. */
+  private readonly locations = new Map<string, Map<string, number>>();
+  private readonly dirtyNumbers: Set<number>;
+  private lastNumber: number;
+
+  constructor(storage: FamilyStorage, { chunks, migratedNumbers, damagedNumbers }: LoadedChunks) {
+    this.storage = storage;
+    this.loadedChunks = chunks;
+    this.dirtyNumbers = new Set(migratedNumbers);
+    // A damaged chunk is never written to.
+    this.lastNumber = Math.max(0, ...chunks.keys(), ...damagedNumbers.map((chunkNumber) => chunkNumber + 1));
+  }
+
+  /** Calls must not overlap. After a rejection, the next call also writes what this one could not. */
+  async write(changes: readonly EntryChange[], seen: number): Promise<void> {
+    if (changes.length === 0 && this.dirtyNumbers.size === 0) return;
+    const texts = await runSliced(this.prepareTexts(changes, seen));
+    for (const [chunkNumber, text] of [...texts].sort(([a], [b]) => b - a)) {
+      await this.storage.write('chunk', chunkNumber, text);
+      this.dirtyNumbers.delete(chunkNumber);
+    }
+  }
+
+  private *prepareTexts(changes: readonly EntryChange[], seen: number): Task<Map<number, string>> {
+    if (this.locations.size === 0) yield* this.indexLocations();
+    yield* this.applyChanges(changes);
+    const texts = new Map<number, string>();
+    for (const sourceNumber of [...this.dirtyNumbers]) {
+      const entries = yield* mapInSteps(this.openChunk(sourceNumber), (entry) => ({
+        entry,
+        json: JSON.stringify(entry.unsent ? entry : entry.record),
+      }));
+      for (const [index, part] of splitEntries(entries).entries()) {
+        const chunkNumber = index === 0 ? sourceNumber : this.lastNumber + 1;
+        this.setEntries(
+          chunkNumber,
+          part.map(({ entry }) => entry),
+        );
+        texts.set(chunkNumber, serializeChunk(part, seen));
+        yield;
+      }
+    }
+    return texts;
+  }
+
+  private *indexLocations(): Task {
+    for (const [chunkNumber, chunk] of this.loadedChunks) {
+      for (const { recordType, id } of listChunkRecords(chunk)) {
+        const locations = this.getLocations(recordType);
+        const outdatedNumber = locations.get(id);
+        if (outdatedNumber !== undefined) this.dirtyNumbers.add(outdatedNumber);
+        locations.set(id, chunkNumber);
+      }
+      yield;
+    }
+  }
+
+  private *applyChanges(changes: readonly EntryChange[]): Task {
+    const changedChunks = new Map<number, Map<string, Entry>>();
+    yield* mapInSteps(changes, ({ ref, entry }) => {
+      const chunkNumber = getOrCreate(this.getLocations(ref.recordType), ref.id, () => this.lastNumber);
+      const entries = getOrCreate(
+        changedChunks,
+        chunkNumber,
+        () => new Map(this.openChunk(chunkNumber).map((stored) => [getRecordKey(stored.record), stored])),
+      );
+      if (entry) entries.set(getRecordKey(ref), entry);
+      else entries.delete(getRecordKey(ref));
+    });
+    for (const [chunkNumber, entries] of changedChunks) {
+      this.openChunks.set(chunkNumber, [...entries.values()]);
+      this.dirtyNumbers.add(chunkNumber);
+    }
+  }
+
+  private openChunk(chunkNumber: number): Entry[] {
+    return getOrCreate(this.openChunks, chunkNumber, () => {
+      const { records = [], pending = [] } = this.loadedChunks.get(chunkNumber) ?? {};
+      this.loadedChunks.delete(chunkNumber);
+      return [...records.map((record) => ({ record })), ...pending].filter(
+        ({ record }) => this.getLocations(record.recordType).get(record.id) === chunkNumber,
+      );
+    });
+  }
+
+  private setEntries(chunkNumber: number, entries: Entry[]): void {
+    this.openChunks.set(chunkNumber, entries);
+    this.dirtyNumbers.add(chunkNumber);
+    this.lastNumber = Math.max(this.lastNumber, chunkNumber);
+    for (const { record } of entries) this.getLocations(record.recordType).set(record.id, chunkNumber);
+  }
+
+  private getLocations(type: string): Map<string, number> {
+    return getOrCreate(this.locations, type, () => new Map<string, number>());
+  }
+}

@@ -1,0 +1,36 @@
+import type { SyncRecord } from '@cleatbook/domain/records/registry';
+
+/** A record with its sync state. They are stored in one chunk, so that they are written atomically. */
+export interface Entry {
+  record: SyncRecord;
+  /** Counts the changes made here since the server last confirmed the record. */
+  unsent?: number;
+  /** While unsent: the server's copy, if it has one. */
+  server?: SyncRecord;
+  /** Why the server refused the change. */
+  rejected?: string;
+  /** Nobody changed it here: it is queued only because the server may have lost it. */
+  isResend?: boolean;
+}
+
+export interface ChunkV1 {
+  format: 1;
+  seen: number;
+  entries: Entry[];
+}
+
+/** Confirmed records, which are nearly all, have no wrapper, so that loading uses them as they are parsed. */
+export interface ChunkV2 {
+  format: 2;
+  /** The newest cursor that any record stored so far came with. */
+  seen: number;
+  records: SyncRecord[];
+  pending: Entry[];
+}
+
+export type StoredChunk = ChunkV1 | ChunkV2;
+export type Chunk = ChunkV2;
+export const STORE_FORMAT: Chunk['format'] = 2;
+
+/** The parsed `value/<name>` keys, by name. */
+export type StoredValues = Readonly<Record<string, unknown>>;

@@ -1,0 +1,82 @@
+import type { Credentials } from '@cleatbook/domain/family/entry';
+import type { Role } from '@cleatbook/domain/family/records';
+import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { getPermissionError } from '@cleatbook/domain/sync/permission';
+import type { PushReply } from '@cleatbook/domain/sync/protocol';
+import type { SyncApi } from '../api';
+import type { Entry, RecordStore } from '../record-store';
+import type { TransferLimit } from './transfer-limit';
+
+export interface SyncContext {
+  api: SyncApi;
+  recordStore: RecordStore;
+  credentials: Credentials;
+  pullLimit: TransferLimit;
+  pushLimit: TransferLimit;
+  signal: AbortSignal;
+}
+
+interface PushResult extends PushReply {
+  batch: Entry[];
+}
+
+function canWrite({ credentials }: SyncContext, role: Role, record: SyncRecord): boolean {
+  return !getPermissionError({ familyId: credentials.familyId, memberId: credentials.memberId, role }, record);
+}
+
+/** The member's role is known only after the pull, so this queues all that a parent may write. */
+function resync(context: SyncContext): void {
+  context.recordStore.resync(context.credentials.memberId, (record) => canWrite(context, 'parent', record));
+}
+
+/** Pulls and stores every page. Resolves to false, having started a resync, when the server does not know a cursor. */
+async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0): Promise<boolean> {
+  const { api, recordStore, pullLimit, signal } = context;
+  const { cursor: since, after, seen: storedSeen } = recordStore.checkpoint;
+  const seen = Math.max(storedSeen, pushCursor);
+  const page = await pullLimit.run(
+    (maxBytes) =>
+      api.pull({ since, after, seen: seen > since ? seen : undefined, wait: waitSeconds, maxBytes }, signal),
+    ({ more }) => more,
+    signal,
+  );
+  if (page.resync) {
+    resync(context);
+    return false;
+  }
+  recordStore.receivePage(page);
+  return page.more ? pullAll(context, 0, pushCursor) : true;
+}
+
+function pushBatch({ api, recordStore, pushLimit, signal }: SyncContext): Promise<PushResult> {
+  return pushLimit.run(
+    async (maxBytes) => {
+      const batch = recordStore.getOutgoingBatch(maxBytes);
+      // Stamps, even empty ones, tell the server that a blank field was never written, not that it was cleared.
+      const records = batch.map(({ record }) => ({ stamps: {}, ...record }));
+      return { ...(await api.push(records, signal)), batch };
+    },
+    ({ batch }) => batch.length < recordStore.state.getState().queue.length,
+    signal,
+  );
+}
+
+/** Pushes all that is queued and pulls all that is new. With nothing to push, the server may hold the pull `waitSeconds`. */
+export async function runSyncCycle(context: SyncContext, waitSeconds: number): Promise<void> {
+  const { recordStore, credentials } = context;
+  // A phone that rejoins may have records that the server has lost, so it queues them before a pull replaces them.
+  if (recordStore.checkpoint.memberId !== credentials.memberId) resync(context);
+  // A pull can name only two cursors, so the one that the records rely on is verified before a push adds a third.
+  if (recordStore.checkpoint.seen > recordStore.checkpoint.cursor) await pullAll(context, 0);
+
+  for (let wait = waitSeconds; ; wait = 0) {
+    const push = recordStore.hasOutgoing() ? await pushBatch(context) : undefined;
+    const isPulled = await pullAll(context, push ? 0 : wait, push?.cursor);
+    if (!isPulled) continue;
+    if (push) {
+      const role = recordStore.recordSet.get('member', credentials.memberId)?.role ?? 'athlete';
+      await recordStore.acknowledge(push.batch, push.rejected, (record) => canWrite(context, role, record));
+    }
+    if (!recordStore.hasOutgoing()) return;
+  }
+}
