@@ -5,11 +5,6 @@ import { Video } from 'react-native-compressor';
 import { createClips } from '@cleatbook/mobile/src/services/phone/clips';
 import { compressor } from '@cleatbook/mobile/src/services/phone/compressor';
 
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  launchImageLibraryAsync: jest.fn(),
-}));
-
 const clips = createClips(compressor);
 const NAME = 'family/kick';
 const SERVER = { uri: 'https://cleatbook.test/videos/kick', headers: { Authorization: 'Bearer token' } };

@@ -1,6 +1,7 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { device } from '@cleatbook/mobile/src/services/phone/device';
+import { setNetworkType } from './mocks/network';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
 
@@ -30,4 +31,11 @@ test.each([
   const [emitNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
   emitNetworkState({ isConnected });
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('a repeated network state is reported once', () => {
+  const listener = jest.fn();
+  device.onConnection(listener);
+  for (const type of ['WIFI', 'WIFI', 'CELLULAR', 'NONE', 'NONE'] as const) setNetworkType(type);
+  expect(listener.mock.calls).toEqual([[true], [true], [false]]);
 });

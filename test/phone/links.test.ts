@@ -2,8 +2,6 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { links } from '@cleatbook/mobile/src/services/phone/links';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-
 const LINK = 'https://video.example/watch';
 
 test('a link goes to the system, then to the browser in the app, and only then fails', async () => {

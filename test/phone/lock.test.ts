@@ -1,9 +1,5 @@
 import { lock } from '@cleatbook/mobile/src/services/phone/lock';
 
-jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
-  getEnrolledLevelAsync: jest.fn(),
-  authenticateAsync: jest.fn(),
-}));
 const native = require('expo-local-authentication/build/ExpoLocalAuthentication');
 
 test.each([

@@ -8,11 +8,6 @@ import { composers } from '@cleatbook/mobile/src/services/phone/composers';
 import { pdf } from '@cleatbook/mobile/src/services/phone/pdf';
 import { sharedFile } from '@cleatbook/mobile/src/services/phone/sharing';
 
-jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(async () => ({ status: 'cancelled' })) }));
-jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'cancelled' })) }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 const mail = { to: 'rivera@club.example', subject: 'Report', body: 'By mail' };
 const text = { to: '+12015550123', body: 'By text' };

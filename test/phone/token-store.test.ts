@@ -1,16 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { tokenStore } from '@cleatbook/mobile/src/services/phone/token-store';
 
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
-    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
-    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
-    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
-  };
-});
-
 const CREDENTIALS = { familyId: 'family', memberId: 'alex', token: 'token' };
 
 beforeEach(() => tokenStore.write(CREDENTIALS));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Device } from '@/services/device';
 
@@ -15,7 +15,13 @@ export const device: Device = {
     return () => subscription.remove();
   },
   onConnection(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+    let previous: NetworkState | undefined;
+    const subscription = addNetworkStateListener((current) => {
+      // Android repeats the state at each change of capability, such as signal strength.
+      if (previous && current.type === previous.type && current.isConnected === previous.isConnected) return;
+      previous = current;
+      listener(current.isConnected !== false);
+    });
     return () => subscription.remove();
   },
 };

@@ -1,0 +1,10 @@
+// Loading the app takes seconds and a flow a fraction of one, so all flow files share this file's module registry.
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+const FLOWS_DIRECTORY = join(__dirname, 'flows');
+const allSubjects = readdirSync(FLOWS_DIRECTORY).map((name) => name.replace(/\.flow\.tsx?$/, ''));
+
+describe.each(process.env.FLOWS?.split(',') ?? allSubjects)('%s', (subject) => {
+  require(join(FLOWS_DIRECTORY, `${subject}.flow`));
+});

@@ -1,0 +1,7 @@
+export * from './actions';
+export { killApp, launchApp, readStoredRecords, relaunchApp, runOnSecondPhone, startApp, writeOnServer } from './app';
+export { flow } from './flow';
+export { listRequests, stubRoute } from './network';
+export { describeScreen, expectAbsent, expectVisible, getElement, getInput, isVisible } from './queries';
+export { countRenders } from './render-counts';
+export { advanceTime, perform } from './time';

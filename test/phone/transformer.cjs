@@ -1,0 +1,54 @@
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const { extname, relative, resolve } = require('node:path');
+const { transformSync } = require('esbuild');
+
+const ROOT = resolve(module.path, '../..');
+const LOADERS = { '.ts': 'ts', '.tsx': 'tsx' };
+const FLOW_PACKAGES = /node_modules\/(react-native|@react-native(-community)?)\//;
+const TOOLS = ['esbuild', 'babel-preset-expo', 'babel-plugin-react-compiler'];
+const TOOL_VERSIONS = TOOLS.map((name) => require(`${name}/package.json`).version).join();
+const OWN_SOURCE = readFileSync(module.filename, 'utf8');
+
+function transformWithBabel(source, path, options, supportsReactCompiler) {
+  const { platform } = options.transformerConfig;
+  return require('babel-jest')
+    .createTransformer({
+      // Worklets are mocked, so their slow Babel plugin is not needed.
+      presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+      caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform, supportsReactCompiler },
+    })
+    .process(source, path, options);
+}
+
+function transformWithEsbuild(source, path, { transformerConfig }) {
+  return transformSync(source, {
+    loader: LOADERS[extname(path)] ?? 'jsx',
+    format: 'cjs',
+    jsx: 'automatic',
+    // For an .mjs file, esbuild would follow Node's rules for default imports instead of the bundler's.
+    sourcefile: path.replace(/\.mjs$/, '.js'),
+    sourcemap: !path.includes('node_modules'),
+    supported: { 'dynamic-import': false },
+    define: { 'process.env.EXPO_OS': JSON.stringify(transformerConfig.platform) },
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+  });
+}
+
+/**
+ * Babel takes most of a cold run, so it transforms only what esbuild cannot: Flow syntax, `jest.mock` calls to hoist,
+ * and the app's components and hooks, which React Compiler rewrites as in a release build.
+ */
+module.exports = {
+  process(source, path, options) {
+    const isReactSource = path.includes('/mobile/src/') && (path.endsWith('.tsx') || /\buse[A-Z]/.test(source));
+    const needsBabel = isReactSource || FLOW_PACKAGES.test(path) || /@flow|jest\.mock\(/.test(source);
+    return needsBabel
+      ? transformWithBabel(source, path, options, isReactSource)
+      : transformWithEsbuild(source, path, options);
+  },
+  getCacheKey(source, path, { transformerConfig, instrument }) {
+    const inputs = [OWN_SOURCE, TOOL_VERSIONS, transformerConfig.platform, instrument, relative(ROOT, path), source];
+    return createHash('md5').update(inputs.join('\0')).digest('hex');
+  },
+};
