@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Chip, ChipRow, Choices, type Option } from '@/components/page/chip';
+import { Segments } from '@/components/page/segments';
 import { Field } from './field';
 import { toggleValue } from './select-model';
 import { type FieldProps, useField } from './use-field';
@@ -19,7 +20,7 @@ export function SegmentField<Values extends FieldValues, Output, Value>(
   const { value, setValue, error } = useField(props);
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
-      <Choices<Value> label={label} options={options} value={value} onChange={setValue} />
+      <Segments<Value> label={label} options={options} value={value} onChange={setValue} />
     </Field>
   );
 }

@@ -1,18 +1,17 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { clock, nearDate, uses24Hours } from '@/components/format';
 import { Panel } from '@/components/overlay/panel';
 import { showFailure } from '@/components/overlay/toast';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { Button } from '@/components/page/button';
-import { Text } from '@/components/text';
+import { ValueChip } from '@/components/page/value-chip';
 import { useServices } from '@/services/context';
 import type { PickerMode } from '@/services/date-time-picker';
 import { useToday } from '@/services/use-clock';
-import { color, layout } from '@/theme/tokens';
-import { valueChipStyle } from './number-input';
+import { color } from '@/theme/tokens';
 import { PickerRow } from './picker-row';
 import { type FieldProps, useField } from './use-field';
 
@@ -56,11 +55,7 @@ function DateTimeField<Values extends FieldValues, Output>(
         onPress={() => void openPicker().catch(showFailure)}
         onClear={emptyText !== undefined && value ? clearValue : undefined}
       >
-        <View style={[valueChipStyle, layout.shrink]}>
-          <Text variant="monoValue" tone={value ? 'orange' : 'muted'}>
-            {valueText}
-          </Text>
-        </View>
+        <ValueChip value={valueText} tone={value ? 'orange' : 'muted'} />
       </PickerRow>
       {picker.kind === 'inline' && pendingValue !== undefined && (
         <Panel

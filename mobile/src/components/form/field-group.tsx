@@ -1,24 +1,9 @@
-import { Children, createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '@/components/page/card';
+import { Section } from '@/components/page/section';
 import { Text } from '@/components/text';
-import { layout, space } from '@/theme/tokens';
-
-export const IsGroupedContext = createContext(false);
-
-/** Draws a rule over the last point of the view above. A group clips the first, and nested ones coincide. */
-export const dividerStyle = { ...layout.divided, marginTop: -1 };
-
-/** The label above a group, or above a field that stands alone. */
-export function FieldHeading({ title, end }: { title: string; end?: ReactNode }): ReactNode {
-  return (
-    <View style={styles.heading}>
-      <Text role="heading" variant="displayLabel" tone="muted" style={layout.fill}>
-        {title}
-      </Text>
-      {end}
-    </View>
-  );
-}
+import { space } from '@/theme/tokens';
 
 interface Props {
   title?: string;
@@ -28,14 +13,9 @@ interface Props {
 
 /** A card of fields or rows, with a rule between them. */
 export function FieldGroup({ title, footer, children }: Props): ReactNode {
-  return (
-    <View style={styles.group}>
-      {title !== undefined && <FieldHeading title={title} />}
-      <View style={styles.card}>
-        <IsGroupedContext value>
-          {Children.map(children, (child) => child && <View style={dividerStyle}>{child}</View>)}
-        </IsGroupedContext>
-      </View>
+  const content = (
+    <View style={styles.content}>
+      <RowGroup>{children}</RowGroup>
       {footer !== undefined && (
         <Text variant="detail" tone="muted" style={styles.footer}>
           {footer}
@@ -43,11 +23,7 @@ export function FieldGroup({ title, footer, children }: Props): ReactNode {
       )}
     </View>
   );
+  return title === undefined ? content : <Section title={title}>{content}</Section>;
 }
 
-const styles = StyleSheet.create({
-  group: { gap: space.tight },
-  heading: { ...layout.inline, paddingHorizontal: space.tight, paddingTop: space.tight, paddingBottom: 2 },
-  card: { ...layout.surface, overflow: 'hidden' },
-  footer: { paddingHorizontal: space.tight },
-});
+const styles = StyleSheet.create({ content: { gap: space.tight }, footer: { paddingHorizontal: space.tight } });

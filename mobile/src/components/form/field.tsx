@@ -1,9 +1,10 @@
 import { type ReactNode, type RefObject, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
+import { Divider, IsOnCardContext } from '@/components/page/card';
+import { Section } from '@/components/page/section';
 import { Text } from '@/components/text';
 import { useMetrics } from '@/theme/metrics';
 import { layout, size, space } from '@/theme/tokens';
-import { dividerStyle, FieldHeading, IsGroupedContext } from './field-group';
 import { ExpandFieldsContext } from './more-fields';
 import { ErrorReporterContext } from './use-error-reporter';
 
@@ -61,12 +62,15 @@ export function RowContent({ children }: { children: ReactNode }): ReactNode {
 /** A row of a `FieldGroup`, or a card of its own outside one. `children` and the message sit under the label's line. */
 export function FieldRow({ label, hint, error, end, children }: Props): ReactNode {
   const viewRef = useErrorTarget(error);
-  const isGrouped = useContext(IsGroupedContext);
+  const isGrouped = useContext(IsOnCardContext);
   return (
-    <View ref={viewRef} collapsable={false} style={[styles.row, isGrouped ? dividerStyle : layout.surface]}>
-      {label !== undefined && <LabelLine label={label}>{end}</LabelLine>}
-      {children}
+    <View ref={viewRef} collapsable={false} style={[styles.row, !isGrouped && layout.surface]}>
+      <IsOnCardContext value>
+        {label !== undefined && <LabelLine label={label}>{end}</LabelLine>}
+        {children}
+      </IsOnCardContext>
       <FieldMessage hint={hint} error={error} style={styles.rowMessage} />
+      {isGrouped && <Divider />}
     </View>
   );
 }
@@ -75,8 +79,13 @@ function FieldSection({ label, hint, error, end, children }: Props): ReactNode {
   const viewRef = useErrorTarget(error);
   return (
     <View ref={viewRef} collapsable={false} style={styles.section}>
-      {label !== undefined && <FieldHeading title={label} end={end} />}
-      {children}
+      {label === undefined ? (
+        children
+      ) : (
+        <Section title={label} end={end}>
+          {children}
+        </Section>
+      )}
       <FieldMessage hint={hint} error={error} style={styles.sectionMessage} />
     </View>
   );
@@ -84,7 +93,7 @@ function FieldSection({ label, hint, error, end, children }: Props): ReactNode {
 
 /** Any control under its label, with its error or hint beneath. */
 export function Field({ children, ...props }: Props): ReactNode {
-  if (!useContext(IsGroupedContext)) return <FieldSection {...props}>{children}</FieldSection>;
+  if (!useContext(IsOnCardContext)) return <FieldSection {...props}>{children}</FieldSection>;
   return (
     <FieldRow {...props}>
       <View style={[styles.content, props.label === undefined && styles.unlabelled]}>{children}</View>

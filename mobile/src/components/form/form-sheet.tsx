@@ -2,11 +2,12 @@ import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { triggerHaptic } from '@/components/haptics';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { useBodyPadding } from '@/components/page/body';
 import { Button } from '@/components/page/button';
-import { floating, FloatingAction, useClearance } from '@/components/page/floating-action';
+import { floating, FloatingAction } from '@/components/page/floating-action';
 import { Notice } from '@/components/page/notice';
 import { Page } from '@/components/page/page';
 import { sentenceFor } from '@/services/user-facing-error';
@@ -38,6 +39,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   const { source } = form;
   const { remove } = source;
   const exitForm = useFormExit(form);
+  const { bottom } = useSafeAreaInsets();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
   const { errors, submitCount } = useFormState({ control: form.control });
@@ -90,7 +92,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
           </View>
         </KeyboardAwareScrollView>
         <KeyboardStickyView
-          offset={{ opened: useClearance(false) - space.card }}
+          offset={{ opened: Math.max(0, bottom - space.card) }}
           pointerEvents="box-none"
           style={floating.foot}
         >

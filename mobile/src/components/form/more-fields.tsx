@@ -1,11 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { createContext, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/icon';
-import { Press } from '@/components/press';
-import { Text } from '@/components/text';
-import { layout, size, space } from '@/theme/tokens';
+import { Row } from '@/components/page/row';
+import { layout } from '@/theme/tokens';
 
 /** Expands the enclosing `MoreFields`, if there is one. */
 export const ExpandFieldsContext = createContext<(() => void) | undefined>(undefined);
@@ -28,20 +24,7 @@ export function MoreFields({ summary, isInitiallyOpen = false, children }: Props
   }
   return (
     <View style={layout.cards}>
-      <Press
-        label="More"
-        accessibilityHint={summary}
-        aria-expanded={isOpen}
-        feedback="fade"
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.toggle}
-      >
-        <Text variant="strong">More</Text>
-        <Text variant="detail" tone="muted" numberOfLines={1} style={styles.summary}>
-          {isOpen ? '' : summary}
-        </Text>
-        <Icon glyph={isOpen ? ChevronUp : ChevronDown} tone="faint" />
-      </Press>
+      <Row title="More" label="More" detail={summary} isExpanded={isOpen} onPress={() => setIsOpen(!isOpen)} />
       <View style={isOpen ? layout.cards : styles.hidden}>
         <ExpandFieldsContext value={() => setIsOpen(true)}>{children}</ExpandFieldsContext>
       </View>
@@ -50,7 +33,5 @@ export function MoreFields({ summary, isInitiallyOpen = false, children }: Props
 }
 
 const styles = StyleSheet.create({
-  toggle: { ...layout.surface, ...layout.inline, minHeight: size.row, paddingHorizontal: space.row },
-  summary: { ...layout.fill, textAlign: 'right' },
   hidden: { display: 'none' },
 });

@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { triggerHaptic } from '@/components/haptics';
-import { Press } from '@/components/press';
-import { Text } from '@/components/text';
-import { color, layout, radius, size, space } from '@/theme/tokens';
+import { Segments } from '@/components/page/segments';
 
 const MAX_COLUMN_COUNT = 5;
 
@@ -12,41 +8,18 @@ interface Props {
   label: string;
   numbers: readonly number[];
   value: unknown;
-  isOnCard: boolean;
   onChange(value: number): void;
 }
 
 /** Numbers of which one is selected, five to a line. */
-export function NumberGrid({ label, numbers, value, isOnCard, onChange }: Props): ReactNode {
-  // Slightly under an even share, so that rounding never wraps the last cell of a line.
-  const cellWidth = `${100 / Math.min(numbers.length, MAX_COLUMN_COUNT) - 0.01}%` as const;
-  const selectNumber = (number: number): void => {
-    triggerHaptic('selection');
-    onChange(number);
-  };
+export function NumberGrid({ label, numbers, value, onChange }: Props): ReactNode {
   return (
-    <View role="radiogroup" aria-label={`${label} choices`} style={[styles.grid, isOnCard && styles.gridOnCard]}>
-      {numbers.map((number) => (
-        <Press
-          key={number}
-          role="radio"
-          label={`${label} ${number}`}
-          aria-checked={number === value}
-          onPress={() => selectNumber(number)}
-          style={[styles.cell, { width: cellWidth }, number === value && styles.selectedCell]}
-        >
-          <Text variant="label" tone={number === value ? 'page' : 'muted'}>
-            {number}
-          </Text>
-        </Press>
-      ))}
-    </View>
+    <Segments
+      label={`${label} choices`}
+      options={numbers.map((number) => ({ value: number, title: String(number), label: `${label} ${number}` }))}
+      columnCount={Math.min(numbers.length, MAX_COLUMN_COUNT)}
+      value={numbers.find((number) => number === value)}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: color.card },
-  gridOnCard: { marginHorizontal: -space.tight, borderRadius: radius.segment, backgroundColor: color.controlOnCard },
-  cell: { ...layout.center, minHeight: size.target, borderRadius: radius.segment },
-  selectedCell: { backgroundColor: color.orange },
-});

@@ -5,16 +5,6 @@ import { color, layout, radius, space } from '@/theme/tokens';
 import { BareInput } from './input';
 import { type NumberValue, useNumberInput } from './use-number-input';
 
-export const valueChipStyle = {
-  ...layout.center,
-  minWidth: 62,
-  minHeight: 36,
-  paddingHorizontal: space.card,
-  paddingVertical: space.hair,
-  borderRadius: radius.chip,
-  backgroundColor: color.display,
-};
-
 /** The chip stops growing at this many characters. Longer input scrolls inside it. */
 const MAX_VISIBLE_LENGTH = 7;
 
@@ -32,7 +22,7 @@ export function NumberInput({ value, onChange, isDecimal, placeholder = '–', .
   const inputProps = useNumberInput(value, onChange);
   return (
     <View style={styles.target}>
-      <View style={valueChipStyle}>
+      <View style={styles.chip}>
         {/* A text input does not size to its content, so a hidden copy sizes the chip. */}
         <Text aria-hidden variant="monoValue" style={styles.sizer}>
           {(inputProps.value || placeholder).slice(0, MAX_VISIBLE_LENGTH)}
@@ -53,6 +43,15 @@ export function NumberInput({ value, onChange, isDecimal, placeholder = '–', .
 
 const styles = StyleSheet.create({
   target: { paddingVertical: space.hair },
+  chip: {
+    ...layout.center,
+    minWidth: 62,
+    minHeight: 36,
+    paddingHorizontal: space.card,
+    paddingVertical: space.hair,
+    borderRadius: radius.chip,
+    backgroundColor: color.display,
+  },
   sizer: { opacity: 0 },
   input: { position: 'absolute', inset: 0, width: '100%', color: color.orange, textAlign: 'center' },
 });

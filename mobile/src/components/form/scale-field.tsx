@@ -1,11 +1,10 @@
-import { type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
 import { layout, size, space } from '@/theme/tokens';
 import { Field } from './field';
-import { IsGroupedContext } from './field-group';
 import { NumberGrid } from './number-grid';
 import { type FieldProps, useField } from './use-field';
 
@@ -19,7 +18,6 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<Values, O
 export function ScaleField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
   const { label, hint, max, isOptional } = props;
   const { value, setValue, clearValue, error } = useField(props);
-  const isGrouped = useContext(IsGroupedContext);
   const numbers = Array.from({ length: max }, (_, index) => index + 1);
   const clearButton = isOptional && value !== undefined && (
     <Press label={`Clear ${label.toLowerCase()}`} feedback="fade" onPress={clearValue} style={styles.clear}>
@@ -30,7 +28,7 @@ export function ScaleField<Values extends FieldValues, Output>(props: Props<Valu
   );
   return (
     <Field label={label} hint={hint} error={error} end={clearButton}>
-      <NumberGrid label={label} numbers={numbers} value={value} isOnCard={isGrouped} onChange={setValue} />
+      <NumberGrid label={label} numbers={numbers} value={value} onChange={setValue} />
     </Field>
   );
 }

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Icon } from '@/components/icon';
@@ -83,7 +82,7 @@ export function MultiSelectField<Values extends FieldValues, Output, Value>(
         {selectedOptions.map(({ value, title }) => (
           <Chip key={String(value)} isOn title={title} label={`Remove ${title}`} onPress={() => toggleOption(value)} />
         ))}
-        <Chip icon={Plus} title={addTitle} onPress={() => setIsOpen(true)} />
+        <Chip tone="orange" title={addTitle} onPress={() => setIsOpen(true)} />
       </ChipRow>
       {isOpen && (
         <SelectPanel

@@ -1,54 +1,18 @@
 import { groupBy } from '@cleatbook/domain/lists';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { triggerHaptic } from '@/components/haptics';
-import { Icon } from '@/components/icon';
 import { Panel } from '@/components/overlay/panel';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { Button } from '@/components/page/button';
-import { Press } from '@/components/press';
+import { Row } from '@/components/page/row';
 import { Text } from '@/components/text';
-import { layout, size, space } from '@/theme/tokens';
 import { FieldGroup } from './field-group';
 import { Input } from './input';
 import { filterOptions, type SelectOption } from './select-model';
 
 const MIN_SEARCHABLE_COUNT = 9;
 const PAGE_SIZE = 50;
-
-interface RowProps {
-  option: SelectOption<unknown>;
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
-  onPress(): void;
-}
-
-function OptionRow({ option: { title, detail }, role, isSelected, onPress }: RowProps): ReactNode {
-  return (
-    <Press
-      role={role}
-      label={title}
-      accessibilityHint={detail}
-      aria-checked={isSelected}
-      feedback="fade"
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={layout.fill}>
-        <Text variant="strong" tone={isSelected ? 'orange' : 'text'}>
-          {title}
-        </Text>
-        {!!detail && (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        )}
-      </View>
-      {isSelected && <Icon glyph={Check} tone="orange" />}
-    </Press>
-  );
-}
 
 export interface SelectSource<Value> {
   options: readonly SelectOption<Value>[];
@@ -114,11 +78,13 @@ export function SelectPanel<Value>({
       {[...groups].map(([group, groupOptions]) => (
         <FieldGroup key={group} title={group || undefined}>
           {groupOptions.map((option) => (
-            <OptionRow
+            <Row
               key={String(option.value)}
-              option={option}
+              title={option.title}
+              detail={option.detail}
               role={isMultiple ? 'checkbox' : 'radio'}
-              isSelected={selection.includes(option.value)}
+              aria-checked={selection.includes(option.value)}
+              accessory={selection.includes(option.value) ? 'selected' : 'none'}
               onPress={() => selectValue(option.value)}
             />
           ))}
@@ -135,7 +101,3 @@ export function SelectPanel<Value>({
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { ...layout.row, minHeight: size.row, paddingHorizontal: space.row, paddingVertical: space.tight },
-});

@@ -2,9 +2,8 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/icon';
-import { Press } from '@/components/press';
-import { color, layout, radius, size } from '@/theme/tokens';
+import { RoundButton } from '@/components/page/round-button';
+import { space } from '@/theme/tokens';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 90;
@@ -25,26 +24,16 @@ export function StepButton({ label, direction, onStep }: Props): ReactNode {
     return () => clearInterval(timer);
   }, [isRepeating]);
   return (
-    <Press
+    <RoundButton
+      icon={direction < 0 ? Minus : Plus}
       label={label}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => onStep(false)}
       onLongPress={() => setIsRepeating(true)}
       onPressOut={() => setIsRepeating(false)}
       style={styles.button}
-    >
-      <Icon glyph={direction < 0 ? Minus : Plus} tone="controlText" />
-    </Press>
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    ...layout.center,
-    width: size.target,
-    height: size.target,
-    marginVertical: 3,
-    borderRadius: radius.round,
-    backgroundColor: color.controlOnCard,
-  },
-});
+const styles = StyleSheet.create({ button: { marginVertical: space.hair } });

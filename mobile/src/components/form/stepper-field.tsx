@@ -46,7 +46,7 @@ export function StepperField<Values extends FieldValues, Output>(props: Props<Va
     <FieldRow label={label} hint={hint} error={error} end={control}>
       {presets && (
         <RowContent>
-          <NumberGrid isOnCard label={label} numbers={presets} value={value} onChange={setValue} />
+          <NumberGrid label={label} numbers={presets} value={value} onChange={setValue} />
         </RowContent>
       )}
     </FieldRow>

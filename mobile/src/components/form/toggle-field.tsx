@@ -11,10 +11,16 @@ export function ToggleField<Values extends FieldValues, Output>(props: FieldProp
   return (
     <FieldRow error={error}>
       <View style={styles.fullWidth}>
-        <Toggle title={props.label} detail={props.hint} isOn={value} onChange={setValue} />
+        <View style={styles.toggle}>
+          <Toggle title={props.label} detail={props.hint} isOn={value} onChange={setValue} />
+        </View>
       </View>
     </FieldRow>
   );
 }
 
-const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -space.row } });
+const styles = StyleSheet.create({
+  // Also clips the toggle's own divider, which `FieldRow` draws where it is needed.
+  fullWidth: { marginHorizontal: -space.row, overflow: 'hidden' },
+  toggle: { marginTop: -1 },
+});

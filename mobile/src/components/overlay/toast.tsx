@@ -1,13 +1,16 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Button } from '@/components/page/button';
 import { Text } from '@/components/text';
 import { sentenceFor } from '@/services/user-facing-error';
 import { useMetrics } from '@/theme/metrics';
-import { color, layout, size, space } from '@/theme/tokens';
+import { color, layout, radius, size, space } from '@/theme/tokens';
 
 export const TOAST_DURATION_MS = 6000;
+/** Clears the tab bar with a page's main action above it, and the scoreboard's large key. */
+const BOTTOM_OFFSET = 180;
 
 interface ToastAction {
   title: string;
@@ -33,6 +36,7 @@ export function showFailure(error: unknown): void {
 
 export function Toast(): ReactNode {
   const { toast } = useToast();
+  const { bottom } = useSafeAreaInsets();
   const { margin } = useMetrics();
   useEffect(() => {
     if (!toast) return undefined;
@@ -46,11 +50,11 @@ export function Toast(): ReactNode {
     action?.onPress();
   };
   return (
-    <View role="status" style={[styles.toast, { left: margin, right: margin }]}>
+    <View role="status" style={[styles.toast, { left: margin, right: margin, bottom: bottom + BOTTOM_OFFSET }]}>
       <View style={styles.message}>
         <Text variant="strong">{message}</Text>
       </View>
-      {action && <Button shape="pill" title={action.title} onPress={runAction} />}
+      {action && <Button kind="accent" shape="pill" title={action.title} onPress={runAction} />}
     </View>
   );
 }
@@ -58,15 +62,13 @@ export function Toast(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     ...layout.row,
-    ...layout.surface,
     position: 'absolute',
-    bottom: size.tabBar + space.section + size.action + space.inset,
-    minHeight: size.action,
+    minHeight: size.row,
     paddingVertical: 6,
-    paddingLeft: space.inset,
+    paddingLeft: space.row,
     paddingRight: space.tight,
-    backgroundColor: color.divider,
-    boxShadow: '0 4px 24px rgba(0, 0, 0, 0.6)',
+    borderRadius: radius.card,
+    backgroundColor: color.inactive,
     pointerEvents: 'box-none',
   },
   message: { ...layout.fill, pointerEvents: 'none' },

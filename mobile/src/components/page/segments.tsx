@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { triggerHaptic } from '@/components/haptics';
@@ -6,6 +6,7 @@ import { Press } from '@/components/press';
 import { Text } from '@/components/text';
 import { duration } from '@/theme/motion';
 import { color, layout, radius, size, space } from '@/theme/tokens';
+import { IsOnCardContext } from './card';
 import type { ChoicesProps } from './chip';
 
 interface Props<Value> extends ChoicesProps<Value> {
@@ -29,12 +30,14 @@ export function Segments<Value>(props: Props<Value>): ReactNode {
   const width: ViewStyle = columnCount
     ? { width: `${Math.floor(100 / columnCount) - 1}%` }
     : { minWidth: isCompact ? size.row : `${EQUAL_WIDTH_PERCENT / options.length}%` };
+  const isOnCard = useContext(IsOnCardContext);
+  const trackColor = { backgroundColor: isOnCard && !isCompact ? color.controlOnCard : color.card };
   const selectValue = (value: Value): void => {
     triggerHaptic('selection');
     onChange(value);
   };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, !isCompact && styles.wrapping]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, trackColor, !isCompact && styles.wrapping]}>
       {options.map((option) => {
         const isSelected = (option.value ?? null) === (selectedValue ?? null);
         return (
@@ -47,7 +50,13 @@ export function Segments<Value>(props: Props<Value>): ReactNode {
             style={[styles.target, width]}
           >
             <Animated.View
-              style={[styles.segment, TRANSITION, isCompact && styles.compact, isSelected && styles.selected]}
+              style={[
+                styles.segment,
+                trackColor,
+                TRANSITION,
+                isCompact && styles.compact,
+                isSelected && styles.selected,
+              ]}
             >
               <Text variant="label" tone={isSelected ? 'page' : 'muted'} numberOfLines={1}>
                 {option.title}
@@ -65,7 +74,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingHorizontal: space.hair,
     borderRadius: radius.control,
-    backgroundColor: color.card,
   },
   wrapping: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: space.hair },
@@ -74,7 +82,6 @@ const styles = StyleSheet.create({
     minHeight: 36,
     paddingHorizontal: 6,
     borderRadius: radius.segment,
-    backgroundColor: color.card,
   },
   compact: { paddingHorizontal: 14 },
   selected: { backgroundColor: color.orange },
