@@ -1,109 +1,118 @@
 import { z } from 'zod';
 import { compareText } from '../lists';
-import { RecordSet } from '../records/record-set';
 import { firstProblem, instant } from '../records/fields';
-import { getDefinition, getNoun, isRecordType, getRecordKey, RECORD_TYPES, type SyncRecord } from '../records/registry';
-import { slotNamed } from '../schedule/series';
-import { validatePush } from '../sync/intake';
-import { tombstone } from '../sync/parts';
+import { getDefinition, getNoun, getRecordKey, isRecordType, type SyncRecord } from '../records/registry';
+import { envelope } from '../sync/protocol';
+import { repairRecords } from '../sync/repair';
+import { isRestoredType, selectExportable, validateExported } from './contents';
 
 const FORMAT_VERSION = 1;
-const MOST_MEGABYTES = 50;
-/** Any other field that the server owns stays out, so a secret that is added later does too. */
-const HARMLESS_SERVER_FIELDS = ['role', 'createdAt'];
-
-/** Not who is in the family, nor what the server writes, nor a club calendar, whose link is a secret. */
-export const RESTORABLE_TYPES = RECORD_TYPES.filter((type) => getDefinition(type).restore?.mode !== 'skip');
+const MAX_MEGABYTES = 50;
+/** An allowlist, so that a secret which is added to `serverFields` later stays out. */
+const EXPORTED_SERVER_FIELDS = ['role', 'createdAt'];
 
 export interface Backup {
   exportedAt: string;
-  /** Checked, and each with its parents. The only tombstones are deleted dates of a series. */
+  /** Valid, and each with its parents. The only tombstones are deleted dates of a series. */
   records: SyncRecord[];
-  hasCalendars: boolean;
-  /** How many records this release cannot take. */
-  skipped: number;
+  /** The type of each record that its restore policy skips. */
+  skippedTypes: string[];
+  /** How many other records this release cannot restore. */
+  invalidCount: number;
 }
 
-const isRestorable = ({ recordType }: { recordType: string }): boolean =>
-  (RESTORABLE_TYPES as string[]).includes(recordType);
+/** Its message tells the user why a file cannot be restored. */
+export class ExportFileError extends Error {}
 
-/** By the rules of a parent's push, which is how restored records reach the server. */
-const check = (records: readonly unknown[]): ReturnType<typeof validatePush> =>
-  validatePush(records, { familyId: '', memberId: '', role: 'parent' });
-
-/** What the family can see, and the tombstones without which deleted dates of a series would show again. */
-function meaningful(records: readonly SyncRecord[]): SyncRecord[] {
-  const recordSet = RecordSet.empty.with(records);
-  return records.flatMap((record) => {
-    const { recordType, id, deleted, updatedAt } = record;
-    if (!deleted) return !isRecordType(recordType) || recordSet.get(recordType, id) ? record : [];
-    const series = recordType === 'event' && recordSet.get('eventSeries', slotNamed(id)?.seriesId);
-    return series ? tombstone({ ...record, athleteId: series.athleteId }, updatedAt) : [];
-  });
-}
-
-function exported(record: SyncRecord): object {
-  const owned = getDefinition(record.recordType)?.serverFields?.shape ?? {};
-  const fields = Object.entries(record).filter(
-    ([field]) => !(field in owned) || HARMLESS_SERVER_FIELDS.includes(field),
+function toExportEntry(record: SyncRecord): object {
+  const serverFields = getDefinition(record.recordType)?.serverFields?.shape ?? {};
+  const entries = Object.entries(record).filter(
+    ([field]) => !(field in serverFields) || EXPORTED_SERVER_FIELDS.includes(field),
   );
-  // A record that breaks a rule keeps its words, marked, so that it does not make the file look damaged.
-  const isInvalid = isRestorable(record) && check([record]).rejected.length > 0;
-  return { ...Object.fromEntries(fields), ...(isInvalid && { invalid: true }) };
+  // A record that breaks a rule keeps its text, marked, so that it does not make the file look damaged.
+  const isInvalid = isRestoredType(record.recordType) && 'reason' in validateExported(record);
+  return { ...Object.fromEntries(entries), ...(isInvalid && { invalid: true }) };
 }
 
 /** One record a line, so that a person can read and search it. */
 export function writeExport(records: readonly SyncRecord[], now: number): string {
-  const lines = meaningful(records)
+  const lines = selectExportable(records)
     .sort((a, b) => compareText(a.recordType, b.recordType) || compareText(a.updatedAt, b.updatedAt))
-    .map((record) => JSON.stringify(exported(record)));
+    .map((record) => JSON.stringify(toExportEntry(record)));
   const head = `"format":"cleatbook","version":${FORMAT_VERSION},"exportedAt":"${new Date(now).toISOString()}"`;
   return `{${head},"records":[\n${lines.join(',\n')}\n]}\n`;
 }
 
-const header = z.object({ format: z.literal('cleatbook'), version: z.coerce.number().int().positive() });
-const content = z.object({
+const fileHeader = z.object({ format: z.literal('cleatbook'), version: z.coerce.number().int().positive() });
+const fileEntry = z.looseObject({ recordType: z.string('A record has no type.') }, 'One of its entries is no record.');
+const fileBody = z.object({
   exportedAt: instant,
-  records: z.array(
-    z.looseObject({ recordType: z.string('A record has no type.') }, 'One of its entries is no record.'),
-    'Its list of records is missing.',
-  ),
+  records: z.custom<unknown[]>(Array.isArray, 'Its list of records is missing.'),
 });
 
-export function sizeProblem(bytes: number): string | undefined {
-  return bytes > MOST_MEGABYTES * 1e6
-    ? `That file is over ${MOST_MEGABYTES} MB, too big to be a Cleatbook export.`
-    : undefined;
+const NOT_AN_EXPORT =
+  'That file is not a Cleatbook export. Pick the .json file that “Export all data” made, just as it was saved.';
+
+/** Throws an `ExportFileError` for a file that is too large to read. */
+export function checkExportSize(bytes: number): void {
+  if (bytes > MAX_MEGABYTES * 1e6)
+    throw new ExportFileError(`That file is over ${MAX_MEGABYTES} MB, too big to be a Cleatbook export.`);
 }
 
-/** The file's records, or a sentence that says why it cannot be used. */
-export function readExport(text: string): Backup | string {
-  const notOurs =
-    'That file is not a Cleatbook export. Pick the .json file that Export All Data made, just as it was saved.';
-  let json: unknown;
+function parseJson(text: string): unknown {
+  if (!text) throw new ExportFileError('That file is empty.');
   try {
-    json = JSON.parse(text.trim());
-  } catch {
-    if (!text.trim()) return 'That file is empty.';
-    return text.includes('"cleatbook"') ? 'That export is damaged: it is cut short, or its text was changed.' : notOurs;
+    return JSON.parse(text);
+  } catch (cause) {
+    const message = text.includes('"cleatbook"')
+      ? 'That export is damaged: it is cut short, or its text was changed.'
+      : NOT_AN_EXPORT;
+    throw new ExportFileError(message, { cause });
   }
-  const version = header.safeParse(json).data?.version;
-  if (!version) return notOurs;
-  if (version > FORMAT_VERSION) return 'That export is from a newer Cleatbook. Update the app to open it.';
-  const { data, error } = content.safeParse(json);
-  if (error) return `That export is damaged. ${firstProblem(error)}`;
+}
 
-  const known = data.records.filter(({ recordType, invalid }) => isRecordType(recordType) && !invalid);
-  const {
-    accepted,
-    rejected: [broken],
-  } = check(known.filter(isRestorable));
-  if (broken) return `That export has a damaged ${getNoun(broken.recordType)}. ${broken.reason}`;
-  const unique = [...new Map(accepted.map((record) => [getRecordKey(record), record])).values()];
-  const records = meaningful(unique);
-  const [unknown, orphans] = [data.records.length - known.length, unique.length - records.length];
-  if (orphans > 0 && unknown === 0)
-    return 'That export is damaged: an athlete, skill or goal that its records need is missing.';
-  const hasCalendars = known.some(({ recordType }) => recordType === 'calendarFeed');
-  return { exportedAt: data.exportedAt, records, hasCalendars, skipped: unknown + orphans };
+function parseOrThrow<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new ExportFileError(`That export is damaged. ${firstProblem(result.error)}`);
+  return result.data;
+}
+
+/** A record that its export marked invalid is skipped. Any other invalid record means that the file is damaged. */
+function skipOrThrow({ recordType, invalid }: z.infer<typeof fileEntry>, reason: string): [] {
+  if (invalid || !isRecordType(recordType)) return [];
+  throw new ExportFileError(`That export has a damaged ${getNoun(recordType)}. ${reason}`);
+}
+
+/** Repairs are dated `exportedAt`, so that reading a file again gives the same records. */
+function parseRecords(entries: readonly z.infer<typeof fileEntry>[], exportedAt: string): SyncRecord[] {
+  const records = entries.flatMap((entry): SyncRecord | [] => {
+    const { data, error } = envelope.safeParse(entry);
+    return error ? skipOrThrow(entry, firstProblem(error)) : { ...entry, ...data, stamps: data.stamps ?? undefined };
+  });
+  return repairRecords(records, Date.parse(exportedAt)).flatMap((record) => {
+    const validation = validateExported({ ...record, invalid: undefined });
+    return 'reason' in validation ? skipOrThrow(record, validation.reason) : validation.record;
+  });
+}
+
+/** Throws an `ExportFileError` for a file that cannot be restored. */
+export function readExport(text: string): Backup {
+  const json = parseJson(text.trim());
+  const version = fileHeader.safeParse(json).data?.version;
+  if (!version) throw new ExportFileError(NOT_AN_EXPORT);
+  if (version > FORMAT_VERSION)
+    throw new ExportFileError('That export is from a newer Cleatbook. Update the app to open it.');
+  const { exportedAt, ...body } = parseOrThrow(fileBody, json);
+  const entries = body.records.map((entry) => parseOrThrow(fileEntry, entry));
+
+  const restorable = entries.filter(({ recordType }) => isRestoredType(recordType));
+  const valid = parseRecords(restorable, exportedAt);
+  const unique = [...new Map(valid.map((record) => [getRecordKey(record), record])).values()];
+  const records = selectExportable(unique);
+  const invalidCount = restorable.length - valid.length;
+  const orphanCount = unique.length - records.length;
+  if (orphanCount > 0 && invalidCount === 0)
+    throw new ExportFileError('That export is damaged: an athlete, skill or goal that its records need is missing.');
+  const skippedTypes = entries.map(({ recordType }) => recordType).filter((type) => !isRestoredType(type));
+  return { exportedAt, records, skippedTypes, invalidCount: invalidCount + orphanCount };
 }

@@ -1,41 +1,50 @@
 import { RecordSet } from '../records/record-set';
-import { getDefinition, getParents, type SyncRecord } from '../records/registry';
+import { getDefinition, getParents, isRecordType, RECORD_TYPES, type SyncRecord } from '../records/registry';
 import { slotId, slotNamed } from '../schedule/series';
-import { RESTORABLE_TYPES } from './export';
+import { isRestoredType } from './contents';
+
+type IdMapper = (id: string) => string;
+
+/** The only reference that this release can recognize in a type that it does not know. */
+const UNKNOWN_TYPE_REFERENCES = { athleteId: 'athlete' };
 
 /** The id that a record had before any restore. */
-const firstId = (id: string): string => id.replace(/^restored\d+\./, '');
-
-function isAthletes(type: string): boolean {
-  const [owner] = getParents(type);
-  return owner ? isAthletes(owner.type) : type === 'athlete';
+function getOriginalId(id: string): string {
+  return id.replace(/^restored\d+\./, '');
 }
 
-function athleteIdOf(recordSet: RecordSet, record: SyncRecord | undefined): string | undefined {
+function belongsToAthlete(type: string): boolean {
+  const [owner] = getParents(type);
+  return owner ? belongsToAthlete(owner.type) : type === 'athlete';
+}
+
+function getAthleteId(recordSet: RecordSet, record: SyncRecord | undefined): unknown {
   if (!record || record.recordType === 'athlete') return record?.id;
+  if (!isRecordType(record.recordType)) return record.athleteId;
   const [owner] = getParents(record.recordType);
-  return owner && athleteIdOf(recordSet, recordSet.stored(owner.type, record[owner.field] as string));
+  return owner && getAthleteId(recordSet, recordSet.stored(owner.type, record[owner.field] as string));
 }
 
 /**
- * How one athlete's ids in a file become ids in the family. It depends on the id alone, so a series and its dates, or an
- * event and its workout, still match afterwards.
+ * Maps one athlete's ids in a file to ids in the family. The result depends on the id alone, so a series and its dates,
+ * or an event and its workout, still match afterwards.
  */
-function renamer(recordSet: RecordSet, athleteId: string): (id: string) => string {
-  const present = recordSet.list('athlete').find(({ id }) => firstId(id) === firstId(athleteId));
-  let target = present?.id ?? athleteId;
-  for (let life = 1; recordSet.stored('athlete', target)?.deleted; life++)
-    target = `restored${life}.${firstId(athleteId)}`;
-  const prefix = target.slice(0, -firstId(target).length);
-  const held = new Map(
-    RESTORABLE_TYPES.flatMap((type): readonly SyncRecord[] => recordSet.list(type))
-      .filter((record) => athleteIdOf(recordSet, record) === target)
-      .map(({ id }) => [firstId(id), id]),
+function createIdMapper(recordSet: RecordSet, athleteId: string): IdMapper {
+  const originalAthleteId = getOriginalId(athleteId);
+  let targetId = recordSet.list('athlete').find(({ id }) => getOriginalId(id) === originalAthleteId)?.id ?? athleteId;
+  for (let generation = 1; recordSet.stored('athlete', targetId)?.deleted; generation++)
+    targetId = `restored${generation}.${originalAthleteId}`;
+  const prefix = targetId.slice(0, -originalAthleteId.length);
+  const storedIds = new Map(
+    RECORD_TYPES.filter(isRestoredType)
+      .flatMap((type): readonly SyncRecord[] => recordSet.list(type))
+      .filter((record) => getAthleteId(recordSet, record) === targetId)
+      .map(({ id }) => [getOriginalId(id), id]),
   );
-  return function rename(id): string {
+  return function mapId(id): string {
     const slot = slotNamed(id);
-    if (slot) return slotId({ ...slot, seriesId: rename(slot.seriesId) });
-    return held.get(firstId(id)) ?? (target === athleteId ? id : prefix + firstId(id));
+    if (slot) return slotId({ ...slot, seriesId: mapId(slot.seriesId) });
+    return storedIds.get(getOriginalId(id)) ?? (targetId === athleteId ? id : prefix + getOriginalId(id));
   };
 }
 
@@ -45,18 +54,19 @@ function renamer(recordSet: RecordSet, athleteId: string): (id: string) => strin
  */
 export function withFamilyIds(recordSet: RecordSet, records: readonly SyncRecord[]): SyncRecord[] {
   const file = RecordSet.empty.with(records);
-  const renamers = new Map<unknown, (id: string) => string>(
-    file.list('athlete').map(({ id }) => [id, renamer(recordSet, id)]),
+  const idMappers = new Map<unknown, IdMapper>(
+    file.list('athlete').map(({ id }) => [id, createIdMapper(recordSet, id)]),
   );
   return records.map((record) => {
-    const rename = renamers.get(athleteIdOf(file, record));
-    if (!rename) return record;
-    const { parents, links } = getDefinition(record.recordType) ?? {};
-    const renamed: SyncRecord = { ...record, id: rename(record.id) };
-    for (const [field, type] of Object.entries({ ...parents, ...links })) {
+    const mapId = idMappers.get(getAthleteId(file, record));
+    if (!mapId) return record;
+    const definition = getDefinition(record.recordType);
+    const references = definition ? { ...definition.parents, ...definition.links } : UNKNOWN_TYPE_REFERENCES;
+    const mapped: SyncRecord = { ...record, id: mapId(record.id) };
+    for (const [field, type] of Object.entries(references)) {
       const link = record[field] as string | string[] | null | undefined;
-      if (link && isAthletes(type)) renamed[field] = Array.isArray(link) ? link.map(rename) : rename(link);
+      if (link && belongsToAthlete(type)) mapped[field] = Array.isArray(link) ? link.map(mapId) : mapId(link);
     }
-    return renamed;
+    return mapped;
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import { booleanField, instant, longTextField, optionalTextField, recordId, textField } from '../records/fields';
+import { repairEventFields } from '../schedule/event-time';
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
@@ -48,6 +49,7 @@ export const feedEvent = {
   writer: 'server',
   titleField: 'title',
   fieldGroups: [['start', 'end', 'allDay']],
+  repair: repairEventFields,
   onDelete: 'erase',
   restore: { mode: 'skip' },
 } as const satisfies RecordDefinition;

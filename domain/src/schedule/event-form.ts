@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
 import type { RecordSet } from '../records/record-set';
 import { timeField, dateField } from '../records/fields';
-import type { ActiveRecord } from '../records/registry';
+import type { ActiveRecord, SyncRecord } from '../records/registry';
+import { allowUnknownValues } from '../records/unknown-values';
 import { findOccurrence } from './occurrences';
 import { END_AFTER_START, eventDetails, type EventType, PICK_A_DAY } from './records';
 import { governing, lastDayOf, notesSeenAfter, type Slot } from './series';
@@ -35,6 +36,8 @@ export interface OpenedEvent {
   initial: EventValues;
   /** Its own record, which a date of a series has only after "this one". */
   seen?: ActiveRecord<'event'>;
+  /** `seen`, or else the segment that governs the date. A record that a save creates derives from it. */
+  origin?: SyncRecord;
   slot?: Slot;
   notesSeen?: string[];
 }
@@ -48,7 +51,7 @@ export function repeatsAtAll({ date, weekdays, endDate }: EventValues): boolean 
 }
 
 export function eventForm({ slot, initial }: OpenedEvent): typeof fields {
-  return fields
+  return allowUnknownValues(fields, initial)
     .refine(({ allDay, startTime, endTime }) => allDay || endTime > startTime, {
       path: ['endTime'],
       error: END_AFTER_START,
@@ -90,9 +93,11 @@ export function openEvent(recordSet: RecordSet, athleteId: string, id: string): 
   const { source, day: date, start, end, allDay } = occurrence;
   const slot = source.kind === 'series' ? { seriesId: source.seriesId, date: source.date } : undefined;
   const segment = slot && governing(recordSet, athleteId, slot);
+  const seen = recordSet.get('event', id);
+  const origin = seen ?? segment;
   const initial = {
     ...newEvent(athleteId, id, date).initial,
-    ...eventDetails.parse(occurrence),
+    ...allowUnknownValues(eventDetails, occurrence).parse({ ...origin, ...occurrence }),
     ...(!allDay && { startTime: timeOfDay(start), endTime: timeOfDay(end) }),
     ...(segment && {
       repeats: true,
@@ -101,7 +106,7 @@ export function openEvent(recordSet: RecordSet, athleteId: string, id: string): 
     }),
   };
   const notesSeen = segment && notesSeenAfter(segment);
-  return { id, athleteId, isNew: false, initial, seen: recordSet.get('event', id), slot, notesSeen };
+  return { id, athleteId, isNew: false, initial, seen, origin, slot, notesSeen };
 }
 
 /** The end that keeps an event as long as it was when its start moves, within the day. */

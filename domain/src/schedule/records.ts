@@ -11,6 +11,7 @@ import {
   textField,
   timeField,
 } from '../records/fields';
+import { eventTime, repairEventFields } from './event-time';
 
 export const LOCATION_LIMIT = 200;
 
@@ -19,11 +20,6 @@ export const homeAway = enumField('Home or away', ['home', 'away']);
 export type EventType = z.infer<typeof eventType>;
 export type HomeAway = z.infer<typeof homeAway>;
 export const reminderMinutes = integerField('Reminder', 0, 10_080).nullish();
-
-/** Typed times are wall-clock (`2027-03-16T17:00`); one with a zone is an instant. */
-const eventTime = z.iso
-  .datetime({ local: true, offset: true, error: 'A time must look like 2027-03-16T17:00.' })
-  .max(40);
 
 /** What the form, an event and a series have in common. */
 export const eventDetails = z.object({
@@ -60,6 +56,7 @@ export const event = {
   longText: ['notes'],
   titleField: 'title',
   fieldGroups: [['start', 'end', 'allDay']],
+  repair: repairEventFields,
 } as const satisfies RecordDefinition;
 
 export const eventSeries = {

@@ -5,7 +5,7 @@ import { type Day, toDay, shiftDay } from '../days';
 import { memoize, compareText, groupBy } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { fieldsStamp } from '../sync/parts';
+import { getFieldsTimestamp } from '../sync/stamps';
 import { NOTES_SEEN_LIMIT } from './records';
 
 export const HORIZON_DAYS = 84;
@@ -40,7 +40,7 @@ interface Run {
 }
 
 function runOf(segments: Segment[]): Run {
-  segments.sort((a, b) => compareText(fieldsStamp(b), fieldsStamp(a)) || compareText(b.id, a.id));
+  segments.sort((a, b) => compareText(getFieldsTimestamp(b), getFieldsTimestamp(a)) || compareText(b.id, a.id));
   const spans: Span[] = [];
   let lastFree: Day | undefined;
   for (const segment of segments) {

@@ -1,10 +1,11 @@
 import { type Day, shiftDay } from '../days';
 import type { RecordSet } from '../records/record-set';
-import type { Fields, ActiveRecord } from '../records/registry';
-import { isSame } from '../sync/parts';
+import type { Fields, ActiveRecord, SyncRecord } from '../records/registry';
+import { allowUnknownValues } from '../records/unknown-values';
+import { isSame } from '../sync/equality';
 import { type EventValues, hasSamePattern, type OpenedEvent, repeatsAtAll, weekdayOf } from './event-form';
 import { eventDetails } from './records';
-import { lastDayOf, type Slot, slotId } from './series';
+import { governing, lastDayOf, type Slot, slotId } from './series';
 
 export type Scope = 'thisOne' | 'allFuture';
 
@@ -15,13 +16,17 @@ export interface Write {
   changes?: Partial<Fields<'event'> | Fields<'eventSeries'>>;
   defaults?: Fields<'event'>;
   seen?: ActiveRecord<'event'>;
+  origin?: SyncRecord;
 }
 
-function detailsOf({ athleteId, slot }: OpenedEvent, values: EventValues): Omit<Fields<'event'>, 'start' | 'end'> {
+function detailsOf(
+  { athleteId, initial, slot }: OpenedEvent,
+  values: EventValues,
+): Omit<Fields<'event'>, 'start' | 'end'> {
   const { opponent, homeAway, location, notes, reminderMinutes } = values;
   const isGame = values.type === 'game';
   return {
-    ...eventDetails.parse(values),
+    ...allowUnknownValues(eventDetails, initial).parse(values),
     athleteId,
     seriesId: slot?.seriesId ?? null,
     location: location ?? null,
@@ -41,14 +46,20 @@ function eventWrite(opened: OpenedEvent, values: EventValues, more?: Partial<Fie
   });
   const before: Record<string, unknown> = fieldsOf(opened.initial);
   const defaults = { ...fieldsOf(values), ...more };
+  if (opened.isNew) return { recordType: 'event', id: opened.id, changes: defaults };
   const changes = Object.fromEntries(Object.entries(defaults).filter(([field, now]) => !isSame(now, before[field])));
-  return { recordType: 'event', id: opened.id, changes, defaults, seen: opened.seen };
+  return { recordType: 'event', id: opened.id, changes, defaults, seen: opened.seen, origin: opened.origin };
 }
 
 function segmentWrite(opened: OpenedEvent, id: string, values: EventValues, isEnding?: true): Write {
   const { date: startDate, startTime, endTime, weekdays, endDate } = values;
   const pattern = { startDate, startTime, endTime, weekdays, endDate, isEnding, notesSeen: opened.notesSeen };
-  return { recordType: 'eventSeries', id, changes: { ...detailsOf(opened, values), ...pattern } };
+  return {
+    recordType: 'eventSeries',
+    id,
+    changes: { ...detailsOf(opened, values), ...pattern },
+    origin: opened.origin,
+  };
 }
 
 function endingWrite(opened: OpenedEvent, id: string, date: Day): Write {
@@ -79,7 +90,8 @@ function splitWrites(
     ? lastDayOf(recordSet, athleteId, slot.seriesId)
     : values.endDate;
   const writes = from > slot.date ? [endingWrite(opened, newId(), slot.date)] : [];
-  writes.push(segmentWrite(opened, newId(), { ...values, date: from, endDate }));
+  const origin = governing(recordSet, athleteId, slot);
+  writes.push(segmentWrite({ ...opened, origin }, newId(), { ...values, date: from, endDate }));
   if (!recordSet.get('event', id)) return writes;
 
   const staysOn = values.weekdays.includes(weekdayOf(slot.date)) || (!isMoved && hasSamePattern(values, initial));
@@ -116,5 +128,8 @@ export function writesToSave(
 
 export function writesToDelete(opened: OpenedEvent, scope: Scope, newId: () => string): Write[] {
   const { id, slot } = opened;
-  return [slot && scope === 'allFuture' ? endingWrite(opened, newId(), slot.date) : { recordType: 'event', id }];
+  if (slot && scope === 'allFuture') return [endingWrite(opened, newId(), slot.date)];
+  const deletion: Write = { recordType: 'event', id };
+  // A date of a series first gets a record of its own, so that there is content to list and restore.
+  return slot && !opened.seen ? [eventWrite(opened, opened.initial), deletion] : [deletion];
 }

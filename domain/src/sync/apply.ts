@@ -1,62 +1,38 @@
 import { groupBy } from '../lists';
 import { getDefinition, getParents, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
-import { merge } from './merge';
-import { assemble, fieldsStamp, isSame, mapProse, plainFields, proseOf, tombstone } from './parts';
-import { newerFirst, rewrite, UNWRITTEN } from './prose';
-import { newest } from './stamps';
+import { eraseRecord, isErased } from './deletion';
+import { isSame } from './equality';
+import { mergeRecords } from './merge';
+import { normalizePush } from './normalize-push';
 
-/** One family's rows, inside one write. */
+/** One family's rows, inside one transaction. Both reads include deleted records. */
 export interface RecordRepository {
   read(type: RecordType, ids: readonly string[]): Promise<SyncRecord[]>;
-  /** Tombstones too. */
   readOwnedBy(type: RecordType, ownerIds: readonly string[]): Promise<SyncRecord[]>;
   put(records: readonly SyncRecord[]): Promise<void>;
 }
 
-/**
- * Settles what a pushed record's missing stamps mean. With none, or with an `updatedAt` past them all, the whole record
- * changed at `updatedAt`. A text with no stamp among others comes from an older app, which only carried it along.
- */
-function withStamps(change: SyncRecord, held: SyncRecord | undefined): SyncRecord {
-  const { recordType, stamps, updatedAt } = change;
-  if (stamps ? !stamps.fields : !held) return change;
-  const isWhole = updatedAt > newest([stamps?.fields, ...Object.values(stamps?.prose ?? {}).map(({ at }) => at)]);
-
-  const prose = mapProse(recordType, (field) => {
-    const before = held ? proseOf(held, field) : UNWRITTEN;
-    if (!isWhole) return stamps?.prose?.[field] || before === UNWRITTEN ? proseOf(change, field) : before;
-    const version = { at: updatedAt, text: change[field] as string | undefined };
-    const shown = before.versions[0] ?? { at: held ? fieldsStamp(held) : '' };
-    const wins = !isSame(version.text, shown.text) && newerFirst(version, shown) < 0;
-    return wins ? rewrite(before, version, before.versions.slice(0, 1)) : before;
-  });
-  return assemble(
-    change,
-    { fields: plainFields(recordType, change), fieldsAt: isWhole ? updatedAt : fieldsStamp(change), prose },
-    {},
-  );
+function getIds(records: readonly SyncRecord[]): string[] {
+  return records.map(({ id }) => id);
 }
 
-/** Those of these records that a final delete, their own or an owner's, has taken. */
-async function erasedAmong(
+/** Those of `records` that a final delete covers, their own or an owner's. */
+async function findFinallyDeleted(
   repository: RecordRepository,
   type: RecordType,
   records: readonly SyncRecord[],
 ): Promise<SyncRecord[]> {
+  const isDeleteFinal = getDefinition(type).onDelete === 'final';
   const [owner] = getParents(type);
-  const ownerIds = new Set(owner ? records.flatMap((record) => (record[owner.field] as string | undefined) ?? []) : []);
-  const owners =
-    owner && ownerIds.size > 0
-      ? await erasedAmong(repository, owner.type, await repository.read(owner.type, [...ownerIds]))
-      : [];
-  const erased = new Set<unknown>(owners.map(({ id }) => id));
-  return records.filter(
-    (record) =>
-      (record.deleted && getDefinition(type).onDelete === 'final') || (owner && erased.has(record[owner.field])),
-  );
+  if (!owner) return records.filter(({ deleted }) => deleted && isDeleteFinal);
+
+  const ownerIds = new Set(records.flatMap((record) => (record[owner.field] as string | undefined) ?? []));
+  const owners = ownerIds.size > 0 ? await repository.read(owner.type, [...ownerIds]) : [];
+  const deletedOwnerIds = new Set<unknown>(getIds(await findFinallyDeleted(repository, owner.type, owners)));
+  return records.filter((record) => (record.deleted && isDeleteFinal) || deletedOwnerIds.has(record[owner.field]));
 }
 
-async function eraseBeneath(
+async function eraseDescendants(
   repository: RecordRepository,
   type: RecordType,
   owners: readonly SyncRecord[],
@@ -64,53 +40,50 @@ async function eraseBeneath(
 ): Promise<void> {
   if (owners.length === 0) return;
   for (const childType of RECORD_TYPES.filter((child) => getParents(child)[0]?.type === type)) {
-    const children = await repository.readOwnedBy(
-      childType,
-      owners.map(({ id }) => id),
-    );
+    const children = await repository.readOwnedBy(childType, getIds(owners));
     await repository.put(
-      children.filter((child) => !child.deleted).map((child) => ({ ...tombstone(child, child.updatedAt), updatedBy })),
+      children.filter((child) => !isErased(child)).map((child) => ({ ...eraseRecord(child), updatedBy })),
     );
-    await eraseBeneath(repository, childType, children, updatedBy);
+    await eraseDescendants(repository, childType, children, updatedBy);
   }
 }
 
-/** Merges checked records into a family's rows, parents first. Applying the same ones again writes nothing. */
+/** A tombstone without stamps gets the explicit mark of an erasure, so that no merge refills it. */
+async function readStored(
+  repository: RecordRepository,
+  type: RecordType,
+  ids: readonly string[],
+): Promise<Map<string, SyncRecord>> {
+  const records = await repository.read(type, ids);
+  return new Map(records.map((record) => [record.id, isErased(record) ? eraseRecord(record) : record]));
+}
+
+function hasChanged(record: SyncRecord, stored: SyncRecord | undefined): boolean {
+  return record.updatedAt !== stored?.updatedAt || !isSame(record, stored);
+}
+
+/** Merges validated records into a family's rows, parents first. Applying the same ones again writes nothing. */
 export async function applyChanges(
   repository: RecordRepository,
   changes: readonly SyncRecord[],
-  updatedBy: string,
+  memberId: string,
+  now: number = Date.now(),
 ): Promise<void> {
-  const byType = groupBy(changes, (change) => change.recordType);
+  const changesByType = groupBy(changes, (change) => change.recordType);
   for (const type of RECORD_TYPES) {
-    const batch = byType.get(type);
+    const batch = changesByType.get(type);
     if (!batch) continue;
-    const held = new Map(
-      (
-        await repository.read(
-          type,
-          batch.map(({ id }) => id),
-        )
-      ).map((record) => [record.id, record]),
-    );
-    const merged = new Map(held);
+    const stored = await readStored(repository, type, getIds(batch));
+    const merged = new Map(stored);
     for (const change of batch) {
-      const before = merged.get(change.id);
-      merged.set(change.id, merge(before, change.deleted ? change : withStamps(change, before)));
+      const current = merged.get(change.id);
+      merged.set(change.id, mergeRecords(current, normalizePush(change, current, memberId, now)));
     }
 
-    const erased = await erasedAmong(repository, type, [...merged.values()]);
-    for (const record of erased) {
-      const before = held.get(record.id);
-      merged.set(
-        record.id,
-        before?.deleted && before.updatedAt >= record.updatedAt ? before : tombstone(record, record.updatedAt),
-      );
-    }
-    const changed = [...merged.values()].filter(
-      (record) => !held.has(record.id) || !isSame(record, held.get(record.id)),
-    );
-    await repository.put(changed.map((record) => ({ ...record, updatedBy })));
-    await eraseBeneath(repository, type, erased, updatedBy);
+    const finallyDeleted = await findFinallyDeleted(repository, type, [...merged.values()]);
+    for (const record of finallyDeleted) merged.set(record.id, eraseRecord(record));
+    const changed = [...merged.values()].filter((record) => hasChanged(record, stored.get(record.id)));
+    await repository.put(changed.map((record) => ({ ...record, updatedBy: memberId })));
+    await eraseDescendants(repository, type, finallyDeleted, memberId);
   }
 }

@@ -1,72 +1,164 @@
+import type { FieldValues } from '../records/definition';
 import type { RecordSet } from '../records/record-set';
 import { getDefinition, getParents, type RecordType, type SyncRecord } from '../records/registry';
-import { assemble, fieldsStamp, isSame, mapProse, plainFields, proseOf, serverOwned, takeApart } from './parts';
-import { mergeProse, nameOf, rewrite, UNWRITTEN, type Version } from './prose';
-import { newest } from './stamps';
+import { allowUnknownValues } from '../records/unknown-values';
+import { isSame } from './equality';
+import {
+  EMPTY_LONG_TEXT,
+  getLongText,
+  getVersionIdsWithText,
+  mergeLongText,
+  replaceLongText,
+  type TextVersion,
+} from './long-text';
+import {
+  getContent,
+  getFieldGroups,
+  getGroupTimestamp,
+  getPlainFields,
+  getUnknownFields,
+  hasContent,
+  joinRecord,
+  pickFields,
+  type RecordContent,
+  setGroup,
+  splitRecord,
+} from './record-parts';
+import { getNextTimestamp, PREFILLED_AT } from './timestamps';
 
 export interface Edit {
   recordType: RecordType;
   id: string;
-  /** The fields that the user changed. */
+  /** The fields that the user entered or changed. */
   changes: object;
-  /** Values for a record that does not exist yet. They never overwrite one that does. */
+  /**
+   * Prefilled values for a record that does not exist yet. They lose to any value that is entered, on any phone, and so
+   * does a field that has no value. Leave them out only if no other phone can create a record with this id.
+   */
   defaults?: object;
   /** The record as the user saw it, if there was one. */
   seen: SyncRecord | undefined;
+  /** The record that a new one is derived from. Its unknown fields and enum values carry over. */
+  origin?: SyncRecord;
 }
 
-/** The newest stamp among the records that this edit must rank above. */
-export function stampToBeat(recordSet: RecordSet, { recordType, changes, defaults, seen }: Edit): string | undefined {
+/** The records of the same owner that an edit of a type with `rankedWithin` must outrank. */
+function listRankedSiblings(recordSet: RecordSet, { recordType, changes, defaults, seen }: Edit): SyncRecord[] {
   const { rankedWithin } = getDefinition(recordType);
   const [owner] = getParents(recordType);
-  if (!rankedWithin || !owner) return undefined;
-  const values: Record<string, unknown> = { ...(seen ?? defaults), ...changes };
+  if (!rankedWithin || !owner) return [];
+  const values: FieldValues = { ...(seen ?? defaults), ...changes };
   const siblings: readonly SyncRecord[] = recordSet.list(recordType, values[owner.field] as string);
-  return newest(
-    siblings
-      .filter((other) => rankedWithin.every((field) => other[field] === values[field]))
-      .map(({ updatedAt }) => updatedAt),
+  return siblings.filter((sibling) => rankedWithin.every((field) => sibling[field] === values[field]));
+}
+
+/** `now`, or just after the latest timestamp that `edit` must outrank. */
+export function getEditTimestamp(recordSet: RecordSet, edit: Edit, now: number): string {
+  const outranked = [recordSet.stored(edit.recordType, edit.id), edit.seen, ...listRankedSiblings(recordSet, edit)];
+  return getNextTimestamp(now, ...outranked.map((record) => record?.updatedAt));
+}
+
+/** The values that `edit` writes, validated and normalized. For an existing record, only the changed field groups. */
+function parseEdit(base: SyncRecord | undefined, { recordType, changes, defaults, seen, origin }: Edit): FieldValues {
+  const input = { ...(base ?? defaults), ...changes };
+  const schema = allowUnknownValues(getDefinition(recordType).fields, base ?? origin);
+  if (!base) return { ...(origin && getUnknownFields(origin)), ...schema.parse(input) };
+
+  // Two valid edits can break a rule together (a later start, an earlier end). Then the user's view of the group stands.
+  const fields = getFieldGroups(recordType, Object.keys(changes))
+    .flat()
+    .filter((field) => Object.hasOwn(schema.shape, field));
+  const selectFields = (values: FieldValues): FieldValues =>
+    Object.fromEntries(fields.map((field) => [field, values[field]]));
+  return selectFields(
+    schema.safeParse(input).data ?? schema.parse({ ...base, ...selectFields(seen ?? base), ...changes }),
   );
 }
 
-/** Applies an edit to the stored copy, stamping only the parts that it changes. Throws if the result breaks a rule. */
-export function applyEdit(stored: SyncRecord | undefined, edit: Edit, stamp: string): SyncRecord {
-  const { recordType, changes, defaults, seen } = edit;
-  const schema = getDefinition(recordType).fields;
-  const current = stored?.deleted ? undefined : stored;
-  const base = current ?? seen;
+function writeLongTexts(content: RecordContent, values: FieldValues, edit: Edit, timestamp: string): void {
+  const { recordType, changes, seen } = edit;
+  for (const field of getDefinition(recordType).longText ?? []) {
+    if (!(field in values)) continue;
+    const current = content.longTexts[field] ?? EMPTY_LONG_TEXT;
+    const [visible] = current.versions;
+    const text = values[field] as TextVersion['text'];
+    if (isSame(text, seen ? seen[field] : visible?.text)) continue;
+    const at = field in changes ? timestamp : getNextTimestamp(0, visible?.at);
+    content.longTexts[field] = replaceLongText(
+      current,
+      { at, text },
+      seen ? getLongText(seen, field) : EMPTY_LONG_TEXT,
+    );
+  }
+}
 
-  // Two valid edits can break a rule together (a later start, an earlier end). Then the user's whole view stands.
-  const values =
-    schema.safeParse({ ...(base ?? defaults), ...changes }).data ?? schema.parse({ ...(seen ?? defaults), ...changes });
-  const unknown = Object.entries(base ?? {}).filter(([field]) => !(field in schema.shape));
-  const fields = plainFields(recordType, { ...Object.fromEntries(unknown), ...values });
-  const fieldsAt = current && isSame(fields, plainFields(recordType, current)) ? fieldsStamp(current) : stamp;
+function updateContent(base: SyncRecord, edit: Edit, timestamp: string): RecordContent {
+  const { recordType, changes, seen = base } = edit;
+  const values = parseEdit(base, edit);
+  const content = getContent(base);
+  const changedFields = Object.keys(values).filter(
+    (field) =>
+      field in changes &&
+      !getDefinition(recordType).longText?.includes(field) &&
+      !(isSame(values[field], base[field]) && isSame(values[field], seen[field])),
+  );
+  for (const group of getFieldGroups(recordType, changedFields)) setGroup(content, group, values, timestamp);
+  writeLongTexts(content, edit.seen ? values : pickFields(values, Object.keys(values)), edit, timestamp);
+  return content;
+}
 
-  const prose = mapProse(recordType, (field) => {
-    const before = base ? proseOf(base, field) : UNWRITTEN;
-    const text = values[field] as string | null | undefined;
-    if ((base && !(field in changes)) || isSame(text, seen?.[field])) return before;
-    return rewrite(before, { at: stamp, text }, seen ? proseOf(seen, field).versions.slice(0, 1) : []);
+/** If a deleted record had the id, the new values replace its fields, and its long texts become other versions. */
+function createContent(deleted: SyncRecord | undefined, edit: Edit, timestamp: string): RecordContent {
+  const { recordType, changes, defaults } = edit;
+  const { fields: schema, longText = [] } = getDefinition(recordType);
+  const values = { ...Object.fromEntries(longText.map((field) => [field, null])), ...parseEdit(undefined, edit) };
+  const plainValues = getPlainFields(recordType, values);
+  const content = deleted
+    ? getContent(deleted)
+    : { values: plainValues, defaultTimestamp: defaults ? PREFILLED_AT : timestamp, timestamps: {}, longTexts: {} };
+
+  const enteredFields = Object.keys(changes).filter(
+    (field) => Object.hasOwn(schema.shape, field) && !longText.includes(field),
+  );
+  const plainFields = new Set([...enteredFields, ...Object.keys({ ...content.values, ...plainValues })]);
+  for (const group of getFieldGroups(recordType, [...plainFields])) {
+    if (group.some((field) => enteredFields.includes(field))) setGroup(content, group, values, timestamp);
+    else if (group.some((field) => !isSame(values[field], content.values[field])))
+      setGroup(content, group, values, getNextTimestamp(0, getGroupTimestamp(content, group)));
+  }
+  writeLongTexts(content, values, edit, timestamp);
+  return content;
+}
+
+/**
+ * The record to store after `edit`, which revives a deleted one. Only the changed fields get `timestamp`, which must
+ * come from `getEditTimestamp`. Throws a `ZodError` if the result breaks a rule.
+ */
+export function applyEdit(stored: SyncRecord | undefined, edit: Edit, timestamp: string): SyncRecord {
+  const isActive = stored !== undefined && !stored.deleted;
+  const base = stored && hasContent(stored) ? stored : edit.seen;
+  const content =
+    base && (isActive || edit.seen) ? updateContent(base, edit, timestamp) : createContent(base, edit, timestamp);
+  const parts = stored && splitRecord(stored);
+  if (isActive && isSame(content, parts?.content)) return stored;
+  return joinRecord(stored ?? edit, { ...parts, updatedAt: timestamp, deleted: false, content });
+}
+
+/** The visible text keeps its timestamp, so that dismissing conflicts with nobody's edit of it. */
+export function dismissVersion(record: SyncRecord, field: string, { text }: TextVersion): SyncRecord {
+  if (isSame(text, record[field])) return record;
+  const content = getContent(record);
+  const longText = getLongText(record, field);
+  content.longTexts[field] = mergeLongText(longText, {
+    versions: [],
+    replacedIds: getVersionIdsWithText(longText, text),
   });
-  return assemble(edit, { fields, fieldsAt, prose }, serverOwned(current));
+  return joinRecord(record, { ...splitRecord(record), content });
 }
 
-/** The texts that lost a clash in one prose field and wait to be taken or dismissed. */
-export function otherVersions(record: SyncRecord, field: string): Version[] {
-  return proseOf(record, field).versions.slice(1);
-}
-
-export function hasOtherVersions(record: Pick<SyncRecord, 'stamps'>): boolean {
-  return Object.values(record.stamps?.prose ?? {}).some((stamp) => stamp.others?.length);
-}
-
-/** The text that shows keeps its stamp, so that dismissing clashes with nobody's edit of it. */
-export function dismissVersion(record: SyncRecord, field: string, version: Version): SyncRecord {
-  const parts = takeApart(record);
-  const replaced = otherVersions(record, field)
-    .map(nameOf)
-    .filter((name) => name === nameOf(version));
-  parts.prose[field] = mergeProse(proseOf(record, field), { versions: [], replaced });
-  return assemble(record, parts, serverOwned(record));
-}
+export { getOtherVersions as otherVersions, hasOtherVersions } from './long-text';
+export const stampToBeat = (recordSet: RecordSet, edit: Edit): string | undefined =>
+  listRankedSiblings(recordSet, edit)
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .at(-1);

@@ -1,55 +1,111 @@
 import { at, record } from '@cleatbook/test/support/records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { SyncRecord } from '../records/registry';
-import { applyEdit, dismissVersion, otherVersions } from './edit';
-import { merge } from './merge';
+import { registry, type SyncRecord } from '../records/registry';
+import { deleteRecord, eraseRecord, restoreRecord } from './deletion';
+import { applyEdit, dismissVersion } from './edit';
+import { getOtherVersions } from './long-text';
+import { mergeRecords } from './merge';
+import { normalizePush } from './normalize-push';
+import { hasContent } from './record-parts';
+import { getNextTimestamp } from './timestamps';
+import { validatePush } from './validate-push';
 
-const review = record('gameReview', { reflection: 'Start' });
-const edit = (stored: SyncRecord, changes: object, second: number, seen = stored) =>
-  applyEdit(stored, { recordType: 'gameReview', id: stored.id, changes, seen }, at(second));
-const texts = (merged: SyncRecord) => [
-  merged.reflection,
-  ...otherVersions(merged, 'reflection').map(({ text }) => text),
-];
+const OPTIONS = { seed: 1, numRuns: 300 };
+const EVENT = { recordType: 'event', id: 'event' } as const;
+const DEFAULTS = record('event', { notes: 'Prefilled' });
 
-test('any order and any repeat of the same edits gives one record, with each phone’s last text and no replaced one', () => {
-  const phones = fc.array(fc.uniqueArray(fc.integer({ min: 1, max: 6 }), { minLength: 1, maxLength: 3 }), {
-    minLength: 1,
-    maxLength: 3,
+const anyChanges = fc.constantFrom<object>(
+  {},
+  { title: 'Cup' },
+  { title: 'Final', location: 'North field' },
+  { location: null },
+  { start: '2027-03-10T11:00', end: '2027-03-10T11:30' },
+  { start: '2027-03-10T10:00', end: '2027-03-10T10:30' },
+  { notes: 'White kit' },
+  { notes: 'Blue kit' },
+  { notes: '' },
+);
+const anyStep = fc.record({
+  action: fc.constantFrom('edit', 'edit', 'edit', 'delete', 'restore', 'dismiss', 'receive', 'receive'),
+  phone: fc.nat(2),
+  sender: fc.nat(2),
+  now: fc.nat(4).map((second) => Date.parse(at(second))),
+  changes: anyChanges,
+});
+type Step = typeof anyStep extends fc.Arbitrary<infer Value> ? Value : never;
+
+function applyStep(copies: SyncRecord[], { action, phone, sender, now, changes }: Step) {
+  const copy = copies[phone]!;
+  if (action === 'receive') return mergeRecords(copies[sender], copy);
+  if (action === 'delete') return deleteRecord(copy, now, `member-${phone}`);
+  if (action === 'restore') return restoreRecord(copy, now);
+  const [otherVersion] = getOtherVersions(copy, 'notes');
+  if (action === 'dismiss') return otherVersion ? dismissVersion(copy, 'notes', otherVersion) : copy;
+  const seen = copy.deleted ? undefined : copy;
+  return applyEdit(copy, { ...EVENT, changes, defaults: DEFAULTS, seen }, getNextTimestamp(now, copy.updatedAt));
+}
+
+const anyFirstCopy = fc.oneof(
+  fc.constant({ ...DEFAULTS, ...EVENT }),
+  fc.constant(deleteRecord(EVENT, Date.parse(at(1)), 'member')),
+  anyChanges.map((changes) => applyEdit(undefined, { ...EVENT, changes, defaults: DEFAULTS, seen: undefined }, at(1))),
+);
+
+/** Three phones' copies of one event after a random history. Their clocks often give equal timestamps. */
+const anyCopies = fc
+  .tuple(fc.tuple(anyFirstCopy, anyFirstCopy, anyFirstCopy), fc.array(anyStep, { maxLength: 20, size: 'max' }))
+  .map(([firstCopies, steps]) => {
+    const copies: [SyncRecord, SyncRecord, SyncRecord] = [...firstCopies];
+    for (const step of steps) copies[step.phone] = applyStep(copies, step);
+    return copies;
   });
+
+function checkCopies(check: (a: SyncRecord, b: SyncRecord, c: SyncRecord) => void) {
   fc.assert(
-    fc.property(phones, fc.gen(), (times, generate) => {
-      const histories = times.map((seconds, phone) => {
-        let copy = review;
-        return [...seconds]
-          .sort()
-          .map((second) => (copy = edit(copy, { reflection: `${phone} at ${second}`, goals: 2 + phone }, second)));
-      });
-      const sent = [...histories.flat(), ...histories.flat()];
-      const merged = generate(fc.shuffledSubarray, sent, { minLength: sent.length }).reduce(merge, review);
-      expect(merged).toEqual(histories.flat().reduce(merge, review));
-      expect(texts(merged).sort()).toEqual(histories.map((history) => history.at(-1)?.reflection));
-    }),
+    fc.property(anyCopies, (copies) => void check(...copies)),
+    OPTIONS,
   );
+}
+
+test('the merge is commutative', () => {
+  checkCopies((a, b) => expect(mergeRecords(a, b)).toEqual(mergeRecords(b, a)));
 });
 
-test('an edit stamps only the parts that changed', () => {
-  expect(edit(review, { reflection: 'Later' }, 5)).toMatchObject({ updatedAt: at(5), stamps: { fields: at(0) } });
-  expect(edit(review, { goals: 2 }, 5).stamps).toEqual({ fields: at(5), prose: { reflection: { at: at(0) } } });
-  expect(edit(review, { goals: 1, reflection: ' Start ' }, 5)).toEqual(review);
+test('the merge is associative', () => {
+  checkCopies((a, b, c) => expect(mergeRecords(mergeRecords(a, b), c)).toEqual(mergeRecords(a, mergeRecords(b, c))));
 });
 
-test('a text that arrived while the form was open is kept beneath the saved one', () => {
-  const arrived = edit(review, { reflection: 'Theirs', goals: 3 }, 1);
-  const saved = edit(arrived, { reflection: 'Mine' }, 2, review);
-  expect([texts(saved), saved.goals]).toEqual([['Mine', 'Theirs'], 3]);
+test('the merge is idempotent', () => {
+  checkCopies((a) => expect(mergeRecords(a, a)).toEqual(a));
 });
 
-test('clearing a text unseen does not erase another person’s, and dismissing holds against a stale copy', () => {
-  const theirs = edit(review, { reflection: 'Theirs' }, 1);
-  const clash = merge(theirs, edit(review, { reflection: '' }, 2));
-  expect(texts(clash)).toEqual([undefined, 'Theirs']);
-  const settled = dismissVersion(clash, 'reflection', otherVersions(clash, 'reflection')[0]!);
-  expect(texts(merge(settled, theirs))).toEqual([undefined]);
+test('a merge never breaks a rule that spans fields', () => {
+  checkCopies((a, b) => {
+    const merged = mergeRecords(a, b);
+    expect(!hasContent(merged) || registry.event.fields.safeParse(merged).success).toBe(true);
+  });
+});
+
+test('an erasure absorbs every earlier copy in any order', () => {
+  checkCopies((a, b, c) => {
+    const erased = eraseRecord(deleteRecord(c, Date.parse(at(9)), 'member'));
+    for (const copies of [
+      [erased, a, b],
+      [a, erased, b],
+      [a, b, erased],
+    ])
+      expect({ athleteId: 'sam', ...copies.reduce(mergeRecords) }).toEqual({ athleteId: 'sam', ...erased });
+  });
+});
+
+test('the server merges a pushed edit as the phone does', () => {
+  const author = { familyId: 'family', memberId: 'member', role: 'athlete' } as const;
+  checkCopies((stored, change) => {
+    if (change.deleted) return;
+    const { accepted } = validatePush([{ stamps: {}, ...change }], author, 0);
+    expect(mergeRecords(stored, normalizePush(accepted[0]!, stored, 'member', 0))).toEqual(
+      mergeRecords(stored, change),
+    );
+  });
 });

@@ -1,4 +1,4 @@
-import { type Backup, readExport, sizeProblem } from '@cleatbook/domain/backup/export';
+import { type Backup, checkExportSize, ExportFileError, readExport } from '@cleatbook/domain/backup/export';
 import { planRestore } from '@cleatbook/domain/backup/restore';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useServices, useSession } from '@/features/app/context';
@@ -27,9 +27,11 @@ export function RestoreRoute(): ReactNode {
     setChoice({ isBusy: true });
     const picked = await sharing.pickFile();
     if (!picked) return {};
-    const read = sizeProblem(picked.bytes) ?? readExport(await picked.readText());
-    return typeof read === 'string' ? { problem: read } : { file: { ...read, name: picked.name } };
+    checkExportSize(picked.bytes);
+    return { file: { ...readExport(await picked.readText()), name: picked.name } };
   };
+  const showError = (error: unknown): void =>
+    setChoice({ problem: error instanceof ExportFileError ? error.message : 'This phone could not open that file.' });
   const restore = async (): Promise<void> => {
     if (!file || !preview) return;
     setChoice({ isBusy: true, file });
@@ -47,9 +49,7 @@ export function RestoreRoute(): ReactNode {
       preview={preview}
       problem={problem}
       isBusy={isBusy}
-      onChoose={() =>
-        void choose().then(setChoice, () => setChoice({ problem: 'This phone could not open that file.' }))
-      }
+      onChoose={() => void choose().then(setChoice, showError)}
       onRestore={() => void restore()}
       onClose={goBack}
     />

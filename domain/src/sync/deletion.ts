@@ -1,0 +1,76 @@
+import hash from '@emotion/hash';
+import type { RecordRef, SyncRecord } from '../records/registry';
+import { toCanonicalText } from './equality';
+import { getContent, getGroupTimestamp, hasContent, joinRecord, type RecordContent, splitRecord } from './record-parts';
+import { type Deletion, SEEN_EDIT_LIMIT } from './stamps';
+import { getNextTimestamp } from './timestamps';
+
+export { createTombstone } from './record-parts';
+
+/** How long a deleted record keeps its content. */
+export const RETENTION_DAYS = 30;
+const DAY_MS = 86_400_000;
+
+/** One entry for each field's value and each version of a long text. */
+function listEdits(content: RecordContent): { id: string; at: string }[] {
+  const plainEdits = Object.keys({ ...content.values, ...content.timestamps }).map((field) => ({
+    field,
+    at: getGroupTimestamp(content, [field]),
+    value: content.values[field],
+  }));
+  const textEdits = Object.entries(content.longTexts).flatMap(([field, { versions }]) =>
+    versions.map(({ at, text }) => ({ field, at, value: text })),
+  );
+  return [...plainEdits, ...textEdits].map((edit) => ({ id: hash(toCanonicalText(edit)), at: edit.at }));
+}
+
+/** The deleted form of a stored record, with its content, or a tombstone for an id that was never stored. */
+export function deleteRecord(record: SyncRecord | RecordRef, now: number, memberId: string): SyncRecord {
+  const parts = 'updatedAt' in record ? splitRecord(record) : undefined;
+  const seen = parts?.content && listEdits(parts.content).map(({ id }) => id);
+  return joinRecord(record, {
+    ...parts,
+    updatedAt: getNextTimestamp(now, parts?.updatedAt),
+    deleted: true,
+    deletion: { at: new Date(now).toISOString(), by: memberId, seen: seen?.slice(0, SEEN_EDIT_LIMIT) },
+  });
+}
+
+export function isRestorable(record: SyncRecord): boolean {
+  return record.deleted && hasContent(record);
+}
+
+/** Every field keeps its timestamp, so a restore overwrites no edit and changes no rank. */
+export function restoreRecord(record: SyncRecord, now: number): SyncRecord {
+  if (!isRestorable(record)) return record;
+  return joinRecord(record, {
+    ...splitRecord(record),
+    updatedAt: getNextTimestamp(now, record.updatedAt),
+    deleted: false,
+  });
+}
+
+/** A tombstone that no copy can refill, unless that copy was edited after `record.updatedAt`. */
+export function eraseRecord(record: SyncRecord): SyncRecord {
+  return joinRecord(record, { updatedAt: record.updatedAt, deleted: true, erasedAt: record.updatedAt });
+}
+
+export function isErased(record: SyncRecord): boolean {
+  return record.deleted && (!record.stamps || record.stamps.erasedAt === record.updatedAt);
+}
+
+export function getDeletion(record: SyncRecord): Deletion {
+  return record.stamps?.deletion ?? { at: record.updatedAt, by: record.updatedBy };
+}
+
+/** Whether a deleted record still has content that is due to be erased. */
+export function isExpired(record: SyncRecord, now: number): boolean {
+  return isRestorable(record) && Date.parse(getDeletion(record).at) + RETENTION_DAYS * DAY_MS <= now;
+}
+
+/** Whether `record` was deleted by someone who had not seen the edit that has the timestamp `editedAt`. */
+export function coversUnseenEdit(record: SyncRecord, editedAt: string | undefined): boolean {
+  if (!editedAt || !isRestorable(record)) return false;
+  const { seen = [] } = getDeletion(record);
+  return listEdits(getContent(record)).some(({ id, at }) => at === editedAt && !seen.includes(id));
+}
