@@ -44,6 +44,8 @@ export const typeScale = {
   /** Small display text. */
   monoCaps: { fontFamily: font.mono, fontSize: 14, lineHeight: 20, textTransform: 'uppercase' },
   mono: { fontFamily: font.mono, fontSize: 14, lineHeight: 20 },
+  /** A chart's axis. */
+  monoCaption: { fontFamily: font.mono, fontSize: 12, lineHeight: 16, textTransform: 'uppercase' },
   monoLabel: { fontFamily: font.monoBold, fontSize: 14, lineHeight: 20 },
   /** Times, decimals and value chips. */
   monoValue: { fontFamily: font.monoBold, fontSize: 17, lineHeight: 22 },

@@ -1,1 +1,1 @@
-export { PrivacyRoute as default } from '@/features/settings/privacy-route';
+export { PrivacyScreen as default } from '@/features/settings/privacy-screen';

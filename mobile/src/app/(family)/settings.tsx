@@ -1,1 +1,1 @@
-export { SettingsRoute as default } from '@/features/settings/settings-route';
+export { SettingsScreen as default } from '@/features/settings/settings-screen';

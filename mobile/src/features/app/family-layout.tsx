@@ -1,11 +1,10 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SessionContext, useSessionManager } from './context';
 import { Banners } from '@/features/sync/banners';
 import { GoalCelebration } from '@/features/plan/goal-celebration';
 import { useReminderTaps } from '@/features/reminders/use-reminder-taps';
-import { stackOptions } from './stack-options';
+import { AppStack } from './app-stack';
 import { PageBanners } from '@/components/page/page';
 
 const banners = <Banners />;
@@ -17,7 +16,7 @@ export function FamilyLayout(): ReactNode {
   return (
     <SessionContext value={session}>
       <PageBanners value={banners}>
-        <Stack screenOptions={stackOptions} />
+        <AppStack />
       </PageBanners>
       <GoalCelebration />
     </SessionContext>

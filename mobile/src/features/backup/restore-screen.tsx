@@ -4,17 +4,15 @@ import { toDay } from '@cleatbook/domain/days';
 import { capitalized } from '@cleatbook/domain/words';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ScrollBody } from '@/components/page/body';
-import { Card } from '@/components/page/card';
 import { EmptyState } from '@/components/page/empty-state';
 import { fullDate } from '@/components/format';
 import { Notice } from '@/components/page/notice';
 import { Page } from '@/components/page/page';
 import { Row } from '@/components/page/row';
 import { Section } from '@/components/page/section';
-import { layout } from '@/theme/tokens';
-import { Facts } from '@/features/settings/facts';
+import { RowGroup } from '@/components/page/card';
+import { ValueChip } from '@/components/page/value-chip';
 
 interface Props {
   preview: { fileName: string; exportedAt: string; plan: RestorePlan } | undefined;
@@ -29,26 +27,21 @@ interface Props {
 function Preview({ fileName, exportedAt, plan }: NonNullable<Props['preview']>): ReactNode {
   return (
     <>
-      <Row isCard icon={FileText} title={fileName} detail={`Exported ${fullDate(toDay(Date.parse(exportedAt)))}`} />
+      <Row title={fileName} detail={`Exported ${fullDate(toDay(Date.parse(exportedAt)))}`} />
       {plan.records.length === 0 ? (
-        <EmptyState title="Nothing to Bring Back" hint="Your family already has all of this, or something newer." />
+        <EmptyState title="Nothing to bring back" hint="Your family already has all of this, or something newer." />
       ) : (
-        <Section isMinor title="Coming Back">
-          <Card>
-            <Facts
-              facts={plan.counts.map(({ type, count }) => ({
-                label: capitalized(getNoun(type, 2)),
-                text: String(count),
-              }))}
-            />
-          </Card>
+        <Section title="Coming back">
+          <RowGroup>
+            {plan.counts.map(({ type, count }) => (
+              <Row key={type} title={capitalized(getNoun(type, 2))} end={<ValueChip value={count} />} />
+            ))}
+          </RowGroup>
         </Section>
       )}
-      <View style={layout.cards}>
-        {plan.notes.map((note) => (
-          <Notice key={note} text={note} />
-        ))}
-      </View>
+      {plan.notes.map((note) => (
+        <Notice key={note} text={note} />
+      ))}
     </>
   );
 }
@@ -56,7 +49,7 @@ function Preview({ fileName, exportedAt, plan }: NonNullable<Props['preview']>):
 export function RestoreScreen({ preview, problem, isBusy, onChoose, onRestore, onClose }: Props): ReactNode {
   const action = preview?.plan.records.length
     ? { title: 'Restore', onPress: onRestore }
-    : { title: 'Choose File', onPress: onChoose };
+    : { title: 'Choose file', onPress: onChoose };
   return (
     <Page title="Restore" onClose={onClose}>
       <ScrollBody action={{ ...action, isBusy }}>
@@ -65,7 +58,8 @@ export function RestoreScreen({ preview, problem, isBusy, onChoose, onRestore, o
           <Preview {...preview} />
         ) : (
           <EmptyState
-            title="Pick a Cleatbook Export"
+            icon={FileText}
+            title="Pick a Cleatbook export"
             hint="You see what would come back before anything changes. Nothing newer is overwritten, and nothing is doubled."
           />
         )}

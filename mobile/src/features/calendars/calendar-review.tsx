@@ -6,14 +6,14 @@ import { previewed } from '@cleatbook/domain/schedule/occurrences';
 import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode, useMemo, useState } from 'react';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
-import { Button } from '@/components/page/button';
-import { Card } from '@/components/page/card';
 import { Figures } from '@/components/page/figures';
 import { FormSheet, type FormSource, useSheetForm } from '@/components/form';
 import { nearDate } from '@/components/format';
 import { Notice } from '@/components/page/notice';
 import { Section } from '@/components/page/section';
 import { EventRow } from '@/features/schedule/event-row';
+import { Row } from '@/components/page/row';
+import { RowGroup } from '@/components/page/card';
 import { CalendarFields } from './calendar-fields';
 
 const PAGE_SIZE = 10;
@@ -41,18 +41,18 @@ export function CalendarReview({ source, preview: { events, unreadable }, today,
   ];
   return (
     <FormSheet form={form} title={`${pluralize(all.length, 'event')} found`} action="Add to schedule">
-      <Card>
-        <Figures figures={figures} />
-      </Card>
+      <Figures figures={figures} />
       {unreadable > 0 && <Notice text={`Left out: ${pluralize(unreadable, 'event')} whose dates can’t be read.`} />}
       <CalendarFields form={form} reminders={reminders} />
-      <Section isMinor title={coming.length > 0 ? 'Coming up' : 'All in the past'}>
-        {listed.slice(0, visibleCount).map((occurrence, index) => (
-          <EventRow key={index} occurrence={occurrence} date={nearDate(occurrence.day, today)} />
-        ))}
-        {listed.length > visibleCount && (
-          <Button kind="quiet" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-        )}
+      <Section title={coming.length > 0 ? 'Coming up' : 'All in the past'}>
+        <RowGroup>
+          {listed.slice(0, visibleCount).map((occurrence, index) => (
+            <EventRow key={index} occurrence={occurrence} date={nearDate(occurrence.day, today)} />
+          ))}
+          {listed.length > visibleCount && (
+            <Row tone="orange" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+          )}
+        </RowGroup>
       </Section>
     </FormSheet>
   );

@@ -2,15 +2,14 @@ import type { Day } from '@cleatbook/domain/days';
 import type { Unit } from '@cleatbook/domain/fitness/distance';
 import type { TrainingLoad } from '@cleatbook/domain/fitness/load';
 import { chartedWeeks, type Week } from '@cleatbook/domain/fitness/weeks';
-import { memoize } from '@cleatbook/domain/lists';
 import type { ReactNode } from 'react';
-import { ListBody } from '@/components/page/body';
-import { Card } from '@/components/page/card';
+import Activity from 'lucide-react-native/icons/activity';
+import { pluralize } from '@cleatbook/domain/words';
 import { EmptyState } from '@/components/page/empty-state';
 import { shortDate } from '@/components/format';
-import { GroupHeading } from '@/components/page/group-heading';
-import { layout } from '@/theme/tokens';
-import { LoadSummary } from './load-summary';
+import { GroupedList } from '@/components/page/grouped-list';
+import { LargeNumber } from '@/components/page/large-number';
+import { Notice } from '@/components/page/notice';
 import { WeekBars } from './week-bars';
 import { WorkoutRow } from './workout-row';
 
@@ -25,36 +24,44 @@ interface Props {
   onDelete(id: string): void;
 }
 
-const rowsOf = memoize((weeks: readonly Week[]) => weeks.flatMap((week) => [week, ...week.workouts]));
-
 export function FitnessScreen({ summary, weeks, load, unit, today, onAdd, onOpen, onDelete }: Props): ReactNode {
   const charted = chartedWeeks(weeks, today);
-  const titleOf = ({ start }: Week): string => {
-    if (start === charted.at(-1)?.start) return 'This Week';
-    return start === charted.at(-2)?.start ? 'Last Week' : `Week of ${shortDate(start, today)}`;
+  const hasChart = weeks.length > 0 || load.hours > 0;
+  const getWeekTitle = ({ start }: Week): string => {
+    if (start === charted.at(-1)?.start) return 'This week';
+    return start === charted.at(-2)?.start ? 'Last week' : `Week of ${shortDate(start, today)}`;
   };
   return (
-    <ListBody
-      items={rowsOf(weeks)}
-      keyOf={(row) => ('id' in row ? row.id : row.start)}
-      getItemType={(row) => ('id' in row ? 'workout' : 'week')}
-      render={(row) =>
-        'id' in row ? (
-          <WorkoutRow workout={row} unit={unit} today={today} onOpen={onOpen} onDelete={onDelete} />
-        ) : (
-          <GroupHeading title={titleOf(row)} total={`${row.minutes} min`} />
-        )
+    <GroupedList
+      groups={weeks.map((week) => ({
+        key: week.start,
+        title: getWeekTitle(week),
+        end: `${week.minutes} min`,
+        items: week.workouts,
+      }))}
+      getKey={(workout) => workout.id}
+      renderRow={(workout) => (
+        <WorkoutRow workout={workout} unit={unit} today={today} onOpen={onOpen} onDelete={onDelete} />
+      )}
+      empty={
+        <EmptyState
+          icon={Activity}
+          title="No workouts yet"
+          hint="Add a run, a stretch or a practice to see the weeks add up."
+        />
       }
-      empty={<EmptyState title="No Workouts Yet" hint="Add a run, a stretch or a practice to see the weeks add up." />}
-      action={{ title: 'Add Workout', onPress: onAdd }}
+      action={{ title: 'Add workout', onPress: onAdd }}
     >
       {summary}
-      {(weeks.length > 0 || load.hours > 0) && (
-        <Card style={layout.cards}>
-          <WeekBars weeks={charted} />
-          <LoadSummary load={load} />
-        </Card>
+      {hasChart && (
+        <LargeNumber
+          value={charted.at(-1)?.minutes ?? 0}
+          unit="min"
+          facts={[`${pluralize(load.hours, 'hour')} of training`, `${pluralize(load.restDays, 'rest day')} this week`]}
+        />
       )}
-    </ListBody>
+      {hasChart && <WeekBars weeks={charted} />}
+      {load.note !== undefined && <Notice text={load.note} />}
+    </GroupedList>
   );
 }

@@ -1,11 +1,11 @@
 import type { Season } from '@cleatbook/domain/games/seasons';
-import { memoize } from '@cleatbook/domain/lists';
 import { pluralize } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
-import { ListBody } from '@/components/page/body';
+import { type ReactNode, useState } from 'react';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { EmptyState } from '@/components/page/empty-state';
 import { Figures } from '@/components/page/figures';
-import { GroupHeading } from '@/components/page/group-heading';
+import { GroupedList } from '@/components/page/grouped-list';
+import { Choices } from '@/components/page/chip';
 import { GameRow } from './game-row';
 
 interface Props {
@@ -16,35 +16,51 @@ interface Props {
   onDelete(id: string): void;
 }
 
-const rowsOf = memoize((seasons: readonly Season[]) => seasons.flatMap((season) => [season, ...season.games]));
-
-function SeasonHeading({ season }: { season: Season }): ReactNode {
+function SeasonFigures({ season }: { season: Season }): ReactNode {
   const figures = [
     { title: 'W–L–D', value: season.record },
     { title: 'Minutes', value: season.minutes },
     { title: 'Goals', value: season.goals },
     { title: 'Assists', value: season.assists },
   ];
-  return (
-    <GroupHeading title={`${season.name} Season`} total={pluralize(season.games.length, 'game')}>
-      <Figures figures={figures} />
-    </GroupHeading>
-  );
+  return <Figures figures={figures} />;
 }
 
 export function GamesScreen({ summary, seasons, onAdd, onOpen, onDelete }: Props): ReactNode {
+  const [selectedName, setSelectedName] = useState<string>();
+  const season = seasons.find(({ name }) => name === selectedName) ?? seasons[0];
   return (
-    <ListBody
-      items={rowsOf(seasons)}
-      keyOf={(row) => ('games' in row ? row.name : row.id)}
-      getItemType={(row) => ('games' in row ? 'season' : 'game')}
-      render={(row) =>
-        'games' in row ? <SeasonHeading season={row} /> : <GameRow game={row} onOpen={onOpen} onDelete={onDelete} />
+    <GroupedList
+      groups={
+        season
+          ? [
+              {
+                key: season.name,
+                title: `${season.name} season`,
+                end: pluralize(season.games.length, 'game'),
+                items: season.games,
+              },
+            ]
+          : []
       }
-      empty={<EmptyState title="No Games Yet" hint="Review a game to keep its score and what you learned." />}
-      action={{ title: 'Review Game', onPress: onAdd }}
+      getKey={(game) => game.id}
+      renderRow={(game) => <GameRow game={game} onOpen={onOpen} onDelete={onDelete} />}
+      empty={
+        <EmptyState icon={Trophy} title="No games yet" hint="Review a game to keep its score and what you learned." />
+      }
+      action={{ title: 'Review game', onPress: onAdd }}
     >
       {summary}
-    </ListBody>
+      {seasons.length > 1 && (
+        <Choices
+          isScrollable
+          label="Season"
+          options={seasons.map(({ name }) => ({ value: name, title: name }))}
+          value={season?.name}
+          onChange={setSelectedName}
+        />
+      )}
+      {season && <SeasonFigures season={season} />}
+    </GroupedList>
   );
 }

@@ -1,34 +1,34 @@
 import type { ReactNode } from 'react';
-import { useServices } from '@/features/app/context';
-import { useReminderAccess } from './use-reminders';
-import type { ReminderPermission } from '@/services/reminders';
-import { RowGroup } from '@/components/page/card';
-import { Row } from '@/components/page/row';
-import { Section } from '@/components/page/section';
 import { showFailure } from '@/components/overlay/toast';
+import { Row } from '@/components/page/row';
+import { useServices } from '@/services/context';
+import type { ReminderPermission } from '@/services/reminders';
+import { useReminderAccess } from './use-reminders';
 
-const ADVICE: Record<ReminderPermission, string> = {
-  on: 'This phone reminds you before events.',
-  askable: 'Reminders are off until you allow notifications.',
-  off: 'Reminders are off. In your phone’s settings, choose Cleatbook, then Notifications, and allow them.',
+const PERMISSION_TEXTS: Record<ReminderPermission, { value: string; detail?: string }> = {
+  on: { value: 'Allowed' },
+  askable: { value: 'Off', detail: 'Reminders are off until you allow notifications.' },
+  off: {
+    value: 'Off',
+    detail: 'Reminders are off. In your phone’s settings, choose Cleatbook, then Notifications, and allow them.',
+  },
 };
 
+/** The notification rows of Settings. */
 export function ReminderSettings(): ReactNode {
   const { reminders } = useServices();
   const { permission, onAsk } = useReminderAccess();
   return (
-    <Section isMinor title="Reminders">
-      <RowGroup>
+    <>
+      <Row title="Notifications" {...(permission && PERMISSION_TEXTS[permission])} />
+      {permission === 'askable' && <Row title="Allow notifications" tone="orange" onPress={onAsk} />}
+      {permission === 'off' && (
         <Row
-          title="Notifications"
-          value={permission && (permission === 'on' ? 'On' : 'Off')}
-          detail={permission ? ADVICE[permission] : 'Checking…'}
+          title="Open phone settings"
+          tone="orange"
+          onPress={() => void reminders.openSystemSettings().catch(showFailure)}
         />
-        {permission === 'askable' && <Row title="Allow Notifications" onPress={onAsk} />}
-        {permission === 'off' && (
-          <Row title="Open Phone Settings" onPress={() => void reminders.openSystemSettings().catch(showFailure)} />
-        )}
-      </RowGroup>
-    </Section>
+      )}
+    </>
   );
 }

@@ -3,15 +3,15 @@ import { dayRange, type DayRange, lastDays } from '@cleatbook/domain/reports/ran
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Choices } from '@/components/page/chip';
 import { DateField, FieldGroup } from '@/components/form';
+import { Segments } from '@/components/page/segments';
 
 /** So many days up to today, which moves on at midnight, or two dates. */
 export type Span = number | DayRange;
 
 const CUSTOM = 0;
 const SPANS = [
-  { value: 7, title: 'Last 7 days' },
+  { value: 7, title: '7 days' },
   { value: 30, title: '30 days' },
   { value: CUSTOM, title: 'Custom' },
 ];
@@ -50,7 +50,7 @@ export function RangePicker({
 }): ReactNode {
   return (
     <>
-      <Choices
+      <Segments
         label="Dates"
         options={SPANS}
         value={typeof span === 'number' ? span : CUSTOM}

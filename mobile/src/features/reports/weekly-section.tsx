@@ -3,7 +3,6 @@ import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { Recipient } from '@cleatbook/domain/reports/recipients';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/page/button';
 import { RowGroup } from '@/components/page/card';
 import { Notice } from '@/components/page/notice';
 import { Row } from '@/components/page/row';
@@ -37,23 +36,22 @@ export function WeeklySection({
   const { enabled, nextSendAt, lastSentAt, lastError } = schedule ?? {};
   const nobody = enabled ? 'No coach gets it now' : 'It can send coaches the report every week';
   return (
-    <Section isMinor title="Auto-Report">
+    <Section title="Auto-report">
       <RowGroup>
         <Row
-          title={schedule?.enabled ? weeklyLine(schedule) : 'Auto-Report Is Off'}
+          title={schedule?.enabled ? weeklyLine(schedule) : 'Auto-report is off'}
           detail={names ? `To ${names}` : nobody}
           detailTone={enabled && !names ? 'red' : 'muted'}
           onPress={isParent ? onEdit : undefined}
         />
         {(enabled || !!nextSendAt) && (
-          <Row title="Next Send" value={nextSendAt && !isUnsent ? momentLine(nextSendAt, today) : 'Waiting to sync'} />
+          <Row title="Next send" value={nextSendAt && !isUnsent ? momentLine(nextSendAt, today) : 'Waiting to sync'} />
         )}
-        {schedule && <Row title="Last Send" value={lastSentAt ? momentLine(lastSentAt, today) : 'None yet'} />}
+        {schedule && <Row title="Last send" value={lastSentAt ? momentLine(lastSentAt, today) : 'None yet'} />}
+        {isParent && names !== '' && <Row title="Send now" tone="orange" isBusy={isSending} onPress={onSendNow} />}
       </RowGroup>
       {!!lastError && <Notice isError text={lastError} />}
-      {isParent ? (
-        names !== '' && <Button icon={Send} title="Send Now" isBusy={isSending} onPress={onSendNow} />
-      ) : (
+      {!isParent && (
         <Text variant="detail" tone="muted">
           Only a parent can change coaches and auto-reports.
         </Text>

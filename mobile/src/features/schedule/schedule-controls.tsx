@@ -2,13 +2,14 @@ import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, startTransition, useOptimistic } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Choices } from '@/components/page/chip';
+import { Chip } from '@/components/page/chip';
 import { useMetrics } from '@/theme/metrics';
 import { RoundButton } from '@/components/page/round-button';
 import { Text } from '@/components/text';
 import { layout, space } from '@/theme/tokens';
+import { Segments } from '@/components/page/segments';
 import { WeekStrip } from './week-strip';
 import { weekTitle } from './wording';
 
@@ -40,42 +41,34 @@ export function ScheduleControls({ view, onView, today, occurrences }: Props): R
   const { isLargeType, isNarrow } = useMetrics();
   const { mode, from } = view;
   const move = (days: number): void => onView({ mode, from: shiftDay(weekStart(from), days) });
-  // The chip responds first, because the other mode replaces every row.
-  const [selectedMode, setSelectedMode] = useOptimistic(mode);
   const selectMode = (newMode: Viewpoint['mode']): void =>
-    startTransition(() => {
-      setSelectedMode(newMode);
-      onView(newMode === 'week' ? weekOf(today) : { mode: newMode, from: today });
-    });
-  const modes = <Choices label="View" options={MODES} value={selectedMode} onChange={selectMode} />;
+    onView(newMode === 'week' ? weekOf(today) : { mode: newMode, from: today });
+  const isStacked = isLargeType || isNarrow;
+  const modes = <Segments isCompact={!isStacked} label="View" options={MODES} value={mode} onChange={selectMode} />;
 
   if (mode === 'list') {
     return (
-      <View style={layout.spread}>
-        <Chip title="Show Earlier" onPress={() => move(-EARLIER_DAYS)} />
-        {modes}
+      <View style={layout.cards}>
+        {isStacked && modes}
+        <View style={layout.spread}>
+          <Chip title="Show earlier" onPress={() => move(-EARLIER_DAYS)} />
+          {!isStacked && modes}
+        </View>
       </View>
     );
   }
 
-  const isStacked = isLargeType || isNarrow;
   const title = weekTitle(from, today);
   return (
-    <View style={layout.lines}>
-      {isStacked && <View style={styles.end}>{modes}</View>}
+    <View style={layout.cards}>
+      {isStacked && modes}
       <View style={layout.row}>
         <View style={styles.pager}>
-          <RoundButton isBare icon={ChevronLeft} tone="muted" label="Previous week" onPress={() => move(-7)} />
-          <Text
-            role="heading"
-            aria-live="polite"
-            variant={title.length > 11 ? 'strong' : 'heading'}
-            centered
-            style={layout.fill}
-          >
+          <RoundButton icon={ChevronLeft} label="Previous week" onPress={() => move(-7)} />
+          <Text role="heading" aria-live="polite" variant="strong" centered style={layout.fill}>
             {title}
           </Text>
-          <RoundButton isBare icon={ChevronRight} tone="muted" label="Next week" onPress={() => move(7)} />
+          <RoundButton icon={ChevronRight} label="Next week" onPress={() => move(7)} />
         </View>
         {!isStacked && modes}
       </View>
@@ -91,6 +84,5 @@ export function ScheduleControls({ view, onView, today, occurrences }: Props): R
 }
 
 const styles = StyleSheet.create({
-  pager: { ...layout.fill, flexDirection: 'row', alignItems: 'center', marginHorizontal: -space.card },
-  end: { alignItems: 'flex-end' },
+  pager: { ...layout.fill, flexDirection: 'row', alignItems: 'center', gap: space.hair },
 });

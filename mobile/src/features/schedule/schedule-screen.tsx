@@ -3,16 +3,12 @@ import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { HORIZON_DAYS } from '@cleatbook/domain/schedule/series';
 import { pluralize } from '@cleatbook/domain/words';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ListBody } from '@/components/page/body';
 import { Button } from '@/components/page/button';
 import { EmptyState } from '@/components/page/empty-state';
 import { shortWeekday, weekdayDate } from '@/components/format';
 import { Row } from '@/components/page/row';
-import { Section } from '@/components/page/section';
-import { layout } from '@/theme/tokens';
+import { type Group, GroupedList } from '@/components/page/grouped-list';
 import { ScheduleControls, type Viewpoint, weekOf } from './schedule-controls';
 import { ScheduleRow } from './schedule-row';
 import { weekTitle } from './wording';
@@ -31,19 +27,25 @@ interface Props {
   onOpenCalendars(): void;
 }
 
-/** Each week's Monday goes ahead of its events, as their heading. */
-function underWeeks(occurrences: readonly Occurrence[]): (Day | Occurrence)[] {
+/** `occurrences` are sorted by day. */
+function groupByWeek(occurrences: readonly Occurrence[], today: Day): Group<Occurrence>[] {
+  const groups: (Group<Occurrence> & { items: Occurrence[] })[] = [];
   let nextMonday = '';
-  return occurrences.flatMap((occurrence) => {
-    if (occurrence.day < nextMonday) return [occurrence];
-    const monday = weekStart(occurrence.day);
-    nextMonday = shiftDay(monday, 7);
-    return [monday, occurrence];
-  });
+  for (const occurrence of occurrences) {
+    if (occurrence.day >= nextMonday) {
+      const monday = weekStart(occurrence.day);
+      nextMonday = shiftDay(monday, 7);
+      const isCurrent = monday <= today && today < nextMonday;
+      groups.push({ key: monday, title: isCurrent ? 'This week' : weekTitle(monday, today), isCurrent, items: [] });
+    }
+    groups.at(-1)?.items.push(occurrence);
+  }
+  return groups;
 }
 
-function emptyWords({ mode, from, picked }: Viewpoint, today: Day): { title: string; hint: string } {
-  const title = mode === 'list' ? 'Nothing Coming Up' : picked ? 'Nothing That Day' : 'No Events This Week';
+function getEmptyText({ mode, from, picked }: Viewpoint, today: Day): { title: string; hint: string } {
+  const weekViewTitle = picked ? 'Nothing that day' : 'No events this week';
+  const title = mode === 'list' ? 'Nothing coming up' : weekViewTitle;
   const isFar = (picked ?? from) >= shiftDay(today, HORIZON_DAYS);
   return { title, hint: isFar ? 'Repeating events show 12 weeks ahead.' : 'Add a practice, a game or a rest day.' };
 }
@@ -55,9 +57,7 @@ export function ScheduleScreen(props: Props): ReactNode {
   const isFailing = feeds.some((feed) => feed.lastError);
   const feedCount = feeds.length > 0 ? pluralize(feeds.length, 'calendar') : 'Bring in the team’s schedule';
 
-  const render = (item: Day | Occurrence): ReactNode => {
-    if (typeof item === 'string')
-      return <Section isMinor title={item === thisMonday ? 'This Week' : weekTitle(item, today)} />;
+  const renderRow = (item: Occurrence): ReactNode => {
     const date = item.day === today ? 'Today' : (isWeek ? shortWeekday : weekdayDate)(item.day);
     return (
       <ScheduleRow
@@ -70,29 +70,30 @@ export function ScheduleScreen(props: Props): ReactNode {
     );
   };
   return (
-    <ListBody
-      items={isWeek ? occurrences.filter(({ day }) => day === (view.picked ?? day)) : underWeeks(occurrences)}
-      keyOf={(item) => (typeof item === 'string' ? item : item.id)}
-      getItemType={(item) => typeof item}
-      render={render}
-      empty={<EmptyState {...emptyWords(view, today)} />}
+    <GroupedList
+      groups={
+        isWeek
+          ? [{ key: 'week', items: occurrences.filter(({ day }) => day === (view.picked ?? day)) }]
+          : groupByWeek(occurrences, today)
+      }
+      getKey={(occurrence) => occurrence.id}
+      renderRow={renderRow}
+      empty={<EmptyState {...getEmptyText(view, today)} />}
       footer={
-        <View style={layout.cards}>
-          {isWeek && view.from !== thisMonday && <Button title="Back to Today" onPress={() => onView(weekOf(today))} />}
+        <>
+          {isWeek && view.from !== thisMonday && <Button title="Back to today" onPress={() => onView(weekOf(today))} />}
           <Row
-            isCard
-            icon={CalendarSync}
-            title="Club Calendars"
+            title="Club calendars"
             detail={isFailing ? 'A calendar could not refresh' : feedCount}
             detailTone={isFailing ? 'red' : 'muted'}
             onPress={props.onOpenCalendars}
           />
-        </View>
+        </>
       }
-      action={{ title: 'Add Event', onPress: onAdd }}
+      action={{ title: 'Add event', onPress: onAdd }}
     >
       {summary}
       <ScheduleControls view={view} onView={onView} today={today} occurrences={occurrences} />
-    </ListBody>
+    </GroupedList>
   );
 }

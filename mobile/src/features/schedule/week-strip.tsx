@@ -7,7 +7,8 @@ import { longWeekday, monthDay, shortWeekday } from '@/components/format';
 import { useMetrics } from '@/theme/metrics';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
-import { color, layout, radius, space } from '@/theme/tokens';
+import { color, layout, radius } from '@/theme/tokens';
+import { Light } from '@/components/page/light';
 import { dayOfMonth } from './wording';
 
 interface Props {
@@ -22,10 +23,11 @@ interface Props {
 export function WeekStrip({ monday, today, occurrences, picked, onPick }: Props): ReactNode {
   const { isLargeType, isNarrow } = useMetrics();
   return (
-    <View role="group" aria-label="Show one day" style={[styles.strip, isNarrow && styles.wide]}>
+    <View role="group" aria-label="Show one day" style={[styles.strip, isNarrow && styles.narrow]}>
       {weekDays(monday).map((day) => {
         const count = occurrences.filter((occurrence) => occurrence.day === day && !occurrence.cancelled).length;
         const isPicked = day === picked;
+        const lightState = day === today ? 'current' : 'waiting';
         return (
           <Press
             key={day}
@@ -33,15 +35,15 @@ export function WeekStrip({ monday, today, occurrences, picked, onPick }: Props)
             aria-checked={isPicked}
             label={`${day === today ? 'Today' : longWeekday(day)}, ${monthDay(day)}: ${pluralize(count, 'event')}`}
             onPress={() => onPick(isPicked ? undefined : day)}
-            style={[styles.day, day === today && styles.today, isPicked && styles.green]}
+            style={[styles.day, day === today && styles.today, isPicked && styles.selected]}
           >
-            <Text variant="caption" tone={isPicked ? 'page' : 'muted'} numberOfLines={1}>
+            <Text variant={isLargeType ? 'caption' : 'detail'} tone={isPicked ? 'page' : 'muted'} numberOfLines={1}>
               {isLargeType ? shortWeekday(day).charAt(0) : shortWeekday(day)}
             </Text>
             <Text variant={isLargeType ? 'detail' : 'strong'} tone={isPicked ? 'page' : 'text'} tabular>
               {dayOfMonth(day)}
             </Text>
-            <View style={[styles.dot, count > 0 && (isPicked ? styles.dark : styles.green)]} />
+            <Light state={count > 0 && !isPicked ? lightState : 'hidden'} />
           </Press>
         );
       })}
@@ -50,12 +52,17 @@ export function WeekStrip({ monday, today, occurrences, picked, onPick }: Props)
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
-  /** Seven targets of 44 need more than a small phone has between its margins. */
-  wide: { marginHorizontal: -10 },
-  day: { ...layout.fill, alignItems: 'center', gap: 3, paddingVertical: space.tight, borderRadius: radius.card },
-  today: { backgroundColor: color.raised },
-  dot: { width: 6, height: 6, borderRadius: radius.round },
-  green: { backgroundColor: color.green },
-  dark: { backgroundColor: color.page },
+  strip: { ...layout.surface, flexDirection: 'row', padding: 6 },
+  narrow: { paddingHorizontal: 2 },
+  day: {
+    ...layout.fill,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: color.orange },
+  selected: { backgroundColor: color.orange },
 });

@@ -1,24 +1,12 @@
 import { type Day, toDay, shiftDay } from '@cleatbook/domain/days';
 import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
-import { type EventType, eventType } from '@cleatbook/domain/schedule/records';
+import { eventType } from '@cleatbook/domain/schedule/records';
 import type { DueReminder } from '@cleatbook/domain/schedule/reminders';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Moon from 'lucide-react-native/icons/moon';
-import TrafficCone from 'lucide-react-native/icons/traffic-cone';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { clock, details, monthDay, nearDate } from '@/components/format';
 
 export const TYPE_OPTIONS = eventType.options.map((value) => ({ value, title: TYPE_NAMES[value] }));
-
-const GLYPHS: Record<EventType, LucideIcon> = { practice: TrafficCone, game: Trophy, training: Dumbbell, rest: Moon };
-
-export function eventGlyph({ type }: Pick<Occurrence, 'type'>): LucideIcon {
-  return type ? GLYPHS[type] : CalendarDays;
-}
 
 /** "Game vs Northside", unless the title names the opponent already. */
 export function eventHeading({ title, opponent }: Pick<Occurrence, 'title' | 'opponent'>): string {
@@ -34,7 +22,7 @@ export function eventTimes({ start, end, allDay }: Pick<Occurrence, 'start' | 'e
   return end === start ? from : `${from} – ${later ? `${later}, ` : ''}${clock(timeOfDay(end))}`;
 }
 
-/** "Jan 4 – 10", "4 – 10 Jan" or "Jan 25 – Feb 1", with the year when it is not this one. */
+/** "Jan 4 to 10", "4 to 10 Jan" or "Jan 25 to Feb 1", with the year when it is not this one. */
 export function weekTitle(monday: Day, today: Day): string {
   const sunday = shiftDay(monday, 6);
   let [first, last] = [monthDay(monday), monthDay(sunday)];
@@ -43,7 +31,7 @@ export function weekTitle(monday: Day, today: Day): string {
     else if (/^\d+ \D+$/.test(first)) first = dayOfMonth(monday);
   }
   const isThisYear = [monday, sunday].some((day) => day.startsWith(today.slice(0, 4)));
-  return `${first} – ${last}${isThisYear ? '' : `, ${sunday.slice(0, 4)}`}`;
+  return `${first} to ${last}${isThisYear ? '' : `, ${sunday.slice(0, 4)}`}`;
 }
 
 export function dayOfMonth(day: Day): string {

@@ -1,34 +1,36 @@
 import type { ReactNode } from 'react';
 import { ScrollBody } from '@/components/page/body';
-import { RowGroup } from '@/components/page/card';
+import { Card } from '@/components/page/card';
 import { Page } from '@/components/page/page';
 import { Row } from '@/components/page/row';
+import { Section } from '@/components/page/section';
+import { Text } from '@/components/text';
+import { PRIVACY_URL } from '@/features/app/about';
+import { goBack } from '@/features/app/navigation';
+import { useOpenLink } from '@/features/videos/use-open-link';
 
 const SECTIONS = {
-  'What Is Stored':
+  'What is stored':
     'What your family types or adds: names, birth years, ratings, schedules, notes, clips and coach contacts.',
   Where: 'On your family’s phones, and in your family’s space on the server.',
-  'Who Sees It': 'The people you invite. A coach gets only the reports you send, without notes, reflections or places.',
-  'What Never Happens': 'There are no ads, no analytics and no tracking. The app talks only to its own server.',
-  'Your Choices': 'In Settings, you can export all your data, and a parent can delete it for good.',
+  'Who sees it': 'The people you invite. A coach gets only the reports you send, without notes, reflections or places.',
+  'What never happens': 'There are no ads, no analytics and no tracking. The app talks only to its own server.',
+  'Your choices': 'In Settings, you can export all your data, and a parent can delete it for good.',
 };
 
-interface Props {
-  /** Undefined when the build has no `PRIVACY_URL`. */
-  onOpenPolicy: (() => void) | undefined;
-  onBack(): void;
-}
-
-export function PrivacyScreen({ onOpenPolicy, onBack }: Props): ReactNode {
+export function PrivacyScreen(): ReactNode {
+  const openLink = useOpenLink();
   return (
-    <Page title="Privacy" onBack={onBack}>
+    <Page title="Privacy" onBack={goBack}>
       <ScrollBody>
-        <RowGroup>
-          {Object.entries(SECTIONS).map(([title, detail]) => (
-            <Row key={title} title={title} detail={detail} />
-          ))}
-        </RowGroup>
-        {onOpenPolicy && <Row isCard title="Privacy Policy" onPress={onOpenPolicy} />}
+        {Object.entries(SECTIONS).map(([title, text]) => (
+          <Section key={title} title={title}>
+            <Card>
+              <Text>{text}</Text>
+            </Card>
+          </Section>
+        ))}
+        {!!PRIVACY_URL && <Row title="Privacy policy" role="link" onPress={() => openLink(PRIVACY_URL)} />}
       </ScrollBody>
     </Page>
   );

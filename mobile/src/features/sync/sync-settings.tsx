@@ -1,16 +1,32 @@
+import { toDay } from '@cleatbook/domain/days';
+import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useToday } from '@/features/app/use-clock';
+import { details, pastDate } from '@/components/format';
+import { Toggle } from '@/components/page/toggle';
 import { useSession } from '@/features/app/context';
 import { useSetting } from '@/features/records/use-records';
-import { SyncSection } from './sync-section';
+import { clockAt } from '@/features/settings/moment';
+import { useNow } from '@/services/use-clock';
 import { LAST_SYNC_AT, SYNC_ENABLED } from '@/store/settings/sync';
 
+const JUST_NOW_MS = 60_000;
+
+function describeLastSync(lastSyncAt: number | undefined, now: number): string {
+  if (!lastSyncAt) return 'Not synced yet';
+  if (now - lastSyncAt < JUST_NOW_MS) return 'Synced just now';
+  return `Synced ${pastDate(toDay(lastSyncAt), toDay(now))} at ${clockAt(lastSyncAt)}`;
+}
+
+/** The cloud sync row of Settings. */
 export function SyncSettings(): ReactNode {
-  const queue = useStore(useSession().recordStore.state, (state) => state.queue);
+  const unsentCount = useStore(useSession().recordStore.state, (state) => state.queue.length);
   const [isOn, setIsOn] = useSetting(SYNC_ENABLED);
   const [lastSyncAt] = useSetting(LAST_SYNC_AT);
-  return (
-    <SyncSection isOn={isOn} lastSyncAt={lastSyncAt} unsent={queue.length} today={useToday()} onChange={setIsOn} />
+  const now = useNow();
+  const detail = details(
+    describeLastSync(lastSyncAt, now),
+    unsentCount > 0 && `${pluralize(unsentCount, 'change')} waiting`,
   );
+  return <Toggle title="Cloud sync" detail={detail} isOn={isOn} onChange={setIsOn} />;
 }

@@ -4,7 +4,7 @@ import type { Clip } from './use-clips';
 import { Notice } from '@/components/page/notice';
 import { ProgressBar } from '@/components/page/progress-bar';
 import { Text } from '@/components/text';
-import { layout, space } from '@/theme/tokens';
+import { layout } from '@/theme/tokens';
 import { briefStatus, STAGES } from './stages';
 
 /** Where a clip is on its way to the family. Nothing once it is there. */
@@ -17,7 +17,7 @@ export function ClipNotice({ clip }: { clip: Clip }): ReactNode {
       <Text variant="detail" tone="muted" tabular>
         {briefStatus(clip)}
       </Text>
-      <ProgressBar label={brief} share={clip.percent / 100} height={space.tight} />
+      <ProgressBar label={brief} share={clip.percent / 100} tone="orange" />
     </View>
   );
 }

@@ -7,10 +7,10 @@ import Rewind from 'lucide-react-native/icons/rewind';
 import { type ReactNode, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ClipAddress } from '@/services/clips';
-import { Choices } from '@/components/page/chip';
 import { useMetrics } from '@/theme/metrics';
 import { RoundButton } from '@/components/page/round-button';
 import { color, layout, space } from '@/theme/tokens';
+import { Segments } from '@/components/page/segments';
 
 const SKIP_SECONDS = 5;
 const SPEEDS = [
@@ -68,7 +68,13 @@ export function ClipPlayer({ source, isInFront, mayFillScreen, failure }: Props)
         )}
       </View>
       <View style={isNarrow || isLargeType ? styles.stacked : layout.spread}>
-        <Choices label="Speed" options={SPEEDS} value={playbackRate} onChange={(speed) => setSpeed(player, speed)} />
+        <Segments
+          isCompact
+          label="Speed"
+          options={SPEEDS}
+          value={playbackRate}
+          onChange={(speed) => setSpeed(player, speed)}
+        />
         <View style={layout.inline}>
           <RoundButton
             icon={Rewind}
@@ -78,7 +84,7 @@ export function ClipPlayer({ source, isInFront, mayFillScreen, failure }: Props)
           <RoundButton
             icon={isPlaying ? Pause : Play}
             label={isPlaying ? 'Pause' : 'Play'}
-            tone="green"
+            tone="orange"
             onPress={() => (isPlaying ? player.pause() : source && play(player))}
           />
           <RoundButton
@@ -93,7 +99,7 @@ export function ClipPlayer({ source, isInFront, mayFillScreen, failure }: Props)
 }
 
 const styles = StyleSheet.create({
-  stage: { ...layout.surface, overflow: 'hidden', backgroundColor: 'black' },
+  stage: { ...layout.surface, overflow: 'hidden', backgroundColor: color.display },
   view: { width: '100%', height: '100%' },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   stacked: { alignItems: 'center', gap: space.tight },

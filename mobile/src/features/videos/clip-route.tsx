@@ -12,6 +12,7 @@ export function ClipRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const video = useRecord('video', id);
   const game = useRecord('gameReview', video?.gameId);
+  const athlete = useRecord('athlete', video?.athleteId);
   const clip = useClip(video);
   const today = useToday();
   if (!video || !clip) return <NotFoundScreen />;
@@ -19,6 +20,7 @@ export function ClipRoute(): ReactNode {
     <ClipScreen
       video={video}
       clip={clip}
+      athleteName={athlete?.name}
       opponent={game?.opponent}
       today={today}
       player={clip.place && <LiveClipPlayer place={clip.place} />}

@@ -1,24 +1,22 @@
 import type { Day } from '@cleatbook/domain/days';
 import type { Video } from '@cleatbook/domain/videos/library';
 import { writeTags } from '@cleatbook/domain/videos/tags';
-import { capitalized } from '@cleatbook/domain/words';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { Row } from '@/components/page/row';
+import { RowGroup } from '@/components/page/card';
 import type { Clip } from './use-clips';
 import { ScrollBody } from '@/components/page/body';
-import { Card } from '@/components/page/card';
-import { Field } from '@/components/form/field';
 import { details, shortDate } from '@/components/format';
 import { OtherVersionMark } from '@/components/page/other-version-mark';
 import { Page } from '@/components/page/page';
 import { RoundButton } from '@/components/page/round-button';
-import { Text } from '@/components/text';
-import { layout } from '@/theme/tokens';
 import { ClipNotice } from './clip-notice';
 
 interface Props {
   video: Video;
   clip: Clip;
+  athleteName: string | undefined;
   opponent: string | undefined;
   today: Day;
   player: ReactNode;
@@ -26,28 +24,26 @@ interface Props {
   onBack(): void;
 }
 
-export function ClipScreen({ video, clip, opponent, today, player, onEdit, onBack }: Props): ReactNode {
+export function ClipScreen({ video, clip, athleteName, opponent, today, player, onEdit, onBack }: Props): ReactNode {
   const facts = Object.entries({ Notes: video.notes, Tags: writeTags(video.tags), Opponent: opponent }).filter(
     ([, text]) => text,
   );
   return (
     <Page
       title={video.title}
-      subtitle={details(capitalized(video.kind), shortDate(video.date, today), video.highlight && 'Highlight')}
-      end={<RoundButton icon={Pencil} label="Edit Video" onPress={onEdit} />}
+      subtitle={details(athleteName, video.kind, shortDate(video.date, today), video.highlight && 'highlight')}
+      end={<RoundButton icon={Pencil} label="Edit video" onPress={onEdit} />}
       onBack={onBack}
     >
       <ScrollBody>
         {player}
         <ClipNotice clip={clip} />
         {facts.length > 0 && (
-          <Card onPress={onEdit} style={layout.cards}>
+          <RowGroup>
             {facts.map(([label, text]) => (
-              <Field key={label} label={label}>
-                <Text>{text}</Text>
-              </Field>
+              <Row key={label} title={label} detail={text ?? undefined} onPress={onEdit} />
             ))}
-          </Card>
+          </RowGroup>
         )}
         <OtherVersionMark record={video} />
       </ScrollBody>

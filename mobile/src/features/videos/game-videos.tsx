@@ -1,11 +1,10 @@
 import { newestVideos } from '@cleatbook/domain/videos/library';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useToday } from '@/features/app/use-clock';
 import { open } from '@/features/app/navigation';
 import { useList, useRecord } from '@/features/records/use-records';
+import { AddRow } from '@/components/page/row';
 import { TileRow, useTileRows } from './tile-row';
-import { Button } from '@/components/page/button';
 import { Section } from '@/components/page/section';
 import { LiveVideoTile } from './live-video-tile';
 
@@ -16,11 +15,11 @@ export function GameVideos({ athleteId, gameId }: { athleteId: string; gameId: s
   const rows = useTileRows(newestVideos(useList('video', athleteId)).filter((video) => video.gameId === gameId));
   if (!game) return null;
   return (
-    <Section isMinor title="Videos">
+    <Section title="Videos">
       {rows.map((row) => (
         <TileRow key={row.key} row={row} renderTile={(video) => <LiveVideoTile video={video} today={today} />} />
       ))}
-      <Button icon={Plus} title="Add Video" onPress={() => open('/video', { athleteId, gameId })} />
+      <AddRow title="Add video" onPress={() => open('/video', { athleteId, gameId })} />
     </Section>
   );
 }

@@ -1,10 +1,9 @@
 import type { VideoFilter } from '@cleatbook/domain/videos/library';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/page/chip';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/page/chip';
 import { Input } from '@/components/form/input';
-import { useMetrics } from '@/theme/metrics';
 import { layout } from '@/theme/tokens';
 
 /** Rarer tags are found by searching. */
@@ -20,12 +19,11 @@ interface Props {
 }
 
 export function VideoFilters({ filter, tags, videoCount, onChange }: Props): ReactNode {
-  const { margin } = useMetrics();
   const { highlightsOnly, search, tags: chosen } = filter;
   const toggle = (tag: string): void =>
     onChange({ ...filter, tags: chosen.includes(tag) ? chosen.filter((other) => other !== tag) : [...chosen, tag] });
   return (
-    <View style={layout.lines}>
+    <View style={layout.cards}>
       {(videoCount >= SEARCH_FROM || tags.length > CHIP_LIMIT || search !== '') && (
         <Input
           label="Search videos"
@@ -38,15 +36,7 @@ export function VideoFilters({ filter, tags, videoCount, onChange }: Props): Rea
           onChangeText={(typed) => onChange({ ...filter, search: typed })}
         />
       )}
-      <ScrollView
-        horizontal
-        role="group"
-        aria-label="Filters"
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -margin }}
-        contentContainerStyle={[layout.inline, { paddingHorizontal: margin }]}
-      >
+      <ChipRow isScrollable label="Filters">
         <Chip
           role="checkbox"
           icon={Star}
@@ -59,7 +49,7 @@ export function VideoFilters({ filter, tags, videoCount, onChange }: Props): Rea
           .map((tag) => (
             <Chip key={tag} role="checkbox" title={tag} isOn={chosen.includes(tag)} onPress={() => toggle(tag)} />
           ))}
-      </ScrollView>
+      </ChipRow>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DotGrid } from '@/components/page/display-panel';
 import type { Clip } from './use-clips';
 import type { ClipFrame } from '@/services/clips';
 import { Button } from '@/components/page/button';
@@ -52,27 +53,31 @@ export function VideoTile({ video, clip, frame, today, onWatch, onEdit }: Props)
         style={styles.face}
       >
         <View style={styles.media}>
-          {!!frame && <Image source={frame} alt="" recyclingKey={video.id} style={StyleSheet.absoluteFill} />}
+          {frame ? (
+            <Image source={frame} alt="" recyclingKey={video.id} style={StyleSheet.absoluteFill} />
+          ) : (
+            <DotGrid />
+          )}
           <View style={[styles.sign, ground]}>
             <Icon
               glyph={clip ? STAGES[clip.stage].icon : ExternalLink}
               size={frame ? 18 : 26}
-              tone={clip?.failure ? 'red' : 'text'}
+              tone={clip?.failure ? 'red' : 'orange'}
             />
           </View>
           {highlight && (
             <View style={[styles.badge, styles.star, ground]}>
-              <Icon glyph={Star} size={16} tone="green" filled />
+              <Icon glyph={Star} size={16} filled />
             </View>
           )}
           <View style={[styles.caption, ground]}>
-            <Text variant="caption" tone={frame ? 'text' : 'muted'} tabular numberOfLines={1}>
+            <Text variant="monoCaption" tone="orange" numberOfLines={1}>
               {caption}
             </Text>
           </View>
           {clip?.percent !== undefined && (
             <View aria-hidden style={styles.progress}>
-              <ProgressBar label={caption} share={clip.percent / 100} height={3} />
+              <ProgressBar label={caption} share={clip.percent / 100} tone="orange" />
             </View>
           )}
         </View>
@@ -99,28 +104,25 @@ export function VideoTile({ video, clip, frame, today, onWatch, onEdit }: Props)
           <Button shape="pill" title="Retry" label={`Retry ${title}`} onPress={clip.onRetry} />
         </View>
       )}
-      <View style={styles.outline} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, backgroundColor: color.card, borderRadius: radius.card, overflow: 'hidden' },
-  // Drawn over the picture, so that it parts a dark frame from the page as well as a light one.
-  outline: { ...layout.surface, position: 'absolute', inset: 0, backgroundColor: 'transparent', pointerEvents: 'none' },
   face: { flexGrow: 1 },
-  media: { ...layout.center, width: '100%', aspectRatio: 16 / 9, minHeight: 96, backgroundColor: color.raised },
-  ground: { backgroundColor: color.scrim },
+  media: { ...layout.center, width: '100%', aspectRatio: 16 / 9, minHeight: 96, backgroundColor: color.display },
+  ground: { backgroundColor: color.display },
   sign: { padding: 9, marginBottom: space.hair, borderRadius: radius.round },
   badge: { ...layout.center, width: 28, height: 28, borderRadius: radius.round },
-  star: { position: 'absolute', top: 6, left: 6 },
+  star: { position: 'absolute', top: 8, left: 8 },
   edit: {
     position: 'absolute',
     top: 0,
     right: 0,
     width: size.target,
     height: size.target,
-    padding: 6,
+    padding: 8,
     alignItems: 'flex-end',
   },
   caption: {

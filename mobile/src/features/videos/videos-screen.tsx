@@ -3,6 +3,7 @@ import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { ListBody } from '@/components/page/body';
 import { Button } from '@/components/page/button';
 import { EmptyState } from '@/components/page/empty-state';
@@ -39,14 +40,15 @@ export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): Rea
   return (
     <ListBody
       items={useTileRows(shown)}
-      keyOf={(row) => row.key}
+      getKey={(row) => row.key}
       render={(row) => <TileRow row={row} renderTile={renderTile} />}
       empty={
         videos.length > 0 ? (
-          <EmptyState title="No Videos Match" hint="Turn off a filter to see more." />
+          <EmptyState title="No videos match" hint="Turn off a filter to see more." />
         ) : (
           <EmptyState
-            title="No Videos Yet"
+            icon={Clapperboard}
+            title="No videos yet"
             hint="Add a clip from this phone, or a link to YouTube, Vimeo or any other site."
           />
         )
@@ -56,13 +58,13 @@ export function VideosScreen({ summary, videos, renderTile, onAdd }: Props): Rea
           <View style={layout.center}>
             <Button
               shape="pill"
-              title={`Show ${pluralize(videos.length - shown.length, 'Hidden Video')}`}
+              title={`Show ${pluralize(videos.length - shown.length, 'hidden video')}`}
               onPress={showAll}
             />
           </View>
         )
       }
-      action={{ title: 'Add Video', onPress: add }}
+      action={{ title: 'Add video', onPress: add }}
     >
       {summary}
       {videos.length > 0 && (

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ask } from '@/components/overlay/dialog';
+import { RowGroup } from '@/components/page/card';
+import { Row } from '@/components/page/row';
+import { Section } from '@/components/page/section';
+import { useBusy } from '@/components/use-busy';
+import { open } from '@/features/app/navigation';
+import { useExport } from '@/features/backup/use-export';
+import { useLeaveFamily } from '@/features/family/use-access';
+import { useIsParent } from '@/features/records/use-records';
+
+export function DataSection(): ReactNode {
+  const isParent = useIsParent();
+  const { isExporting, onExport } = useExport();
+  const leaveFamily = useLeaveFamily();
+  const [isLeaving, run] = useBusy();
+  const chooseExit = async (): Promise<void> => {
+    const choice = await ask(
+      { title: 'Leave or delete?', message: 'Leaving clears this phone. Deleting ends the family for everyone.' },
+      [
+        { value: 'leave', title: 'Leave family', kind: 'danger' },
+        { value: 'delete', title: 'Delete all data', kind: 'danger' },
+      ],
+    );
+    if (choice === 'leave') run(leaveFamily);
+    if (choice === 'delete') open('/delete-family');
+  };
+  return (
+    <Section title="Data">
+      <RowGroup>
+        <Row title="Export all data" accessory="none" isBusy={isExporting} onPress={onExport} />
+        {isParent && <Row title="Restore from a file" onPress={() => open('/restore')} />}
+        <Row title="Privacy" onPress={() => open('/privacy')} />
+        {isParent ? (
+          <Row title="Leave family / delete all data" tone="red" isBusy={isLeaving} onPress={() => void chooseExit()} />
+        ) : (
+          <Row title="Leave family" tone="red" isBusy={isLeaving} onPress={() => run(leaveFamily)} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
