@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { type ComponentType, createContext, createElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -16,8 +16,9 @@ interface Props {
   action?: Action;
 }
 
-/** A banner: one sentence about the state of things, with at most one thing to do about it. */
-export function Notice({ text, isError, icon, action }: Props): ReactNode {
+export type NoticeViewProps = Props & { icon: Glyph };
+
+function PageNotice({ text, isError, icon, action }: NoticeViewProps): ReactNode {
   const { isLargeType } = useMetrics();
   const button = action && (
     <IsOnCardContext value>
@@ -27,7 +28,7 @@ export function Notice({ text, isError, icon, action }: Props): ReactNode {
   return (
     <View role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
       <View style={layout.inline}>
-        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} size={18} tone={isError ? 'red' : 'muted'} />
+        <Icon glyph={icon} size={18} tone={isError ? 'red' : 'muted'} />
         <Text variant="detail" tone={isError ? 'red' : 'text'} style={layout.fill}>
           {text}
         </Text>
@@ -36,6 +37,14 @@ export function Notice({ text, isError, icon, action }: Props): ReactNode {
       {isLargeType && button}
     </View>
   );
+}
+
+/** Lets another layer draw the notices inside it in its own style. */
+export const NoticeViewContext = createContext<ComponentType<NoticeViewProps>>(PageNotice);
+
+/** A banner: one sentence about the state of things, with at most one thing to do about it. */
+export function Notice({ icon, ...props }: Props): ReactNode {
+  return createElement(useContext(NoticeViewContext), { ...props, icon: icon ?? (props.isError ? CircleAlert : Info) });
 }
 
 const styles = StyleSheet.create({

@@ -57,7 +57,7 @@ export function DisplayLine({
         {text}
       </DisplayText>
       {value !== undefined && (
-        <DisplayText variant={valueVariant ?? variant} tone={tone}>
+        <DisplayText variant={valueVariant ?? variant} tone={tone} style={styles.value}>
           {value}
         </DisplayText>
       )}
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.card },
   margins: { marginHorizontal: space.tight },
   wrap: { flexWrap: 'wrap' },
+  value: { flexShrink: 0, maxWidth: '100%' },
   text: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { DotGrid } from '@/components/page/display-panel';
+import { NoticeViewContext } from '@/components/page/notice';
 import { duration } from '@/theme/motion';
 import { scoreboardRadius, scoreboardShadow } from '@/theme/scoreboard';
 import { color, layout, space } from '@/theme/tokens';
+import { DisplayNotice } from './display-notice';
 import { ScrollArea } from './scroll-area';
 import { useScoreboardLayout } from './use-scoreboard-layout';
 
@@ -28,7 +30,7 @@ export function Display({ contentKey, children }: Props): ReactNode {
         contentKey !== undefined && { animationName: FADE_IN, animationDuration: duration.change },
       ]}
     >
-      {children}
+      <NoticeViewContext value={DisplayNotice}>{children}</NoticeViewContext>
     </Animated.View>
   );
   const sizeStyle = isBodyScrollable ? styles.grow : layout.fill;

@@ -71,7 +71,7 @@ export function Key({
           {title}
         </Text>
       )}
-      {icon && <Icon glyph={icon} size={isTall ? 17 : 24} tone={tone} filled={isTall} />}
+      {icon && <Icon glyph={icon} size={isTall ? 17 : 26} tone={tone} filled={isTall} />}
       {caption !== undefined && !isCaptionOutside && <BodyLabel numberOfLines={1}>{caption}</BodyLabel>}
     </PressableKey>
   );

@@ -7,8 +7,8 @@ export type LightState = 'off' | 'done' | 'current';
 
 const MAX_VISIBLE_LIGHTS = 8;
 const LIGHT_SIZE = 10;
-const CELL_WIDTH = 17;
-const SLOT_PADDING = 9;
+const LIGHT_GAP = 7;
+const SLOT_PADDING = 12;
 
 /** Always decoration: text beside it, or its container's accessibility label, gives the same state. */
 export function Light({ state }: { state: LightState }): ReactNode {
@@ -26,7 +26,9 @@ function getVisibleLights(lights: readonly LightState[]): readonly LightState[] 
 export function LightStrip({ lights }: { lights: readonly LightState[] }): ReactNode {
   const visibleLights = getVisibleLights(lights);
   return (
-    <View style={[styles.slot, { width: visibleLights.length * CELL_WIDTH + 2 * SLOT_PADDING }]}>
+    <View
+      style={[styles.slot, { width: visibleLights.length * (LIGHT_SIZE + LIGHT_GAP) - LIGHT_GAP + 2 * SLOT_PADDING }]}
+    >
       {visibleLights.map((state, index) => (
         <Light key={index} state={state} />
       ))}
@@ -39,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    justifyContent: 'space-around',
+    justifyContent: 'space-between',
     gap: 2,
     height: 30,
     paddingHorizontal: SLOT_PADDING,

@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Line, Svg } from 'react-native-svg';
 import { Gradient } from '@/components/gradient';
-import { SCOREBOARD_MAX_WIDTH, scoreboardColor, scoreboardGradient } from '@/theme/scoreboard';
-import { layout } from '@/theme/tokens';
+import { SCOREBOARD_MAX_WIDTH, scoreboardColor, scoreboardGradient, scoreboardShadow } from '@/theme/scoreboard';
+import { layout, space } from '@/theme/tokens';
 import { ScrollArea } from './scroll-area';
 import { useScoreboardLayout } from './use-scoreboard-layout';
 
@@ -68,5 +68,10 @@ const styles = StyleSheet.create({
   background: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   column: { flex: 1, width: '100%', maxWidth: SCOREBOARD_MAX_WIDTH, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  scrollArea: { marginBottom: 6 },
+  scrollArea: {
+    marginBottom: space.tight,
+    borderBottomWidth: 1,
+    borderBottomColor: scoreboardColor.keyEdge,
+    boxShadow: scoreboardShadow.displayRim,
+  },
 });

@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { ScrollBody } from '@/components/page/body';
+import { EmptyState } from '@/components/page/empty-state';
 import { Page } from '@/components/page/page';
 import { Row } from '@/components/page/row';
-import { Text } from '@/components/text';
-import { RecoveryKeyCard } from './secret-card';
+import { SecretPanel } from './secret-panel';
 
 interface Props {
   hasKey: boolean;
@@ -19,11 +19,11 @@ interface Props {
 
 const WITH_KEY = {
   title: 'Your family has a key',
-  detail: 'It cannot be shown again. Make a new one if it is lost or someone else has seen it.',
+  hint: 'It cannot be shown again. Make a new one if it is lost or someone else has seen it.',
 };
 const WITHOUT_KEY = {
-  title: 'Your family has no saved key',
-  detail: 'A key stops working when a parent leaves, is removed or becomes an athlete.',
+  title: 'Your family needs a key',
+  hint: 'Cleatbook has no passwords. If no parent has their phone, this key is the only way back in.',
 };
 
 export function RecoveryKeyScreen({
@@ -39,14 +39,18 @@ export function RecoveryKeyScreen({
     <Page title="Recovery key" onClose={onClose}>
       {newKey ? (
         <ScrollBody action={{ title: 'I saved it', onPress: onConfirmSaved }}>
-          <RecoveryKeyCard recoveryKey={newKey} onSave={() => onSave(newKey)} />
+          <SecretPanel
+            testID="recovery-key"
+            label="For a lost phone"
+            secret={newKey}
+            size="characters"
+            footnote="Shown only now"
+          />
+          <Row title="Save key" detail="Somewhere private, off this phone" onPress={() => onSave(newKey)} />
         </ScrollBody>
       ) : (
         <ScrollBody action={{ title: 'Make new key', isBusy, onPress: onMake }}>
-          <Text tone="muted">
-            Cleatbook has no passwords. If no parent has their phone, this key is the only way back in.
-          </Text>
-          <Row isCard icon={KeyRound} {...(hasKey ? WITH_KEY : WITHOUT_KEY)} />
+          <EmptyState icon={KeyRound} {...(hasKey ? WITH_KEY : WITHOUT_KEY)} />
         </ScrollBody>
       )}
     </Page>

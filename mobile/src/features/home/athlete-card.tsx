@@ -1,48 +1,72 @@
 import { ageOn } from '@cleatbook/domain/athletes/age';
 import type { Day } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SyncBadge, type SyncStatus } from '@/components/page/sync-badge';
+import { SYNC_STATUS_LABELS, SyncBadge, type SyncStatus } from '@/components/page/sync-badge';
 import { PressableKey } from '@/components/scoreboard/key-surface';
 import { Text } from '@/components/text';
+import { open } from '@/features/app/navigation';
 import { keyType, scoreboardRadius } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
 
 interface Props {
   athlete: ActiveRecord<'athlete'>;
+  /** The first name where the card is narrow. */
+  displayName: string;
   lastActivity: string;
   syncStatus: SyncStatus;
   today: Day;
   width: number;
-  onPress(): void;
 }
 
-export function AthleteCard({ athlete, lastActivity, syncStatus, today, width, onPress }: Props): ReactNode {
-  const { name, position, birthYear } = athlete;
+export const AthleteCard = memo(function AthleteCard({
+  athlete,
+  displayName,
+  lastActivity,
+  syncStatus,
+  today,
+  width,
+}: Props): ReactNode {
+  const { id, name, position, birthYear } = athlete;
   const age = ageOn(today, birthYear);
   const ageText = age < 0 ? `Born ${birthYear}` : `Age ${age}`;
   const shortAgeText = age < 0 ? ageText : age;
   return (
-    <PressableKey onPress={onPress} borderRadius={scoreboardRadius.key} style={{ width }} faceStyle={styles.face}>
+    <PressableKey
+      aria-label={[name, ageText, position, lastActivity, SYNC_STATUS_LABELS[syncStatus]].filter(Boolean).join(', ')}
+      onPress={() => open(`/athletes/${id}/skills`)}
+      borderRadius={scoreboardRadius.key}
+      style={{ width }}
+      faceStyle={styles.face}
+    >
       <View style={styles.heading}>
-        <Text variant={keyType.name} tone="ink" numberOfLines={1} style={styles.name}>
-          {name}
+        <Text variant={keyType.name} tone="ink" numberOfLines={displayName.includes(' ') ? 2 : 1} style={styles.name}>
+          {displayName}
         </Text>
         <SyncBadge status={syncStatus} />
       </View>
-      <Text variant="detail" tone="inkMuted" numberOfLines={1} ellipsizeMode="middle">
-        {position ? `${position}, ${shortAgeText}` : ageText}
-      </Text>
+      <View style={styles.profile}>
+        {!!position && (
+          <Text variant="detail" tone="inkMuted" numberOfLines={1} style={layout.shrink}>
+            {position}
+          </Text>
+        )}
+        <Text variant="detail" tone="inkMuted" style={styles.age}>
+          {position ? `, ${shortAgeText}` : ageText}
+        </Text>
+      </View>
       <Text variant="detail" tone="inkMuted" numberOfLines={2}>
         {lastActivity}
       </Text>
     </PressableKey>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: { paddingHorizontal: 14, paddingTop: 9, paddingBottom: space.card },
   heading: { ...layout.spread, columnGap: space.hair, marginBottom: 1 },
   name: { maxWidth: '100%' },
+  profile: { flexDirection: 'row' },
+  age: { flexShrink: 0 },
 });

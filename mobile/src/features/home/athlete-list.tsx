@@ -1,4 +1,4 @@
-import { getLastActivity, roster } from '@cleatbook/domain/athletes/roster';
+import { getLastActivity, roster, shortName } from '@cleatbook/domain/athletes/roster';
 import { type Day, toDay } from '@cleatbook/domain/days';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { pastDate } from '@/components/format';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
-import { open } from '@/features/app/navigation';
 import { useSyncStatus } from '@/features/sync/use-sync-status';
 import { useMetrics } from '@/theme/metrics';
 import { space } from '@/theme/tokens';
@@ -48,11 +47,11 @@ export function AthleteList({ recordSet, today }: { recordSet: RecordSet; today:
         <AthleteCard
           key={athlete.id}
           athlete={athlete}
+          displayName={athletes.length === 1 ? athlete.name : shortName(recordSet, athlete.id)}
           lastActivity={formatLastActivity(recordSet, athlete, today)}
           syncStatus={syncStatus}
           today={today}
           width={cardWidth}
-          onPress={() => open(`/athletes/${athlete.id}/skills`)}
         />
       ))}
     </ScrollView>

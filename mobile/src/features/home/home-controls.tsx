@@ -5,8 +5,9 @@ import { ControlRow } from '@/components/scoreboard/control-row';
 import { Key } from '@/components/scoreboard/key';
 import { LargeKey } from '@/components/scoreboard/large-key';
 import { addAthlete, addWorkout, showAddMenu } from './add-menu';
-import { getRowName, type VisibleRow } from './home-model';
+import type { VisibleRow } from './home-model';
 import type { HomeAction, HomeHandler } from './home-row';
+import { getActionLabel } from './row-content';
 
 const ADD_ATHLETE: HomeAction = { title: 'Add athlete', run: addAthlete };
 const LOG_WORKOUT: HomeAction = { title: 'Log workout', run: addWorkout };
@@ -21,7 +22,7 @@ export function HomeControls({ selectedRow, hasAthletes, onRun }: Props): ReactN
   const defaultAction = hasAthletes ? LOG_WORKOUT : ADD_ATHLETE;
   const action = selectedRow?.action ?? defaultAction;
   const sideAction = selectedRow?.sideAction;
-  const getLabel = ({ title }: HomeAction): string => (selectedRow ? `${title} ${getRowName(selectedRow)}` : title);
+  const getLabel = ({ title }: HomeAction): string => (selectedRow ? getActionLabel(title, selectedRow) : title);
   return (
     <ControlRow
       left={

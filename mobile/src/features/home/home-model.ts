@@ -42,8 +42,3 @@ export function getSelectedRow(rows: readonly VisibleRow[], selection?: RowSelec
     rows.find(({ urgency }) => urgency === maxUrgency)
   );
 }
-
-/** Returns "Sam: Practice", for accessibility labels. */
-export function getRowName({ athleteName, title }: VisibleRow): string {
-  return athleteName ? `${athleteName}: ${title}` : title;
-}

@@ -5,13 +5,14 @@ import { Display } from '@/components/scoreboard/display';
 import { DisplayLine } from '@/components/scoreboard/display-text';
 import { PitchMessage } from '@/components/scoreboard/pitch-message';
 import { Scoreboard } from '@/components/scoreboard/scoreboard';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useFamily } from '@/features/records/use-records';
 import { Banners } from '@/features/sync/banners';
 import { AthleteList } from './athlete-list';
 import { HomeControls } from './home-controls';
 import { HomeHeader } from './home-header';
 import { buildHomeModel, getSelectedRow, type RowSelection } from './home-model';
-import { HomeRowView } from './home-row-view';
+import { HomeRows } from './home-rows';
 import { ROW_SOURCES } from './row-sources';
 import { useHomeCommands } from './use-home-commands';
 import { useHomeContext } from './use-home-context';
@@ -26,16 +27,21 @@ function EmptyMessage({ hasAthletes }: { hasAthletes: boolean }): ReactNode {
 export function HomeScreen(): ReactNode {
   const context = useHomeContext();
   const { recordSet, athletes, today, now } = context;
+  const { isBodyScrollable } = useScoreboardLayout();
   const runHandler = useHomeCommands(athletes);
   const [selection, setSelection] = useState<RowSelection>();
   const { rows, isIncomplete } = buildHomeModel(ROW_SOURCES, context);
   const selectedRow = getSelectedRow(rows, selection);
   const hasAthletes = athletes.length > 0;
+  const isEmpty = !hasAthletes || (rows.length === 0 && !isIncomplete);
+  const athleteList = hasAthletes && <AthleteList recordSet={recordSet} today={today} />;
   return (
     <Scoreboard
       header={<HomeHeader recordSet={recordSet} athletes={athletes} today={today} />}
       controls={<HomeControls selectedRow={selectedRow} hasAthletes={hasAthletes} onRun={runHandler} />}
     >
+      {/* In a body that scrolls, a long display would push the athletes out of sight. */}
+      {isBodyScrollable && athleteList}
       <Display>
         <DisplayLine
           role="heading"
@@ -44,19 +50,11 @@ export function HomeScreen(): ReactNode {
           value={clock(timeOfDay(now))}
         />
         <Banners />
-        {rows.map((row) => (
-          <HomeRowView
-            key={row.id}
-            row={row}
-            isSelected={row === selectedRow}
-            onSelect={setSelection}
-            onRun={runHandler}
-          />
-        ))}
+        <HomeRows rows={rows} selectedId={selectedRow?.id} onSelect={setSelection} onRun={runHandler} />
         {isIncomplete && <DisplayLine tone="dim" text="Some rows can’t be shown" />}
-        {rows.length === 0 && !isIncomplete && <EmptyMessage hasAthletes={hasAthletes} />}
+        {isEmpty && <EmptyMessage hasAthletes={hasAthletes} />}
       </Display>
-      {hasAthletes && <AthleteList recordSet={recordSet} today={today} />}
+      {!isBodyScrollable && athleteList}
     </Scoreboard>
   );
 }

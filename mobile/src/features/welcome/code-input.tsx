@@ -2,43 +2,47 @@ import { CODE_LENGTH, codeIn } from '@cleatbook/domain/family/entry';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import OTPTextView from 'react-native-otp-textinput';
-import { color, font, layout, space } from '@/theme/tokens';
+import { codeCellType } from '@/theme/code';
+import { color, layout, radius, space } from '@/theme/tokens';
+
+/** Longer than an invite message, which can be pasted whole. */
+const MAX_PASTE_LENGTH = 1000;
 
 /**
  * Six cells that act as one text: typing adds to its end, Backspace takes from its end, and a paste replaces it. The
  * library's own handlers keep one character of a paste and throw on a Backspace after an empty cell.
  */
 export function CodeInput({ code, onChange }: { code: string; onChange(code: string): void }): ReactNode {
-  const cells = useRef<OTPTextView>(null);
-  const show = (next: string): void => cells.current?.setValue(next);
-  const type = (text: string): void => {
-    const entered = codeIn(text);
-    if (entered.length > 2) return show(entered);
-    const state = cells.current?.state;
-    const before = state?.otpText[state.focusedInput] ?? '';
-    if (text !== '') show(codeIn(code + (text.length > 1 ? text.replace(before, '') : text)));
+  const cellsRef = useRef<OTPTextView>(null);
+  const setCode = (nextCode: string): void => cellsRef.current?.setValue(nextCode);
+  const handleChangeText = (text: string): void => {
+    const input = codeIn(text);
+    if (input.length > 2) return setCode(input);
+    const state = cellsRef.current?.state;
+    const previousText = state?.otpText[state.focusedInput] ?? '';
+    if (text !== '') setCode(codeIn(code + (text.length > 1 ? text.replace(previousText, '') : text)));
   };
   return (
     <OTPTextView
-      ref={cells}
+      ref={cellsRef}
       inputCount={CODE_LENGTH}
       defaultValue={code}
       handleTextChange={onChange}
-      onChangeText={type}
+      onChangeText={handleChangeText}
       onKeyPress={(event) => {
         if (event.nativeEvent.key !== 'Backspace') return;
         event.preventDefault();
-        show(code.slice(0, -1));
+        setCode(code.slice(0, -1));
       }}
-      maxLength={1000}
+      maxLength={MAX_PASTE_LENGTH}
       aria-label="Invite code"
       keyboardType="default"
       keyboardAppearance="dark"
       autoCapitalize="characters"
       autoComplete="off"
       maxFontSizeMultiplier={1.3}
-      tintColor={color.green}
-      offTintColor={color.ring}
+      tintColor={color.orange}
+      offTintColor={color.card}
       containerStyle={styles.cells}
       textInputStyle={styles.cell}
     />
@@ -47,15 +51,16 @@ export function CodeInput({ code, onChange }: { code: string; onChange(code: str
 
 const styles = StyleSheet.create({
   cells: { gap: space.tight },
+  // `margin` and `borderBottomWidth` override the library's own.
   cell: {
-    ...layout.surface,
     ...layout.fill,
+    ...codeCellType,
     height: 60,
     margin: 0,
-    borderBottomWidth: 1,
+    borderWidth: 2,
+    borderBottomWidth: 2,
+    borderRadius: radius.segment,
+    backgroundColor: color.card,
     color: color.text,
-    fontFamily: font.semibold,
-    fontWeight: 'normal',
-    fontSize: 24,
   },
 });

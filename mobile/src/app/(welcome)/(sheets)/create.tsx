@@ -1,1 +1,1 @@
-export { CreateFamilyRoute as default } from '@/features/welcome/create-route';
+export { CreateFamilyScreen as default } from '@/features/welcome/create-family-screen';

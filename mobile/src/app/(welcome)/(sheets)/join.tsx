@@ -1,1 +1,1 @@
-export { JoinFamilyRoute as default } from '@/features/welcome/join-route';
+export { JoinFamilyScreen as default } from '@/features/welcome/join-family-screen';

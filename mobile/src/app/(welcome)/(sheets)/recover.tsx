@@ -1,1 +1,1 @@
-export { RecoverRoute as default } from '@/features/welcome/recover-route';
+export { RecoverScreen as default } from '@/features/welcome/recover-screen';
