@@ -1,4 +1,4 @@
-import { fireEvent, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
@@ -23,12 +23,14 @@ function receivesTouches(element: ReactTestInstance | null): boolean {
   return (pointerEvents ?? StyleSheet.flatten(style)?.pointerEvents) !== 'none' && receivesTouches(element.parent);
 }
 
+const isTouchBlockerMounted = () => screen.UNSAFE_queryAllByProps({ testID: 'touch-blocker' }).length > 0;
+
 /** Throws if the control is disabled. Unlike `userEvent.press`, it lets no time pass before the release. */
 export async function press(name: Name, { settleMs = SETTLE_MS, ...query }: ActionOptions = {}) {
   const element = getPressable(name, query);
   const { value, onResponderGrant } = element.props;
   expect(element).toBeEnabled();
-  if (!receivesTouches(element)) return advanceTime(settleMs);
+  if (!receivesTouches(element) || isTouchBlockerMounted()) return advanceTime(settleMs);
   if (element.type === 'RCTSwitch') return perform(() => fireEvent(element, 'valueChange', !value), settleMs);
   if (!onResponderGrant) return perform(() => fireEvent.press(element), settleMs);
   fireEvent(element, 'responderGrant', createTouchEvent());
