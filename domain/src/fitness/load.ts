@@ -1,4 +1,4 @@
-import { ageOn } from '../athletes/age';
+import { getAge } from '../athletes/age';
 import { type Day, shiftDay, weekDays, weekStart } from '../days';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
@@ -42,5 +42,5 @@ export function trainingLoad(recordSet: RecordSet, athlete: ActiveRecord<'athlet
   );
   const hours = Math.round(sum(daily) / 6) / 10;
   const restDays = daily.filter((minutes) => minutes === 0).length;
-  return { hours, restDays, note: noteOn(hours, restDays, ageOn(today, athlete.birthYear)) };
+  return { hours, restDays, note: noteOn(hours, restDays, getAge(athlete, today)) };
 }

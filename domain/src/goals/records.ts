@@ -16,6 +16,10 @@ export const goal = {
       testId: recordId.nullish(),
       baselineValue: testValueField('Starting result').nullish(),
       targetValue: testValueField('Target').nullish(),
+      /** The day on which the target was last chosen. Earlier ratings do not achieve the goal. */
+      targetSetOn: dateField('Date set').nullish(),
+      /** Written when the goal's skill is deleted, since the ratings that achieved the goal go with the skill. */
+      achievedOn: dateField('Date achieved').nullish(),
       /** A parent allowed the title in reports that the server sends. */
       isTitleShared: z.boolean().nullish(),
       startDate: dateField('Start date'),
@@ -32,7 +36,7 @@ export const goal = {
   parents: { athleteId: 'athlete' },
   links: { skillId: 'skill', testId: 'fitnessTest' },
   titleField: 'title',
-  fieldGroups: [['skillId', 'currentLevel', 'targetLevel', 'testId', 'baselineValue', 'targetValue']],
+  fieldGroups: [['skillId', 'currentLevel', 'targetLevel', 'testId', 'baselineValue', 'targetValue', 'targetSetOn']],
 } as const satisfies RecordDefinition;
 
 export const STEP_LIMIT = 200;

@@ -1,9 +1,9 @@
 import { shiftDay } from '../days';
-import { goalStanding, type GoalStanding, goalStandings } from '../goals/progress';
+import { getGoalProgress, type GoalProgress, listGoalProgress } from '../goals/progress';
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { ratingHistory, starsOn } from '../skills/levels';
+import { getSkillChanges } from '../skills/changes';
 import { newest } from '../sync/stamps';
 import { type DayRange, isWithin } from './range';
 import type { Almanac } from './summary';
@@ -16,7 +16,7 @@ export interface SkillChange {
   change: number;
 }
 
-export interface GoalChange extends GoalStanding {
+export interface GoalChange extends GoalProgress {
   /** An open goal's progress before the range. Steps have no history, so for them it is the same as now. */
   before: number;
   hasMoved: boolean;
@@ -31,13 +31,14 @@ export interface Facts {
 }
 
 function skillChanges(recordSet: RecordSet, athleteId: string, range: DayRange): SkillChange[] {
-  const eve = shiftDay(range.from, -1);
-  const changes = recordSet.list('skill').flatMap(({ id, name }) => {
-    const history = ratingHistory(recordSet, athleteId, id);
-    const after = history.find(({ ratedAt }) => isWithin(range, ratedAt))?.stars;
-    const before = starsOn(history, eve);
-    return after ? [{ name, before, after, change: after - (before ?? after) }] : [];
-  });
+  const changes = getSkillChanges(recordSet, athleteId, range)
+    .filter(({ ratings }) => ratings.length > 0)
+    .map(({ skill, before, after, change, isFirstRating }) => ({
+      name: skill.name,
+      before: isFirstRating ? undefined : before,
+      after,
+      change,
+    }));
   // Gains, then drops, then first ratings.
   const weight = ({ change }: SkillChange): number => (change > 0 ? 10 + change : -change);
   return changes.sort((a, b) => weight(b) - weight(a) || b.after - a.after || compareText(a.name, b.name));
@@ -45,14 +46,14 @@ function skillChanges(recordSet: RecordSet, athleteId: string, range: DayRange):
 
 function goalChanges(recordSet: RecordSet, athleteId: string, range: DayRange, { toDay }: Almanac): GoalChange[] {
   const eve = shiftDay(range.from, -1);
-  const changes = goalStandings(recordSet, athleteId, range.to).flatMap((standing) => {
+  const changes = listGoalProgress(recordSet, athleteId, range.to).flatMap((standing) => {
     const { goal, skill, steps, status, progress } = standing;
     if (status === 'abandoned' || goal.startDate > range.to) return [];
     // A tick has no date of its own, so its step's last change stands in for one.
     const lastTick = !skill && newest(steps.map(({ done, updatedAt }) => (done ? updatedAt : undefined)));
     const movedOn = lastTick ? toDay(Date.parse(lastTick)) : standing.achievedOn;
     if (status === 'achieved' && movedOn && movedOn < range.from) return [];
-    const before = status === 'achieved' ? progress : goalStanding(recordSet, goal, eve).progress;
+    const before = status === 'achieved' ? progress : getGoalProgress(recordSet, goal, eve).progress;
     return [{ ...standing, before, hasMoved: before !== progress || (!!movedOn && isWithin(range, movedOn)) }];
   });
   const weight = ({ hasMoved, status }: GoalChange): number => (hasMoved ? (status === 'achieved' ? 2 : 1) : 0);

@@ -4,7 +4,7 @@ import { seasonOn } from '../games/seasons';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
-import { categoryLevels, formatAverage } from '../skills/levels';
+import { getCategoryLevels, formatAverage } from '../skills/levels';
 import { newestVideos } from '../videos/library';
 import { type Almanac, section, type Summary, tally } from './summary';
 
@@ -24,7 +24,7 @@ export function buildProfile(
   const games = occurrencesBetween(recordSet, id, today, shiftDay(today, DAYS_AHEAD), today).filter(
     ({ type, cancelled }) => type === 'game' && !cancelled,
   );
-  const levels = hasRatings ? categoryLevels(recordSet, id).filter(({ rated }) => rated > 0) : [];
+  const levels = hasRatings ? getCategoryLevels(recordSet, id).filter(({ rated }) => rated > 0) : [];
   return {
     title: `${name}’s player profile`,
     kind: 'Player Profile',

@@ -45,14 +45,14 @@ test('a week reads with its news first', () => {
     record('gameReview', { date: '2027-03-14' }),
     record('goal', { title: 'Turn away', skillId: 'Turns', startDate: '2027-03-01', targetLevel: 5 }),
   ]);
-  expect(report.figures.map(({ value }) => value)).toEqual([1, 30, 1]);
+  expect(report.figures.map(({ value }) => value)).toEqual([2, 30, 1]);
   expect(plainText(report)).toBe(`Sam’s soccer report, 03-08 – 2027-03-14
 Turns is up to 4 stars. 1 goal in 1 game.
 
 Skills, 1 to 5 Stars (4 rated, 1 unchanged)
 - Turns: 2 to 4 (+2)
+- Crossing: 2 to 3 (+1)
 - Volleys: 4 to 3 (−1)
-- Crossing: First rated 3
 
 Games
 - vs Northside: Won 2–1 (03-14, 60 min, 1 goal, rated 7/10)

@@ -39,6 +39,7 @@ export const skill = {
   }),
   serverFields: z.object({ familyId: recordId }),
   titleField: 'name',
+  remover: 'parent',
 } as const satisfies RecordDefinition;
 
 export const skillRating = {

@@ -1,4 +1,5 @@
 import { administer } from '@cleatbook/dev/database';
+import { KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue';
 import { SKILL_CATEGORIES } from '@cleatbook/domain/skills/records';
 import { addMember, call, clientFor, createFamily } from '@cleatbook/test/support/client';
 import { startServer } from '@cleatbook/test/support/server';
@@ -10,15 +11,15 @@ afterAll(() => server.stop());
 
 const join = (code: string) => call(server.url, undefined, 'POST', '/families/join', { code, displayName: 'Sam' });
 
-test('three phones that join share one catalogue, of six skills a category', async () => {
+test('three phones that join share one catalogue, with six field skills a category', async () => {
   const family = await createFamily(server);
   await addMember(server, family, 'parent');
   const skills = (await (await addMember(server, family, 'athlete')).pullAll()).filter(
     ({ recordType }) => recordType === 'skill',
   );
-  expect(new Set(skills.map(({ name }) => name)).size).toBe(48);
+  expect(new Set(skills.map(({ name }) => name)).size).toBe(58);
   for (const category of SKILL_CATEGORIES)
-    expect(skills.filter((skill) => skill.category === category)).toHaveLength(6);
+    expect(skills.filter((skill) => skill.category === category && !KEEPER_SKILL_IDS.has(skill.id))).toHaveLength(6);
 });
 
 test('the first code is an athlete’s, is read as people type it, and works once', async () => {

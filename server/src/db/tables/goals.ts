@@ -10,6 +10,8 @@ export const goals = recordTable('goals', {
   testId: text(),
   baselineValue: doublePrecision(),
   targetValue: doublePrecision(),
+  targetSetOn: date(),
+  achievedOn: date(),
   isTitleShared: boolean(),
   startDate: date(),
   targetDate: date(),

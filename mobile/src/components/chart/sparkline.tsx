@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import { sparklineSize } from '@/theme/chart';
+import { useMetrics } from '@/theme/metrics';
+import { color } from '@/theme/tokens';
+import { createScale, getExtent, getLinePath } from './chart-model';
+
+const MAX_VALUE_COUNT = 10;
+
+interface Props {
+  /** Oldest first. The last ten are drawn. */
+  values: readonly number[];
+  /** Yellow when the last value is a personal best. */
+  tone?: 'text' | 'yellow';
+}
+
+/** A picture only: the row that holds it states the figures. It is left out where large type needs the room. */
+export function Sparkline({ values, tone = 'text' }: Props): ReactNode {
+  const { isLargeType, isNarrow } = useMetrics();
+  const recentValues = values.slice(-MAX_VALUE_COUNT);
+  if (recentValues.length < 2 || isLargeType) return null;
+
+  const { height, line } = sparklineSize;
+  const width = isNarrow ? sparklineSize.width * 0.6 : sparklineSize.width;
+  const getX = createScale([0, recentValues.length - 1], [line, width - line]);
+  const getY = createScale(getExtent(recentValues), [height - line, line]);
+  return (
+    <Svg aria-hidden width={width} height={height} style={styles.sparkline}>
+      <Path
+        d={getLinePath(recentValues.map((value, index) => ({ x: getX(index), y: getY(value) })))}
+        fill="none"
+        stroke={color[tone]}
+        strokeWidth={line}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({ sparkline: { flexShrink: 0 } });
