@@ -147,6 +147,18 @@ export function isOpen({ status }: GoalProgress): boolean {
   return status === 'active' || status === 'overdue';
 }
 
+/** Returns the athlete's open goal on a skill or a test. Of several, the one that is due first. */
+export function findOpenGoal(
+  recordSet: RecordSet,
+  athleteId: string,
+  link: { skillId: string } | { testId: string },
+  day: Day,
+): Goal | undefined {
+  return sortByTargetDate(recordSet.list('goal', athleteId))
+    .filter((goal) => ('skillId' in link ? goal.skillId === link.skillId : goal.testId === link.testId))
+    .find((goal) => isOpen(getGoalProgress(recordSet, goal, day)));
+}
+
 /** "50%". Only a progress of 1 reads "100%". */
 export function formatProgress(progress: number): string {
   return `${progress < 1 ? Math.min(99, Math.round(progress * 100)) : 100}%`;

@@ -108,8 +108,3 @@ const HINTS = new Map(CATALOGUE.map(({ id, hint }) => [id, hint]));
 export function getSkillHint(skillId: string): string | undefined {
   return HINTS.get(skillId);
 }
-
-/** @deprecated */
-export const whatToLookFor = getSkillHint;
-/** @deprecated */
-export const STAR_MEANINGS = ['Learning it', 'Does it unopposed', 'Light pressure', 'Does it in games', 'Every game'];

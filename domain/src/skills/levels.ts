@@ -42,10 +42,6 @@ export function formatAverage(average: number | undefined): string {
   return average === undefined ? '—' : (Math.round(average * 10) / 10).toFixed(1);
 }
 
-/** @deprecated Use `getSkillLevel`. */
-export function levelOf(levels: readonly CategoryLevel[], skillId: string | null | undefined): SkillLevel | undefined {
-  return levels.flatMap(({ skills }) => skills).find(({ skill }) => skill.id === skillId);
-}
 /** @deprecated Use `getCategoryLevels`. */
 export const categoryLevels = getCategoryLevels;
 /** @deprecated Use `getRatingHistory`. */

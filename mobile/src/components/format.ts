@@ -72,3 +72,16 @@ export function pastDate(day: Day, today: Day): string {
 export function details(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** "Nov" */
+export const formatShortMonth = formatter({ month: 'short' });
+const formatMonth = formatter({ month: 'long' });
+const formatMonthAndYear = formatter({ month: 'long', year: 'numeric' });
+
+/** The end of a phrase about a change from `day` on: "today", "since Jan 6" or "since September". */
+export function formatSince(day: Day, today: Day): string {
+  const dayCount = daysBetween(day, today);
+  if (dayCount <= 0) return 'today';
+  if (dayCount <= 45) return `since ${monthDay(day)}`;
+  return `since ${dayCount <= 300 ? formatMonth(day) : formatMonthAndYear(day)}`;
+}

@@ -1,1 +1,1 @@
-export { ProgressRoute as default } from '@/features/skills/progress-route';
+export { ProgressScreen as default } from '@/features/skills/progress-screen';

@@ -1,1 +1,1 @@
-export { SkillHistoryRoute as default } from '@/features/skills/skill-history-route';
+export { SkillDetailScreen as default } from '@/features/skills/skill-detail-screen';

@@ -4,12 +4,12 @@ import { Path, Svg } from 'react-native-svg';
 import { sparklineSize } from '@/theme/chart';
 import { useMetrics } from '@/theme/metrics';
 import { color } from '@/theme/tokens';
-import { createScale, getExtent, getLinePath } from './chart-model';
+import { createScale, downsample, getExtent, getLinePath } from './chart-model';
 
 const MAX_VALUE_COUNT = 10;
 
 interface Props {
-  /** Oldest first. The last ten are drawn. */
+  /** Oldest first. */
   values: readonly number[];
   /** Yellow when the last value is a personal best. */
   tone?: 'text' | 'yellow';
@@ -18,17 +18,17 @@ interface Props {
 /** A picture only: the row that holds it states the figures. It is left out where large type needs the room. */
 export function Sparkline({ values, tone = 'text' }: Props): ReactNode {
   const { isLargeType, isNarrow } = useMetrics();
-  const recentValues = values.slice(-MAX_VALUE_COUNT);
-  if (recentValues.length < 2 || isLargeType) return null;
+  const samples = downsample(values, MAX_VALUE_COUNT);
+  if (samples.length < 2 || isLargeType) return null;
 
   const { height, line } = sparklineSize;
   const width = isNarrow ? sparklineSize.width * 0.6 : sparklineSize.width;
-  const getX = createScale([0, recentValues.length - 1], [line, width - line]);
-  const getY = createScale(getExtent(recentValues), [height - line, line]);
+  const getX = createScale([0, samples.length - 1], [line, width - line]);
+  const getY = createScale(getExtent(samples), [height - line, line]);
   return (
     <Svg aria-hidden width={width} height={height} style={styles.sparkline}>
       <Path
-        d={getLinePath(recentValues.map((value, index) => ({ x: getX(index), y: getY(value) })))}
+        d={getLinePath(samples.map((value, index) => ({ x: getX(index), y: getY(value) })))}
         fill="none"
         stroke={color[tone]}
         strokeWidth={line}

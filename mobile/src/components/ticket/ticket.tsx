@@ -1,7 +1,9 @@
+import type { Day } from '@cleatbook/domain/days';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
+import { weekdayDate } from '@/components/format';
 import { getFigureType, ticketColor, ticketSize, ticketType } from '@/theme/ticket';
 import { layout, space } from '@/theme/tokens';
 import { Paper, PaperHeader, PaperLine, type PaperLineProps, PaperText } from './paper';
@@ -10,8 +12,7 @@ import { Paper, PaperHeader, PaperLine, type PaperLineProps, PaperText } from '.
 export interface TicketContent {
   /** "New record" */
   occasion: string;
-  /** "Thu Mar 11" */
-  date: string;
+  day: Day;
   athleteName: string;
   /** "Juggling" */
   title: string;
@@ -42,14 +43,14 @@ function Perforation({ width }: { width: number }): ReactNode {
 
 /** A paper match ticket with a stub. Its notches have the backdrop's colour. */
 export function Ticket({ content, width }: { content: TicketContent; width: number }): ReactNode {
-  const { occasion, date, athleteName, title, value, previousValue, unit, stubLines } = content;
+  const { occasion, day, athleteName, title, value, previousValue, unit, stubLines } = content;
   const isTitleLong = athleteName.length + title.length > MAX_SHORT_TITLE_LENGTH;
   const titleType = isTitleLong ? ticketType.longTitle : ticketType.title;
   const figureWidth = width - 2 * ticketSize.padding - (previousValue ? PREVIOUS_VALUE_WIDTH : 0);
   return (
     <View style={{ width }}>
       <Paper style={styles.body}>
-        <PaperHeader title="Cleatbook" detail={date} />
+        <PaperHeader title="Cleatbook" detail={weekdayDate(day).replace(',', '')} />
         <View style={styles.occasion}>
           <Star aria-hidden size={15} color={ticketColor.accent} fill={ticketColor.accent} />
           <PaperText role="heading" variant={ticketType.label} tone="accent" style={layout.shrink}>

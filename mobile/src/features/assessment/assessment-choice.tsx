@@ -1,63 +1,68 @@
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { type Assessments, NO_HEADING_AGE } from '@cleatbook/domain/skills/assessment';
+import { MAX_NO_HEADING_AGE_GROUP } from '@cleatbook/domain/athletes/age';
+import type { AssessmentSet } from '@cleatbook/domain/skills/assessment';
 import { pluralize } from '@cleatbook/domain/words';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ScrollBody } from '@/components/page/body';
-import { RowGroup } from '@/components/page/card';
-import { Notice } from '@/components/page/notice';
-import { Page } from '@/components/page/page';
-import { Row } from '@/components/page/row';
-import { Section } from '@/components/page/section';
-import { layout } from '@/theme/tokens';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { details } from '@/components/format';
+import { blockDoubleTap } from '@/components/overlay/touch-blocker';
+import { BodyLabel } from '@/components/scoreboard/body-label';
+import { ControlRow } from '@/components/scoreboard/control-row';
+import { Display } from '@/components/scoreboard/display';
+import { DisplayRow } from '@/components/scoreboard/display-row';
+import { DisplayLine } from '@/components/scoreboard/display-text';
+import { Key, KeySpacer } from '@/components/scoreboard/key';
+import { LargeKey } from '@/components/scoreboard/large-key';
+import { Scoreboard } from '@/components/scoreboard/scoreboard';
 
 interface Props {
-  assessments: Assessments;
-  onChoose(skills: readonly ActiveRecord<'skill'>[]): void;
+  athleteName: string;
+  sets: readonly AssessmentSet[];
+  omitsHeading: boolean;
+  onStart(set: AssessmentSet): void;
   onClose(): void;
 }
 
-export function AssessmentChoice({ assessments, onChoose, onClose }: Props): ReactNode {
-  const { starter, categories, all, skipsHeading } = assessments;
+export function AssessmentChoice({ athleteName, sets, omitsHeading, onStart, onClose }: Props): ReactNode {
+  const [selectedName, setSelectedName] = useState<string>();
+  const selectedSet = sets.find(({ name }) => name === selectedName) ?? sets[0];
+  const startSelectedSet = (): void => {
+    // The star keys take the place of Start.
+    blockDoubleTap();
+    if (selectedSet) onStart(selectedSet);
+    else onClose();
+  };
+  const header = (
+    <>
+      <Key icon={X} accessibilityLabel="Close" onPress={onClose} />
+      <BodyLabel role="heading">Assess skills</BodyLabel>
+      <KeySpacer />
+    </>
+  );
+  const controls = (
+    <ControlRow>
+      <LargeKey title={selectedSet ? 'Start' : 'Done'} onPress={startSelectedSet} />
+    </ControlRow>
+  );
   return (
-    <Page title="Assess Skills" subtitle="Saved as you go, so you can stop any time." onClose={onClose}>
-      <ScrollBody>
-        <View style={layout.cards}>
-          <Row
-            isCard
-            icon={Star}
-            title="Starter"
-            detail={`${pluralize(starter.length, 'core skill')}, for a first picture`}
-            onPress={() => onChoose(starter)}
+    <Scoreboard header={header} controls={controls}>
+      <Display>
+        <DisplayLine tone="dim" numberOfLines={2} text={athleteName} />
+        {!selectedSet && <DisplayLine variant="title" text="All skills are hidden" />}
+        {sets.map((set) => (
+          <DisplayRow
+            key={set.name}
+            aria-label={details(set.name, pluralize(set.skills.length, 'skill'), set === selectedSet && 'selected')}
+            title={set.name}
+            value={pluralize(set.skills.length, 'skill')}
+            valueVariant="detail"
+            isSelected={set === selectedSet}
+            onPress={set === selectedSet ? startSelectedSet : () => setSelectedName(set.name)}
           />
-          <Row
-            isCard
-            icon={ListChecks}
-            title="All Skills"
-            detail={`${pluralize(all.length, 'skill')}, for the whole picture`}
-            onPress={() => onChoose(all)}
-          />
-          {skipsHeading && (
-            <Notice
-              text={`Heading is left out. US Soccer and the FA advise against heading at age ${NO_HEADING_AGE} and under.`}
-            />
-          )}
-        </View>
-        <Section isMinor title="One Category">
-          <RowGroup>
-            {categories.map(({ category, skills }) => (
-              <Row
-                key={category}
-                title={category}
-                value={pluralize(skills.length, 'skill')}
-                onPress={() => onChoose(skills)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      </ScrollBody>
-    </Page>
+        ))}
+        {omitsHeading && (
+          <DisplayLine tone="dim" text={`US Soccer allows no heading through U${MAX_NO_HEADING_AGE_GROUP}`} />
+        )}
+      </Display>
+    </Scoreboard>
   );
 }

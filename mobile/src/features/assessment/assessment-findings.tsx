@@ -1,63 +1,73 @@
-import { type Assessed, findingsOf } from '@cleatbook/domain/skills/assessment';
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import type { Day } from '@cleatbook/domain/days';
+import { findOpenGoal } from '@cleatbook/domain/goals/progress';
+import { getFindings, getSuggestibleSkills } from '@cleatbook/domain/skills/assessment';
 import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
-import { ScrollBody } from '@/components/page/body';
-import { RowGroup } from '@/components/page/card';
-import { EmptyState } from '@/components/page/empty-state';
-import { details } from '@/components/format';
-import { Page } from '@/components/page/page';
-import { Row } from '@/components/page/row';
-import { Section } from '@/components/page/section';
-import { spokenStars, Stars } from '@/components/page/stars';
+import { StyleSheet, View } from 'react-native';
+import { details, shortDate } from '@/components/format';
+import { DisplayRow } from '@/components/scoreboard/display-row';
+import { DisplayLine } from '@/components/scoreboard/display-text';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
+import { open } from '@/features/app/navigation';
+import { useRecordSet } from '@/features/records/use-records';
+import { useToday } from '@/services/use-clock';
+import { space } from '@/theme/tokens';
+import type { AssessmentStep } from './assessment-model';
 
 interface Props {
-  assessed: readonly Assessed[];
-  hasGoal(skillId: string): boolean;
-  onGoal(skillId: string): void;
-  onBack(): void;
-  onDone(): void;
+  athleteId: string;
+  steps: readonly AssessmentStep[];
+  /** The day of the assessment's last rating. */
+  day: Day;
 }
 
-const detailOf = ({ skill, stars }: Assessed): string => details(skill.category, spokenStars(stars));
-
-export function AssessmentFindings({ assessed, hasGoal, onGoal, onBack, onDone }: Props): ReactNode {
-  const { strengths, toWorkOn } = findingsOf(assessed);
+export function AssessmentFindings({ athleteId, steps, day }: Props): ReactNode {
+  const { isCompact } = useScoreboardLayout();
+  const recordSet = useRecordSet();
+  const today = useToday();
+  const athlete = recordSet.get('athlete', athleteId);
+  const suggestibleSkills = athlete ? getSuggestibleSkills(recordSet, athlete, today) : [];
+  const ratedSkills = steps.flatMap(({ skill, rating }) => (rating ? { skill, stars: rating.stars } : []));
+  const { strengths, toWorkOn } = getFindings(ratedSkills.filter(({ skill }) => suggestibleSkills.includes(skill)));
   return (
-    <Page title={`${pluralize(assessed.length, 'Skill')} Rated`} onBack={onBack}>
-      <ScrollBody action={{ title: 'Done', onPress: onDone }}>
-        {assessed.length === 0 && (
-          <EmptyState title="Nothing Rated" hint="Try again after the next practice or game." />
-        )}
-        {strengths.length > 0 && (
-          <Section title="Strengths">
-            <RowGroup>
-              {strengths.map((one) => (
-                <Row
-                  key={one.skill.id}
-                  title={one.skill.name}
-                  detail={detailOf(one)}
-                  end={<Stars stars={one.stars} />}
-                />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
-        {toWorkOn.length > 0 && (
-          <Section title="To Work On">
-            <RowGroup>
-              {toWorkOn.map((one) => (
-                <Row
-                  key={one.skill.id}
-                  title={one.skill.name}
-                  detail={detailOf(one)}
-                  value={hasGoal(one.skill.id) ? 'See Goal' : 'Set a Goal'}
-                  onPress={() => onGoal(one.skill.id)}
-                />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
-      </ScrollBody>
-    </Page>
+    <>
+      <DisplayLine tone="dim" numberOfLines={2} text={shortName(recordSet, athleteId)} value={shortDate(day, today)} />
+      <DisplayLine
+        role="heading"
+        variant={isCompact ? 'title' : 'heading'}
+        text={ratedSkills.length > 0 ? `${pluralize(ratedSkills.length, 'skill')} rated` : 'Nothing rated'}
+      />
+      {ratedSkills.length === 0 && <DisplayLine tone="dim" text="Try again after the next practice or game" />}
+      {strengths.length > 0 && (
+        <View role="group" aria-label="Strengths" style={styles.group}>
+          <DisplayLine role="heading" tone="dim" text="Strengths" />
+          {strengths.map(({ skill, stars }) => (
+            <DisplayRow key={skill.id} isDone title={skill.name} value={pluralize(stars, 'star')} valueVariant="detail" />
+          ))}
+        </View>
+      )}
+      {toWorkOn.length > 0 && (
+        <View role="group" aria-label="To work on" style={styles.group}>
+          <DisplayLine role="heading" tone="dim" text="To work on" />
+          {toWorkOn.map(({ skill, stars }) => {
+            const goal = findOpenGoal(recordSet, athleteId, { skillId: skill.id }, today);
+            const actionTitle = goal ? 'See goal' : 'Set a goal';
+            return (
+              <DisplayRow
+                key={skill.id}
+                aria-label={details(skill.name, pluralize(stars, 'star'), actionTitle)}
+                isBright
+                title={skill.name}
+                details={[{ text: pluralize(stars, 'star'), value: `${actionTitle} ›` }]}
+                onPress={() => open('/goal', goal ? { id: goal.id } : { athleteId, skillId: skill.id })}
+              />
+            );
+          })}
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: space.tight, marginTop: space.tight } });

@@ -1,103 +1,108 @@
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { STAR_MEANINGS, whatToLookFor } from '@cleatbook/domain/skills/catalogue';
-import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { AccessibilityInfo, type ScrollView, StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
-import { ScrollBody } from '@/components/page/body';
-import { Button } from '@/components/page/button';
-import { details } from '@/components/format';
-import { feel } from '@/components/haptics';
-import { Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
-import { Page } from '@/components/page/page';
-import { Press } from '@/components/press';
-import { ProgressBar } from '@/components/page/progress-bar';
-import { spokenStars, Stars } from '@/components/page/stars';
+import type { Day } from '@cleatbook/domain/days';
+import { getSkillHint } from '@cleatbook/domain/skills/catalogue';
+import type { Rating } from '@cleatbook/domain/skills/ratings';
+import { getStarMeaning, STAR_LEVELS } from '@cleatbook/domain/skills/star-meanings';
+import { pluralize } from '@cleatbook/domain/words';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { details, formatShortMonth } from '@/components/format';
+import { DisplayRow } from '@/components/scoreboard/display-row';
+import { DisplayLine, joinDisplayParts } from '@/components/scoreboard/display-text';
+import { Key, KeyRow } from '@/components/scoreboard/key';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { Text } from '@/components/text';
-import { color, layout, MOTION_MS, size, space, typeScale } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
+import type { AssessmentStep } from './assessment-model';
+
+const MAX_ROW_HEIGHT = 62;
+/** Two lines of title and two of hint, so that the rows stay under a waiting thumb from one skill to the next. */
+const PROMPT_HEIGHT = 128;
 
 interface Props {
-  skill: ActiveRecord<'skill'>;
-  index: number;
-  count: number;
-  /** The skill's level now, if it has one. */
-  stars: number | undefined;
+  athleteName: string;
+  step: AssessmentStep;
+  /** From 1 to `stepCount`. */
+  position: number;
+  stepCount: number;
+  /** The skill's latest rating from outside this assessment. */
+  lastRating: Rating | undefined;
+  today: Day;
   onRate(stars: number): void;
-  onSkip(): void;
-  onBack(): void;
-  onClose(): void;
 }
 
-export function AssessmentStep({ skill, index, count, stars, ...on }: Props): ReactNode {
-  const { isLargeType, isNarrow } = useMetrics();
-  const scroll = useRef<ScrollView>(null);
-  // The second half of a double tap would rate a skill that nobody has read yet.
-  const [readyId] = useDebounce(skill.id, MOTION_MS);
+export function StepDisplay({ athleteName, step, position, stepCount, lastRating, today, onRate }: Props): ReactNode {
+  const { isCompact } = useScoreboardLayout();
+  const { skill, rating } = step;
+  const hint = getSkillHint(skill.id);
+  const lastDate = lastRating && (lastRating.ratedAt === today ? 'Today' : formatShortMonth(lastRating.ratedAt));
   useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(skill.name);
-  }, [skill.name]);
-
-  const rate = (level: number): void => {
-    feel('selection');
-    on.onRate(level);
-  };
-  const hintType = isNarrow || isLargeType ? 'body' : 'lead';
+    AccessibilityInfo.announceForAccessibility(`${skill.name}, ${position} of ${stepCount}`);
+  }, [skill.name, position, stepCount]);
   return (
-    <Page title={skill.name} subtitle={details(skill.category, `${index + 1} of ${count}`)} onClose={on.onClose}>
-      <ScrollBody ref={scroll}>
-        <View style={isNarrow ? styles.levels : layout.sections}>
-          <ProgressBar label="Assessment" share={(index + 1) / count} height={8} />
-          {/* Room for the longest hint keeps the rows under a waiting thumb. */}
-          <Text variant={hintType} style={{ minHeight: typeScale[hintType].lineHeight * 2 }}>
-            {whatToLookFor(skill.id) ?? 'One of your family’s own skills. How far along is it?'}
+    <>
+      <DisplayLine
+        tone="dim"
+        numberOfLines={2}
+        text={joinDisplayParts(athleteName, skill.category)}
+        value={`${position}/${stepCount}`}
+      />
+      <View style={[styles.prompt, !isCompact && styles.tallPrompt]}>
+        <DisplayLine role="heading" variant={isCompact ? 'title' : 'heading'} text={skill.name} />
+        {!!hint && (
+          <Text variant="detail" tone="controlText" style={styles.hint}>
+            {hint}
           </Text>
-          <View style={styles.levels}>
-            {STAR_MEANINGS.map((meaning, below) => {
-              const level = below + 1;
-              return (
-                <Press
-                  key={level}
-                  label={details(spokenStars(level), meaning, level === stars && 'Current level')}
-                  disabled={readyId !== skill.id}
-                  onPress={() => rate(level)}
-                  style={[styles.level, !isNarrow && styles.roomy, level === stars && styles.current]}
-                >
-                  <View style={[layout.fill, isLargeType ? layout.lines : layout.row]}>
-                    <Stars stars={level} height={isNarrow ? 15 : undefined} />
-                    <Text variant="strong" style={layout.shrink}>
-                      {meaning}
-                    </Text>
-                  </View>
-                  {level === stars && <Icon glyph={Check} tone="green" />}
-                </Press>
-              );
-            })}
-          </View>
-          <View style={layout.inline}>
-            <View style={layout.fill}>
-              <Button title="Back" onPress={on.onBack} />
-            </View>
-            <View style={layout.fill}>
-              <Button title="Skip" onPress={on.onSkip} />
-            </View>
-          </View>
-        </View>
-      </ScrollBody>
-    </Page>
+        )}
+      </View>
+      <View style={[styles.levels, isCompact && styles.compactLevels]}>
+        {STAR_LEVELS.map((stars) => {
+          const meaning = getStarMeaning(skill.category, stars);
+          const isLast = stars === lastRating?.stars;
+          const isChosen = stars === rating?.stars;
+          return (
+            <DisplayRow
+              key={stars}
+              aria-label={details(meaning, pluralize(stars, 'star'), isLast && 'last rating', isChosen && 'chosen')}
+              title={joinDisplayParts(String(stars), meaning)}
+              value={isLast ? lastDate : undefined}
+              valueVariant="detail"
+              isBright
+              isSelected={isLast}
+              isDone={isChosen}
+              onPress={() => onRate(stars)}
+              style={[styles.level, !isCompact && styles.growingLevel]}
+            />
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+export function StarKeys({ onRate }: Pick<Props, 'onRate'>): ReactNode {
+  return (
+    <KeyRow>
+      {STAR_LEVELS.map((stars) => (
+        <Key
+          key={stars}
+          shape="tall"
+          title={String(stars)}
+          icon={Star}
+          accessibilityLabel={pluralize(stars, 'star')}
+          onPress={() => onRate(stars)}
+        />
+      ))}
+    </KeyRow>
   );
 }
 
 const styles = StyleSheet.create({
-  levels: { gap: space.tight },
-  level: {
-    ...layout.surface,
-    ...layout.inline,
-    minHeight: size.action + space.hair,
-    paddingHorizontal: space.inset,
-    paddingVertical: space.tight,
-  },
-  roomy: { minHeight: size.action + space.inset },
-  current: { borderColor: color.green },
+  prompt: { gap: space.hair },
+  tallPrompt: { minHeight: PROMPT_HEIGHT, marginTop: space.card },
+  hint: { marginHorizontal: space.tight },
+  levels: { flexGrow: 1, justifyContent: 'flex-end', gap: space.tight },
+  compactLevels: { gap: space.hair },
+  level: { paddingVertical: 6 },
+  growingLevel: { flexGrow: 1, maxHeight: MAX_ROW_HEIGHT },
 });

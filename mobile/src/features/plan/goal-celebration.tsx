@@ -1,39 +1,32 @@
-import { goalStanding } from '@cleatbook/domain/goals/progress';
-import { RecordSet } from '@cleatbook/domain/records/record-set';
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
-import { useToday } from '@/features/app/use-clock';
+import { useSegments } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useSession } from '@/features/app/context';
 import { useRecordSet, useSetting } from '@/features/records/use-records';
-import { AchievedPanel } from './achieved-panel';
 import { useHasSynced } from '@/features/sync/use-sync-status';
+import { useToday } from '@/services/use-clock';
 import { CELEBRATED } from '@/store/settings/plan';
+import { getCelebrations } from './celebration-model';
+import { GoalTicket } from './goal-ticket';
 
-/** Celebrates a goal once on each phone. One that was achieved before it got here is old news. */
+/** Prints a ticket on this phone for each goal that becomes achieved. The overlay host shows them one at a time. */
 export function GoalCelebration(): ReactNode {
+  const { settings } = useSession();
   // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
-  const isSynced = useDeferredValue(useHasSynced());
-  // Deferred, because evaluating every goal would delay the frame that follows a save.
-  const recordSet = useDeferredValue(useRecordSet(), RecordSet.empty);
-  const today = useToday();
-  const [celebrated, setCelebrated] = useSetting(CELEBRATED);
-  const standings = recordSet
-    .list('goal')
-    .flatMap((goal) => (celebrated[goal.id] ? [] : goalStanding(recordSet, goal, today)));
+  const hasSynced = useHasSynced();
+  const [state] = useSetting(CELEBRATED);
+  const { due, nextState } = getCelebrations(useRecordSet(), state, useToday());
   useEffect(() => {
-    const arrivals = standings
-      .filter(({ goal }) => celebrated[goal.id] === undefined)
-      .map(({ goal, status }) => [goal.id, status === 'achieved']);
-    if (isSynced && arrivals.length > 0) setCelebrated({ ...celebrated, ...Object.fromEntries(arrivals) });
-  });
+    if (hasSynced) settings.set(CELEBRATED, nextState);
+  }, [settings, hasSynced, nextState]);
 
-  const standing = standings.find(({ goal, status }) => status === 'achieved' && celebrated[goal.id] === false);
-  if (!standing) return null;
-  const { id, athleteId } = standing.goal;
-  return (
-    <AchievedPanel
-      key={id}
-      standing={standing}
-      athleteName={recordSet.get('athlete', athleteId)?.name}
-      onClose={() => setCelebrated({ ...celebrated, [id]: true })}
+  // A ticket waits until a form or a scoreboard task has closed.
+  const segments: readonly string[] = useSegments();
+  if (segments.includes('(sheets)')) return null;
+  return due.map((progress) => (
+    <GoalTicket
+      key={progress.goal.id}
+      progress={progress}
+      onClose={() => settings.update(CELEBRATED, (stored) => ({ ...stored, [progress.goal.id]: true }))}
     />
-  );
+  ));
 }

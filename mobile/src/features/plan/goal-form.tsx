@@ -1,76 +1,56 @@
-import { aimFor, type GoalInput, type GoalOutput, goalWithSteps } from '@cleatbook/domain/goals/planning';
-import type { GoalStatus } from '@cleatbook/domain/goals/progress';
-import { STAR_MEANINGS } from '@cleatbook/domain/skills/catalogue';
-import { type CategoryLevel, levelOf, type SkillLevel } from '@cleatbook/domain/skills/levels';
+import { goalFormSchema, type GoalInput, type GoalOutput } from '@cleatbook/domain/goals/planning';
+import type { GoalProgress } from '@cleatbook/domain/goals/progress';
 import { capitalized } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import {
-  ChoiceField,
-  DateField,
-  FormSheet,
-  type FormSource,
-  ScaleField,
-  TextField,
-  useSheetForm,
-} from '@/components/form';
-import { SkillLinkField } from './skill-link-field';
+import { DateField, FieldGroup, FormSheet, type FormSource, SegmentField, TextField, useSheetForm } from '@/components/form';
+import { Row } from '@/components/page/row';
+import { GoalTicket } from './goal-ticket';
+import { SkillLevelFields, SkillLinkField } from './skill-target-fields';
 import { StepsField } from './steps-field';
 
 interface Props {
   source: FormSource<GoalInput, GoalOutput>;
-  levels: readonly CategoryLevel[];
-  /** How a saved goal stands unless it is abandoned. */
-  status: GoalStatus | undefined;
-  newId(): string;
+  athleteId: string;
+  /** How a stored goal stands unless it is abandoned. A new goal has none. */
+  progress: GoalProgress | undefined;
 }
 
-export function GoalForm({ source, levels, status, newId }: Props): ReactNode {
-  const form = useSheetForm(goalWithSteps, source);
-  const [skillId, current, target, startDate, targetDate] = useWatch({
-    control: form.control,
-    name: ['skillId', 'currentLevel', 'targetLevel', 'startDate', 'targetDate'],
-  });
-  const linked = levelOf(levels, skillId);
-  const link = (level: SkillLevel): void => {
-    const aim = aimFor(level);
-    const title = form.getValues('title');
-    const isTitleTyped = !!title && title !== (linked && aimFor(linked).title);
-    form.setValue('skillId', aim.skillId);
-    form.setValue('currentLevel', aim.currentLevel);
-    form.setValue('targetLevel', Math.max(target, aim.targetLevel), { shouldValidate: true });
-    if (!isTitleTyped) form.setValue('title', aim.title, { shouldValidate: true });
-  };
+export function GoalForm({ source, athleteId, progress }: Props): ReactNode {
+  const form = useSheetForm(goalFormSchema, source);
+  const [startDate, targetDate] = useWatch({ control: form.control, name: ['startDate', 'targetDate'] });
+  const [isTicketOpen, setIsTicketOpen] = useState(false);
   return (
-    <FormSheet form={form} title={status ? 'Edit Goal' : 'New Goal'} action="Save Goal">
-      {status && (
-        <ChoiceField
+    <FormSheet form={form} title={progress ? 'Edit goal' : 'New goal'} action="Save goal">
+      {progress && (
+        <SegmentField
           form={form}
           name="status"
           label="Status"
+          isLabelHidden
           options={[
-            { value: 'active', title: capitalized(status) },
+            { value: 'active', title: capitalized(progress.status) },
             { value: 'abandoned', title: 'Abandoned' },
           ]}
         />
       )}
-      <SkillLinkField
-        levels={levels}
-        linked={linked}
-        onLink={(level) => level.skill.id === skillId || link(level)}
-        onUnlink={() => form.setValue('skillId', null)}
-      />
-      <TextField form={form} name="title" label="Title" placeholder="What do you want to get better at?" />
-      <ScaleField form={form} name="currentLevel" label="Current level" hint={STAR_MEANINGS[current - 1]} max={5} />
-      <ScaleField form={form} name="targetLevel" label="Target level" hint={STAR_MEANINGS[target - 1]} max={5} />
-      <DateField form={form} name="startDate" label="Start date" />
-      <DateField
-        form={form}
-        name="targetDate"
-        label="Target date"
-        hint={targetDate < startDate ? 'That is before the start date, but you can still save.' : undefined}
-      />
-      <StepsField form={form} newId={newId} />
+      {progress?.status === 'achieved' && <Row title="Show ticket" onPress={() => setIsTicketOpen(true)} />}
+      {progress && isTicketOpen && <GoalTicket progress={progress} onClose={() => setIsTicketOpen(false)} />}
+      <FieldGroup>
+        <SkillLinkField form={form} athleteId={athleteId} />
+        <TextField form={form} name="title" label="Title" placeholder="What to get better at" />
+      </FieldGroup>
+      <SkillLevelFields form={form} athleteId={athleteId} />
+      <FieldGroup title="Dates">
+        <DateField form={form} name="startDate" label="Start date" />
+        <DateField
+          form={form}
+          name="targetDate"
+          label="Target date"
+          hint={targetDate < startDate ? 'That is before the start date, but you can still save.' : undefined}
+        />
+      </FieldGroup>
+      <StepsField form={form} />
     </FormSheet>
   );
 }

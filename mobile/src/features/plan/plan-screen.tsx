@@ -1,52 +1,53 @@
-import type { Day } from '@cleatbook/domain/days';
-import { type GoalStanding, isOpen } from '@cleatbook/domain/goals/progress';
+import { type GoalProgress, isOpen, listGoalProgress } from '@cleatbook/domain/goals/progress';
 import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode, useState } from 'react';
-import { ListBody } from '@/components/page/body';
-import { Disclosure } from '@/components/page/disclosure';
-import { EmptyState } from '@/components/page/empty-state';
-import { type GoalActions, GoalCard } from './goal-card';
+import { type Group, GroupedList } from '@/components/page/grouped-list';
+import { Row } from '@/components/page/row';
+import { open } from '@/features/app/navigation';
+import { useDashboard } from '@/features/dashboard/use-dashboard';
+import { useRecordSet } from '@/features/records/use-records';
+import { useToday } from '@/services/use-clock';
+import { GoalRow } from './goal-row';
 
-const ARCHIVE = 'Archive';
+type Item = GoalProgress | 'noGoals' | 'archiveToggle';
 
-interface Props extends GoalActions {
-  summary: ReactNode;
-  /** Soonest target date first. */
-  standings: readonly GoalStanding[];
-  today: Day;
-  onAdd(): void;
-}
+/** The Plan tab. Sections above the goals are children of the list. */
+export function PlanScreen(): ReactNode {
+  const { athlete, summary } = useDashboard();
+  const today = useToday();
+  const goals = listGoalProgress(useRecordSet(), athlete.id, today);
+  const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
+  const openGoals = goals.filter(isOpen);
+  const closedGoals = goals.filter((progress) => !isOpen(progress)).reverse();
 
-export function PlanScreen({ summary, standings, today, onAdd, onOpen, onDelete, onTick }: Props): ReactNode {
-  const [showsArchive, setShowsArchive] = useState(false);
-  const open = standings.filter(isOpen);
-  const archived = standings.filter((standing) => !isOpen(standing)).reverse();
+  const groups: Group<Item>[] = [
+    {
+      key: 'open',
+      title: 'Goals',
+      items: goals.length > 0 ? openGoals : ['noGoals'],
+      add: { title: 'Add goal', onPress: () => open('/goal', { athleteId: athlete.id }) },
+    },
+  ];
+  if (closedGoals.length > 0) {
+    groups.push({ key: 'closed', items: ['archiveToggle', ...(isArchiveExpanded ? closedGoals : [])] });
+  }
+  const renderRow = (item: Item): ReactNode => {
+    if (item === 'noGoals') return <Row title="No goals yet" detail="Pick one thing to get better at" />;
+    if (item !== 'archiveToggle') return <GoalRow progress={item} today={today} />;
+    const count = pluralize(closedGoals.length, 'goal');
+    return (
+      <Row
+        title="Archive"
+        label={`Archive, ${count}`}
+        value={count}
+        isExpanded={isArchiveExpanded}
+        onPress={() => setIsArchiveExpanded(!isArchiveExpanded)}
+      />
+    );
+  };
   return (
-    <ListBody<GoalStanding | typeof ARCHIVE>
-      items={archived.length > 0 ? [...open, ARCHIVE, ...(showsArchive ? archived : [])] : open}
-      keyOf={(row) => (row === ARCHIVE ? row : row.goal.id)}
-      getItemType={(row) => typeof row}
-      render={(row) =>
-        row === ARCHIVE ? (
-          <Disclosure
-            title={ARCHIVE}
-            tally={pluralize(archived.length, 'goal')}
-            isOpen={showsArchive}
-            onToggle={() => setShowsArchive(!showsArchive)}
-          />
-        ) : (
-          <GoalCard standing={row} today={today} onOpen={onOpen} onDelete={onDelete} onTick={onTick} />
-        )
-      }
-      action={{ title: 'New Goal', onPress: onAdd }}
-    >
+    <GroupedList groups={groups} getKey={(item) => (typeof item === 'string' ? item : item.goal.id)} renderRow={renderRow}>
       {summary}
-      {open.length === 0 && (
-        <EmptyState
-          title={archived.length > 0 ? 'No Open Goals' : 'No Goals Yet'}
-          hint="Pick one thing to get better at, and a date to aim for."
-        />
-      )}
-    </ListBody>
+    </GroupedList>
   );
 }

@@ -1,11 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { feel } from '@/components/haptics';
+import { StyleSheet, View } from 'react-native';
+import { triggerHaptic } from '@/components/haptics';
 import { Icon } from '@/components/icon';
 import { Press } from '@/components/press';
-import { layout, size, space } from '@/theme/tokens';
+import { color, layout, radius, size, space } from '@/theme/tokens';
 
 interface Props {
   label: string;
@@ -15,24 +14,20 @@ interface Props {
 }
 
 export function StepCheck({ label, isDone, onChange, children }: Props): ReactNode {
-  const tick = (): void => {
-    feel('selection');
+  const toggleStep = (): void => {
+    triggerHaptic('selection');
     onChange(!isDone);
   };
   return (
-    <Press role="checkbox" label={label} aria-checked={isDone} onPress={tick} style={styles.check}>
-      <Icon glyph={isDone ? CircleCheck : Circle} tone={isDone ? 'green' : 'muted'} size={22} />
+    <Press role="checkbox" label={label} aria-checked={isDone} feedback="fade" onPress={toggleStep} style={styles.target}>
+      <View style={[styles.circle, isDone && styles.done]}>{isDone && <Icon glyph={Check} tone="page" size={15} />}</View>
       {children}
     </Press>
   );
 }
 
 const styles = StyleSheet.create({
-  check: {
-    ...layout.inline,
-    justifyContent: 'center',
-    minWidth: size.target,
-    minHeight: size.target,
-    paddingVertical: space.hair,
-  },
+  target: { ...layout.row, minWidth: size.target, minHeight: size.target, paddingVertical: space.hair },
+  circle: { ...layout.center, width: 24, height: 24, borderRadius: radius.round, borderWidth: 2, borderColor: color.faint },
+  done: { borderColor: color.green, backgroundColor: color.green },
 });

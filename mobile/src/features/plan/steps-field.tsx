@@ -1,20 +1,18 @@
 import type { GoalInput, GoalOutput } from '@cleatbook/domain/goals/planning';
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { useController, useFieldArray } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/page/button';
-import { Field } from '@/components/form/field';
-import { Input } from '@/components/form/input';
-import type { SheetForm } from '@/components/form/sheet-form';
+import { BareInput, FieldGroup, FieldRow, type SheetForm, useField } from '@/components/form';
 import { RoundButton } from '@/components/page/round-button';
-import { layout } from '@/theme/tokens';
+import { AddRow } from '@/components/page/row';
+import { useServices } from '@/services/context';
+import { layout, size, space } from '@/theme/tokens';
 import { StepCheck } from './step-check';
 
 type Form = SheetForm<GoalInput, GoalOutput>;
 
-interface RowProps {
+interface StepRowProps {
   form: Form;
   index: number;
   label: string;
@@ -22,40 +20,41 @@ interface RowProps {
   onRemove(): void;
 }
 
-function StepRow({ form: { control }, index, label, isJustAdded, onRemove }: RowProps): ReactNode {
-  const { field: text, fieldState } = useController({ control, name: `steps.${index}.text` });
-  const { field: done } = useController({ control, name: `steps.${index}.done` });
+function StepRow({ form, index, label, isJustAdded, onRemove }: StepRowProps): ReactNode {
+  const text = useField({ form, name: `steps.${index}.text` });
+  const done = useField({ form, name: `steps.${index}.done` });
   return (
-    <Field error={fieldState.error?.message}>
+    <FieldRow error={text.error}>
       <View style={styles.row}>
-        <StepCheck label={`${label} is done`} isDone={!!done.value} onChange={done.onChange} />
-        <Input
+        <StepCheck label={`${label} is done`} isDone={!!done.value} onChange={done.setValue} />
+        <BareInput
           label={label}
           placeholder="One small thing to do"
           autoFocus={isJustAdded}
-          isInvalid={fieldState.invalid}
+          isInvalid={!!text.error}
           value={text.value ?? ''}
-          onChangeText={text.onChange}
-          style={layout.fill}
+          onChangeText={text.setValue}
+          style={styles.input}
         />
         <RoundButton isBare icon={X} tone="muted" label={`Remove ${label.toLowerCase()}`} onPress={() => onRemove()} />
       </View>
-    </Field>
+    </FieldRow>
   );
 }
 
-export function StepsField({ form, newId }: { form: Form; newId(): string }): ReactNode {
+export function StepsField({ form }: { form: Form }): ReactNode {
+  const { device } = useServices();
   const { fields, append, update } = useFieldArray({ control: form.control, name: 'steps' });
   const [addedId, setAddedId] = useState<string>();
-  const add = (): void => {
-    const stepId = newId();
+  const addStep = (): void => {
+    const stepId = device.newId();
     append({ stepId, text: '', done: false, order: (fields.at(-1)?.order ?? -1) + 1 }, { shouldFocus: false });
     setAddedId(stepId);
   };
-  const shown = fields.map((step, index) => ({ step, index })).filter(({ step }) => !step.isRemoved);
+  const visibleSteps = fields.map((step, index) => ({ step, index })).filter(({ step }) => !step.isRemoved);
   return (
-    <Field label="Action steps">
-      {shown.map(({ step: { id, ...step }, index }, position) => (
+    <FieldGroup title="Action steps">
+      {visibleSteps.map(({ step: { id, ...step }, index }, position) => (
         <StepRow
           key={step.stepId}
           form={form}
@@ -65,9 +64,12 @@ export function StepsField({ form, newId }: { form: Form; newId(): string }): Re
           onRemove={() => update(index, { ...step, text: '', isRemoved: true })}
         />
       ))}
-      <Button icon={Plus} title="Add Step" onPress={add} />
-    </Field>
+      <AddRow title="Add step" onPress={addStep} />
+    </FieldGroup>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.card },
+  input: { ...layout.fill, minHeight: size.row },
+});

@@ -1,82 +1,73 @@
-import type { CategoryLevel, SkillLevel } from '@cleatbook/domain/skills/levels';
-import type { SkillCategory } from '@cleatbook/domain/skills/records';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
+import { type CategoryLevel, formatAverage, type SkillLevel } from '@cleatbook/domain/skills/levels';
+import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '@/components/page/card';
-import { Disclosure } from '@/components/page/disclosure';
-import { Icon } from '@/components/icon';
-import { useMetrics } from '@/theme/metrics';
-import { Press } from '@/components/press';
-import { spokenStars, Stars } from '@/components/page/stars';
-import { Text } from '@/components/text';
-import { layout, size, space } from '@/theme/tokens';
+import { details } from '@/components/format';
+import { Change } from '@/components/page/change';
+import { AddRow, Row } from '@/components/page/row';
+import { Stars } from '@/components/page/stars';
+import { ValueChip } from '@/components/page/value-chip';
+import { open } from '@/features/app/navigation';
+import { IsOnCardContext } from '@/components/page/card';
+import { color, radius, space } from '@/theme/tokens';
 
-const ARROW = 18;
-
-function SkillRow({ skill, stars, change, onPick }: SkillLevel & Pick<Props, 'onPick'>): ReactNode {
-  const { isLargeType } = useMetrics();
-  const trend = change === 0 ? '' : change > 0 ? ', trending up' : ', trending down';
+function SkillRow({ athleteId, skill, stars, change }: SkillLevel & { athleteId: string }): ReactNode {
+  const trend = change !== 0 && `trending ${change > 0 ? 'up' : 'down'}`;
   return (
-    <Press
-      label={`${skill.name}, ${spokenStars(stars)}${trend}`}
-      onPress={() => onPick({ skill, stars, change })}
-      style={[styles.row, !isLargeType && layout.inline]}
-    >
-      <Text style={!isLargeType && layout.fill}>{skill.name}</Text>
-      <View style={layout.inline}>
-        <Stars stars={stars} />
-        <View style={styles.arrow}>
-          {change !== 0 && (
-            <Icon glyph={change > 0 ? ArrowUp : ArrowDown} tone={change > 0 ? 'green' : 'red'} size={ARROW} />
-          )}
-        </View>
-      </View>
-    </Press>
+    <Row
+      title={skill.name}
+      label={details(skill.name, stars ? pluralize(stars, 'star') : 'not rated', trend)}
+      end={
+        <>
+          <Change delta={change} />
+          <Stars stars={stars} />
+        </>
+      }
+      onPress={() => open('/rating', { athleteId, skillId: skill.id })}
+    />
   );
 }
 
 interface Props {
+  athleteId: string;
   level: CategoryLevel;
-  isOpen: boolean;
-  onToggle(category: SkillCategory): void;
-  onPick(level: SkillLevel): void;
-  onAddSkill?(category: SkillCategory): void;
+  isExpanded: boolean;
+  /** Collapsed neighbours share one card, so only its first and last category have rounded corners. */
+  startsCard: boolean;
+  endsCard: boolean;
+  onToggle(): void;
 }
 
-export function CategoryCard({
-  level: { category, skills, rated },
-  isOpen,
-  onToggle,
-  onPick,
-  onAddSkill,
-}: Props): ReactNode {
+export function CategoryCard({ athleteId, level, isExpanded, startsCard, endsCard, onToggle }: Props): ReactNode {
+  const { category, skills, rated, average } = level;
   return (
-    <RowGroup>
-      <Disclosure
-        title={category}
-        tally={`${rated} of ${skills.length} rated`}
-        isOpen={isOpen}
-        onToggle={() => onToggle(category)}
-      />
-      {isOpen && skills.map((level) => <SkillRow key={level.skill.id} {...level} onPick={onPick} />)}
-      {isOpen && onAddSkill && (
-        <Press
-          label={`Add Skill to ${category}`}
-          onPress={() => onAddSkill(category)}
-          style={[styles.row, layout.inline]}
-        >
-          <Icon glyph={Plus} tone="muted" size={ARROW} />
-          <Text tone="muted">Add Skill</Text>
-        </Press>
-      )}
-    </RowGroup>
+    <View style={[styles.card, startsCard && styles.start, endsCard && styles.end]}>
+      <View style={startsCard && styles.withoutDivider}>
+        <IsOnCardContext value>
+          <Row
+            title={category}
+            label={`${category}, ${rated} of ${skills.length} rated`}
+            end={<ValueChip value={formatAverage(average)} tone={rated > 0 ? 'orange' : 'muted'} />}
+            isExpanded={isExpanded}
+            onPress={onToggle}
+          />
+          {isExpanded && skills.map((skill) => <SkillRow key={skill.skill.id} athleteId={athleteId} {...skill} />)}
+          {isExpanded && (
+            <AddRow
+              title="Add skill"
+              label={`Add skill to ${category}`}
+              onPress={() => open('/skill', { athleteId, category })}
+            />
+          )}
+        </IsOnCardContext>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.target, paddingVertical: space.tight },
-  arrow: { width: ARROW },
+  card: { backgroundColor: color.card, overflow: 'hidden' },
+  start: { marginTop: space.card, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  end: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  withoutDivider: { marginTop: -1 },
 });

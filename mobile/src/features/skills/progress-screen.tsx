@@ -1,119 +1,112 @@
-import type { CategoryGrowth, Growth, SkillGrowth } from '@cleatbook/domain/skills/growth';
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import { getPeriodStart, type Period } from '@cleatbook/domain/periods';
+import { type CategoryChange, getSkillChanges, type SkillChange, summarizeChanges } from '@cleatbook/domain/skills/changes';
 import { formatAverage } from '@cleatbook/domain/skills/levels';
-import { pluralize, signed } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { getDailyRatings } from '@cleatbook/domain/skills/ratings';
+import { capitalized, pluralize } from '@cleatbook/domain/words';
+import { useLocalSearchParams } from 'expo-router';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { type ReactNode, useState } from 'react';
+import { PeriodSegments } from '@/components/chart/period-segments';
+import { Trend } from '@/components/chart/trend';
+import { formatSince } from '@/components/format';
 import { ScrollBody } from '@/components/page/body';
 import { RowGroup } from '@/components/page/card';
-import { Choices } from '@/components/page/chip';
+import { Change } from '@/components/page/change';
 import { EmptyState } from '@/components/page/empty-state';
-import { details, fullDate } from '@/components/format';
-import { useMetrics } from '@/theme/metrics';
+import { LargeNumber } from '@/components/page/large-number';
+import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Page } from '@/components/page/page';
+import { Row } from '@/components/page/row';
 import { Section } from '@/components/page/section';
-import { Text } from '@/components/text';
-import { color, layout, radius, space } from '@/theme/tokens';
+import { ValueChip } from '@/components/page/value-chip';
+import { goBack, open } from '@/features/app/navigation';
+import { useRecordSet } from '@/features/records/use-records';
+import { useToday } from '@/services/use-clock';
 
-const SPANS = [3, 6, 12].map((value) => ({ value, title: `${value} Months` }));
+const PERIODS: readonly Period[] = ['3m', '6m', 'season', '1y', 'all'];
+const INITIAL_GAIN_COUNT = 4;
 
-function GainTile({ gain: { skill, before, now } }: { gain: SkillGrowth }): ReactNode {
-  const { isLargeType } = useMetrics();
+function GainRow({ athleteId, gain }: { athleteId: string; gain: SkillChange }): ReactNode {
+  const { skill, before, after, change, ratings } = gain;
+  const values = [before, ...getDailyRatings(ratings).map(({ stars }) => stars)];
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${skill.name}: from ${before} to ${now} stars`}
-      style={[styles.tile, isLargeType && styles.wideTile]}
-    >
-      <Text variant="title" tone="green" tabular>
-        {signed(now - before)}
-      </Text>
-      <Text variant="strong">{skill.name}</Text>
-      <Text variant="detail" tone="muted">
-        {before} → {now} stars
-      </Text>
-    </View>
+    <Row
+      title={skill.name}
+      detail={skill.category}
+      label={`${skill.name}: from ${before} to ${after} stars`}
+      end={<Trend values={values} value={`${after} stars`} delta={change} deltaText={String(change)} />}
+      onPress={() => open('/skill-history', { athleteId, skillId: skill.id })}
+    />
   );
 }
 
-function Bar({ average, fill }: { average: number; fill: string }): ReactNode {
-  return <View style={[styles.bar, { width: `${average * 20}%`, backgroundColor: fill }]} />;
-}
-
-function CategoryRow({ growth: { category, compared, before, now } }: { growth: CategoryGrowth }): ReactNode {
-  const [from, to] = [formatAverage(before), formatAverage(now)];
-  // From the figures as shown, so that the three always add up.
-  const change = Number(to) - Number(from);
-  const spoken = compared > 0 ? `from ${from} to ${to}, on ${pluralize(compared, 'skill')}` : 'nothing to compare';
+function CategoryRow({ category, skillCount, before, after }: CategoryChange): ReactNode {
+  const [beforeText, afterText] = [formatAverage(before), formatAverage(after)];
+  // From the rounded figures, so that the three always add up.
+  const delta = Number(afterText) - Number(beforeText);
   return (
-    <View accessible role="group" aria-label={`${category}: ${spoken}`} style={styles.category}>
-      <View style={layout.spread}>
-        <Text variant="strong">{category}</Text>
-        <Text variant="detail" tabular tone={change > 0 ? 'green' : change < 0 ? 'red' : 'muted'}>
-          {compared === 0 ? 'Not rated then' : change === 0 ? 'No change' : signed(change, 1)}
-        </Text>
-      </View>
-      {before !== undefined && now !== undefined && (
+    <Row
+      title={category}
+      detail={`Was ${beforeText}, ${pluralize(skillCount, 'skill')}`}
+      label={`${category}: from ${beforeText} to ${afterText}, on ${pluralize(skillCount, 'skill')}`}
+      end={
         <>
-          <Bar average={before} fill={color.faint} />
-          <Bar average={now} fill={color.green} />
-          <Text variant="detail" tone="muted" tabular>
-            {details(`${from} → ${to}`, pluralize(compared, 'skill'))}
-          </Text>
+          <Change delta={delta} text={delta === 0 ? '±0' : Math.abs(delta).toFixed(1)} />
+          <ValueChip value={afterText} />
         </>
-      )}
-    </View>
+      }
+    />
   );
 }
 
-interface Props {
-  growth: Growth;
-  months: number;
-  onMonths(months: number): void;
-  onAssess(): void;
-  onBack(): void;
-}
+export function ProgressScreen(): ReactNode {
+  const { athleteId } = useLocalSearchParams<{ athleteId: string }>();
+  const recordSet = useRecordSet();
+  const today = useToday();
+  const [period, setPeriod] = useState<Period>('season');
+  const [showsAllGains, setShowsAllGains] = useState(false);
+  if (!recordSet.get('athlete', athleteId)) return <NotFoundScreen />;
 
-export function ProgressScreen({ growth: { since, categories, gains }, months, ...on }: Props): ReactNode {
+  const changes = getSkillChanges(recordSet, athleteId, { from: getPeriodStart(period, today), to: today });
+  const { gains, categories, since } = summarizeChanges(changes);
+  const visibleGains = showsAllGains ? gains : gains.slice(0, INITIAL_GAIN_COUNT);
   return (
-    <Page title="Progress" onBack={on.onBack}>
-      <ScrollBody action={{ title: 'Assess Skills', onPress: on.onAssess }}>
-        <Choices label="Compare with" options={SPANS} value={months} onChange={on.onMonths} />
+    <Page title="Progress" subtitle={shortName(recordSet, athleteId)} onBack={goBack}>
+      <ScrollBody action={{ title: 'Assess skills', onPress: () => open('/assess', { athleteId }) }}>
+        <PeriodSegments periods={PERIODS} value={period} onChange={setPeriod} />
+        {since ? (
+          <LargeNumber
+            caption={capitalized(formatSince(since, today))}
+            value={gains.length}
+            unit={gains.length === 1 ? 'skill up' : 'skills up'}
+            facts={[`${changes.length} rated`]}
+          />
+        ) : (
+          <EmptyState icon={TrendingUp} title="Nothing to compare yet" hint="Rate a skill a second time to see its change." />
+        )}
         {gains.length > 0 && (
-          <Section title="Biggest Gains">
-            <View style={styles.tiles}>
-              {gains.map((gain) => (
-                <GainTile key={gain.skill.id} gain={gain} />
+          <Section title="Biggest gains">
+            <RowGroup>
+              {visibleGains.map((gain) => (
+                <GainRow key={gain.skill.id} athleteId={athleteId} gain={gain} />
               ))}
-            </View>
+              {gains.length > visibleGains.length && (
+                <Row title={`Show all ${gains.length}`} tone="muted" isExpanded={false} onPress={() => setShowsAllGains(true)} />
+              )}
+            </RowGroup>
           </Section>
         )}
-        {categories.some(({ compared }) => compared > 0) ? (
+        {categories.length > 0 && (
           <Section title="Categories">
-            <Text variant="detail" tone="muted">
-              {fullDate(since)} in gray, over today in green. Only skills rated at both times count.
-            </Text>
             <RowGroup>
-              {categories.map((growth) => (
-                <CategoryRow key={growth.category} growth={growth} />
+              {categories.map((change) => (
+                <CategoryRow key={change.category} {...change} />
               ))}
             </RowGroup>
           </Section>
-        ) : (
-          <EmptyState
-            title="Nothing to Compare Yet"
-            hint={`No skill was rated by ${fullDate(since)}. Today’s ratings are where you start from.`}
-          />
         )}
       </ScrollBody>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.card },
-  tile: { ...layout.surface, flexBasis: '40%', flexGrow: 1, padding: space.inset },
-  wideTile: { flexBasis: '100%' },
-  category: { ...layout.lines, paddingVertical: space.card },
-  bar: { height: 8, borderRadius: radius.bar },
-});

@@ -1,74 +1,69 @@
-import type { CategoryLevel, SkillLevel } from '@cleatbook/domain/skills/levels';
+import { getCategoryLevels } from '@cleatbook/domain/skills/levels';
 import type { SkillCategory } from '@cleatbook/domain/skills/records';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { toggleValue } from '@/components/form';
 import { ScrollBody } from '@/components/page/body';
-import { Row } from '@/components/page/row';
+import { RowGroup } from '@/components/page/card';
+import { open } from '@/features/app/navigation';
+import { LastAssessmentRow } from '@/features/assessment/last-assessment-row';
+import { useDashboard } from '@/features/dashboard/use-dashboard';
+import { useRecordSet } from '@/features/records/use-records';
 import { layout } from '@/theme/tokens';
 import { CategoryCard } from './category-card';
+import { HiddenSkills } from './hidden-skills';
+import { ProgressRow } from './progress-row';
 
-interface Props {
-  summary: ReactNode;
-  levels: readonly CategoryLevel[];
-  /** A category to open and scroll to. `onShown` says that it has been. */
-  wanted: SkillCategory | undefined;
-  onShown(): void;
-  onRate(skillId: string): void;
-  onAddSkill(category: SkillCategory): void;
-  onAssess(): void;
-  onOpenProgress(): void;
-}
-
-export function SkillsScreen({
-  summary,
-  levels,
-  wanted,
-  onShown,
-  onRate,
-  onAddSkill,
-  onAssess,
-  onOpenProgress,
-}: Props): ReactNode {
+/** The Skills tab. The `category` parameter expands a category and scrolls to it. */
+export function SkillsScreen(): ReactNode {
+  const { athlete, summary } = useDashboard();
+  const athleteId = athlete.id;
+  const levels = getCategoryLevels(useRecordSet(), athleteId);
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const { category: targetCategory } = useLocalSearchParams<{ category?: SkillCategory }>();
   const [expanded, setExpanded] = useState<readonly SkillCategory[]>([]);
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const wantedCard = useRef<View>(null);
-  if (wanted && !expanded.includes(wanted)) setExpanded([...expanded, wanted]);
+  if (targetCategory && !expanded.includes(targetCategory)) setExpanded([...expanded, targetCategory]);
 
-  const show = useEffectEvent(() => {
-    if (content.current) wantedCard.current?.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y }));
-    onShown();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const targetRef = useRef<View>(null);
+  const scrollToTarget = useEffectEvent(() => {
+    const content = contentRef.current;
+    if (content) targetRef.current?.measureLayout(content, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    navigation.setParams({ category: undefined });
   });
   useEffect(() => {
-    if (wanted) show();
-  }, [wanted]);
+    if (targetCategory) scrollToTarget();
+  }, [targetCategory]);
 
-  const rateSkill = ({ skill }: SkillLevel): void => onRate(skill.id);
-  const toggle = (category: SkillCategory): void =>
-    setExpanded((previous) =>
-      previous.includes(category) ? previous.filter((other) => other !== category) : [...previous, category],
-    );
+  const isCollapsed = levels.map(({ category }) => !expanded.includes(category));
   return (
-    <ScrollBody ref={scroll} action={{ title: 'Assess Skills', onPress: onAssess }}>
-      <View ref={content} collapsable={false} style={layout.sections}>
-        {summary}
+    <ScrollBody ref={scrollRef} action={{ title: 'Assess skills', onPress: () => open('/assess', { athleteId }) }}>
+      <View ref={contentRef} collapsable={false}>
         <View style={layout.cards}>
+          {summary}
           {levels.some(({ rated }) => rated > 0) && (
-            <Row isCard title="Progress" value="Then and now" onPress={onOpenProgress} />
+            <RowGroup>
+              <ProgressRow athleteId={athleteId} />
+              <LastAssessmentRow athleteId={athleteId} />
+            </RowGroup>
           )}
-          {levels.map((level) => (
-            <View key={level.category} ref={level.category === wanted ? wantedCard : undefined} collapsable={false}>
-              <CategoryCard
-                level={level}
-                isOpen={expanded.includes(level.category)}
-                onToggle={toggle}
-                onPick={rateSkill}
-                onAddSkill={onAddSkill}
-              />
-            </View>
-          ))}
         </View>
+        {levels.map((level, index) => (
+          <View key={level.category} ref={level.category === targetCategory ? targetRef : undefined} collapsable={false}>
+            <CategoryCard
+              athleteId={athleteId}
+              level={level}
+              isExpanded={!isCollapsed[index]}
+              startsCard={!isCollapsed[index] || !isCollapsed[index - 1]}
+              endsCard={!isCollapsed[index] || !isCollapsed[index + 1]}
+              onToggle={() => setExpanded(toggleValue(expanded, level.category))}
+            />
+          </View>
+        ))}
       </View>
+      <HiddenSkills athleteId={athleteId} />
     </ScrollBody>
   );
 }

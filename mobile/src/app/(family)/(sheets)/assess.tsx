@@ -1,1 +1,1 @@
-export { AssessRoute as default } from '@/features/assessment/assess-route';
+export { AssessmentScreen as default } from '@/features/assessment/assessment-screen';

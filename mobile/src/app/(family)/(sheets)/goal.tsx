@@ -1,1 +1,1 @@
-export { GoalRoute as default } from '@/features/plan/goal-route';
+export { GoalScreen as default } from '@/features/plan/goal-screen';

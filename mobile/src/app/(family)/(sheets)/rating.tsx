@@ -1,1 +1,1 @@
-export { RatingRoute as default } from '@/features/skills/rating-route';
+export { RatingScreen as default } from '@/features/skills/rating-screen';

@@ -1,1 +1,1 @@
-export { SkillRoute as default } from '@/features/skills/skill-route';
+export { SkillFormScreen as default } from '@/features/skills/skill-form';

@@ -1,1 +1,1 @@
-export { PlanRoute as default } from '@/features/plan/plan-route';
+export { PlanScreen as default } from '@/features/plan/plan-screen';

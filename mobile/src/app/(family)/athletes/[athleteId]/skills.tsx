@@ -1,1 +1,1 @@
-export { SkillsRoute as default } from '@/features/skills/skills-route';
+export { SkillsScreen as default } from '@/features/skills/skills-screen';
