@@ -286,6 +286,8 @@ ALTER TABLE "game_reviews" ADD COLUMN "skill_ids" text[];--> statement-breakpoin
 ALTER TABLE "goals" ADD COLUMN "test_id" text;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "baseline_value" double precision;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "target_value" double precision;--> statement-breakpoint
+ALTER TABLE "goals" ADD COLUMN "target_set_on" date;--> statement-breakpoint
+ALTER TABLE "goals" ADD COLUMN "achieved_on" date;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "is_title_shared" boolean;--> statement-breakpoint
 ALTER TABLE "skill_ratings" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "team_id" text;--> statement-breakpoint

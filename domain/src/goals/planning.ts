@@ -42,7 +42,10 @@ export function getTickFields(done: boolean, today: Day): Pick<Fields<'actionSte
 }
 
 /** Returns what the user changed in a step that stays, or `undefined` if they left it alone. */
-export function getStepChanges({ text, done, opened }: PlannedStep, today: Day): Partial<Fields<'actionStep'>> | undefined {
+export function getStepChanges(
+  { text, done, opened }: PlannedStep,
+  today: Day,
+): Partial<Fields<'actionStep'>> | undefined {
   const changes = {
     ...(text && text !== opened?.text && { text }),
     ...(done !== opened?.done && getTickFields(done, today)),

@@ -18,7 +18,12 @@ test('a phone of an existing family pulls the keeper skills after the migration'
   const { records } = await family.pull(cursor);
   expect(records).toHaveLength(KEEPER_SKILL_IDS.size);
   for (const { id, category, name, sortOrder } of CATALOGUE.filter((skill) => KEEPER_SKILL_IDS.has(skill.id))) {
-    const expected = { category, sortOrder, isCustom: false, name: expect.stringMatching(new RegExp(`^${name}$`, 'i')) };
+    const expected = {
+      category,
+      sortOrder,
+      isCustom: false,
+      name: expect.stringMatching(new RegExp(`^${name}$`, 'i')),
+    };
     expect(records.find((record) => record.id === id)).toMatchObject(expected);
   }
 });

@@ -57,7 +57,12 @@ function getLabelBoxes(text: string, anchor: Position, gap: number, panelWidth: 
 
 function ChartLabel({ text, box, tone }: { text: string; box: Box; tone: Tone }): ReactNode {
   return (
-    <Text variant="displayLabel" tone={tone} allowFontScaling={false} style={[styles.label, { left: box.x, top: box.y }]}>
+    <Text
+      variant="displayLabel"
+      tone={tone}
+      allowFontScaling={false}
+      style={[styles.label, { left: box.x, top: box.y }]}
+    >
       {text}
     </Text>
   );

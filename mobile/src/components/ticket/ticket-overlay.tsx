@@ -21,7 +21,7 @@ import { Ticket, type TicketContent } from './ticket';
 const FILE_NAME = 'Cleatbook ticket.png';
 
 /** The ticket feeds up from the bottom edge, as from a printer, and then drops into its tilt. */
-const PRINT_ANIMATION: CSSAnimationProperties = {
+const PRINT_ANIMATION = {
   animationName: {
     '0%': { transform: [{ translateY: 720 }, { rotate: '0deg' }] },
     '30%': { transform: [{ translateY: 380 }, { rotate: '0deg' }] },
@@ -30,11 +30,11 @@ const PRINT_ANIMATION: CSSAnimationProperties = {
   },
   animationDuration: TICKET_ENTRANCE_MS,
   animationTimingFunction: 'ease-out',
-};
-const FADE_ANIMATION: CSSAnimationProperties = {
+} satisfies CSSAnimationProperties;
+const FADE_ANIMATION = {
   animationName: { from: { opacity: 0 } },
   animationDuration: duration.change,
-};
+} satisfies CSSAnimationProperties;
 
 interface Props {
   content: TicketContent;
@@ -88,11 +88,7 @@ function TicketScene({ content, onShare, onClose }: Props): ReactNode {
     <View onTouchStart={skipEntrance} style={styles.scene}>
       <StatusBar style="light" />
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
-        <View
-          ref={pictureRef}
-          collapsable={false}
-          style={[styles.picture, padding]}
-        >
+        <View ref={pictureRef} collapsable={false} style={[styles.picture, padding]}>
           <BackdropGrid />
           <Animated.View style={[styles.ticket, !isEntranceSkipped && entrance]}>
             <Ticket content={content} width={Math.min(ticketSize.width, width - space.tight)} />

@@ -19,7 +19,7 @@ export function createApp(given: Services): ComponentType {
   // On Android a picker, a composer or a share sheet sends the app to the background.
   const services: Services = {
     ...given,
-    sharing: appLock.excusing(given.sharing, 'shareText', 'shareFile', 'pickFile'),
+    sharing: appLock.excusing(given.sharing, 'shareText', 'shareFile', 'shareView', 'pickFile'),
     composers: appLock.excusing(given.composers, 'mail', 'text'),
     pdf: appLock.excusing(given.pdf, 'share'),
     clips: appLock.excusing(given.clips, 'pick'),

@@ -20,7 +20,12 @@ export function moveToStep(context: RatingContext, assessment: Assessment, index
 }
 
 /** Saves or corrects the rating of `step`, and moves to the next step. */
-export function rateStep(context: RatingContext, assessment: Assessment, step: AssessmentStep, stars: number): Assessment {
+export function rateStep(
+  context: RatingContext,
+  assessment: Assessment,
+  step: AssessmentStep,
+  stars: number,
+): Assessment {
   if (step.rating) context.session.records.save('skillRating', step.ratingId, { stars });
   else addRating(context, { id: step.ratingId, skillId: step.skill.id, stars });
   return storeAssessment(context, { ...setIndex(assessment, step.index + 1), updatedOn: context.today });

@@ -43,7 +43,13 @@ export function AssessmentFindings({ athleteId, steps, day }: Props): ReactNode 
         <View role="group" aria-label="Strengths" style={styles.group}>
           <DisplayLine role="heading" tone="dim" text="Strengths" />
           {strengths.map(({ skill, stars }) => (
-            <DisplayRow key={skill.id} isDone title={skill.name} value={pluralize(stars, 'star')} valueVariant="detail" />
+            <DisplayRow
+              key={skill.id}
+              isDone
+              title={skill.name}
+              value={pluralize(stars, 'star')}
+              valueVariant="detail"
+            />
           ))}
         </View>
       )}

@@ -40,7 +40,8 @@ function AthleteAssessment({ athlete }: { athlete: ActiveRecord<'athlete'> }): R
   });
 
   if (initial) return <AssessmentRun athleteId={athlete.id} initial={initial} isReadOnly={view === 'findings'} />;
-  if (chosen) return <AssessmentRun athleteId={athlete.id} initial={chosen} onChooseAgain={() => setChosen(undefined)} />;
+  if (chosen)
+    return <AssessmentRun athleteId={athlete.id} initial={chosen} onChooseAgain={() => setChosen(undefined)} />;
   return (
     <AssessmentChoice
       athleteName={shortName(recordSet, athlete.id)}

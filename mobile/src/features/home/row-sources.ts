@@ -1,3 +1,4 @@
+import { getUnfinishedAssessmentRows } from '@/features/assessment/home-rows';
 import type { HomeRowSource } from './home-row';
 import { getDraftRows } from './sources/drafts';
 import { getFirstRunRows } from './sources/first-run';
@@ -11,6 +12,7 @@ export const ROW_SOURCES: readonly HomeRowSource[] = [
   getLostPhoneRows,
   getTodayEventRows,
   getUnloggedEventRows,
+  getUnfinishedAssessmentRows,
   getDraftRows,
   getNextEventRows,
   getFirstRunRows,

@@ -33,7 +33,8 @@ export function getCelebrations(recordSet: RecordSet, state: CelebrationState, t
     const progress = getGoalProgress(recordSet, goal, today);
     const isAchieved = progress.achievedOn !== undefined;
     const wasPending = state[goal.id] === false;
-    if (progress.status === 'achieved' && wasPending && isNewAchievement(recordSet, progress, today)) due.push(progress);
+    if (progress.status === 'achieved' && wasPending && isNewAchievement(recordSet, progress, today))
+      due.push(progress);
     else if (state[goal.id] !== isAchieved) updates[goal.id] = isAchieved;
   }
   return { due, nextState: Object.keys(updates).length > 0 ? { ...state, ...updates } : state };

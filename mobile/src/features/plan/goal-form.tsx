@@ -3,7 +3,15 @@ import type { GoalProgress } from '@cleatbook/domain/goals/progress';
 import { capitalized } from '@cleatbook/domain/words';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DateField, FieldGroup, FormSheet, type FormSource, SegmentField, TextField, useSheetForm } from '@/components/form';
+import {
+  DateField,
+  FieldGroup,
+  FormSheet,
+  type FormSource,
+  SegmentField,
+  TextField,
+  useSheetForm,
+} from '@/components/form';
 import { Row } from '@/components/page/row';
 import { GoalTicket } from './goal-ticket';
 import { SkillLevelFields, SkillLinkField } from './skill-target-fields';

@@ -27,7 +27,8 @@ function describeStatus({ goal, status, achievedOn }: GoalProgress, today: Day):
 
 /** Says what moves the goal, unless its title or its steps already do. */
 function describeMeasure({ goal, skill, steps, measure, status }: GoalProgress): string | undefined {
-  if (skill) return goal.title.startsWith(`${skill.name} to `) ? undefined : `${skill.name} to ${goal.targetLevel} stars`;
+  if (skill)
+    return goal.title.startsWith(`${skill.name} to `) ? undefined : `${skill.name} to ${goal.targetLevel} stars`;
   return measure === 'steps' && steps.length === 0 && status !== 'achieved' ? 'No steps yet' : undefined;
 }
 
@@ -72,7 +73,12 @@ export function GoalRow({ progress, today }: { progress: GoalProgress; today: Da
       {steps.length > 0 && (
         <View style={styles.steps}>
           {steps.map(({ id, text, done }) => (
-            <StepCheck key={id} label={text} isDone={done} onChange={(isDone) => records.save('actionStep', id, getTickFields(isDone, today))}>
+            <StepCheck
+              key={id}
+              label={text}
+              isDone={done}
+              onChange={(isDone) => records.save('actionStep', id, getTickFields(isDone, today))}
+            >
               <Text tone={done ? 'muted' : 'text'} style={layout.fill}>
                 {text}
               </Text>

@@ -46,7 +46,11 @@ export function PlanScreen(): ReactNode {
     );
   };
   return (
-    <GroupedList groups={groups} getKey={(item) => (typeof item === 'string' ? item : item.goal.id)} renderRow={renderRow}>
+    <GroupedList
+      groups={groups}
+      getKey={(item) => (typeof item === 'string' ? item : item.goal.id)}
+      renderRow={renderRow}
+    >
       {summary}
     </GroupedList>
   );

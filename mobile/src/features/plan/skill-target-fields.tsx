@@ -53,7 +53,9 @@ export function SkillLinkField({ form, athleteId }: Props): ReactNode {
       targetLevel.clearValue();
     }
     suggestTitle(proposal.title);
-    setHint(proposal.skillId ? undefined : `${level.skill.name} already has ${MAX_STARS} stars, so steps move this goal.`);
+    setHint(
+      proposal.skillId ? undefined : `${level.skill.name} already has ${MAX_STARS} stars, so steps move this goal.`,
+    );
   };
   const options = levels.map(({ skill, stars }) => ({
     value: skill.id,
@@ -62,7 +64,15 @@ export function SkillLinkField({ form, athleteId }: Props): ReactNode {
     group: skill.category,
   }));
   return (
-    <SelectField form={form} name="skillId" label="Linked skill" emptyText="None" hint={hint} options={options} onChange={applyProposal} />
+    <SelectField
+      form={form}
+      name="skillId"
+      label="Linked skill"
+      emptyText="None"
+      hint={hint}
+      options={options}
+      onChange={applyProposal}
+    />
   );
 }
 
@@ -82,7 +92,13 @@ export function SkillLevelFields({ form, athleteId }: Props): ReactNode {
   const firstRatingHint = currentLevel ? `${currentMeaning}. This is saved as the first rating.` : 'Not rated yet';
   return (
     <>
-      <ScaleField form={form} name="currentLevel" label="Current level" hint={stars ? currentMeaning : firstRatingHint} max={MAX_STARS} />
+      <ScaleField
+        form={form}
+        name="currentLevel"
+        label="Current level"
+        hint={stars ? currentMeaning : firstRatingHint}
+        max={MAX_STARS}
+      />
       <ScaleField
         form={form}
         name="targetLevel"

@@ -19,8 +19,17 @@ export function StepCheck({ label, isDone, onChange, children }: Props): ReactNo
     onChange(!isDone);
   };
   return (
-    <Press role="checkbox" label={label} aria-checked={isDone} feedback="fade" onPress={toggleStep} style={styles.target}>
-      <View style={[styles.circle, isDone && styles.done]}>{isDone && <Icon glyph={Check} tone="page" size={15} />}</View>
+    <Press
+      role="checkbox"
+      label={label}
+      aria-checked={isDone}
+      feedback="fade"
+      onPress={toggleStep}
+      style={styles.target}
+    >
+      <View style={[styles.circle, isDone && styles.done]}>
+        {isDone && <Icon glyph={Check} tone="page" size={15} />}
+      </View>
       {children}
     </Press>
   );
@@ -28,6 +37,13 @@ export function StepCheck({ label, isDone, onChange, children }: Props): ReactNo
 
 const styles = StyleSheet.create({
   target: { ...layout.row, minWidth: size.target, minHeight: size.target, paddingVertical: space.hair },
-  circle: { ...layout.center, width: 24, height: 24, borderRadius: radius.round, borderWidth: 2, borderColor: color.faint },
+  circle: {
+    ...layout.center,
+    width: 24,
+    height: 24,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: color.faint,
+  },
   done: { borderColor: color.green, backgroundColor: color.green },
 });

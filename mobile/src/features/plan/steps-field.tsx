@@ -21,8 +21,8 @@ interface StepRowProps {
 }
 
 function StepRow({ form, index, label, isJustAdded, onRemove }: StepRowProps): ReactNode {
-  const text = useField({ form, name: `steps.${index}.text` });
-  const done = useField({ form, name: `steps.${index}.done` });
+  const text = useField({ form, name: `steps.${index}.text` as const });
+  const done = useField({ form, name: `steps.${index}.done` as const });
   return (
     <FieldRow error={text.error}>
       <View style={styles.row}>

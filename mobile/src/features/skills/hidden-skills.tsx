@@ -30,7 +30,12 @@ export function HiddenSkills({ athleteId }: { athleteId: string }): ReactNode {
             title={name}
             detail={category}
             controls={
-              <Button shape="pill" title="Show" label={`Show ${name}`} onPress={() => setSkillHidden(session, athleteId, id, false)} />
+              <Button
+                shape="pill"
+                title="Show"
+                label={`Show ${name}`}
+                onPress={() => setSkillHidden(session, athleteId, id, false)}
+              />
             }
             onPress={() => open('/skill-history', { athleteId, skillId: id })}
           />

@@ -1,6 +1,11 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
 import { getPeriodStart, type Period } from '@cleatbook/domain/periods';
-import { type CategoryChange, getSkillChanges, type SkillChange, summarizeChanges } from '@cleatbook/domain/skills/changes';
+import {
+  type CategoryChange,
+  getSkillChanges,
+  type SkillChange,
+  summarizeChanges,
+} from '@cleatbook/domain/skills/changes';
 import { formatAverage } from '@cleatbook/domain/skills/levels';
 import { getDailyRatings } from '@cleatbook/domain/skills/ratings';
 import { capitalized, pluralize } from '@cleatbook/domain/words';
@@ -83,7 +88,11 @@ export function ProgressScreen(): ReactNode {
             facts={[`${changes.length} rated`]}
           />
         ) : (
-          <EmptyState icon={TrendingUp} title="Nothing to compare yet" hint="Rate a skill a second time to see its change." />
+          <EmptyState
+            icon={TrendingUp}
+            title="Nothing to compare yet"
+            hint="Rate a skill a second time to see its change."
+          />
         )}
         {gains.length > 0 && (
           <Section title="Biggest gains">
@@ -92,7 +101,12 @@ export function ProgressScreen(): ReactNode {
                 <GainRow key={gain.skill.id} athleteId={athleteId} gain={gain} />
               ))}
               {gains.length > visibleGains.length && (
-                <Row title={`Show all ${gains.length}`} tone="muted" isExpanded={false} onPress={() => setShowsAllGains(true)} />
+                <Row
+                  title={`Show all ${gains.length}`}
+                  tone="muted"
+                  isExpanded={false}
+                  onPress={() => setShowsAllGains(true)}
+                />
               )}
             </RowGroup>
           </Section>

@@ -32,7 +32,8 @@ export function RatingForm({ editor, skill, latestRating, today, onOpenHistory }
   const form = useSheetForm(schema, editor);
   const { value: stars, setValue: setStars, error } = useField({ form, name: 'stars' });
   const hint = getSkillHint(skill.id);
-  const latestText = latestRating && `${pluralize(latestRating.stars, 'star')} ${pastDate(latestRating.ratedAt, today)}`;
+  const latestText =
+    latestRating && `${pluralize(latestRating.stars, 'star')} ${pastDate(latestRating.ratedAt, today)}`;
   return (
     <FormSheet form={form} title={skill.name} action="Save rating">
       <Field error={error}>
@@ -52,7 +53,9 @@ export function RatingForm({ editor, skill, latestRating, today, onOpenHistory }
         <DateField form={form} name="ratedAt" label="Date" />
         <LongTextField form={form} name="notes" label="Notes" placeholder="What did you see?" />
       </FieldGroup>
-      {onOpenHistory && <Row title="History and details" detail={latestText ?? 'Not rated yet'} onPress={onOpenHistory} />}
+      {onOpenHistory && (
+        <Row title="History and details" detail={latestText ?? 'Not rated yet'} onPress={onOpenHistory} />
+      )}
     </FormSheet>
   );
 }

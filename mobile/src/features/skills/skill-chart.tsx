@@ -47,7 +47,10 @@ export function SkillChart({ skill, history, goalStars, today }: Props): ReactNo
           unit={latest.stars === 1 ? 'star' : 'stars'}
         >
           {change && !change.isFirstRating && (
-            <Change delta={change.change} text={`${Math.abs(change.change) || 'Same'} ${formatSince(change.since, today)}`} />
+            <Change
+              delta={change.change}
+              text={`${Math.abs(change.change) || 'Same'} ${formatSince(change.since, today)}`}
+            />
           )}
         </LargeNumber>
       )}

@@ -45,7 +45,12 @@ export function SkillDetailScreen(): ReactNode {
     </RowGroup>
   );
   return (
-    <Page title={skill.name} subtitle={athleteName} onBack={goBack} end={<Button shape="pill" title="Goal" onPress={openGoal} />}>
+    <Page
+      title={skill.name}
+      subtitle={athleteName}
+      onBack={goBack}
+      end={<Button shape="pill" title="Goal" onPress={openGoal} />}
+    >
       <GroupedList
         groups={[{ key: 'history', title: 'History', items: history }]}
         getKey={(rating) => rating.id}

@@ -25,7 +25,12 @@ function SkillForm({ editor, athleteId }: { editor: Editor<'skill'>; athleteId: 
   );
   const form = useSheetForm(schema, editor);
   return (
-    <FormSheet form={form} title={editor.isNew ? 'New skill' : 'Edit skill'} subtitle="For every athlete" action="Save skill">
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'New skill' : 'Edit skill'}
+      subtitle="For every athlete"
+      action="Save skill"
+    >
       <TextField form={form} name="name" label="Name" autoFocus={editor.isNew} />
       <ChoiceField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
     </FormSheet>
@@ -33,7 +38,11 @@ function SkillForm({ editor, athleteId }: { editor: Editor<'skill'>; athleteId: 
 }
 
 export function SkillFormScreen(): ReactNode {
-  const { id, category, athleteId = '' } = useLocalSearchParams<{ id?: string; category?: SkillCategory; athleteId?: string }>();
+  const {
+    id,
+    category,
+    athleteId = '',
+  } = useLocalSearchParams<{ id?: string; category?: SkillCategory; athleteId?: string }>();
   const session = useSession();
   const recordSet = useRecordSet();
   const today = useToday();

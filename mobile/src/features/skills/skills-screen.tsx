@@ -51,7 +51,11 @@ export function SkillsScreen(): ReactNode {
           )}
         </View>
         {levels.map((level, index) => (
-          <View key={level.category} ref={level.category === targetCategory ? targetRef : undefined} collapsable={false}>
+          <View
+            key={level.category}
+            ref={level.category === targetCategory ? targetRef : undefined}
+            collapsable={false}
+          >
             <CategoryCard
               athleteId={athleteId}
               level={level}
