@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Credentials } from '@cleatbook/domain/family/entry';
+import type { CoreServices } from '@cleatbook/mobile/src/services/core-services';
 import type { Storage } from '@cleatbook/mobile/src/services/storage';
-import { type CoreServices, SessionManager } from '@cleatbook/mobile/src/store/session-manager';
+import { SessionManager } from '@cleatbook/mobile/src/store/session-manager';
 import type { Session } from '@cleatbook/mobile/src/store/session';
 
 export class MemoryStorage implements Storage {
@@ -44,6 +45,7 @@ export class TestPhone {
   now = (): number => Date.now();
   serverUrl: string;
   app!: SessionManager;
+  device!: CoreServices['device'];
   readonly signals = new EventEmitter<{ foreground: [boolean]; connection: [boolean] }>();
 
   private constructor(serverUrl: string, credentials: Credentials | undefined) {
@@ -117,6 +119,7 @@ export class TestPhone {
         onConnection: listen('connection'),
       },
     };
+    this.device = services.device;
     this.app = new SessionManager(services);
     await this.app.load();
   }

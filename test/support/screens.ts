@@ -111,6 +111,7 @@ export const SIGNED_IN_SCREENS: Screen[] = [
   { path: '/recovery-key', expectedName: 'Recovery Key' },
   { path: '/restore', expectedName: 'Close' },
   { path: '/privacy', expectedName: 'Privacy' },
+  { path: '/recently-deleted', expectedName: 'Recently deleted' },
   { path: '/rejected', expectedName: 'Back' },
   { path: '/delete-family', expectedName: 'Delete Forever' },
   { path: '/not-found', expectedName: 'Not Here' },

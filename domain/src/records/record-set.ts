@@ -1,4 +1,5 @@
 import { getOrCreate, groupBy } from '../lists';
+import { isRestorable } from '../sync/deletion';
 import type { Task } from '../tasks';
 import { createIndex, type RecordDiff, type RecordIndex, updateIndex } from './record-index';
 import { type ActiveRecord, getParents, type RecordRef, type RecordType, type SyncRecord } from './registry';
@@ -19,6 +20,7 @@ export class RecordSet {
 
   private readonly tables: ReadonlyMap<string, Table>;
   private readonly indexCaches = new Map<string, IndexCache>();
+  private restorableRecords: readonly SyncRecord[] | undefined;
 
   private constructor(tables: ReadonlyMap<string, Table>) {
     this.tables = tables;
@@ -77,6 +79,12 @@ export class RecordSet {
     return [...(this.tables.get(type)?.values() ?? [])];
   }
 
+  /** The deleted records that still have their content. The list keeps its identity until one of them changes. */
+  listRestorable(): readonly SyncRecord[] {
+    this.restorableRecords ??= [...this.tables.keys()].flatMap((type) => this.listStored(type).filter(isRestorable));
+    return this.restorableRecords;
+  }
+
   /** Returns a copy with `records` added or replaced, and with no trace of `removedRefs`. */
   with(records: Iterable<SyncRecord>, removedRefs: readonly RecordRef[] = []): RecordSet {
     const changedRecords = [...records].filter((record) => this.stored(record.recordType, record.id) !== record);
@@ -90,7 +98,17 @@ export class RecordSet {
 
     const next = new RecordSet(new Map([...this.tables, ...copiedTables]));
     next.inheritIndexes(this, [...changedRecords, ...removedRefs]);
+    next.inheritRestorable(this, changedRecords);
     return next;
+  }
+
+  private inheritRestorable({ restorableRecords: previous }: RecordSet, changedRecords: readonly SyncRecord[]): void {
+    if (!previous) return;
+    const isCurrent = (record: SyncRecord): boolean => this.stored(record.recordType, record.id) === record;
+    const remaining = previous.filter(isCurrent);
+    const added = changedRecords.filter(isRestorable).filter(isCurrent);
+    this.restorableRecords =
+      added.length === 0 && remaining.length === previous.length ? previous : [...remaining, ...added];
   }
 
   /** Updates the indexes of `previous` incrementally, so that a save does not rebuild them from the whole table. */

@@ -1,4 +1,3 @@
-import type { CoreServices } from '@/store/session-manager';
 import type { DateTimePicker } from './date-time-picker';
 import type { Reminders } from './reminders';
 import type { Lock } from './lock';
@@ -7,6 +6,7 @@ import type { Links } from './links';
 import type { Composers } from './composers';
 import type { Pdf } from './pdf';
 import type { Sharing } from './sharing';
+import type { CoreServices } from './core-services';
 
 /** What an entry point hands in. */
 export interface Services extends CoreServices {

@@ -1,12 +1,14 @@
+import { getRecordKey } from '@cleatbook/domain/records/registry';
 import type { Clips } from '@/services/clips';
 import type { Device } from '@/services/device';
 import { UserFacingError } from '@/services/user-facing-error';
+import { isPermanentlyDeleted } from './deletion-worker';
 import type { Session } from './session';
-import { SYNC_ENABLED } from './settings/sync';
+import { DRAFTS } from './settings/drafts';
 import { LOCAL_CLIPS, type LocalClip } from './settings/videos';
 
-/** For how long a clip waits for a form that the app was closed in. */
-const DRAFT_LIFE_MS = 7 * 24 * 60 * 60_000;
+/** How long a picked clip is kept although neither a video nor a draft refers to it. */
+const ORPHAN_LIFETIME_MS = 7 * 24 * 60 * 60_000;
 
 /** How many clips only this phone has. */
 export function countUnsentClips({ settings, recordStore }: Session): number {
@@ -67,21 +69,17 @@ export class LocalClipStore {
     this.all = this.all.map((clip) => (clip.name === name ? { ...clip, ...changes } : clip));
   }
 
-  dropUnwanted(): void {
-    const { recordSet } = this.session.recordStore;
+  /** A deleted video keeps its clip for as long as it can be restored. */
+  removeOrphans(): void {
+    const { session, device } = this;
     this.drop(({ videoId, draftAt }) => {
-      if (draftAt !== undefined) return draftAt < this.device.now() - DRAFT_LIFE_MS;
-      const athleteId = String(recordSet.stored('video', videoId)?.athleteId);
-      return this.isDeletedForGood('video', videoId) || this.isDeletedForGood('athlete', athleteId);
+      if (draftAt !== undefined) {
+        const hasDraft = getRecordKey({ recordType: 'video', id: videoId }) in session.settings.get(DRAFTS);
+        return !hasDraft && draftAt < device.now() - ORPHAN_LIFETIME_MS;
+      }
+      const athleteId = String(session.recordStore.recordSet.stored('video', videoId)?.athleteId);
+      return isPermanentlyDeleted(session, 'video', videoId) || isPermanentlyDeleted(session, 'athlete', athleteId);
     });
-  }
-
-  /** A delete can be undone, and then refused by the server or beaten by a newer edit. */
-  private isDeletedForGood(type: 'video' | 'athlete', id: string): boolean {
-    const { settings, recordStore } = this.session;
-    const entry = recordStore.getEntry({ recordType: type, id });
-    if (!entry?.record.deleted) return false;
-    return !entry.unsent || (!settings.get(SYNC_ENABLED) && recordStore.getOutgoingBatch(Infinity).includes(entry));
   }
 
   private get all(): readonly LocalClip[] {

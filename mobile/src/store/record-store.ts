@@ -1,7 +1,8 @@
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getRecordKey, type RecordRef, type SyncRecord } from '@cleatbook/domain/records/registry';
-import { merge } from '@cleatbook/domain/sync/merge';
-import { isSame } from '@cleatbook/domain/sync/parts';
+import { createTombstone, isExpired } from '@cleatbook/domain/sync/deletion';
+import { isSame } from '@cleatbook/domain/sync/equality';
+import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import { type PullReply, PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { UserFacingError } from '@/services/user-facing-error';
@@ -108,9 +109,29 @@ export class RecordStore {
     if (entry) this.apply([{ ref, entry: entry.server && { record: entry.server } }]);
   }
 
+  /**
+   * Drops the content of expired deleted records from this phone only. It queues nothing, so a wrong clock erases
+   * nothing for others, and it spares an unsent edit that the server's deleted copy has yet to receive.
+   */
+  eraseExpired(now: number): void {
+    const expiredRecords = this.recordSet.listRestorable().filter((record) => isExpired(record, now));
+    const changes = expiredRecords.flatMap((record): EntryChange[] => {
+      const { unsent, server } = this.getEntry(record) ?? {};
+      return server?.deleted
+        ? []
+        : [{ ref: record, entry: { record: createTombstone(record, record.updatedAt), unsent } }];
+    });
+    this.apply(changes);
+  }
+
   getEntry(ref: RecordRef): Entry | undefined {
     const record = this.recordSet.stored(ref.recordType, ref.id);
     return record && (this.pendingEntries.get(getRecordKey(ref)) ?? { record });
+  }
+
+  /** Whether the next push may take `entry`: it is unsent, not rejected and past its Undo. */
+  isOutgoing({ record, unsent, rejected }: Entry): boolean {
+    return !!unsent && !rejected && !this.withheldKeys.has(getRecordKey(record));
   }
 
   hasOutgoing(): boolean {
@@ -133,7 +154,7 @@ export class RecordStore {
   receive(records: readonly SyncRecord[]): void {
     const changes = records.map((server): EntryChange => {
       const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
-      const entry = pending ? { ...pending, record: merge(server, pending.record), server } : { record: server };
+      const entry = pending ? { ...pending, record: mergeRecords(server, pending.record), server } : { record: server };
       return { ref: server, entry };
     });
     this.apply(changes);
@@ -187,7 +208,7 @@ export class RecordStore {
   }
 
   private *iterateOutgoing(): Generator<Entry> {
-    for (const [key, entry] of this.pendingEntries) if (!entry.rejected && !this.withheldKeys.has(key)) yield entry;
+    for (const entry of this.pendingEntries.values()) if (this.isOutgoing(entry)) yield entry;
   }
 
   private runTransaction(undoLog: UndoLog, write: () => void): void {
@@ -216,7 +237,7 @@ export class RecordStore {
   private rebase({ ref, entry }: EntryChange): EntryChange {
     const { server, unsent = 0 } = this.getEntry(ref) ?? {};
     if (!entry) return { ref, entry: server && { record: server } };
-    return { ref, entry: { record: merge(server, entry.record), unsent: unsent + 1, server } };
+    return { ref, entry: { record: mergeRecords(server, entry.record), unsent: unsent + 1, server } };
   }
 
   private apply(changes: readonly EntryChange[]): void {

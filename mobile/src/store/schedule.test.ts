@@ -23,8 +23,9 @@ const scheduleIn = (recordSet: RecordSet) =>
   occurrencesBetween(recordSet, 'sam', '2027-03-01', '2027-05-23', '2027-03-01');
 
 async function offlinePhone(now = Date.now, start = START) {
-  const { recordStore } = await LocalStore.open(new MemoryStorage(), 'family', Date.now());
-  const records = createRecords(recordStore, now);
+  const localStore = await LocalStore.open(new MemoryStorage(), 'family', Date.now());
+  const { recordStore } = localStore;
+  const records = createRecords(localStore, 'alex', now);
   recordStore.receive(start);
   const open = (id: string) => openEvent(recordStore.recordSet, 'sam', id)!;
   return {

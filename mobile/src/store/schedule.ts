@@ -2,8 +2,10 @@ import type { Write } from '@cleatbook/domain/schedule/writes';
 import type { Records } from './records';
 
 export function applyWrites(records: Records, writes: readonly Write[]): void {
-  for (const { recordType, id, changes, ...options } of writes) {
-    if (changes) records.save(recordType, id, changes, options);
-    else records.remove(recordType, id);
-  }
+  records.transact(() => {
+    for (const { recordType, id, changes, ...options } of writes) {
+      if (changes) records.save(recordType, id, changes, options);
+      else records.remove(recordType, id);
+    }
+  });
 }

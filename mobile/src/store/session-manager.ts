@@ -9,9 +9,7 @@ import {
 } from '@cleatbook/domain/family/entry';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
-import type { Device } from '@/services/device';
-import type { Storage } from '@/services/storage';
-import type { TokenStore } from '@/services/token-store';
+import type { CoreServices } from '@/services/core-services';
 import { eraseFamily, getLocalInviteExpiry, lineupOf, removeMember, understood } from './access';
 import { createHttp } from './api';
 import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
@@ -19,13 +17,6 @@ import { UserFacingError } from '@/services/user-facing-error';
 import { openSession, type Session } from './session';
 import { HAS_RECOVERED, LAST_INVITE } from './settings/access';
 import { SYNC_ENABLED } from './settings/sync';
-
-export interface CoreServices {
-  serverUrl: string;
-  storage: Storage;
-  tokenStore: TokenStore;
-  device: Device;
-}
 
 export interface SessionState {
   phase: 'loading' | 'unreadable' | 'signedOut' | 'signedIn';

@@ -1,11 +1,11 @@
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { AxiosInstance } from 'axios';
+import type { CoreServices } from '@/services/core-services';
 import { type ApiError, createHttp, createSyncApi } from './api';
 import type { LocalSettings } from './local-settings';
 import { LocalStore } from './local-store';
 import type { RecordStore } from './record-store';
 import { createRecords, type Records } from './records';
-import type { CoreServices } from './session-manager';
 import { SyncEngine } from './sync/sync-engine';
 
 /** `erase` is true when this phone is to keep nothing of the family. */
@@ -39,7 +39,7 @@ export async function openSession(
     http,
     localStore,
     recordStore,
-    records: createRecords(recordStore, () => device.now()),
+    records: createRecords(localStore, credentials.memberId, () => device.now()),
     settings,
     sync,
     onClose: (listener) => void listeners.push(listener),

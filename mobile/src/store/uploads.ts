@@ -73,7 +73,7 @@ export class Uploads {
 
   private review(): void {
     if (this.subscriptions.length === 0) return;
-    this.localClips.dropUnwanted();
+    this.localClips.removeOrphans();
     const due = this.localClips.saved.filter((clip) => this.isDue(clip));
     const isDue = (name: string): boolean => due.some((clip) => clip.name === name);
     for (const name of this.resting.keys()) if (!isDue(name)) this.wake(name);

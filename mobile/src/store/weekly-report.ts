@@ -5,11 +5,11 @@ import { SYNC_ENABLED } from './settings/sync';
 
 const pathOf = (athleteId: string): string => `/report-schedules/${encodeURIComponent(athleteId)}`;
 
-/** Sends settings that are saved and queued already, under the same stamp. So if this fails, the push brings them. */
+/** Sends settings that are saved and queued already, with the same stamps. So if this fails, the push brings them. */
 export async function putSchedule({ http, recordStore, settings, sync }: Session, athleteId: string): Promise<void> {
   const schedule = recordStore.recordSet.get('reportSchedule', athleteId);
   if (!schedule || !settings.get(SYNC_ENABLED) || sync.state.getState().connection !== 'online') return;
-  const body = { ...reportSettings.parse(schedule), updatedAt: schedule.updatedAt };
+  const body = { ...reportSettings.parse(schedule), updatedAt: schedule.updatedAt, stamps: schedule.stamps ?? {} };
   await http.put(pathOf(athleteId), body).catch(() => undefined);
 }
 

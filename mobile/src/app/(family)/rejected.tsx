@@ -1,1 +1,1 @@
-export { RejectedRoute as default } from '@/features/sync/rejected-route';
+export { RejectedScreen as default } from '@/features/sync/rejected-screen';

@@ -1,9 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { useServices } from './context';
+import { useServices } from '@/services/context';
 import { StoppedScreen } from './stopped-screen';
 import { crashReport } from '@/store/crash-report';
 import { Row } from '@/components/page/row';
@@ -17,14 +16,12 @@ export function Crash({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <StoppedScreen
       icon={CircleAlert}
-      title="Something Went Wrong"
+      title="Something went wrong"
       hint="Everything that you saved is still here."
-      action={{ title: 'Try Again', onPress: () => void retry() }}
+      action={{ title: 'Try again', onPress: () => void retry() }}
     >
       <Row
-        isCard
-        icon={Share}
-        title="Share a Report"
+        title="Share a report"
         detail="It says where the app stopped. It has no names or notes."
         onPress={() => void sharing.shareText(report, 'Cleatbook crash report').catch(() => setCannotShare(true))}
       />

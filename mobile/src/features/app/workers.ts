@@ -1,6 +1,7 @@
 import { reminderWords } from '@/features/schedule/wording';
 import { getClipWorkers } from '@/features/videos/use-clips';
 import type { Services } from '@/services/services';
+import { startDeletionWorker } from '@/store/deletion-worker';
 import { startReminderWorker } from '@/store/reminders';
 import type { Session } from '@/store/session';
 
@@ -12,6 +13,7 @@ export function startWorkers(session: Session, services: Services): void {
   const { reminders, device, sharing } = services;
   session.sync.start();
   getClipWorkers(services)(session).uploads.start();
+  startDeletionWorker(session, device);
   startReminderWorker(session, { reminders, device, describe: reminderWords });
   session.onClose((erase) => (erase ? sharing.forgetFiles() : undefined));
 }

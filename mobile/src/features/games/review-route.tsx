@@ -1,4 +1,3 @@
-import { gameReview } from '@cleatbook/domain/games/records';
 import { findOccurrence } from '@cleatbook/domain/schedule/occurrences';
 import { newReview } from '@cleatbook/domain/today/logging';
 import { useLocalSearchParams } from 'expo-router';
@@ -14,7 +13,7 @@ import { NotFoundScreen } from '@/components/page/not-found-screen';
 /** `id` is a review's or a scheduled game's. They share it, so a draft outlives another phone's saving first. */
 export function ReviewRoute(): ReactNode {
   const { id, ...params } = useLocalSearchParams<{ id?: string; athleteId: string }>();
-  const { records, recordStore } = useSession();
+  const { recordStore } = useSession();
   const isParent = useIsParent();
   const { recordSet } = recordStore;
   const [game] = recordSet
@@ -25,17 +24,9 @@ export function ReviewRoute(): ReactNode {
   const editor = useEditor('gameReview', { noun: 'Review', defaults, ...(game ? { derivedId: id } : { id }) });
   if (!editor) return <NotFoundScreen />;
 
-  const onSave: typeof editor.onSave = (values, changes) => {
-    // The offer goes in first, beneath any edit. If its 0–0 is left alone, a score typed on another phone still wins.
-    const { minutesPlayed, rating } = values;
-    const offered = gameReview.fields.safeParse({ ...editor.initial, minutesPlayed, rating }).data;
-    if (editor.isNew && offered?.eventId && !recordStore.recordSet.get('gameReview', editor.id))
-      records.save('gameReview', editor.id, offered, { isPrefilled: true });
-    return editor.onSave(values, changes);
-  };
   return (
     <ReviewForm
-      editor={{ ...editor, onSave }}
+      editor={editor}
       startsWithReflection={!isParent && !editor.isNew}
       videos={!editor.isNew && <GameVideos athleteId={editor.initial.athleteId ?? athleteId} gameId={editor.id} />}
     />

@@ -4,12 +4,13 @@ import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { clock, nearDate } from '@/components/format';
 import { useSession } from '@/features/app/context';
 import { useNow } from '@/features/app/use-clock';
+import { useDrafts } from '@/features/records/use-drafts';
 import { useIsParent, useRecordSet, useSettingReader } from '@/features/records/use-records';
 import type { HomeContext } from './home-row';
 
 /** Subscribes to everything that a row source can read. */
 export function useHomeContext(): HomeContext {
-  const { familyId, memberId, settings } = useSession();
+  const { familyId, memberId } = useSession();
   const recordSet = useRecordSet();
   const timestamp = useNow();
   const today = toDay(timestamp);
@@ -21,7 +22,7 @@ export function useHomeContext(): HomeContext {
     isParent: useIsParent(),
     today,
     now: wallTimeOf(timestamp),
-    drafts: [],
+    drafts: useDrafts(),
     getSetting: useSettingReader(),
     formatTime: clock,
     formatDay: (day) => nearDate(day, today).replace(',', ''),

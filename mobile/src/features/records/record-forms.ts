@@ -23,6 +23,6 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
 };
 
 /** The route that edits a record. A series is edited from one of its dates. */
-export function formOf(record: SyncRecord): Form | undefined {
+export function getRecordForm(record: SyncRecord): Form | undefined {
   return record.deleted ? undefined : FORMS[record.recordType as RecordType]?.(record as Record<string, string>);
 }

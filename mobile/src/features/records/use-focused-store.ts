@@ -1,13 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
-import type { StoreApi } from 'zustand';
 
 /**
  * Like zustand's `useStore`, but a screen that is not focused skips updates and reads the latest state when it regains
  * focus, so the cost of an update does not grow with the number of mounted screens.
  */
 export function useFocusedStore<State, Selected>(
-  store: StoreApi<State>,
+  store: { getState(): State; subscribe(listener: () => void): () => void },
   selector: (state: State) => Selected,
 ): Selected {
   const navigation = useNavigation();

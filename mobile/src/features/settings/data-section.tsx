@@ -7,6 +7,7 @@ import { useBusy } from '@/components/use-busy';
 import { open } from '@/features/app/navigation';
 import { useExport } from '@/features/backup/use-export';
 import { useLeaveFamily } from '@/features/family/use-access';
+import { RecentlyDeletedRow } from '@/features/recently-deleted/recently-deleted-row';
 import { useIsParent } from '@/features/records/use-records';
 
 export function DataSection(): ReactNode {
@@ -28,6 +29,7 @@ export function DataSection(): ReactNode {
   return (
     <Section title="Data">
       <RowGroup>
+        <RecentlyDeletedRow />
         <Row title="Export all data" accessory="none" isBusy={isExporting} onPress={onExport} />
         {isParent && <Row title="Restore from a file" onPress={() => open('/restore')} />}
         <Row title="Privacy" onPress={() => open('/privacy')} />

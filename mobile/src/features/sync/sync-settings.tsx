@@ -3,6 +3,7 @@ import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { details, pastDate } from '@/components/format';
+import { Row } from '@/components/page/row';
 import { Toggle } from '@/components/page/toggle';
 import { useSession } from '@/features/app/context';
 import { useSetting } from '@/features/records/use-records';
@@ -18,9 +19,11 @@ function describeLastSync(lastSyncAt: number | undefined, now: number): string {
   return `Synced ${pastDate(toDay(lastSyncAt), toDay(now))} at ${clockAt(lastSyncAt)}`;
 }
 
-/** The cloud sync row of Settings. */
+/** The cloud sync rows of Settings. */
 export function SyncSettings(): ReactNode {
-  const unsentCount = useStore(useSession().recordStore.state, (state) => state.queue.length);
+  const { recordStore, sync } = useSession();
+  const failureReason = useStore(sync.state, (state) => state.failureReason);
+  const unsentCount = useStore(recordStore.state, (state) => state.queue.length);
   const [isOn, setIsOn] = useSetting(SYNC_ENABLED);
   const [lastSyncAt] = useSetting(LAST_SYNC_AT);
   const now = useNow();
@@ -28,5 +31,12 @@ export function SyncSettings(): ReactNode {
     describeLastSync(lastSyncAt, now),
     unsentCount > 0 && `${pluralize(unsentCount, 'change')} waiting`,
   );
-  return <Toggle title="Cloud sync" detail={detail} isOn={isOn} onChange={setIsOn} />;
+  return (
+    <>
+      <Toggle title="Cloud sync" detail={detail} isOn={isOn} onChange={setIsOn} />
+      {isOn && !!failureReason && (
+        <Row title="Can’t sync" tone="red" detail={`${failureReason} Cleatbook keeps trying.`} />
+      )}
+    </>
+  );
 }

@@ -1,18 +1,15 @@
 import { useStore } from 'zustand';
-import type { SyncStatus } from '@/components/page/sync-badge';
 import { useSession } from '@/features/app/context';
 import { useRecordStore, useSetting, useSettingSelector } from '@/features/records/use-records';
 import { LAST_SYNC_AT, SYNC_ENABLED } from '@/store/settings/sync';
+import { getSyncStatus, type SyncStatus } from './sync-status-model';
 
 export function useSyncStatus(): SyncStatus {
   const { sync } = useSession();
   const [isEnabled] = useSetting(SYNC_ENABLED);
   const connection = useStore(sync.state, (state) => state.connection);
-  const queued = useRecordStore(({ queue }): SyncStatus =>
-    queue.some((entry) => entry.rejected) ? 'rejected' : queue.length > 0 ? 'pending' : 'synced',
-  );
-  if (!isEnabled) return 'off';
-  return connection === 'offline' ? 'offline' : connection === 'failing' ? 'pending' : queued;
+  const hasSynced = useHasSynced();
+  return useRecordStore(({ queue }) => getSyncStatus({ isEnabled, hasSynced, connection, queue }));
 }
 
 /** False until the first sync has finished. Until then, a record's parents or children may still be missing. */

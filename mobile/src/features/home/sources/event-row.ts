@@ -8,7 +8,7 @@ import { type HomeCommands, type HomeContext, type HomeHandler, type HomeRow, UR
 function logWorkout({ session, runUndoable }: HomeCommands, event: Occurrence): void {
   const defaults = workoutFrom(event);
   runUndoable(`Logged ${pluralize(defaults.durationMin, 'minute')}`, () =>
-    session.records.save('workout', event.id, {}, { defaults, isPrefilled: true }),
+    session.records.save('workout', event.id, {}, { defaults }),
   );
 }
 

@@ -1,0 +1,73 @@
+import { compareText, groupBy } from '@cleatbook/domain/lists';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { type ActiveRecord, isRecordType, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { getDeletion, isRestorable, RETENTION_DAYS } from '@cleatbook/domain/sync/deletion';
+import { getFieldsTimestamp } from '@cleatbook/domain/sync/stamps';
+import { listAncestors, type Records } from '@/store/records';
+
+const DAY_MS = 86_400_000;
+
+export interface DeletedItem {
+  record: SyncRecord & { recordType: RecordType };
+  /** "Delete all future" deletes no record: `record` is then the active segment that ends the series. */
+  isSeriesEnding: boolean;
+  deletedAt: number;
+  /** A member's id. Absent for a series ending that this phone has not synced yet. */
+  deletedBy: string | undefined;
+}
+
+function listDeletedRecords(recordSet: RecordSet): DeletedItem[] {
+  return recordSet
+    .listRestorable()
+    .filter((record): record is DeletedItem['record'] => isRecordType(record.recordType))
+    .filter((record) => !record.isEnding)
+    .filter((record) => listAncestors(recordSet, record).every((parent) => !parent.deleted || isRestorable(parent)))
+    .map((record) => {
+      const { at, by } = getDeletion(record);
+      return { record, isSeriesEnding: false, deletedAt: Date.parse(at), deletedBy: by };
+    });
+}
+
+function compareNewestFirst(a: ActiveRecord<'eventSeries'>, b: ActiveRecord<'eventSeries'>): number {
+  return compareText(getFieldsTimestamp(b), getFieldsTimestamp(a));
+}
+
+/** An ending that a later segment outranks was part of a move, or no longer decides where the series ends. */
+function listSeriesEndings(recordSet: RecordSet): DeletedItem[] {
+  const segmentsBySeries = groupBy(recordSet.list('eventSeries'), (segment) => segment.seriesId ?? segment.id);
+  return [...segmentsBySeries.values()]
+    .flatMap((segments) => segments.sort(compareNewestFirst).slice(0, 1))
+    .filter((segment) => segment.isEnding)
+    .map((record) => ({
+      record,
+      isSeriesEnding: true,
+      deletedAt: Date.parse(record.updatedAt),
+      deletedBy: record.updatedBy,
+    }));
+}
+
+export function countDaysLeft({ deletedAt }: DeletedItem, now: number): number {
+  return Math.min(RETENTION_DAYS, Math.ceil(RETENTION_DAYS - (now - deletedAt) / DAY_MS));
+}
+
+/** What can be restored, most recently deleted first. */
+export function listDeletedItems(recordSet: RecordSet, now: number): DeletedItem[] {
+  return [...listDeletedRecords(recordSet), ...listSeriesEndings(recordSet)]
+    .filter((item) => countDaysLeft(item, now) > 0)
+    .sort((a, b) => b.deletedAt - a.deletedAt || compareText(a.record.id, b.record.id));
+}
+
+/** Completes "Deleted by". */
+export function getDeleterName(recordSet: RecordSet, deletedBy: string | undefined, memberId: string): string {
+  if (!deletedBy || deletedBy === memberId) return 'you';
+  return recordSet.get('member', deletedBy)?.displayName ?? 'a former member';
+}
+
+export function restoreItem(records: Records, { record, isSeriesEnding }: DeletedItem): void {
+  if (isSeriesEnding) records.remove(record.recordType, record.id);
+  else records.restore(record.recordType, record.id);
+}
+
+export function eraseItems(records: Records, items: readonly DeletedItem[]): void {
+  records.transact(() => items.forEach(({ record }) => records.erase(record.recordType, record.id)));
+}

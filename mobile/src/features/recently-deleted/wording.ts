@@ -1,0 +1,25 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import type { Day } from '@cleatbook/domain/days';
+import { describeRecord } from '@cleatbook/domain/records/description';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { details, shortDate } from '@/components/format';
+import { type DeletedItem, getDeleterName } from './recently-deleted-model';
+
+interface ItemDescription {
+  title: string;
+  /** The athlete and the record's own date, as in "Sam, Mar 10". */
+  detail: string;
+  deleterName: string;
+}
+
+export function describeItem(recordSet: RecordSet, item: DeletedItem, memberId: string, today: Day): ItemDescription {
+  const { record, isSeriesEnding, deletedBy } = item;
+  const { title, athleteId } = describeRecord(recordSet, record.recordType, record);
+  const date = record.date ?? record.ratedAt ?? record.start ?? record.startDate;
+  const dateText = typeof date === 'string' && shortDate(date.slice(0, 10), today);
+  return {
+    title,
+    detail: details(athleteId && shortName(recordSet, athleteId), isSeriesEnding ? `from ${dateText}` : dateText),
+    deleterName: getDeleterName(recordSet, deletedBy, memberId),
+  };
+}
