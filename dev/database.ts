@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { unreachable } from '@cleatbook/server/db/database';
+import { describeConnectionError } from '@cleatbook/server/db/database';
 import { SetupError } from '@cleatbook/server/settings';
 import pg from 'pg';
 
@@ -21,20 +21,20 @@ export function siblingUrl(databaseUrl: string, name: string): string {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-async function query(connectionString: string, statement: string): Promise<void> {
+async function query(connectionString: string, statement: string): Promise<pg.QueryResultRow[]> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
-    await client.query(statement);
+    return (await client.query(statement)).rows;
   } catch (cause) {
-    throw new SetupError(unreachable(connectionString, cause), { cause });
+    throw new SetupError(describeConnectionError(connectionString, cause), { cause });
   } finally {
     await client.end();
   }
 }
 
 /** Runs a statement, such as `create database`, from outside the database that it is about. */
-export function administer(databaseUrl: string, statement: string): Promise<void> {
+export function administer(databaseUrl: string, statement: string): Promise<pg.QueryResultRow[]> {
   return query(siblingUrl(databaseUrl, 'postgres'), statement);
 }
 

@@ -6,6 +6,7 @@ CREATE TABLE "absences" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"event_id" text,
 	CONSTRAINT "absences_family_id_id_pk" PRIMARY KEY("family_id","id")
@@ -19,6 +20,7 @@ CREATE TABLE "seasons" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"team_id" text,
 	"start_date" date,
@@ -34,6 +36,7 @@ CREATE TABLE "teams" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"name" text,
 	CONSTRAINT "teams_family_id_id_pk" PRIMARY KEY("family_id","id")
@@ -47,6 +50,7 @@ CREATE TABLE "time_off_entries" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"reason" text,
 	"start_date" date,
@@ -63,6 +67,7 @@ CREATE TABLE "fitness_tests" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"name" text,
 	"measure" text,
 	"better" text,
@@ -78,6 +83,7 @@ CREATE TABLE "test_results" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"test_id" text,
 	"date" date,
@@ -94,6 +100,7 @@ CREATE TABLE "evaluation_marks" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"evaluation_id" text,
 	"skill_id" text,
 	"stars" integer,
@@ -109,6 +116,7 @@ CREATE TABLE "evaluations" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"coach_name" text,
 	"date" date,
@@ -124,6 +132,7 @@ CREATE TABLE "notes" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"date" date,
 	"text" text,
@@ -141,6 +150,7 @@ CREATE TABLE "player_profiles" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"email" text,
 	"phone" text,
@@ -172,6 +182,7 @@ CREATE TABLE "game_log_entries" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"log_id" text,
 	"kind" text,
 	"occurred_at" timestamp(3) with time zone,
@@ -186,6 +197,7 @@ CREATE TABLE "game_logs" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"game_id" text,
 	"date" date,
@@ -204,6 +216,7 @@ CREATE TABLE "skill_settings" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"skill_id" text,
 	"hidden" boolean,
@@ -218,6 +231,7 @@ CREATE TABLE "drill_settings" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"drill_id" text,
 	"level" integer,
@@ -233,6 +247,7 @@ CREATE TABLE "drills" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"name" text,
 	"cue" text,
 	"skill_ids" text[],
@@ -248,6 +263,7 @@ CREATE TABLE "home_plans" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"sessions_per_week" integer,
 	"duration_min" integer,
@@ -263,19 +279,52 @@ CREATE TABLE "video_moments" (
 	"updated_by" text NOT NULL,
 	"deleted" boolean NOT NULL,
 	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"video_id" text,
 	"offset_sec" integer,
 	"text" text,
 	CONSTRAINT "video_moments_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
+DROP INDEX "calendar_feeds_changes";--> statement-breakpoint
+DROP INDEX "feed_event_notes_changes";--> statement-breakpoint
+DROP INDEX "feed_events_changes";--> statement-breakpoint
+DROP INDEX "families_changes";--> statement-breakpoint
+DROP INDEX "members_changes";--> statement-breakpoint
+DROP INDEX "coach_contacts_changes";--> statement-breakpoint
+DROP INDEX "report_schedules_changes";--> statement-breakpoint
+DROP INDEX "event_series_changes";--> statement-breakpoint
+DROP INDEX "events_changes";--> statement-breakpoint
+DROP INDEX "action_steps_changes";--> statement-breakpoint
+DROP INDEX "athletes_changes";--> statement-breakpoint
+DROP INDEX "game_reviews_changes";--> statement-breakpoint
+DROP INDEX "goals_changes";--> statement-breakpoint
+DROP INDEX "skill_ratings_changes";--> statement-breakpoint
+DROP INDEX "skills_changes";--> statement-breakpoint
+DROP INDEX "workouts_changes";--> statement-breakpoint
+DROP INDEX "videos_changes";--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "feed_event_notes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "spaces" ADD COLUMN "record_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "spaces" ADD COLUMN "record_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "spaces" ADD COLUMN "needs_repair" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "families" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "members" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "members" ADD COLUMN "athlete_id" text;--> statement-breakpoint
+ALTER TABLE "coach_contacts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "events" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "action_steps" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "action_steps" ADD COLUMN "done_on" date;--> statement-breakpoint
+ALTER TABLE "athletes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "athletes" ADD COLUMN "birth_month" integer;--> statement-breakpoint
+ALTER TABLE "game_reviews" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "saves" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "goals_conceded" integer;--> statement-breakpoint
@@ -283,16 +332,21 @@ ALTER TABLE "game_reviews" ADD COLUMN "team_shootout_score" integer;--> statemen
 ALTER TABLE "game_reviews" ADD COLUMN "opp_shootout_score" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "feeling" text;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "skill_ids" text[];--> statement-breakpoint
+ALTER TABLE "goals" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "test_id" text;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "baseline_value" double precision;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "target_value" double precision;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "target_set_on" date;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "achieved_on" date;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "is_title_shared" boolean;--> statement-breakpoint
+ALTER TABLE "skill_ratings" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "skill_ratings" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "skills" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "workouts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "drill_ids" text[];--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "skill_ids" text[];--> statement-breakpoint
+ALTER TABLE "videos" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -310,20 +364,72 @@ ALTER TABLE "drill_settings" ADD CONSTRAINT "drill_settings_family_id_spaces_id_
 ALTER TABLE "drills" ADD CONSTRAINT "drills_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "home_plans" ADD CONSTRAINT "home_plans_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_moments" ADD CONSTRAINT "video_moments_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "absences_changes" ON "absences" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "seasons_changes" ON "seasons" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "teams_changes" ON "teams" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "time_off_entries_changes" ON "time_off_entries" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "fitness_tests_changes" ON "fitness_tests" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "test_results_changes" ON "test_results" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "evaluation_marks_changes" ON "evaluation_marks" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "evaluations_changes" ON "evaluations" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "notes_changes" ON "notes" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "player_profiles_changes" ON "player_profiles" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "game_log_entries_changes" ON "game_log_entries" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "game_logs_changes" ON "game_logs" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "skill_settings_changes" ON "skill_settings" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "drill_settings_changes" ON "drill_settings" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "drills_changes" ON "drills" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "home_plans_changes" ON "home_plans" USING btree ("family_id","cursor");--> statement-breakpoint
-CREATE INDEX "video_moments_changes" ON "video_moments" USING btree ("family_id","cursor");
+CREATE INDEX "absences_changes" ON "absences" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "absences_restorable" ON "absences" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "seasons_changes" ON "seasons" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "seasons_restorable" ON "seasons" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "teams_changes" ON "teams" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "teams_restorable" ON "teams" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "time_off_entries_changes" ON "time_off_entries" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "time_off_entries_restorable" ON "time_off_entries" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "fitness_tests_changes" ON "fitness_tests" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "fitness_tests_restorable" ON "fitness_tests" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "test_results_changes" ON "test_results" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "test_results_restorable" ON "test_results" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "evaluation_marks_changes" ON "evaluation_marks" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "evaluation_marks_restorable" ON "evaluation_marks" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "evaluations_changes" ON "evaluations" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "evaluations_restorable" ON "evaluations" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "notes_changes" ON "notes" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "notes_restorable" ON "notes" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "player_profiles_changes" ON "player_profiles" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "player_profiles_restorable" ON "player_profiles" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "game_log_entries_changes" ON "game_log_entries" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "game_log_entries_restorable" ON "game_log_entries" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "game_logs_changes" ON "game_logs" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "game_logs_restorable" ON "game_logs" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "skill_settings_changes" ON "skill_settings" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "skill_settings_restorable" ON "skill_settings" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "drill_settings_changes" ON "drill_settings" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "drill_settings_restorable" ON "drill_settings" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "drills_changes" ON "drills" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "drills_restorable" ON "drills" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "home_plans_changes" ON "home_plans" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "home_plans_restorable" ON "home_plans" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "video_moments_changes" ON "video_moments" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "video_moments_restorable" ON "video_moments" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "calendar_feeds_restorable" ON "calendar_feeds" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "feed_event_notes_restorable" ON "feed_event_notes" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "feed_events_restorable" ON "feed_events" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "families_restorable" ON "families" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "members_restorable" ON "members" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "coach_contacts_restorable" ON "coach_contacts" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "report_schedules_restorable" ON "report_schedules" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "event_series_restorable" ON "event_series" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "events_restorable" ON "events" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "action_steps_restorable" ON "action_steps" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "athletes_restorable" ON "athletes" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "game_reviews_restorable" ON "game_reviews" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "goals_restorable" ON "goals" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "skill_ratings_restorable" ON "skill_ratings" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "skills_restorable" ON "skills" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "workouts_restorable" ON "workouts" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "videos_restorable" ON "videos" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "calendar_feeds_changes" ON "calendar_feeds" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "feed_event_notes_changes" ON "feed_event_notes" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "feed_events_changes" ON "feed_events" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "families_changes" ON "families" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "members_changes" ON "members" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "coach_contacts_changes" ON "coach_contacts" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "report_schedules_changes" ON "report_schedules" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "event_series_changes" ON "event_series" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "events_changes" ON "events" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "action_steps_changes" ON "action_steps" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "athletes_changes" ON "athletes" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "game_reviews_changes" ON "game_reviews" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "goals_changes" ON "goals" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "skill_ratings_changes" ON "skill_ratings" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "skills_changes" ON "skills" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "workouts_changes" ON "workouts" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "videos_changes" ON "videos" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+ALTER TABLE "issued_cursors" DROP COLUMN "size";

@@ -1,52 +1,29 @@
-import type { SyncRecord } from '@cleatbook/domain/records/registry';
-import type {
-  FastifyBaseLogger,
-  FastifyInstance,
-  RawReplyDefaultExpression,
-  RawRequestDefaultExpression,
-  RawServerDefault,
-} from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { CronItem, TaskList } from 'graphile-worker';
+import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
-import type { FeedPolicy } from './calendars/fetching';
 import type { Database } from './db/database';
+import type { AfterWriteHook, FamilyWriter } from './db/family-writer';
+import type { Api } from './http/api';
 import type { DeviceLoader } from './http/device-loader';
-import type { Channels } from './messages/channels';
+import type { JobHandler } from './jobs/job';
+import type { Limits } from './limits';
 import type { Settings } from './settings';
-import type { FamilyWrite } from './sync/write';
 
-/** What an entry point hands in. */
-export interface ServerServices {
+/** What every module is given. A module that needs a service of its own extends it. */
+export interface Context {
   settings: Settings;
-  channels: Channels;
+  limits: Limits;
   now(): number;
-  feedPolicy?: FeedPolicy;
-}
-
-/** What every subject is given. */
-export interface Context extends ServerServices {
   pool: pg.Pool;
   db: Database;
   devices: DeviceLoader;
   log: FastifyBaseLogger;
   /** The only way to change a family's records: one transaction under the family's lock. */
-  write<Result>(familyId: string, work: (write: FamilyWrite) => Promise<Result>): Promise<Result>;
+  write: FamilyWriter;
 }
 
-export type Api = FastifyInstance<
-  RawServerDefault,
-  RawRequestDefaultExpression,
-  RawReplyDefaultExpression,
-  FastifyBaseLogger,
-  ZodTypeProvider
->;
-
-/** One subject's share of the server. */
-export interface Subject {
-  routes(api: Api): void | Promise<void>;
-  /** Runs last in each write's transaction, with the records and tombstones that it stored. */
-  afterWrite?(write: FamilyWrite, records: readonly SyncRecord[]): Promise<void>;
-  tasks?: TaskList;
-  cron?: CronItem[];
+/** One subject's routes, jobs and rules. */
+export interface ServerModule {
+  registerRoutes(api: Api): void | Promise<void>;
+  afterWrite?: AfterWriteHook;
+  jobs?: JobHandler[];
 }

@@ -1,93 +1,59 @@
-import compress from '@fastify/compress';
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
-import { z } from 'zod';
-import type { Api, Context, ServerServices } from './context';
-import { databaseOn, inTransaction, openPool } from './db/database';
-import { guard } from './http/caller';
+import type { FastifyInstance } from 'fastify';
+import { createDrizzle, createRequestPool } from './db/database';
+import { createFamilyWriter } from './db/family-writer';
+import { type Api, createApi, registerMiddleware } from './http/api';
 import { createDeviceLoader } from './http/device-loader';
-import { loggerOptions } from './http/logging';
-import { answerError, HttpError } from './http/refusal';
-import { createJobs, type Jobs } from './jobs';
-import { SUBJECTS } from './subjects';
-import { writeLocked } from './sync/write';
+import type { LogStream } from './http/logging';
+import { createJobRunner, type JobRunner } from './jobs/runner';
+import { DEFAULT_LIMITS, type Limits } from './limits';
+import { MODULE_FACTORIES, type ServerContext } from './modules';
 
-export interface ServerOptions extends ServerServices {
-  logTo: { write(line: string): void };
+/** What an entry point hands in: the parts of the context that `buildServer` does not create. */
+export interface ServerOptions extends Omit<ServerContext, 'limits' | 'pool' | 'db' | 'devices' | 'log' | 'write'> {
+  limits?: Partial<Limits>;
+  logTo: LogStream;
   /** Adds the entry point's own plugins ahead of the routes. */
   extend?(http: FastifyInstance): Promise<void>;
 }
 
 export interface Server {
-  /** Closing it finishes the calls and jobs in hand, then lets go of the database. */
+  /** Closing it finishes the running requests and jobs, then closes the database connections. */
   http: Api;
-  context: Context;
-  jobs: Jobs;
+  context: ServerContext;
+  jobs: JobRunner;
 }
 
-/** Builds the server on a migrated database. Listening and starting the jobs are the entry point's to do. */
+/** Builds the server on a migrated database. The entry point listens and starts the jobs. */
 export async function buildServer({ logTo, extend, ...services }: ServerOptions): Promise<Server> {
-  const http: Api = Fastify({
-    logger: loggerOptions(logTo),
-    logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: services.settings.TRUST_PROXY,
-    bodyLimit: 64 * 1024,
-    // One such key would otherwise refuse a whole push.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
-    routerOptions: { maxParamLength: 200 },
-    frameworkErrors: answerError,
-  }).withTypeProvider();
-
-  const pool = openPool(services.settings.DATABASE_URL, (err) => http.log.warn({ err }, 'Lost a database connection'));
-  const context: Context = {
+  const { settings, now } = services;
+  const limits = { ...DEFAULT_LIMITS, ...services.limits };
+  const http = createApi(logTo, settings.TRUST_PROXY);
+  const { log } = http;
+  const pool = createRequestPool(settings.DATABASE_URL, limits, (err) =>
+    log.warn({ err }, 'Lost a database connection'),
+  );
+  const context: ServerContext = {
     ...services,
+    limits,
     pool,
-    db: databaseOn(pool),
+    db: createDrizzle(pool),
     devices: createDeviceLoader(pool),
-    log: http.log,
-    write: (familyId, work) =>
-      inTransaction(pool, (client) =>
-        writeLocked(client, familyId, services.now, async (write) => {
-          const result = await work(write);
-          if (write.stored.length > 0) for (const subject of subjects) await subject.afterWrite?.(write, write.stored);
-          return result;
-        }),
-      ),
+    log,
+    write: createFamilyWriter({ pool, now, limits }, async (write, records) => {
+      for (const serverModule of modules) await serverModule.afterWrite?.(write, records);
+    }),
   };
-  const subjects = SUBJECTS.map((create) => create(context));
-  const jobs = createJobs(context, subjects);
+  const modules = MODULE_FACTORIES.map((createModule) => createModule(context));
+  const handlers = modules.flatMap((serverModule) => serverModule.jobs ?? []);
+  const jobs = createJobRunner({ databaseUrl: settings.DATABASE_URL, limits, log }, handlers);
 
-  http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
-  http.setErrorHandler(answerError);
-  http.setNotFoundHandler(() => {
-    throw new HttpError(404, 'notFound', 'There is no such call.');
-  });
   await extend?.(http);
-  await http.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
-  http.decorateRequest('caller');
-  // Built once: the @fastify/helmet plugin parses its options again on every request.
-  const setSecurityHeaders = helmet();
-  http.addHook('onRequest', (request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, () => done());
-  });
-  http.addHook('onRequest', guard(context));
+  await registerMiddleware(http, context);
   http.addHook('onClose', async () => {
     await jobs.stop();
     await pool.end();
   });
-
-  http.get(
-    '/health',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'Check that the database answers', response: { 200: z.object({ ok: z.boolean() }) } },
-    },
-    async () => ({ ok: (await pool.query('select 1')).rowCount === 1 }),
-  );
-  for (const subject of subjects) await http.register(async (scope) => subject.routes(scope.withTypeProvider()));
+  for (const serverModule of modules)
+    await http.register(async (scope) => serverModule.registerRoutes(scope.withTypeProvider()));
   return { http, context, jobs };
 }

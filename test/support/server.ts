@@ -59,3 +59,9 @@ export async function startServer({
   }
   return { ...server, url, database, mails, texts, logs, stop };
 }
+
+/** Queues a job by its stored name, as a schedule would, and runs it with every job that it queues. */
+export async function runJob({ context, jobs }: Server, name: string, payload: object = {}): Promise<void> {
+  await context.pool.query('select graphile_worker.add_job($1, $2)', [name, payload]);
+  await jobs.runDue();
+}

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { PAGE_SIZE } from '@cleatbook/server/sync/read';
+import { PAGE_RECORD_LIMIT } from '@cleatbook/server/sync/pull';
 import { afterAll, expect, test } from 'vitest';
 import { createFamily } from '../support/client';
 import { record } from '../support/records';
@@ -34,7 +34,7 @@ test('a held pull with no news ends empty, with its cursor', async () => {
 
 test('pages hold every record once, and split no write', async () => {
   const family = await createFamily(server);
-  const pushes = Math.ceil(PAGE_SIZE / 490) + 1;
+  const pushes = Math.ceil(PAGE_RECORD_LIMIT / 490) + 1;
   for (let push = 0; push < pushes; push++) await family.push(...Array.from({ length: 490 }, () => record('workout')));
   const first = await family.pull();
   expect(first.more).toBe(true);

@@ -1,16 +1,16 @@
-import { HttpError } from '../http/refusal';
-import { workInThread } from '../threads';
-import type { CalendarProblem } from './problems';
+import { HttpError } from '../http/errors';
+import { defineWorkerTask } from '../lib/worker-task';
+import type { CalendarErrorCode } from './errors';
 import { type Range, readCalendar, type Reading } from './reader';
 
 export type ReadRequest = [text: string, range: Range];
-/** A refusal would lose its class on the way out of the thread, so only its code travels. */
-export type ReadReply = Reading | CalendarProblem;
+/** An `HttpError` would lose its class on the way out of the thread, so only its code travels. */
+export type ReadReply = Reading | CalendarErrorCode;
 
-workInThread((request: ReadRequest): ReadReply => {
+export default defineWorkerTask((request: ReadRequest): ReadReply => {
   try {
     return readCalendar(...request);
   } catch (error) {
-    return error instanceof HttpError ? (error.code as CalendarProblem) : 'damagedCalendar';
+    return error instanceof HttpError ? (error.code as CalendarErrorCode) : 'damagedCalendar';
   }
 });

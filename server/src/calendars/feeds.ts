@@ -2,16 +2,16 @@ import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
 import { shiftDay } from '@cleatbook/domain/days';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { HttpError } from '../http/refusal';
-import { readRecordSet } from '../sync/read';
-import { createThread, OverLimit } from '../threads';
-import { wallIn } from '../zones';
+import { readRecordSet } from '../db/read-records';
+import { feedLinks } from '../db/tables/calendars';
+import { HttpError } from '../http/errors';
+import { toLocalTime } from '../lib/time-zones';
+import { createWorkerPool, WorkerLimitError } from '../lib/worker-pool';
 import type { ReadReply, ReadRequest } from './calendar-worker';
-import { createFeedFetcher } from './fetching';
-import { calendarRefusal } from './problems';
+import { createCalendarError } from './errors';
+import { createFeedFetcher, type FeedPolicy } from './fetching';
 import type { Range } from './reader';
 import { type DatedReading, storeReading } from './storing';
-import { feedLinks } from '../db/tables/calendars';
 import { isoOf } from './times';
 
 const DAYS_BACK = 365;
@@ -19,11 +19,15 @@ const DAYS_AHEAD = 730;
 const READ_LIMIT_MS = 10_000;
 const PAUSE_MS = 10 * 60_000;
 
-const readInThread = createThread<ReadRequest, ReadReply>('calendar-worker', import.meta.url, {
+const readerPool = createWorkerPool<ReadRequest, ReadReply>('calendar-worker', import.meta.url, {
   maxOldGenerationSizeMb: 256,
 });
 
 type Source = { url?: string; text?: string };
+
+export interface CalendarContext extends Context {
+  feedPolicy?: FeedPolicy;
+}
 
 export interface Feeds {
   read(familyId: string, source: Source, range?: Partial<Range>): Promise<DatedReading>;
@@ -35,7 +39,7 @@ export interface Feeds {
 
 const noSuchCalendar = (): HttpError => new HttpError(404, 'notFound', 'That calendar has been removed.');
 
-export function createFeeds(context: Context): Feeds {
+export function createFeeds(context: CalendarContext): Feeds {
   const { db, pool } = context;
   const fetchFeed = createFeedFetcher(context.feedPolicy);
   /** Calendars are read in turns, so a family whose calendar ran out the clock cannot do so again at once. */
@@ -46,28 +50,28 @@ export function createFeeds(context: Context): Feeds {
     const timeZone = family?.timeZone ?? 'UTC';
     const calendar = url ? await fetchFeed(url) : text;
     const now = context.now();
-    const today = isoOf(wallIn(timeZone, now)).slice(0, 10);
+    const today = isoOf(toLocalTime(timeZone, now)).slice(0, 10);
     const { from = shiftDay(today, -DAYS_BACK), to = shiftDay(today, DAYS_AHEAD) } = range;
     const request = (): ReadRequest => {
       if (now < (pausedUntil.get(familyId) ?? 0))
         throw new HttpError(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
       return [calendar, { from, to, timeZone }];
     };
-    const reply = await readInThread(request, context.feedPolicy?.readLimitMs ?? READ_LIMIT_MS).catch(
-      (error: unknown): ReadReply => {
-        if (!(error instanceof OverLimit)) throw error;
+    const reply = await readerPool
+      .run(request, context.feedPolicy?.readLimitMs ?? READ_LIMIT_MS)
+      .catch((error: unknown): ReadReply => {
+        if (!(error instanceof WorkerLimitError)) throw error;
         pausedUntil.set(familyId, now + PAUSE_MS);
         return 'tooIntricate';
-      },
-    );
-    if (typeof reply === 'string') throw calendarRefusal(reply);
+      });
+    if (typeof reply === 'string') throw createCalendarError(reply);
     return { ...reply, now, timeZone };
   };
 
   const readToStore: Feeds['readToStore'] = async (familyId, source) => {
     const reading = await read(familyId, source);
     if (reading.events.length > 0) return reading;
-    throw calendarRefusal(reading.unreadable.length > 0 ? 'damagedCalendar' : 'emptyCalendar');
+    throw createCalendarError(reading.unreadable.length > 0 ? 'damagedCalendar' : 'emptyCalendar');
   };
 
   const refresh: Feeds['refresh'] = async (familyId, feedId) => {
@@ -75,20 +79,21 @@ export function createFeeds(context: Context): Feeds {
       .select({ url: feedLinks.url })
       .from(feedLinks)
       .where(and(eq(feedLinks.familyId, familyId), eq(feedLinks.feedId, feedId)));
-    const reading =
-      link &&
-      (await readToStore(familyId, link).catch(async (error: unknown) => {
-        if (!(error instanceof HttpError)) throw error;
+    try {
+      const reading = link && (await readToStore(familyId, link));
+      return await context.write(familyId, async (write) => {
+        const feed = await write.get('calendarFeed', feedId);
+        if (!feed) throw noSuchCalendar();
+        if (!reading) throw createCalendarError('noLink');
+        return storeReading(write, feed, reading, context.limits);
+      });
+    } catch (error) {
+      if (link && error instanceof HttpError) {
         const lastError = error.message;
         await context.write(familyId, (write) => write.setServerFields('calendarFeed', feedId, { lastError }));
-        throw error;
-      }));
-    return context.write(familyId, async (write) => {
-      const feed = await write.get('calendarFeed', feedId);
-      if (!feed) throw noSuchCalendar();
-      if (!reading) throw calendarRefusal('noLink');
-      return storeReading(write, feed, reading);
-    });
+      }
+      throw error;
+    }
   };
 
   return { read, readToStore, refresh };

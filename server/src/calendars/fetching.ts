@@ -5,7 +5,7 @@ import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from 'request-filtering-agent';
-import { type CalendarProblem, calendarRefusal } from './problems';
+import { type CalendarErrorCode, createCalendarError } from './errors';
 
 /** Where feeds may be fetched from, and for how long. With nothing set: public addresses only, for 15 seconds. */
 export interface FeedPolicy extends RequestFilteringAgentOptions {
@@ -14,7 +14,7 @@ export interface FeedPolicy extends RequestFilteringAgentOptions {
   readLimitMs?: number;
 }
 
-function problemIn({ code, message, response }: AxiosError): CalendarProblem {
+function getErrorCode({ code, message, response }: AxiosError): CalendarErrorCode {
   const status = response?.status;
   if (status === 401 || status === 403) return 'needsLogin';
   if (status === 404 || status === 410) return 'linkGone';
@@ -40,6 +40,6 @@ export function createFeedFetcher({ timeLimitMs = 15_000, ...addresses }: FeedPo
   return (url) =>
     http.get<string>(url, { signal: AbortSignal.timeout(timeLimitMs) }).then(
       ({ data }) => data,
-      (error: AxiosError) => Promise.reject(calendarRefusal(problemIn(error))),
+      (error: AxiosError) => Promise.reject(createCalendarError(getErrorCode(error))),
     );
 }

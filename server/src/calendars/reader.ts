@@ -5,12 +5,13 @@ import { meaningOf } from '@cleatbook/domain/calendars/wording';
 import type { Day } from '@cleatbook/domain/days';
 import { memoize, compareText, groupBy } from '@cleatbook/domain/lists';
 import { LONG_TEXT_LIMIT, TITLE_LIMIT } from '@cleatbook/domain/records/fields';
+import { repairEventTimes } from '@cleatbook/domain/schedule/event-time';
 import { LOCATION_LIMIT } from '@cleatbook/domain/schedule/records';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import ICAL from 'ical.js';
-import { HttpError } from '../http/refusal';
-import { wallIn } from '../zones';
-import { calendarRefusal, OCCURRENCE_LIMIT } from './problems';
+import { HttpError } from '../http/errors';
+import { toLocalTime } from '../lib/time-zones';
+import { createCalendarError, OCCURRENCE_LIMIT } from './errors';
 import { type Entry, type Instance, instancesOf, readEntry } from './recurrence';
 import { instantOf, isoOf, UTC, zonesOf } from './times';
 
@@ -39,14 +40,14 @@ function parse(text: string): ICAL.Component[] {
     .join('\n')
     .trim();
   if (!/^BEGIN:VCALENDAR/i.test(tidy)) {
-    if (!/<(!doctype html|html|head|body|form)\b/i.test(tidy)) throw calendarRefusal('notCalendar');
-    throw calendarRefusal(/type=["']?password/i.test(tidy) ? 'needsLogin' : 'webPage');
+    if (!/<(!doctype html|html|head|body|form)\b/i.test(tidy)) throw createCalendarError('notCalendar');
+    throw createCalendarError(/type=["']?password/i.test(tidy) ? 'needsLogin' : 'webPage');
   }
   try {
     const parsed = ICAL.parse(tidy) as unknown[];
     return (typeof parsed[0] === 'string' ? [parsed] : (parsed as unknown[][])).map((jCal) => new ICAL.Component(jCal));
   } catch {
-    throw calendarRefusal('damagedCalendar');
+    throw createCalendarError('damagedCalendar');
   }
 }
 
@@ -88,7 +89,8 @@ function place({ entry, shift }: Instance, timeZone: string): [number, Pick<Club
   const [from, to] = allDay ? [start.wall, end.wall - 1] : [instantOf(start), instantOf(end)];
   const isInstant = !allDay && start.zone;
   const write = (time: number): string => (isInstant ? isoOf(time) : isoOf(time).slice(0, allDay ? 10 : 16));
-  return [isInstant ? wallIn(timeZone, from) : from, { start: write(from), end: write(Math.max(from, to)), allDay }];
+  const times = repairEventTimes({ start: write(from), end: write(Math.max(from, to)) });
+  return [isInstant ? toLocalTime(timeZone, from) : from, { ...times, allDay }];
 }
 
 /**
@@ -97,7 +99,7 @@ function place({ entry, shift }: Instance, timeZone: string): [number, Pick<Club
  */
 export function readCalendar(text: string, { from, to, timeZone }: Range): Reading {
   const calendars = parse(text);
-  if (calendars.some(repeatsTooOften)) throw calendarRefusal('repeatsTooOften');
+  if (calendars.some(repeatsTooOften)) throw createCalendarError('repeatsTooOften');
   const all = (kind: string): ICAL.Component[] => calendars.flatMap((calendar) => calendar.getAllSubcomponents(kind));
   const name = textOf(calendars[0], 'x-wr-calname', TITLE_LIMIT)?.replace(/\\(?=[,;])/g, '');
   const zones = zonesOf(all('vtimezone'));
@@ -116,7 +118,7 @@ export function readCalendar(text: string, { from, to, timeZone }: Range): Readi
         const event = { ...describe(instance.entry), ...times, sourceKey: key && `${key}.${instance.slot}` };
         const identity = `${startAndTitle(event)} ${event.location}`;
         if (!event.cancelled || !found.has(identity)) found.set(identity, { wall, event });
-        if (found.size > OCCURRENCE_LIMIT) throw calendarRefusal('tooManyEvents');
+        if (found.size > OCCURRENCE_LIMIT) throw createCalendarError('tooManyEvents');
       }
     } catch (error) {
       if (error instanceof HttpError) throw error;

@@ -7,31 +7,25 @@ import {
   newCalendar,
 } from '@cleatbook/domain/calendars/calls';
 import { dateField, recordId } from '@cleatbook/domain/records/fields';
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Context, Subject } from '../context';
-import { createLimit } from '../http/limit';
-import { HttpError } from '../http/refusal';
-import { createFeeds } from './feeds';
+import type { ServerModule } from '../context';
+import { createRateLimiter } from '../http/rate-limit';
+import { type CalendarContext, createFeeds } from './feeds';
+import { createRefreshJobs } from './jobs';
 import type { Reading } from './reader';
 import { addCalendar, forgetCalendars } from './storing';
-import { feedLinks } from '../db/tables/calendars';
-
-/** Each runs one job at a time, so slow club sites never take up all of the job queue's workers. */
-const LANES = 4;
 
 const range = z
   .object({ from: dateField('From').optional(), to: dateField('To').optional() })
   .refine(({ from, to }) => !from || !to || from <= to, 'From must not be after To.');
 
-function previewOf({ name, events, unreadable }: Reading): CalendarPreview {
+function toPreview({ name, events, unreadable }: Reading): CalendarPreview {
   return { name, events, unreadable: unreadable.length };
 }
 
-export function calendarSubject(context: Context): Subject {
-  const { db, pool } = context;
+export function createCalendarModule(context: CalendarContext): ServerModule {
   const feeds = createFeeds(context);
-  const readings = createLimit(pool, {
+  const readings = createRateLimiter(context.pool, {
     name: 'calendar',
     points: 300,
     seconds: 3600,
@@ -39,11 +33,11 @@ export function calendarSubject(context: Context): Subject {
   });
 
   return {
-    routes(api) {
+    registerRoutes(api) {
       api.addContentTypeParser('text/calendar', { parseAs: 'buffer' }, (_request, body, done) =>
         done(null, body.toString()),
       );
-      api.addHook('preHandler', (request) => readings.spend(request.caller.familyId));
+      api.addHook('preHandler', (request) => readings.consume(request.caller.familyId));
 
       api.post(
         '/calendars/preview',
@@ -56,7 +50,7 @@ export function calendarSubject(context: Context): Subject {
             response: { 200: calendarPreview },
           },
         },
-        async ({ caller, body, query }) => previewOf(await feeds.read(caller.familyId, { text: body }, query)),
+        async ({ caller, body, query }) => toPreview(await feeds.read(caller.familyId, { text: body }, query)),
       );
 
       api.post(
@@ -70,7 +64,7 @@ export function calendarSubject(context: Context): Subject {
             response: { 200: calendarPreview },
           },
         },
-        async ({ caller, body, query }) => previewOf(await feeds.read(caller.familyId, body, query)),
+        async ({ caller, body, query }) => toPreview(await feeds.read(caller.familyId, body, query)),
       );
 
       api.post(
@@ -87,7 +81,7 @@ export function calendarSubject(context: Context): Subject {
         },
         async ({ caller: { familyId }, body: { url, text, ...fields } }) => {
           const reading = await feeds.readToStore(familyId, { url, text });
-          return context.write(familyId, (write) => addCalendar(write, fields, url, reading));
+          return context.write(familyId, (write) => addCalendar(write, fields, url, reading, context.limits));
         },
       );
 
@@ -108,31 +102,8 @@ export function calendarSubject(context: Context): Subject {
     async afterWrite(write, records) {
       const removed = records.filter(({ recordType, deleted }) => recordType === 'calendarFeed' && deleted);
       const ids = removed.map(({ id }) => id);
-      if (ids.length > 0) await forgetCalendars(write, ids, context.now());
+      if (ids.length > 0) await forgetCalendars(write, ids);
     },
-
-    tasks: {
-      async queueCalendarRefreshes(_payload, { addJob }) {
-        const families = await db.selectDistinct({ familyId: feedLinks.familyId }).from(feedLinks);
-        for (const [index, { familyId }] of families.entries()) {
-          const spec = { jobKey: `calendars:${familyId}`, queueName: `calendars-${index % LANES}`, maxAttempts: 2 };
-          await addJob('refreshCalendars', { familyId }, spec);
-        }
-      },
-      async refreshCalendars(payload) {
-        const { familyId } = payload as { familyId: string };
-        const links = await db
-          .select({ feedId: feedLinks.feedId })
-          .from(feedLinks)
-          .where(eq(feedLinks.familyId, familyId))
-          .orderBy(feedLinks.feedId);
-        for (const { feedId } of links) {
-          await feeds.refresh(familyId, feedId).catch((error: unknown) => {
-            if (!(error instanceof HttpError)) throw error;
-          });
-        }
-      },
-    },
-    cron: [{ task: 'queueCalendarRefreshes', match: '37 * * * *' }],
+    jobs: createRefreshJobs(context, feeds),
   };
 }

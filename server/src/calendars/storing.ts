@@ -2,16 +2,20 @@ import { randomUUID } from 'node:crypto';
 import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
 import { type KeyedEvent, Pairing, startAndTitle } from '@cleatbook/domain/calendars/matching';
 import { compareText } from '@cleatbook/domain/lists';
-import type { Fields, ActiveRecord, RecordType } from '@cleatbook/domain/records/registry';
-import { isSame, plainFields, tombstone } from '@cleatbook/domain/sync/parts';
-import { nextStamp } from '@cleatbook/domain/sync/stamps';
+import type { ActiveRecord, Fields } from '@cleatbook/domain/records/registry';
+import { createTombstone } from '@cleatbook/domain/sync/deletion';
+import { isSame } from '@cleatbook/domain/sync/equality';
+import { getPlainFields } from '@cleatbook/domain/sync/record-parts';
+import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
 import { and, eq, inArray } from 'drizzle-orm';
-import { HttpError } from '../http/refusal';
-import { BY_SERVER, type FamilyWrite } from '../sync/write';
-import { wallIn } from '../zones';
-import { calendarRefusal, FEED_LIMIT } from './problems';
-import { digest, type Reading } from './reader';
+import { SERVER_AUTHOR, type FamilyTransaction } from '../db/family-transaction';
+import { isOverQuota } from '../db/quota';
 import { feedEvents, feedLinks } from '../db/tables/calendars';
+import { HttpError } from '../http/errors';
+import { toLocalTime } from '../lib/time-zones';
+import type { Limits } from '../limits';
+import { createCalendarError, FEED_LIMIT } from './errors';
+import { digest, type Reading } from './reader';
 import { isoOf } from './times';
 
 /** A reading, with the moment and the family's zone that tell its past from its future. */
@@ -22,26 +26,18 @@ export interface DatedReading extends Reading {
 
 type Stored = ActiveRecord<'feedEvent'>;
 
-async function ownedBy<Type extends RecordType>(
-  write: FamilyWrite,
-  type: Type,
-  id: string,
-): Promise<ActiveRecord<Type>[]> {
-  return (await write.readOwnedBy(type, [id])).filter(({ deleted }) => !deleted) as unknown as ActiveRecord<Type>[];
-}
-
 function pastIn({ now, timeZone }: DatedReading): (event: KeyedEvent) => boolean {
-  const [instant, wall] = [isoOf(now), isoOf(wallIn(timeZone, now))];
+  const [instant, wall] = [isoOf(now), isoOf(toLocalTime(timeZone, now))];
   return ({ start }) => start <= (start.endsWith('Z') ? instant : wall);
 }
 
-function remove(write: FamilyWrite, events: readonly { id: string }[], now: number): Promise<void> {
-  const graves = events.map((event) => tombstone({ ...event, recordType: 'feedEvent' }, isoOf(now)));
-  return write.put(graves.map((grave) => ({ ...grave, updatedBy: BY_SERVER })));
+function deleteEvents(write: FamilyTransaction, events: readonly { id: string }[]): Promise<void> {
+  const tombstones = events.map((event) => createTombstone({ ...event, recordType: 'feedEvent' }, isoOf(write.now)));
+  return write.put(tombstones.map((tombstone) => ({ ...tombstone, updatedBy: SERVER_AUTHOR })));
 }
 
 /** A new UID alone moves no cursor, or a feed that makes them up would be sent to every phone every hour. */
-async function noteNewKeys(write: FamilyWrite, pairs: Map<KeyedEvent, Stored>): Promise<void> {
+async function noteNewKeys(write: FamilyTransaction, pairs: Map<KeyedEvent, Stored>): Promise<void> {
   const rekeyed = [...pairs].filter(([event, stored]) => !isSame(event.sourceKey, stored.sourceKey));
   if (rekeyed.length === 0) return;
   await write.client.query(
@@ -51,14 +47,20 @@ async function noteNewKeys(write: FamilyWrite, pairs: Map<KeyedEvent, Stored>): 
   );
 }
 
-/** Brings a calendar's events into line with a reading, writing only those that differ. */
+/** Brings a calendar's events into line with a reading, writing only those that differ, and nothing if none does. */
 export async function storeReading(
-  write: FamilyWrite,
-  { id: feedId, athleteId }: Pick<ActiveRecord<'calendarFeed'>, 'id' | 'athleteId'>,
+  write: FamilyTransaction,
+  {
+    id: feedId,
+    athleteId,
+    refreshedAt,
+    lastError,
+  }: Pick<ActiveRecord<'calendarFeed'>, 'id' | 'athleteId' | 'refreshedAt' | 'lastError'>,
   reading: DatedReading,
+  limits: Limits,
 ): Promise<CalendarOutcome> {
   const isPast = pastIn(reading);
-  const all = (await ownedBy(write, 'feedEvent', athleteId)).sort((a, b) => compareText(a.start, b.start));
+  const all = (await write.listBy('feedEvent', 'athleteId', athleteId)).sort((a, b) => compareText(a.start, b.start));
   // An event that two calendars have belongs to the one that was added first, whose id is the lower.
   const elsewhere = new Set(all.filter((event) => event.feedId < feedId).map(startAndTitle));
   const found = reading.events.filter((event) => !elsewhere.has(startAndTitle(event)));
@@ -77,18 +79,24 @@ export async function storeReading(
   const written = found.flatMap((event) => {
     const stored = pairs.get(event);
     const fields = { ...event, athleteId, feedId };
-    const isUnchanged = stored && isSame({ ...fields, sourceKey: stored.sourceKey }, plainFields('feedEvent', stored));
+    const isUnchanged =
+      stored && isSame({ ...fields, sourceKey: stored.sourceKey }, getPlainFields('feedEvent', stored));
     return isUnchanged ? [] : { ...fields, id: stored?.id ?? newId(event) };
   });
   const unreadable = new Set<string | undefined>(reading.unreadable);
-  const gone = [...left].filter((event) => !isPast(event) && !unreadable.has(`${event.sourceKey}`.split('.')[0]));
+  const removed = [...left].filter((event) => !isPast(event) && !unreadable.has(`${event.sourceKey}`.split('.')[0]));
+
+  const added = found.length - pairs.size;
+  const growth = added - removed.length;
+  if (growth > 0 && all.length + growth > limits.clubEventsPerAthlete) throw createCalendarError('tooManyClubEvents');
+  if (added > 0 && isOverQuota(write.usage, limits)) throw createCalendarError('overQuota');
 
   await noteNewKeys(write, pairs);
   await write.create('feedEvent', written);
-  await remove(write, gone, reading.now);
-  await write.setServerFields('calendarFeed', feedId, { refreshedAt: isoOf(reading.now), lastError: null });
-  const added = found.length - pairs.size;
-  return { id: feedId, added, changed: written.length - added, removed: gone.length };
+  await deleteEvents(write, removed);
+  if (written.length > 0 || removed.length > 0 || lastError || !refreshedAt)
+    await write.setServerFields('calendarFeed', feedId, { refreshedAt: isoOf(reading.now), lastError: null });
+  return { id: feedId, added, changed: written.length - added, removed: removed.length };
 }
 
 /** Whether a reading has at least half of a calendar's events, leaving aside those that are over and before it. */
@@ -104,17 +112,18 @@ function isNewerCopy(reading: DatedReading, stored: readonly Stored[]): boolean 
 
 /** Adds a calendar, or updates the one that it turns out to be. */
 export async function addCalendar(
-  write: FamilyWrite,
+  write: FamilyTransaction,
   fields: Fields<'calendarFeed'>,
   url: string | undefined,
   reading: DatedReading,
+  limits: Limits,
 ): Promise<CalendarOutcome> {
   const { familyId, db } = write;
   const { athleteId } = fields;
   if (!(await write.get('athlete', athleteId)))
     throw new HttpError(404, 'notFound', 'This athlete has not reached the server yet. Sync, then try again.');
-  const feeds = await ownedBy(write, 'calendarFeed', athleteId);
-  const events = await ownedBy(write, 'feedEvent', athleteId);
+  const feeds = await write.listBy('calendarFeed', 'athleteId', athleteId);
+  const events = await write.listBy('feedEvent', 'athleteId', athleteId);
   const links = await db.select().from(feedLinks).where(eq(feedLinks.familyId, familyId));
   const eventsOf = (id: string): Stored[] => events.filter(({ feedId }) => feedId === id);
   const same =
@@ -127,12 +136,17 @@ export async function addCalendar(
     const [holder] = pairs.values();
     if (!url && holder && pairs.size === reading.events.length)
       return { id: holder.feedId, added: 0, changed: 0, removed: 0 };
-    if (feeds.length >= FEED_LIMIT) throw calendarRefusal('tooManyCalendars');
+    if (feeds.length >= FEED_LIMIT) throw createCalendarError('tooManyCalendars');
   }
 
   // The cursor only rises, so ids sort in the order in which calendars were added.
   const id = same?.id ?? `${write.cursor}-${randomUUID()}`;
-  const envelope = { id, updatedAt: nextStamp(reading.now, same?.updatedAt), updatedBy: BY_SERVER, deleted: false };
+  const envelope = {
+    id,
+    updatedAt: getNextTimestamp(reading.now, same?.updatedAt),
+    updatedBy: SERVER_AUTHOR,
+    deleted: false,
+  };
   await write.put([{ recordType: 'calendarFeed', ...envelope, ...fields, hasLink: url !== undefined }]);
   if (url) {
     await db
@@ -140,16 +154,16 @@ export async function addCalendar(
       .values({ familyId, feedId: id, url })
       .onConflictDoUpdate({ target: [feedLinks.familyId, feedLinks.feedId], set: { url } });
   }
-  return storeReading(write, { id, athleteId }, reading);
+  return storeReading(write, { id, athleteId }, reading, limits);
 }
 
 /** Forgets the links and the events of calendars that have been deleted. */
-export async function forgetCalendars(write: FamilyWrite, feedIds: string[], now: number): Promise<void> {
+export async function forgetCalendars(write: FamilyTransaction, feedIds: string[]): Promise<void> {
   const { familyId, db } = write;
   await db.delete(feedLinks).where(and(eq(feedLinks.familyId, familyId), inArray(feedLinks.feedId, feedIds)));
   const events = await db
     .select({ id: feedEvents.id, athleteId: feedEvents.athleteId })
     .from(feedEvents)
     .where(and(eq(feedEvents.familyId, familyId), inArray(feedEvents.feedId, feedIds)));
-  await remove(write, events, now);
+  await deleteEvents(write, events);
 }

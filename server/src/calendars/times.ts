@@ -1,6 +1,6 @@
 import { millisecondsInDay as DAY, millisecondsInHour as HOUR, millisecondsInMinute } from 'date-fns/constants';
 import ICAL from 'ical.js';
-import { momentOf } from '../zones';
+import { toInstant } from '../lib/time-zones';
 
 /** Turns a wall-clock reading into an instant. */
 type Zone = (wall: number) => number;
@@ -27,7 +27,7 @@ function namedZone(timeZone: string): Zone | undefined {
   } catch {
     return undefined;
   }
-  return (wall) => momentOf(wall, timeZone);
+  return (wall) => toInstant(wall, timeZone);
 }
 
 /** A name such as America/Chicago is looked up, because calendars leave its definition out or get it wrong. */

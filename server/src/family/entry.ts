@@ -9,19 +9,18 @@ import {
 import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
-import { databaseOn, inTransaction } from '../db/database';
+import type { FamilyTransaction } from '../db/family-transaction';
 import { spaces } from '../db/tables/core';
-import { HttpError } from '../http/refusal';
-import { type FamilyWrite, writeLocked } from '../sync/write';
+import { invites } from '../db/tables/family';
+import { HttpError } from '../http/errors';
+import { hashSecret } from '../lib/hash';
 import { issueInvite } from './invites';
 import { admit } from './members';
 import { issueRecoveryKey } from './recovery-key';
-import { hashSecret } from './secrets';
-import { invites } from '../db/tables/family';
 
 export async function createFamily(context: Context, { displayName, ...family }: NewFamily): Promise<CreatedFamily> {
   const [id, now] = [randomUUID(), context.now()];
-  const found = async (write: FamilyWrite): Promise<CreatedFamily> => {
+  const initializeFamily = async (write: FamilyTransaction): Promise<CreatedFamily> => {
     const recoveryKey = await issueRecoveryKey(write);
     await write.create('family', [{ id, ...family, createdAt: new Date(now).toISOString(), hasRecoveryKey: true }]);
     await write.create(
@@ -34,10 +33,7 @@ export async function createFamily(context: Context, { displayName, ...family }:
       recoveryKey,
     };
   };
-  return inTransaction(context.pool, async (client) => {
-    await databaseOn(client).insert(spaces).values({ id });
-    return writeLocked(client, id, context.now, found);
-  });
+  return context.write(id, initializeFamily, { isNewFamily: true });
 }
 
 export async function joinFamily(context: Context, { code, displayName }: JoinRequest): Promise<Credentials> {

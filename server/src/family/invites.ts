@@ -3,17 +3,17 @@ import type { Role } from '@cleatbook/domain/family/records';
 import { inviteText } from '@cleatbook/domain/family/wording';
 import type { Author } from '@cleatbook/domain/sync/permission';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
-import { createLimit } from '../http/limit';
-import { HttpError } from '../http/refusal';
-import { SendFailure } from '../messages/channels';
-import { createOutgoing } from '../messages/outgoing';
-import type { FamilyWrite } from '../sync/write';
-import { asParent } from './as-parent';
-import { hashSecret, newInviteCode } from './secrets';
+import type { FamilyTransaction } from '../db/family-transaction';
 import { invites } from '../db/tables/family';
+import { HttpError } from '../http/errors';
+import { createRateLimiter } from '../http/rate-limit';
+import { hashSecret } from '../lib/hash';
+import { SendFailure } from '../messages/channels';
+import { createOutgoing, type MessageContext } from '../messages/outgoing';
+import { newInviteCode } from './secrets';
+import { writeAsParent } from './write-as-parent';
 
-export async function issueInvite({ db, familyId }: FamilyWrite, role: Role, now: number): Promise<Invite> {
+export async function issueInvite({ db, familyId }: FamilyTransaction, role: Role, now: number): Promise<Invite> {
   const expiresAt = new Date(now + INVITE_LIFETIME_MS).toISOString();
   for (;;) {
     const inviteCode = newInviteCode();
@@ -25,14 +25,14 @@ export async function issueInvite({ db, familyId }: FamilyWrite, role: Role, now
   }
 }
 
-export async function voidInvites({ db, familyId }: FamilyWrite): Promise<void> {
+export async function voidInvites({ db, familyId }: FamilyTransaction): Promise<void> {
   await db.delete(invites).where(eq(invites.familyId, familyId));
 }
 
 /** Makes a code and sends it wherever it was asked to go. A code that could not be sent is withdrawn. */
-export function createInviter(context: Context): (parent: Author, request: InviteRequest) => Promise<Invite> {
+export function createInviter(context: MessageContext): (parent: Author, request: InviteRequest) => Promise<Invite> {
   const outgoing = createOutgoing(context, 'invite');
-  const codes = createLimit(context.pool, {
+  const codes = createRateLimiter(context.pool, {
     name: 'codes',
     points: 100,
     seconds: 3600,
@@ -40,8 +40,8 @@ export function createInviter(context: Context): (parent: Author, request: Invit
   });
   return async (parent, { role, email, phone }) => {
     const { familyId } = parent;
-    await codes.spend(familyId);
-    const invite = await asParent(context, parent, (write) => issueInvite(write, role, context.now()));
+    await codes.consume(familyId);
+    const invite = await writeAsParent(context, parent, (write) => issueInvite(write, role, context.now()));
     const text = inviteText(invite.inviteCode, role);
     try {
       if (phone) await outgoing.text(familyId, { to: phone, text });

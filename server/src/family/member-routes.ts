@@ -3,13 +3,14 @@ import { role } from '@cleatbook/domain/family/records';
 import { recordId } from '@cleatbook/domain/records/fields';
 import { envelope } from '@cleatbook/domain/sync/protocol';
 import { z } from 'zod';
-import type { Api, Context } from '../context';
-import { HttpError } from '../http/refusal';
-import type { FamilyWrite } from '../sync/write';
-import { asParent } from './as-parent';
+import type { FamilyTransaction } from '../db/family-transaction';
+import type { Api } from '../http/api';
+import { HttpError } from '../http/errors';
+import type { MessageContext } from '../messages/outgoing';
 import { createInviter, voidInvites } from './invites';
 import { changeRole, eraseFamily, removeMember } from './members';
 import { issueRecoveryKey } from './recovery-key';
+import { writeAsParent } from './write-as-parent';
 
 const config = { access: 'parent' } as const;
 const params = z.object({ id: recordId });
@@ -18,13 +19,13 @@ const response = { 200: changed };
 
 /** A phone whose sync is off learns from the reply what its call did. */
 function answering(
-  work: (write: FamilyWrite) => Promise<void>,
-): (write: FamilyWrite) => Promise<z.infer<typeof changed>> {
+  work: (write: FamilyTransaction) => Promise<void>,
+): (write: FamilyTransaction) => Promise<z.infer<typeof changed>> {
   return (write) => work(write).then(() => ({ records: write.stored }));
 }
 
 /** The calls by which members decide who is in their family. */
-export function memberRoutes(api: Api, context: Context): void {
+export function registerMemberRoutes(api: Api, context: MessageContext): void {
   const inviter = createInviter(context);
 
   api.post(
@@ -39,14 +40,14 @@ export function memberRoutes(api: Api, context: Context): void {
   api.delete(
     '/families/invites',
     { config, schema: { summary: 'Cancel every open invite code', response } },
-    ({ caller }) => asParent(context, caller, answering(voidInvites)),
+    ({ caller }) => writeAsParent(context, caller, answering(voidInvites)),
   );
 
   api.post(
     '/families/recovery-key',
     { config, schema: { summary: 'Replace the recovery key', response: { 200: changed.extend(issuedKey.shape) } } },
     ({ caller }) =>
-      asParent(context, caller, async (write) => ({
+      writeAsParent(context, caller, async (write) => ({
         recoveryKey: await issueRecoveryKey(write),
         records: write.stored,
       })),
@@ -56,7 +57,7 @@ export function memberRoutes(api: Api, context: Context): void {
     '/members/:id/role',
     { config, schema: { summary: 'Change a member’s role', params, body: z.object({ role }), response } },
     ({ caller, params: { id }, body }) =>
-      asParent(
+      writeAsParent(
         context,
         caller,
         answering((write) => changeRole(write, id, body.role)),
@@ -68,7 +69,7 @@ export function memberRoutes(api: Api, context: Context): void {
     { schema: { summary: 'Leave the family or, as a parent, remove a member', params, response } },
     ({ caller, params: { id } }) => {
       const remove = answering((write) => removeMember(write, id, context.now()));
-      return id === caller.memberId ? context.write(caller.familyId, remove) : asParent(context, caller, remove);
+      return id === caller.memberId ? context.write(caller.familyId, remove) : writeAsParent(context, caller, remove);
     },
   );
 
@@ -77,7 +78,7 @@ export function memberRoutes(api: Api, context: Context): void {
     { config, schema: { summary: 'Erase the family and all its data', params, response } },
     ({ caller, params: { id } }) => {
       if (id !== caller.familyId) throw new HttpError(404, 'notFound', 'That is not your family.');
-      return asParent(context, caller, answering(eraseFamily));
+      return writeAsParent(context, caller, answering(eraseFamily));
     },
   );
 }

@@ -1,24 +1,26 @@
 import { createdFamily, credentials, joinRequest, newFamily, recoveryRequest } from '@cleatbook/domain/family/entry';
 import { lt } from 'drizzle-orm';
-import type { Context, Subject } from '../context';
+import type { ServerModule } from '../context';
 import { rateLimits } from '../db/tables/core';
-import { addressOf, createLimit } from '../http/limit';
+import { invites } from '../db/tables/family';
+import { getClientAddress, createRateLimiter } from '../http/rate-limit';
+import { scheduleJob } from '../jobs/job';
+import type { MessageContext } from '../messages/outgoing';
 import { createFamily, joinFamily, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
-import { memberRoutes } from './member-routes';
-import { invites } from '../db/tables/family';
+import { registerMemberRoutes } from './member-routes';
 
-export function familySubject(context: Context): Subject {
+export function createFamilyModule(context: MessageContext): ServerModule {
   const { db, pool } = context;
   const guess = limitGuessing(pool);
-  const creations = createLimit(pool, {
+  const creations = createRateLimiter(pool, {
     name: 'create',
     points: 300,
     seconds: 3600,
     message: 'Too many new families from this network.',
   });
   return {
-    routes(api) {
+    registerRoutes(api) {
       api.post(
         '/families',
         {
@@ -26,7 +28,7 @@ export function familySubject(context: Context): Subject {
           schema: { summary: 'Create a family', body: newFamily, response: { 200: createdFamily } },
         },
         async (request) => {
-          await creations.spend(addressOf(request));
+          await creations.consume(getClientAddress(request));
           return createFamily(context, request.body);
         },
       );
@@ -37,7 +39,7 @@ export function familySubject(context: Context): Subject {
           config: { access: 'public' },
           schema: { summary: 'Join with an invite code', body: joinRequest, response: { 200: credentials } },
         },
-        (request) => guess(addressOf(request), () => joinFamily(context, request.body)),
+        (request) => guess(getClientAddress(request), () => joinFamily(context, request.body)),
       );
 
       api.post(
@@ -50,17 +52,16 @@ export function familySubject(context: Context): Subject {
             response: { 200: credentials },
           },
         },
-        (request) => guess(addressOf(request), () => recoverFamily(context, request.body)),
+        (request) => guess(getClientAddress(request), () => recoverFamily(context, request.body)),
       );
 
-      memberRoutes(api, context);
+      registerMemberRoutes(api, context);
     },
-    tasks: {
-      async forgetExpired() {
+    jobs: [
+      scheduleJob('forgetExpired', '17 * * * *', async () => {
         await db.delete(invites).where(lt(invites.expiresAt, new Date(context.now()).toISOString()));
         await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
-      },
-    },
-    cron: [{ task: 'forgetExpired', match: '17 * * * *' }],
+      }),
+    ],
   };
 }

@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, KEY_LENGTH } from '@cleatbook/domain/family/entry';
 
 function randomCharacters(length: number): string {
@@ -16,8 +16,4 @@ export function newInviteCode(): string {
 /** In groups, to be copied by hand. It is read back like an invite code. */
 export function newRecoveryKey(): string {
   return randomCharacters(KEY_LENGTH).replace(/.{5}(?=..)/g, '$&-');
-}
-
-export function hashSecret(secret: string): string {
-  return hash('sha256', secret, 'base64url');
 }

@@ -1,7 +1,7 @@
 import { addMember, createFamily } from '@cleatbook/test/support/client';
 import { startServer } from '@cleatbook/test/support/server';
 import { afterAll, expect, test } from 'vitest';
-import { hashSecret } from '../family/secrets';
+import { hashSecret } from '../lib/hash';
 
 const server = await startServer();
 afterAll(() => server.stop());

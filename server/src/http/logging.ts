@@ -1,7 +1,11 @@
 import type { FastifyServerOptions } from 'fastify';
 
+export interface LogStream {
+  write(line: string): void;
+}
+
 /** An error's message can quote a query or an address, so the log gets its kind and where it came from, and no more. */
-function describe(error: Error): { type: string; code: unknown; message: string; stack: string } {
+function serializeError(error: Error): { type: string; code: unknown; message: string; stack: string } {
   const { code } = (error.cause ?? error) as { code?: unknown };
   const frames = error.stack
     ?.replace(error.message, '')
@@ -10,6 +14,6 @@ function describe(error: Error): { type: string; code: unknown; message: string;
   return { type: error.name, code, message: '', stack: frames?.join('\n') ?? '' };
 }
 
-export function loggerOptions(stream: { write(line: string): void }): FastifyServerOptions['logger'] {
-  return { stream, serializers: { err: describe, req: ({ method }) => ({ method }) } };
+export function getLoggerOptions(stream: LogStream): FastifyServerOptions['logger'] {
+  return { stream, serializers: { err: serializeError, req: ({ method }) => ({ method }) } };
 }

@@ -1,15 +1,19 @@
 import { countryOf } from '@cleatbook/domain/contacts';
 import { fitsInText } from '@cleatbook/domain/sms';
 import type { Context } from '../context';
-import { createLimit, type Limit } from '../http/limit';
-import { HttpError } from '../http/refusal';
-import { type Channel, type Mail, SendFailure, type Text } from './channels';
+import { HttpError } from '../http/errors';
+import { createRateLimiter, type RateLimiter } from '../http/rate-limit';
+import { type Channel, type Channels, type Mail, SendFailure, type Text } from './channels';
 
 /** Messages a day. Each purpose is counted apart, so that nobody's invites can use up a coach's reports. */
 const CAPS = {
   invite: { familyToAddress: 5, family: 20, address: 10, server: 2000 },
   report: { familyToAddress: 12, family: 200, address: 200, server: 200_000 },
 };
+
+export interface MessageContext extends Context {
+  channels: Channels;
+}
 
 /** Each rejects with a `SendFailure`. When a cap was the reason, its `cause` is the 429. */
 export interface Outgoing {
@@ -23,9 +27,12 @@ export function mailboxOf(address: string): string {
 }
 
 /** The one way out of the server. Anyone can make a family, so these rules are what keeps it from relaying spam. */
-export function createOutgoing({ pool, channels, settings, log }: Context, purpose: keyof typeof CAPS): Outgoing {
-  const cap = (scope: keyof (typeof CAPS)['invite'], whose: string): Limit =>
-    createLimit(pool, {
+export function createOutgoing(
+  { pool, channels, settings, log }: MessageContext,
+  purpose: keyof typeof CAPS,
+): Outgoing {
+  const cap = (scope: keyof (typeof CAPS)['invite'], whose: string): RateLimiter =>
+    createRateLimiter(pool, {
       name: `${purpose}.${scope}`,
       points: CAPS[purpose][scope],
       seconds: 24 * 3600,
@@ -42,14 +49,14 @@ export function createOutgoing({ pool, channels, settings, log }: Context, purpo
     message: Message,
   ): Promise<void> {
     const address = mailboxOf(message.to);
-    const counts: [Limit, string][] = [
+    const counts: [RateLimiter, string][] = [
       [fromFamilyToAddress, `${familyId} ${address}`],
       [fromFamily, familyId],
       [toAddress, address],
       [fromServer, 'all'],
     ];
     try {
-      for (const [limit, key] of counts) await limit.spend(key);
+      for (const [limit, key] of counts) await limit.consume(key);
       await channel.send(message);
     } catch (error) {
       if (error instanceof HttpError) throw new SendFailure(error.message, false, { cause: error });

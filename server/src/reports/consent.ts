@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { hashSecret } from '../family/secrets';
-import { mailboxOf } from '../messages/outgoing';
-import { readRecordSet } from '../sync/read';
-import type { FamilyWrite } from '../sync/write';
+import type { FamilyTransaction } from '../db/family-transaction';
+import { readRecordSet } from '../db/read-records';
 import { reportConsents } from '../db/tables/reports';
+import { hashSecret } from '../lib/hash';
+import { mailboxOf } from '../messages/outgoing';
 
 /** 96 bits, in characters that no messaging app leaves off the end of a link. */
 const TOKEN_BYTES = 12;
@@ -24,7 +24,7 @@ export async function stopToken(db: Database, familyId: string, address: string)
 }
 
 /** Marks each contact with what its addresses have stopped, for the sender to obey and the parent to see. */
-export async function markStopped(write: FamilyWrite): Promise<void> {
+export async function markStopped(write: FamilyTransaction): Promise<void> {
   const stops = await write.db
     .select()
     .from(reportConsents)

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { recipientsOf } from '@cleatbook/domain/reports/recipients';
-import { lte, not, or } from 'drizzle-orm';
-import type pg from 'pg';
-import { readRecordSet } from '../sync/read';
-import type { FamilyWrite } from '../sync/write';
-import { reportMessages } from '../db/tables/reports';
+import { and, lte, not, or } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { FamilyTransaction } from '../db/family-transaction';
+import { readRecordSet } from '../db/read-records';
+import { reportMessages, reportSchedules } from '../db/tables/reports';
+import { enqueueJobs } from '../jobs/job';
+import { SEND_REPORT, START_REPORT } from './jobs';
 import { almanacFor, latestSend, nextSend } from './timetable';
 
 /** The records that say who gets a report, and when. */
@@ -15,7 +17,7 @@ const iso = (moment: number): string => new Date(moment).toISOString();
 
 export const zoneOf = (recordSet: RecordSet): string => recordSet.list('family')[0]?.timeZone ?? 'UTC';
 
-export function readSetup({ client, familyId }: FamilyWrite): Promise<RecordSet> {
+export function readSetup({ client, familyId }: FamilyTransaction): Promise<RecordSet> {
   return readRecordSet(client, familyId, SETUP_TYPES);
 }
 
@@ -23,27 +25,22 @@ export function readSetup({ client, familyId }: FamilyWrite): Promise<RecordSet>
  * The tables say what is due, by the server's own clock, and a job only points at a row. So a job may be lost or run
  * twice, by any process, and each message still goes once.
  */
-export async function queueDueJobs(pool: pg.Pool, now: number): Promise<void> {
-  await pool.query(
-    `select graphile_worker.add_job('startReport', json_build_object('familyId', family_id, 'athleteId', id),
-       max_attempts => 3, job_key => concat_ws('/', 'report', family_id, id))
-     from report_schedules where next_send_at <= $1`,
-    [iso(now)],
-  );
-  await queueMessageJobs(pool, 'due_at <= $1', now);
-}
-
-async function queueMessageJobs(client: pg.Pool | pg.PoolClient, condition: string, value: unknown): Promise<void> {
-  await client.query(
-    `select graphile_worker.add_job('sendReport', json_build_object('id', id), max_attempts => 3, job_key => id)
-     from report_messages where ${condition}`,
-    [value],
-  );
+export async function queueDueJobs({ db, pool, now }: Context): Promise<void> {
+  const schedules = await db
+    .select({ familyId: reportSchedules.familyId, athleteId: reportSchedules.id })
+    .from(reportSchedules)
+    .where(and(lte(reportSchedules.nextSendAt, iso(now())), not(reportSchedules.deleted)));
+  await enqueueJobs(pool, START_REPORT, schedules);
+  const messages = await db
+    .select({ id: reportMessages.id })
+    .from(reportMessages)
+    .where(lte(reportMessages.dueAt, now()));
+  await enqueueJobs(pool, SEND_REPORT, messages);
 }
 
 /** Queues one message to each recipient, in place of any that is still waiting. Answers how many recipients there are. */
 export async function queueReport(
-  write: FamilyWrite,
+  write: FamilyTransaction,
   athleteId: string,
   now: number,
   weekly?: { dueAt: number; previousAt: number },
@@ -62,13 +59,13 @@ export async function queueReport(
         set: message,
         setWhere: or(not(reportMessages.isSending), lte(reportMessages.dueAt, now)),
       });
-    await queueMessageJobs(write.client, 'id = $1', id);
+    await enqueueJobs(write.client, SEND_REPORT, [{ id }]);
   }
   return recipients.length;
 }
 
 /** Queues the latest report that is due, if one is. Moving `nextSendAt` under the family's lock makes that happen once. */
-export async function startWeekly(write: FamilyWrite, athleteId: string, now: number): Promise<void> {
+export async function startWeekly(write: FamilyTransaction, athleteId: string, now: number): Promise<void> {
   const recordSet = await readSetup(write);
   const schedule = recordSet.get('reportSchedule', athleteId);
   if (!schedule?.nextSendAt || schedule.nextSendAt > iso(now)) return;

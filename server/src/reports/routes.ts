@@ -1,30 +1,35 @@
 import { instant, recordId } from '@cleatbook/domain/records/fields';
 import { reportSettings, sendReply } from '@cleatbook/domain/reports/records';
 import { pushReply } from '@cleatbook/domain/sync/protocol';
-import { nextStamp } from '@cleatbook/domain/sync/stamps';
+import { stamps } from '@cleatbook/domain/sync/stamps';
+import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
 import { z } from 'zod';
-import type { Context, Subject } from '../context';
-import { HttpError } from '../http/refusal';
-import { readRecordSet } from '../sync/read';
-import { push } from '../sync/routes';
+import type { ServerModule } from '../context';
+import { readRecordSet } from '../db/read-records';
+import { HttpError } from '../http/errors';
+import { handleJob, scheduleJob } from '../jobs/job';
+import type { MessageContext } from '../messages/outgoing';
+import { applyPush } from '../sync/push';
 import { markStopped } from './consent';
+import { SEND_REPORT, START_REPORT } from './jobs';
 import { queueDueJobs, queueReport, readSetup, SETUP_TYPES, startWeekly } from './queue';
 import { createSender } from './send';
 import { listFailures, planSends } from './status';
-import { stopRoutes } from './stop-routes';
+import { registerStopRoutes } from './stop-routes';
 
 const params = z.object({ athleteId: recordId });
 const scheduleBody = reportSettings.extend({
   updatedAt: instant.nullish().describe('When the change was made. Without it, the change is the newest.'),
+  stamps: stamps.nullish().describe('When each setting changed, as in a push. Without it, all of them are replaced.'),
 });
 
 const noAthlete = (): HttpError => new HttpError(404, 'notFound', 'There is no such athlete in your family.');
 
-export function reportSubject(context: Context): Subject {
+export function createReportModule(context: MessageContext): ServerModule {
   const { pool, now } = context;
   const send = createSender(context);
   return {
-    async routes(api) {
+    async registerRoutes(api) {
       api.put(
         '/report-schedules/:athleteId',
         {
@@ -34,8 +39,9 @@ export function reportSubject(context: Context): Subject {
         async ({ caller, params: { athleteId }, body }) => {
           const recordSet = await readRecordSet(pool, caller.familyId, ['athlete', 'reportSchedule']);
           if (!recordSet.get('athlete', athleteId)) throw noAthlete();
-          const updatedAt = body.updatedAt ?? nextStamp(now(), recordSet.get('reportSchedule', athleteId)?.updatedAt);
-          return push(context, caller, [
+          const updatedAt =
+            body.updatedAt ?? getNextTimestamp(now(), recordSet.get('reportSchedule', athleteId)?.updatedAt);
+          return applyPush(context, caller, [
             { ...body, recordType: 'reportSchedule', id: athleteId, athleteId, updatedAt },
           ]);
         },
@@ -54,7 +60,7 @@ export function reportSubject(context: Context): Subject {
           }),
       );
 
-      await api.register(async (scope) => stopRoutes(scope.withTypeProvider(), context));
+      await api.register(async (scope) => registerStopRoutes(scope.withTypeProvider(), context));
     },
     async afterWrite(write, records) {
       if (!records.some(({ recordType }) => SETUP_TYPES.some((type) => type === recordType))) return;
@@ -63,14 +69,12 @@ export function reportSubject(context: Context): Subject {
       await planSends(write, recordSet, now());
       await listFailures(write, recordSet);
     },
-    tasks: {
-      findDueReports: () => queueDueJobs(pool, now()),
-      async startReport(payload) {
-        const { familyId, athleteId } = params.extend({ familyId: recordId }).parse(payload);
-        await context.write(familyId, (write) => startWeekly(write, athleteId, now()));
-      },
-      sendReport: (payload) => send(z.object({ id: recordId }).parse(payload).id),
-    },
-    cron: [{ task: 'findDueReports', match: '* * * * *', options: { maxAttempts: 1 } }],
+    jobs: [
+      scheduleJob('findDueReports', '* * * * *', () => queueDueJobs(context)),
+      handleJob(START_REPORT, ({ familyId, athleteId }) =>
+        context.write(familyId, (write) => startWeekly(write, athleteId, now())),
+      ),
+      handleJob(SEND_REPORT, ({ id }) => send(id)),
+    ],
   };
 }

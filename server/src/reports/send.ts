@@ -1,18 +1,17 @@
-import { lastDays, weekSince } from '@cleatbook/domain/reports/range';
 import { mailHtml } from '@cleatbook/domain/reports/page';
+import { lastDays, weekSince } from '@cleatbook/domain/reports/range';
 import { type Recipient, recipientsOf } from '@cleatbook/domain/reports/recipients';
 import { buildReport, REPORT_TYPES } from '@cleatbook/domain/reports/report';
 import type { Summary } from '@cleatbook/domain/reports/summary';
 import { plainText, shortText } from '@cleatbook/domain/reports/text';
 import { and, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
-import type { Context } from '../context';
+import { readRecordSet } from '../db/read-records';
+import { reportMessages } from '../db/tables/reports';
 import { SendFailure } from '../messages/channels';
-import { createOutgoing } from '../messages/outgoing';
-import { readRecordSet } from '../sync/read';
+import { createOutgoing, type MessageContext } from '../messages/outgoing';
 import { stopToken } from './consent';
 import { readSetup, zoneOf } from './queue';
 import { listFailures } from './status';
-import { reportMessages } from '../db/tables/reports';
 import { almanacFor } from './timetable';
 
 type Message = typeof reportMessages.$inferSelect;
@@ -34,7 +33,7 @@ function isUnchanged({ id, attempts, isSending }: Message): SQL | undefined {
 }
 
 /** Makes what sends one queued message, if it is due, and records how that went. */
-export function createSender(context: Context): (id: string) => Promise<void> {
+export function createSender(context: MessageContext): (id: string) => Promise<void> {
   const { db, pool, settings, now } = context;
   const outgoing = createOutgoing(context, 'report');
 

@@ -1,15 +1,15 @@
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { recipientsOf } from '@cleatbook/domain/reports/recipients';
 import { and, eq, inArray } from 'drizzle-orm';
-import type { FamilyWrite } from '../sync/write';
-import { zoneOf } from './queue';
+import type { FamilyTransaction } from '../db/family-transaction';
 import { reportMessages } from '../db/tables/reports';
+import { zoneOf } from './queue';
 import { nextSend } from './timetable';
 
 const CHANNEL_WORDS = { email: 'Email', phone: 'Text' };
 
 /** Keeps each schedule's `nextSendAt` true to its settings and to the family's time zone. */
-export async function planSends(write: FamilyWrite, recordSet: RecordSet, now: number): Promise<void> {
+export async function planSends(write: FamilyTransaction, recordSet: RecordSet, now: number): Promise<void> {
   for (const schedule of recordSet.list('reportSchedule')) {
     const { id, enabled, nextSendAt } = schedule;
     const slot = { ...schedule, timeZone: zoneOf(recordSet) };
@@ -28,7 +28,7 @@ export async function planSends(write: FamilyWrite, recordSet: RecordSet, now: n
 }
 
 /** Keeps each schedule's `lastError` at one line for every recipient whose last send failed, and forgets the others. */
-export async function listFailures(write: FamilyWrite, recordSet: RecordSet): Promise<void> {
+export async function listFailures(write: FamilyTransaction, recordSet: RecordSet): Promise<void> {
   const messages = await write.db.select().from(reportMessages).where(eq(reportMessages.familyId, write.familyId));
   const unwanted = new Set(messages.map(({ id }) => id));
   for (const schedule of recordSet.list('reportSchedule')) {

@@ -4,9 +4,10 @@ import { ACCENT, heading, INK, page } from '@cleatbook/domain/reports/page';
 import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import type { Api, Context } from '../context';
-import { markStopped } from './consent';
+import type { Context } from '../context';
 import { reportConsents } from '../db/tables/reports';
+import type { Api } from '../http/api';
+import { markStopped } from './consent';
 
 function notice(title: string, text: string, button?: { title: string; action: string }): string {
   const form =
@@ -44,7 +45,7 @@ const UNKNOWN = notice(
 
 const params = z.object({ token: recordId });
 
-export function stopRoutes(api: Api, { db, write }: Context): void {
+export function registerStopRoutes(api: Api, { db, write }: Context): void {
   const find = async (token: string): Promise<typeof reportConsents.$inferSelect | undefined> =>
     (await db.select().from(reportConsents).where(eq(reportConsents.token, token)))[0];
   const show = (reply: FastifyReply, markup: string): FastifyReply =>

@@ -5,17 +5,17 @@ import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { momentOf, wallIn } from '../zones';
+import { toInstant, toLocalTime } from '../lib/time-zones';
 
 export type Slot = Pick<ReportSettings, 'weekday' | 'hour'> & { timeZone: string };
 
 /** The first send that is later than `after`. */
 export function nextSend({ weekday, hour, timeZone }: Slot, after: number): number {
   // From the day before, whose last hour a clock change may have moved past midnight.
-  const wall = new Date(wallIn(timeZone, after) - DAY);
+  const wall = new Date(toLocalTime(timeZone, after) - DAY);
   const thisWeek = wall.setUTCHours(hour, 0, 0, 0) + ((weekday - wall.getUTCDay() + 7) % 7) * DAY;
-  const soonest = momentOf(thisWeek, timeZone);
-  return soonest > after ? soonest : momentOf(thisWeek + 7 * DAY, timeZone);
+  const soonest = toInstant(thisWeek, timeZone);
+  return soonest > after ? soonest : toInstant(thisWeek + 7 * DAY, timeZone);
 }
 
 /** The last send that was due by `moment`. */

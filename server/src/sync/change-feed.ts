@@ -1,40 +1,39 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { getConnectionConfig } from '../db/database';
+import { CHANGES_CHANNEL } from '../db/family-transaction';
 
-export const CHANGES_CHANNEL = 'family_changed';
-const RECONNECT_MS = 1000;
-const REMEMBERED_CHANGES = 10_000;
+const RECONNECT_DELAY_MS = 1000;
+const MAX_RECENT_CHANGES = 10_000;
 
-/** Tells held pulls of writes by any server process, over one connection that they all share. */
+/** Notifies waiting pulls of writes by any server process, over one connection that they all share. */
 export class ChangeFeed {
   private readonly families = new EventEmitter().setMaxListeners(0);
-  /** A change can be announced after a pull has read its cursor and before it waits. */
-  private readonly lastChange = new Map<string, number>();
+  /** A notification can arrive after a pull has read its cursor and before it waits. */
+  private readonly lastChangeTimes = new Map<string, number>();
   private readonly connectionString: string;
+  private readonly heartbeatMs: number;
   private client: pg.Client | undefined;
-  private retry: NodeJS.Timeout | undefined;
+  /** The next heartbeat while connected, and otherwise the next attempt to connect. */
+  private timer: NodeJS.Timeout | undefined;
   private isClosed = false;
 
-  constructor(connectionString: string) {
+  constructor(connectionString: string, heartbeatMs: number) {
     this.connectionString = connectionString;
+    this.heartbeatMs = heartbeatMs;
   }
 
   async open(): Promise<void> {
-    const client = (this.client = new pg.Client({ connectionString: this.connectionString, keepAlive: true }));
-    const reconnect = (): void => {
-      if (this.client !== client) return;
-      this.client = undefined;
-      void client.end();
-      this.retry = setTimeout(() => void this.open(), RECONNECT_MS);
-    };
-    client.on('error', reconnect);
-    client.on('notification', ({ payload }) => this.announce(payload ?? ''));
+    const client = new pg.Client({ ...getConnectionConfig(this.connectionString), query_timeout: this.heartbeatMs });
+    this.client = client;
+    client.on('error', () => this.reconnect(client));
+    client.on('notification', ({ payload }) => this.emitChange(payload ?? ''));
     try {
       await client.connect();
-      await client.query(`listen ${CHANGES_CHANNEL}`);
-      this.wakeAll();
+      await this.listen(client);
+      this.notifyAll();
     } catch {
-      reconnect();
+      this.reconnect(client);
     }
   }
 
@@ -42,34 +41,49 @@ export class ChangeFeed {
     const { client } = this;
     this.isClosed = true;
     this.client = undefined;
-    clearTimeout(this.retry);
-    this.wakeAll();
+    clearTimeout(this.timer);
+    this.notifyAll();
     await client?.end();
   }
 
-  /** True once the family may have changed after `readAt` (on the performance clock), false when the time is up first. */
-  wait(familyId: string, readAt: number, milliseconds: number): Promise<boolean> {
-    if (this.isClosed || (this.lastChange.get(familyId) ?? 0) >= readAt) return Promise.resolve(true);
+  /** Resolves true once the family may have changed after `readAt` (on the performance clock), or false after `timeoutMs`. */
+  waitForChange(familyId: string, readAt: number, timeoutMs: number): Promise<boolean> {
+    if (this.isClosed || (this.lastChangeTimes.get(familyId) ?? 0) >= readAt) return Promise.resolve(true);
     return new Promise((resolve) => {
-      const settle = (changed = true): void => {
+      const stopWaiting = (hasChanged = true): void => {
         clearTimeout(timer);
-        this.families.off(familyId, settle);
-        resolve(changed);
+        this.families.off(familyId, stopWaiting);
+        resolve(hasChanged);
       };
-      const timer = setTimeout(settle, milliseconds, false);
-      this.families.on(familyId, settle);
+      const timer = setTimeout(stopWaiting, timeoutMs, false);
+      this.families.on(familyId, stopWaiting);
     });
   }
 
-  private announce(familyId: string): void {
-    this.lastChange.delete(familyId);
-    this.lastChange.set(familyId, performance.now());
-    const [oldest] = this.lastChange.keys();
-    if (oldest && this.lastChange.size > REMEMBERED_CHANGES) this.lastChange.delete(oldest);
+  /** LISTEN is idempotent, so repeating it is the heartbeat that detects a connection that died without closing. */
+  private async listen(client: pg.Client): Promise<void> {
+    await client.query(`listen ${CHANGES_CHANNEL}`);
+    if (this.client !== client) return;
+    this.timer = setTimeout(() => this.listen(client).catch(() => this.reconnect(client)), this.heartbeatMs);
+  }
+
+  private reconnect(failedClient: pg.Client): void {
+    if (this.client !== failedClient) return;
+    this.client = undefined;
+    void failedClient.end();
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.open(), RECONNECT_DELAY_MS);
+  }
+
+  private emitChange(familyId: string): void {
+    this.lastChangeTimes.delete(familyId);
+    this.lastChangeTimes.set(familyId, performance.now());
+    const [oldest] = this.lastChangeTimes.keys();
+    if (oldest && this.lastChangeTimes.size > MAX_RECENT_CHANGES) this.lastChangeTimes.delete(oldest);
     this.families.emit(familyId);
   }
 
-  private wakeAll(): void {
+  private notifyAll(): void {
     for (const familyId of this.families.eventNames()) this.families.emit(familyId);
   }
 }

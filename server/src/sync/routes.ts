@@ -1,20 +1,21 @@
-import { applyChanges } from '@cleatbook/domain/sync/apply';
-import { validatePush } from '@cleatbook/domain/sync/intake';
 import {
   envelope,
+  PULL_BYTE_LIMIT,
   PUSH_BYTE_LIMIT,
   PUSH_RECORD_LIMIT,
   pushReply,
-  type PushReply,
 } from '@cleatbook/domain/sync/protocol';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import type { Context, Subject } from '../context';
-import { type Caller, farewell, identify } from '../http/caller';
+import type { Context, ServerModule } from '../context';
+import { authenticateRequest } from '../http/authentication';
+import { createLocalRateLimiter } from '../http/rate-limit';
 import { ChangeFeed } from './change-feed';
-import { readPage } from './read';
+import { CONTINUATION_PATTERN, readPullReply } from './pull';
+import { applyPush } from './push';
+import { createRetentionJobs } from './retention';
 
-const LONGEST_WAIT = 25;
+const MAX_WAIT_SECONDS = 25;
 
 const pushBody = z
   .array(z.unknown(), 'The body must be an array of records.')
@@ -26,35 +27,42 @@ const pullQuery = z.object({
   wait: z.coerce
     .number()
     .min(0)
-    .max(LONGEST_WAIT)
+    .max(MAX_WAIT_SECONDS)
     .default(0)
     .describe('Seconds to hold the call while there is nothing new.'),
   seen: cursor.optional().describe('A later cursor that the caller relies on, such as its last push’s.'),
+  maxBytes: z.coerce
+    .number('maxBytes must be a number of bytes.')
+    .int()
+    .min(1)
+    .optional()
+    .describe(`The page’s size before compression, up to ${PULL_BYTE_LIMIT}. With it, a page may end inside a write.`),
+  after: z
+    .string()
+    .regex(CONTINUATION_PATTERN, 'after must be the value from the previous reply.')
+    .optional()
+    .describe('The previous reply’s `after`, if it had one.'),
 });
 const pullReply = z.object({
   records: z.array(envelope.loose()),
   cursor: z.number(),
   more: z.boolean(),
+  after: z.string().optional().describe('The page ended inside a write. Send this back, with `cursor` as `since`.'),
+  seen: z.number().optional().describe('The cursor of that write.'),
   resync: z.boolean().optional(),
 });
 
-export async function push(context: Context, caller: Caller, batch: readonly unknown[]): Promise<PushReply> {
-  const done = await context.write(caller.familyId, async (write) => {
-    // The caller may have been removed or demoted while the body was arriving.
-    const { role } = (await write.get('member', caller.memberId)) ?? {};
-    if (!role) throw farewell('removed');
-    const { accepted, rejected } = validatePush(batch, { ...caller, role });
-    await applyChanges(write, accepted, caller.memberId);
-    return { write, rejected };
+export function createSyncModule(context: Context): ServerModule {
+  const { pool, settings, limits } = context;
+  const feed = new ChangeFeed(settings.DATABASE_URL, limits.listenHeartbeatMs);
+  const pushLimiter = createLocalRateLimiter({
+    name: 'push',
+    points: limits.pushesPerTenMinutes,
+    seconds: 600,
+    message: 'Your family has sent too many changes.',
   });
-  return { rejected: done.rejected, cursor: done.write.cursor };
-}
-
-export function syncSubject(context: Context): Subject {
-  const { pool, settings } = context;
-  const feed = new ChangeFeed(settings.DATABASE_URL);
   return {
-    routes(api) {
+    registerRoutes(api) {
       api.addHook('onReady', () => feed.open());
       api.addHook('preClose', () => feed.close());
 
@@ -62,9 +70,10 @@ export function syncSubject(context: Context): Subject {
         '/sync/push',
         {
           bodyLimit: PUSH_BYTE_LIMIT,
+          onRequest: ({ caller }) => pushLimiter.consume(caller.familyId),
           schema: { summary: 'Send changed records', body: pushBody, response: { 200: pushReply } },
         },
-        ({ caller, body }) => push(context, caller, body),
+        ({ caller, body }) => applyPush(context, caller, body),
       );
 
       api.get(
@@ -74,16 +83,17 @@ export function syncSubject(context: Context): Subject {
           const { since, wait, seen = since } = request.query;
           const { familyId, cursor, checkedAt } = request.caller;
           let isIdle = since === cursor && seen === cursor;
-          if (isIdle && wait > 0 && (await feed.wait(familyId, checkedAt, wait * 1000))) {
+          if (isIdle && wait > 0 && (await feed.waitForChange(familyId, checkedAt, wait * 1000))) {
             // The change may have been this member's removal.
-            isIdle = (await identify(context, request)).cursor === since;
+            isIdle = (await authenticateRequest(context, request)).cursor === since;
           }
           const page = isIdle
             ? `{"records":[],"cursor":${since},"more":false}`
-            : await readPage(pool, familyId, since, seen);
+            : await readPullReply(pool, familyId, request.query);
           return (reply as FastifyReply).type('application/json').send(page);
         },
       );
     },
+    jobs: createRetentionJobs(context),
   };
 }

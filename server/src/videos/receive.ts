@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { CLIP_BYTE_LIMIT } from '@cleatbook/domain/videos/clips';
 import type { FastifyRequest } from 'fastify';
-import { noFile, tooLarge } from './refusals';
+import { noFile, tooLarge } from './errors';
 
 /** An upload may take as long as it likes, but not stand still for longer than this. */
 const STALL_MS = 60_000;

@@ -11,7 +11,7 @@ import {
   StreamTarget,
   type StreamTargetChunk,
 } from 'mediabunny';
-import { workInThread } from '../threads';
+import { defineWorkerTask } from '../lib/worker-task';
 
 const CHUNK_BYTES = 1024 * 1024;
 
@@ -34,7 +34,7 @@ async function validateTracks({ utilizedTracks, discardedTracks }: Conversion): 
   }
 }
 
-/** Returns the output's size in bytes. An error ends the worker, which closes its file descriptors. */
+/** Returns the output's size in bytes. */
 async function remuxFile({ inputPath, outputPath, maxOutputBytes }: RemuxRequest): Promise<number> {
   const descriptor = openSync(outputPath, 'wx', 0o640);
   let outputBytes = 0;
@@ -48,22 +48,25 @@ async function remuxFile({ inputPath, outputPath, maxOutputBytes }: RemuxRequest
   }
 
   const input = new Input({ source: new FilePathSource(inputPath), formats: [MP4, QTFF] });
-  const conversion = await Conversion.init({
-    input,
-    output: new Output({
-      format: new Mp4OutputFormat({ fastStart: false }),
-      target: new StreamTarget(new WritableStream({ write: writeChunk }), { chunked: true, chunkSize: CHUNK_BYTES }),
-    }),
-    copy: { mode: 'forced', shiftTolerance: Infinity },
-    tags: {},
-    showWarnings: false,
-  });
-  await validateTracks(conversion);
-  await conversion.execute();
-  fsyncSync(descriptor);
-  closeSync(descriptor);
-  input.dispose();
-  return outputBytes;
+  try {
+    const conversion = await Conversion.init({
+      input,
+      output: new Output({
+        format: new Mp4OutputFormat({ fastStart: false }),
+        target: new StreamTarget(new WritableStream({ write: writeChunk }), { chunked: true, chunkSize: CHUNK_BYTES }),
+      }),
+      copy: { mode: 'forced', shiftTolerance: Infinity },
+      tags: {},
+      showWarnings: false,
+    });
+    await validateTracks(conversion);
+    await conversion.execute();
+    fsyncSync(descriptor);
+    return outputBytes;
+  } finally {
+    closeSync(descriptor);
+    input.dispose();
+  }
 }
 
-workInThread(remuxFile);
+export default defineWorkerTask(remuxFile);

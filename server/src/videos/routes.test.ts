@@ -6,7 +6,8 @@ import { CLIP_BYTE_LIMIT } from '@cleatbook/domain/videos/clips';
 import { addMember, type Client, createFamily } from '@cleatbook/test/support/client';
 import { CLIP, CLIP_PLACE, clipFiles, clipRecord, formWith, uploadClip } from '@cleatbook/test/support/clips';
 import { at, deletionOf, record } from '@cleatbook/test/support/records';
-import { startServer } from '@cleatbook/test/support/server';
+import { runJob, startServer } from '@cleatbook/test/support/server';
+import { millisecondsInDay } from 'date-fns/constants';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -17,11 +18,13 @@ vi.mock('@cleatbook/domain/videos/clips', async (original) => ({
   CLIP_BYTE_LIMIT: 200_000,
 }));
 
-const server = await startServer();
+let clockOffsetMs = 0;
+const server = await startServer({ now: () => Date.now() + clockOffsetMs });
 afterAll(() => server.stop());
 
 let family: Client;
 beforeEach(async () => {
+  clockOffsetMs = 0;
   family = await createFamily(server);
   await family.push(record('athlete'), clipRecord());
 });
@@ -32,10 +35,7 @@ const kept = () => clipFiles(server, family.familyId);
 const partials = () => clipFiles(server, 'partial');
 const sql = (text: string) => server.context.pool.query(text, [family.familyId]);
 
-async function runJob(task: string, payload = {}) {
-  await server.context.pool.query('select graphile_worker.add_job($1, $2)', [task, payload]);
-  await server.jobs.runDue();
-}
+const createErasure = (id = 'kick') => ({ ...deletionOf(clipRecord({ id }), at(1)), stamps: { erasedAt: at(1) } });
 
 /** Sends the first 80% of a file, with no length given. */
 async function beginUpload(file = CLIP) {
@@ -124,9 +124,17 @@ test('a family’s thirteenth upload at once has to wait', async () => {
   await expect.poll(partials).toEqual([]);
 });
 
-test('a video deleted during its upload keeps no file', async () => {
+test('a video deleted during its upload is restored with its clip', async () => {
   const { finish } = await beginUpload();
   await family.push(deletionOf(clipRecord(), at(1)));
+  expect(await finish()).toBe(200);
+  await family.push(clipRecord({ updatedAt: at(2) }));
+  expect((await stream(family)).status).toBe(200);
+});
+
+test('a video erased during its upload keeps no file', async () => {
+  const { finish } = await beginUpload();
+  await family.push(createErasure());
   expect(await finish()).toBe(404);
   expect([...kept(), ...partials()]).toEqual([]);
 });
@@ -159,7 +167,7 @@ test('a link takes no clip, and no other scheme than http and https', async () =
   expect((await uploadClip(server, family, 'link')).body.code).toBe('isLink');
 });
 
-test('the quota holds for uploads that arrive together, and deleting makes room', async () => {
+test('the quota holds for uploads that arrive together, until one is erased', async () => {
   const environment = { CLIP_QUOTA_GB: String((CLIP.length * 1.5) / 1024 ** 3) };
   const small = await startServer({ database: server.database, environment });
   onTestFinished(() => small.stop());
@@ -173,7 +181,7 @@ test('the quota holds for uploads that arrive together, and deleting makes room'
     method: 'POST',
     url: '/sync/push',
     headers,
-    body: [deletionOf(clipRecord({ id: taken }), at(1))],
+    body: [createErasure(taken)],
   });
   expect((await uploadClip(small, family, refused)).status).toBe(200);
 });
@@ -187,29 +195,53 @@ test('a full disk is named, before an upload and during one', async () => {
 });
 
 test.each([
-  ['video', () => family.push(deletionOf(clipRecord(), at(1)))],
+  ['video', () => family.push(createErasure())],
   ['athlete', () => family.push(deletionOf(record('athlete'), at(1)))],
-  ['family', () => runJob('eraseFamilyClips', { familyId: family.familyId })],
-])('deleting the %s removes the file', async (_name, remove) => {
+  ['family', () => runJob(server, 'eraseFamilyClips', { familyId: family.familyId })],
+])('erasing the %s removes the file', async (_name, remove) => {
   await uploadClip(server, family);
   expect(kept()).toHaveLength(1);
   await remove();
   expect(kept()).toEqual([]);
 });
 
+test.each([
+  [29, 1],
+  [30, 0],
+])('%i days after its delete, a video has %i files', async (dayCount, fileCount) => {
+  await uploadClip(server, family);
+  await family.push(deletionOf(clipRecord(), at(1)));
+  clockOffsetMs = dayCount * millisecondsInDay;
+  await runJob(server, 'findExpiredRecords');
+  await runJob(server, 'sweepClips');
+  expect(kept()).toHaveLength(fileCount);
+});
+
+test('a deleted video’s clip cannot be played', async () => {
+  await uploadClip(server, family);
+  await family.push(deletionOf(clipRecord(), at(1)));
+  expect((await stream(family)).status).toBe(404);
+});
+
+test('a clip plays while its family’s lock is taken', async () => {
+  await uploadClip(server, family);
+  const response = await server.context.write(family.familyId, () => stream(family));
+  expect(response.status).toBe(200);
+});
+
 test('after a restore, a row that lost its key and a row that is sent again both find their clip', async () => {
   const { body } = await uploadClip(server, family);
   await sql('update videos set storage_key = null where family_id = $1');
-  await runJob('sweepClips');
+  await runJob(server, 'sweepClips');
   expect(await family.find('video', 'kick')).toMatchObject(body);
 
   await sql('delete from videos where family_id = $1');
-  await runJob('sweepClips');
+  await runJob(server, 'sweepClips');
   await family.push(clipRecord());
   expect(await family.find('video', 'kick')).toMatchObject(body);
 });
 
-test('a clip that the folder has lost is asked for again', async () => {
+test('a clip that the directory has lost is asked for again', async () => {
   await uploadClip(server, family);
   await rm(kept()[0]!);
   expect((await stream(family)).status).toBe(404);
@@ -221,7 +253,7 @@ test('the sweep removes a killed process’s partial file, and spares an upload 
   const abandoned = join(server.context.settings.CLIP_DIR, 'partial', 'abandoned');
   await writeFile(abandoned, CLIP);
   await utimes(abandoned, 0, 0);
-  await runJob('sweepClips');
+  await runJob(server, 'sweepClips');
   expect(await finish()).toBe(200);
   expect(partials()).toEqual([]);
 });

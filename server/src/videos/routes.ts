@@ -4,11 +4,14 @@ import { clipCheckReply, uploadReply } from '@cleatbook/domain/videos/clips';
 import multipart from '@fastify/multipart';
 import send from '@fastify/send';
 import { z } from 'zod';
-import type { Api, Context, Subject } from '../context';
-import { HttpError } from '../http/refusal';
-import { ClipFolder } from './folder';
+import type { Context, ServerModule } from '../context';
+import type { Api } from '../http/api';
+import { HttpError } from '../http/errors';
+import { handleJob, scheduleJob } from '../jobs/job';
+import { ClipDirectory } from './clip-directory';
+import { notArrived } from './errors';
+import { ERASE_FAMILY_CLIPS } from './jobs';
 import { receiveFile } from './receive';
-import { notArrived } from './refusals';
 import { ClipStore } from './store';
 
 /** The most that a multipart body adds round its file. */
@@ -16,7 +19,6 @@ const FRAMING_BYTES = 16 * 1024;
 
 const params = z.object({ id: recordId });
 const checkBody = z.object({ bytes: z.int('bytes must be the size of the clip.').min(0) });
-const familyJob = z.object({ familyId: z.uuid() });
 
 /** A slow upload or a paused player would hold up a shutdown for as long as it liked. Both try again by themselves. */
 function endTransfersOnClose(api: Api): void {
@@ -27,11 +29,11 @@ function endTransfersOnClose(api: Api): void {
   api.addHook('preClose', async () => transfers.forEach((transfer) => transfer.destroy()));
 }
 
-export function videoSubject(context: Context): Subject {
-  const folder = new ClipFolder(context.settings.CLIP_DIR);
-  const clips = new ClipStore(context, folder);
+export function createVideoModule(context: Context): ServerModule {
+  const directory = new ClipDirectory(context.settings.CLIP_DIR);
+  const clips = new ClipStore(context, directory);
   return {
-    async routes(api) {
+    async registerRoutes(api) {
       await api.register(multipart);
       endTransfersOnClose(api);
 
@@ -46,7 +48,7 @@ export function videoSubject(context: Context): Subject {
           },
         },
         async ({ caller: { familyId }, params: { id }, body }) => {
-          const storageKey = await clips.find(familyId, id);
+          const storageKey = await clips.findStorageKey(familyId, id);
           if (!storageKey) await clips.checkRoom(familyId, body.bytes);
           return { storageKey };
         },
@@ -55,6 +57,7 @@ export function videoSubject(context: Context): Subject {
       api.post(
         '/videos/:id/upload',
         {
+          config: { streamedContentType: 'multipart/form-data' },
           schema: {
             summary: 'Send a video’s clip, as the multipart field "file"',
             params,
@@ -63,7 +66,7 @@ export function videoSubject(context: Context): Subject {
         },
         async (request) => {
           const [{ familyId }, { id }] = [request.caller, request.params];
-          const storageKey = await clips.find(familyId, id);
+          const storageKey = await clips.findStorageKey(familyId, id);
           if (storageKey) return { storageKey };
           await clips.checkRoom(familyId, Number(request.headers['content-length'] ?? 0) - FRAMING_BYTES);
           return { storageKey: await clips.add(familyId, id, (path) => receiveFile(request, path)) };
@@ -75,10 +78,10 @@ export function videoSubject(context: Context): Subject {
         { compress: false, schema: { summary: 'Play a clip, with Range', params } },
         async (request, reply) => {
           const { familyId } = request.caller;
-          const storageKey = await clips.find(familyId, request.params.id);
+          const storageKey = await clips.findStorageKey(familyId, request.params.id);
           if (!storageKey) throw notArrived();
           const sent = await send(request.raw, `/${storageKey}`, {
-            root: folder.ofFamily(familyId),
+            root: directory.getFamilyPath(familyId),
             cacheControl: false,
           });
           if (sent.type !== 'error') return reply.status(sent.statusCode).headers(sent.headers).send(sent.stream);
@@ -93,11 +96,10 @@ export function videoSubject(context: Context): Subject {
         },
       );
     },
-    afterWrite: (write, records) => clips.follow(write, records),
-    tasks: {
-      eraseFamilyClips: (payload) => folder.removeFamily(familyJob.parse(payload).familyId),
-      sweepClips: () => clips.sweep(),
-    },
-    cron: [{ task: 'sweepClips', match: '*/10 * * * *', options: { backfillPeriod: 0, maxAttempts: 1 } }],
+    afterWrite: (write, records) => clips.reconcileFiles(write, records),
+    jobs: [
+      handleJob(ERASE_FAMILY_CLIPS, ({ familyId }) => directory.removeFamily(familyId)),
+      scheduleJob('sweepClips', '*/10 * * * *', () => clips.sweep()),
+    ],
   };
 }

@@ -1,13 +1,19 @@
-import { bigint, integer, pgTable, primaryKey, text, varchar } from 'drizzle-orm/pg-core';
+import { bigint, boolean, integer, pgTable, primaryKey, text, varchar } from 'drizzle-orm/pg-core';
 
 /** One row a family. Every write to the family's records holds this row's lock. */
 export const spaces = pgTable('spaces', {
   id: text().primaryKey(),
   cursor: bigint({ mode: 'number' }).notNull().default(0),
   recoveryKeyHash: text().unique('spaces_recovery_key'),
+  /** Records that are not deleted. */
+  recordCount: integer().notNull().default(0),
+  /** The sum of `json_bytes`, including deleted records. */
+  recordBytes: bigint({ mode: 'number' }).notNull().default(0),
+  /** Set by a migration, and cleared once the server has repaired the family's records. */
+  needsRepair: boolean().notNull().default(false),
 });
 
-/** Every cursor that a family was given. One that is not here comes from before a restore. */
+/** The cursors that a family was given. One that is not here was lost in a restore, or is old and was pruned. */
 export const issuedCursors = pgTable(
   'issued_cursors',
   {
@@ -15,8 +21,6 @@ export const issuedCursors = pgTable(
       .notNull()
       .references(() => spaces.id, { onDelete: 'cascade' }),
     cursor: bigint({ mode: 'number' }).notNull(),
-    /** How many rows that write marked, from which a pull sizes its page. */
-    size: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.familyId, table.cursor] })],
 );

@@ -1,5 +1,5 @@
 import { CLIP_TOO_LARGE } from '@cleatbook/domain/videos/clips';
-import { HttpError } from '../http/refusal';
+import { HttpError } from '../http/errors';
 
 export const noSuchVideo = (): HttpError => new HttpError(404, 'notFound', 'There is no such video.');
 export const notArrived = (): HttpError => new HttpError(404, 'notArrived', 'This clip has not arrived yet.');
@@ -16,7 +16,7 @@ export const overQuota = (gigabytes: number): HttpError =>
   new HttpError(
     413,
     'overQuota',
-    `This clip does not fit in your family’s ${gigabytes} GB. Delete some clips, then try again.`,
+    `This clip does not fit in your family’s ${gigabytes} GB. Delete some clips, erase them in Recently deleted, then try again.`,
   );
 
 export const tooManyAtOnce = (): HttpError =>

@@ -1,5 +1,6 @@
 import { CALENDAR_TOO_LARGE, EMPTY_CALENDAR } from '@cleatbook/domain/calendars/calls';
-import { HttpError } from '../http/refusal';
+import { OVER_QUOTA_MESSAGE } from '../db/quota';
+import { HttpError } from '../http/errors';
 
 export const OCCURRENCE_LIMIT = 10_000;
 export const FEED_LIMIT = 10;
@@ -21,12 +22,14 @@ const MESSAGES = {
   feedSlow: 'The club’s site took too long to answer. Try again later.',
   feedUnreachable: 'Can’t reach the club’s site. Check the link, or try again later.',
   tooManyCalendars: `An athlete can have up to ${FEED_LIMIT} calendars. Remove one first.`,
+  tooManyClubEvents: 'This athlete’s calendars have more events than the server keeps. Remove a calendar first.',
+  overQuota: OVER_QUOTA_MESSAGE,
   noLink: 'That calendar came from a file. Add a newer file to update it.',
 };
 
-export type CalendarProblem = keyof typeof MESSAGES;
+export type CalendarErrorCode = keyof typeof MESSAGES;
 
 /** The wording is fixed, so that neither a link nor anything that a site answered can get into it. */
-export function calendarRefusal(problem: CalendarProblem): HttpError {
-  return new HttpError(422, problem, MESSAGES[problem]);
+export function createCalendarError(code: CalendarErrorCode): HttpError {
+  return new HttpError(422, code, MESSAGES[code]);
 }

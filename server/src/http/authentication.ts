@@ -1,13 +1,18 @@
-import { type RevocationReason, REVOCATION_MESSAGES } from '@cleatbook/domain/errors';
+import type { RevocationReason } from '@cleatbook/domain/errors';
 import type { FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import { hashSecret } from '../family/secrets';
-import type { DeviceOwner } from './device-loader';
-import { HttpError } from './refusal';
+import type pg from 'pg';
+import { hashSecret } from '../lib/hash';
+import type { DeviceLoader, DeviceOwner } from './device-loader';
+import { createRevocationError, HttpError } from './errors';
 
 export interface Caller extends DeviceOwner {
   /** Just before the cursor was read, on the performance clock. */
   checkedAt: number;
+}
+
+export interface AuthenticationServices {
+  pool: pg.Pool;
+  devices: DeviceLoader;
 }
 
 declare module 'fastify' {
@@ -20,11 +25,10 @@ declare module 'fastify' {
   }
 }
 
-export function farewell(reason: RevocationReason): HttpError {
-  return new HttpError(401, reason, REVOCATION_MESSAGES[reason]);
-}
-
-export async function identify({ pool, devices }: Context, request: FastifyRequest): Promise<Caller> {
+export async function authenticateRequest(
+  { pool, devices }: AuthenticationServices,
+  request: FastifyRequest,
+): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (token) {
     const checkedAt = performance.now();
@@ -36,17 +40,17 @@ export async function identify({ pool, devices }: Context, request: FastifyReque
         tokenHash,
       ])
     ).rows;
-    if (revoked) throw farewell(revoked.reason);
+    if (revoked) throw createRevocationError(revoked.reason);
   }
   throw new HttpError(401, 'unauthorized', 'This phone is signed out. Join your family again to keep syncing.');
 }
 
 /** A route needs a member's token unless it says otherwise. This runs before any body is read. */
-export function guard(context: Context): (request: FastifyRequest) => Promise<void> {
+export function createAccessHook(services: AuthenticationServices): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
-    request.caller = await identify(context, request);
+    request.caller = await authenticateRequest(services, request);
     if (access === 'parent' && request.caller.role !== 'parent')
       throw new HttpError(403, 'parentOnly', 'Only a parent can do this.');
   };

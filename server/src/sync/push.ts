@@ -1,0 +1,57 @@
+import { getParents, type RecordRef, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { applyChanges } from '@cleatbook/domain/sync/apply';
+import type { Author } from '@cleatbook/domain/sync/permission';
+import type { PushReply } from '@cleatbook/domain/sync/protocol';
+import type { Context } from '../context';
+import type { FamilyTransaction } from '../db/family-transaction';
+import { isOverQuota, OVER_QUOTA_MESSAGE } from '../db/quota';
+import { createRevocationError } from '../http/errors';
+import { validateBatch, type ValidatedBatch } from './validate-batch';
+
+/** Past the quota an edit may still add this many characters, so that turning off a report, for example, always works. */
+const MAX_GROWTH_OVER_QUOTA = 1000;
+
+/** What `applyChanges` reads first: each record and its owner. */
+function listReferences(records: readonly SyncRecord[]): RecordRef[] {
+  return records.flatMap((record) => {
+    const [owner] = getParents(record.recordType);
+    const ownerId = owner && record[owner.field];
+    return owner && typeof ownerId === 'string' ? [record, { recordType: owner.type, id: ownerId }] : [record];
+  });
+}
+
+/** Keeps deletes and small edits. The delete of a record that was never stored succeeds without storing anything. */
+async function rejectGrowth(write: FamilyTransaction, batch: ValidatedBatch): Promise<ValidatedBatch> {
+  const result: ValidatedBatch = { accepted: [], rejected: [...batch.rejected] };
+  for (const change of batch.accepted) {
+    const { recordType, id, deleted } = change;
+    const [stored] = await write.read(recordType as RecordType, [id]);
+    const isSmallEdit =
+      stored?.deleted === false &&
+      JSON.stringify(change).length <= JSON.stringify(stored).length + MAX_GROWTH_OVER_QUOTA;
+    if (!deleted && !isSmallEdit) result.rejected.push({ recordType, id, reason: OVER_QUOTA_MESSAGE });
+    else if (stored) result.accepted.push(change);
+  }
+  return result;
+}
+
+export async function applyPush(context: Context, author: Author, inputs: readonly unknown[]): Promise<PushReply> {
+  const { familyId, memberId } = author;
+  let batch = await validateBatch(inputs, author, context.now());
+  const prefetch = [{ recordType: 'member', id: memberId }, ...listReferences(batch.accepted)];
+
+  const committed = await context.write(
+    familyId,
+    async (write) => {
+      // The author may have been removed or given another role while the body was arriving.
+      const { role } = (await write.get('member', memberId)) ?? {};
+      if (!role) throw createRevocationError('removed');
+      if (role !== author.role) batch = await validateBatch(inputs, { ...author, role }, write.now);
+      if (isOverQuota(write.usage, context.limits)) batch = await rejectGrowth(write, batch);
+      await applyChanges(write, batch.accepted, memberId, write.now);
+      return write;
+    },
+    { prefetch },
+  );
+  return { rejected: batch.rejected, cursor: committed.cursor };
+}

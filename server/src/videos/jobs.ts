@@ -1,0 +1,3 @@
+import { defineFamilyJob } from '../jobs/job';
+
+export const ERASE_FAMILY_CLIPS = defineFamilyJob('eraseFamilyClips');
