@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   wrappingLabel: { flexBasis: 84 },
   end: { ...layout.inline, flexShrink: 1, gap: 6, marginLeft: 'auto', paddingVertical: 6, marginRight: -space.tight },
   content: { gap: space.tight, paddingBottom: space.card },
-  row: { paddingHorizontal: space.row },
+  row: { paddingHorizontal: space.row, overflow: 'hidden' },
   unlabelled: { paddingTop: space.card },
   rowMessage: { marginTop: -space.hair, paddingBottom: space.card },
   section: { gap: space.tight },

@@ -21,7 +21,7 @@ export function BareInput({ label, variant = 'body', isInvalid, style, ...props 
       selectionColor={color.orange}
       {...typeProps}
       {...props}
-      style={[typeProps.style, styles.text, style, isInvalid && styles.invalid]}
+      style={[typeProps.style, styles.text, !props.multiline && styles.singleLine, style, isInvalid && styles.invalid]}
     />
   );
 }
@@ -36,6 +36,8 @@ export const box = StyleSheet.create({ plain: { minHeight: 56, padding: space.in
 
 const styles = StyleSheet.create({
   text: { padding: 0, color: color.text },
+  // iOS draws a single line off centre when it has a line height.
+  singleLine: { lineHeight: undefined },
   invalid: { color: color.red },
   box: {
     minHeight: 48,

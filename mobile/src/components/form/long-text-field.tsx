@@ -1,5 +1,5 @@
 import { LONG_TEXT_LIMIT } from '@cleatbook/domain/records/fields';
-import { nameOf, type Version } from '@cleatbook/domain/sync/prose';
+import { getVersionId, type TextVersion } from '@cleatbook/domain/sync/long-text';
 import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { type FieldProps, useField } from './use-field';
 
 const COUNTER_THRESHOLD = LONG_TEXT_LIMIT * 0.9;
 
-function OtherVersion({ text, children }: { text: Version['text']; children: ReactNode }): ReactNode {
+function OtherVersion({ text, children }: { text: TextVersion['text']; children: ReactNode }): ReactNode {
   const expandFields = useContext(ExpandFieldsContext);
   const revealVersion = useEffectEvent(() => expandFields?.());
   useEffect(() => revealVersion(), []);
@@ -46,7 +46,7 @@ export function LongTextField<Values extends FieldValues, Output>({
   const { versions } = form.source;
   const formatCounter = (): string =>
     `${value.length.toLocaleString()} of ${LONG_TEXT_LIMIT.toLocaleString()} characters`;
-  const takeVersion = (version: Version, ...keptTexts: string[]): void => {
+  const takeVersion = (version: TextVersion, ...keptTexts: string[]): void => {
     setValue([...keptTexts, version.text].join('\n\n'));
     versions?.onTake(name, version);
   };
@@ -62,7 +62,7 @@ export function LongTextField<Values extends FieldValues, Output>({
       {...rowProps}
     >
       {versions?.of(name).map((version) => (
-        <OtherVersion key={nameOf(version)} text={version.text}>
+        <OtherVersion key={getVersionId(version)} text={version.text}>
           <Chip title="Use this" onPress={() => takeVersion(version)} />
           {value !== '' && <Chip title="Keep both" onPress={() => takeVersion(version, value)} />}
           <Chip title="Dismiss" onPress={() => versions.onDismiss(name, version)} />
@@ -74,7 +74,7 @@ export function LongTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   version: {
-    gap: space.hair,
+    gap: space.tight,
     marginHorizontal: -space.tight,
     marginBottom: 10,
     padding: space.card,

@@ -1,13 +1,14 @@
-import { isSame } from '@cleatbook/domain/sync/parts';
-import type { Version } from '@cleatbook/domain/sync/prose';
+import { allowUnknownValues } from '@cleatbook/domain/records/unknown-values';
+import { isSame } from '@cleatbook/domain/sync/equality';
+import type { TextVersion } from '@cleatbook/domain/sync/long-text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface OtherVersions {
-  of(field: string): readonly Version[];
-  onTake(field: string, version: Version): void;
-  onDismiss(field: string, version: Version): void;
+  of(field: string): readonly TextVersion[];
+  onTake(field: string, version: TextVersion): void;
+  onDismiss(field: string, version: TextVersion): void;
 }
 
 /** The values and callbacks that a form takes. `useEditor` makes them for a record. */
@@ -15,7 +16,7 @@ export interface FormSource<Input, Output = Input> {
   initial: Partial<Input>;
   /** The athlete that the form is about. The header shows it. */
   athleteName?: string;
-  /** What was typed before the app last closed. */
+  /** The unsaved input from before the app last closed. */
   draft?: object;
   onDraft?(changes: object | undefined): void;
   versions?: OtherVersions;
@@ -39,8 +40,12 @@ export function useSheetForm<Input extends FieldValues, Output extends FieldValu
   source: FormSource<NoInfer<Input>, NoInfer<Output>>,
 ): SheetForm<Input, Output> {
   const defaultValues = { ...source.initial, ...source.draft } as DefaultValues<Input>;
+  // A record from a newer release may hold an enum value that `schema` does not know.
+  const formSchema = (
+    schema instanceof z.ZodObject ? allowUnknownValues(schema, source.initial) : schema
+  ) as typeof schema;
   // A form validates once or twice, which does not repay the time that zod takes to compile a schema.
-  const resolver = zodResolver(schema, { jitless: true });
+  const resolver = zodResolver(formSchema, { jitless: true });
   return { ...useForm({ resolver, defaultValues, shouldFocusError: false }), source };
 }
 

@@ -24,7 +24,7 @@ export function TextField<Values extends FieldValues, Output>({
     <TextRow error={error} value={value} onChangeText={setValue} {...rowProps}>
       {value === '' && suggestions.length > 0 && (
         <RowContent>
-          <ChipRow label={`${rowProps.label} suggestions`}>
+          <ChipRow isScrollable label={`${rowProps.label} suggestions`}>
             {suggestions.map((suggestion) => (
               <Chip key={suggestion} title={suggestion} onPress={() => setValue(suggestion)} />
             ))}

@@ -40,6 +40,13 @@ export async function confirm({ action, ...question }: Question & { action: stri
   return (await ask(question, [{ value: true, title: action, kind: 'danger' }])) ?? false;
 }
 
+/** Cancels every pending dialog. */
+export function cancelDialogs(): void {
+  const { dialogs } = useDialogs.getState();
+  useDialogs.setState({ dialogs: [] });
+  for (const dialog of dialogs) dialog.resolve(undefined);
+}
+
 export function DialogQueue(): ReactNode {
   const dialog = useDialogs((state) => state.dialogs[0]);
   if (!dialog) return null;

@@ -31,7 +31,12 @@ export function Panel({ title, searchBox, footer, children, ...overlayProps }: P
             {title}
           </Text>
           {searchBox}
-          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.cards}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={!!searchBox && styles.results}
+            contentContainerStyle={layout.cards}
+          >
             {children}
           </ScrollView>
           {!!footer && <View style={layout.cards}>{footer}</View>}
@@ -53,6 +58,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.panel,
     backgroundColor: color.page,
   },
+  results: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   fullHeight: { flexGrow: 1 },
   title: { flexShrink: 0, paddingTop: space.section, paddingBottom: space.hair },
 });

@@ -13,13 +13,13 @@ interface Props {
   onPress(weekday: number): void;
 }
 
-/** Renders one row of seven chips, or two rows where seven 44 pt targets do not fit. */
+/** Renders one row of seven chips, or more rows where seven 44 pt targets do not fit. */
 export function WeekdayChips({ label, role, selected, onPress }: Props): ReactNode {
   const { isLargeType, isNarrow } = useMetrics();
   return (
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.week}>
       {WEEKDAYS.map((weekday) => (
-        <View key={weekday} style={[styles.day, (isLargeType || isNarrow) && styles.wideDay]}>
+        <View key={weekday} style={[styles.day, isNarrow && styles.wideDay, isLargeType && styles.largeTypeDay]}>
           <Chip
             isCompact
             role={role}
@@ -37,5 +37,6 @@ export function WeekdayChips({ label, role, selected, onPress }: Props): ReactNo
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
   day: { width: '14.28%', paddingHorizontal: 1.5 },
+  largeTypeDay: { width: '33.3%', paddingHorizontal: 2 },
   wideDay: { width: '25%', paddingHorizontal: 2 },
 });

@@ -1,7 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import { StoppedScreen } from './stopped-screen';
 import { Crash, useFatalErrors } from './crash';
 import { LockGate } from '@/features/lock/lock-gate';
 import { AppStack } from './app-stack';
+import { cancelDialogs } from '@/components/overlay/dialog';
 import { OverlayHost } from '@/components/overlay/overlay-host';
 import { color } from '@/theme/tokens';
 
@@ -22,6 +23,8 @@ export function RootLayout(): ReactNode {
   const { phase, reason, session } = useStore(sessionManager.state);
   // An overlay unmounts one render after the screen that opened it, so it still needs the session on sign-out.
   const previousSession = useDeferredValue(session);
+  // A dialog can name a child, and its answer acts on the session, so none outlives a sign-out.
+  useEffect(() => (session ? cancelDialogs : undefined), [session]);
   useFatalErrors();
   return (
     <GestureHandlerRootView>

@@ -45,7 +45,7 @@ export function WorkoutForm({ editor, unit, recent }: Props): ReactNode {
     <FormSheet form={form} title={editor.isNew ? 'New workout' : 'Edit workout'} action="Save workout">
       {editor.isNew && recent.length > 0 && (
         <Field label="Repeat">
-          <ChipRow label="Recent workouts">
+          <ChipRow isScrollable label="Recent workouts">
             {recent.map((earlier) => (
               <Chip
                 key={earlier.id}

@@ -1,10 +1,8 @@
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { reportSchedule } from '@cleatbook/domain/reports/records';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Editor } from '@/features/records/use-editor';
-import { Button } from '@/components/page/button';
 import {
   Field,
   FieldGroup,
@@ -15,6 +13,7 @@ import {
   useField,
   useSheetForm,
 } from '@/components/form';
+import { AddRow } from '@/components/page/row';
 import { Toggle } from '@/components/page/toggle';
 import { WeekdayChips } from '@/components/page/weekday-chips';
 import { addressLine, hourName, stoppedLine } from './wording';
@@ -56,20 +55,18 @@ export function WeeklyForm({ editor, coaches, timeZone, onAddCoach }: Props): Re
         />
       </FieldGroup>
       <Field label="Send to" hint="Notes and reflections are never sent." error={error}>
-        {coaches.length > 0 && (
-          <FieldGroup>
-            {coaches.map((coach) => (
-              <Toggle
-                key={coach.id}
-                title={coach.name}
-                detail={stoppedLine(coach) ?? addressLine(coach)}
-                isOn={recipientIds.includes(coach.id)}
-                onChange={() => setValue(filterKnownIds(toggleValue(recipientIds, coach.id)))}
-              />
-            ))}
-          </FieldGroup>
-        )}
-        <Button icon={Plus} title="Add coach" onPress={onAddCoach} />
+        <FieldGroup>
+          {coaches.map((coach) => (
+            <Toggle
+              key={coach.id}
+              title={coach.name}
+              detail={stoppedLine(coach) ?? addressLine(coach)}
+              isOn={recipientIds.includes(coach.id)}
+              onChange={() => setValue(filterKnownIds(toggleValue(recipientIds, coach.id)))}
+            />
+          ))}
+          <AddRow title="Add coach" onPress={onAddCoach} />
+        </FieldGroup>
       </Field>
     </FormSheet>
   );

@@ -10,7 +10,6 @@ import { useWatch } from 'react-hook-form';
 import type { Clip } from './use-clips';
 import { Chip, ChipRow } from '@/components/page/chip';
 import {
-  ChoiceField,
   DateField,
   FieldGroup,
   FormSheet,
@@ -18,6 +17,7 @@ import {
   LongTextField,
   MoreFields,
   SegmentField,
+  SelectField,
   type SheetForm,
   TextField,
   ToggleField,
@@ -71,7 +71,7 @@ function TagsField({ form, earlierTags }: { form: Form } & Pick<Props, 'earlierT
   return (
     <TextField form={form} name="tags" label="Tags" placeholder="goal, left foot" autoCapitalize="none">
       {suggestions.length > 0 && (
-        <ChipRow label="Earlier tags">
+        <ChipRow isScrollable label="Earlier tags">
           {suggestions.map(({ tag, text }) => (
             <Chip
               key={tag}
@@ -90,19 +90,15 @@ function TagsField({ form, earlierTags }: { form: Form } & Pick<Props, 'earlierT
 function GameField({ form, games, today }: { form: Form } & Pick<Props, 'games' | 'today'>): ReactNode {
   const [date, gameId] = useWatch({ control: form.control, name: ['date', 'gameId'] });
   const near = gamesAround(games, date, gameId);
-  // A link to a deleted game reads as none.
-  const none = { value: near.some(({ id }) => id === gameId) ? null : gameId, title: 'None' };
   return (
-    <ChoiceField
+    <SelectField
       form={form}
       name="gameId"
       label="Linked game"
+      emptyText="None"
       hint={near.length < games.length ? 'Change the date to see other games.' : undefined}
-      options={[
-        none,
-        ...near.map((game) => ({ value: game.id, title: details(shortDate(game.date, today), game.opponent) })),
-      ]}
-      onChange={(id) => id !== none.value && form.setValue('kind', 'game')}
+      options={near.map((game) => ({ value: game.id, title: details(shortDate(game.date, today), game.opponent) }))}
+      onChange={() => form.setValue('kind', 'game')}
     />
   );
 }
