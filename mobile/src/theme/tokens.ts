@@ -19,6 +19,8 @@ export const color = {
   pill: '#FBFAF7',
   white: '#FFFFFF',
   display: '#121211',
+  /** A display on a page, which is nearly as dark as `display` itself. */
+  displayOnPage: '#0E0E0D',
   displayDot: '#FFFFFF0A',
   /** Selected, current, or acted on next. */
   orange: '#FF6A1A',

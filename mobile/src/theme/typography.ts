@@ -30,7 +30,7 @@ export const typeScale = {
   detail: { fontFamily: font.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: font.bold, fontSize: 12, lineHeight: 16 },
   /** Only where seven or eight captions share a narrow line. */
-  micro: { fontFamily: font.bold, fontSize: 11, lineHeight: 15 },
+  micro: { fontFamily: font.bold, fontSize: 10, lineHeight: 14 },
   displayNumber: { fontFamily: font.dotMatrix, fontSize: 56, lineHeight: 62 },
   displayHeading: { fontFamily: font.dotMatrix, fontSize: 32, lineHeight: 38, textTransform: 'uppercase' },
   displayTitle: { fontFamily: font.dotMatrix, fontSize: 21, lineHeight: 26, textTransform: 'uppercase' },
@@ -46,7 +46,8 @@ export const typeScale = {
   mono: { fontFamily: font.mono, fontSize: 14, lineHeight: 20 },
   /** A chart's axis. */
   monoCaption: { fontFamily: font.mono, fontSize: 12, lineHeight: 16, textTransform: 'uppercase' },
-  monoLabel: { fontFamily: font.monoBold, fontSize: 14, lineHeight: 20 },
+  /** Set tight, for the strip of averages on a narrow phone. */
+  monoCompact: { fontFamily: font.monoBold, fontSize: 14, lineHeight: 20, letterSpacing: -1 },
   /** Times, decimals and value chips. */
   monoValue: { fontFamily: font.monoBold, fontSize: 17, lineHeight: 22 },
   /** @deprecated */

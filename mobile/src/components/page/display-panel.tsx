@@ -34,5 +34,10 @@ export function DisplayPanel({ style, children, ...props }: ViewProps): ReactNod
 
 const styles = StyleSheet.create({
   grid: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  panel: { borderRadius: radius.card, backgroundColor: color.display, boxShadow: shadow.display, overflow: 'hidden' },
+  panel: {
+    borderRadius: radius.card,
+    backgroundColor: color.displayOnPage,
+    boxShadow: shadow.display,
+    overflow: 'hidden',
+  },
 });

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
   container: { gap: space.card, paddingTop: size.fade - space.card, pointerEvents: 'box-none' },
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   fade: { height: size.fade, pointerEvents: 'none' },
-  // Takes touches, so that a near miss of the pill does not press a hidden row.
-  solid: { flex: 1, backgroundColor: color.page },
+  // Takes touches, so that a near miss of the pill does not press a hidden row. The margins cover rounding gaps.
+  solid: { flex: 1, marginVertical: -1, backgroundColor: color.page },
 });

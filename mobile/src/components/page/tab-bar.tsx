@@ -41,7 +41,7 @@ function TabButton({ name, title, icon, isActive, onSelect }: TabButtonProps): R
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       onPress={selectTab}
-      style={styles.tab}
+      style={[styles.tab, !isNarrow && styles.even]}
     >
       <Icon glyph={icon} size={isLargeType ? 28 : 24} tone={tone} />
       {!isLargeType && (
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingTop: space.hair,
   },
+  even: { flexBasis: 0 },
   indicator: { position: 'absolute', top: -1, width: 24, height: 2, backgroundColor: color.orange },
 });

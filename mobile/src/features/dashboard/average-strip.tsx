@@ -18,6 +18,9 @@ const SHORT_NAMES: Record<SkillCategory, string> = {
   Teamwork: 'Team',
 };
 
+/** Four enlarged names must fit on a line. The Skills tab has the same numbers at full size. */
+const MAX_FONT_SCALE = 1.8;
+
 interface Props {
   levels: readonly CategoryLevel[];
   onOpenCategory(category: SkillCategory): void;
@@ -37,10 +40,15 @@ export function AverageStrip({ levels, onOpenCategory }: Props): ReactNode {
           onPress={() => onOpenCategory(category)}
           style={[styles.cell, hasTwoLines && styles.wideCell]}
         >
-          <Text variant={isNarrow ? 'monoLabel' : 'monoValue'} tone="orange">
+          <Text variant={isNarrow ? 'monoCompact' : 'monoValue'} tone="orange" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatAverage(average)}
           </Text>
-          <Text variant={isNarrow ? 'micro' : 'caption'} tone="muted" numberOfLines={1}>
+          <Text
+            variant={isNarrow ? 'micro' : 'caption'}
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {SHORT_NAMES[category]}
           </Text>
         </Press>
@@ -53,5 +61,5 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: space.tight },
   wrapping: { flexWrap: 'wrap' },
   cell: { flexGrow: 1, alignItems: 'center', paddingTop: 10 },
-  wideCell: { minWidth: '21%' },
+  wideCell: { width: '24%' },
 });

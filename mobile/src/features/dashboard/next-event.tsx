@@ -6,6 +6,7 @@ import { clock, details, nearDate } from '@/components/format';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
 import { eventHeading } from '@/features/schedule/wording';
+import { useMetrics } from '@/theme/metrics';
 import { layout, size, space } from '@/theme/tokens';
 
 interface Props {
@@ -21,11 +22,12 @@ function formatStart({ day, start, allDay }: Occurrence, now: WallTime): string 
 }
 
 export function NextEvent({ next, now, onPress }: Props): ReactNode {
+  const { isLargeType } = useMetrics();
   const title = next ? eventHeading(next) : 'Nothing scheduled';
   const time = next && formatStart(next, now);
   return (
     <Press label={`Next event: ${details(title, time)}`} feedback="fade" onPress={() => onPress()} style={styles.line}>
-      <Text variant="monoCaps" tone="orangeDim" numberOfLines={1} style={styles.title}>
+      <Text variant="monoCaps" tone="orangeDim" numberOfLines={1} style={[styles.title, isLargeType && styles.wide]}>
         {next ? `Next \u00A0${title}` : title}
       </Text>
       {!!time && (
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight,
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  wide: { flexBasis: '100%' },
 });
