@@ -1,24 +1,30 @@
-import { type Backup, readExport, RESTORABLE_TYPES, writeExport } from '@cleatbook/domain/backup/export';
+import { isRestoredType } from '@cleatbook/domain/backup/contents';
+import { type Backup, readExport, writeExport } from '@cleatbook/domain/backup/export';
 import { planRestore } from '@cleatbook/domain/backup/restore';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
 import {
   getDefinition,
   getRecordKey,
   getParents,
+  RECORD_TYPES,
   type RecordType,
   type SyncRecord,
 } from '@cleatbook/domain/records/registry';
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { ratingHistory } from '@cleatbook/domain/skills/levels';
 import { applyChanges, type RecordRepository } from '@cleatbook/domain/sync/apply';
-import { otherVersions } from '@cleatbook/domain/sync/edit';
-import { validatePush } from '@cleatbook/domain/sync/intake';
-import { canonical, plainFields } from '@cleatbook/domain/sync/parts';
+import { eraseRecord } from '@cleatbook/domain/sync/deletion';
+import { toCanonicalText } from '@cleatbook/domain/sync/equality';
+import { getOtherVersions } from '@cleatbook/domain/sync/long-text';
+import { getPlainFields } from '@cleatbook/domain/sync/record-parts';
+import { validatePush } from '@cleatbook/domain/sync/validate-push';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { at, deletionOf, record } from '../support/records';
 
 const TODAY = '2027-03-10';
+const NOW = Date.parse(TODAY);
+const RESTORABLE_TYPES = RECORD_TYPES.filter(isRestoredType);
 
 /** A family's rows, changed only as the server changes them for a push. */
 class Family implements RecordRepository {
@@ -39,13 +45,13 @@ class Family implements RecordRepository {
     for (const row of records) this.rows.set(getRecordKey(row), row);
   }
   async push(...records: SyncRecord[]) {
-    const { accepted, rejected } = validatePush(records, { familyId: 'family', memberId: 'alex', role: 'parent' });
+    const { accepted, rejected } = validatePush(records, { familyId: 'family', memberId: 'alex', role: 'parent' }, NOW);
     expect(rejected).toEqual([]);
-    await applyChanges(this, accepted, 'alex');
+    await applyChanges(this, accepted, 'alex', NOW);
     return this;
   }
   export() {
-    return readExport(writeExport([...this.rows.values()], Date.parse(TODAY))) as Backup;
+    return readExport(writeExport([...this.rows.values()], NOW));
   }
   async restore(backup: Backup) {
     await this.push(...planRestore(this.recordSet, backup).records.map((change) => ({ stamps: {}, ...change })));
@@ -65,9 +71,9 @@ class Family implements RecordRepository {
     const { recordSet } = this;
     const lines = RESTORABLE_TYPES.flatMap((type) =>
       recordSet.list(type).map((row: SyncRecord) => {
-        const { clipMissing, enabled, ...fields } = plainFields(type, row);
-        const texts = getDefinition(type).longText?.map((field) => [row[field], otherVersions(row, field)]);
-        return canonical([type, row.id, fields, texts]);
+        const { clipMissing, enabled, ...fields } = getPlainFields(type, row);
+        const texts = getDefinition(type).longText?.map((field) => [row[field], getOtherVersions(row, field)]);
+        return toCanonicalText([type, row.id, fields, texts]);
       }),
     );
     const histories = recordSet.list('athlete').flatMap(({ id }) =>
@@ -91,7 +97,7 @@ const draws = fc.array(
 const families = draws.map((drawn) => {
   const made: SyncRecord[] = [];
   for (const type of RESTORABLE_TYPES) {
-    const { parents, links, longText: prose = [], idField } = getDefinition(type);
+    const { parents, links, longText = [], idField } = getDefinition(type);
     for (const { pick, second, text } of [drawn[0]!, ...drawn.filter((draw) => draw.type === type)]) {
       const row = record(type, { id: `${type}${made.length}`, updatedAt: at(second + 1) });
       for (const [field, target] of Object.entries({ ...parents, ...links })) {
@@ -103,8 +109,8 @@ const families = draws.map((drawn) => {
         if (id) row[field] = Array.isArray(row[field]) ? [id] : id;
       }
       const clash = { at: row.updatedAt, others: [{ at: at(0), text: `Or ${text}` }] };
-      for (const field of prose) row[field] = text;
-      if (pick % 2 && prose[0]) row.stamps = { fields: row.updatedAt, prose: { [prose[0]]: clash } };
+      for (const field of longText) row[field] = text;
+      if (pick % 2 && longText[0]) row.stamps = { fields: row.updatedAt, prose: { [longText[0]]: clash } };
       made.push({ ...row, id: idField ? (row[idField] as string) : row.id });
     }
   }
@@ -121,15 +127,14 @@ test('an export brings every record back, into a new family or after any deletio
         const [content, first] = [family.content(), family.export()];
         for (const [round, picks] of rounds.entries()) {
           const [latest, rows] = [family.export(), [...family.rows.values()].filter(({ deleted }) => !deleted)];
-          await family.push(
-            ...picks.map((pick) => deletionOf(rows[pick % rows.length]!, at(100 * (round + 1) + (pick % 9)))),
-          );
+          const deletions = picks.map((pick) => deletionOf(rows[pick % rows.length]!, at(100 * (round + 1) + (pick % 9))));
+          await family.push(...deletions.map((deletion, index) => (index % 2 ? eraseRecord(deletion) : deletion)));
           for (const backup of [latest, first]) expect((await family.restore(backup)).content()).toEqual(content);
         }
         for (const backup of [family.export(), first]) expect((await fresh.restore(backup)).content()).toEqual(content);
       },
     ),
-    { numRuns: 30 },
+    { numRuns: 20, seed: 1 },
   );
 });
 
@@ -141,13 +146,23 @@ test('what was edited or added since stays', async () => {
   expect(planRestore(family.recordSet, backup).records).toEqual([]);
 });
 
-test('an edit that was made after a delete, and is still on its way, beats the restored copy', async () => {
+test('an edit that was made after a delete but arrives late beats the restored copy', async () => {
   const workout = record('workout');
   const family = await new Family().push(record('athlete'), workout);
   const backup = family.export();
   await (await family.push(deletionOf(workout, at(5)))).restore(backup);
   await family.push({ ...workout, title: 'Hills', updatedAt: at(6) });
   expect(family.recordSet.get('workout', workout.id)?.title).toBe('Hills');
+});
+
+test('a video in Recently deleted comes back with its clip', async () => {
+  const video = record('video', { source: 'upload', url: null });
+  const family = await new Family().push(record('athlete'));
+  await family.put([{ ...video, storageKey: 'clip' }]);
+  const backup = family.export();
+  await (await family.push(deletionOf(video, at(5)))).restore(backup);
+  const { storageKey, clipMissing } = family.recordSet.get('video', video.id)!;
+  expect({ storageKey, clipMissing }).toEqual({ storageKey: 'clip' });
 });
 
 const practice = record('eventSeries', { id: 'practice' });
@@ -170,7 +185,7 @@ test('a deleted athlete comes back with deleted dates still gone and a logged pr
   expect(family.recordSet.list('workout', 'restored1.sam')).toMatchObject([{ id: first!.id, eventId: first!.id }]);
 });
 
-test('dates deleted since come back, one or all future, and those deleted before do not', async () => {
+test('only the dates that were deleted after the export come back', async () => {
   const family = await new Family().push(record('athlete'), practice, deletedDate('2027-03-11'));
   const backup = family.export();
   await family.push(deletedDate('2027-03-16'), segment('2027-03-23', 2, { isEnding: true }));

@@ -7,17 +7,17 @@ import { addMember, createFamily } from '../support/client';
 import { TestPhone } from '../support/phone';
 import { record } from '../support/records';
 import { startServer, type TestServer } from '../support/server';
-import { type BackUp, familyBackups } from './backup';
-import { badNetwork } from './network';
-import { type Deed, judge } from './oracle';
-import { Person } from './person';
+import { type CreateBackup, prepareFamilyBackups } from './database-backup';
+import { createFaultyAdapter } from './network';
+import { type Operation, checkHistory } from './oracle';
+import { SimulatedUser } from './user';
 
-const STEPS = 70;
-const HOUR = 3_600_000;
-const CLOCK_ERRORS = [0, 0, -HOUR, 365 * 24 * HOUR];
+const STEP_COUNT = 70;
+const HOUR_MS = 3_600_000;
+const CLOCK_ERRORS = [0, 0, -HOUR_MS, 365 * 24 * HOUR_MS];
 const ROLES: Role[] = ['parent', 'parent', 'athlete'];
 
-const START = [
+const INITIAL_RECORDS = [
   record('athlete'),
   record('skill', { id: 'own' }),
   record('goal', { id: 'goal' }),
@@ -26,41 +26,45 @@ const START = [
   record('workout', { id: 'shared-run' }),
 ];
 
-async function runHistory(server: TestServer, backUp: BackUp, seed: number) {
-  const dice = new Dice(seed);
+async function runHistory(server: TestServer, createBackup: CreateBackup, seed: number) {
+  const random = new Dice(seed);
   const family = await createFamily(server);
-  await family.push(...START);
-  const deeds: Deed[] = START.map((row) => ({ row, isSaved: true }));
-  let time = Date.UTC(2027, 0, 1);
-  let restore = await backUp(family.familyId);
-  let wasRestored = false;
+  await family.push(...INITIAL_RECORDS);
+  const operations: Operation[] = INITIAL_RECORDS.map((row) => ({ row, isSaved: true }));
+  let time = Date.now();
+  let restoreDatabase = await createBackup(family.familyId);
+  let wasDatabaseRestored = false;
 
-  async function serverEvent() {
-    if (dice.chance(4)) restore = await backUp(family.familyId);
-    if (dice.chance(2)) wasRestored = !!(await restore());
-    if (dice.chance(2)) {
-      const imported = record('feedEvent', { id: `imported-${dice.between(1, 2)}`, title: dice.id() });
+  async function runServerEvent() {
+    if (random.chance(4)) restoreDatabase = await createBackup(family.familyId);
+    if (random.chance(2)) {
+ await restoreDatabase();
+ wasDatabaseRestored = true;
+}
+    if (random.chance(2)) {
+      const imported = record('feedEvent', { id: `imported-${random.between(1, 2)}`, title: random.id() });
       await server.context.write(family.familyId, (write) =>
-        write.put([{ ...imported, deleted: dice.chance(30), updatedBy: 'server' }]),
+        write.put([{ ...imported, deleted: random.chance(30), updatedBy: 'server' }]),
       );
     }
   }
 
-  const people: Person[] = [];
+  const users: SimulatedUser[] = [];
   for (const role of ROLES) {
     const phone = await TestPhone.start(server, await addMember(server, family, role));
-    phone.clockError = dice.pick(CLOCK_ERRORS);
+    // A clock that is a year fast expires Recently deleted at once, so the phone that restores it has a correct one.
+    phone.clockError = users.length === 0 ? 0 : random.pick(CLOCK_ERRORS);
     phone.now = () => time;
     await phone.sync();
-    people.push(new Person(phone, role, dice, deeds));
+    users.push(new SimulatedUser(phone, role, random, operations));
   }
-  if (dice.chance(80)) restore = await backUp(family.familyId);
-  const pushes: InternalAxiosRequestConfig[] = [];
-  const [offline, full] = [new Set<Person>(), new Set<Person>()];
+  if (random.chance(80)) restoreDatabase = await createBackup(family.familyId);
+  const sentPushes: InternalAxiosRequestConfig[] = [];
+  const [offlineUsers, fullDiskUsers] = [new Set<SimulatedUser>(), new Set<SimulatedUser>()];
 
-  /** One exchange. After a 401, the person joins again. */
-  async function sync(person: Person) {
-    const { phone } = person;
+  /** One sync cycle. After a 401, the user joins again. */
+  async function sync(user: SimulatedUser) {
+    const { phone } = user;
     const { localStore } = phone.session;
     await phone.sync().catch((error: unknown) => {
       if (!(error instanceof UserFacingError)) throw error;
@@ -68,88 +72,90 @@ async function runHistory(server: TestServer, backUp: BackUp, seed: number) {
     await localStore.flush();
     while (phone.app.state.getState().phase === 'loading') await setImmediate();
     if (phone.app.state.getState().session) return;
-    person.endToast('commit');
-    const { familyId, memberId, token } = await addMember(server, family, person.role);
+    user.closeUndoToast(0);
+    const { familyId, memberId, token } = await addMember(server, family, user.role);
     phone.credentials = { familyId, memberId, token };
     await phone.app.load();
   }
 
-  async function turn(person: Person) {
-    const { phone } = person;
-    for (const [trouble, percent] of [
-      [offline, 12],
-      [full, 5],
-    ] as const) {
-      if (dice.chance(trouble.has(person) ? 30 : percent) && !trouble.delete(person)) trouble.add(person);
-    }
-    let writesLeft = dice.chance(12) ? dice.between(0, 4) : Infinity;
+  function toggleFault(affectedUsers: Set<SimulatedUser>, user: SimulatedUser, startPercent: number) {
+    if (!affectedUsers.has(user)) {
+      if (random.chance(startPercent)) affectedUsers.add(user);
+    } else if (random.chance(30)) affectedUsers.delete(user);
+  }
+
+  async function runStep(user: SimulatedUser) {
+    const { phone } = user;
+    toggleFault(offlineUsers, user, 12);
+    toggleFault(fullDiskUsers, user, 5);
+    let writesLeft = random.chance(12) ? random.between(0, 4) : Infinity;
     phone.storage.beforeWrite = () => {
-      if (writesLeft-- <= 0 || full.has(person)) throw new Error('The write did not happen.');
+      writesLeft -= 1;
+      if (writesLeft < 0 || fullDiskUsers.has(user)) throw new Error('The write did not happen.');
     };
-    phone.session.http.defaults.adapter = badNetwork(dice, pushes, {
-      isDown: () => offline.has(person) || writesLeft < 0,
-      async meanwhile() {
-        if (writesLeft >= 0 && dice.chance(15)) person.act();
-        if (dice.chance(30)) await serverEvent();
+    phone.session.http.defaults.adapter = createFaultyAdapter(random, sentPushes, {
+      isDown: () => offlineUsers.has(user) || writesLeft < 0,
+      async onInFlight() {
+        if (writesLeft >= 0 && random.chance(15)) user.performAction();
+        if (random.chance(30)) await runServerEvent();
       },
     });
-    if (dice.chance(70)) person.act();
-    if (dice.chance(45)) await sync(person);
-    await person.confirm();
-    if (writesLeft === Infinity) return;
-    person.forget();
-    await phone.restart();
+    if (random.chance(70)) user.performAction();
+    if (random.chance(45)) await sync(user);
+    await user.confirmStored();
+    if (writesLeft !== Infinity) await user.killApp();
   }
 
   try {
-    for (let step = 0; step < STEPS; step++) {
-      time += dice.pick([0, 1, 1000, HOUR / 2]);
-      await turn(dice.pick(people));
-      await serverEvent();
+    for (let step = 0; step < STEP_COUNT; step++) {
+      time += random.pick([0, 1, 1000, HOUR_MS / 2]);
+      await runStep(random.pick(users));
+      await runServerEvent();
     }
-    for (const person of [...people, ...people, ...people]) {
-      const { phone } = person;
-      person.endToast();
+    for (const user of [...users, ...users, ...users]) {
+      const { phone } = user;
+      user.closeUndoToast();
       phone.storage.beforeWrite = undefined;
       phone.session.http.defaults.adapter = 'http';
-      await sync(person);
+      await sync(user);
       // A name changed before rejoining belongs to a member that this phone no longer is.
-      for (const { record: mine, rejected } of phone.queue)
-        if (rejected && mine.recordType === 'member') phone.session.recordStore.drop(mine);
+      for (const { record: unsent, rejected } of phone.queue)
+        if (rejected && unsent.recordType === 'member') phone.session.recordStore.drop(unsent);
     }
-    for (const { phone } of people) {
+    for (const { phone } of users) {
       if (phone.queue.length > 0) throw new Error(`A queue never emptied: ${JSON.stringify(phone.queue)}`);
       await phone.session.localStore.flush();
     }
-    for (const person of people) await person.confirm().then(() => person.phone.restart());
-    judge(
-      people.map((person) => person.view()),
-      deeds,
-      wasRestored,
-    );
+    for (const user of users) await user.confirmStored().then(() => user.phone.restart());
+    const snapshots = users.map((user) => user.takeSnapshot());
+    users[0]!.restoreAll();
+    for (const user of users) await sync(user);
+    const restoredSnapshots = users.map((user) => user.takeSnapshot());
+    checkHistory({ operations, snapshots, restoredSnapshots, wasDatabaseRestored });
   } finally {
-    await Promise.all(people.map(({ phone }) => phone.stop()));
+    await Promise.all(users.map(({ phone }) => phone.stop()));
   }
 }
 
 /** Runs a history for each seed on the real server, and answers with what went wrong in those that failed. */
-export async function runHistories(seeds: number[], onProgress?: (done: number) => void): Promise<string[]> {
+export async function runHistories(seeds: number[], onProgress?: (finishedCount: number) => void): Promise<string[]> {
   const server = await startServer();
-  const backUp = await familyBackups(server.context.pool);
+  const createBackup = await prepareFamilyBackups(server.context.pool);
   const failures: string[] = [];
-  const waiting = seeds.values();
-  let done = 0;
-  const work = async () => {
-    for (const seed of waiting) {
+  const pendingSeeds = seeds.values();
+  let finishedCount = 0;
+  const runWorker = async () => {
+    for (const seed of pendingSeeds) {
       // One address makes all these families.
       await server.context.pool.query('delete from rate_limits');
-      await runHistory(server, backUp, seed).catch((error: Error) =>
+      await runHistory(server, createBackup, seed).catch((error: Error) =>
         failures.push(`Seed ${seed}: ${error.message.replace(/\.{4,}/g, '…')}`),
       );
-      onProgress?.(++done);
+      finishedCount += 1;
+      onProgress?.(finishedCount);
     }
   };
-  await Promise.all([work(), work(), work()]);
+  await Promise.all([runWorker(), runWorker(), runWorker()]);
   await server.stop();
   return failures;
 }

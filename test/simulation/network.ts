@@ -1,30 +1,30 @@
 import type { Dice } from '@cleatbook/dev/sample/dice';
 import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-const deliver = axios.getAdapter('http');
+const sendRequest = axios.getAdapter('http');
 
-interface Line {
+interface Connection {
   isDown(): boolean;
-  /** Life goes on while a call is in the air. */
-  meanwhile(): Promise<void>;
+  /** Runs between the server's handling of a request and the phone's receiving its response. */
+  onInFlight(): Promise<void>;
 }
 
-/** A network that loses requests and replies, repeats old ones, and answers with a 401 or a 5xx now and then. */
-export function badNetwork(dice: Dice, pushes: InternalAxiosRequestConfig[], line: Line): AxiosAdapter {
+/** An adapter that loses requests and responses, replays old pushes, and sometimes answers with a 401 or a 5xx. */
+export function createFaultyAdapter(random: Dice, sentPushes: InternalAxiosRequestConfig[], connection: Connection): AxiosAdapter {
   return async (config) => {
-    const lost = new AxiosError('Network Error');
-    const refused = (status: number, code: string) =>
+    const networkError = new AxiosError('Network Error');
+    const createHttpError = (status: number, code: string) =>
       new AxiosError(code, code, config, {}, { status, data: { code, message: code }, headers: {} } as never);
-    if (line.isDown() || dice.chance(6)) throw lost;
-    if (dice.chance(3)) throw refused(503, 'serverError');
-    if (dice.chance(2)) throw refused(401, 'unauthorized');
+    if (connection.isDown() || random.chance(6)) throw networkError;
+    if (random.chance(3)) throw createHttpError(503, 'serverError');
+    if (random.chance(2)) throw createHttpError(401, 'unauthorized');
 
-    if (config.method === 'post') pushes.push(config);
-    const reply = await deliver(config);
-    if (pushes.length > 0 && dice.chance(10)) await Promise.allSettled([deliver(dice.pick(pushes))]);
-    await line.meanwhile();
-    if (line.isDown() || dice.chance(10)) throw lost;
-    if (dice.chance(3)) throw refused(502, 'serverError');
-    return reply;
+    if (config.method === 'post') sentPushes.push(config);
+    const response = await sendRequest(config);
+    if (sentPushes.length > 0 && random.chance(10)) await Promise.allSettled([sendRequest(random.pick(sentPushes))]);
+    await connection.onInFlight();
+    if (connection.isDown() || random.chance(10)) throw networkError;
+    if (random.chance(3)) throw createHttpError(502, 'serverError');
+    return response;
   };
 }

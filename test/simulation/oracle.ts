@@ -1,97 +1,159 @@
 import assert from 'node:assert/strict';
-import { KINDS } from './kinds';
+import { getModel } from './type-models';
 
 export type Row = { recordType: string; id: string; updatedAt: string; deleted: boolean; [field: string]: any };
 
-/** One thing that a user did, as seen on their phone just after. */
-export interface Deed {
+/** One action of a user. */
+export interface Operation {
+  /** The record on that user's phone just afterwards. */
   row: Row;
-  wrote?: { field: string; text: string };
-  replaced?: string;
-  /** The phone went on to report it stored. Until then a kill may take it or leave it. */
+  /** The plain values that it may have set. Prefilled values are not among them. */
+  values?: Record<string, unknown>;
+  /** The one of `values` that differed from what the phone had. */
+  changedField?: string;
+  written?: { field: string; text: string };
+  replacedText?: string;
+  isErasure?: boolean;
+  /** The phone went on to report it stored. Until then a kill may lose it or not. */
   isSaved: boolean;
 }
 
-/** What a phone holds at the end. */
-export interface View {
+/** One phone's records once all phones have synced. */
+export interface Snapshot {
   stored: Row[];
-  shown: Row[];
+  visible: Row[];
 }
 
-const keyOf = ({ recordType, id }: { recordType: string; id: string }) => `${recordType}/${id}`;
-const parentKeys = (row: Row) =>
-  Object.entries(KINDS[row.recordType]!.parents).map(([field, type]) => `${type}/${row[field]}`);
-const textsIn = (row: Row | undefined, field: string): unknown[] => [
-  row?.[field],
-  ...(row?.stamps?.prose?.[field]?.others ?? []).map(({ text }: Row) => text),
-];
+export interface HistoryResult {
+  operations: Operation[];
+  snapshots: Snapshot[];
+  /** Taken after all of Recently deleted was restored. */
+  restoredSnapshots: Snapshot[];
+  wasDatabaseRestored: boolean;
+}
+
+const getKey = ({ recordType, id }: Row) => `${recordType}/${id}`;
+const getParentKeys = (row: Row) => Object.entries(getModel(row).parents).map(([field, type]) => `${type}/${row[field]}`);
+const indexRows = (rows: Row[]) => new Map(rows.map((row) => [getKey(row), row]));
+const filterByKey = (operations: Operation[], key: string) => operations.filter(({ row }) => getKey(row) === key);
+
+function getTexts(row: Row | undefined, field: string): unknown[] {
+  return [row?.[field], ...(row?.stamps?.prose?.[field]?.others ?? []).map(({ text }: Row) => text)];
+}
+
+/** Whether the athlete that `row` is, or belongs to through its owners, was deleted. */
+function isAthleteDeleted(row: Row, operations: Operation[]): boolean {
+  if (row.recordType === 'athlete') return filterByKey(operations, getKey(row)).some((other) => other.row.deleted);
+  const [ownerKey] = getParentKeys(row);
+  const [owner] = ownerKey ? filterByKey(operations, ownerKey) : [];
+  return owner !== undefined && isAthleteDeleted(owner.row, operations);
+}
+
+/** The saved edits whose content nobody erased. A name can be lost with its membership. */
+function listRetainedEdits(operations: Operation[]) {
+  const isErased = (row: Row) =>
+    filterByKey(operations, getKey(row)).some((other) => other.isErasure && other.row.updatedAt >= row.updatedAt);
+  return operations.filter(
+    ({ row, isSaved }) => isSaved && !row.deleted && row.recordType !== 'member' && !isErased(row) && !isAthleteDeleted(row, operations),
+  );
+}
 
 /**
- * Whether some phone can push this record again after a restore. None may push a server-owned record, and an athlete's
- * may not push a parent-only record that its author's phone never stored.
+ * Whether some phone can push this record again after a database restore. None may push a server-owned record, and an
+ * athlete's may not push a parent-only record that its author's phone never stored.
  */
-function canBeResent(row: Row, deeds: Deed[]) {
-  if (['member', 'feedEvent'].includes(row.recordType)) return false;
-  const wasStored = deeds.some((deed) => deed.isSaved && keyOf(deed.row) === keyOf(row));
-  return wasStored || KINDS[row.recordType]!.writer !== 'parent';
+function canBeResent(row: Row, operations: Operation[]) {
+  if (row.recordType === 'member' || getModel(row).writer === 'server') return false;
+  return getModel(row).writer !== 'parent' || filterByKey(operations, getKey(row)).some(({ isSaved }) => isSaved);
 }
 
-function checkAgreement([first, ...others]: View[], deeds: Deed[], wasRestored: boolean) {
-  const content = ({ shown }: View) =>
-    Object.fromEntries(
-      shown
-        .filter((row) => !wasRestored || canBeResent(row, deeds))
-        .map((row) => [keyOf(row), JSON.parse(JSON.stringify(row))]),
+function checkAgreement([first, ...others]: Snapshot[], { operations, wasDatabaseRestored }: HistoryResult) {
+  const getComparable = ({ visible }: Snapshot) =>
+    JSON.parse(JSON.stringify(Object.fromEntries(indexRows(visible.filter((row) => !wasDatabaseRestored || canBeResent(row, operations))))));
+  for (const other of others) assert.deepEqual(getComparable(other), getComparable(first!));
+}
+
+function checkParents({ visible }: Snapshot) {
+  const visibleRows = indexRows(visible);
+  for (const row of visible)
+    for (const key of getParentKeys(row)) assert.ok(visibleRows.has(key), `${getKey(row)} is visible without ${key}`);
+}
+
+function checkDeletes({ stored }: Snapshot, operations: Operation[]) {
+  const storedRows = indexRows(stored);
+  for (const { row, isErasure } of operations.filter((operation) => operation.isSaved && operation.row.deleted)) {
+    const key = getKey(row);
+    const hasLaterEdit = filterByKey(operations, key).some((other) => !other.row.deleted && other.row.updatedAt > row.updatedAt);
+    if (hasLaterEdit && row.recordType !== 'athlete') continue;
+    const actual = storedRows.get(key);
+    assert.ok(actual?.deleted, `${key} was deleted and is back`);
+    const { fields, longText } = getModel(row);
+    const hasContent = [...Object.keys(fields), ...longText].some((field) => actual[field] != null);
+    assert.ok(!(isErasure && hasContent), `${key} was erased and has content again`);
+  }
+}
+
+function checkNothingVanished({ visible }: Snapshot, operations: Operation[]) {
+  const visibleRows = indexRows(visible);
+  const hasDeletedParent = (row: Row): boolean =>
+    getParentKeys(row).some(
+      (key) => !visibleRows.has(key) && filterByKey(operations, key).some((other) => other.row.deleted || hasDeletedParent(other.row)),
     );
-  for (const other of others) assert.deepEqual(content(other), content(first!));
-}
-
-function checkParents({ shown }: View) {
-  const keys = new Set(shown.map(keyOf));
-  for (const row of shown)
-    for (const parent of parentKeys(row)) assert.ok(keys.has(parent), `${keyOf(row)} shows without ${parent}`);
-}
-
-function checkDeeds({ shown, stored }: View, deeds: Deed[]) {
-  const shownRows = new Map(shown.map((row) => [keyOf(row), row]));
-  const storedRows = new Map(stored.map((row) => [keyOf(row), row]));
-  const deletes = (key: string) => deeds.filter(({ row }) => row.deleted && keyOf(row) === key);
-  const lostAParent = (row: Row): boolean =>
-    parentKeys(row).some((key) => {
-      const made = deeds.filter((deed) => keyOf(deed.row) === key && !deed.row.deleted);
-      return !shownRows.has(key) && (deletes(key).length > 0 || made.some((deed) => lostAParent(deed.row)));
-    });
-
-  for (const { row, wrote, replaced } of deeds.filter(({ isSaved }) => isSaved)) {
-    const key = keyOf(row);
-    const now = shownRows.get(key);
-    if (row.deleted) {
-      const isRevived =
-        row.recordType !== 'athlete' &&
-        deeds.some((deed) => keyOf(deed.row) === key && deed.row.updatedAt > row.updatedAt);
-      assert.ok(isRevived || storedRows.get(key)?.deleted, `${key} was deleted and is back`);
-      continue;
-    }
-    const mayBeGone =
-      lostAParent(row) ||
-      deletes(key).some((deed) => row.recordType === 'athlete' || deed.row.updatedAt >= row.updatedAt);
-    assert.ok(now || mayBeGone, `${key} vanished, and nobody deleted it`);
-    if (wrote && !mayBeGone && !deeds.some((deed) => deed.replaced === wrote.text)) {
-      assert.ok(textsIn(now, wrote.field).includes(wrote.text), `"${wrote.text}" was lost from ${key}`);
-    }
-    if (replaced && deletes(key).length === 0) {
-      assert.ok(
-        !KINDS[row.recordType]!.prose.some((field) => textsIn(now, field).includes(replaced)),
-        `"${replaced}" was replaced and is back in ${key}`,
-      );
-    }
+  for (const { row } of operations.filter((operation) => operation.isSaved && !operation.row.deleted)) {
+    const key = getKey(row);
+    const hasLaterDelete = filterByKey(operations, key).some((other) => other.row.deleted && other.row.updatedAt >= row.updatedAt);
+    const isExplained = visibleRows.has(key) || hasLaterDelete || hasDeletedParent(row) || isAthleteDeleted(row, operations);
+    assert.ok(isExplained, `${key} vanished, and nobody deleted it`);
   }
 }
 
-export function judge(views: View[], deeds: Deed[], wasRestored: boolean) {
-  for (const view of views) {
-    checkParents(view);
-    checkDeeds(view, wasRestored ? deeds.filter(({ row }) => row.recordType !== 'member') : deeds);
+/** A saved value gives way only to a value that was entered into the same field no earlier. */
+function checkFields({ stored }: Snapshot, operations: Operation[]) {
+  const storedRows = indexRows(stored);
+  for (const { row, changedField } of listRetainedEdits(operations)) {
+    if (!changedField) continue;
+    const expected = filterByKey(operations, getKey(row))
+      .filter((other) => other.values && changedField in other.values && other.row.updatedAt >= row.updatedAt)
+      .map(({ values }) => values![changedField]);
+    const actual = storedRows.get(getKey(row))?.[changedField];
+    assert.ok(expected.includes(actual), `${changedField} of ${getKey(row)} is ${actual}, not ${expected.join(' or ')}`);
   }
-  checkAgreement(views, deeds, wasRestored);
+}
+
+function checkTextsRestored({ stored }: Snapshot, operations: Operation[]) {
+  const activeRows = indexRows(stored.filter(({ deleted }) => !deleted));
+  for (const { row, written } of listRetainedEdits(operations)) {
+    if (!written || operations.some(({ replacedText }) => replacedText === written.text)) continue;
+    const texts = getTexts(activeRows.get(getKey(row)), written.field);
+    assert.ok(texts.includes(written.text), `"${written.text}" was lost from ${getKey(row)}`);
+  }
+}
+
+/** An erasure also erases which versions were replaced, so a late edit can then bring one back. */
+function checkReplacedTexts({ stored }: Snapshot, operations: Operation[]) {
+  const storedRows = indexRows(stored);
+  for (const { row, replacedText, isSaved } of operations) {
+    const key = getKey(row);
+    if (!isSaved || !replacedText || filterByKey(operations, key).some(({ isErasure }) => isErasure)) continue;
+    const texts = getModel(row).longText.flatMap((field) => getTexts(storedRows.get(key), field));
+    assert.ok(!texts.includes(replacedText), `"${replacedText}" was replaced and is back in ${key}`);
+  }
+}
+
+/** Throws an assertion error at the first broken guarantee. */
+export function checkHistory(result: HistoryResult) {
+  const { snapshots, restoredSnapshots, wasDatabaseRestored } = result;
+  const operations = result.operations.filter(({ row }) => !wasDatabaseRestored || row.recordType !== 'member');
+  for (const snapshot of snapshots) {
+    checkParents(snapshot);
+    checkDeletes(snapshot, operations);
+    checkNothingVanished(snapshot, operations);
+  }
+  for (const snapshot of restoredSnapshots) {
+    checkTextsRestored(snapshot, operations);
+    checkFields(snapshot, operations);
+    checkReplacedTexts(snapshot, operations);
+  }
+  checkAgreement(snapshots, result);
+  checkAgreement(restoredSnapshots, result);
 }

@@ -3,7 +3,7 @@ import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { getRecordKey, getParents, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { applyChanges, type RecordRepository } from '@cleatbook/domain/sync/apply';
-import { validatePush } from '@cleatbook/domain/sync/intake';
+import { validatePush } from '@cleatbook/domain/sync/validate-push';
 import type { Author } from '@cleatbook/domain/sync/permission';
 import { nextCursor, PUSH_BYTE_LIMIT, PUSH_RECORD_LIMIT } from '@cleatbook/domain/sync/protocol';
 import Fastify from 'fastify';
@@ -57,8 +57,8 @@ export async function startMemoryServer(): Promise<MemoryServer> {
         if (records.length > 0 && space.cursors.at(-1) !== cursor) space.cursors.push(cursor);
       },
     };
-    const { accepted, rejected } = validatePush(body, author);
-    await applyChanges(repository, accepted, author.memberId);
+    const { accepted, rejected } = validatePush(body, author, Date.now());
+    await applyChanges(repository, accepted, author.memberId, Date.now());
     return { rejected, cursor: space.cursors.at(-1) };
   });
 

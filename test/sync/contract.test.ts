@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '@cleatbook/domain/records/registry';
+import { RECORD_TYPES, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { addMember, call, type Client, clientFor, createFamily } from '../support/client';
 import { startMemoryServer } from '../support/memory-server';
@@ -79,7 +79,7 @@ describe.each(Object.entries(SERVERS))('%s', (_name, start) => {
     expect(stored?.stamps?.prose?.notes?.others).toBeUndefined();
   });
 
-  test('prose is stamped apart from the rest of its record', async () => {
+  test('a long text is stamped apart from the rest of its record', async () => {
     const review = record('gameReview');
     await parent.push({
       ...review,
@@ -102,16 +102,77 @@ describe.each(Object.entries(SERVERS))('%s', (_name, start) => {
     });
   });
 
-  test('a tombstone keeps no content, beats an older edit, and gives way to a newer one', async () => {
+  /** `base` after one edit that `stamps.byField` dates. */
+  function editFields(base: SyncRecord, changes: object, second: number) {
+    const byField = Object.fromEntries(Object.keys(changes).map((field) => [field, at(second)]));
+    return { ...base, ...changes, updatedAt: at(second), stamps: { fields: base.updatedAt, byField } };
+  }
+
+  test('pushes that change different fields both stay', async () => {
+    const review = record('gameReview', { reflection: 'Start' });
+    await athlete.push(editFields(review, { minutesPlayed: 45 }, 2));
+    await parent.push(editFields(review, { teamScore: 3, reflection: 'Edited' }, 1));
+    const stored = await parent.find('gameReview', review.id);
+    expect(stored).toMatchObject({ minutesPlayed: 45, teamScore: 3, reflection: 'Edited' });
+    expect(JSON.stringify(stored)).not.toContain('Start');
+  });
+
+  test('a push without stamps replaces every field', async () => {
+    const workout = record('workout');
+    await parent.push(editFields(workout, { sets: 3 }, 1), { ...workout, updatedAt: at(2) });
+    expect(await parent.find('workout', workout.id)).toEqual({ ...workout, updatedAt: at(2), updatedBy: parent.memberId });
+  });
+
+  describe('a deleted record', () => {
     const workout = record('workout', { notes: 'Sore ankle' });
-    await parent.push(workout, deletionOf(workout, at(5)), { ...workout, updatedAt: at(4) });
-    expect(await parent.find('workout', workout.id)).toEqual({
-      ...deletionOf(workout, at(5)),
-      athleteId: 'sam',
-      updatedBy: parent.memberId,
+    const deletion = deletionOf(workout, at(5));
+    const erasure = { ...deletion, stamps: { erasedAt: at(5) } };
+    const findWorkout = () => parent.find('workout', workout.id);
+    beforeEach(async () => void (await parent.push(record('athlete'), workout, deletion)));
+
+    test('takes in an older edit without coming back', async () => {
+      await athlete.push(editFields(workout, { sets: 3 }, 4));
+      expect(await findWorkout()).toMatchObject({ ...deletion, notes: 'Sore ankle', sets: 3 });
     });
-    await athlete.push({ ...workout, updatedAt: at(6) });
-    expect(await parent.find('workout', workout.id)).toMatchObject({ deleted: false, notes: 'Sore ankle' });
+
+    test('names its deleter after another member’s push', async () => {
+      await athlete.push(editFields(workout, { sets: 3 }, 4));
+      expect((await findWorkout())?.stamps?.deletion?.by).toBe(parent.memberId);
+    });
+
+    test('is retained from the server’s time, whatever the push says', async () => {
+      const pushedAt = Date.now();
+      await athlete.push({ ...deletionOf(workout, at(6)), stamps: { deletion: { at: at(6) } } });
+      expect(Date.parse((await findWorkout())!.stamps!.deletion!.at)).toBeGreaterThanOrEqual(pushedAt);
+    });
+
+    test('is revived by a newer edit', async () => {
+      await athlete.push({ ...workout, updatedAt: at(6) });
+      expect(await findWorkout()).toMatchObject({ deleted: false, notes: 'Sore ankle' });
+    });
+
+    test('is not refilled once a parent has erased it', async () => {
+      const deletedCopy = await findWorkout();
+      await parent.push(erasure);
+      await athlete.push(workout, deletedCopy);
+      expect(await findWorkout()).toEqual({ ...erasure, athleteId: 'sam', updatedBy: parent.memberId });
+    });
+
+    test('cannot be erased by an athlete', async () => {
+      await athlete.push(erasure);
+      expect(await findWorkout()).toMatchObject({ deleted: true, notes: 'Sore ankle' });
+    });
+
+    test('is erased with its athlete', async () => {
+      await parent.push(deletionOf(record('athlete'), at(6)));
+      expect(await findWorkout()).not.toHaveProperty('notes');
+    });
+  });
+
+  test.each(['coachContact', 'calendarFeed'] as const)('a deleted %s keeps no content', async (type) => {
+    const pushed = record(type);
+    await parent.push(pushed, deletionOf(pushed, at(1)));
+    expect(await parent.find(type, pushed.id)).not.toHaveProperty('name');
   });
 
   test('deleting an athlete is final, and takes what comes late too', async () => {

@@ -5,10 +5,10 @@ const TABLES = `
   from information_schema.columns where table_schema = 'public'
   group by table_name having table_name = 'spaces' or bool_or(column_name = 'family_id') order by table_name <> 'spaces'`;
 
-export type BackUp = (familyId: string) => Promise<() => Promise<unknown>>;
+export type CreateBackup = (familyId: string) => Promise<() => Promise<unknown>>;
 
 /** Backs up one family's rows in every table, so that many histories can share a database. The result restores them. */
-export async function familyBackups(pool: pg.Pool): Promise<BackUp> {
+export async function prepareFamilyBackups(pool: pg.Pool): Promise<CreateBackup> {
   const { rows: tables } = await pool.query<{ name: string; columns: string }>(TABLES);
   const dumps = tables.map(
     ({ name }) =>
