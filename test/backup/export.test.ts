@@ -11,7 +11,8 @@ const SAMPLE = readFileSync(new URL('version-1.json', import.meta.url), 'utf8');
 
 const IRREGULAR_SAMPLE = readFileSync(new URL('version-1-irregular.json', import.meta.url), 'utf8');
 
-const restoreIntoNewFamily = (text: string) => RecordSet.empty.with(planRestore(RecordSet.empty, readExport(text)).records);
+const restoreIntoNewFamily = (text: string) =>
+  RecordSet.empty.with(planRestore(RecordSet.empty, readExport(text)).records);
 
 function modifySample(change: (file: any) => unknown) {
   const file = JSON.parse(SAMPLE);
@@ -39,9 +40,9 @@ test('a restore applies each type’s policy', () => {
 test('the preview says what does not come back as it was', () => {
   expect(planRestore(RecordSet.empty, readExport(SAMPLE)).notes).toEqual([
     'Members are skipped. Invite anyone who is missing.',
-    'Auto-reports come back turned off.',
-    'Clips are not in the file, so 1 video will show as missing.',
     'Club calendars are skipped. Add any that are missing in Schedule; notes on their events may not show again.',
+    'Clips are not in the file, so 1 video will show as missing.',
+    'Auto-reports come back turned off.',
   ]);
 });
 
@@ -63,7 +64,10 @@ test('an export holds no secret and nothing deleted', () => {
   expect(JSON.parse(text).records).toHaveLength(5);
 });
 
-const exportWithInvalidRecord = writeExport([record('athlete'), record('gameReview', { goals: 3e9, reflection: 'Kept' })], 0);
+const exportWithInvalidRecord = writeExport(
+  [record('athlete'), record('gameReview', { goals: 3e9, reflection: 'Kept' })],
+  0,
+);
 
 test('an invalid record is exported with its text', () => {
   expect(exportWithInvalidRecord).toContain('"Kept"');
@@ -82,7 +86,12 @@ test('unknown types, fields and enum values survive a restore, an export and a s
 
 test('a restore repairs unusable times', () => {
   const recordSet = restoreIntoNewFamily(IRREGULAR_SAMPLE);
-  expect(recordSet.list('event').map(({ end }) => end).sort()).toEqual(['2027-03-10T18:59:59.999Z', '2199-12-31T23:59']);
+  expect(
+    recordSet
+      .list('event')
+      .map(({ end }) => end)
+      .sort(),
+  ).toEqual(['2027-03-10T18:59:59.999Z', '2199-12-31T23:59']);
 });
 
 test('a restore repairs far-future timestamps in their order', () => {

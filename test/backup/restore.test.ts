@@ -5,7 +5,6 @@ import { RecordSet } from '@cleatbook/domain/records/record-set';
 import {
   getDefinition,
   getRecordKey,
-  getParents,
   RECORD_TYPES,
   type RecordType,
   type SyncRecord,
@@ -36,10 +35,8 @@ class Family implements RecordRepository {
   async read(recordType: RecordType, ids: readonly string[]) {
     return ids.flatMap((id) => this.rows.get(getRecordKey({ recordType, id })) ?? []);
   }
-  async readOwnedBy(type: RecordType, ids: readonly string[]) {
-    return [...this.rows.values()].filter(
-      (row) => row.recordType === type && ids.includes(row[getParents(type)[0]!.field] as string),
-    );
+  async readOwnedBy(type: RecordType, ids: readonly string[], parentField: string) {
+    return [...this.rows.values()].filter((row) => row.recordType === type && ids.includes(row[parentField] as string));
   }
   async put(records: readonly SyncRecord[]) {
     for (const row of records) this.rows.set(getRecordKey(row), row);
@@ -106,7 +103,7 @@ const families = draws.map((drawn) => {
             other.recordType === target && (!row.athleteId || (other.athleteId ?? row.athleteId) === row.athleteId),
         );
         const id = options[pick % options.length]?.id;
-        if (id) row[field] = Array.isArray(row[field]) ? [id] : id;
+        if (id) row[field] = field.endsWith('Ids') ? [id] : id;
       }
       const clash = { at: row.updatedAt, others: [{ at: at(0), text: `Or ${text}` }] };
       for (const field of longText) row[field] = text;
@@ -127,7 +124,9 @@ test('an export brings every record back, into a new family or after any deletio
         const [content, first] = [family.content(), family.export()];
         for (const [round, picks] of rounds.entries()) {
           const [latest, rows] = [family.export(), [...family.rows.values()].filter(({ deleted }) => !deleted)];
-          const deletions = picks.map((pick) => deletionOf(rows[pick % rows.length]!, at(100 * (round + 1) + (pick % 9))));
+          const deletions = picks.map((pick) =>
+            deletionOf(rows[pick % rows.length]!, at(100 * (round + 1) + (pick % 9))),
+          );
           await family.push(...deletions.map((deletion, index) => (index % 2 ? eraseRecord(deletion) : deletion)));
           for (const backup of [latest, first]) expect((await family.restore(backup)).content()).toEqual(content);
         }

@@ -38,9 +38,9 @@ async function runHistory(server: TestServer, createBackup: CreateBackup, seed: 
   async function runServerEvent() {
     if (random.chance(4)) restoreDatabase = await createBackup(family.familyId);
     if (random.chance(2)) {
- await restoreDatabase();
- wasDatabaseRestored = true;
-}
+      await restoreDatabase();
+      wasDatabaseRestored = true;
+    }
     if (random.chance(2)) {
       const imported = record('feedEvent', { id: `imported-${random.between(1, 2)}`, title: random.id() });
       await server.context.write(family.familyId, (write) =>

@@ -10,7 +10,11 @@ interface Connection {
 }
 
 /** An adapter that loses requests and responses, replays old pushes, and sometimes answers with a 401 or a 5xx. */
-export function createFaultyAdapter(random: Dice, sentPushes: InternalAxiosRequestConfig[], connection: Connection): AxiosAdapter {
+export function createFaultyAdapter(
+  random: Dice,
+  sentPushes: InternalAxiosRequestConfig[],
+  connection: Connection,
+): AxiosAdapter {
   return async (config) => {
     const networkError = new AxiosError('Network Error');
     const createHttpError = (status: number, code: string) =>

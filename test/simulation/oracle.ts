@@ -33,7 +33,8 @@ export interface HistoryResult {
 }
 
 const getKey = ({ recordType, id }: Row) => `${recordType}/${id}`;
-const getParentKeys = (row: Row) => Object.entries(getModel(row).parents).map(([field, type]) => `${type}/${row[field]}`);
+const getParentKeys = (row: Row) =>
+  Object.entries(getModel(row).parents).map(([field, type]) => `${type}/${row[field]}`);
 const indexRows = (rows: Row[]) => new Map(rows.map((row) => [getKey(row), row]));
 const filterByKey = (operations: Operation[], key: string) => operations.filter(({ row }) => getKey(row) === key);
 
@@ -41,12 +42,17 @@ function getTexts(row: Row | undefined, field: string): unknown[] {
   return [row?.[field], ...(row?.stamps?.prose?.[field]?.others ?? []).map(({ text }: Row) => text)];
 }
 
-/** Whether the athlete that `row` is, or belongs to through its owners, was deleted. */
-function isAthleteDeleted(row: Row, operations: Operation[]): boolean {
-  if (row.recordType === 'athlete') return filterByKey(operations, getKey(row)).some((other) => other.row.deleted);
-  const [ownerKey] = getParentKeys(row);
-  const [owner] = ownerKey ? filterByKey(operations, ownerKey) : [];
-  return owner !== undefined && isAthleteDeleted(owner.row, operations);
+/** Whether `row` is a deleted athlete or has an erased ancestor. Either erases even a later edit. */
+function isErasedByCascade(row: Row, operations: Operation[]): boolean {
+  if (row.recordType === 'athlete') return filterByKey(operations, getKey(row)).some(({ isErasure }) => isErasure);
+  return getParentKeys(row).some((key) => {
+    const parentOperations = filterByKey(operations, key);
+    const parent = parentOperations[0]?.row;
+    return (
+      parentOperations.some(({ isErasure }) => isErasure) ||
+      (parent !== undefined && isErasedByCascade(parent, operations))
+    );
+  });
 }
 
 /** The saved edits whose content nobody erased. A name can be lost with its membership. */
@@ -54,7 +60,8 @@ function listRetainedEdits(operations: Operation[]) {
   const isErased = (row: Row) =>
     filterByKey(operations, getKey(row)).some((other) => other.isErasure && other.row.updatedAt >= row.updatedAt);
   return operations.filter(
-    ({ row, isSaved }) => isSaved && !row.deleted && row.recordType !== 'member' && !isErased(row) && !isAthleteDeleted(row, operations),
+    ({ row, isSaved }) =>
+      isSaved && !row.deleted && row.recordType !== 'member' && !isErased(row) && !isErasedByCascade(row, operations),
   );
 }
 
@@ -69,7 +76,11 @@ function canBeResent(row: Row, operations: Operation[]) {
 
 function checkAgreement([first, ...others]: Snapshot[], { operations, wasDatabaseRestored }: HistoryResult) {
   const getComparable = ({ visible }: Snapshot) =>
-    JSON.parse(JSON.stringify(Object.fromEntries(indexRows(visible.filter((row) => !wasDatabaseRestored || canBeResent(row, operations))))));
+    JSON.parse(
+      JSON.stringify(
+        Object.fromEntries(indexRows(visible.filter((row) => !wasDatabaseRestored || canBeResent(row, operations)))),
+      ),
+    );
   for (const other of others) assert.deepEqual(getComparable(other), getComparable(first!));
 }
 
@@ -83,7 +94,9 @@ function checkDeletes({ stored }: Snapshot, operations: Operation[]) {
   const storedRows = indexRows(stored);
   for (const { row, isErasure } of operations.filter((operation) => operation.isSaved && operation.row.deleted)) {
     const key = getKey(row);
-    const hasLaterEdit = filterByKey(operations, key).some((other) => !other.row.deleted && other.row.updatedAt > row.updatedAt);
+    const hasLaterEdit = filterByKey(operations, key).some(
+      (other) => !other.row.deleted && other.row.updatedAt > row.updatedAt,
+    );
     if (hasLaterEdit && row.recordType !== 'athlete') continue;
     const actual = storedRows.get(key);
     assert.ok(actual?.deleted, `${key} was deleted and is back`);
@@ -97,12 +110,17 @@ function checkNothingVanished({ visible }: Snapshot, operations: Operation[]) {
   const visibleRows = indexRows(visible);
   const hasDeletedParent = (row: Row): boolean =>
     getParentKeys(row).some(
-      (key) => !visibleRows.has(key) && filterByKey(operations, key).some((other) => other.row.deleted || hasDeletedParent(other.row)),
+      (key) =>
+        !visibleRows.has(key) &&
+        filterByKey(operations, key).some((other) => other.row.deleted || hasDeletedParent(other.row)),
     );
   for (const { row } of operations.filter((operation) => operation.isSaved && !operation.row.deleted)) {
     const key = getKey(row);
-    const hasLaterDelete = filterByKey(operations, key).some((other) => other.row.deleted && other.row.updatedAt >= row.updatedAt);
-    const isExplained = visibleRows.has(key) || hasLaterDelete || hasDeletedParent(row) || isAthleteDeleted(row, operations);
+    const hasLaterDelete = filterByKey(operations, key).some(
+      (other) => other.row.deleted && other.row.updatedAt >= row.updatedAt,
+    );
+    const isExplained =
+      visibleRows.has(key) || hasLaterDelete || hasDeletedParent(row) || isErasedByCascade(row, operations);
     assert.ok(isExplained, `${key} vanished, and nobody deleted it`);
   }
 }
@@ -116,7 +134,10 @@ function checkFields({ stored }: Snapshot, operations: Operation[]) {
       .filter((other) => other.values && changedField in other.values && other.row.updatedAt >= row.updatedAt)
       .map(({ values }) => values![changedField]);
     const actual = storedRows.get(getKey(row))?.[changedField];
-    assert.ok(expected.includes(actual), `${changedField} of ${getKey(row)} is ${actual}, not ${expected.join(' or ')}`);
+    assert.ok(
+      expected.includes(actual),
+      `${changedField} of ${getKey(row)} is ${actual}, not ${expected.join(' or ')}`,
+    );
   }
 }
 

@@ -1,7 +1,9 @@
+import { RECORD_TYPES } from '@cleatbook/domain/records/registry';
 import { expect, test } from 'vitest';
 import { at, deletionOf, record } from '../support/records';
 import { runHistories } from './history';
 import { checkHistory, type Operation, type Row } from './oracle';
+import { MODELED_TYPES } from './type-models';
 
 const athlete = record('athlete');
 const review = record('gameReview');
@@ -16,6 +18,10 @@ function createEdit(field: string, value: unknown, second: number): Operation {
   const values = { [field]: value };
   return { row: { ...review, ...values, updatedAt: at(second) }, values, changedField: field, isSaved: true };
 }
+
+test('the simulation models every record type', () => {
+  expect(MODELED_TYPES.toSorted()).toEqual(RECORD_TYPES.toSorted());
+});
 
 test('the oracle fails a history in which an edit overwrote another field', () => {
   const [first, second] = [createEdit('teamScore', 3, 1), createEdit('minutesPlayed', 45, 2)];

@@ -22,7 +22,10 @@ const text: ValueGenerator = (seed) => `Text ${seed}`;
 const boolean: ValueGenerator = (seed) => seed % 2 === 0;
 const date: ValueGenerator = (seed) => `2027-04-${10 + (seed % 20)}`;
 const instant: ValueGenerator = (seed) => new Date(Date.UTC(2027, 2, 10, 15, 0, seed)).toISOString();
-const integer = (min: number, max: number): ValueGenerator => (seed) => min + (seed % (max - min + 1));
+const integer =
+  (min: number, max: number): ValueGenerator =>
+  (seed) =>
+    min + (seed % (max - min + 1));
 const withNotes = { longText: ['notes'] };
 const parentOnly = { writer: 'parent', isErasedOnDelete: true } as const;
 
@@ -34,10 +37,16 @@ const models: Record<RecordType, TypeModel> = {
   team: defineModel({ name: text }),
   season: defineModel({ endDate: date }),
   skill: defineModel({ name: text, sortOrder: integer(0, 999) }, { parents: {} }),
-  skillRating: defineModel({ stars: integer(1, 5) }, { ...withNotes, parents: { athleteId: 'athlete', skillId: 'skill' } }),
+  skillRating: defineModel(
+    { stars: integer(1, 5) },
+    { ...withNotes, parents: { athleteId: 'athlete', skillId: 'skill' } },
+  ),
   skillSetting: defineModel({ hidden: boolean }, { parents: { athleteId: 'athlete', skillId: 'skill' } }),
   evaluation: defineModel({ coachName: text, date }, withNotes),
-  evaluationMark: defineModel({ stars: integer(1, 5) }, { ...withNotes, parents: { evaluationId: 'evaluation', skillId: 'skill' } }),
+  evaluationMark: defineModel(
+    { stars: integer(1, 5) },
+    { ...withNotes, parents: { evaluationId: 'evaluation', skillId: 'skill' } },
+  ),
   note: defineModel({ saidBy: text, date }, { longText: ['text'] }),
   eventSeries: defineModel({ title: text, location: text }, withNotes),
   event: defineModel({ title: text, location: text }, withNotes),
@@ -53,14 +62,20 @@ const models: Record<RecordType, TypeModel> = {
   workout: defineModel({ title: text, durationMin: integer(1, 600), sets: integer(0, 999) }, withNotes),
   goal: defineModel({ title: text, targetDate: date }),
   actionStep: defineModel({ text, done: boolean }, { parents: { goalId: 'goal' } }),
-  gameReview: defineModel({ opponent: text, teamScore: integer(1, 999), minutesPlayed: integer(0, 130) }, { longText: ['strengths', 'improve', 'coachFeedback', 'reflection'] }),
+  gameReview: defineModel(
+    { opponent: text, teamScore: integer(1, 999), minutesPlayed: integer(0, 130) },
+    { longText: ['strengths', 'improve', 'coachFeedback', 'reflection'] },
+  ),
   gameLog: defineModel({ opponent: text }),
   gameLogEntry: defineModel({ occurredAt: instant }, { parents: { logId: 'gameLog' } }),
   video: defineModel({ title: text, highlight: boolean }, withNotes),
   videoMoment: defineModel({ text }, { parents: { videoId: 'video' } }),
   drillSetting: defineModel({ level: integer(1, 3) }),
   coachContact: defineModel({ name: text }, parentOnly),
-  reportSchedule: defineModel({ hour: integer(0, 23), weekday: integer(0, 6) }, { ...parentOnly, idField: 'athleteId' }),
+  reportSchedule: defineModel(
+    { hour: integer(0, 23), weekday: integer(0, 6) },
+    { ...parentOnly, idField: 'athleteId' },
+  ),
   playerProfile: defineModel({ school: text }, { longText: ['statement'], idField: 'athleteId' }),
 };
 

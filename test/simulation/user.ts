@@ -34,7 +34,9 @@ export class SimulatedUser {
     if (deletedRows.length > 0 && random.chance(10)) return this.restoreOrErase(random.pick(deletedRows));
 
     const rows = this.takeSnapshot().visible.filter((row) => this.canEdit(row));
-    const row: Row | undefined = random.pick(random.chance(65) ? rows.filter(({ id }) => id.startsWith(SHARED_PREFIX)) : rows);
+    const row: Row | undefined = random.pick(
+      random.chance(65) ? rows.filter(({ id }) => id.startsWith(SHARED_PREFIX)) : rows,
+    );
     if (!row || random.chance(25)) return this.createRecord();
     if (random.chance(15)) return this.deleteRecord(random.chance(50) ? random.pick(rows) : row);
     if (random.chance(15)) return this.dismissVersions(row);
@@ -74,11 +76,16 @@ export class SimulatedUser {
 
   takeSnapshot(): Snapshot {
     const { recordSet } = this.phone;
-    return { stored: [...recordSet.listStored()], visible: MODELED_TYPES.flatMap((type): readonly Row[] => recordSet.list(type)) };
+    return {
+      stored: [...recordSet.listStored()],
+      visible: MODELED_TYPES.flatMap((type): readonly Row[] => recordSet.list(type)),
+    };
   }
 
   private listRestorable(): Row[] {
-    return [...this.phone.recordSet.listStored()].filter((row) => row.deleted && row.stamps?.fields && this.canEdit(row));
+    return [...this.phone.recordSet.listStored()].filter(
+      (row) => row.deleted && row.stamps?.fields && this.canEdit(row),
+    );
   }
 
   private canWrite(ref: { recordType: string }) {
@@ -112,7 +119,8 @@ export class SimulatedUser {
     const { fields, longText } = getModel(ref);
     const textField = random.chance(60) ? (random.pick(longText) as string | undefined) : undefined;
     const text = random.chance(10) ? '' : `text ${random.id().slice(0, 8)}`.padEnd(random.chance(30) ? 2000 : 0, '.');
-    const plainField = !textField || random.chance(30) ? (random.pick(Object.keys(fields)) as string | undefined) : undefined;
+    const plainField =
+      !textField || random.chance(30) ? (random.pick(Object.keys(fields)) as string | undefined) : undefined;
     const values = plainField ? { [plainField]: fields[plainField]!(random.between(0, 999)) } : {};
     return { textField, text, plainField, values };
   }
@@ -139,7 +147,9 @@ export class SimulatedUser {
 
   private createRecord() {
     const { random } = this;
-    const creatableTypes = MODELED_TYPES.filter((type) => type !== 'family' && type !== 'member' && this.canWrite({ recordType: type }));
+    const creatableTypes = MODELED_TYPES.filter(
+      (type) => type !== 'family' && type !== 'member' && this.canWrite({ recordType: type }),
+    );
     // A review of a scheduled game has the same id on every phone.
     const isScheduledGame = random.chance(30);
     const recordType = isScheduledGame ? 'gameReview' : random.pick(creatableTypes);
@@ -150,7 +160,8 @@ export class SimulatedUser {
       fields[field] = random.pick(visible.filter((row) => row.recordType === type && row.isCustom !== false))?.id;
       if (!fields[field]) return;
     }
-    if (isScheduledGame) this.saveInput({ recordType, id: `${SHARED_PREFIX}-${fields.athleteId}` }, { defaults: fields });
+    if (isScheduledGame)
+      this.saveInput({ recordType, id: `${SHARED_PREFIX}-${fields.athleteId}` }, { defaults: fields });
     else if (idField) this.saveInput({ recordType, id: fields[idField] as string }, { defaults: fields });
     else this.saveInput({ recordType, id: random.id() }, { initial: fields });
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
-import { getRecordKey, getParents, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { getRecordKey, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { applyChanges, type RecordRepository } from '@cleatbook/domain/sync/apply';
 import { validatePush } from '@cleatbook/domain/sync/validate-push';
 import type { Author } from '@cleatbook/domain/sync/permission';
@@ -48,10 +48,10 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     const repository: RecordRepository = {
       read: async (recordType, ids) =>
         ids.flatMap((id) => space.rows.get(getRecordKey({ recordType, id }))?.record ?? []),
-      readOwnedBy: async (type, ids) =>
+      readOwnedBy: async (type, ids, parentField) =>
         [...space.rows.values()]
           .map(({ record }) => record)
-          .filter((record) => record.recordType === type && ids.includes(record[getParents(type)[0]!.field] as string)),
+          .filter((record) => record.recordType === type && ids.includes(record[parentField] as string)),
       async put(records) {
         for (const record of records) space.rows.set(getRecordKey(record), { record, cursor });
         if (records.length > 0 && space.cursors.at(-1) !== cursor) space.cursors.push(cursor);

@@ -120,7 +120,11 @@ describe.each(Object.entries(SERVERS))('%s', (_name, start) => {
   test('a push without stamps replaces every field', async () => {
     const workout = record('workout');
     await parent.push(editFields(workout, { sets: 3 }, 1), { ...workout, updatedAt: at(2) });
-    expect(await parent.find('workout', workout.id)).toEqual({ ...workout, updatedAt: at(2), updatedBy: parent.memberId });
+    expect(await parent.find('workout', workout.id)).toEqual({
+      ...workout,
+      updatedAt: at(2),
+      updatedBy: parent.memberId,
+    });
   });
 
   describe('a deleted record', () => {
@@ -167,6 +171,18 @@ describe.each(Object.entries(SERVERS))('%s', (_name, start) => {
       await parent.push(deletionOf(record('athlete'), at(6)));
       expect(await findWorkout()).not.toHaveProperty('notes');
     });
+  });
+
+  test.each([
+    ['goal', 'actionStep', 'goalId', 'text'],
+    ['skill', 'skillRating', 'skillId', 'stars'],
+  ] as const)('erasing a %s erases each %s beneath it', async (parentType, childType, parentField, contentField) => {
+    const erased = record(parentType);
+    const child = record(childType, { [parentField]: erased.id });
+    await parent.push(erased, child, deletionOf(erased, at(1)));
+    expect(await parent.find(childType, child.id)).toHaveProperty(contentField);
+    await parent.push({ ...deletionOf(erased, at(1)), stamps: { erasedAt: at(1) } });
+    expect(await parent.find(childType, child.id)).not.toHaveProperty(contentField);
   });
 
   test.each(['coachContact', 'calendarFeed'] as const)('a deleted %s keeps no content', async (type) => {

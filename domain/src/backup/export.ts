@@ -15,7 +15,7 @@ export interface Backup {
   exportedAt: string;
   /** Valid, and each with its parents. The only tombstones are deleted dates of a series. */
   records: SyncRecord[];
-  /** The type of each record that its restore policy skips. */
+  /** The types in the file that their restore policy skips. */
   skippedTypes: string[];
   /** How many other records this release cannot restore. */
   invalidCount: number;
@@ -113,6 +113,8 @@ export function readExport(text: string): Backup {
   const orphanCount = unique.length - records.length;
   if (orphanCount > 0 && invalidCount === 0)
     throw new ExportFileError('That export is damaged: an athlete, skill or goal that its records need is missing.');
-  const skippedTypes = entries.map(({ recordType }) => recordType).filter((type) => !isRestoredType(type));
+  const skippedTypes = [...new Set(entries.map(({ recordType }) => recordType))].filter(
+    (type) => !isRestoredType(type),
+  );
   return { exportedAt, records, skippedTypes, invalidCount: invalidCount + orphanCount };
 }

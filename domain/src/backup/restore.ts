@@ -56,8 +56,7 @@ function getPolicyNote(
     const stored = recordSet.stored(type, record.id);
     return getOverrides?.(record) && !(stored && hasContent(stored));
   });
-  const recordCount = overridden.length + backup.skippedTypes.filter((skipped) => skipped === type).length;
-  return recordCount > 0 ? [getNote(recordCount)] : [];
+  return overridden.length > 0 || backup.skippedTypes.includes(type) ? [getNote(overridden.length)] : [];
 }
 
 /** Adds what the family lacks and brings back what it deleted. It removes nothing, and a second run changes nothing. */

@@ -8,8 +8,8 @@ export interface RestorePolicy {
   mode: 'merge' | 'ifMissing' | 'skip';
   /** Values that replace the file's when the family has no content for the record. */
   getOverrides?: (exported: FieldValues) => FieldValues | undefined;
-  /** A sentence for the restore preview, given how many records were skipped or overridden. */
-  getNote?: (recordCount: number) => string;
+  /** A sentence for the restore preview, shown if the type was skipped or any of its records overridden. */
+  getNote?: (overriddenCount: number) => string;
 }
 
 /** Everything that the forms, the store, sync, export and the server need to know about a record type. */

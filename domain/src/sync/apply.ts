@@ -8,7 +8,8 @@ import { normalizePush } from './normalize-push';
 /** One family's rows, inside one transaction. Both reads include deleted records. */
 export interface RecordRepository {
   read(type: RecordType, ids: readonly string[]): Promise<SyncRecord[]>;
-  readOwnedBy(type: RecordType, ownerIds: readonly string[]): Promise<SyncRecord[]>;
+  /** The records whose `parentField` is one of `parentIds`. Their content may be left out. */
+  readOwnedBy(type: RecordType, parentIds: readonly string[], parentField: string): Promise<SyncRecord[]>;
   put(records: readonly SyncRecord[]): Promise<void>;
 }
 
@@ -32,18 +33,22 @@ async function findFinallyDeleted(
   return records.filter((record) => (record.deleted && isDeleteFinal) || deletedOwnerIds.has(record[owner.field]));
 }
 
-async function eraseDescendants(
+/** Erases every record that has one of `erasedRecords` among its parents, and so could never be visible again. */
+export async function eraseDescendants(
   repository: RecordRepository,
   type: RecordType,
-  owners: readonly SyncRecord[],
+  erasedRecords: readonly SyncRecord[],
   updatedBy: string,
 ): Promise<void> {
-  if (owners.length === 0) return;
-  for (const childType of RECORD_TYPES.filter((child) => getParents(child)[0]?.type === type)) {
-    const children = await repository.readOwnedBy(childType, getIds(owners));
-    await repository.put(
-      children.filter((child) => !isErased(child)).map((child) => ({ ...eraseRecord(child), updatedBy })),
-    );
+  if (erasedRecords.length === 0) return;
+  for (const childType of RECORD_TYPES) {
+    const parent = getParents(childType).find((candidate) => candidate.type === type);
+    if (!parent) continue;
+    const children = await repository.readOwnedBy(childType, getIds(erasedRecords), parent.field);
+    const tombstones = children
+      .filter((child) => !isErased(child))
+      .map((child) => ({ ...eraseRecord(child), updatedBy }));
+    await repository.put(tombstones);
     await eraseDescendants(repository, childType, children, updatedBy);
   }
 }
@@ -84,6 +89,6 @@ export async function applyChanges(
     for (const record of finallyDeleted) merged.set(record.id, eraseRecord(record));
     const changed = [...merged.values()].filter((record) => hasChanged(record, stored.get(record.id)));
     await repository.put(changed.map((record) => ({ ...record, updatedBy: memberId })));
-    await eraseDescendants(repository, type, finallyDeleted, memberId);
+    await eraseDescendants(repository, type, changed.filter(isErased), memberId);
   }
 }

@@ -9,7 +9,10 @@ const PARENT = { familyId: 'family', memberId: 'alex', role: 'parent' } as const
 const getRejections = (batch: unknown[], now = NOW) => validatePush(batch, PARENT, now).rejected;
 
 const UNUSABLE = Object.entries({
-  'a long fraction of a second': record('event', { start: '2027-03-10T18:00:00Z', end: '2027-03-10T18:59:59.999999999999999Z' }),
+  'a long fraction of a second': record('event', {
+    start: '2027-03-10T18:00:00Z',
+    end: '2027-03-10T18:59:59.999999999999999Z',
+  }),
   'an end in the year 9999': record('event', { end: '9999-12-31T23:59' }),
   'both times in the year 1': record('event', { start: '0001-01-01T10:00', end: '0001-01-01T11:00' }),
   'a timestamp in the year 8999': record('workout', { updatedAt: '8999-12-31T23:59:59.999Z' }),
@@ -43,7 +46,9 @@ test('a valid record keeps its identity', () => {
 });
 
 test('repaired timestamps keep their order across records', () => {
-  const segments = ['9000-01-01T00:00:00.000Z', '8999-12-31T23:59:59.999Z'].map((updatedAt) => record('eventSeries', { updatedAt }));
+  const segments = ['9000-01-01T00:00:00.000Z', '8999-12-31T23:59:59.999Z'].map((updatedAt) =>
+    record('eventSeries', { updatedAt }),
+  );
   expect(repairRecords(segments, NOW).map(({ updatedAt }) => Date.parse(updatedAt))).toEqual([NOW + 1, NOW]);
 });
 
@@ -64,5 +69,7 @@ test.each<[string, (items: unknown[]) => object]>([
   ['weekdays', (weekdays) => record('eventSeries', { weekdays })],
   ['other versions', (others) => record('workout', { stamps: { prose: { notes: { at: at(0), others } } } })],
 ])('too many %s are rejected unread', (_field, createRecord) => {
-  expect(getRejections([createRecord(createUnreadableArray(1e6))])).toMatchObject([{ reason: expect.stringContaining('up to') }]);
+  expect(getRejections([createRecord(createUnreadableArray(1e6))])).toMatchObject([
+    { reason: expect.stringContaining('up to') },
+  ]);
 });
