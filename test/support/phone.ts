@@ -115,6 +115,7 @@ export class TestPhone {
       device: {
         now: () => this.now() + this.clockError,
         newId: randomUUID,
+        isInForeground: () => true,
         onForeground: listen('foreground'),
         onConnection: listen('connection'),
       },

@@ -12,4 +12,8 @@ export const lock: Lock = {
     });
     return isOwner;
   },
+  // A browser has no app switcher, and loses the token together with the settings.
+  readLockedMemberId: () => undefined,
+  writeLockedMemberId: async () => {},
+  hideInAppSwitcher: () => () => {},
 };

@@ -13,7 +13,9 @@ export interface Reminders {
   permission(): Promise<ReminderPermission>;
   askPermission(): Promise<ReminderPermission>;
   openSystemSettings(): Promise<void>;
-  /** The ids of those that are set and have not shown yet. */
+  /** Defined where reminders may be late until the user allows exact alarms: on Android 14 and later. */
+  openExactAlarmSettings?: () => Promise<unknown>;
+  /** The ids of those that were set and have not shown yet. Android lists them even after it has dropped their alarms. */
   pending(): Promise<string[]>;
   set(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;

@@ -7,9 +7,16 @@ const settled = () => new Promise((resolve) => setTimeout(resolve));
 
 async function lockedPhone() {
   const phone = await TestPhone.start({ url: '' }, { familyId: 'family', memberId: 'alex', token: 'token' });
-  const lock = { isSetUp: vi.fn(async () => true), verify: vi.fn(async () => false).mockResolvedValueOnce(true) };
+  const lock = {
+    isSetUp: vi.fn(async () => true),
+    verify: vi.fn(async () => false).mockResolvedValueOnce(true),
+    readLockedMemberId: () => undefined,
+    writeLockedMemberId: async () => {},
+    hideInAppSwitcher: () => () => {},
+  };
   const device = {
     now: () => phone.clockError,
+    isInForeground: () => true,
     onForeground: (listener: any) => phone.signals.on('foreground', listener),
   };
   const appLock = new AppLock(phone.app, { lock, device: device as unknown as Device });

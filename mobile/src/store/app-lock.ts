@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/services/device';
 import type { Lock } from '@/services/lock';
+import type { Session } from './session';
 import type { SessionManager } from './session-manager';
 import { UserFacingError } from '@/services/user-facing-error';
 import { LOCK_ENABLED } from './settings/lock';
@@ -12,7 +13,7 @@ const LONGEST_ERRAND_MS = 5 * 60_000;
 
 /** Locks at launch and on going to the background, unless the app itself sent the user there. */
 export class AppLock {
-  readonly state = createStore(() => ({ isLocked: false }));
+  readonly state = createStore(() => ({ isEnabled: false, isLocked: false }));
   private readonly phone: SessionManager;
   private readonly lock: Lock;
   private readonly device: Device;
@@ -26,7 +27,7 @@ export class AppLock {
     this.lock = lock;
     this.device = device;
     phone.state.subscribe(({ session }, before) => {
-      if (session !== before.session) this.challenge();
+      if (session !== before.session) this.attachSession(session);
     });
     device.onForeground((isInFront) => (isInFront ? this.comeBack() : this.goAway()));
   }
@@ -39,7 +40,11 @@ export class AppLock {
   async setEnabled(isEnabled: boolean): Promise<void> {
     if (isEnabled && !(await this.lock.isSetUp()))
       throw new UserFacingError('Set a passcode in this phone’s settings first.');
-    if (await this.ask()) this.phone.state.getState().session?.settings.set(LOCK_ENABLED, isEnabled);
+    const { session } = this.phone.state.getState();
+    if (!session || !(await this.ask())) return;
+    await this.lock.writeLockedMemberId(isEnabled ? session.memberId : undefined);
+    session.settings.set(LOCK_ENABLED, isEnabled);
+    this.state.setState({ isEnabled });
   }
 
   /** The service, with those of its calls that open the system's own screens excused from locking. */
@@ -58,8 +63,23 @@ export class AppLock {
     return running.finally(() => this.errands--);
   }
 
+  private attachSession(session: Session | undefined): void {
+    if (session) this.reconcileSetting(session);
+    this.state.setState({ isEnabled: session?.settings.get(LOCK_ENABLED) ?? false });
+    if (this.device.isInForeground()) return this.challenge();
+    this.engage();
+    this.onReturn = () => this.challenge();
+  }
+
+  /** The lock is on if either copy says so: a reinstall loses the setting, and release 1.0 stored only the setting. */
+  private reconcileSetting({ settings, memberId }: Session): void {
+    if (this.lock.readLockedMemberId() === memberId) settings.set(LOCK_ENABLED, true);
+    // A failed write is repeated at the next launch.
+    else if (settings.get(LOCK_ENABLED)) this.lock.writeLockedMemberId(memberId).catch(() => undefined);
+  }
+
   private engage(): boolean {
-    const isLocked = this.phone.state.getState().session?.settings.get(LOCK_ENABLED) ?? false;
+    const isLocked = this.state.getState().isEnabled;
     this.state.setState({ isLocked });
     return isLocked;
   }

@@ -30,7 +30,7 @@ async function start(permission: ReminderPermission) {
   };
   startReminderWorker(phone.session, {
     reminders,
-    device: { now: () => Date.now(), onForeground },
+    device: { now: () => Date.now(), isInForeground: () => true, onForeground },
     describe: ({ athleteName, occurrence }) => ({ title: athleteName, body: occurrence.start }),
   });
   const starts = async (afterMs = 1000) => {

@@ -8,11 +8,15 @@ import { HAS_ASKED } from './settings/reminders';
 
 /** Long enough for a save to paint first, and for a burst of changes to count as one. */
 const SETTLE_MS = 250;
+/** Android may deliver an inexact alarm an hour late, and later still while it saves power. */
+const MAX_LATENESS_MS = 2 * 60 * 60_000;
+/** The system discards a notification whose time has passed when it is set. */
+const MIN_LEAD_MS = 5000;
 const SOURCES = ['athlete', 'event', 'eventSeries', 'calendarFeed', 'feedEvent', 'feedEventNote'] as const;
 
 export interface ReminderOptions {
   reminders: Reminders;
-  device: Pick<Device, 'now' | 'onForeground'>;
+  device: Pick<Device, 'now' | 'isInForeground' | 'onForeground'>;
   describe(due: DueReminder): Pick<Reminder, 'title' | 'body'>;
 }
 
@@ -23,6 +27,11 @@ export function startReminderWorker(session: Session, { reminders, device, descr
   let timer: ReturnType<typeof setTimeout> | undefined;
   let working = Promise.resolve();
   let isStopped = false;
+  /**
+   * The reminders set since the app was last opened. The rest are set again even if they are pending: a force-stop
+   * drops their alarms, and an alarm set before exact alarms were allowed stays inexact.
+   */
+  const scheduledIds = new Set<string>();
 
   /** The id changes with the time and the words, so comparing ids finds every edit. */
   function reminderFor(due: DueReminder): Reminder {
@@ -32,19 +41,29 @@ export function startReminderWorker(session: Session, { reminders, device, descr
     return { id: [occurrence.athleteId, occurrence.id, version].join('/'), at, ...words };
   }
 
+  async function scheduleReminder(reminder: Reminder, isPending: boolean): Promise<void> {
+    const now = device.now();
+    const isNeeded = isPending ? !scheduledIds.has(reminder.id) : reminder.at > now;
+    if (!isNeeded) return;
+    await reminders.set({ ...reminder, at: Math.max(reminder.at, now + MIN_LEAD_MS) });
+    scheduledIds.add(reminder.id);
+  }
+
   async function reconcile(): Promise<void> {
     const permission = await permissions.getState().check();
     const pending = await reminders.pending();
     if (isStopped) return;
-    const due = comingReminders(recordStore.recordSet, device.now());
+    const now = device.now();
+    const due = comingReminders(recordStore.recordSet, now - MAX_LATENESS_MS);
+    const canAsk = permission === 'askable' && !settings.get(HAS_ASKED) && device.isInForeground();
     // This phone's first reminder may have been set on another.
-    if (permission === 'askable' && due.length > 0 && !settings.get(HAS_ASKED)) {
+    if (canAsk && due.some(({ at }) => at > now)) {
       settings.set(HAS_ASKED, true);
       permissions.getState().ask().catch(tryLater);
     }
-    const wanted = permission === 'on' ? due.map(reminderFor) : [];
-    for (const id of pending) if (!wanted.some((reminder) => reminder.id === id)) await reminders.cancel(id);
-    for (const reminder of wanted) if (!pending.includes(reminder.id)) await reminders.set(reminder).catch(tryLater);
+    const expected = permission === 'on' ? due.map(reminderFor) : [];
+    for (const id of pending) if (!expected.some((reminder) => reminder.id === id)) await reminders.cancel(id);
+    for (const reminder of expected) await scheduleReminder(reminder, pending.includes(reminder.id)).catch(tryLater);
   }
 
   function reconcileNow(): void {
@@ -65,7 +84,10 @@ export function startReminderWorker(session: Session, { reminders, device, descr
       if (permission === 'on' && before.permission !== 'on') reconcileSoon();
     }),
     // On leaving too: timers stop in the background, and a reminder saved a moment ago must still be set.
-    device.onForeground(reconcileNow),
+    device.onForeground((isInForeground) => {
+      if (isInForeground) scheduledIds.clear();
+      reconcileNow();
+    }),
   ];
 
   function stop(): void {

@@ -107,6 +107,12 @@ export async function relaunchApp({ now, path }: Pick<LaunchOptions, 'now' | 'pa
   if (path) await navigate(path);
 }
 
+export async function reinstallApp() {
+  await killApp();
+  lifecycle.emit('uninstall');
+  await startApp();
+}
+
 export async function resetPhone() {
   await killApp();
   await state.server?.stop();

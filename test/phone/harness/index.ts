@@ -1,5 +1,14 @@
 export * from './actions';
-export { killApp, launchApp, readStoredRecords, relaunchApp, runOnSecondPhone, startApp, writeOnServer } from './app';
+export {
+  killApp,
+  launchApp,
+  readStoredRecords,
+  reinstallApp,
+  relaunchApp,
+  runOnSecondPhone,
+  startApp,
+  writeOnServer,
+} from './app';
 export { flow } from './flow';
 export { listRequests, stubRoute } from './network';
 export { describeScreen, expectAbsent, expectVisible, getElement, getInput, isVisible } from './queries';

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useProvided } from '@/features/app/context';
 import { StoppedScreen } from '@/features/app/stopped-screen';
+import { useServices } from '@/services/context';
 import type { AppLock } from '@/store/app-lock';
 import { AreOverlaysHiddenContext } from '@/components/overlay/overlay-host';
 import { layout } from '@/theme/tokens';
@@ -13,7 +14,10 @@ export const AppLockContext = createContext<AppLock | undefined>(undefined);
 /** What lies beneath the lock stays mounted, so that a half-written note is still there afterwards. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const appLock = useProvided(AppLockContext);
-  const { isLocked } = useStore(appLock.state);
+  const { lock } = useServices();
+  const { isEnabled, isLocked } = useStore(appLock.state);
+  // The protection belongs to a window, and each new Android activity mounts this again.
+  useEffect(() => (isEnabled ? lock.hideInAppSwitcher() : undefined), [isEnabled, lock]);
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
   }, [isLocked]);

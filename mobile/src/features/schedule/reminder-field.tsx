@@ -1,6 +1,7 @@
 import { ALL_DAY_START } from '@cleatbook/domain/schedule/reminders';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { ExactAlarmNotice } from '@/features/reminders/exact-alarms';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
 import { Choices } from '@/components/page/chip';
 import { Field } from '@/components/form';
@@ -38,6 +39,7 @@ export function ReminderField({ minutes, onChange, access, isAllDay }: Props): R
           action={{ title: 'Settings', onPress: access.onOpenSettings }}
         />
       )}
+      {!!minutes && access.permission === 'on' && <ExactAlarmNotice />}
     </Field>
   );
 }

@@ -6,6 +6,7 @@ import type { Device } from '@/services/device';
 export const device: Device = {
   now: () => Date.now(),
   newId: () => randomUUID(),
+  isInForeground: () => AppState.currentState !== 'background',
   onForeground(listener) {
     // iOS is `inactive` under Face ID and Control Center, with the app still in view.
     const subscription = AppState.addEventListener(

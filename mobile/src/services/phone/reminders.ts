@@ -1,8 +1,12 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { ReminderPermission, Reminders } from '@/services/reminders';
 
 const channelId = 'reminders';
+/** From Android 14, SCHEDULE_EXACT_ALARM is denied until the user grants it. */
+const NEEDS_EXACT_ALARM_GRANT = Platform.OS === 'android' && Platform.Version >= 34;
 
 // Without a handler, a reminder that is due while the app is open never shows.
 Notifications.setNotificationHandler({
@@ -24,11 +28,17 @@ async function permissionFrom(
   return canAskAgain ? 'askable' : 'off';
 }
 
+function openExactAlarmSettings(): Promise<unknown> {
+  const data = `package:${Constants.expoConfig?.android?.package}`;
+  return startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
+}
+
 export const reminders: Reminders = {
   permission: () => permissionFrom(Notifications.getPermissionsAsync),
   askPermission: () =>
     permissionFrom(() => Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
   openSystemSettings: () => Linking.openSettings(),
+  openExactAlarmSettings: NEEDS_EXACT_ALARM_GRANT ? openExactAlarmSettings : undefined,
   pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async set({ id, at, title, body }) {
     await Notifications.scheduleNotificationAsync({
