@@ -13,7 +13,7 @@ test('acceptance 1: a new family adds Sam and sees eight categories with no star
   await expect(phone.text('Add your first athlete')).toBeVisible();
   await phone.tap('Add Athlete');
   await phone.fill({ Name: 'Sam', 'Birth year': '2013' });
-  await phone.tap('Save Athlete');
+  await phone.tap('Save athlete');
   await expect(phone.button(/Age \d+/)).toHaveCount(1);
 
   await phone.tap(/^Sam/);
@@ -75,12 +75,12 @@ test('the code field takes typing and Backspace, and a wrong code loses nothing'
 test('an age outside 6 to 18 is warned about and still saves', async ({ family, openPhone }) => {
   const phone = await openPhone({ as: family, time: '2027-03-10T12:00Z' });
   await phone.tap('Add Athlete');
-  await phone.tap('Save Athlete');
+  await phone.tap('Save athlete');
   await expect(phone.role('alert')).toHaveText(['Name is required.', 'Birth year is required.']);
   await phone.fill({ Name: '  Mia ', 'Birth year': ' 2023' });
   await phone.tap('Forward');
   await expect(phone.text('That is age 4. Cleatbook is made for ages 6 to 18, but you can still save.')).toBeVisible();
-  await phone.tap('Save Athlete');
+  await phone.tap('Save athlete');
   await expect(phone.button(/^Mia Age 4 · Forward/)).toBeVisible();
 });
 
@@ -92,15 +92,15 @@ test('deleting an athlete confirms, and takes their records from every phone', a
   await family.push(record('skillRating', { notes: 'A private note' }));
   const parent = await openPhone({ as: family, path: '/athletes/sam/skills' });
   const athlete = await openPhone({ as: await addMember(server, family, 'athlete'), path: '/athlete?id=sam' });
-  await expect(athlete.button('Save Athlete')).toBeVisible();
-  await expect(athlete.button('Delete Athlete')).toBeHidden();
+  await expect(athlete.button('Save athlete')).toBeVisible();
+  await expect(athlete.button('Delete athlete')).toBeHidden();
   await athlete.page.goto('/athletes/sam/skills');
 
   await parent.tap('Edit Sam');
-  await parent.tap('Delete Athlete');
+  await parent.tap('Delete athlete');
   await parent.tap('Cancel');
-  await parent.tap('Delete Athlete');
-  await parent.tap('Delete Forever');
+  await parent.tap('Delete athlete');
+  await parent.tap('Delete forever');
   await expect(parent.text('Add your first athlete')).toBeVisible();
   await expect(athlete.text('Nothing to Show')).toBeVisible();
   for (const phone of [parent, athlete]) await expect.poll(() => phone.storage()).not.toContain('A private note');
@@ -111,7 +111,7 @@ test('a failing server shows as pending, and a 401 returns to Welcome', async ({
   let answer = { status: 500, json: { code: 'serverError', message: 'The server had a problem.' } };
   await phone.page.route(`${server.url}/sync/**`, (route) => route.fulfill(answer));
   await phone.fill({ Club: 'Riverside' });
-  await phone.tap('Save Athlete');
+  await phone.tap('Save athlete');
   await expect(phone.role('img', 'Sync status: Pending')).toBeVisible();
   await expect(phone.text('Offline – changes will sync')).toBeHidden();
 

@@ -22,19 +22,19 @@ test('a feed’s moved and cancelled events reach a second phone, and its notes 
   await parent.tap(/^Club Calendars/);
   await parent.tap('Add Calendar');
   await parent.fill({ 'Calendar link': feed.url });
-  await parent.tap('Find Events');
+  await parent.tap('Find events');
   await expect(parent.role('alert')).toContainText('That is a web page, not a calendar.');
   feed.reply = vcalendar(practice, game);
-  await parent.tap('Find Events');
-  await expect(parent.role('heading', '2 Events')).toBeVisible();
+  await parent.tap('Find events');
+  await expect(parent.role('heading', '2 events found')).toBeVisible();
   expect(JSON.stringify(await family.pullAll())).not.toContain('Falcons');
   await parent.tap('1 hour');
-  await parent.tap('Add to Schedule');
+  await parent.tap('Add to schedule');
   await expect(parent.text(/^Refreshed today at 9:00/)).toBeVisible();
 
   await athlete.tap(/^Comets @ Falcons Sat · 9:00\sAM.*Away.*Has a reminder/);
   await athlete.fill({ Notes: 'White kit' });
-  await athlete.tap('Save Event');
+  await athlete.tap('Save event');
 
   feed.reply = vcalendar(practice.replace('Practice', 'CANCELED: Practice'), game.replace('0313T15', '0314T18'));
   await parent.tap('Refresh Comets');
@@ -44,7 +44,7 @@ test('a feed’s moved and cancelled events reach a second phone, and its notes 
   expect(await parent.storage()).not.toContain('secret-team-key');
 
   await parent.tap('Edit or Delete Comets');
-  await parent.tap('Delete Calendar');
+  await parent.tap('Delete calendar');
   await expect(parent.text('No Calendars Yet')).toBeVisible();
   await parent.page.clock.fastForward(7000);
   await expect(athlete.text('No Events This Week')).toBeVisible();
@@ -56,14 +56,14 @@ test('a file is reviewed and added, and one of its events is hidden and shown ag
   await phone.tap(/^Club Calendars/);
   await phone.tap('Add Calendar');
   const choosing = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose File');
+  await phone.tap('Choose file');
   await (await choosing).setFiles(fileURLToPath(new URL('../calendars/club-mixed-line-ends.ics', import.meta.url)));
-  await phone.tap('Add to Schedule');
+  await phone.tap('Add to schedule');
   await expect(phone.text(/^Added from a file today/)).toBeVisible();
   await phone.tap('Back');
 
   await phone.tap(/^Practice: Comets Tue/);
-  await phone.tap('Hide Event');
+  await phone.tap('Hide event');
   await expect(phone.text('No Events This Week')).toBeVisible();
   await phone.tap(/^Club Calendars/);
   await phone.tap('Show Practice: Comets');

@@ -14,10 +14,10 @@ test('a second parent is invited by email and joins as a parent', async ({ serve
   await expect(first.text('Invite code for a parent')).toBeVisible();
   await first.tap('Send by Email or Text');
   await first.fill({ 'Email or phone number': '(201) 555-0123' });
-  await first.tap('Send Invite');
+  await first.tap('Send invite');
   await expect(first.role('alert')).toContainText('does not send texts to that country');
   await first.fill({ 'Email or phone number': ' Jo@Example.com' });
-  await first.tap('Send Invite');
+  await first.tap('Send invite');
   await expect(first.text('The invite is on its way')).toBeVisible();
 
   const second = await openPhone({ path: '/join' });
@@ -79,9 +79,10 @@ test('sync off keeps the queue, and leaving warns of it and needs the server', a
   await phone.tap('Cloud Sync');
   await phone.tap('mi');
   await phone.tap(/^Time Zone/);
-  await phone.fill({ 'Time zone': 'cope' });
-  await phone.tap('Copenhagen');
-  await phone.tap('Save Family');
+  await phone.tap(/^Time zone: /);
+  await phone.fill({ Search: 'cope' });
+  await phone.tap(/^Copenhagen/);
+  await phone.tap('Save family');
   expect(await family.find('family', family.familyId)).toMatchObject({ unit: 'km' });
 
   await phone.setOffline(true);
@@ -107,9 +108,9 @@ test('the only parent cannot leave, and deleting by name clears every phone', as
   await parent.tap('OK');
   await parent.tap('Delete All Data');
   await parent.fill({ 'Family name': 'Oka' });
-  await parent.tap('Delete Forever');
+  await parent.tap('Delete forever');
   await expect(parent.role('alert')).toHaveText('Type “Okafor” to show that you mean it.');
   await parent.fill({ 'Family name': 'okafor ' });
-  await parent.tap('Delete Forever');
+  await parent.tap('Delete forever');
   for (const phone of [parent, athlete]) await expectCleared(phone, 'This family has been deleted.');
 });

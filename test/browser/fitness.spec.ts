@@ -9,8 +9,9 @@ test('acceptance 7: a duration of 0 blocks the save, and nothing typed is lost',
   const phone = await openPhone({ as: family, path });
   await expect(phone.text('No Workouts Yet')).toBeVisible();
   await phone.tap('Add Workout');
+  await phone.tap('More');
   await phone.fill({ Title: 'Hill Sprints', 'Duration (minutes)': '0', 'Distance (km)': '1.234,5' });
-  await phone.tap('Save Workout');
+  await phone.tap('Save workout');
   await expect(phone.role('alert')).toHaveText([
     'Duration must be between 1 and 600.',
     /^Distance could be read two ways/,
@@ -19,7 +20,7 @@ test('acceptance 7: a duration of 0 blocks the save, and nothing typed is lost',
   await phone.fill({ 'Duration (minutes)': '20', 'Distance (km)': '2,5', Sets: '3', Reps: '8' });
   await phone.tap('Increase duration (minutes)');
   await phone.tap('Intensity 8');
-  await phone.tap('Save Workout');
+  await phone.tap('Save workout');
   await expect(phone.button('Hill Sprints Today 25 min · 2.5 km · 3 × 8 · Intensity 8')).toBeVisible();
   await expect(phone.text('25 minutes this week')).toBeVisible();
 });
@@ -32,8 +33,10 @@ test('a workout keeps its date in the list and the chart in New York and in Cope
   await family.push(record('workout', { title: 'Sunday Run', date: '2027-03-07', durationMin: 20 }));
   const newYork = await openPhone({ as: family, path, time });
   await newYork.tap('Add Workout');
-  await newYork.fill({ Title: 'Easy Run', Date: '2027-03-10', 'Distance (km)': '2.5' });
-  await newYork.tap('Save Workout');
+  await newYork.pickDateTime('Date', '2027-03-10');
+  await newYork.tap('More');
+  await newYork.fill({ Title: 'Easy Run', 'Distance (km)': '2.5' });
+  await newYork.tap('Save workout');
 
   for (const phone of [newYork, await openPhone({ as: family, path, time, timezoneId: 'Europe/Copenhagen' })]) {
     await expect(phone.button(/^Easy Run Wed, Mar 10 30 min · 2.5 km/)).toBeVisible();
@@ -49,15 +52,16 @@ test('a distance does not drift when the unit changes and the workout is edited'
   const phone = await openPhone({ as: family, path });
   await phone.tap('Add Workout');
   await phone.fill({ Title: 'Run' });
+  await phone.tap('More');
   await phone.field('Distance (mi)').pressSequentially('3.1');
-  await phone.tap('Save Workout');
+  await phone.tap('Save workout');
   await expect(phone.button(/3\.1 mi/)).toBeVisible();
 
   await setUnit('km', 3002);
   await phone.tap(/4\.99 km/);
   await expect(phone.field('Distance (km)')).toHaveValue('4.99');
   await phone.fill({ Title: 'Park Run' });
-  await phone.tap('Save Workout');
+  await phone.tap('Save workout');
   await setUnit('mi', 3003);
   await expect(phone.button(/^Park Run .* 3\.1 mi/)).toBeVisible();
   await expect
@@ -78,13 +82,13 @@ test('a recent workout is repeated, deleted and brought back, and the load follo
   await phone.tap('Add Workout');
   await phone.tap('Repeat Easy Run');
   await expect(phone.field('Notes')).toHaveValue('');
-  await phone.tap('Save Workout');
+  await phone.tap('Save workout');
   await expect(phone.text('8 hours · 1 rest day')).toBeVisible();
   await expect(guidance).toBeVisible();
 
   const repeated = phone.button(/^Easy Run Today 30 min · 5 km/);
   await repeated.click();
-  await phone.tap('Delete Workout');
+  await phone.tap('Delete workout');
   await expect(phone.text('7.5 hours · 2 rest days')).toBeVisible();
   await phone.tap('Undo');
   await expect(repeated).toBeVisible();

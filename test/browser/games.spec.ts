@@ -14,7 +14,7 @@ test('acceptance 9: a review added in airplane mode reaches the other phone on r
   await first.setOffline(true);
   await first.tap('Review Game');
   await first.fill({ Opponent: 'Harbor City', 'Team score': '1', 'Opponent score': '2', Strengths: 'Found space' });
-  for (const name of ['Away', 'Increase assists', '45 minutes', 'Overall rating 6', 'Save Review'])
+  for (const name of ['Away', 'Increase assists', 'Minutes played 45', 'Overall rating 6', 'Save review'])
     await first.tap(name);
   const game = /^at Harbor City · Lost 1–2 · .* · 45 min · 1 assist · Rated 6 of 10$/;
   await expect(first.button(game)).toBeVisible();
@@ -31,11 +31,11 @@ test('acceptance 12: 150 minutes played blocks the save', async ({ family, openP
   await phone.tap('Review Game');
   await phone.fill({ Opponent: 'Northside', 'Minutes played': '150' });
   await phone.tap('Overall rating 8');
-  await phone.tap('Save Review');
+  await phone.tap('Save review');
   await expect(phone.role('alert')).toHaveText('Minutes played must be between 0 and 130.');
 
   await phone.tap('Decrease minutes played');
-  await phone.tap('Save Review');
+  await phone.tap('Save review');
   await phone.swipeLeft(phone.button(/^vs Northside · Drew 0–0 · .* 130 min/));
   await phone.tap('Delete the game vs Northside');
   await expect(phone.text('No Games Yet')).toBeVisible();
@@ -60,7 +60,7 @@ test('a parent’s feedback and score and the athlete’s reflection, all writte
     await phone.setOffline(true);
     await phone.tap(/^vs Northside/);
     await phone.fill(typed);
-    await phone.tap('Save Review');
+    await phone.tap('Save review');
   }
 
   for (const phone of [parent, athlete]) await phone.setOffline(false);

@@ -15,14 +15,15 @@ test('acceptance 3: a practice on Tuesdays and Thursdays shows twice a week for 
   const phone = await openPhone({ as: family, ...MONDAY, locale: 'en-GB' });
   await expect(phone.text('No Events This Week')).toBeVisible();
   await phone.tap('Add Event');
-  await phone.fill({ 'Start time': '17:00', 'End time': '16:00' });
+  await phone.pickDateTime('Start time', '17:00');
+  await phone.pickDateTime('End time', '16:00');
   await phone.tap('Repeat');
-  await phone.tap('Save Event');
+  await phone.tap('Save event');
   await expect(phone.role('alert')).toHaveText(['End time must be after start time.', 'Pick at least one day.']);
-  await phone.fill({ 'End time': '18:30' });
+  await phone.pickDateTime('End time', '18:30');
   await phone.tap('Tuesday');
   await phone.tap('Thursday');
-  await phone.tap('Save Event');
+  await phone.tap('Save event');
 
   await expect(phone.button('Next event: Practice, Tomorrow, 17:00')).toBeVisible();
   for (let week = 1; week <= 12; week++) {
@@ -45,7 +46,7 @@ test('acceptance 4: deleting "this one" takes only that date, also when two pare
     await phone.tap('List');
   }
   await first.tap(/^Practice Tue, Mar 2 /);
-  await first.tap('Delete Event');
+  await first.tap('Delete event');
   await first.tap('This One');
   await expect(first.button(/^Practice Tue, Mar 9 /)).toBeVisible();
   await expect(first.button(/^Practice Thu, Mar 4 /)).toBeVisible();
@@ -69,13 +70,14 @@ test('"all future" changes and deletes from that date on, and a delete can be un
   await family.push(practices());
   const phone = await openPhone({ as: family, ...MONDAY });
   await phone.tap(/^Practice Thu/);
-  await phone.fill({ Title: 'Keepers', 'Start time': '18:00' });
-  await phone.tap('Save Event');
+  await phone.fill({ Title: 'Keepers' });
+  await phone.pickDateTime('Start time', '18:00');
+  await phone.tap('Save event');
   await phone.tap('All Future');
   await expect(phone.button(/^Practice Tue · 5:00/)).toBeVisible();
   await phone.tap('Next week');
   await phone.tap(/^Keepers Tue · 6:00\sPM – 7:30\sPM/);
-  await phone.tap('Delete Event');
+  await phone.tap('Delete event');
   await phone.tap('All Future');
   await expect(phone.text('No Events This Week')).toBeVisible();
   await phone.tap('Undo');
@@ -89,8 +91,8 @@ test('notes that another phone’s "all future" covered can be kept', async ({ f
   await family.push(series, segment('Dana drives', 1), segment('Red kit', 2));
   const phone = await openPhone({ as: family, ...MONDAY });
   await phone.tap(/^Practice Thu.*Has another version/);
-  await phone.tap('Keep Both');
-  await phone.tap('Save Event');
+  await phone.tap('Keep both');
+  await phone.tap('Save event');
   await phone.tap('All Future');
   await expect(phone.button(/^Practice Thu.*Red kit Dana drives Repeats$/)).toBeVisible();
 });
@@ -102,16 +104,17 @@ test('a game takes its opponent, a rest day needs no times, and the view turns t
   const phone = await openPhone({ as: family, ...MONDAY });
   await phone.tap('Add Event');
   await phone.tap('Game');
-  await phone.fill({ Opponent: 'Northside', Date: '2027-03-20' });
+  await phone.fill({ Opponent: 'Northside' });
+  await phone.pickDateTime('Date', '2027-03-20');
   await phone.tap('Away');
-  await phone.tap('Save Event');
+  await phone.tap('Save event');
   await expect(phone.button(/^Game vs Northside Sat.*Away/)).toBeVisible();
 
   await phone.tap('Sunday, Mar 21: 0 events');
   await phone.tap('Add Event');
   await phone.tap('Rest Day');
-  await expect(phone.field('Start time')).toHaveCount(0);
-  await phone.tap('Save Event');
+  await expect(phone.button(/^Start time/)).toHaveCount(0);
+  await phone.tap('Save event');
   await expect(phone.button('Rest Day Sun · All day')).toBeVisible();
 
   await phone.tap('Back to Today');

@@ -124,7 +124,7 @@ test('a link to a deleted record says so, on every screen', async ({ family, ope
 test('the system’s Back closes a sheet, and then leaves the dashboard', async ({ family, openPhone }) => {
   const phone = await openPhone({ as: family });
   for (const name of [/^Sam/, 'Games', 'Review Game']) await phone.tap(name);
-  await expect(phone.button('Save Review')).toBeVisible();
+  await expect(phone.button('Save review')).toBeVisible();
   await phone.page.goBack();
   await expect(phone.text('No Games Yet')).toBeVisible();
   await phone.page.goBack();

@@ -46,7 +46,7 @@ test('a rejected change shows what was typed, and is fixed or dropped', async ({
   for (const Name of ['Mia', 'Leo']) {
     await phone.tap('Add Athlete');
     await phone.fill({ Name, 'Birth year': '2015' });
-    await phone.tap('Save Athlete');
+    await phone.tap('Save athlete');
   }
   await phone.tap('Settings');
   await expect(phone.text('2 changes could not sync.')).toBeVisible();
@@ -55,7 +55,7 @@ test('a rejected change shows what was typed, and is fixed or dropped', async ({
   await expect(phone.text('Leo')).toBeVisible();
   await phone.button('Fix').first().click();
   await phone.fill({ 'Birth year': '2016' });
-  await phone.tap('Save Athlete');
+  await phone.tap('Save athlete');
   await phone.tap('Drop Change');
   await phone.tap('Drop');
   await expect(phone.text('Nothing to Fix')).toBeVisible();
@@ -79,7 +79,7 @@ test('the app lock hides everything, keeps a half-filled form, and holds at laun
   await expect(phone.role('button')).toHaveText(['Unlock']);
   await show('visible');
   await phone.tap('It’s Me');
-  await phone.tap('Keep Editing');
+  await phone.tap('Keep editing');
   await expect(phone.field('Your name')).toHaveValue('Alexandra');
 
   await phone.page.goto('/');

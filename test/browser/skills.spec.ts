@@ -95,7 +95,7 @@ test('a form says what is wrong, asks before closing, and keeps a draft through 
 
   await phone.fill({ Notes: 'Half a thought' });
   await phone.tap('Close');
-  await phone.tap('Keep Editing');
+  await phone.tap('Keep editing');
   await phone.stored('Half a thought');
   await phone.page.reload();
   await expect(phone.field('Notes')).toHaveValue('Half a thought');
@@ -128,7 +128,7 @@ test('two notes written unseen both survive, as another version to take or dismi
   await parent.page.goto(HISTORY);
   await parent.tap(/Felt easy today Has another version/);
   await expect(parent.text('Another version')).toBeVisible();
-  await parent.tap('Keep Both');
+  await parent.tap('Keep both');
   await parent.tap('Save Rating');
   await expect(parent.text('Has another version')).toBeHidden();
   await expect

@@ -54,7 +54,8 @@ test('taps: review', async ({ family, openPhone }) => {
   await phone.tap(REVIEW);
   await expect(phone.field('Minutes played')).toHaveValue('');
   await expect(phone.page.getByRole('radio', { checked: true })).toHaveText(['Away']);
-  for (const name of ['Increase team score', '60 minutes', 'Overall rating 8', 'Save Review']) await phone.tap(name);
+  for (const name of ['Increase team score', 'Minutes played 60', 'Overall rating 8', 'Save review'])
+    await phone.tap(name);
 
   await expect
     .poll(() => family.find('gameReview', 'game'))
@@ -83,12 +84,12 @@ test('two phones make one workout and one review, and what was prefilled overwri
     await phone.tap(LOG);
     await phone.page.clock.fastForward(7000);
   }
-  for (const name of [LOGGED, 'Intensity 9', 'Save Workout']) await parent.tap(name);
-  for (const name of [REVIEW, 'Increase team score', '60 minutes', 'Overall rating 8', 'Save Review'])
+  for (const name of [LOGGED, 'Intensity 9', 'Save workout']) await parent.tap(name);
+  for (const name of [REVIEW, 'Increase team score', 'Minutes played 60', 'Overall rating 8', 'Save review'])
     await parent.tap(name);
-  for (const name of [REVIEW, '70 minutes', 'Overall rating 9']) await athlete.tap(name);
+  for (const name of [REVIEW, 'Minutes played 70', 'Overall rating 9']) await athlete.tap(name);
   await athlete.fill({ 'Athlete reflection': 'I felt quick' });
-  await athlete.tap('Save Review');
+  await athlete.tap('Save review');
 
   for (const phone of [parent, athlete]) {
     await phone.setOffline(false);
@@ -111,6 +112,6 @@ test('a half-written review is still there after a restart, though another phone
   await family.push(record('gameReview', { id: 'game', eventId: 'game', date: '2027-03-06' }));
 
   await phone.page.goto('/athletes/sam/games');
-  for (const name of [/^vs Northside/, '60 minutes', 'Overall rating 7', 'Save Review']) await phone.tap(name);
+  for (const name of [/^vs Northside/, 'Minutes played 60', 'Overall rating 7', 'Save review']) await phone.tap(name);
   await expect.poll(() => family.find('gameReview', 'game')).toMatchObject({ teamScore: 2, strengths: 'Found space' });
 });

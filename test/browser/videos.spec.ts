@@ -10,14 +10,14 @@ async function chooseClip(
   phone: BrowserPhone,
   file: string | { name: string; mimeType: string; buffer: Buffer } = CLIP_PATH,
 ) {
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Choose Clip')]);
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Choose clip')]);
   await chooser.setFiles(file);
   await expect(phone.text(/^Clip chosen/)).toBeVisible();
 }
 
 async function enterClip(phone: BrowserPhone, file?: Parameters<typeof chooseClip>[1]) {
   await phone.tap('Add Video');
-  await phone.tap('Clip from this phone');
+  await phone.tap('From this phone');
   await chooseClip(phone, file);
   await phone.fill({ Title: 'Free kick' });
 }
@@ -44,10 +44,10 @@ test('acceptance 8: a link opens outside the app', async ({ family, openPhone })
   });
   await phone.tap('Add Video');
   await phone.fill({ Link: 'javascript:alert(1)', Title: 'Finishing drill' });
-  await phone.tap('Save Video');
+  await phone.tap('Save video');
   await expect(phone.role('alert')).toHaveText('Link must start with http:// or https://.');
   await phone.fill({ Link: 'Watch this: video.example/watch?v=aB3' });
-  await phone.tap('Save Video');
+  await phone.tap('Save video');
 
   const tile = phone.role('link', /^Finishing drill, video\.example, Training/);
   await expect(tile).toBeVisible();
@@ -70,7 +70,7 @@ test('a clip added offline plays there, then uploads and plays on a second phone
   const other = await openPhone({ as: family, path: VIDEOS });
   await phone.setOffline(true);
   await enterClip(phone);
-  await phone.tap('Save Video');
+  await phone.tap('Save video');
   await phone.stored('"isCompressed":true');
   await phone.page.reload();
   await phone.tap(/^Free kick, Waiting to upload/);
@@ -109,11 +109,11 @@ test('a picked clip outlasts a restart in its form, and a delete that is undone'
   await phone.page.goto(VIDEOS);
   await phone.tap('Add Video');
   await expect(phone.text('Clip chosen · 0:08')).toBeVisible();
-  await phone.tap('Save Video');
+  await phone.tap('Save video');
 
   await phone.tap(/^Free kick, /);
   await phone.tap('Edit Video');
-  await phone.tap('Delete Video');
+  await phone.tap('Delete video');
   await expect(phone.text('No Videos Yet')).toBeVisible();
   await phone.tap('Undo');
   await phone.setOffline(false);
@@ -129,14 +129,14 @@ test('a failed upload says why and offers Retry, and a failed or missing clip ca
   const phone = await openPhone({ as: family, path: VIDEOS });
   await expect(phone.button(/^Header, Clip missing/)).toBeVisible();
   await enterClip(phone, { name: 'notes.mp4', mimeType: 'video/mp4', buffer: Buffer.from('Not a video.') });
-  await phone.tap('Save Video');
+  await phone.tap('Save video');
   await expect(phone.text(/^This file is not a video/)).toBeVisible();
   await Promise.all([phone.page.waitForResponse('**/upload'), phone.tap('Retry Free kick')]);
 
   for (const title of ['Free kick', 'Header']) {
     await phone.tap(`Edit ${title}`);
     await chooseClip(phone);
-    await phone.tap('Save Video');
+    await phone.tap('Save video');
     await expect(phone.button(new RegExp(`^${title}, 0:08`))).toBeVisible();
   }
 });
@@ -150,8 +150,10 @@ test('tags are suggested and filter the grid, with highlights', async ({ family,
   );
   const phone = await openPhone({ as: family, path: VIDEOS });
   await phone.tap('Edit Free kick');
+  await phone.tap('More');
   await phone.fill({ Tags: ' Set  Piece, LE', Notes: 'Over the wall.' });
-  for (const name of ['Add tag left foot', 'Highlight', /Northside$/, 'Save Video']) await phone.tap(name);
+  for (const name of ['Add tag left foot', 'Highlight', /^Linked game/, /Northside$/, 'Save video'])
+    await phone.tap(name);
   await expect
     .poll(() => family.find('video', 'kick'))
     .toMatchObject({ tags: ['set piece', 'left foot'], highlight: true, gameId: 'cup', notes: 'Over the wall.' });
@@ -174,6 +176,6 @@ test('a game shows its linked videos, and one added there is linked', async ({ f
   const phone = await openPhone({ as: family, path: '/review?id=cup' });
   await phone.tap('Add Video');
   await phone.fill({ Link: 'youtu.be/aB3', Title: 'Header' });
-  await phone.tap('Save Video');
+  await phone.tap('Save video');
   await expect(phone.role('link')).toHaveText([/Free kick/, /YouTubeHeaderGame/]);
 });
