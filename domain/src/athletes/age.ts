@@ -54,8 +54,3 @@ export function getAgeWarning(birthDate: BirthDate, today: Day): string | undefi
   const fact = isFuture ? 'That year is in the future.' : `That is age ${formatAge(birthDate, today)}.`;
   return `${fact} Cleatbook is made for ages ${MIN_AGE} to ${MAX_AGE}, but you can still save.`;
 }
-
-/** @deprecated Use `getAge` or `formatAge`. */
-export const ageOn = (today: Day, birthYear: number): number => getMaxAge({ birthYear }, today);
-/** @deprecated Use `getAgeWarning`. */
-export const ageWarning = (today: Day, birthYear: number): string | undefined => getAgeWarning({ birthYear }, today);

@@ -3,6 +3,7 @@ import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { getDailyRatings, getRatingHistory, getStarsOnDay, type Rating } from '../skills/ratings';
+import { getFieldTimestamp } from '../sync/stamps';
 
 type Goal = ActiveRecord<'goal'>;
 type Step = ActiveRecord<'actionStep'>;
@@ -46,7 +47,7 @@ export function getSteps(recordSet: RecordSet, goalId: string): readonly Step[] 
   return sortSteps(recordSet.list('actionStep', goalId));
 }
 
-const getDoneDay = memoize((step: Step): Day => step.doneOn ?? estimateDay(step.updatedAt));
+const getDoneDay = memoize((step: Step): Day => step.doneOn ?? estimateDay(getFieldTimestamp(step, 'done')));
 
 function measureSteps(steps: readonly Step[], day: Day): Measurement {
   const doneDays = steps.filter((step) => step.done && getDoneDay(step) <= day).map(getDoneDay);
@@ -59,7 +60,7 @@ function measureSteps(steps: readonly Step[], day: Day): Measurement {
 function getTargetSetDay(goal: Goal, history: readonly Rating[]): Day | undefined {
   if (goal.targetSetOn) return goal.targetSetOn;
   // A goal of release 1 that was written while its skill stood at its current level was set on that day.
-  const writtenOn = estimateDay(goal.updatedAt);
+  const writtenOn = estimateDay(getFieldTimestamp(goal, 'targetLevel'));
   const isBackdated = writtenOn > goal.startDate && getStarsOnDay(history, writtenOn) === goal.currentLevel;
   return isBackdated ? writtenOn : undefined;
 }

@@ -42,7 +42,5 @@ export function formatAverage(average: number | undefined): string {
   return average === undefined ? '—' : (Math.round(average * 10) / 10).toFixed(1);
 }
 
-/** @deprecated Use `getCategoryLevels`. */
-export const categoryLevels = getCategoryLevels;
 /** @deprecated Use `getRatingHistory`. */
 export const ratingHistory = getRatingHistory;

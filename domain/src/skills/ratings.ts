@@ -2,13 +2,13 @@ import type { Day } from '../days';
 import { compareText, groupBy, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { fieldsStamp } from '../sync/parts';
+import { getFieldTimestamp } from '../sync/stamps';
 
 export type Rating = ActiveRecord<'skillRating'>;
 
-/** Returns the timestamp that orders `rating` among those of its day. */
-export function getOrderTimestamp(rating: Rating): string {
-  return rating.createdAt ?? fieldsStamp(rating);
+/** Returns the timestamp that orders `rating` among those of its day. An edit of its stars or notes leaves that alone. */
+function getOrderTimestamp(rating: Rating): string {
+  return rating.createdAt ?? getFieldTimestamp(rating, 'ratedAt');
 }
 
 function compareNewestFirst(a: Rating, b: Rating): number {

@@ -52,7 +52,7 @@ export const skillRating = {
     notes: longTextField('Notes'),
     ratedAt: dateField('Date'),
     authorMemberId: recordId.nullish(),
-    /** Orders the ratings of one day. An edit leaves it unchanged. Without it, `updatedAt` orders them. */
+    /** Orders the ratings of one day. An edit leaves it unchanged. Without it, the timestamp of `ratedAt` does. */
     createdAt: instant.nullish(),
   }),
   parents: { athleteId: 'athlete', skillId: 'skill' },

@@ -61,6 +61,11 @@ interface Stamped {
   stamps?: Stamps;
 }
 
+/** When `field`, which is not a long text, last changed. */
+export function getFieldTimestamp({ updatedAt, stamps }: Stamped, field: string): string {
+  return stamps?.byField?.[field] ?? stamps?.fields ?? updatedAt;
+}
+
 /** When a field other than a long text last changed. */
 export function getFieldsTimestamp({ updatedAt, stamps }: Stamped): string {
   if (!stamps?.byField) return stamps?.fields ?? updatedAt;

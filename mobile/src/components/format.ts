@@ -75,7 +75,8 @@ export function details(...parts: (string | false | null | undefined)[]): string
 
 /** "Nov" */
 export const formatShortMonth = formatter({ month: 'short' });
-const formatMonth = formatter({ month: 'long' });
+/** "November" */
+export const formatMonth = formatter({ month: 'long' });
 const formatMonthAndYear = formatter({ month: 'long', year: 'numeric' });
 
 /** The end of a phrase about a change from `day` on: "today", "since Jan 6" or "since September". */

@@ -1,4 +1,4 @@
-import { ageOn } from '@cleatbook/domain/athletes/age';
+import { describePlayer } from '@cleatbook/domain/athletes/position';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { useLocalSearchParams } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
@@ -11,7 +11,6 @@ import { useSyncStatus } from '@/features/sync/use-sync-status';
 import { TABS } from './tabs';
 import { DashboardSummary } from './dashboard-summary';
 import { useToday } from '@/features/app/use-clock';
-import { details } from '@/components/format';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Page } from '@/components/page/page';
 import { SyncBadge } from '@/components/page/sync-badge';
@@ -71,12 +70,11 @@ export function DashboardLayout(): ReactNode {
   const athlete = useRecord('athlete', athleteId);
   const today = useToday();
   if (!athlete) return <NotFoundScreen />;
-  const age = ageOn(today, athlete.birthYear);
 
   return (
     <Page
       title={athlete.name}
-      subtitle={athlete.position ? details(athlete.position, String(age)) : `Age ${age}`}
+      subtitle={describePlayer(athlete, today)}
       titleAction={{ label: `Edit ${athlete.name}`, onPress: () => open('/athlete', { id: athleteId }) }}
       end={<Badge />}
       onBack={goBack}

@@ -1,6 +1,6 @@
 import { nextOccurrence } from '@cleatbook/domain/schedule/occurrences';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
-import { categoryLevels } from '@cleatbook/domain/skills/levels';
+import { getCategoryLevels } from '@cleatbook/domain/skills/levels';
 import type { ReactNode } from 'react';
 import { useNow } from '@/features/app/use-clock';
 import { open } from '@/features/app/navigation';
@@ -17,7 +17,7 @@ export function DashboardSummary({ athleteId }: { athleteId: string }): ReactNod
   const nextDay = next?.day;
   return (
     <DisplayPanel>
-      <AverageStrip levels={categoryLevels(recordSet, athleteId)} onOpenCategory={openCategory} />
+      <AverageStrip levels={getCategoryLevels(recordSet, athleteId)} onOpenCategory={openCategory} />
       <NextEvent next={next} now={now} onPress={() => open(`/athletes/${athleteId}/schedule`, { day: nextDay })} />
     </DisplayPanel>
   );

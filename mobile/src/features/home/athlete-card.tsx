@@ -1,4 +1,4 @@
-import { ageOn } from '@cleatbook/domain/athletes/age';
+import { formatAge, getAge } from '@cleatbook/domain/athletes/age';
 import type { Day } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { memo, type ReactNode } from 'react';
@@ -29,9 +29,10 @@ export const AthleteCard = memo(function AthleteCard({
   width,
 }: Props): ReactNode {
   const { id, name, position, birthYear } = athlete;
-  const age = ageOn(today, birthYear);
-  const ageText = age < 0 ? `Born ${birthYear}` : `Age ${age}`;
-  const shortAgeText = age < 0 ? ageText : age;
+  const age = formatAge(athlete, today);
+  const hasAge = getAge(athlete, today) > 0;
+  const ageText = hasAge ? `Age ${age}` : `Born ${birthYear}`;
+  const shortAgeText = hasAge ? age : ageText;
   return (
     <PressableKey
       aria-label={[name, ageText, position, lastActivity, SYNC_STATUS_LABELS[syncStatus]].filter(Boolean).join(', ')}

@@ -1,7 +1,5 @@
 import type { Day } from '@cleatbook/domain/days';
-import type { RecordSet } from '@cleatbook/domain/records/record-set';
-import type { Fields } from '@cleatbook/domain/records/registry';
-import { getNextOrderTimestamp, getOrderTimestamp, getRatingHistory } from '@cleatbook/domain/skills/ratings';
+import { getNextOrderTimestamp, getRatingHistory } from '@cleatbook/domain/skills/ratings';
 import type { Device } from '@/services/device';
 import type { Session } from '@/store/session';
 
@@ -12,24 +10,13 @@ export interface RatingContext {
   today: Day;
 }
 
-/** Returns the `createdAt` to save under `id`: a new rating goes last in its day, and an edited one keeps its position. */
-export function getCreatedAt(
-  recordSet: RecordSet,
-  id: string,
-  { athleteId, skillId, ratedAt }: Pick<Fields<'skillRating'>, 'athleteId' | 'skillId' | 'ratedAt'>,
-  nowMs: number,
-): string {
-  const stored = recordSet.get('skillRating', id);
-  if (stored) return getOrderTimestamp(stored);
-  return getNextOrderTimestamp(getRatingHistory(recordSet, athleteId, skillId), ratedAt, nowMs);
-}
-
 /** Saves a rating dated today, by this phone's member. */
 export function addRating(
   { session, device, athleteId, today }: RatingContext,
   { id, skillId, stars }: { id: string; skillId: string; stars: number },
 ): void {
   const fields = { athleteId, skillId, stars, ratedAt: today, authorMemberId: session.memberId };
-  const createdAt = getCreatedAt(session.recordStore.recordSet, id, fields, device.now());
+  const history = getRatingHistory(session.recordStore.recordSet, athleteId, skillId);
+  const createdAt = getNextOrderTimestamp(history, today, device.now());
   session.records.save('skillRating', id, { ...fields, createdAt });
 }

@@ -1,5 +1,5 @@
 import type { Fields } from '@cleatbook/domain/records/registry';
-import { getRatingHistory, type Rating } from '@cleatbook/domain/skills/ratings';
+import { getNextOrderTimestamp, getRatingHistory, type Rating } from '@cleatbook/domain/skills/ratings';
 import { pluralize } from '@cleatbook/domain/words';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,7 +12,6 @@ import { useEditor } from '@/features/records/use-editor';
 import { useRecordSet, useRemove } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
 import { useToday } from '@/services/use-clock';
-import { getCreatedAt } from './rating-actions';
 import { RatingForm } from './rating-form';
 
 type Params = { id?: string; athleteId?: string; skillId?: string; from?: 'history' };
@@ -35,16 +34,15 @@ export function RatingScreen(): ReactNode {
       title: 'Remove it',
       onPress: () => removeRating(rating.id),
     });
-  const saveRating = (values: Fields<'skillRating'>, changes: Partial<Fields<'skillRating'>>): void => {
-    const createdAt = getCreatedAt(recordSet, editor.id, values, device.now());
-    const affectsOrder = 'stars' in changes || 'ratedAt' in changes;
-    void editor.onSave({ ...values, createdAt }, affectsOrder ? { ...changes, createdAt } : changes);
+  const saveNewRating = (values: Fields<'skillRating'>, changes: Partial<Fields<'skillRating'>>): void => {
+    const createdAt = getNextOrderTimestamp(history, values.ratedAt, device.now());
+    void editor.onSave({ ...values, createdAt }, { ...changes, createdAt });
     const earlierRating = history.find(({ ratedAt }) => ratedAt === values.ratedAt);
-    if (editor.isNew && earlierRating) offerRemoval(earlierRating);
+    if (earlierRating) offerRemoval(earlierRating);
   };
   return (
     <RatingForm
-      editor={{ ...editor, onSave: saveRating }}
+      editor={editor.isNew ? { ...editor, onSave: saveNewRating } : editor}
       skill={skill}
       latestRating={history[0]}
       today={today}
