@@ -20,9 +20,6 @@ export function getTypeProps(variant: Variant): { style: TypeStyle; maxFontSizeM
   return { style, maxFontSizeMultiplier: getMaxFontScale(style.fontSize) };
 }
 
-/** @deprecated Use `getTypeProps`. */
-export const useType = getTypeProps;
-
 function getPlainText(children: ReactNode): string {
   return Children.toArray(children)
     .filter((child) => typeof child !== 'object')

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { font as fontFamily } from './typography';
 
 export const color = {
   page: '#151514',
@@ -35,10 +34,6 @@ export const color = {
   ink: '#2A2925',
   inkMuted: '#55534E',
   scrim: '#000000B3',
-  /** @deprecated Use `controlOnCard`. */
-  raised: '#2E2D2A',
-  /** @deprecated Cards have no border. */
-  ring: '#00000000',
 } as const;
 
 export type Tone = keyof typeof color;
@@ -58,16 +53,7 @@ export const size = {
   actionWidth: 322,
   fade: 48,
   column: 640,
-  /** @deprecated Use `target`. */
-  round: 44,
-  /** @deprecated Use `row`. */
-  field: 56,
-  /** @deprecated */
-  tabBar: 82,
 } as const;
-
-/** @deprecated Use `duration` of theme/motion. */
-export const MOTION_MS = 220;
 
 /** Arrangements that every screen uses. */
 export const layout = StyleSheet.create({
@@ -90,7 +76,3 @@ export const layout = StyleSheet.create({
   surface: { backgroundColor: color.card, borderRadius: radius.card },
   divided: { borderTopWidth: 1, borderTopColor: color.divider },
 });
-
-/** @deprecated Import from theme/typography. */
-export const font = { ...fontFamily, regular: fontFamily.semibold, medium: fontFamily.semibold };
-export { typeScale } from './typography';

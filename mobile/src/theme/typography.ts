@@ -50,14 +50,6 @@ export const typeScale = {
   monoCompact: { fontFamily: font.monoBold, fontSize: 14, lineHeight: 20, letterSpacing: -1 },
   /** Times, decimals and value chips. */
   monoValue: { fontFamily: font.monoBold, fontSize: 17, lineHeight: 22 },
-  /** @deprecated */
-  result: { fontFamily: font.extraBold, fontSize: 54, lineHeight: 64 },
-  /** @deprecated */
-  brand: { fontFamily: font.extraBold, fontSize: 48, lineHeight: 56 },
-  /** @deprecated */
-  section: { fontFamily: font.extraBold, fontSize: 22, lineHeight: 28 },
-  /** @deprecated */
-  lead: { fontFamily: font.semibold, fontSize: 17, lineHeight: 22 },
 } as const satisfies Record<string, TypeStyle>;
 
 /** Type that is large already grows less with the system's text size, as in the system's own styles. */

@@ -67,9 +67,7 @@ export interface ListFrameProps extends BodyProps {
 
 interface ListBodyProps<Item> extends ListFrameProps, Pick<FlashListProps<Item>, 'getItemType'> {
   items: readonly Item[];
-  getKey?(item: Item): string;
-  /** @deprecated Use `getKey`. */
-  keyOf?(item: Item): string;
+  getKey(item: Item): string;
   /** Views are recycled, so one that holds state resets it with FlashList's `useRecyclingState`. */
   render(item: Item, index: number): ReactNode;
   /** The space under each item. */
@@ -87,7 +85,7 @@ const CONTENT_POSITION = { disabled: true };
 
 /** A virtualized list of free-standing items, such as tiles. Rows go in a `GroupedList`. */
 export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
-  const { items, getKey, keyOf, render, gap, children, empty, footer, action, ...list } = props;
+  const { items, getKey, render, gap, children, empty, footer, action, ...list } = props;
   const padding = useBodyPadding(!!action);
   const itemStyle = { paddingBottom: gap ?? space.card };
   return (
@@ -95,7 +93,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
       <FlashList
         {...list}
         data={items}
-        keyExtractor={getKey ?? keyOf}
+        keyExtractor={getKey}
         renderItem={({ item, index }) => (
           <View style={itemStyle}>
             <RowBoundary>

@@ -8,8 +8,6 @@ interface Props {
   share: number;
   /** Green is what a child has done. Orange is work that is running, such as an upload. */
   tone?: 'green' | 'orange';
-  /** @deprecated */
-  height?: number;
 }
 
 export function ProgressBar({ label, share, tone = 'green' }: Props): ReactNode {

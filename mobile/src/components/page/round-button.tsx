@@ -1,5 +1,5 @@
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Glyph, Icon } from '@/components/icon';
 import { Press, type PressProps } from '@/components/press';
 import { color, layout, radius, size, type Tone } from '@/theme/tokens';
@@ -19,15 +19,6 @@ export function RoundButton({ icon, isBare, tone = 'controlText', style, ...prop
     <Press {...props} style={[styles.target, !isBare && { backgroundColor }, style]}>
       <Icon glyph={icon} tone={tone} />
     </Press>
-  );
-}
-
-/** @deprecated Rows have no leading icon. */
-export function Disc({ icon, tone }: { icon: Glyph; tone?: Tone }): ReactNode {
-  return (
-    <View style={styles.target}>
-      <Icon glyph={icon} tone={tone} />
-    </View>
   );
 }
 

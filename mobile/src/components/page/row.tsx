@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { type Glyph, Icon } from '@/components/icon';
+import { Icon } from '@/components/icon';
 import { Press, type PressProps } from '@/components/press';
 import { Text } from '@/components/text';
 import { useMetrics } from '@/theme/metrics';
@@ -78,10 +78,6 @@ export interface RowProps extends Omit<RowFrameProps, 'aria-expanded' | 'aria-bu
   /** For a row that shows or hides the rows under it. */
   isExpanded?: boolean;
   isBusy?: boolean;
-  /** @deprecated Rows have no leading icon. */
-  icon?: Glyph;
-  /** @deprecated A row outside a group is a card by itself. */
-  isCard?: boolean;
 }
 
 function getAccessory({ accessory, isBusy, isExpanded, onPress, end, controls, tone }: RowProps): ReactNode {

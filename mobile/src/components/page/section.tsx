@@ -9,8 +9,6 @@ export interface SectionProps {
   end?: ReactNode;
   /** Draws the title in orange, as for today. */
   isCurrent?: boolean;
-  /** @deprecated */
-  isMinor?: boolean;
   children?: ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import { pluralize } from '@cleatbook/domain/words';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { triggerHaptic } from '@/components/haptics';
@@ -20,7 +20,7 @@ function getStarPath(index: number): string {
 const OUTLINES = LEVELS.map((_, index) => getStarPath(index));
 
 /** Two paths draw a whole row, which keeps a long list of ratings cheap. */
-const Drawing = memo(function Drawing({
+function Drawing({
   filledCount,
   starCount,
   height,
@@ -57,13 +57,9 @@ const Drawing = memo(function Drawing({
       )}
     </Svg>
   );
-});
-
-export function spokenStars(stars: number | undefined): string {
-  return stars ? pluralize(stars, 'star') : 'not rated';
 }
 
-/** A picture only. Put `spokenStars` in the label of what holds it. */
+/** Decoration: its container's accessibility label says the rating. */
 export function Stars({ stars = 0, height = 16 }: { stars: number | undefined; height?: number }): ReactNode {
   return <Drawing filledCount={stars} starCount={LEVELS.length} height={height} />;
 }
@@ -85,7 +81,7 @@ export function StarPicker({ label, stars = 0, onChange }: PickerProps): ReactNo
         <Press
           key={level}
           role="radio"
-          label={spokenStars(level)}
+          label={pluralize(level, 'star')}
           aria-checked={level === stars}
           onPress={() => selectLevel(level)}
           style={styles.star}

@@ -6,7 +6,7 @@ import { duration } from '@/theme/motion';
 import { color, radius } from '@/theme/tokens';
 import { Row, type RowProps } from './row';
 
-interface Props extends Pick<RowProps, 'title' | 'detail' | 'detailTone' | 'isCard'> {
+interface Props extends Pick<RowProps, 'title' | 'detail' | 'detailTone'> {
   isOn: boolean;
   onChange(isOn: boolean): void;
 }
