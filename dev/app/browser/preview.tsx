@@ -50,4 +50,9 @@ addEventListener('focusin', ({ target }) => {
   if (target instanceof Element && !target.matches('input, textarea')) getSelection()?.removeAllRanges();
 });
 
+// Escape closes the top overlay, as Android's Back does.
+addEventListener('keyup', ({ key }) => {
+  if (key === 'Escape') [...document.querySelectorAll<HTMLElement>('[data-testid=backdrop]')].at(-1)?.click();
+});
+
 export const App = innerWidth > WIDE ? PhoneColumn : createPreview();

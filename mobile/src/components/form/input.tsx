@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { getTypeProps, type Variant } from '@/components/text';
 import { color, radius, space } from '@/theme/tokens';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   label: string;
   variant?: Variant;
   isInvalid?: boolean;
@@ -30,9 +30,6 @@ export function BareInput({ label, variant = 'body', isInvalid, style, ...props 
 export function Input({ style, ...props }: InputProps): ReactNode {
   return <BareInput {...props} style={[styles.box, style]} />;
 }
-
-/** @deprecated Use `SelectField` or `FieldRow`. */
-export const box = StyleSheet.create({ plain: { minHeight: 56, padding: space.inset } });
 
 const styles = StyleSheet.create({
   text: { padding: 0, color: color.text },

@@ -61,7 +61,7 @@ export function LongTextField<Values extends FieldValues, Output>({
       onChangeText={setValue}
       {...rowProps}
     >
-      {versions?.of(name).map((version) => (
+      {versions?.list(name).map((version) => (
         <OtherVersion key={getVersionId(version)} text={version.text}>
           <Chip title="Use this" onPress={() => takeVersion(version)} />
           {value !== '' && <Chip title="Keep both" onPress={() => takeVersion(version, value)} />}

@@ -6,7 +6,7 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 import { z } from 'zod';
 
 export interface OtherVersions {
-  of(field: string): readonly TextVersion[];
+  list(field: string): readonly TextVersion[];
   onTake(field: string, version: TextVersion): void;
   onDismiss(field: string, version: TextVersion): void;
 }

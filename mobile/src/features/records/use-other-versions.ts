@@ -19,7 +19,7 @@ export function useOtherVersions(type: RecordType, id = ''): EditableVersions {
   const isTaken = (field: string, { text }: TextVersion): boolean =>
     takenVersions.some((taken) => taken.field === field && taken.version.text === text);
   return {
-    of: (field) => (record ? getOtherVersions(record, field) : []).filter((version) => !isTaken(field, version)),
+    list: (field) => (record ? getOtherVersions(record, field) : []).filter((version) => !isTaken(field, version)),
     onTake: (field, version) => setTakenVersions([...takenVersions, { field, version }]),
     onDismiss: (field, version) =>
       runUndoable('Version dismissed', () => records.dismissVersion(type, id, field, version)),

@@ -33,7 +33,7 @@ function useNoteVersions(opened: OpenedEvent | undefined): EditableVersions {
     for (const { id, notes } of segments) if (notes === text) records.save('eventSeries', id, { notes: null });
   };
   return {
-    of: (field) => [...own.of(field), ...[...covered.values()].filter(({ text }) => !taken.includes(text))],
+    list: (field) => [...own.list(field), ...[...covered.values()].filter(({ text }) => !taken.includes(text))],
     onTake: (field, version) =>
       covered.has(version.text) ? setTaken([...taken, version.text]) : own.onTake(field, version),
     onDismiss: (field, version) =>
