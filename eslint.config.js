@@ -123,7 +123,7 @@ export default defineConfig(
     ignores: ['mobile/**', 'dev/app/**'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
-  { files: ['dev/app/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['dev/app/{index,phone}.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: TESTS,
     rules: {

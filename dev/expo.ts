@@ -1,10 +1,13 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const PROBE_TIMEOUT_MS = 3000;
+const POLL_INTERVAL_MS = 250;
 
-/** Runs Expo in the dev app's folder, which selects the dev entry point. It needs no internet. */
+/** Runs Expo in the dev app's directory, which selects the dev entry point. It is offline by default. */
 export function runExpo(
   args: string[],
   environment: Record<string, string>,
@@ -15,4 +18,28 @@ export function runExpo(
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...environment },
     stdio,
   });
+}
+
+export function isReachable(url: string): Promise<boolean> {
+  return fetch(url, { method: 'HEAD', signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+async function waitForPage(url: string): Promise<string> {
+  for (;;) {
+    const response = await fetch(url).catch(() => undefined);
+    if (response?.ok) return response.text();
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
+/** Metro bundles on the first request. This makes that request as soon as `metroUrl` answers. */
+export async function bundlePreview(metroUrl: string): Promise<void> {
+  const bundlePath = /<script src="([^"]+)"/.exec(await waitForPage(metroUrl))?.[1];
+  if (!bundlePath) throw new Error(`The page at ${metroUrl} has no script.`);
+  const response = await fetch(new URL(bundlePath, metroUrl));
+  await response.arrayBuffer();
+  if (!response.ok) throw new Error(`Metro answered with status ${response.status}.`);
 }

@@ -4,7 +4,7 @@ import release from '../../mobile/app.json';
 const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor, experiments } =
   release.expo as ExpoConfig;
 
-/** What Expo Go and the browser use of the real configuration. The rest of it only shapes a native build. */
+/** What the dev server uses of the real configuration. The rest of it only shapes a native build. */
 const config: ExpoConfig = {
   name,
   slug,

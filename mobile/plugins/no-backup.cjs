@@ -1,10 +1,36 @@
 const { join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod, XML } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+  withDangerousMod,
+  XML,
+} = require('expo/config-plugins');
 
 const RULES = 'no_backup';
 const NOTHING = {
   exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({ $: { domain, path: '.' } })),
 };
+
+/** AsyncStorage excludes its own directory. expo-file-system has no call that does so for the clips. */
+const EXCLUDE_DOCUMENTS = `    if var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask).first {
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      try? documents.setResourceValues(values)
+    }`;
+
+function excludeDocuments(appDelegate) {
+  appDelegate.modResults.contents = CodeGenerator.mergeContents({
+    src: appDelegate.modResults.contents,
+    newSrc: EXCLUDE_DOCUMENTS,
+    anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+    offset: 0,
+    tag: 'no-backup',
+    comment: '//',
+  }).contents;
+  return appDelegate;
+}
 
 async function writeRules(project) {
   await XML.writeXMLAsync({
@@ -23,5 +49,9 @@ function nameRules(manifest) {
   return manifest;
 }
 
-/** From Android 12, `allowBackup: false` no longer stops a child's records being copied to another phone. */
-module.exports = (config) => withAndroidManifest(withDangerousMod(config, ['android', writeRules]), nameRules);
+/**
+ * Keeps the family's data out of the phone's backups. From Android 12, `allowBackup: false` alone no longer stops a
+ * copy to another phone.
+ */
+module.exports = (config) =>
+  withAndroidManifest(withDangerousMod(withAppDelegate(config, excludeDocuments), ['android', writeRules]), nameRules);

@@ -34,7 +34,14 @@ beforeAll(async () => {
     [join(MODULES, 'expo/bin/cli'), 'prebuild', '--no-install', '--template', join(MODULES, 'expo/template.tgz')],
     {
       cwd: scratch,
-      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PUBLIC_URL: 'https://cleatbook.test' },
+      env: {
+        ...process.env,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        PUBLIC_URL: 'https://cleatbook.test',
+        PRIVACY_URL: 'https://cleatbook.test/privacy',
+      },
     },
   );
 }, 180_000);
@@ -51,14 +58,29 @@ describe('Android', () => {
     expect(asked.filter((name) => !blocked.includes(name))).toEqual(
       [
         'ACCESS_NETWORK_STATE',
+        // expo-screen-capture registers a callback at launch, which throws without this.
+        'DETECT_SCREEN_CAPTURE',
         'INTERNET',
+        'MODIFY_AUDIO_SETTINGS',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
+        'SCHEDULE_EXACT_ALARM',
         'USE_BIOMETRIC',
         'USE_FINGERPRINT',
         'VIBRATE',
+        'WRITE_EXTERNAL_STORAGE',
       ].map((name) => `android.permission.${name}`),
     );
+  });
+
+  test('asks to write shared storage only up to Android 10', () => {
+    expect(manifest()).toMatch(
+      /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="29" tools:replace="android:maxSdkVersion"/,
+    );
+  });
+
+  test('declares no foreground service', () => {
+    expect(manifest()).not.toContain('foregroundServiceType');
   });
 
   test('keeps the family’s data out of backups and phone-to-phone copies', () => {
@@ -83,12 +105,38 @@ describe('Android', () => {
 describe('iOS', () => {
   const file = (path: string) => written(`ios/Cleatbook/${path}`);
 
-  test('explains the two things that it may ask for, and claims nothing else', () => {
-    const info = file('Info.plist');
-    expect(all(info, /<key>NS(\w+)UsageDescription</g)).toEqual(['FaceID', 'PhotoLibrary']);
-    expect(all(info, /UsageDescription<\/key><string>(\S+)/g)).toEqual(['Cleatbook']);
-    expect(info).not.toMatch(/UIBackgroundModes|NSAllowsArbitraryLoads<\/key><true/);
+  test('adopts the scene life cycle, without which iOS 27 ends the app at launch', () => {
+    expect(file('Info.plist')).toMatch(/UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</);
+    expect(file('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test('has its own purpose string for each protected API that a library requests', () => {
+    const purposes = all(file('Info.plist'), /<key>NS(\w+)UsageDescription<\/key><string>Cleatbook /g);
+    expect(purposes).toEqual(['Camera', 'FaceID', 'PhotoLibrary', 'PhotoLibraryAdd']);
+  });
+
+  test('has no other purpose string in a release build', () => {
+    expect(all(file('Info.plist'), /<key>NS(\w+)UsageDescription<\/key><string>(?!Cleatbook )/g)).toEqual([
+      'LocalNetwork',
+    ]);
+    expect(written('ios/Cleatbook.xcodeproj/project.pbxproj')).toContain('Strip Local Network Keys for Release');
+  });
+
+  test('runs in the background only for processing', () => {
+    expect(file('Info.plist')).toContain('<key>UIBackgroundModes</key><array><string>processing</string></array>');
+  });
+
+  test('allows no arbitrary plain HTTP', () => {
+    expect(file('Info.plist')).not.toContain('NSAllowsArbitraryLoads</key><true');
+  });
+
+  test('claims no entitlement', () => {
     expect(file('Cleatbook.entitlements')).not.toContain('<key>');
+  });
+
+  test('keeps the family’s data out of backups', () => {
+    expect(file('Info.plist')).not.toContain('RCTAsyncStorageExcludeFromBackup');
+    expect(file('AppDelegate.swift')).toMatch(/\.documentDirectory.*isExcludedFromBackup = true/s);
   });
 
   test('declares what the server stores, no tracking, and each system API that a library declares', () => {

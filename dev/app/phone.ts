@@ -1,0 +1,16 @@
+import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
+import type { Compressor } from '@cleatbook/mobile/src/services/phone/clips';
+import { phoneServices } from '@cleatbook/mobile/src/services/phone/services';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const serverUrl = `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`;
+
+/** The compressor throws on import in Expo Go, where a clip is uploaded uncompressed. */
+function loadCompressor(): Compressor {
+  if (isRunningInExpoGo()) return async (uri) => uri;
+  return (require('@cleatbook/mobile/src/services/phone/compressor') as { compressor: Compressor }).compressor;
+}
+
+export const App = createApp(phoneServices(serverUrl, loadCompressor()));
