@@ -59,8 +59,8 @@ export function getMaxFontScale(fontSize: number): number {
   return fontSize > 16 ? 1.8 : 2;
 }
 
-/** Latin-1, Latin Extended-A, dashes and quotation marks. */
-const DOT_MATRIX_TEXT = /^[\n\u0020-\u007E\u00A0-\u017E\u2013\u2014\u2018-\u201E\u2026\u2212]*$/;
+/** The characters in Doto's font file that names and titles use. */
+const DOT_MATRIX_TEXT = /^[\n -~\u00A0¡°¿-ćĊ-ēĖ-ěĞ-ģĦħĪīĮ-ıĶķĹ-ľŁ-ňŐ-ŕŘ-śŞ-šŤťŪūŮ-žȘ-ț–—‘’“”…−]*$/;
 
 /** Doto has Latin letters only, and its point and colon read badly inside a decimal or a time. */
 export function canUseDotMatrix(text: string): boolean {

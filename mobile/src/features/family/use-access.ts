@@ -42,8 +42,8 @@ export function useMemberActions(): {
         ? 'Athletes see and edit everything. Parents can also invite and remove people, and delete the family.'
         : `As an athlete they could no longer invite or remove people.${KEY_WARNING}`;
     const choice = await ask({ title: displayName, message }, [
-      { value: 'role', title: role === 'parent' ? 'Make a Parent' : 'Make an Athlete' },
-      { value: 'remove', title: 'Remove from Family', kind: 'danger' },
+      { value: 'role', title: role === 'parent' ? 'Make a parent' : 'Make an athlete' },
+      { value: 'remove', title: 'Remove from family', kind: 'danger' },
     ]);
     if (choice === 'remove') await remove(member);
     if (choice !== 'role') return;
@@ -60,7 +60,7 @@ export function useLeaveFamily(): () => Promise<void> {
     const { recordSet, queue } = session.recordStore.state.getState();
     const parents = recordSet.list('member').filter(({ role }) => role === 'parent');
     if (parents.length === 1 && parents[0]?.id === session.memberId)
-      return ask<void>({ title: 'You’re the Only Parent', message: LAST_PARENT, cancel: 'OK' }, []);
+      return ask<void>({ title: 'You’re the only parent', message: LAST_PARENT, cancel: 'OK' }, []);
     const clips = countUnsentClips(session);
     const message = [
       queue.length > 0 && `${pluralize(queue.length, 'change has', 'changes have')} not synced and will be lost.`,
@@ -69,6 +69,6 @@ export function useLeaveFamily(): () => Promise<void> {
     ]
       .filter(Boolean)
       .join('\n\n');
-    if (await confirm({ title: 'Leave This Family?', message, action: 'Leave' })) await phone.leave(session);
+    if (await confirm({ title: 'Leave this family?', message, action: 'Leave' })) await phone.leave(session);
   };
 }

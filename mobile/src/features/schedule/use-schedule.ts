@@ -11,7 +11,7 @@ import { useUndoable } from '@/features/records/use-records';
 
 type OccurrenceRef = Pick<Occurrence, 'id' | 'athleteId'>;
 
-const SCOPE_TITLES: Record<Scope, string> = { thisOne: 'This One', allFuture: 'All Future' };
+const SCOPE_TITLES: Record<Scope, string> = { thisOne: 'This one', allFuture: 'All future' };
 
 /** The date of the event that was saved last. The week view turns to it, so that a save is always seen. */
 export const savedDay = createStore<{ day?: Day }>(() => ({}));

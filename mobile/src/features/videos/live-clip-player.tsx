@@ -24,7 +24,7 @@ export function LiveClipPlayer({ place }: { place: ClipPlace }): ReactNode {
     typeof place === 'string'
       ? 'Can’t play this clip.'
       : 'Can’t play this clip. It is not on this phone, so it needs a connection.';
-  const failure = <Notice isError text={text} action={{ title: 'Try Again', onPress: tryAgain }} />;
+  const failure = <Notice isError text={text} action={{ title: 'Try again', onPress: tryAgain }} />;
   return source === 'failed' ? (
     failure
   ) : (
