@@ -82,8 +82,8 @@ export function timeField(label: string): z.ZodISOTime {
 /** A moment in UTC. It has one spelling, so that stamps compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: 'A timestamp must look like 2027-03-16T17:00:00.000Z.' })
-  .refine((value) => value >= '1970' && value < '9000', 'A timestamp must be between 1970 and 8999.')
-  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()))
+  .refine((value) => value >= '1970' && value < '9000', 'A timestamp must be between 1970 and 8999.');
 
 export const recordId = z
   .string('An id is required.')

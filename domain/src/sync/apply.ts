@@ -72,7 +72,7 @@ export async function applyChanges(
   repository: RecordRepository,
   changes: readonly SyncRecord[],
   memberId: string,
-  now: number = Date.now(),
+  now: number,
 ): Promise<void> {
   const changesByType = groupBy(changes, (change) => change.recordType);
   for (const type of RECORD_TYPES) {

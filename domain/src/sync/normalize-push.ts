@@ -55,6 +55,12 @@ function getStampedContent(change: SyncRecord, stored: SyncRecord | undefined): 
   return content;
 }
 
+/** Whether every field is dated as the app dates it, so that there is nothing to spell out. */
+function hasCompleteStamps(change: SyncRecord): boolean {
+  const { fields, byField, prose } = change.stamps ?? {};
+  return fields !== undefined && getLongTextFields(change).every((field) => !byField?.[field] && (prose?.[field] || !change[field]));
+}
+
 /** The server's clock starts the retention period, once for each delete. */
 function withDeletion(change: SyncRecord, stored: SyncRecord | undefined, memberId: string, now: number): SyncRecord {
   const storedDeletion = stored?.updatedAt === change.updatedAt ? stored.stamps?.deletion : undefined;
@@ -75,6 +81,7 @@ export function normalizePush(
   if (isFirstVersion && !stamps?.prose) return change;
 
   const stampedAt = getLatestTimestamp([getContentTimestamp(stamps), stamps?.activeAt]);
+  if (updatedAt === stampedAt && hasCompleteStamps(change)) return change;
   const parts = { updatedAt: getLatestTimestamp([updatedAt, stampedAt]), deleted: false, erasedAt: stamps?.erasedAt };
   if (isFirstVersion) return joinRecord(change, { ...parts, content: getContent(change) });
   const content = updatedAt > stampedAt ? getWholeContent(change, stored) : getStampedContent(change, stored);

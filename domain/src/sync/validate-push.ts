@@ -78,7 +78,7 @@ function validateRecord(input: unknown, author: Author, maxTimestamp: string): V
 export function validatePush(
   batch: readonly unknown[],
   author: Author,
-  now: number = Date.now(),
+  now: number,
 ): { accepted: SyncRecord[]; rejected: Rejection[] } {
   const maxTimestamp = getMaxTimestamp(now);
   const accepted: SyncRecord[] = [];
