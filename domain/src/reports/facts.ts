@@ -4,7 +4,7 @@ import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { getSkillChanges } from '../skills/changes';
-import { newest } from '../sync/stamps';
+import { getLatestTimestamp } from '../sync/timestamps';
 import { type DayRange, isWithin } from './range';
 import type { Almanac } from './summary';
 
@@ -50,7 +50,7 @@ function goalChanges(recordSet: RecordSet, athleteId: string, range: DayRange, {
     const { goal, skill, steps, status, progress } = standing;
     if (status === 'abandoned' || goal.startDate > range.to) return [];
     // A tick has no date of its own, so its step's last change stands in for one.
-    const lastTick = !skill && newest(steps.map(({ done, updatedAt }) => (done ? updatedAt : undefined)));
+    const lastTick = !skill && getLatestTimestamp(steps.map(({ done, updatedAt }) => (done ? updatedAt : undefined)));
     const movedOn = lastTick ? toDay(Date.parse(lastTick)) : standing.achievedOn;
     if (status === 'achieved' && movedOn && movedOn < range.from) return [];
     const before = status === 'achieved' ? progress : getGoalProgress(recordSet, goal, eve).progress;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
 import type { RecordSet } from '../records/record-set';
 import { dateField } from '../records/fields';
-import { fieldsStamp } from '../sync/parts';
+import { getFieldsTimestamp } from '../sync/stamps';
 
 /** Both ends count. */
 export const dayRange = z.object({ from: dateField('From'), to: dateField('To') });
@@ -26,7 +26,9 @@ export function weekSince(recordSet: RecordSet, athleteId: string, to: Day, prev
   const hasMissed = (['skillRating', 'workout', 'gameReview'] as const).some((type) =>
     recordSet
       .list(type, athleteId)
-      .some((entry) => ('date' in entry ? entry.date : entry.ratedAt) === longer.from && fieldsStamp(entry) > cutoff),
+      .some(
+        (entry) => ('date' in entry ? entry.date : entry.ratedAt) === longer.from && getFieldsTimestamp(entry) > cutoff,
+      ),
   );
   return hasMissed ? longer : lastDays(7, to);
 }

@@ -103,6 +103,7 @@ function updateContent(base: SyncRecord, edit: Edit, timestamp: string): RecordC
       !(isSame(values[field], base[field]) && isSame(values[field], seen[field])),
   );
   for (const group of getFieldGroups(recordType, changedFields)) setGroup(content, group, values, timestamp);
+  // A blank text from a form that never showed the stored record clears nothing.
   writeLongTexts(content, edit.seen ? values : pickFields(values, Object.keys(values)), edit, timestamp);
   return content;
 }
@@ -155,10 +156,3 @@ export function dismissVersion(record: SyncRecord, field: string, { text }: Text
   });
   return joinRecord(record, { ...splitRecord(record), content });
 }
-
-export { getOtherVersions as otherVersions, hasOtherVersions } from './long-text';
-export const stampToBeat = (recordSet: RecordSet, edit: Edit): string | undefined =>
-  listRankedSiblings(recordSet, edit)
-    .map(({ updatedAt }) => updatedAt)
-    .sort()
-    .at(-1);

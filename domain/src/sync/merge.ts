@@ -84,5 +84,3 @@ export function mergeRecords(serverCopy: SyncRecord | undefined, change: SyncRec
     },
   );
 }
-
-export { mergeRecords as merge };

@@ -58,7 +58,10 @@ function getStampedContent(change: SyncRecord, stored: SyncRecord | undefined): 
 /** Whether every field is dated as the app dates it, so that there is nothing to spell out. */
 function hasCompleteStamps(change: SyncRecord): boolean {
   const { fields, byField, prose } = change.stamps ?? {};
-  return fields !== undefined && getLongTextFields(change).every((field) => !byField?.[field] && (prose?.[field] || !change[field]));
+  return (
+    fields !== undefined &&
+    getLongTextFields(change).every((field) => !byField?.[field] && (prose?.[field] || !change[field]))
+  );
 }
 
 /** The server's clock starts the retention period, once for each delete. */

@@ -77,8 +77,6 @@ export function getContentTimestamp({ fields, byField = {}, prose = {} }: Stamps
   return getLatestTimestamp([fields, ...Object.values(byField), ...Object.values(prose).map(({ at }) => at)]);
 }
 
-export { getLatestTimestamp as newest, getNextTimestamp as nextStamp } from './timestamps';
-
 /** Every timestamp by which a merge orders the record or a part of it. */
 export function listTimestamps({ updatedAt, stamps = {} }: Stamped): string[] {
   const { fields, byField = {}, prose = {}, activeAt, erasedAt } = stamps;

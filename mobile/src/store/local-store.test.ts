@@ -1,4 +1,4 @@
-import { otherVersions } from '@cleatbook/domain/sync/edit';
+import { getOtherVersions } from '@cleatbook/domain/sync/long-text';
 import formatOne from '@cleatbook/test/samples/store-1.json';
 import { clientFor } from '@cleatbook/test/support/client';
 import { startMemoryServer } from '@cleatbook/test/support/memory-server';
@@ -111,7 +111,7 @@ test('a store of format 1 opens whole', async () => {
   for (const { record: stored } of formatOne['cleatbook/family/chunk/0'].entries)
     expect(recordSet.stored(stored.recordType, stored.id)).toEqual(stored);
   expect(recordSet.list('gameReview', 'sam')).toMatchObject([{ reflection: 'Zoë’s best game ⚽' }]);
-  expect(otherVersions(recordSet.stored('gameReview', 'gameReview')!, 'reflection')).toMatchObject([
+  expect(getOtherVersions(recordSet.stored('gameReview', 'gameReview')!, 'reflection')).toMatchObject([
     { text: 'A hard game' },
   ]);
   expect(queue.map(({ rejected }) => rejected)).toEqual([undefined, 'Only a parent can change this.', undefined]);

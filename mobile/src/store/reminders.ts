@@ -1,5 +1,5 @@
 import { comingReminders, type DueReminder } from '@cleatbook/domain/schedule/reminders';
-import { nameOf } from '@cleatbook/domain/sync/prose';
+import { getVersionId } from '@cleatbook/domain/sync/long-text';
 import type { Device } from '@/services/device';
 import type { Reminder, Reminders } from '@/services/reminders';
 import { permissionStore } from './reminders-permission';
@@ -37,7 +37,7 @@ export function startReminderWorker(session: Session, { reminders, device, descr
   function reminderFor(due: DueReminder): Reminder {
     const { at, occurrence } = due;
     const words = describe(due);
-    const version = nameOf({ at: String(at), text: words.title + words.body });
+    const version = getVersionId({ at: String(at), text: words.title + words.body });
     return { id: [occurrence.athleteId, occurrence.id, version].join('/'), at, ...words };
   }
 

@@ -6,7 +6,7 @@ import { eventForm, type EventValues, newEvent, openEvent } from '@cleatbook/dom
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { withCoveredNotes } from '@cleatbook/domain/schedule/series';
 import { type Scope, writesToDelete, writesToSave } from '@cleatbook/domain/schedule/writes';
-import { merge } from '@cleatbook/domain/sync/merge';
+import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryStorage } from '../../../test/support/phone';
@@ -44,7 +44,7 @@ async function offlinePhone(now = Date.now, start = START) {
 
 function arriving(changes: readonly SyncRecord[]): RecordSet {
   const arrive = (recordSet: RecordSet, change: SyncRecord) =>
-    recordSet.with([merge(recordSet.stored(change.recordType, change.id), change)]);
+    recordSet.with([mergeRecords(recordSet.stored(change.recordType, change.id), change)]);
   return changes.reduce(arrive, RecordSet.empty.with(START));
 }
 

@@ -1,4 +1,4 @@
-import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
+import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import type { Stamps } from '@cleatbook/domain/sync/stamps';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { opponentLine, resultLine, resultOf, scoreLine } from '@cleatbook/domain/games/results';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
+import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode } from 'react';
 import { details, monthDay } from '@/components/format';

@@ -2,7 +2,7 @@ import { shiftDay, weekStart } from '@cleatbook/domain/days';
 import { dateField as dayField } from '@cleatbook/domain/records/fields';
 import { LAST_DAY, type Occurrence, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { withCoveredNotes } from '@cleatbook/domain/schedule/series';
-import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
+import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useToday } from '@/features/app/use-clock';

@@ -1,5 +1,5 @@
 import type { Day } from '@cleatbook/domain/days';
-import { hasOtherVersions } from '@cleatbook/domain/sync/edit';
+import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { clipLength } from '@cleatbook/domain/videos/clips';
 import type { Video } from '@cleatbook/domain/videos/library';
 import { platformOf } from '@cleatbook/domain/videos/links';

@@ -1,4 +1,4 @@
-import { otherVersions } from '@cleatbook/domain/sync/edit';
+import { getOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { addMember, createFamily, inviteCode } from '@cleatbook/test/support/client';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
@@ -74,7 +74,7 @@ test('a text edited again after a lost reply is no clash with itself', async () 
   athlete.records.save('gameReview', 'game', { reflection: 'Second try' });
   await syncAll();
   expect(parent.recordSet.get('gameReview', 'game')?.reflection).toBe('Second try');
-  expect(otherVersions(parent.recordSet.stored('gameReview', 'game')!, 'reflection')).toEqual([]);
+  expect(getOtherVersions(parent.recordSet.stored('gameReview', 'game')!, 'reflection')).toEqual([]);
 });
 
 test('a rejected record blocks no other, survives a restart, and can be fixed or dropped', async () => {

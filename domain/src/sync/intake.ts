@@ -1,1 +1,0 @@
-export { validatePush } from './validate-push';

@@ -1,1 +1,0 @@
-export { getVersionId as nameOf, type TextVersion as Version } from './long-text';
