@@ -3,6 +3,7 @@ import { showFailure } from '@/components/overlay/toast';
 import { Row } from '@/components/page/row';
 import { useServices } from '@/services/context';
 import type { ReminderPermission } from '@/services/reminders';
+import { ExactAlarmRow } from './exact-alarms';
 import { useReminderAccess } from './use-reminders';
 
 const PERMISSION_TEXTS: Record<ReminderPermission, { value: string; detail?: string }> = {
@@ -21,6 +22,7 @@ export function ReminderSettings(): ReactNode {
   return (
     <>
       <Row title="Notifications" {...(permission && PERMISSION_TEXTS[permission])} />
+      {permission === 'on' && <ExactAlarmRow />}
       {permission === 'askable' && <Row title="Allow notifications" tone="orange" onPress={onAsk} />}
       {permission === 'off' && (
         <Row
