@@ -13,7 +13,7 @@ import { createRateLimiter } from '../http/rate-limit';
 import { type CalendarContext, createFeeds } from './feeds';
 import { createRefreshJobs } from './jobs';
 import type { Reading } from './reader';
-import { addCalendar, forgetCalendars } from './storing';
+import { addCalendar, deleteFeedLinks } from './storing';
 
 const range = z
   .object({ from: dateField('From').optional(), to: dateField('To').optional() })
@@ -102,7 +102,7 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
     async afterWrite(write, records) {
       const removed = records.filter(({ recordType, deleted }) => recordType === 'calendarFeed' && deleted);
       const ids = removed.map(({ id }) => id);
-      if (ids.length > 0) await forgetCalendars(write, ids);
+      if (ids.length > 0) await deleteFeedLinks(write, ids);
     },
     jobs: createRefreshJobs(context, feeds),
   };

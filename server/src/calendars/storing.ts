@@ -10,7 +10,7 @@ import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
 import { and, eq, inArray } from 'drizzle-orm';
 import { SERVER_AUTHOR, type FamilyTransaction } from '../db/family-transaction';
 import { isOverQuota } from '../db/quota';
-import { feedEvents, feedLinks } from '../db/tables/calendars';
+import { feedLinks } from '../db/tables/calendars';
 import { HttpError } from '../http/errors';
 import { toLocalTime } from '../lib/time-zones';
 import type { Limits } from '../limits';
@@ -157,13 +157,6 @@ export async function addCalendar(
   return storeReading(write, { id, athleteId }, reading, limits);
 }
 
-/** Forgets the links and the events of calendars that have been deleted. */
-export async function forgetCalendars(write: FamilyTransaction, feedIds: string[]): Promise<void> {
-  const { familyId, db } = write;
+export async function deleteFeedLinks({ familyId, db }: FamilyTransaction, feedIds: string[]): Promise<void> {
   await db.delete(feedLinks).where(and(eq(feedLinks.familyId, familyId), inArray(feedLinks.feedId, feedIds)));
-  const events = await db
-    .select({ id: feedEvents.id, athleteId: feedEvents.athleteId })
-    .from(feedEvents)
-    .where(and(eq(feedEvents.familyId, familyId), inArray(feedEvents.feedId, feedIds)));
-  await deleteEvents(write, events);
 }

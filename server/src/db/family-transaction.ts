@@ -128,10 +128,12 @@ export class FamilyTransaction implements RecordRepository {
     return readRecords(this.client, this.familyId, type, ids);
   }
 
-  /** Returns envelopes without content, which suffice to erase an owner's records however large they are. */
-  readOwnedBy(type: RecordType, ownerIds: readonly string[]): Promise<SyncRecord[]> {
-    const text = recordStatements[type].selectEnvelopesByOwner;
-    return queryRecords(this.client, { text, values: [this.familyId, ownerIds] });
+  /** Returns envelopes without content, which suffice to erase a parent's records however large they are. */
+  readOwnedBy(type: RecordType, parentIds: readonly string[], parentField: string): Promise<SyncRecord[]> {
+    // `is true` makes this one hashed lookup per row. As a join, it could be planned as a nested loop.
+    const condition = `(${getColumnName(parentField)} in (select unnest($2::text[]))) is true`;
+    const text = recordStatements[type].selectEnvelopesWhere(condition);
+    return queryRecords(this.client, { text, values: [this.familyId, parentIds] });
   }
 
   async get<Type extends RecordType>(type: Type, id: string): Promise<ActiveRecord<Type> | undefined> {

@@ -21,8 +21,6 @@ interface RecordStatements {
   selectByIds: string;
   /** The records have their envelope and their owner's id, and no content. */
   selectEnvelopesWhere(condition: string): string;
-  /** $2: owner ids. */
-  selectEnvelopesByOwner: string;
   /** $2: the cursor, $3: a JSON array of records. It also updates the family's usage. */
   upsert: string;
 }
@@ -89,8 +87,6 @@ function buildStatements(type: RecordType): RecordStatements {
   const buildSelect = (outputs: string, condition: string): string =>
     `select json_strip_nulls(to_json(r)) as record
      from (select ${outputs} from ${tableName} where family_id = $1 and ${condition}) r`;
-  const selectEnvelopesWhere = (condition: string): string =>
-    buildSelect(`${envelopeOutputs}, stamps - 'prose' - 'byField' as stamps`, condition);
 
   return {
     tableName,
@@ -99,11 +95,7 @@ function buildStatements(type: RecordType): RecordStatements {
       select case when sum(json_bytes) over () <= ${READ_BYTE_LIMIT}
         then (select json_strip_nulls(to_json(r)) from (select ${recordOutputs}) r) end as record
       from unnest($2::text[]) as requested_id, ${buildLookup(tableName, 'requested_id')} as stored`,
-    selectEnvelopesWhere,
-    // `is true` makes this one hashed lookup per row. As a join, it could be planned as a nested loop.
-    selectEnvelopesByOwner: selectEnvelopesWhere(
-      `(${getColumnName(ownerField)} in (select unnest($2::text[]))) is true`,
-    ),
+    selectEnvelopesWhere: (condition) => buildSelect(`${envelopeOutputs}, stamps - 'prose' - 'byField' as stamps`, condition),
     upsert: buildUpsert(tableName, columns),
   };
 }

@@ -75,6 +75,6 @@ export async function enqueueJobs<Payload>(
 export async function deleteFailedJobs(client: Queryable): Promise<void> {
   await client.query(
     `select count(*) from graphile_worker.complete_jobs(array(
-       select id from graphile_worker.jobs where attempts >= max_attempts and updated_at < now() - interval '7 days'))`,
+       select id from graphile_worker.jobs where attempts >= max_attempts and run_at < now() - interval '7 days'))`,
   );
 }

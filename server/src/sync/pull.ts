@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { RECORD_TYPES } from '@cleatbook/domain/records/registry';
 import { PULL_BYTE_LIMIT, type PullReply, type PullRequest } from '@cleatbook/domain/sync/protocol';
-import type pg from 'pg';
+import type { Queryable } from '../db/database';
 import { selectAcross, unionRecordTables } from '../db/record-statements';
 
 export const PAGE_RECORD_LIMIT = 5000;
@@ -73,7 +73,7 @@ type PageRequest = Omit<PullRequest, 'wait'>;
 
 /** Returns undefined if the request names a cursor that this database does not have. */
 async function readPage(
-  pool: pg.Pool,
+  client: Queryable,
   familyId: string,
   { since, seen, after, maxBytes = PULL_BYTE_LIMIT }: PageRequest,
   maxCursor = Number.MAX_SAFE_INTEGER,
@@ -84,7 +84,7 @@ async function readPage(
   const claimedCursors = [...new Set([since, seen, Number(afterCursor)])].filter(Boolean);
   const values = [familyId, afterCursor ?? since + 1, afterId, maxCursor, byteLimit, candidateLimit, claimedCursors];
 
-  const [row] = (await pool.query<PageRow>({ ...SELECT_PAGE, values })).rows;
+  const [row] = (await client.query<PageRow>({ ...SELECT_PAGE, values })).rows;
   if (!row?.isKnown || row.familyCursor === null) return undefined;
   const recordsJson = row.records ?? '';
   if (row.nextCursor === null)
@@ -101,11 +101,11 @@ function formatReplyEnd({ cursor, more, after, seen }: Page): string {
 }
 
 /** Extends `firstPage` to the end of the write that it ends in, holding one page in memory at a time. */
-async function* streamToEndOfWrite(pool: pg.Pool, familyId: string, firstPage: Page): AsyncGenerator<string> {
+async function* streamToEndOfWrite(client: Queryable, familyId: string, firstPage: Page): AsyncGenerator<string> {
   let page = firstPage;
   yield REPLY_START + page.recordsJson;
   while (page.after) {
-    const nextPage = await readPage(pool, familyId, { since: page.cursor, after: page.after }, page.seen);
+    const nextPage = await readPage(client, familyId, { since: page.cursor, after: page.after }, page.seen);
     if (!nextPage) throw new Error('The cursor of a streamed pull no longer exists.');
     page = nextPage;
     if (page.recordsJson) yield `,${page.recordsJson}`;
@@ -114,10 +114,10 @@ async function* streamToEndOfWrite(pool: pg.Pool, familyId: string, firstPage: P
 }
 
 /** The JSON reply to a pull. A caller that sends no `maxBytes` may not know continuations, so it gets whole writes. */
-export async function readPullReply(pool: pg.Pool, familyId: string, request: PageRequest): Promise<string | Readable> {
-  const page = await readPage(pool, familyId, request);
+export async function readPullReply(client: Queryable, familyId: string, request: PageRequest): Promise<string | Readable> {
+  const page = await readPage(client, familyId, request);
   if (!page) return RESYNC_REPLY;
   if (page.after && request.maxBytes === undefined)
-    return Readable.from(streamToEndOfWrite(pool, familyId, page), { objectMode: false });
+    return Readable.from(streamToEndOfWrite(client, familyId, page), { objectMode: false });
   return REPLY_START + page.recordsJson + formatReplyEnd(page);
 }

@@ -1,8 +1,9 @@
 import { RECORD_TYPES } from '@cleatbook/domain/records/registry';
+import { eraseDescendants } from '@cleatbook/domain/sync/apply';
 import { eraseRecord, RETENTION_DAYS } from '@cleatbook/domain/sync/deletion';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '../context';
-import type { FamilyTransaction } from '../db/family-transaction';
+import { type FamilyTransaction, SERVER_AUTHOR } from '../db/family-transaction';
 import { queryRecords } from '../db/read-records';
 import { recordStatements, unionRecordTables } from '../db/record-statements';
 import { DELETED_AT_SQL, IS_RESTORABLE_SQL } from '../db/record-table';
@@ -31,11 +32,14 @@ async function queueErasures({ pool, now }: Context): Promise<void> {
 }
 
 async function eraseExpiredRecords(write: FamilyTransaction): Promise<void> {
-  const text = RECORD_TYPES.map((type) =>
-    recordStatements[type].selectEnvelopesWhere(`${IS_RESTORABLE_SQL} and ${DELETED_AT_SQL} <= $2`),
-  ).join(' union all ');
-  const expired = await queryRecords(write.client, { text, values: [write.familyId, getExpiryCutoff(write.now)] });
-  await write.put(expired.map((record) => ({ ...eraseRecord(record), updatedBy: record.updatedBy })));
+  const values = [write.familyId, getExpiryCutoff(write.now)];
+  for (const type of RECORD_TYPES) {
+    const text = recordStatements[type].selectEnvelopesWhere(`${IS_RESTORABLE_SQL} and ${DELETED_AT_SQL} <= $2`);
+    const expired = await queryRecords(write.client, { text, values });
+    const erased = expired.map((record) => ({ ...eraseRecord(record), updatedBy: record.updatedBy }));
+    await write.put(erased);
+    await eraseDescendants(write, type, erased, SERVER_AUTHOR);
+  }
 }
 
 /**
