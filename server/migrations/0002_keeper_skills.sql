@@ -17,8 +17,8 @@ WITH "keeper_skills" ("id", "category", "name", "sort_order") AS (
 	SET "cursor" = greatest((extract(epoch FROM now()) * 1000)::bigint, "cursor" + 1)
 	RETURNING "id", "cursor"
 ), "issued" AS (
-	INSERT INTO "issued_cursors" ("family_id", "cursor", "size")
-	SELECT "id", "cursor", (SELECT count(*) FROM "keeper_skills") FROM "advanced"
+	INSERT INTO "issued_cursors" ("family_id", "cursor")
+	SELECT "id", "cursor" FROM "advanced"
 )
 INSERT INTO "skills" ("family_id", "id", "cursor", "updated_at", "updated_by", "deleted", "category", "name", "is_custom", "sort_order")
 SELECT "advanced"."id", "keeper_skills"."id", "advanced"."cursor", now(), 'server', false, "category", "name", false, "sort_order"

@@ -63,7 +63,10 @@ async function dropOldTemplates(): Promise<void> {
 async function createTemplate(templateName: string): Promise<void> {
   await dropOldTemplates();
   const database = await createEmptyDatabase();
-  await migrate(database.url);
+  await migrate(database.url).catch(async (error: unknown) => {
+    await database.drop();
+    throw error;
+  });
   await runStatement(`do $$ begin execute format('comment on database ${database.name} is %L', now()); end $$`);
   // The rename fails if another process has finished first.
   await runStatement(`alter database ${database.name} rename to ${templateName}`).catch(database.drop);

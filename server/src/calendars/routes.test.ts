@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { MOCK_FEEDS_ONLY, type MockFeed, serveFeed, vcalendar, vevent } from '../../../test/support/calendars';
 import { addMember, createFamily } from '../../../test/support/client';
 import { deletionOf, record } from '../../../test/support/records';
-import { startServer, type TestServer } from '../../../test/support/server';
+import { runJob, startServer, type TestServer } from '../../../test/support/server';
 import { createFeeds } from './feeds';
 import { createFeedFetcher } from './fetching';
 
@@ -134,14 +134,61 @@ test('a failed, empty or unreadable reply deletes nothing and says why, until on
   expect(await family.schedule()).toEqual(before);
 });
 
+async function runHourlyRefresh(target: TestServer, { familyId }: { familyId: string }) {
+  // The mock feeds of earlier tests have closed, and their ports may be anyone's by now.
+  await target.context.pool.query('delete from feed_links where family_id <> $1', [familyId]);
+  await runJob(target, 'queueCalendarRefreshes');
+}
+
+test.for([
+  ['succeeds', SEASON],
+  ['fails', '<html></html>'],
+])('a refresh that %s as the last one did issues no cursor', async ([, reply]) => {
+  const { family, feed, refresh } = await subscribed();
+  await refresh(reply!);
+  const { cursor } = await family.pull();
+  const laterServer = await startServer({
+    database: server.database,
+    now: () => Date.parse('2027-03-10T16:00Z'),
+    feedPolicy: MOCK_FEEDS_ONLY,
+  });
+  onTestFinished(() => laterServer.stop());
+
+  await runHourlyRefresh(laterServer, family);
+
+  expect([feed.requests, (await family.pull()).cursor]).toEqual([3, cursor]);
+});
+
+test('a refresh whose process never finishes does not block the next hour’s', async () => {
+  const { family, feed } = await subscribed();
+  const stalledServer = await startServer({ database: server.database, feedPolicy: MOCK_FEEDS_ONLY });
+  feed.reply = () => {};
+  const stalledRun = runHourlyRefresh(stalledServer, family);
+  onTestFinished(async () => {
+    feed.stop();
+    await stalledRun;
+    await stalledServer.stop();
+  });
+  await expect.poll(() => feed.requests).toBe(2);
+  feed.reply = SEASON.replace('0320', '0321');
+
+  await runHourlyRefresh(server, family);
+
+  expect((await family.schedule()).at(-1)?.day).toBe('2027-03-21');
+});
+
+test('an event that ends in the year 9999 is stored with an end that the app can use', async () => {
+  const family = await newFamily();
+  await family.add({ text: vcalendar(vevent('1', ':20270321T100000Z', 'Open training', 'DTEND:99991231T235959Z')) });
+  const events = (await family.pullAll()).filter(({ recordType }) => recordType === 'feedEvent');
+  expect(events).toMatchObject([{ start: '2027-03-21T10:00:00.000Z', end: expect.stringMatching(/^2199-12-31/) }]);
+});
+
 test('the hourly job refreshes feeds, and a link is in no pull or log', async () => {
   const { family, feed, refresh } = await subscribed();
   await refresh((response) => response.destroy());
   feed.reply = SEASON.replace('0320', '0321');
-  // The mock feeds of earlier tests have closed, and their ports may be anyone's by now.
-  await server.context.pool.query('delete from feed_links where family_id <> $1', [family.familyId]);
-  await server.context.pool.query(`select graphile_worker.add_job('queueCalendarRefreshes')`);
-  await server.jobs.runDue();
+  await runHourlyRefresh(server, family);
   expect((await family.schedule()).at(-1)?.day).toBe('2027-03-21');
   expect(JSON.stringify([await family.pullAll(), server.logs])).not.toContain('secret-team-key');
 });

@@ -95,7 +95,8 @@ function buildStatements(type: RecordType): RecordStatements {
       select case when sum(json_bytes) over () <= ${READ_BYTE_LIMIT}
         then (select json_strip_nulls(to_json(r)) from (select ${recordOutputs}) r) end as record
       from unnest($2::text[]) as requested_id, ${buildLookup(tableName, 'requested_id')} as stored`,
-    selectEnvelopesWhere: (condition) => buildSelect(`${envelopeOutputs}, stamps - 'prose' - 'byField' as stamps`, condition),
+    selectEnvelopesWhere: (condition) =>
+      buildSelect(`${envelopeOutputs}, stamps - 'prose' - 'byField' as stamps`, condition),
     upsert: buildUpsert(tableName, columns),
   };
 }

@@ -114,7 +114,11 @@ async function* streamToEndOfWrite(client: Queryable, familyId: string, firstPag
 }
 
 /** The JSON reply to a pull. A caller that sends no `maxBytes` may not know continuations, so it gets whole writes. */
-export async function readPullReply(client: Queryable, familyId: string, request: PageRequest): Promise<string | Readable> {
+export async function readPullReply(
+  client: Queryable,
+  familyId: string,
+  request: PageRequest,
+): Promise<string | Readable> {
   const page = await readPage(client, familyId, request);
   if (!page) return RESYNC_REPLY;
   if (page.after && request.maxBytes === undefined)
