@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: size.target,
     paddingHorizontal: 14,
-    paddingVertical: 11,
+    paddingVertical: 10,
     borderRadius: scoreboardRadius.row,
   },
   tinted: { backgroundColor: scoreboardColor.row },

@@ -4,6 +4,7 @@ import { type Glyph, Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { KEY_MAX_FONT_SCALE, keyType, scoreboardRadius, type ScoreboardSizes } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
+import type { TypeStyle } from '@/theme/typography';
 import { BodyLabel } from './body-label';
 import { PressableKey } from './key-surface';
 import { useScoreboardLayout } from './use-scoreboard-layout';
@@ -37,6 +38,11 @@ function getShapeStyle(shape: KeyShape, sizes: ScoreboardSizes): ViewStyle & { b
   }
 }
 
+function getTitleType(shape: KeyShape, title: string): TypeStyle {
+  if (shape === 'tall') return keyType.digit;
+  return shape === 'square' && title.includes(' ') ? keyType.twoLines : keyType.title;
+}
+
 export function Key({
   shape = 'round',
   title,
@@ -64,7 +70,7 @@ export function Key({
           centered
           adjustsFontSizeToFit
           numberOfLines={title.includes(' ') ? 2 : 1}
-          variant={isTall ? keyType.digit : keyType.title}
+          variant={getTitleType(shape, title)}
           tone={tone}
           maxFontSizeMultiplier={KEY_MAX_FONT_SCALE}
         >
