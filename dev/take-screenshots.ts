@@ -10,9 +10,9 @@ import { createSampleFamily } from './sample/family';
 const TODAY = '2027-03-11';
 const SCREENSHOTS = [
   { name: 'today', path: '/', expectedText: 'Mia' },
-  { name: 'schedule', path: '/athletes/sam/schedule', expectedText: 'Club Calendars' },
+  { name: 'schedule', path: '/athletes/sam/schedule', expectedText: 'Club calendars' },
   { name: 'progress', path: '/progress?athleteId=sam', expectedText: 'Categories' },
-  { name: 'fitness', path: '/athletes/sam/fitness', expectedText: 'Last Week' },
+  { name: 'fitness', path: '/athletes/sam/fitness', expectedText: 'Last week' },
 ];
 
 await buildPreview();

@@ -19,8 +19,8 @@ test('a feed’s moved and cancelled events reach a second phone, and its notes 
   const sam = await addMember(server, family, 'athlete');
   const athlete = await openPhone({ as: sam, ...MONDAY, timezoneId: 'America/Chicago' });
 
-  await parent.tap(/^Club Calendars/);
-  await parent.tap('Add Calendar');
+  await parent.tap(/^Club calendars/);
+  await parent.tap('Add calendar');
   await parent.fill({ 'Calendar link': feed.url });
   await parent.tap('Find events');
   await expect(parent.role('alert')).toContainText('That is a web page, not a calendar.');
@@ -32,29 +32,29 @@ test('a feed’s moved and cancelled events reach a second phone, and its notes 
   await parent.tap('Add to schedule');
   await expect(parent.text(/^Refreshed today at 9:00/)).toBeVisible();
 
-  await athlete.tap(/^Comets @ Falcons Sat · 9:00\sAM.*Away.*Has a reminder/);
+  await athlete.tap(/^Comets @ Falcons Sat, 9:00\sAM.*Away.*Has a reminder/);
   await athlete.fill({ Notes: 'White kit' });
   await athlete.tap('Save event');
 
   feed.reply = vcalendar(practice.replace('Practice', 'CANCELED: Practice'), game.replace('0313T15', '0314T18'));
   await parent.tap('Refresh Comets');
   await expect(parent.text('2 events changed')).toBeVisible();
-  await expect(athlete.button(/^Comets @ Falcons Sun · 1:00\sPM.*White kit/)).toBeVisible();
-  await expect(athlete.button(/Practice Canceled · Tue · 4:00\sPM – 5:00\sPM$/)).toBeVisible();
+  await expect(athlete.button(/^Comets @ Falcons Sun, 1:00\sPM.*White kit/)).toBeVisible();
+  await expect(athlete.button(/Practice Canceled, Tue, 4:00\sPM – 5:00\sPM$/)).toBeVisible();
   expect(await parent.storage()).not.toContain('secret-team-key');
 
-  await parent.tap('Edit or Delete Comets');
+  await parent.tap(/^Comets Refreshed/);
   await parent.tap('Delete calendar');
-  await expect(parent.text('No Calendars Yet')).toBeVisible();
+  await expect(parent.text('No calendars yet')).toBeVisible();
   await parent.page.clock.fastForward(7000);
-  await expect(athlete.text('No Events This Week')).toBeVisible();
+  await expect(athlete.text('No events this week')).toBeVisible();
   feed.stop();
 });
 
 test('a file is reviewed and added, and one of its events is hidden and shown again', async ({ family, openPhone }) => {
   const phone = await openPhone({ as: family, ...MONDAY });
-  await phone.tap(/^Club Calendars/);
-  await phone.tap('Add Calendar');
+  await phone.tap(/^Club calendars/);
+  await phone.tap('Add calendar');
   const choosing = phone.page.waitForEvent('filechooser');
   await phone.tap('Choose file');
   await (await choosing).setFiles(fileURLToPath(new URL('../calendars/club-mixed-line-ends.ics', import.meta.url)));
@@ -64,8 +64,8 @@ test('a file is reviewed and added, and one of its events is hidden and shown ag
 
   await phone.tap(/^Practice: Comets Tue/);
   await phone.tap('Hide event');
-  await expect(phone.text('No Events This Week')).toBeVisible();
-  await phone.tap(/^Club Calendars/);
+  await expect(phone.text('No events this week')).toBeVisible();
+  await phone.tap(/^Club calendars/);
   await phone.tap('Show Practice: Comets');
   await phone.tap('Back');
   await expect(phone.button(/^Practice: Comets Tue/)).toBeVisible();

@@ -7,8 +7,8 @@ const time = '2027-03-12T17:00Z';
 
 test('acceptance 7: a duration of 0 blocks the save, and nothing typed is lost', async ({ family, openPhone }) => {
   const phone = await openPhone({ as: family, path });
-  await expect(phone.text('No Workouts Yet')).toBeVisible();
-  await phone.tap('Add Workout');
+  await expect(phone.text('No workouts yet')).toBeVisible();
+  await phone.tap('Add workout');
   await phone.tap('More');
   await phone.fill({ Title: 'Hill Sprints', 'Duration (minutes)': '0', 'Distance (km)': '1.234,5' });
   await phone.tap('Save workout');
@@ -21,8 +21,8 @@ test('acceptance 7: a duration of 0 blocks the save, and nothing typed is lost',
   await phone.tap('Increase duration (minutes)');
   await phone.tap('Intensity 8');
   await phone.tap('Save workout');
-  await expect(phone.button('Hill Sprints Today 25 min · 2.5 km · 3 × 8 · Intensity 8')).toBeVisible();
-  await expect(phone.text('25 minutes this week')).toBeVisible();
+  await expect(phone.button('Hill Sprints Today, cardio, 2.5 km, 3 × 8, intensity 8 25 min')).toBeVisible();
+  await expect(phone.role('img', /^Workout chart: .*, 25 minutes$/)).toBeVisible();
 });
 
 test('a workout keeps its date in the list and the chart in New York and in Copenhagen', async ({
@@ -32,16 +32,16 @@ test('a workout keeps its date in the list and the chart in New York and in Cope
   await family.push(record('workout', { title: 'Monday Run', date: '2027-03-08', durationMin: 15 }));
   await family.push(record('workout', { title: 'Sunday Run', date: '2027-03-07', durationMin: 20 }));
   const newYork = await openPhone({ as: family, path, time });
-  await newYork.tap('Add Workout');
+  await newYork.tap('Add workout');
   await newYork.pickDateTime('Date', '2027-03-10');
   await newYork.tap('More');
   await newYork.fill({ Title: 'Easy Run', 'Distance (km)': '2.5' });
   await newYork.tap('Save workout');
 
   for (const phone of [newYork, await openPhone({ as: family, path, time, timezoneId: 'Europe/Copenhagen' })]) {
-    await expect(phone.button(/^Easy Run Wed, Mar 10 30 min · 2.5 km/)).toBeVisible();
+    await expect(phone.button(/^Easy Run Wed, Mar 10, cardio, 2.5 km.* 30 min$/)).toBeVisible();
     await expect(phone.role('img', /week of Mar 1, 20 minutes; week of Mar 8, 45 minutes$/)).toBeVisible();
-    await expect(phone.text('45 min')).toBeVisible();
+    await expect(phone.role('heading', 'This week').locator('..')).toHaveText('This week45 min');
   }
 });
 
@@ -50,7 +50,7 @@ test('a distance does not drift when the unit changes and the workout is edited'
     family.push(record('family', { id: family.familyId, unit, updatedAt: `${year}-01-01T00:00:00Z` }));
   await setUnit('mi', 3001);
   const phone = await openPhone({ as: family, path });
-  await phone.tap('Add Workout');
+  await phone.tap('Add workout');
   await phone.fill({ Title: 'Run' });
   await phone.tap('More');
   await phone.field('Distance (mi)').pressSequentially('3.1');
@@ -75,21 +75,22 @@ test('a recent workout is repeated, deleted and brought back, and the load follo
     record('eventSeries', { startDate: '2027-03-01', weekdays: [0, 1, 2, 3, 4] }),
   );
   const phone = await openPhone({ as: family, path, time });
+  const load = phone.text(/^[\d.]+ (hours of training|rest days? this week)$/);
   const guidance = phone.text(/fewer than two rest days\. The National Athletic Trainers’ Association/);
-  await expect(phone.text('7.5 hours · 2 rest days')).toBeVisible();
+  await expect(load).toHaveText(['7.5 hours of training', '2 rest days this week']);
   await expect(guidance).toBeHidden();
 
-  await phone.tap('Add Workout');
+  await phone.tap('Add workout');
   await phone.tap('Repeat Easy Run');
   await expect(phone.field('Notes')).toHaveValue('');
   await phone.tap('Save workout');
-  await expect(phone.text('8 hours · 1 rest day')).toBeVisible();
+  await expect(load).toHaveText(['8 hours of training', '1 rest day this week']);
   await expect(guidance).toBeVisible();
 
-  const repeated = phone.button(/^Easy Run Today 30 min · 5 km/);
+  const repeated = phone.button(/^Easy Run Today, cardio, 5 km.* 30 min$/);
   await repeated.click();
   await phone.tap('Delete workout');
-  await expect(phone.text('7.5 hours · 2 rest days')).toBeVisible();
+  await expect(load).toHaveText(['7.5 hours of training', '2 rest days this week']);
   await phone.tap('Undo');
   await expect(repeated).toBeVisible();
 });

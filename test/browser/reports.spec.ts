@@ -38,7 +38,7 @@ test('taps: coach: a report is in the mail composer, addressed to the coach, in 
   await family.push(record('athlete', { id: 'mia', name: 'Mia' }), record('workout'), coach);
   const phone = await openPhone({ as: family, time });
   const effort = await countEffort(phone);
-  for (const name of [/^Sam Age/, 'Reports', 'Email Coach Rivera']) await phone.tap(name);
+  for (const name of [/^Sam, Age/, 'Reports', 'Email Coach Rivera']) await phone.tap(name);
   await expect(phone.role('dialog', 'New Email')).toContainText(
     /To: rivera@club\.example.*Sam’s soccer report.*Easy Run/s,
   );
@@ -64,13 +64,13 @@ test('the athlete and the range are picked', async ({ family, openPhone }) => {
   await expect(phone.button('From: Tue, Jan 5')).toBeVisible();
   await expect(phone.text('Easy Run')).toBeHidden();
 
-  await phone.tap('Last 7 days');
+  await phone.tap('7 days');
   await phone.tap('Mia');
   await expect(phone.button('Edit Mia')).toBeVisible();
   await expect(phone.text('Ladder Drills')).toBeVisible();
   await expect(phone.page).toHaveURL('/athletes/mia/reports');
   await phone.tap('Back');
-  await expect(phone.button('Add Athlete')).toBeVisible();
+  await expect(phone.button('Add athlete')).toBeVisible();
 });
 
 test('a coach is typed in, and auto-reports save by PUT, or by push after being offline', async ({
@@ -78,10 +78,10 @@ test('a coach is typed in, and auto-reports save by PUT, or by push after being 
   openPhone,
 }) => {
   const phone = await openPhone({ as: family, path });
-  await phone.tap(/^Auto-Report Is Off/);
+  await phone.tap(/^Auto-report is off/);
   await phone.tap('Save settings');
   await expect(phone.role('alert')).toHaveText('Pick at least one coach.');
-  await phone.tap('Add Coach');
+  await phone.tap('Add coach');
   await phone.fill({ Name: 'Coach Chen', Email: ' Chen@Club.example ', Phone: '555' });
   await phone.tap('Save coach');
   await expect(phone.role('alert')).toHaveText(/^Phone must/);
@@ -104,7 +104,7 @@ test('a coach is typed in, and auto-reports save by PUT, or by push after being 
   });
 
   await phone.setOffline(true);
-  for (const name of [/^Every Friday/, 'Monday', 'Save settings', 'Send Now']) await phone.tap(name);
+  for (const name of [/^Every Friday/, 'Monday', 'Save settings', 'Send now']) await phone.tap(name);
   await expect(phone.text('Waiting to sync')).toBeVisible();
   await expect(phone.text(/^Your changes have not synced yet/)).toBeVisible();
   await phone.setOffline(false);
@@ -124,7 +124,7 @@ test('a failed send shows in Reports until one succeeds, and so does a coach who
     channel.send = send;
     throw new SendFailure('The mail server refused that address.', false);
   };
-  await phone.tap('Send Now');
+  await phone.tap('Send now');
   await expect(phone.role('alert')).toContainText('Email to Coach Rivera: The mail server refused that address.');
   await expect(phone.text('None yet')).toBeVisible();
 
@@ -175,13 +175,13 @@ test('the report and the profile are PDFs, and the profile is one page whatever 
     record('workout'),
   );
   const phone = await openPhone({ as: family, path, time });
-  await phone.tap(/^This Report/);
+  await phone.tap(/^This report/);
   expect((await printed(phone)).text).toContain('Easy Run');
 
-  await phone.tap(/^Player Profile/);
+  await phone.tap(/^Player profile/);
   await phone.tap('Share PDF');
   expect((await printed(phone)).text).not.toContain('3.0 of 5');
-  await phone.tap('Include Ratings');
+  await phone.tap('Include ratings');
   await phone.tap('Share PDF');
   expect(await printed(phone)).toEqual({ text: expect.stringMatching(/Zoë.*Born 2013.*#999.*3\.0 of 5/s), pages: 1 });
 });

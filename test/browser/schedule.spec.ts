@@ -13,8 +13,8 @@ test('acceptance 3: a practice on Tuesdays and Thursdays shows twice a week for 
   openPhone,
 }) => {
   const phone = await openPhone({ as: family, ...MONDAY, locale: 'en-GB' });
-  await expect(phone.text('No Events This Week')).toBeVisible();
-  await phone.tap('Add Event');
+  await expect(phone.text('No events this week')).toBeVisible();
+  await phone.tap('Add event');
   await phone.pickDateTime('Start time', '17:00');
   await phone.pickDateTime('End time', '16:00');
   await phone.tap('Repeat');
@@ -27,7 +27,7 @@ test('acceptance 3: a practice on Tuesdays and Thursdays shows twice a week for 
 
   await expect(phone.button('Next event: Practice, Tomorrow, 17:00')).toBeVisible();
   for (let week = 1; week <= 12; week++) {
-    await expect(rows(phone)).toHaveText([/Tue · 17:00 – 18:30/, /Thu · 17:00 – 18:30/]);
+    await expect(rows(phone)).toHaveText([/Tue, 17:00 – 18:30/, /Thu, 17:00 – 18:30/]);
     await phone.tap('Next week');
   }
   await expect(phone.text('Repeating events show 12 weeks ahead.')).toBeVisible();
@@ -47,14 +47,14 @@ test('acceptance 4: deleting "this one" takes only that date, also when two pare
   }
   await first.tap(/^Practice Tue, Mar 2 /);
   await first.tap('Delete event');
-  await first.tap('This One');
+  await first.tap('This one');
   await expect(first.button(/^Practice Tue, Mar 9 /)).toBeVisible();
   await expect(first.button(/^Practice Thu, Mar 4 /)).toBeVisible();
   await expect(first.button(/^Practice Tue, Mar 2 /)).toHaveCount(0);
 
   await second.swipeLeft(second.button(/^Practice Thu, Mar 4 /));
   await second.tap('Delete Practice');
-  await second.tap('This One');
+  await second.tap('This one');
   for (const phone of [first, second]) {
     await phone.page.clock.fastForward(7000);
     await phone.setOffline(false);
@@ -73,13 +73,13 @@ test('"all future" changes and deletes from that date on, and a delete can be un
   await phone.fill({ Title: 'Keepers' });
   await phone.pickDateTime('Start time', '18:00');
   await phone.tap('Save event');
-  await phone.tap('All Future');
-  await expect(phone.button(/^Practice Tue · 5:00/)).toBeVisible();
+  await phone.tap('All future');
+  await expect(phone.button(/^Practice Tue, 5:00/)).toBeVisible();
   await phone.tap('Next week');
-  await phone.tap(/^Keepers Tue · 6:00\sPM – 7:30\sPM/);
+  await phone.tap(/^Keepers Tue, 6:00\sPM – 7:30\sPM/);
   await phone.tap('Delete event');
-  await phone.tap('All Future');
-  await expect(phone.text('No Events This Week')).toBeVisible();
+  await phone.tap('All future');
+  await expect(phone.text('No events this week')).toBeVisible();
   await phone.tap('Undo');
   await expect(rows(phone)).toHaveCount(2);
 });
@@ -93,7 +93,7 @@ test('notes that another phone’s "all future" covered can be kept', async ({ f
   await phone.tap(/^Practice Thu.*Has another version/);
   await phone.tap('Keep both');
   await phone.tap('Save event');
-  await phone.tap('All Future');
+  await phone.tap('All future');
   await expect(phone.button(/^Practice Thu.*Red kit Dana drives Repeats$/)).toBeVisible();
 });
 
@@ -102,7 +102,7 @@ test('a game takes its opponent, a rest day needs no times, and the view turns t
   openPhone,
 }) => {
   const phone = await openPhone({ as: family, ...MONDAY });
-  await phone.tap('Add Event');
+  await phone.tap('Add event');
   await phone.tap('Game');
   await phone.fill({ Opponent: 'Northside' });
   await phone.pickDateTime('Date', '2027-03-20');
@@ -111,18 +111,18 @@ test('a game takes its opponent, a rest day needs no times, and the view turns t
   await expect(phone.button(/^Game vs Northside Sat.*Away/)).toBeVisible();
 
   await phone.tap('Sunday, Mar 21: 0 events');
-  await phone.tap('Add Event');
+  await phone.tap('Add event');
   await phone.tap('Rest Day');
   await expect(phone.button(/^Start time/)).toHaveCount(0);
   await phone.tap('Save event');
-  await expect(phone.button('Rest Day Sun · All day')).toBeVisible();
+  await expect(phone.button('Rest Day Sun, All day')).toBeVisible();
 
-  await phone.tap('Back to Today');
+  await phone.tap('Back to today');
   await phone.tap('Skills');
   await phone.tap(/^Next event: Game vs Northside/);
-  await expect(phone.role('heading', 'Mar 15 – 21')).toBeVisible();
+  await expect(phone.role('heading', 'Mar 15 to 21')).toBeVisible();
   await phone.tap('Next week');
-  await expect(phone.role('heading', 'Mar 22 – 28')).toBeVisible();
+  await expect(phone.role('heading', 'Mar 22 to 28')).toBeVisible();
 });
 
 test('acceptance 11: with notifications denied, a reminder says that reminders are off and links to Settings', async ({
@@ -130,7 +130,7 @@ test('acceptance 11: with notifications denied, a reminder says that reminders a
   openPhone,
 }) => {
   const phone = await openPhone({ as: family, ...MONDAY, permissions: [] });
-  await phone.tap('Add Event');
+  await phone.tap('Add event');
   await phone.tap('1 hour');
   await expect(phone.text('Reminders are off on this phone.')).toBeVisible();
   await phone.tap('Settings');
@@ -146,7 +146,7 @@ test('a reminder set on another phone appears on time, and a tap opens its event
   await expect.poll(() => phone.page.evaluate(() => localStorage.getItem('reminders') ?? '')).toContain('Northside');
   await phone.page.clock.fastForward('07:00:00');
   await expect(phone.role('heading', 'Sam: Game vs Northside')).toBeVisible();
-  await expect(phone.text(/^Today at 5:00\sPM · Field 3/)).toBeVisible();
+  await expect(phone.text(/^Today at 5:00\sPM, Field 3/)).toBeVisible();
   await phone.tap('Open');
   await expect(phone.field('Opponent')).toHaveValue('Northside');
 });

@@ -73,7 +73,7 @@ async function expectBackLeadsHome(phone: BrowserPhone, [home, ...screens]: Scre
       .button(/^(Back|Close)$/)
       .first()
       .click();
-    await expect(phone.role('heading', home!.expectedName), screen.path).toBeVisible();
+    await expectScreen(phone, { ...home!, path: screen.path });
   }
 }
 
@@ -115,18 +115,18 @@ test('a link to a deleted record says so, on every screen', async ({ family, ope
   const phone = await openPhone({ as: family });
   for (const { path } of RECORD_SCREENS) {
     await navigateTo(phone, '/');
-    await expect(phone.role('heading', 'Athletes')).toBeVisible();
+    await expect(phone.button('Settings')).toBeVisible();
     await navigateTo(phone, path);
-    await expect.soft(phone.role('heading', 'Nothing to Show'), path).toBeVisible();
+    await expect.soft(phone.role('heading', 'Nothing to show'), path).toBeVisible();
   }
 });
 
 test('the system’s Back closes a sheet, and then leaves the dashboard', async ({ family, openPhone }) => {
   const phone = await openPhone({ as: family });
-  for (const name of [/^Sam/, 'Games', 'Review Game']) await phone.tap(name);
+  for (const name of [/^Sam/, 'Games', 'Review game']) await phone.tap(name);
   await expect(phone.button('Save review')).toBeVisible();
   await phone.page.goBack();
-  await expect(phone.text('No Games Yet')).toBeVisible();
+  await expect(phone.text('No games yet')).toBeVisible();
   await phone.page.goBack();
-  await expect(phone.role('heading', 'Athletes')).toBeVisible();
+  await expect(phone.button('Settings')).toBeVisible();
 });

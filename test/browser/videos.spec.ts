@@ -16,7 +16,7 @@ async function chooseClip(
 }
 
 async function enterClip(phone: BrowserPhone, file?: Parameters<typeof chooseClip>[1]) {
-  await phone.tap('Add Video');
+  await phone.tap('Add video');
   await phone.tap('From this phone');
   await chooseClip(phone, file);
   await phone.fill({ Title: 'Free kick' });
@@ -42,7 +42,7 @@ test('acceptance 8: a link opens outside the app', async ({ family, openPhone })
     fetched.push(route.request().url());
     return route.fulfill({ body: 'The platform' });
   });
-  await phone.tap('Add Video');
+  await phone.tap('Add video');
   await phone.fill({ Link: 'javascript:alert(1)', Title: 'Finishing drill' });
   await phone.tap('Save video');
   await expect(phone.role('alert')).toHaveText('Link must start with http:// or https://.');
@@ -93,7 +93,7 @@ test('a clip added offline plays there, then uploads and plays on a second phone
   await other.tap(/^Free kick, 0:08/);
   await expect(other.role('alert')).toContainText('needs a connection');
   await other.setOffline(false);
-  await other.tap('Try Again');
+  await other.tap('Try again');
   await playAndSeek(other);
 });
 
@@ -107,14 +107,14 @@ test('a picked clip outlasts a restart in its form, and a delete that is undone'
   await enterClip(phone);
   await phone.stored('Free kick');
   await phone.page.goto(VIDEOS);
-  await phone.tap('Add Video');
-  await expect(phone.text('Clip chosen · 0:08')).toBeVisible();
+  await phone.tap('Add video');
+  await expect(phone.text('Clip chosen, 0:08')).toBeVisible();
   await phone.tap('Save video');
 
   await phone.tap(/^Free kick, /);
-  await phone.tap('Edit Video');
+  await phone.tap('Edit video');
   await phone.tap('Delete video');
-  await expect(phone.text('No Videos Yet')).toBeVisible();
+  await expect(phone.text('No videos yet')).toBeVisible();
   await phone.tap('Undo');
   await phone.setOffline(false);
   await expect(phone.button(/^Free kick, 0:08/)).toBeVisible();
@@ -174,7 +174,7 @@ test('a game shows its linked videos, and one added there is linked', async ({ f
     record('video', { title: 'Drill' }),
   );
   const phone = await openPhone({ as: family, path: '/review?id=cup' });
-  await phone.tap('Add Video');
+  await phone.tap('Add video');
   await phone.fill({ Link: 'youtu.be/aB3', Title: 'Header' });
   await phone.tap('Save video');
   await expect(phone.role('link')).toHaveText([/Free kick/, /YouTubeHeaderGame/]);

@@ -57,19 +57,19 @@ export interface Screen {
 
 export const SIGNED_OUT_SCREENS: Screen[] = [
   { path: '/welcome', expectedName: 'Cleatbook' },
-  { path: '/create', expectedName: 'New Family', control: 'Create Family' },
-  { path: '/join', expectedName: 'Join Family', control: 'Join Family' },
+  { path: '/create', expectedName: 'New family', control: 'Create family' },
+  { path: '/join', expectedName: 'Join family', control: 'Join family' },
   { path: '/recover', expectedName: 'Close' },
 ];
 
 function listTabScreens(athleteId: string): Screen[] {
   return [
-    { path: `/athletes/${athleteId}/skills`, expectedName: 'Assess Skills', control: /^Dribbling, / },
-    { path: `/athletes/${athleteId}/schedule`, expectedName: 'Add Event', control: 'List' },
-    { path: `/athletes/${athleteId}/fitness`, expectedName: 'Add Workout' },
-    { path: `/athletes/${athleteId}/plan`, expectedName: 'New Goal' },
-    { path: `/athletes/${athleteId}/videos`, expectedName: 'Add Video' },
-    { path: `/athletes/${athleteId}/games`, expectedName: 'Review Game' },
+    { path: `/athletes/${athleteId}/skills`, expectedName: 'Assess skills', control: /^Dribbling, / },
+    { path: `/athletes/${athleteId}/schedule`, expectedName: 'Add event', control: 'List' },
+    { path: `/athletes/${athleteId}/fitness`, expectedName: 'Add workout' },
+    { path: `/athletes/${athleteId}/plan`, expectedName: 'Add goal' },
+    { path: `/athletes/${athleteId}/videos`, expectedName: 'Add video' },
+    { path: `/athletes/${athleteId}/games`, expectedName: 'Review game' },
     { path: `/athletes/${athleteId}/reports`, expectedName: 'Share', control: 'Custom' },
   ];
 }
@@ -80,18 +80,18 @@ export const EMPTY_TAB_SCREENS = listTabScreens('mia');
 export const RECORD_SCREENS: Screen[] = [
   ...listTabScreens('sam'),
   { path: '/athlete?id=sam', expectedName: 'Save athlete', control: 'Delete athlete' },
-  { path: '/skill?id=custom', expectedName: 'Save Skill' },
-  { path: '/rating?id=rating', expectedName: 'Save Rating' },
-  { path: '/skill-history?athleteId=sam&skillId=close-control', expectedName: 'Rate Skill' },
-  { path: '/assess?athleteId=sam', expectedName: 'Assess Skills', control: /^Starter/ },
+  { path: '/skill?id=custom', expectedName: 'Save skill' },
+  { path: '/rating?id=rating', expectedName: 'Save rating' },
+  { path: '/skill-history?athleteId=sam&skillId=close-control', expectedName: 'Rate skill' },
+  { path: '/assess?athleteId=sam', expectedName: 'Assess skills', control: /^Starter/ },
   { path: '/progress?athleteId=sam', expectedName: 'Progress' },
   { path: '/event?athleteId=sam&id=series:2027-03-12', expectedName: 'Edit event', control: 'Delete event' },
   { path: '/event?athleteId=sam&id=club', expectedName: 'Club event' },
-  { path: '/calendars?athleteId=sam', expectedName: 'Add Calendar' },
+  { path: '/calendars?athleteId=sam', expectedName: 'Add calendar' },
   { path: '/add-calendar?athleteId=sam', expectedName: 'Find events', control: 'Find events' },
   { path: '/calendar?id=feed', expectedName: 'Save calendar' },
   { path: '/workout?id=workout', expectedName: 'Save workout' },
-  { path: '/goal?id=goal', expectedName: 'Save Goal', control: /^Linked skill/ },
+  { path: '/goal?id=goal', expectedName: 'Save goal', control: /^Linked skill/ },
   { path: '/review?id=review', expectedName: 'Save review' },
   { path: '/review?athleteId=sam&id=event', expectedName: 'Save review', control: 'Save review' },
   { path: '/video?id=link', expectedName: 'Save video' },
@@ -102,17 +102,18 @@ export const RECORD_SCREENS: Screen[] = [
 ];
 
 export const SIGNED_IN_SCREENS: Screen[] = [
-  { path: '/', expectedName: 'Athletes' },
+  { path: '/', expectedName: 'Add', control: 'Add' },
   ...RECORD_SCREENS,
-  { path: '/settings', expectedName: 'Settings', control: 'Invite a Parent' },
+  { path: '/settings', expectedName: 'Settings', control: 'Leave family / delete all data' },
+  { path: '/invites', expectedName: 'Invite family', control: 'Invite a parent' },
   { path: '/family', expectedName: 'Save family' },
   { path: '/name', expectedName: 'Save name' },
   { path: '/invite', expectedName: 'Send invite' },
-  { path: '/recovery-key', expectedName: 'Recovery Key' },
+  { path: '/recovery-key', expectedName: 'Recovery key' },
   { path: '/restore', expectedName: 'Close' },
   { path: '/privacy', expectedName: 'Privacy' },
   { path: '/recently-deleted', expectedName: 'Recently deleted' },
   { path: '/rejected', expectedName: 'Back' },
   { path: '/delete-family', expectedName: 'Delete forever' },
-  { path: '/not-found', expectedName: 'Not Here' },
+  { path: '/not-found', expectedName: 'Not here' },
 ];

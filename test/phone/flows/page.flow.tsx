@@ -3,7 +3,8 @@ import { GroupedList } from '@cleatbook/mobile/src/components/page/grouped-list'
 import { Row } from '@cleatbook/mobile/src/components/page/row';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { record } from '../../support/records';
-import { advanceTime, expectAbsent, expectVisible, flow, launchApp, press, runOnSecondPhone } from '../harness';
+import { expectAbsent, expectVisible, flow, launchApp, press, runOnSecondPhone } from '../harness';
+import { ignoreLoggedErrors } from '../harness/logged-errors';
 import { motion } from '../mocks/animation';
 
 const FALLBACK_TEXT = 'Can’t show this one. It is still saved.';
@@ -24,18 +25,6 @@ function TestGroup({ title }: { title: string | null }) {
       <TestRow title="Sprints" />
     </RowGroup>
   );
-}
-
-/** React logs each error that a boundary catches. */
-async function ignoreLoggedErrors(action: () => Promise<unknown>) {
-  const logError = console.error;
-  console.error = () => {};
-  try {
-    await action();
-    await advanceTime(1000);
-  } finally {
-    console.error = logError;
-  }
 }
 
 function listStackAnimations() {
