@@ -21,8 +21,10 @@ An error is \`{code, message}\`, where \`message\` is a sentence for the user.
 | 401 | The token does not work. With the code \`removed\` or \`familyDeleted\`, it never will again. |
 | 403 | Only a parent may do this. |
 | 404 | It is not there, or not in the caller's family. |
+| 408 | The body stalled for 30 seconds, or took over 5 minutes. |
 | 413 | Too large. A body may have 64 kB unless its call says otherwise. |
 | 429 | Too many. \`Retry-After\` gives the wait in seconds. |
+| 503 | With the code \`busy\`, nothing was stored. \`Retry-After\` gives the wait in seconds. |
 | 5xx | The server or its database has a problem. Try again later. |`;
 
 function jsonSchema(schema: unknown): Schema {

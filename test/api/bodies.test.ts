@@ -86,9 +86,10 @@ describe('while half-sent bodies fill the buffer', () => {
   const createPush = (byteCount: number) => [record('workout', { padding: ' '.repeat(byteCount) })];
 
   async function fillBuffer(limits: Partial<Limits>, byteCount: number) {
-    const { url } = await startLimitedServer(limits);
+    const { url, http } = await startLimitedServer(limits);
     const { sending } = beginRequest(`${url}/sync/push`, ' '.repeat(byteCount));
-    await once(sending, 'socket');
+    const [incoming] = await once(http.server, 'request');
+    await expect.poll(() => incoming.readableDidRead && incoming.socket.bytesRead > byteCount).toBe(true);
     const getPushStatus = async (credentials: typeof family, pushBytes: number) =>
       (await clientFor(url, credentials).call('POST', '/sync/push', createPush(pushBytes))).status;
     return { sending, getPushStatus };

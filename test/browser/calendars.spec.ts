@@ -30,7 +30,7 @@ test('a feed’s moved and cancelled events reach a second phone, and its notes 
   expect(JSON.stringify(await family.pullAll())).not.toContain('Falcons');
   await parent.tap('1 hour');
   await parent.tap('Add to schedule');
-  await expect(parent.text(/^Refreshed today at 9:00/)).toBeVisible();
+  await expect(parent.text(/^Updated today at 9:00/)).toBeVisible();
 
   await athlete.tap(/^Comets @ Falcons Sat, 9:00\sAM.*Away.*Has a reminder/);
   await athlete.fill({ Notes: 'White kit' });
@@ -43,7 +43,7 @@ test('a feed’s moved and cancelled events reach a second phone, and its notes 
   await expect(athlete.button(/Practice Canceled, Tue, 4:00\sPM – 5:00\sPM$/)).toBeVisible();
   expect(await parent.storage()).not.toContain('secret-team-key');
 
-  await parent.tap(/^Comets Refreshed/);
+  await parent.tap(/^Comets Updated/);
   await parent.tap('Delete calendar');
   await expect(parent.text('No calendars yet')).toBeVisible();
   await parent.page.clock.fastForward(7000);

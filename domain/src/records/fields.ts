@@ -4,16 +4,18 @@ import { readNumber } from '../numbers';
 export const NAME_LIMIT = 60;
 export const TITLE_LIMIT = 120;
 export const LONG_TEXT_LIMIT = 2000;
+/** Text this many times over its limit is rejected without being normalized, which takes time per character. */
+const MAX_RAW_LENGTH_FACTOR = 5;
 
 /** PostgreSQL stores neither NUL nor half an emoji, and nobody can see them to take them out. */
 function storable(text: string): string {
   return text.replaceAll('\0', '').replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
 }
 
-function text(label: string, limit: number, tidy: (text: string) => string): z.ZodString {
+function text(label: string, limit: number, normalize: (text: string) => string): z.ZodString {
   return z
     .string({ error: ({ input }) => (input == null ? `${label} is required.` : `${label} must be text.`) })
-    .overwrite((typed) => tidy(storable(typed)).trim())
+    .overwrite((input) => (input.length > MAX_RAW_LENGTH_FACTOR * limit ? input : normalize(storable(input)).trim()))
     .max(limit, `${label} can have up to ${limit.toLocaleString('en-US')} characters.`);
 }
 

@@ -47,12 +47,13 @@ function buildLookup(tableName: string, idExpression: string): string {
   return `lateral (select * from ${tableName} where family_id = $1 and id = ${idExpression} limit 1)`;
 }
 
-function buildUpsert(tableName: string, columns: readonly Column[]): string {
+function buildUpsert(tableName: string, columns: readonly Column[], isFamilyIdPulled: boolean): string {
+  const addedBytes = isFamilyIdPulled ? `octet_length(',"familyId":""' || $1)` : '0';
   const written = columns.filter(({ field, isGenerated }) => field !== 'familyId' && !isGenerated);
   const names = ['cursor', 'json_bytes', ...written.map(({ name }) => name)];
   return `
     with incoming as (
-      select octet_length(element::text) as json_bytes, fields.*
+      select octet_length(element::text) + ${addedBytes} as json_bytes, fields.*
       from json_array_elements($3) as element,
         json_to_record(element) as fields(${written.map(({ field, sqlType }) => `"${field}" ${sqlType}`).join()})
     ), upserted as (
@@ -77,12 +78,12 @@ function buildStatements(type: RecordType): RecordStatements {
       sqlType: column.getSQLType(),
       isGenerated: column.generated !== undefined,
     }));
-  const serverFields = getDefinition(type).serverFields?.shape ?? {};
+  const isFamilyIdPulled = 'familyId' in (getDefinition(type).serverFields?.shape ?? {});
   const ownerField = getParents(type)[0]?.field ?? 'familyId';
 
   const buildOutputs = (isIncluded: (column: Column) => boolean): string =>
     [`'${type}' as "recordType"`, ...columns.filter(isIncluded).map(formatOutput)].join();
-  const recordOutputs = buildOutputs(({ field }) => field !== 'familyId' || field in serverFields);
+  const recordOutputs = buildOutputs(({ field }) => field !== 'familyId' || isFamilyIdPulled);
   const envelopeOutputs = buildOutputs(({ field }) => ENVELOPE_FIELDS.includes(field) || field === ownerField);
   const buildSelect = (outputs: string, condition: string): string =>
     `select json_strip_nulls(to_json(r)) as record
@@ -97,7 +98,7 @@ function buildStatements(type: RecordType): RecordStatements {
       from unnest($2::text[]) as requested_id, ${buildLookup(tableName, 'requested_id')} as stored`,
     selectEnvelopesWhere: (condition) =>
       buildSelect(`${envelopeOutputs}, stamps - 'prose' - 'byField' as stamps`, condition),
-    upsert: buildUpsert(tableName, columns),
+    upsert: buildUpsert(tableName, columns, isFamilyIdPulled),
   };
 }
 

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 import { createTooLargeError } from './errors';
 
-/** A full push of real records has about 20,000. Parsing takes time and memory per value, not per byte. */
+/** Keys count too. A full push of real records has about 30,000. Parsing takes time and memory per value, not per byte. */
 const MAX_VALUE_COUNT = 250_000;
 
-const [QUOTE, BACKSLASH, COMMA, OPEN_BRACKET, OPEN_BRACE] = Buffer.from('"\\,[{');
+const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_BRACKET, OPEN_BRACE] = Buffer.from('"\\,:[{');
 
 /** Counts separators and containers outside strings, without allocating. */
 function hasTooManyValues(json: Buffer): boolean {
@@ -14,7 +14,8 @@ function hasTooManyValues(json: Buffer): boolean {
     const byte = json[index];
     if (byte === QUOTE) isInString = !isInString;
     else if (byte === BACKSLASH) index++;
-    else if (!isInString && (byte === COMMA || byte === OPEN_BRACKET || byte === OPEN_BRACE)) valueCount++;
+    else if (!isInString && (byte === COMMA || byte === COLON || byte === OPEN_BRACKET || byte === OPEN_BRACE))
+      valueCount++;
   }
   return valueCount > MAX_VALUE_COUNT;
 }

@@ -22,9 +22,9 @@ function isOversized(input: unknown): boolean {
   for (const value of values) {
     if (typeof value === 'string') characterCount += value.length;
     if (typeof value !== 'object' || value === null) continue;
-    const children = Array.isArray(value) ? value : Object.values(value);
-    if (values.length + children.length > MAX_RECORD_VALUES) return true;
-    values.push(...children);
+    const childCount = Array.isArray(value) ? value.length : Object.keys(value).length;
+    if (values.length + childCount > MAX_RECORD_VALUES) return true;
+    values.push(...Object.values(value));
   }
   return characterCount > MAX_RECORD_CHARACTERS;
 }

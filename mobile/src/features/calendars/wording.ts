@@ -17,5 +17,5 @@ export function refreshLine({ hasLink, refreshedAt }: ActiveRecord<'calendarFeed
   if (!refreshedAt) return 'Add its link or file again to see its events.';
   const time = onThisWall(refreshedAt);
   const when = `${pastDate(time.slice(0, 10), today)} at ${clock(timeOfDay(time))}`;
-  return hasLink ? `Refreshed ${when}` : `Added from a file ${when}`;
+  return hasLink ? `Updated ${when}` : `Added from a file ${when}`;
 }
