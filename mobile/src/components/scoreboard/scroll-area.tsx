@@ -36,6 +36,7 @@ export function ScrollArea({ children, contentContainerStyle, ...props }: Scroll
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       alwaysBounceVertical={false}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
