@@ -12,5 +12,5 @@ await fetch(`${url}/health`).catch(() =>
 const { token, records } = await createSampleFamily(url, { seed: Date.now(), today: toDay(Date.now()), count: 800 });
 const { inviteCode } = invite.parse(await post(`${url}/families/invites`, { role: 'parent' }, token));
 console.log(
-  `Made a family with two athletes and ${records.length} records. To join it as a parent, tap Join Family and enter ${inviteCode}.`,
+  `Made a family with two athletes and ${records.length} records. To join it as a parent, tap Join family and enter ${inviteCode}.`,
 );

@@ -1,4 +1,3 @@
-import { addMember } from '../support/client';
 import { record } from '../support/records';
 import { countEffort } from '../support/taps';
 import { expect, test } from './fixtures';

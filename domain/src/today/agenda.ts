@@ -71,8 +71,8 @@ export function getNextDayItems(recordSet: RecordSet, now: WallTime): AgendaItem
 export function getUnloggedItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
   const today = now.slice(0, 10);
   const events = listRecentEvents(recordSet, today).filter((event) => {
-    const logType = logTypeFor(event);
-    return logType && !isOn(event, today) && event.day >= shiftDay(today, -OFFER_DAYS[logType]);
+    const recordType = logTypeFor(event);
+    return recordType && !isOn(event, today) && event.day >= shiftDay(today, -OFFER_DAYS[recordType]);
   });
   return createItems(recordSet, events, now)
     .filter(({ offer }) => offer)

@@ -72,6 +72,7 @@ export const keyType = {
 
 /** A key has a fixed size, so its text grows less than other text. */
 export const KEY_MAX_FONT_SCALE = 1.2;
+export const LARGE_KEY_MAX_FONT_SCALE = 1.1;
 
 export const scoreboardRadius = { key: 22, display: 28, row: 18 } as const;
 

@@ -68,7 +68,6 @@ export function Key({
       {title !== undefined && (
         <Text
           centered
-          adjustsFontSizeToFit
           numberOfLines={title.includes(' ') ? 2 : 1}
           variant={getTitleType(shape, title)}
           tone={tone}

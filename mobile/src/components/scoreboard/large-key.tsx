@@ -3,7 +3,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Circle, Defs, RadialGradient, Stop, Svg } from 'react-native-svg';
 import { triggerHaptic } from '@/components/haptics';
 import { Text } from '@/components/text';
-import { KEY_MAX_FONT_SCALE, keyType, largeKeyFinish, scoreboardColor, scoreboardShadow } from '@/theme/scoreboard';
+import {
+  LARGE_KEY_MAX_FONT_SCALE,
+  keyType,
+  largeKeyFinish,
+  scoreboardColor,
+  scoreboardShadow,
+} from '@/theme/scoreboard';
 import { layout, radius, space } from '@/theme/tokens';
 import { KeyTravel } from './key-surface';
 import { useScoreboardLayout } from './use-scoreboard-layout';
@@ -49,11 +55,10 @@ export function LargeKey({ title, finish = 'orange', accessibilityLabel, disable
             <View style={[styles.face, { boxShadow: highlight }]}>
               <Text
                 centered
-                adjustsFontSizeToFit
                 numberOfLines={title.includes(' ') ? 2 : 1}
                 variant={isCompact ? keyType.largeCompact : keyType.large}
                 tone={disabled ? 'faint' : tone}
-                maxFontSizeMultiplier={KEY_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={LARGE_KEY_MAX_FONT_SCALE}
               >
                 {title}
               </Text>

@@ -33,12 +33,13 @@ function useRollDirection(text: string): number {
 export function RollingNumber({ value, variant = 'number', tone, accessibilityLabel }: Props): ReactNode {
   const text = String(value);
   const direction = useRollDirection(text);
+  const isDotMatrix = displayType[variant].fontFamily === font.dotMatrix;
   const distance = useReducedMotion() ? 0 : displayType[variant].fontSize * ROLL_DISTANCE;
   return (
     <View accessible role="img" aria-label={accessibilityLabel ?? text} style={styles.number}>
       {text.split('').map((character, index) => (
         <RollIn key={`${text.length - index}:${character}`} direction={direction} distance={distance}>
-          <DisplayText variant={variant} tone={tone} style={/\D/.test(character) && styles.punctuation}>
+          <DisplayText variant={variant} tone={tone} style={isDotMatrix && /\D/.test(character) && styles.punctuation}>
             {character}
           </DisplayText>
         </RollIn>
@@ -66,5 +67,6 @@ function RollIn({
 
 const styles = StyleSheet.create({
   number: { flexDirection: 'row', justifyContent: 'center' },
-  punctuation: { fontFamily: font.monoBold },
+  // Doto's own point and colon read badly.
+  punctuation: { fontFamily: font.monoBold, transform: [{ scale: 0.82 }] },
 });

@@ -1,6 +1,6 @@
 import { roster } from '@cleatbook/domain/athletes/roster';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
-import { createRecordSet, record } from '@cleatbook/test/support/records';
+import { record } from '@cleatbook/test/support/records';
 import { describe, expect, test } from 'vitest';
 import { createHomeContext } from '@cleatbook/test/support/home';
 import { buildHomeModel, getSelectedRow } from './home-model';
