@@ -9,7 +9,7 @@ test('acceptance 5: a goal from 2 to 4 stars shows 50% once its skill is rated 3
   const phone = await openPhone({ as: family, path, time });
   await phone.tap('Add goal');
   await phone.tap('Linked skill: None');
-  await phone.tap('Close control');
+  await phone.tap('Close control 2 stars');
   await expect(phone.role('radio', 'Current level 2')).toBeChecked();
   await phone.tap('Target level 2');
   await phone.tap('Save goal');

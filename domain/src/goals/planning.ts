@@ -53,6 +53,21 @@ export function getStepChanges(
   return Object.keys(changes).length > 0 ? changes : undefined;
 }
 
+/** Applies what the user changed in a draft's steps to the goal's steps as they are now. */
+export function rebaseSteps(currentSteps: readonly PlannedStep[], draftSteps: readonly PlannedStep[]): PlannedStep[] {
+  const isTextEdited = ({ text, opened }: PlannedStep): boolean => text !== opened?.text;
+  const rebasedSteps = currentSteps.map((step) => {
+    const draftStep = draftSteps.find(({ stepId }) => stepId === step.stepId);
+    if (!draftStep) return step;
+    const { text, done, isRemoved, opened } = draftStep;
+    return { ...step, ...(isTextEdited(draftStep) && { text, isRemoved }), ...(done !== opened?.done && { done }) };
+  });
+  const addedSteps = draftSteps
+    .filter((step) => step.text && isTextEdited(step) && !currentSteps.some(({ stepId }) => stepId === step.stepId))
+    .map((step) => ({ ...step, opened: undefined }));
+  return [...rebasedSteps, ...addedSteps];
+}
+
 export function suggestSkillTitle(skillName: string, targetLevel: number | undefined): string {
   return targetLevel ? `${skillName} to ${pluralize(targetLevel, 'star')}` : skillName;
 }

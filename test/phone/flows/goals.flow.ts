@@ -9,6 +9,7 @@ import {
   fill,
   flow,
   getElement,
+  getInput,
   launchApp,
   navigate,
   pickDateTime,
@@ -29,7 +30,7 @@ const openPlan = (...records: SyncRecord[]) => launchApp({ records: [record('ath
 async function linkSkill() {
   await press('Add goal');
   await press('Linked skill: None');
-  await press('Close control');
+  await press(/^Close control/);
 }
 
 async function rateSkill(stars: number) {
@@ -154,4 +155,19 @@ flow('a save leaves alone the steps that another phone added or ticked meanwhile
   expect(getElement('Shoot daily', { role: 'checkbox' })).toBeChecked();
   expectVisible('Juggle');
   expectAbsent('Film');
+});
+
+flow('a draft shows the steps that changed after it was written', async () => {
+  await openPlan(stepGoal, createStep('Shoot', 0), createStep('Film', 1));
+  await press(/^Finish with my left/);
+  await fill('Step 1', 'Shoot daily');
+  await press('Remove step 2');
+  await runOnSecondPhone(({ records }) =>
+    records.save('actionStep', 'new', { goalId: 'goal', text: 'Juggle', order: 2 }),
+  );
+  await relaunchApp({ path: '/goal?id=goal' });
+  expect(getInput('Step 1')).toHaveDisplayValue('Shoot daily');
+  expect(getInput('Step 2')).toHaveDisplayValue('Juggle');
+  await press('Save goal');
+  expect((await readStoredRecords('actionStep')).map(({ text }) => text).sort()).toEqual(['Juggle', 'Shoot daily']);
 });

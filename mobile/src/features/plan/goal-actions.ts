@@ -15,7 +15,9 @@ function saveStep({ session: { records }, today }: RatingContext, goalId: string
   const { stepId, text, done, order, opened } = step;
   const changes = getStepChanges(step, today);
   if (!text && opened) records.remove('actionStep', stepId);
-  if (text && changes) records.save('actionStep', stepId, changes, { defaults: { goalId, text, done, order } });
+  if (!text || !changes) return;
+  const values = { goalId, text, done, order };
+  records.save('actionStep', stepId, opened ? changes : { ...values, ...changes }, { defaults: values });
 }
 
 /** Saves a goal with its steps. The current level of an unrated skill becomes that skill's first rating. */

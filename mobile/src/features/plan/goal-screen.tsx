@@ -1,4 +1,4 @@
-import { getGoalDefaults, toPlannedStep } from '@cleatbook/domain/goals/planning';
+import { getGoalDefaults, type GoalOutput, rebaseSteps, toPlannedStep } from '@cleatbook/domain/goals/planning';
 import { getGoalProgress, getSteps } from '@cleatbook/domain/goals/progress';
 import { getSkillLevel } from '@cleatbook/domain/skills/levels';
 import { useLocalSearchParams } from 'expo-router';
@@ -20,17 +20,20 @@ export function GoalScreen(): ReactNode {
   const today = useToday();
   const [stored] = useState(() => recordSet.get('goal', params.id));
   const [steps] = useState(() => (stored ? getSteps(recordSet, stored.id).map(toPlannedStep) : []));
-  const { athleteId } = stored ?? params;
   const skill = recordSet.get('skill', params.skillId);
-  const defaults = { athleteId, ...getGoalDefaults(today, skill && getSkillLevel(recordSet, athleteId, skill)) };
+  const level = skill && getSkillLevel(recordSet, params.athleteId, skill);
+  const defaults = { athleteId: params.athleteId, ...getGoalDefaults(today, level) };
   const editor = useEditor('goal', { noun: 'Goal', id: params.id, defaults });
-  if (!editor) return <NotFoundScreen />;
+  const athleteId = editor?.initial.athleteId;
+  if (!editor || !athleteId) return <NotFoundScreen />;
 
+  const draft: Partial<GoalOutput> | undefined = editor.draft;
   return (
     <GoalForm
       source={{
         ...editor,
         initial: { ...editor.initial, steps },
+        draft: draft?.steps ? { ...draft, steps: rebaseSteps(steps, draft.steps) } : draft,
         onSave: (values, changes) => saveGoal({ session, device, athleteId, today }, editor, values, changes),
       }}
       athleteId={athleteId}
