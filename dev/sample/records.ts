@@ -1,6 +1,6 @@
 import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
 import type { FieldsInput, RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
-import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
+import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue';
 import { Dice } from './dice';
 import { CLIPS, GROUNDS, remark, STEPS, TAGS, TEAMS, WORKOUTS } from './words';
 
@@ -28,7 +28,7 @@ const ATHLETES = [
     kickoff: 13,
   },
 ];
-const SKILLS = CATALOGUE.filter(({ category }) => category !== 'Heading');
+const SKILLS = CATALOGUE.filter(({ id, category }) => category !== 'Heading' && !KEEPER_SKILL_IDS.has(id));
 const TERM_WEEKS = 16;
 
 export interface SampleOptions {

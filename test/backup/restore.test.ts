@@ -10,7 +10,7 @@ import {
   type SyncRecord,
 } from '@cleatbook/domain/records/registry';
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
-import { ratingHistory } from '@cleatbook/domain/skills/levels';
+import { getRatingHistory } from '@cleatbook/domain/skills/ratings';
 import { applyChanges, type RecordRepository } from '@cleatbook/domain/sync/apply';
 import { eraseRecord } from '@cleatbook/domain/sync/deletion';
 import { toCanonicalText } from '@cleatbook/domain/sync/equality';
@@ -75,7 +75,7 @@ class Family implements RecordRepository {
     );
     const histories = recordSet.list('athlete').flatMap(({ id }) =>
       recordSet.list('skill').map((skill) =>
-        ratingHistory(recordSet, id, skill.id)
+        getRatingHistory(recordSet, id, skill.id)
           .map((rating) => rating.id)
           .join(),
       ),

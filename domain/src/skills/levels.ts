@@ -41,6 +41,3 @@ export function getCategoryLevels(recordSet: RecordSet, athleteId: string): read
 export function formatAverage(average: number | undefined): string {
   return average === undefined ? '—' : (Math.round(average * 10) / 10).toFixed(1);
 }
-
-/** @deprecated Use `getRatingHistory`. */
-export const ratingHistory = getRatingHistory;

@@ -18,17 +18,18 @@ export const ticketType = {
   label: { ...typeScale.monoCaps, fontFamily: font.monoBold },
   value: { ...typeScale.mono, fontFamily: font.monoBold },
   title: { fontFamily: font.monoBold, fontSize: 26, lineHeight: 34, textTransform: 'uppercase' },
-  longTitle: { fontFamily: font.monoBold, fontSize: 19, lineHeight: 25, textTransform: 'uppercase' },
+  smallTitle: { fontFamily: font.monoBold, fontSize: 19, lineHeight: 25, textTransform: 'uppercase' },
   previousValue: { fontFamily: font.mono, fontSize: 22, lineHeight: 28 },
 } as const satisfies Record<string, TypeStyle>;
 
-const MAX_FIGURE_FONT_SIZE = 132;
+const MAX_FIGURE_FONT_SIZE = { regular: 132, compact: 96 };
 /** The width of one character of Doto and of Plex Mono, in ems, with a margin for rounding. */
 const CHARACTER_WIDTH_EM = 0.62;
 
 /** Returns the largest style in which a ticket's figure of `characterCount` characters fits `width`. */
-export function getFigureType(characterCount: number, width: number): TypeStyle {
-  const fontSize = Math.min(MAX_FIGURE_FONT_SIZE, Math.floor(width / (characterCount * CHARACTER_WIDTH_EM)));
+export function getFigureType(characterCount: number, width: number, isCompact: boolean): TypeStyle {
+  const maxFontSize = MAX_FIGURE_FONT_SIZE[isCompact ? 'compact' : 'regular'];
+  const fontSize = Math.min(maxFontSize, Math.floor(width / (characterCount * CHARACTER_WIDTH_EM)));
   return { fontFamily: font.dotMatrix, fontSize, lineHeight: Math.round(fontSize * 1.1) };
 }
 

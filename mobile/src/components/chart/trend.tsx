@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Change } from '@/components/page/change';
 import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
+import { layout } from '@/theme/tokens';
 import { Sparkline } from './sparkline';
 
 interface Props {
@@ -19,11 +21,12 @@ interface Props {
 
 /** The end of a row about progress: a sparkline, and the latest value over its change. */
 export function Trend({ values, value, delta, deltaText, isBest }: Props): ReactNode {
+  const { isLargeType } = useMetrics();
   const tone = isBest ? 'yellow' : 'text';
   return (
     <>
       <Sparkline values={values} tone={tone} />
-      <View style={styles.figures}>
+      <View style={isLargeType ? layout.row : styles.figures}>
         <Text variant="title" tone={tone} tabular>
           {value}
         </Text>

@@ -64,16 +64,22 @@ function TicketScene({ content, onShare, onClose }: Props): ReactNode {
   const { width, margin } = useMetrics();
   const insets = useSafeAreaInsets();
   const entrance = useReducedMotion() ? FADE_ANIMATION : PRINT_ANIMATION;
-  const [isEntranceSkipped, setIsEntranceSkipped] = useState(false);
+  const [isEntering, setIsEntering] = useState(true);
   const [isSharing, runShare] = useBusy();
   const pictureRef = useRef<View>(null);
   useEffect(() => {
     triggerHaptic('success');
     // The buttons appear under the finger that earned the ticket.
     blockDoubleTap();
+    const timer = setTimeout(() => setIsEntering(false), TICKET_ENTRANCE_MS);
+    return () => clearTimeout(timer);
   }, []);
 
-  const skipEntrance = (): void => setIsEntranceSkipped(true);
+  /** Returns `false`, so that the touch still reaches a button. */
+  const skipEntrance = (): boolean => {
+    setIsEntering(false);
+    return false;
+  };
   const sharePicture = (): void => {
     const view = pictureRef.current;
     if (view) runShare(() => onShare(view, FILE_NAME));
@@ -85,12 +91,12 @@ function TicketScene({ content, onShare, onClose }: Props): ReactNode {
   const bottomInset = Math.max(insets.bottom, space.card);
   const padding = { paddingTop: insets.top + space.inset, paddingBottom: bottomInset + size.action + size.fade };
   return (
-    <View onTouchStart={skipEntrance} style={styles.scene}>
+    <View onStartShouldSetResponderCapture={skipEntrance} style={styles.scene}>
       <StatusBar style="light" />
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <View ref={pictureRef} collapsable={false} style={[styles.picture, padding]}>
           <BackdropGrid />
-          <Animated.View style={[styles.ticket, !isEntranceSkipped && entrance]}>
+          <Animated.View style={[styles.ticket, isEntering && entrance]}>
             <Ticket content={content} width={Math.min(ticketSize.width, width - space.tight)} />
           </Animated.View>
         </View>

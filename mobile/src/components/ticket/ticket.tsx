@@ -44,8 +44,9 @@ function Perforation({ width }: { width: number }): ReactNode {
 /** A paper match ticket with a stub. Its notches have the backdrop's colour. */
 export function Ticket({ content, width }: { content: TicketContent; width: number }): ReactNode {
   const { occasion, day, athleteName, title, value, previousValue, unit, stubLines } = content;
+  const isCompact = width < ticketSize.width - space.section;
   const isTitleLong = athleteName.length + title.length > MAX_SHORT_TITLE_LENGTH;
-  const titleType = isTitleLong ? ticketType.longTitle : ticketType.title;
+  const titleType = isCompact || isTitleLong ? ticketType.smallTitle : ticketType.title;
   const figureWidth = width - 2 * ticketSize.padding - (previousValue ? PREVIOUS_VALUE_WIDTH : 0);
   return (
     <View style={{ width }}>
@@ -71,7 +72,11 @@ export function Ticket({ content, width }: { content: TicketContent; width: numb
               {previousValue}
             </PaperText>
           )}
-          <PaperText variant={getFigureType(value.length, figureWidth)} allowFontScaling={false} style={styles.value}>
+          <PaperText
+            variant={getFigureType(value.length, figureWidth, isCompact)}
+            allowFontScaling={false}
+            style={styles.value}
+          >
             {value}
           </PaperText>
         </View>

@@ -15,6 +15,7 @@ import { LargeKey } from '@/components/scoreboard/large-key';
 import type { LightState } from '@/components/scoreboard/lights';
 import { Scoreboard } from '@/components/scoreboard/scoreboard';
 import { StepKey } from '@/components/scoreboard/step-key';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useSession } from '@/features/app/context';
 import { goBack } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
@@ -38,6 +39,7 @@ interface Props {
 }
 
 export function AssessmentRun({ athleteId, initial, isReadOnly, onChooseAgain }: Props): ReactNode {
+  const { isBodyScrollable } = useScoreboardLayout();
   const recordSet = useRecordSet();
   const context = { session: useSession(), device: useServices().device, today: useToday(), athleteId };
   const [assessment, setAssessment] = useState(initial);
@@ -118,8 +120,10 @@ export function AssessmentRun({ athleteId, initial, isReadOnly, onChooseAgain }:
       <LargeKey title="Done" onPress={closeAssessment} />
     </ControlRow>
   );
+  // A body that scrolls starts each step at its top, where the skill's name is.
+  const scrollResetKey = isBodyScrollable ? step?.index : undefined;
   return (
-    <Scoreboard header={header} controls={controls}>
+    <Scoreboard key={scrollResetKey} header={header} controls={controls}>
       <Display contentKey={step?.index ?? 'findings'}>
         {step ? (
           <StepDisplay

@@ -8,11 +8,12 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { details, formatShortMonth } from '@/components/format';
 import { DisplayRow } from '@/components/scoreboard/display-row';
-import { DisplayLine, joinDisplayParts } from '@/components/scoreboard/display-text';
+import { DisplayLine, DisplayText, joinDisplayParts } from '@/components/scoreboard/display-text';
 import { Key, KeyRow } from '@/components/scoreboard/key';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { Text } from '@/components/text';
-import { space } from '@/theme/tokens';
+import { useMetrics } from '@/theme/metrics';
+import { layout, space } from '@/theme/tokens';
 import type { AssessmentStep } from './assessment-model';
 
 const MAX_ROW_HEIGHT = 62;
@@ -33,6 +34,7 @@ interface Props {
 
 export function StepDisplay({ athleteName, step, position, stepCount, lastRating, today, onRate }: Props): ReactNode {
   const { isCompact } = useScoreboardLayout();
+  const { isNarrow } = useMetrics();
   const { skill, rating } = step;
   const hint = getSkillHint(skill.id);
   const lastDate = lastRating && (lastRating.ratedAt === today ? 'Today' : formatShortMonth(lastRating.ratedAt));
@@ -60,19 +62,29 @@ export function StepDisplay({ athleteName, step, position, stepCount, lastRating
           const meaning = getStarMeaning(skill.category, stars);
           const isLast = stars === lastRating?.stars;
           const isChosen = stars === rating?.stars;
+          const textProps = { variant: isNarrow ? 'log' : 'title', tone: isChosen ? 'inverse' : 'bright' } as const;
           return (
             <DisplayRow
               key={stars}
               aria-label={details(meaning, pluralize(stars, 'star'), isLast && 'last rating', isChosen && 'chosen')}
-              title={joinDisplayParts(String(stars), meaning)}
-              value={isLast ? lastDate : undefined}
-              valueVariant="detail"
-              isBright
               isSelected={isLast}
               isDone={isChosen}
               onPress={() => onRate(stars)}
               style={[styles.level, !isCompact && styles.growingLevel]}
-            />
+            >
+              <View style={styles.levelLine}>
+                <DisplayText {...textProps}>{stars}</DisplayText>
+                <View style={layout.fill}>
+                  <DisplayLine
+                    {...textProps}
+                    isFlush
+                    text={meaning}
+                    value={isLast ? lastDate : undefined}
+                    valueVariant="detail"
+                  />
+                </View>
+              </View>
+            </DisplayRow>
           );
         })}
       </View>
@@ -104,5 +116,6 @@ const styles = StyleSheet.create({
   levels: { flexGrow: 1, justifyContent: 'flex-end', gap: space.tight },
   compactLevels: { gap: space.hair },
   level: { paddingVertical: 6 },
+  levelLine: { flexDirection: 'row', gap: space.row },
   growingLevel: { flexGrow: 1, maxHeight: MAX_ROW_HEIGHT },
 });

@@ -1,10 +1,12 @@
-import { type Day, daysBetween } from '@cleatbook/domain/days';
+import { type Day, daysBetween, shiftDay } from '@cleatbook/domain/days';
 import { getGoalProgress, type GoalProgress } from '@cleatbook/domain/goals/progress';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getRatingHistory } from '@cleatbook/domain/skills/ratings';
 
 /** An older achievement is not news, as when a restore or a long-delayed sync brings it. */
 const MAX_AGE_DAYS = 30;
+/** Bounds the work after each save: an achieved goal that was due longer ago than this is not evaluated again. */
+const SETTLED_AFTER_DAYS = 365;
 
 /** For each goal that this phone has seen: `false` while it can still earn a ticket, and `true` after that. */
 export type CelebrationState = Record<string, boolean>;
@@ -29,7 +31,9 @@ function isNewAchievement(recordSet: RecordSet, { goal, skill, achievedOn }: Goa
 export function getCelebrations(recordSet: RecordSet, state: CelebrationState, today: Day): Celebrations {
   const due: GoalProgress[] = [];
   const updates: CelebrationState = {};
+  const settledBefore = shiftDay(today, -SETTLED_AFTER_DAYS);
   for (const goal of recordSet.list('goal')) {
+    if (state[goal.id] && goal.targetDate < settledBefore) continue;
     const progress = getGoalProgress(recordSet, goal, today);
     const isAchieved = progress.achievedOn !== undefined;
     const wasPending = state[goal.id] === false;

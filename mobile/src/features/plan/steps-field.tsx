@@ -30,6 +30,10 @@ function StepRow({ form, index, label, isJustAdded, onRemove }: StepRowProps): R
         <BareInput
           label={label}
           placeholder="One small thing to do"
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
           autoFocus={isJustAdded}
           isInvalid={!!text.error}
           value={text.value ?? ''}
@@ -71,5 +75,5 @@ export function StepsField({ form }: { form: Form }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.card },
-  input: { ...layout.fill, minHeight: size.row },
+  input: { ...layout.fill, minHeight: size.target, paddingVertical: space.inset },
 });

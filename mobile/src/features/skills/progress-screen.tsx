@@ -91,7 +91,7 @@ export function ProgressScreen(): ReactNode {
           <EmptyState
             icon={TrendingUp}
             title="Nothing to compare yet"
-            hint="Rate a skill a second time to see its change."
+            hint="A skill shows here once it has two ratings."
           />
         )}
         {gains.length > 0 && (
