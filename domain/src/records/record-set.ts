@@ -75,13 +75,13 @@ export class RecordSet {
 
   /** All that is kept of `type`, or of every type, with tombstones and hidden records. Each call makes a new array. */
   listStored(type?: string): SyncRecord[] {
-    if (type === undefined) return [...this.tables.keys()].flatMap((storedType) => this.listStored(storedType));
+    if (type === undefined) return NONE.concat(...Array.from(this.tables.keys(), (name) => this.listStored(name)));
     return [...(this.tables.get(type)?.values() ?? [])];
   }
 
   /** The deleted records that still have their content. The list keeps its identity until one of them changes. */
   listRestorable(): readonly SyncRecord[] {
-    this.restorableRecords ??= [...this.tables.keys()].flatMap((type) => this.listStored(type).filter(isRestorable));
+    this.restorableRecords ??= [...this.tables.keys()].flatMap((type) => this.listStored(type).filter((record) => record.deleted)).filter(isRestorable);
     return this.restorableRecords;
   }
 

@@ -189,11 +189,11 @@ export class RecordStore {
 
   /** For a server that may have lost data: queues every record that passes `canWrite`, and restarts the pull. */
   resync(memberId: string, canWrite: CanWrite): void {
-    const changes = this.recordSet.listStored().flatMap((record): EntryChange[] => {
-      const pending = this.pendingEntries.get(getRecordKey(record));
-      if (!pending && !canWrite(record)) return [];
-      const isResend = !pending || pending.isResend;
-      return [{ ref: record, entry: { record, unsent: (pending?.unsent ?? 0) + 1, isResend } }];
+    const pendingByRecord = new Map(Array.from(this.pendingEntries.values(), (entry) => [entry.record, entry]));
+    const records = this.recordSet.listStored().filter((record) => canWrite(record) || pendingByRecord.has(record));
+    const changes = records.map((record): EntryChange => {
+      const pending = pendingByRecord.get(record);
+      return { ref: record, entry: { record, unsent: (pending?.unsent ?? 0) + 1, isResend: !pending || pending.isResend } };
     });
     this.writeQueue.seen = 0;
     this.updateCheckpoint({ cursor: 0, after: undefined, memberId });

@@ -2,9 +2,10 @@ import { getOrCreate } from '@cleatbook/domain/lists';
 import { getRecordKey, type RecordRef } from '@cleatbook/domain/records/registry';
 import { mapInSteps, type Task } from '@cleatbook/domain/tasks';
 import { runSliced } from '../run-sliced';
+import { type Chunk, encodeChunk, type EncodedEntry, encodeEntry, listChunkRecords } from './chunk-codec';
 import type { FamilyStorage } from './family-storage';
-import { type Chunk, type Entry, STORE_FORMAT } from './formats';
-import { listChunkRecords, type LoadedChunks } from './load';
+import type { Entry } from './formats';
+import type { LoadedChunks } from './load';
 
 /** In characters. A chunk over the maximum is split into parts that leave their records room to grow. */
 const MAX_CHUNK_LENGTH = 32_000;
@@ -16,14 +17,9 @@ export interface EntryChange {
   entry: Entry | undefined;
 }
 
-interface SerializedEntry {
-  entry: Entry;
-  json: string;
-}
-
-function splitEntries(entries: SerializedEntry[]): SerializedEntry[][] {
+function splitEntries(entries: EncodedEntry[]): EncodedEntry[][] {
   if (entries.reduce((length, { json }) => length + json.length, 0) <= MAX_CHUNK_LENGTH) return [entries];
-  const parts: SerializedEntry[][] = [];
+  const parts: EncodedEntry[][] = [];
   let partLength = Infinity;
   for (const entry of entries) {
     if (partLength + entry.json.length > SPLIT_CHUNK_LENGTH) {
@@ -34,12 +30,6 @@ function splitEntries(entries: SerializedEntry[]): SerializedEntry[][] {
     partLength += entry.json.length;
   }
   return parts;
-}
-
-function serializeChunk(entries: readonly SerializedEntry[], seen: number): string {
-  const records = entries.filter(({ entry }) => !entry.unsent).map(({ json }) => json);
-  const pending = entries.filter(({ entry }) => entry.unsent).map(({ json }) => json);
-  return `{"format":${STORE_FORMAT},"seen":${seen},"records":[${records.join()}],"pending":[${pending.join()}]}`;
 }
 
 /**
@@ -79,17 +69,14 @@ export class ChunkStore {
     yield* this.applyChanges(changes);
     const texts = new Map<number, string>();
     for (const sourceNumber of [...this.dirtyNumbers]) {
-      const entries = yield* mapInSteps(this.openChunk(sourceNumber), (entry) => ({
-        entry,
-        json: JSON.stringify(entry.unsent ? entry : entry.record),
-      }));
+      const entries = yield* mapInSteps(this.openChunk(sourceNumber), encodeEntry);
       for (const [index, part] of splitEntries(entries).entries()) {
         const chunkNumber = index === 0 ? sourceNumber : this.lastNumber + 1;
         this.setEntries(
           chunkNumber,
           part.map(({ entry }) => entry),
         );
-        texts.set(chunkNumber, serializeChunk(part, seen));
+        texts.set(chunkNumber, encodeChunk(part, seen));
         yield;
       }
     }

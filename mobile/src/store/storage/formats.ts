@@ -19,18 +19,18 @@ export interface ChunkV1 {
   entries: Entry[];
 }
 
-/** Confirmed records, which are nearly all, have no wrapper, so that loading uses them as they are parsed. */
 export interface ChunkV2 {
   format: 2;
   /** The newest cursor that any record stored so far came with. */
   seen: number;
-  records: SyncRecord[];
+  /** The confirmed records. Each is its own fields plus its group's `shared`, which launch then parses only once. */
+  groups: { shared: Partial<SyncRecord>; records: Partial<SyncRecord>[] }[];
   pending: Entry[];
 }
 
 export type StoredChunk = ChunkV1 | ChunkV2;
-export type Chunk = ChunkV2;
-export const STORE_FORMAT: Chunk['format'] = 2;
+export type CurrentChunk = ChunkV2;
+export const STORE_FORMAT: CurrentChunk['format'] = 2;
 
 /** The parsed `value/<name>` keys, by name. */
 export type StoredValues = Readonly<Record<string, unknown>>;

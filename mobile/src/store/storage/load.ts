@@ -3,8 +3,9 @@ import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import type { Task } from '@cleatbook/domain/tasks';
 import { UserFacingError } from '@/services/user-facing-error';
 import { SETTINGS_FORMAT } from '../settings/storage';
+import { type Chunk, decodeChunk, listChunkRecords } from './chunk-codec';
 import type { StoredTexts } from './family-storage';
-import { type Chunk, type Entry, STORE_FORMAT, type StoredChunk, type StoredValues } from './formats';
+import { type Entry, STORE_FORMAT, type StoredChunk, type StoredValues } from './formats';
 import { migrateChunk, migrateValues } from './migrations';
 
 export interface LoadedChunks {
@@ -36,34 +37,30 @@ function assertSupported(format: unknown): void {
 }
 
 /** Runs for every record at launch, where a zod schema would cost more than parsing does. */
-function isRecord(record: SyncRecord | undefined): boolean {
-  return (
-    typeof record?.recordType === 'string' && typeof record.id === 'string' && typeof record.updatedAt === 'string'
-  );
+function isRecord({ recordType, id, updatedAt }: SyncRecord): boolean {
+  return typeof recordType === 'string' && typeof id === 'string' && typeof updatedAt === 'string';
 }
 
-function isEntryList(entries: (Entry | undefined)[]): boolean {
-  return Array.isArray(entries) && entries.every((entry) => isRecord(entry?.record));
-}
-
-function isIntact(chunk: StoredChunk | undefined): chunk is StoredChunk {
-  if (typeof chunk?.seen !== 'number') return false;
-  if (chunk.format === 1) return isEntryList(chunk.entries);
-  return Array.isArray(chunk.records) && chunk.records.every(isRecord) && isEntryList(chunk.pending);
+/** Undefined when `storedChunk` is damaged. A missing part makes the migration or the decoding throw a `TypeError`. */
+function readChunk(storedChunk: StoredChunk, now: number): Chunk | undefined {
+  try {
+    const chunk = decodeChunk(migrateChunk(storedChunk, now));
+    return typeof chunk.seen === 'number' && listChunkRecords(chunk).every(isRecord) ? chunk : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 function* parseChunks(texts: StoredTexts['chunk'], now: number): Task<LoadedChunks> {
   const loaded: LoadedChunks = { chunks: new Map(), migratedNumbers: [], damagedNumbers: [] };
   const numberedTexts = texts.map(([name, text]) => [Number(name), text] as const).sort(([a], [b]) => a - b);
   for (const [chunkNumber, text] of numberedTexts) {
-    const chunk = parseJson(text) as StoredChunk | undefined;
-    assertSupported(chunk?.format);
-    if (isIntact(chunk)) {
-      loaded.chunks.set(chunkNumber, migrateChunk(chunk, now));
-      if (chunk.format < STORE_FORMAT) loaded.migratedNumbers.push(chunkNumber);
-    } else {
-      loaded.damagedNumbers.push(chunkNumber);
-    }
+    const storedChunk = parseJson(text) as StoredChunk | undefined;
+    assertSupported(storedChunk?.format);
+    const chunk = storedChunk && readChunk(storedChunk, now);
+    if (chunk) loaded.chunks.set(chunkNumber, chunk);
+    else loaded.damagedNumbers.push(chunkNumber);
+    if (chunk && storedChunk.format < STORE_FORMAT) loaded.migratedNumbers.push(chunkNumber);
     yield;
   }
   return loaded;
@@ -83,10 +80,6 @@ function parseValues(texts: StoredTexts['value'], now: number): Pick<LoadedStore
   const removedNames = Object.keys(storedValues).filter((name) => !(name in values));
   const names = [...changedNames, ...removedNames, SETTINGS_FORMAT.name];
   return { values, migratedValues: names.map((name) => [name, values[name]]) };
-}
-
-export function listChunkRecords({ records, pending }: Chunk): readonly SyncRecord[] {
-  return records.concat(pending.map((entry) => entry.record));
 }
 
 /** Parses and migrates a family's stored texts. Throws a `UserFacingError` if a newer release wrote any of them. */

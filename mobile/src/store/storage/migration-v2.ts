@@ -42,7 +42,7 @@ function repairEntry(entry: Entry, now: number): Entry {
 export function migrateChunkToV2({ seen, entries }: ChunkV1, now: number): ChunkV2 {
   const confirmedRecords = entries.filter((entry) => !entry.unsent).map((entry) => entry.record);
   const pending = entries.filter((entry) => entry.unsent).map((entry) => repairEntry(entry, now));
-  return { format: 2, seen, records: repairRecords(confirmedRecords, now), pending };
+  return { format: 2, seen, groups: [{ shared: {}, records: repairRecords(confirmedRecords, now) }], pending };
 }
 
 function migrateDraft(name: string, value: unknown, now: number): Draft | undefined {

@@ -1,8 +1,8 @@
-import type { Chunk, StoredChunk, StoredValues } from './formats';
+import type { CurrentChunk, StoredChunk, StoredValues } from './formats';
 import { migrateChunkToV2, migrateValuesToV2 } from './migration-v2';
 
 type Format = StoredChunk['format'];
-type OldFormat = Exclude<Format, Chunk['format']>;
+type OldFormat = Exclude<Format, CurrentChunk['format']>;
 
 /** A kill can interrupt the writing of a step's result, so `migrateValues` must also accept a mix of input and output. */
 interface Migration<From extends Format> {
@@ -15,11 +15,11 @@ const MIGRATIONS: { [From in OldFormat]: Migration<From> } = {
   1: { migrateChunk: migrateChunkToV2, migrateValues: migrateValuesToV2 },
 };
 
-function isCurrent(chunk: StoredChunk): chunk is Chunk {
+function isCurrent(chunk: StoredChunk): chunk is CurrentChunk {
   return !(chunk.format in MIGRATIONS);
 }
 
-export function migrateChunk(chunk: StoredChunk, now: number): Chunk {
+export function migrateChunk(chunk: StoredChunk, now: number): CurrentChunk {
   return isCurrent(chunk) ? chunk : migrateChunk(MIGRATIONS[chunk.format].migrateChunk(chunk, now), now);
 }
 

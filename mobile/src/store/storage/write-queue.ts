@@ -19,7 +19,7 @@ export class WriteQueue {
   seen: number;
   private readonly storage: FamilyStorage;
   private readonly chunkStore: ChunkStore;
-  private stagedEntries: (readonly EntryChange[])[] = [];
+  private stagedEntries: readonly EntryChange[] = [];
   private readonly stagedValues: Map<string, unknown>;
   private lastWrite: Promise<boolean> = Promise.resolve(true);
   private nextWrite: Promise<boolean> | undefined;
@@ -34,7 +34,7 @@ export class WriteQueue {
   }
 
   stageEntries(changes: readonly EntryChange[]): void {
-    this.stagedEntries.push(changes);
+    this.stagedEntries = this.stagedEntries.concat(changes);
     void this.flush();
   }
 
@@ -73,7 +73,7 @@ export class WriteQueue {
   }
 
   private async writeSnapshot(): Promise<void> {
-    const changes = this.stagedEntries.flat();
+    const changes = this.stagedEntries;
     const values = [...this.stagedValues];
     this.stagedEntries = [];
     await this.chunkStore.write(changes, this.seen);

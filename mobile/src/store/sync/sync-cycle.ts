@@ -20,13 +20,14 @@ interface PushResult extends PushReply {
   batch: Entry[];
 }
 
-function canWrite({ credentials }: SyncContext, role: Role, record: SyncRecord): boolean {
-  return !getPermissionError({ familyId: credentials.familyId, memberId: credentials.memberId, role }, record);
+function createWriteCheck({ credentials }: SyncContext, role: Role): (record: SyncRecord) => boolean {
+  const author = { ...credentials, role };
+  return (record) => !getPermissionError(author, record);
 }
 
 /** The member's role is known only after the pull, so this queues all that a parent may write. */
 function resync(context: SyncContext): void {
-  context.recordStore.resync(context.credentials.memberId, (record) => canWrite(context, 'parent', record));
+  context.recordStore.resync(context.credentials.memberId, createWriteCheck(context, 'parent'));
 }
 
 /** Pulls and stores every page. Resolves to false, having started a resync, when the server does not know a cursor. */
@@ -75,7 +76,7 @@ export async function runSyncCycle(context: SyncContext, waitSeconds: number): P
     if (!isPulled) continue;
     if (push) {
       const role = recordStore.recordSet.get('member', credentials.memberId)?.role ?? 'athlete';
-      await recordStore.acknowledge(push.batch, push.rejected, (record) => canWrite(context, role, record));
+      await recordStore.acknowledge(push.batch, push.rejected, createWriteCheck(context, role));
     }
     if (!recordStore.hasOutgoing()) return;
   }
