@@ -42,6 +42,7 @@ export class TestPhone {
   credentials: Credentials | undefined;
   /** How far this phone's clock is ahead, in milliseconds. */
   clockError = 0;
+  isInForeground = true;
   now = (): number => Date.now();
   serverUrl: string;
   app!: SessionManager;
@@ -59,6 +60,15 @@ export class TestPhone {
 
   static async start({ url }: { url: string }, credentials?: Credentials): Promise<TestPhone> {
     const phone = new TestPhone(url, credentials);
+    await phone.launch();
+    return phone;
+  }
+
+  /** Launches on a stored sample from `test/samples`, with no server, at the time `now`. */
+  static async startFromSample(sample: object, now: number): Promise<TestPhone> {
+    const phone = new TestPhone('http://127.0.0.1:0', { familyId: 'family', memberId: 'member', token: 'token' });
+    phone.storage = new MemoryStorage(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]));
+    phone.now = () => now;
     await phone.launch();
     return phone;
   }
@@ -88,9 +98,9 @@ export class TestPhone {
 
   /** Kills the app, so that nothing more reaches storage, and starts it again. */
   async restart(): Promise<void> {
-    const left = new MemoryStorage(this.storage.items);
+    const remainingStorage = new MemoryStorage(this.storage.items);
     await this.stop();
-    this.storage = left;
+    this.storage = remainingStorage;
     await this.launch();
   }
 
@@ -115,7 +125,7 @@ export class TestPhone {
       device: {
         now: () => this.now() + this.clockError,
         newId: randomUUID,
-        isInForeground: () => true,
+        isInForeground: () => this.isInForeground,
         onForeground: listen('foreground'),
         onConnection: listen('connection'),
       },

@@ -43,13 +43,13 @@ function getActivityDay(record: ActivityRecord): Day {
 function findLatest(records: readonly ActivityRecord[], today: Day): ActivityRecord | undefined {
   let latest: ActivityRecord | undefined;
   let latestDay = '';
-  for (const record of records) {
+  records.forEach((record) => {
     const day = getActivityDay(record);
-    const isLater = !latest || day > latestDay || (day === latestDay && record.updatedAt > latest.updatedAt);
-    if (!isLater || day > today) continue;
+    if (day < latestDay || day > today) return;
+    if (latest && day === latestDay && record.updatedAt <= latest.updatedAt) return;
     latest = record;
     latestDay = day;
-  }
+  });
   return latest;
 }
 

@@ -1,4 +1,3 @@
-import { groupBy } from '../lists';
 import type { SyncRecord } from './registry';
 
 /** Records of one type, grouped by the value of one field. */
@@ -10,8 +9,15 @@ export interface RecordDiff {
   added: readonly SyncRecord[];
 }
 
+/** Like `groupBy`, but without an iterator and a second call for each record, which are slow without a JIT. */
 export function createIndex(records: readonly SyncRecord[], field: string): RecordIndex {
-  return groupBy(records, (record) => record[field]);
+  const index = new Map<unknown, SyncRecord[]>();
+  records.forEach((record) => {
+    const group = index.get(record[field]);
+    if (group) group.push(record);
+    else index.set(record[field], [record]);
+  });
+  return index;
 }
 
 /** Returns a copy of `index` in which the groups that `diff` does not affect keep their identity. */

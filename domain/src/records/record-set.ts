@@ -29,12 +29,13 @@ export class RecordSet {
   /** Builds a set with its owner indexes, one batch or index a step. Of two copies of a record, the later wins. */
   static *build(batches: Iterable<readonly SyncRecord[]>): Task<RecordSet> {
     const tables = new Map<string, Map<string, SyncRecord>>();
+    const addRecord = (record: SyncRecord): void => {
+      const table = tables.get(record.recordType);
+      if (table) table.set(record.id, record);
+      else tables.set(record.recordType, new Map([[record.id, record]]));
+    };
     for (const batch of batches) {
-      for (const record of batch) {
-        const table = tables.get(record.recordType);
-        if (table) table.set(record.id, record);
-        else tables.set(record.recordType, new Map([[record.id, record]]));
-      }
+      batch.forEach(addRecord);
       yield;
     }
     const recordSet = new RecordSet(tables);
@@ -81,7 +82,9 @@ export class RecordSet {
 
   /** The deleted records that still have their content. The list keeps its identity until one of them changes. */
   listRestorable(): readonly SyncRecord[] {
-    this.restorableRecords ??= [...this.tables.keys()].flatMap((type) => this.listStored(type).filter((record) => record.deleted)).filter(isRestorable);
+    this.restorableRecords ??= [...this.tables.keys()]
+      .flatMap((type) => this.listStored(type).filter((record) => record.deleted))
+      .filter(isRestorable);
     return this.restorableRecords;
   }
 
@@ -147,11 +150,12 @@ export class RecordSet {
   }
 
   /** The bulk form of `getVisible`: it resolves each parent once, and not once for each of its children. */
-  private filterVisible(type: string, records: readonly SyncRecord[]): SyncRecord[] {
-    let visibleRecords = records.filter((record) => !record.deleted);
+  private filterVisible(type: string, records: readonly SyncRecord[]): readonly SyncRecord[] {
+    if (getParents(type).length === 0) return records.filter((record) => !record.deleted);
+    let visibleRecords = records;
     for (const { type: parentType, field } of getParents(type)) {
       const parentIds = new Set<unknown>(this.listVisible(parentType).map((parent) => parent.id));
-      visibleRecords = visibleRecords.filter((record) => parentIds.has(record[field]));
+      visibleRecords = visibleRecords.filter((record) => !record.deleted && parentIds.has(record[field]));
     }
     return visibleRecords;
   }

@@ -33,6 +33,11 @@ type UndoLog = Map<string, EntryChange>;
 
 type CanWrite = (record: SyncRecord) => boolean;
 
+/** Whether the unsent change adds nothing to the server's copy. Merging that copy with itself normalizes it. */
+function isSuperseded({ record, server }: Entry): boolean {
+  return !!server && isSame(record, mergeRecords(server, server));
+}
+
 /** The one owner of this phone's records, of their sync state and of the pull's checkpoint. */
 export class RecordStore {
   /** Notifies once for each transaction, and never when nothing changed. */
@@ -181,7 +186,7 @@ export class RecordStore {
       if (!entry || entry.unsent !== unsent) return [];
       const rejected = reasons.get(getRecordKey(record));
       // Nothing is left to fix in a change that the server's copy superseded, or in a resend that was another member's.
-      const needsFix = rejected && !isSame(entry.record, entry.server) && (!entry.isResend || canWrite(record));
+      const needsFix = rejected && !isSuperseded(entry) && (!entry.isResend || canWrite(record));
       return [{ ref: record, entry: needsFix ? { ...entry, rejected } : { record: entry.server ?? entry.record } }];
     });
     this.apply(changes);
@@ -193,7 +198,10 @@ export class RecordStore {
     const records = this.recordSet.listStored().filter((record) => canWrite(record) || pendingByRecord.has(record));
     const changes = records.map((record): EntryChange => {
       const pending = pendingByRecord.get(record);
-      return { ref: record, entry: { record, unsent: (pending?.unsent ?? 0) + 1, isResend: !pending || pending.isResend } };
+      return {
+        ref: record,
+        entry: { record, unsent: (pending?.unsent ?? 0) + 1, isResend: !pending || pending.isResend },
+      };
     });
     this.writeQueue.seen = 0;
     this.updateCheckpoint({ cursor: 0, after: undefined, memberId });

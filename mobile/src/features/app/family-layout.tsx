@@ -3,11 +3,17 @@ import { useStore } from 'zustand';
 import { SessionContext, useSessionManager } from './context';
 import { Banners } from '@/features/sync/banners';
 import { GoalCelebration } from '@/features/plan/goal-celebration';
+import { CoveredEditNotice } from '@/features/recently-deleted/covered-edit-notice';
 import { useReminderTaps } from '@/features/reminders/use-reminder-taps';
 import { AppStack } from './app-stack';
 import { PageBanners } from '@/components/page/page';
 
-const banners = <Banners />;
+const banners = (
+  <>
+    <Banners />
+    <CoveredEditNotice />
+  </>
+);
 
 export function FamilyLayout(): ReactNode {
   const session = useStore(useSessionManager().state, (state) => state.session);

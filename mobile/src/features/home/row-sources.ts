@@ -1,4 +1,5 @@
 import { getUnfinishedAssessmentRows } from '@/features/assessment/home-rows';
+import { getCoveredEditRows } from '@/features/recently-deleted/home-rows';
 import type { HomeRowSource } from './home-row';
 import { getDraftRows } from './sources/drafts';
 import { getFirstRunRows } from './sources/first-run';
@@ -10,6 +11,7 @@ import { getUnloggedEventRows } from './sources/unlogged-events';
 /** In display order: today, then what still waits, then what is to come. */
 export const ROW_SOURCES: readonly HomeRowSource[] = [
   getLostPhoneRows,
+  getCoveredEditRows,
   getTodayEventRows,
   getUnloggedEventRows,
   getUnfinishedAssessmentRows,

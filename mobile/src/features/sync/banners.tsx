@@ -2,7 +2,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@/features/app/context';
-import { CoveredEditNotice } from '@/features/recently-deleted/covered-edit-notice';
 import { useSetting } from '@/features/records/use-records';
 import { useSyncStatus } from './use-sync-status';
 import { Notice } from '@/components/page/notice';
@@ -24,7 +23,6 @@ export function Banners(): ReactNode {
           action={{ title: 'OK', onPress: () => setFoundDamage(false) }}
         />
       )}
-      <CoveredEditNotice />
     </>
   );
 }

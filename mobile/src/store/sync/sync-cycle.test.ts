@@ -149,3 +149,13 @@ test('an athlete’s edit of a profile that a parent deleted leaves nothing to r
   await athlete.sync();
   expect(athlete.queue).toEqual([]);
 });
+
+test('an athlete who rejoins has nothing to fix in the records that only a parent may write', async () => {
+  await family.push(record('coachContact'));
+  await athlete.sync();
+  await athlete.app.signOut({ erase: false });
+  await athlete.app.joinFamily({ code: await inviteCode(server, family, 'athlete'), displayName: 'Sam' });
+  await athlete.sync();
+  expect(athlete.queue).toEqual([]);
+  expect(athlete.recordSet.list('coachContact')).toHaveLength(1);
+});

@@ -1,7 +1,7 @@
 import { clientFor } from '@cleatbook/test/support/client';
 import { startMemoryServer } from '@cleatbook/test/support/memory-server';
 import { TestPhone } from '@cleatbook/test/support/phone';
-import { VALID_FIELDS } from '@cleatbook/test/support/records';
+import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { AxiosError } from 'axios';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { SYNC_ENABLED } from '../settings/sync';
@@ -55,6 +55,39 @@ test('a Wi-Fi sign-in page is no answer, and its 401 signs nobody out', async ()
   expect(phone.queue).toHaveLength(1);
 });
 
+test('an empty poll notifies no subscriber', async () => {
+  save('run');
+  await phone.sync();
+  const listener = vi.fn();
+  const { recordStore, sync, localStore, settings } = phone.session;
+  for (const { state } of [recordStore, sync, localStore]) state.subscribe(listener);
+  settings.subscribeAll(listener);
+  await phone.sync();
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a background sync stores what it pulled before it resolves', async () => {
+  await clientFor(server.url, phone.credentials!).push(record('athlete'));
+  await phone.app.syncInBackground();
+  await phone.restart();
+  expect(phone.recordSet.list('athlete')).toHaveLength(1);
+});
+
+test('a background sync sends nothing while sync is off', async () => {
+  phone.session.settings.set(SYNC_ENABLED, false);
+  save('run');
+  await phone.app.syncInBackground();
+  expect(await onServer()).toEqual([]);
+});
+
+test('cycles that are requested together push a change once', async () => {
+  const post = vi.spyOn(phone.session.http, 'post');
+  save('run');
+  phone.session.sync.start();
+  await Promise.all([phone.sync(), phone.sync()]);
+  expect(post).toHaveBeenCalledOnce();
+});
+
 describe('on a clock of its own', () => {
   /** The second at which each call was made. */
   function watchCalls(isAnswered: boolean) {
@@ -79,6 +112,27 @@ describe('on a clock of its own', () => {
     nudge();
     await vi.advanceTimersByTimeAsync(4000);
     expect(calls).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183, 200, 201, 203]);
+  });
+
+  test('a launch for a background task starts no polling', async () => {
+    phone.isInForeground = false;
+    const calls = watchCalls(true);
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect(calls).toEqual([]);
+  });
+
+  test('network events every 3 seconds do not abort an 8-second sync', async () => {
+    watchCalls(false);
+    await vi.advanceTimersByTimeAsync(500);
+    phone.session.http.defaults.adapter = async () => {
+      await new Promise((resolve) => setTimeout(resolve, 8000));
+      return { status: 200, data: { records: [record('athlete')], cursor: 1, more: false }, headers: {} } as never;
+    };
+    for (const isConnected of [true, false, true]) {
+      phone.signals.emit('connection', isConnected);
+      await vi.advanceTimersByTimeAsync(3000);
+    }
+    expect(phone.recordSet.list('athlete')).toHaveLength(1);
   });
 
   test('it polls every five seconds, and not in the background', async () => {

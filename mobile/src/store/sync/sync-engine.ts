@@ -61,6 +61,7 @@ export class SyncEngine {
   /** Syncs continuously while the app is in the foreground and sync is enabled. */
   start(): void {
     const { recordStore, settings } = this.localStore;
+    this.isInForeground = this.device.isInForeground();
     this.subscriptions = [
       recordStore.state.subscribe(({ queue }, previous) => {
         // A cycle that is transferring takes the change along. Only a long poll is aborted for it.
