@@ -18,7 +18,7 @@ import { spaces } from './tables/core';
 export const IS_RESTORABLE_SQL = `deleted and stamps ->> 'fields' is not null`;
 export const DELETED_AT_SQL = `(stamps -> 'deletion' ->> 'at')`;
 
-export const moment = () => timestamp({ withTimezone: true, precision: 3, mode: 'string' });
+export const dateTime = () => timestamp({ withTimezone: true, precision: 3, mode: 'string' });
 
 /** Erasing a family's space erases every row that has this column. */
 export const familyKey = () =>
@@ -35,7 +35,7 @@ export function recordTable<Name extends string, Columns extends Record<string, 
     familyId: familyKey(),
     id: text().notNull(),
     cursor: bigint({ mode: 'number' }).notNull(),
-    updatedAt: moment().notNull(),
+    updatedAt: dateTime().notNull(),
     updatedBy: text().notNull(),
     deleted: boolean().notNull(),
     stamps: jsonb().$type<Stamps>(),

@@ -5,6 +5,7 @@ import { buildReport, REPORT_TYPES } from '@cleatbook/domain/reports/report';
 import type { Summary } from '@cleatbook/domain/reports/summary';
 import { plainText, shortText } from '@cleatbook/domain/reports/text';
 import { and, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { ReadLimitError } from '../db/errors';
 import { readRecordSet } from '../db/read-records';
 import { reportMessages } from '../db/tables/reports';
 import { SendFailure } from '../messages/channels';
@@ -80,7 +81,13 @@ export function createSender(context: MessageContext): (id: string) => Promise<v
       return settle(message, new SendFailure('The server stopped while sending, so it may not have arrived.', false));
 
     const { familyId, athleteId, day, previousAt } = message;
-    const recordSet = await readRecordSet(pool, familyId, [...REPORT_TYPES, 'coachContact', 'reportSchedule']);
+    const recordSet = await readRecordSet(pool, familyId, [...REPORT_TYPES, 'coachContact', 'reportSchedule']).catch(
+      (error: unknown) => {
+        if (!(error instanceof ReadLimitError)) throw error;
+      },
+    );
+    if (!recordSet)
+      return settle(message, new SendFailure('Your family has more stored than a report can cover.', false));
     const athlete = recordSet.get('athlete', athleteId);
     const recipient = recipientsOf(recordSet, athleteId).find(
       ({ coach, channel }) => coach.id === message.coachId && channel === message.channel,

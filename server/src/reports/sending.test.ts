@@ -73,6 +73,13 @@ const mailed = () => smtp.received.flatMap(({ recipients }) => recipients).sort(
 const subjects = () => smtp.received.map(({ mail }) => mail.subject);
 const stopPath = (text: string) => /https:\/\/cleatbook\.test(\/stop\/\w+)/.exec(text)![1]!;
 
+test('a family that is too large to load gets an error in place of a report', async () => {
+  const { sendNow, schedule } = await scheduled();
+  await server.context.pool.query('update workouts set json_bytes = 500e6');
+  await sendNow();
+  expect([mailed(), (await schedule()).lastError]).toEqual([[], expect.stringContaining('more stored than a report')]);
+});
+
 describe('settings', () => {
   test('are saved like a push: an older stamp loses, and the server’s fields cannot be set', async () => {
     const { put, schedule } = await scheduled();

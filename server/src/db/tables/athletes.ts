@@ -1,5 +1,5 @@
 import { date, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../record-table';
+import { dateTime, recordTable } from '../record-table';
 
 export const athletes = recordTable('athletes', {
   name: text(),
@@ -8,7 +8,7 @@ export const athletes = recordTable('athletes', {
   position: text(),
   club: text(),
   jerseyNumber: integer(),
-  createdAt: moment(),
+  createdAt: dateTime(),
 });
 
 export const teams = recordTable('teams', {

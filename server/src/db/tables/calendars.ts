@@ -1,12 +1,12 @@
 import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { familyKey, moment, recordTable } from '../record-table';
+import { dateTime, familyKey, recordTable } from '../record-table';
 
 export const calendarFeeds = recordTable('calendar_feeds', {
   athleteId: text(),
   name: text(),
   teamId: text(),
   reminderMinutes: integer(),
-  refreshedAt: moment(),
+  refreshedAt: dateTime(),
   lastError: text(),
   hasLink: boolean(),
 });

@@ -1,13 +1,13 @@
 import type { RevocationReason } from '@cleatbook/domain/errors';
 import type { Role } from '@cleatbook/domain/family/records';
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
-import { familyKey, moment, recordTable } from '../record-table';
+import { dateTime, familyKey, recordTable } from '../record-table';
 
 export const families = recordTable('families', {
   name: text(),
   unit: text(),
   timeZone: text(),
-  createdAt: moment(),
+  createdAt: dateTime(),
   hasRecoveryKey: boolean(),
 });
 
@@ -36,7 +36,7 @@ export const invites = pgTable(
     codeHash: text().primaryKey(),
     familyId: familyKey(),
     role: text().$type<Role>().notNull(),
-    expiresAt: moment().notNull(),
+    expiresAt: dateTime().notNull(),
   },
   (table) => [index('invites_family').on(table.familyId)],
 );

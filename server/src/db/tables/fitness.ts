@@ -1,5 +1,5 @@
 import { date, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../record-table';
+import { dateTime, recordTable } from '../record-table';
 
 export const workouts = recordTable('workouts', {
   athleteId: text(),
@@ -30,5 +30,5 @@ export const testResults = recordTable('test_results', {
   testId: text(),
   date: date(),
   value: doublePrecision(),
-  createdAt: moment(),
+  createdAt: dateTime(),
 });

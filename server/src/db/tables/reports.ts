@@ -1,6 +1,6 @@
 import type { ReportChannel } from '@cleatbook/domain/reports/recipients';
 import { bigint, boolean, date, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { familyKey, moment, recordTable } from '../record-table';
+import { dateTime, familyKey, recordTable } from '../record-table';
 
 export const coachContacts = recordTable('coach_contacts', {
   athleteId: text(),
@@ -18,8 +18,8 @@ export const reportSchedules = recordTable('report_schedules', {
   weekday: integer(),
   hour: integer(),
   recipientIds: text().array(),
-  nextSendAt: moment(),
-  lastSentAt: moment(),
+  nextSendAt: dateTime(),
+  lastSentAt: dateTime(),
   lastError: text(),
 });
 

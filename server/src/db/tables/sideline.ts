@@ -1,5 +1,5 @@
 import { date, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../record-table';
+import { dateTime, recordTable } from '../record-table';
 
 export const gameLogs = recordTable('game_logs', {
   athleteId: text(),
@@ -14,5 +14,5 @@ export const gameLogs = recordTable('game_logs', {
 export const gameLogEntries = recordTable('game_log_entries', {
   logId: text(),
   kind: text(),
-  occurredAt: moment(),
+  occurredAt: dateTime(),
 });

@@ -1,5 +1,5 @@
 import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
-import { moment, recordTable } from '../record-table';
+import { dateTime, recordTable } from '../record-table';
 
 export const skills = recordTable('skills', {
   category: text(),
@@ -15,7 +15,7 @@ export const skillRatings = recordTable('skill_ratings', {
   notes: text(),
   ratedAt: date(),
   authorMemberId: text(),
-  createdAt: moment(),
+  createdAt: dateTime(),
 });
 
 export const skillSettings = recordTable('skill_settings', {
