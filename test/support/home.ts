@@ -20,6 +20,7 @@ export function createHomeContext(records: SyncRecord[], { settings = {}, ...ove
     familyId: 'family',
     memberId: 'me',
     isParent: true,
+    hasSynced: true,
     today: now.slice(0, 10),
     now,
     drafts: [],

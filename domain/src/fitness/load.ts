@@ -4,7 +4,7 @@ import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
 import { isOn } from '../today/agenda';
-import { logsFor, logsOn, logTypeFor, minutesOf } from '../today/logging';
+import { matchLogsToEvents, logsOn, getLogType, getEventMinutes } from '../today/logging';
 
 const FEWEST_REST_DAYS = 2;
 
@@ -29,12 +29,12 @@ function noteOn(hours: number, restDays: number, age: number): string | undefine
 export function trainingLoad(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, today: Day): TrainingLoad {
   const monday = weekStart(today);
   const events = occurrencesBetween(recordSet, athlete.id, monday, shiftDay(monday, 6), today);
-  const logs = logsFor(recordSet, events);
-  const unlogged = events.filter((event) => logTypeFor(event) && !logs.has(event.id));
+  const logs = matchLogsToEvents(recordSet, events);
+  const unlogged = events.filter((event) => getLogType(event) && !logs.has(event.id));
   const sum = (numbers: readonly number[]): number => numbers.reduce((all, one) => all + one, 0);
   const daily = weekDays(today).map((day) =>
     sum([
-      ...unlogged.filter((event) => (event.allDay ? isOn(event, day) : event.day === day)).map(minutesOf),
+      ...unlogged.filter((event) => (event.allDay ? isOn(event, day) : event.day === day)).map(getEventMinutes),
       ...logsOn(recordSet, athlete.id, day).map((log) =>
         log.recordType === 'workout' ? log.durationMin : log.minutesPlayed,
       ),

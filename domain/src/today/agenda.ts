@@ -3,7 +3,7 @@ import { type Day, shiftDay } from '../days';
 import type { RecordSet } from '../records/record-set';
 import { earlierFirst, LAST_DAY, type Occurrence, occurrencesBetween } from '../schedule/occurrences';
 import type { WallTime } from '../schedule/wall-time';
-import { type Log, logsFor, type LogType, logTypeFor } from './logging';
+import { type Log, matchLogsToEvents, type LogType, getLogType } from './logging';
 
 /** For how many days after an event its log is still offered. */
 const OFFER_DAYS: Record<LogType, number> = { gameReview: 7, workout: 1 };
@@ -38,13 +38,13 @@ function listRecentEvents(recordSet: RecordSet, today: Day): Occurrence[] {
 }
 
 function createItems(recordSet: RecordSet, events: readonly Occurrence[], now: WallTime): AgendaItem[] {
-  const logs = logsFor(recordSet, events);
+  const logs = matchLogsToEvents(recordSet, events);
   return events.map((event) => {
     const log = logs.get(event.id);
     const overlaps = events
       .filter((other) => doOverlap(event, other))
       .map((other) => (other.athleteId === event.athleteId ? other.title : shortName(recordSet, other.athleteId)));
-    const offer = log || event.start > now ? undefined : logTypeFor(event);
+    const offer = log || event.start > now ? undefined : getLogType(event);
     return { event, overlaps: [...new Set(overlaps)], log, offer };
   });
 }
@@ -71,7 +71,7 @@ export function getNextDayItems(recordSet: RecordSet, now: WallTime): AgendaItem
 export function getUnloggedItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
   const today = now.slice(0, 10);
   const events = listRecentEvents(recordSet, today).filter((event) => {
-    const recordType = logTypeFor(event);
+    const recordType = getLogType(event);
     return recordType && !isOn(event, today) && event.day >= shiftDay(today, -OFFER_DAYS[recordType]);
   });
   return createItems(recordSet, events, now)

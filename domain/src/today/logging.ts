@@ -19,7 +19,7 @@ export function logsOn(recordSet: RecordSet, athleteId: string, day: Day): Log[]
   return familyLogs.filter((log) => log.athleteId === athleteId).sort((a, b) => compareText(a.id, b.id));
 }
 
-export function logTypeFor({ type, cancelled }: Occurrence): LogType | undefined {
+export function getLogType({ type, cancelled }: Occurrence): LogType | undefined {
   if (cancelled || !type || type === 'rest') return undefined;
   return type === 'game' ? 'gameReview' : 'workout';
 }
@@ -33,11 +33,11 @@ function isNamedAfter(log: Log, { title, opponent }: Occurrence): boolean {
  * The workout or review of each event that has one, by the event's id. One that was typed from scratch stands for an
  * event of its day too: first by name, and then any review for any game.
  */
-export function logsFor(recordSet: RecordSet, events: readonly Occurrence[]): Map<string, Log> {
+export function matchLogsToEvents(recordSet: RecordSet, events: readonly Occurrence[]): Map<string, Log> {
   const found = new Map<string, Log>();
   const claim = (find: (event: Occurrence, type: LogType, free: Log[]) => Log | undefined): void => {
     for (const event of events) {
-      const type = logTypeFor(event);
+      const type = getLogType(event);
       if (!type || found.has(event.id)) continue;
       const taken = new Set(found.values());
       const free = logsOn(recordSet, event.athleteId, event.day).filter(
@@ -56,14 +56,14 @@ export function logsFor(recordSet: RecordSet, events: readonly Occurrence[]): Ma
 }
 
 /** An event with no times, no length or the length of a camp says nothing of the time played, and counts as an hour. */
-export function minutesOf({ start, end, allDay }: Occurrence): number {
+export function getEventMinutes({ start, end, allDay }: Occurrence): number {
   const minutes = differenceInMinutes(parseISO(end), parseISO(start));
   return allDay || minutes < 1 || minutes > DURATION_LIMIT ? USUAL_MINUTES : minutes;
 }
 
-export function workoutFrom(event: Occurrence): Fields<'workout'> {
+export function getWorkoutDefaults(event: Occurrence): Fields<'workout'> {
   const { id: eventId, athleteId, title, day: date } = event;
-  return { athleteId, eventId, title, date, category: 'cardio', durationMin: minutesOf(event), intensity: 5 };
+  return { athleteId, eventId, title, date, category: 'cardio', durationMin: getEventMinutes(event), intensity: 5 };
 }
 
 /** Minutes and rating start unset, so that no guess reaches a coach. */

@@ -132,6 +132,10 @@ describe('first run', () => {
     expect(getRows([], { settings, athletes: [] })).toEqual([]);
   });
 
+  test('nothing is offered during the first sync', () => {
+    expect(getRows([], { settings, hasSynced: false })).toEqual([]);
+  });
+
   test('an athlete is offered only the assessment', () => {
     expect(getIds(getRows([], { settings, isParent: false }))).toEqual(['first-assessment:sam']);
   });

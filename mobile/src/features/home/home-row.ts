@@ -91,6 +91,8 @@ export interface HomeContext {
   familyId: string;
   memberId: string;
   isParent: boolean;
+  /** False while the first sync is still bringing the family's records. */
+  hasSynced: boolean;
   today: Day;
   /** The start of the current minute. */
   now: WallTime;

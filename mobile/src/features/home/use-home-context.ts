@@ -3,9 +3,10 @@ import { toDay } from '@cleatbook/domain/days';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { clock, nearDate } from '@/components/format';
 import { useSession } from '@/features/app/context';
-import { useNow } from '@/features/app/use-clock';
 import { useDrafts } from '@/features/records/use-drafts';
 import { useIsParent, useRecordSet, useSettingReader } from '@/features/records/use-records';
+import { useHasSynced } from '@/features/sync/use-sync-status';
+import { useNow } from '@/services/use-clock';
 import type { HomeContext } from './home-row';
 
 /** Subscribes to everything that a row source can read. */
@@ -20,6 +21,7 @@ export function useHomeContext(): HomeContext {
     familyId,
     memberId,
     isParent: useIsParent(),
+    hasSynced: useHasSynced(),
     today,
     now: wallTimeOf(timestamp),
     drafts: useDrafts(),

@@ -1,12 +1,12 @@
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import { type AgendaItem, isOn } from '@cleatbook/domain/today/agenda';
-import { type Log, minutesOf, workoutFrom } from '@cleatbook/domain/today/logging';
+import { type Log, getEventMinutes, getWorkoutDefaults } from '@cleatbook/domain/today/logging';
 import { pluralize } from '@cleatbook/domain/words';
 import { type HomeCommands, type HomeContext, type HomeHandler, type HomeRow, URGENCY } from '../home-row';
 
 function logWorkout({ session, runUndoable }: HomeCommands, event: Occurrence): void {
-  const defaults = workoutFrom(event);
+  const defaults = getWorkoutDefaults(event);
   runUndoable(`Logged ${pluralize(defaults.durationMin, 'minute')}`, () =>
     session.records.save('workout', event.id, {}, { defaults }),
   );
@@ -46,7 +46,7 @@ export function createEventRow({ event, overlaps, log, offer }: AgendaItem, cont
   const row: HomeRow = {
     ...identity,
     urgency: event.cancelled || event.start <= context.now ? URGENCY.none : URGENCY.upcoming,
-    value: offer === 'workout' ? `${minutesOf(event)} min` : undefined,
+    value: offer === 'workout' ? `${getEventMinutes(event)} min` : undefined,
     details: [
       { facts: [...timeFacts, !isOver && event.location], value: event.cancelled ? 'Canceled' : undefined },
       { facts: [overlaps.length > 0 && `Overlaps with ${overlaps.join(' and ')}`] },

@@ -65,7 +65,7 @@ function getInviteSteps({ recordSet }: HomeContext): SetupStep[] {
 
 /** Once the family has an athlete, offers each setup step until it is done or put off. */
 export function getFirstRunRows(context: HomeContext): HomeRow[] {
-  if (context.athletes.length === 0) return [];
+  if (!context.hasSynced || context.athletes.length === 0) return [];
   const parentSteps = context.isParent ? [getCalendarSteps, getRecoveryKeySteps, getInviteSteps] : [];
   return [getAssessmentSteps, ...parentSteps]
     .flatMap((getSteps) => getSteps(context))
