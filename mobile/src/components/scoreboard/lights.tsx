@@ -11,7 +11,7 @@ const LIGHT_GAP = 7;
 const SLOT_PADDING = 12;
 
 /** Always decoration: text beside it, or its container's accessibility label, gives the same state. */
-export function Light({ state }: { state: LightState }): ReactNode {
+function Light({ state }: { state: LightState }): ReactNode {
   return <View aria-hidden style={[styles.light, styles[state]]} />;
 }
 
