@@ -19,7 +19,7 @@ export interface Write {
   origin?: SyncRecord;
 }
 
-function detailsOf(
+function getEventDetails(
   { athleteId, initial, slot }: OpenedEvent,
   values: EventValues,
 ): Omit<Fields<'event'>, 'start' | 'end'> {
@@ -39,13 +39,13 @@ function detailsOf(
 
 /** Only what the user changed counts as a change, so that what arrived while the form was open stands. */
 function eventWrite(opened: OpenedEvent, values: EventValues, more?: Partial<Fields<'event'>>): Write {
-  const fieldsOf = (of: EventValues): Fields<'event'> => ({
-    ...detailsOf(opened, of),
+  const getEventFields = (of: EventValues): Fields<'event'> => ({
+    ...getEventDetails(opened, of),
     start: `${of.date}T${of.allDay ? '00:00' : of.startTime}`,
     end: `${of.date}T${of.allDay ? '23:59' : of.endTime}`,
   });
-  const before: Record<string, unknown> = fieldsOf(opened.initial);
-  const defaults = { ...fieldsOf(values), ...more };
+  const before: Record<string, unknown> = getEventFields(opened.initial);
+  const defaults = { ...getEventFields(values), ...more };
   if (opened.isNew) return { recordType: 'event', id: opened.id, changes: defaults };
   const changes = Object.fromEntries(Object.entries(defaults).filter(([field, now]) => !isSame(now, before[field])));
   return { recordType: 'event', id: opened.id, changes, defaults, seen: opened.seen, origin: opened.origin };
@@ -57,7 +57,7 @@ function segmentWrite(opened: OpenedEvent, id: string, values: EventValues, isEn
   return {
     recordType: 'eventSeries',
     id,
-    changes: { ...detailsOf(opened, values), ...pattern },
+    changes: { ...getEventDetails(opened, values), ...pattern },
     origin: opened.origin,
   };
 }
