@@ -14,9 +14,9 @@ import type { Session } from './session';
 import { SYNC_ENABLED } from './settings/sync';
 
 /** The server may wait on the club's site, and a large file has to get through on a weak signal. */
-const PATIENT = { timeout: 60_000 };
+const LONG_TIMEOUT = { timeout: 60_000 };
 
-function serverOf({ settings, http }: Session): Session['http'] {
+function requireHttp({ settings, http }: Session): Session['http'] {
   if (!settings.get(SYNC_ENABLED)) throw new UserFacingError('Club calendars need cloud sync. Turn it on in Settings.');
   return http;
 }
@@ -27,10 +27,10 @@ export async function sourceIn(file: PickedFile): Promise<CalendarSource> {
 }
 
 export async function previewCalendar(session: Session, source: CalendarSource): Promise<CalendarPreview> {
-  const http = serverOf(session);
+  const http = requireHttp(session);
   const { data } = await ('url' in source
-    ? http.post('/calendars/preview-link', source, PATIENT)
-    : http.post('/calendars/preview', source.text, { ...PATIENT, headers: { 'Content-Type': 'text/calendar' } }));
+    ? http.post('/calendars/preview-link', source, LONG_TIMEOUT)
+    : http.post('/calendars/preview', source.text, { ...LONG_TIMEOUT, headers: { 'Content-Type': 'text/calendar' } }));
   return calendarPreview.parse(data);
 }
 
@@ -39,9 +39,11 @@ export async function addCalendar(
   fields: Fields<'calendarFeed'>,
   source: CalendarSource,
 ): Promise<CalendarOutcome> {
-  return calendarOutcome.parse((await serverOf(session).post('/calendars', { ...fields, ...source }, PATIENT)).data);
+  return calendarOutcome.parse(
+    (await requireHttp(session).post('/calendars', { ...fields, ...source }, LONG_TIMEOUT)).data,
+  );
 }
 
 export async function refreshCalendar(session: Session, id: string): Promise<CalendarOutcome> {
-  return calendarOutcome.parse((await serverOf(session).post(`/calendars/${id}/refresh`, {}, PATIENT)).data);
+  return calendarOutcome.parse((await requireHttp(session).post(`/calendars/${id}/refresh`, {}, LONG_TIMEOUT)).data);
 }

@@ -34,7 +34,7 @@ export function startReminderWorker(session: Session, { reminders, device, descr
   const scheduledIds = new Set<string>();
 
   /** The id changes with the time and the words, so comparing ids finds every edit. */
-  function reminderFor(due: DueReminder): Reminder {
+  function createReminder(due: DueReminder): Reminder {
     const { at, occurrence } = due;
     const words = describe(due);
     const version = getVersionId({ at: String(at), text: words.title + words.body });
@@ -61,7 +61,7 @@ export function startReminderWorker(session: Session, { reminders, device, descr
       settings.set(HAS_ASKED, true);
       permissions.getState().ask().catch(tryLater);
     }
-    const expected = permission === 'on' ? due.map(reminderFor) : [];
+    const expected = permission === 'on' ? due.map(createReminder) : [];
     for (const id of pending) if (!expected.some((reminder) => reminder.id === id)) await reminders.cancel(id);
     for (const reminder of expected) await scheduleReminder(reminder, pending.includes(reminder.id)).catch(tryLater);
   }

@@ -34,8 +34,8 @@ const clips = {
 
 let [family, phone, uploads] = [] as unknown as [Client, TestPhone, Uploads];
 let isOffline = false;
-const held = () => uploads.localClips.saved[0];
-const arrival = () => expect.poll(() => phone.recordSet.get('video', 'kick')?.storageKey).toBeDefined();
+const getLocalClip = () => uploads.localClips.saved[0];
+const waitForUpload = () => expect.poll(() => phone.recordSet.get('video', 'kick')?.storageKey).toBeDefined();
 
 /** Lets the waits between tries pass at once. */
 async function hurry(until: () => unknown) {
@@ -86,7 +86,7 @@ test('a clip is compressed, then sent with its progress shown, and stays on the 
   const shown = new Set<unknown>();
   uploads.progress.subscribe((progress) => shown.add(Object.values(progress)[0]));
   await addClip();
-  await arrival();
+  await waitForUpload();
   expect(clips.compress).toHaveBeenCalledBefore(clips.upload);
   expect(shown).toContain(62);
   expect([files.size, countUnsentClips(phone.session)]).toEqual([1, 0]);
@@ -95,12 +95,12 @@ test('a clip is compressed, then sent with its progress shown, and stays on the 
 test('an upload is retried three times, then fails until Retry', async () => {
   clips.upload.mockResolvedValue({ status: 502, body: '<h1>Bad Gateway</h1>' });
   await addClip();
-  await hurry(() => held()?.failure);
-  expect(held()?.failure).toBe('The upload did not get through.');
+  await hurry(() => getLocalClip()?.failure);
+  expect(getLocalClip()?.failure).toBe('The upload did not get through.');
   expect(clips.upload).toHaveBeenCalledTimes(4);
   clips.upload.mockReset();
-  uploads.retry(held()!.name);
-  await arrival();
+  uploads.retry(getLocalClip()!.name);
+  await waitForUpload();
 });
 
 test('losing the signal uses no retries, and a restart resumes the queue', async () => {
@@ -111,19 +111,23 @@ test('losing the signal uses no retries, and a restart resumes the queue', async
   await addClip();
   let halfSeconds = 0;
   await hurry(() => isOffline && halfSeconds++ > 60);
-  expect([held()?.failedTries, held()?.failure, countUnsentClips(phone.session)]).toEqual([undefined, undefined, 1]);
+  expect([getLocalClip()?.failedTries, getLocalClip()?.failure, countUnsentClips(phone.session)]).toEqual([
+    undefined,
+    undefined,
+    1,
+  ]);
   await phone.restart();
   isOffline = false;
   launch();
-  await arrival();
+  await waitForUpload();
   expect(clips.compress).toHaveBeenCalledOnce();
 });
 
 test('a lost reply sends nothing again', async () => {
   clips.upload.mockImplementationOnce((...call) => send(...call).then(() => Promise.reject(new Error('Timed out.'))));
   await addClip();
-  await arrival();
-  expect([clips.upload.mock.calls.length, held()?.failedTries]).toEqual([1, undefined]);
+  await waitForUpload();
+  expect([clips.upload.mock.calls.length, getLocalClip()?.failedTries]).toEqual([1, undefined]);
 });
 
 test('records sync during an upload, and a storageKey that arrives while a title edit is in flight joins it', async () => {
@@ -148,7 +152,7 @@ test('records sync during an upload, and a storageKey that arrives while a title
 test('a clip over 500 MB once compressed is refused on the phone', async () => {
   clips.bytes.mockResolvedValue(CLIP_BYTE_LIMIT + 1);
   await addClip();
-  await expect.poll(() => held()?.failure).toBe(CLIP_TOO_LARGE);
+  await expect.poll(() => getLocalClip()?.failure).toBe(CLIP_TOO_LARGE);
   expect(clips.upload).not.toHaveBeenCalled();
 });
 
@@ -156,10 +160,10 @@ test('a file that is no video fails at once with the server’s reason, and anot
   clips.pick.mockImplementationOnce(async (name) => files.set(name, Buffer.from('Notes')) && { seconds: undefined });
   clips.compress.mockRejectedValue(new Error('No video track.'));
   await addClip();
-  await expect.poll(() => held()?.failure).toMatch(/not a video/);
+  await expect.poll(() => getLocalClip()?.failure).toMatch(/not a video/);
   expect(clips.upload).toHaveBeenCalledOnce();
   await addClip();
-  await arrival();
+  await waitForUpload();
   expect(files.size).toBe(1);
 });
 
@@ -173,7 +177,7 @@ test('turning sync off ends an upload, and turning it on sends the clip', async 
   await vi.advanceTimersByTimeAsync(60_000);
   expect(clips.upload.mock.settledResults).toMatchObject([{ type: 'rejected' }]);
   phone.session.settings.set(SYNC_ENABLED, true);
-  await arrival();
+  await waitForUpload();
 });
 
 test('a clip that was deleted before its upload is sent when its video is restored', async () => {
@@ -183,7 +187,7 @@ test('a clip that was deleted before its upload is sent when its video is restor
   phone.session.settings.set(SYNC_ENABLED, true);
   await expect.poll(() => phone.queue).toEqual([]);
   phone.records.restore('video', 'kick');
-  await arrival();
+  await waitForUpload();
 });
 
 function deleteAndErase() {
@@ -204,14 +208,14 @@ test.each([
   ['the phone leaves the family', () => phone.app.signOut({ erase: true })],
 ])('a clip is erased when %s', async (_when, act) => {
   await addClip();
-  await arrival();
+  await waitForUpload();
   await act();
   await expect.poll(() => files.size).toBe(0);
 });
 
 test('a clip that the server has lost goes up again', async () => {
   await addClip();
-  await arrival();
+  await waitForUpload();
   await rm(clipFiles(server, family.familyId)[0]!);
   await family.call('GET', '/videos/kick/stream');
   await expect.poll(() => clipFiles(server, family.familyId)).toHaveLength(1);

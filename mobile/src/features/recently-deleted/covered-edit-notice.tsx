@@ -30,10 +30,12 @@ export function CoveredEditNotice(): ReactNode {
   };
   return (
     <Card>
-      <Text role="alert" variant="detail">{`${deleterName} deleted “${title}” without seeing your change.`}</Text>
-      <View style={layout.spread}>
-        <Button shape="pill" title="Leave deleted" onPress={dismiss} />
-        <Button kind="accent" shape="pill" title="Restore" onPress={restore} />
+      <View style={layout.cards}>
+        <Text role="alert" variant="detail">{`${deleterName} deleted “${title}” without seeing your change.`}</Text>
+        <View style={layout.spread}>
+          <Button shape="pill" title="Leave deleted" onPress={dismiss} />
+          <Button kind="accent" shape="pill" title="Restore" onPress={restore} />
+        </View>
       </View>
     </Card>
   );

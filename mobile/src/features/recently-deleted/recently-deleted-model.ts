@@ -46,14 +46,10 @@ function listSeriesEndings(recordSet: RecordSet): DeletedItem[] {
     }));
 }
 
-export function countDaysLeft({ deletedAt }: DeletedItem, now: number): number {
-  return Math.min(RETENTION_DAYS, Math.ceil(RETENTION_DAYS - (now - deletedAt) / DAY_MS));
-}
-
 /** What can be restored, most recently deleted first. */
 export function listDeletedItems(recordSet: RecordSet, now: number): DeletedItem[] {
   return [...listDeletedRecords(recordSet), ...listSeriesEndings(recordSet)]
-    .filter((item) => countDaysLeft(item, now) > 0)
+    .filter(({ deletedAt }) => now - deletedAt < RETENTION_DAYS * DAY_MS)
     .sort((a, b) => b.deletedAt - a.deletedAt || compareText(a.record.id, b.record.id));
 }
 

@@ -21,8 +21,8 @@ import { goBack } from '@/features/app/navigation';
 import { EnteredValues } from '@/features/records/entered-values';
 import { useIsParent, useRecordSet, useUndoable } from '@/features/records/use-records';
 import { useNow } from '@/services/use-clock';
-import { countDaysLeft, type DeletedItem, eraseItems, listDeletedItems, restoreItem } from './recently-deleted-model';
-import { describeItem } from './wording';
+import { type DeletedItem, eraseItems, listDeletedItems, restoreItem } from './recently-deleted-model';
+import { describeItem, formatTimeLeft } from './wording';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { records, memberId } = useSession();
@@ -59,7 +59,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         }
       >
         <Text variant="detail" tone="muted">
-          {`Deleted by ${deleterName}, ${pluralize(countDaysLeft(item, now), 'day')} left`}
+          {`Deleted by ${deleterName}`}
         </Text>
       </Row>
     );
@@ -91,6 +91,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         groups={Array.from(itemsByDay, ([day, dayItems]) => ({
           key: day,
           title: nearDate(day, today),
+          end: formatTimeLeft(day, today),
           items: dayItems,
         }))}
         getKey={({ record }) => getRecordKey(record)}

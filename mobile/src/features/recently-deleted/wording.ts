@@ -1,7 +1,9 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
-import type { Day } from '@cleatbook/domain/days';
+import { type Day, daysBetween } from '@cleatbook/domain/days';
 import { describeRecord } from '@cleatbook/domain/records/description';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { RETENTION_DAYS } from '@cleatbook/domain/sync/deletion';
+import { pluralize } from '@cleatbook/domain/words';
 import { details, shortDate } from '@/components/format';
 import { type DeletedItem, getDeleterName } from './recently-deleted-model';
 
@@ -22,4 +24,9 @@ export function describeItem(recordSet: RecordSet, item: DeletedItem, memberId: 
     detail: details(athleteId && shortName(recordSet, athleteId), isSeriesEnding ? `from ${dateText}` : dateText),
     deleterName: getDeleterName(recordSet, deletedBy, memberId),
   };
+}
+
+export function formatTimeLeft(deletedOn: Day, today: Day): string {
+  const dayCount = RETENTION_DAYS - daysBetween(deletedOn, today);
+  return dayCount > 0 ? `${pluralize(dayCount, 'day')} left` : 'Last day';
 }

@@ -1,5 +1,6 @@
 import { listEnteredValues } from '@cleatbook/domain/records/entered-values';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { capitalized } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { anyDayOn, clock, details, fullDate, shortWeekday } from '@/components/f
 import { Text } from '@/components/text';
 import { layout } from '@/theme/tokens';
 
+const ENUM_VALUE = /^[a-z]+$/;
 const date = z.iso.date();
 const time = z.iso.time({ precision: -1 });
 const localTime = z.iso.datetime({ local: true, precision: -1 }).length(16);
@@ -14,7 +16,8 @@ const localTime = z.iso.datetime({ local: true, precision: -1 }).length(16);
 function formatText(text: string): string {
   if (date.safeParse(text).success) return fullDate(text);
   if (time.safeParse(text).success) return clock(text);
-  return localTime.safeParse(text).success ? details(...text.split('T').map(formatText)) : text;
+  if (localTime.safeParse(text).success) return details(...text.split('T').map(formatText));
+  return ENUM_VALUE.test(text) ? capitalized(text) : text;
 }
 
 function formatValue(field: string, value: unknown): string {
