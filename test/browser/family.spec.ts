@@ -58,7 +58,7 @@ test('the recovery key brings a parent back, who removes the lost phone and make
   const lost = await openPhone({ as: family, path: '/recovery-key' });
   await lost.tap('Make new key');
   await lost.tap('Replace key');
-  await lost.tap('Save key');
+  await lost.tap(/^Save key/);
   const note = await lost.text(/^Cleatbook recovery key/).innerText();
   await lost.tap('Done');
 

@@ -46,9 +46,11 @@ test('a workout keeps its date in the list and the chart in New York and in Cope
 });
 
 test('a distance does not drift when the unit changes and the workout is edited', async ({ family, openPhone }) => {
-  const setUnit = (unit: string, year: number) =>
-    family.push(record('family', { id: family.familyId, unit, updatedAt: `${year}-01-01T00:00:00Z` }));
-  await setUnit('mi', 3001);
+  const setUnit = (unit: string, step: number) =>
+    family.push(
+      record('family', { id: family.familyId, unit, updatedAt: new Date(Date.now() + step * 1000).toISOString() }),
+    );
+  await setUnit('mi', 1);
   const phone = await openPhone({ as: family, path });
   await phone.tap('Add workout');
   await phone.fill({ Title: 'Run' });
@@ -57,12 +59,12 @@ test('a distance does not drift when the unit changes and the workout is edited'
   await phone.tap('Save workout');
   await expect(phone.button(/3\.1 mi/)).toBeVisible();
 
-  await setUnit('km', 3002);
+  await setUnit('km', 2);
   await phone.tap(/4\.99 km/);
   await expect(phone.field('Distance (km)')).toHaveValue('4.99');
   await phone.fill({ Title: 'Park Run' });
   await phone.tap('Save workout');
-  await setUnit('mi', 3003);
+  await setUnit('mi', 3);
   await expect(phone.button(/^Park Run .* 3\.1 mi/)).toBeVisible();
   await expect
     .poll(() => family.pullAll())

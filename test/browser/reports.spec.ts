@@ -70,7 +70,7 @@ test('the athlete and the range are picked', async ({ family, openPhone }) => {
   await expect(phone.text('Ladder Drills')).toBeVisible();
   await expect(phone.page).toHaveURL('/athletes/mia/reports');
   await phone.tap('Back');
-  await expect(phone.button('Add athlete')).toBeVisible();
+  await expect(phone.button('Settings')).toBeVisible();
 });
 
 test('a coach is typed in, and auto-reports save by PUT, or by push after being offline', async ({

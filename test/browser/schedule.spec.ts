@@ -45,14 +45,14 @@ test('acceptance 4: deleting "this one" takes only that date, also when two pare
     await phone.setOffline(true);
     await phone.tap('List');
   }
-  await first.tap(/^Practice Tue, Mar 2 /);
+  await first.tap(/^Practice Tue, Mar 2, /);
   await first.tap('Delete event');
   await first.tap('This one');
-  await expect(first.button(/^Practice Tue, Mar 9 /)).toBeVisible();
-  await expect(first.button(/^Practice Thu, Mar 4 /)).toBeVisible();
-  await expect(first.button(/^Practice Tue, Mar 2 /)).toHaveCount(0);
+  await expect(first.button(/^Practice Tue, Mar 9, /)).toBeVisible();
+  await expect(first.button(/^Practice Thu, Mar 4, /)).toBeVisible();
+  await expect(first.button(/^Practice Tue, Mar 2, /)).toHaveCount(0);
 
-  await second.swipeLeft(second.button(/^Practice Thu, Mar 4 /));
+  await second.swipeLeft(second.button(/^Practice Thu, Mar 4, /));
   await second.tap('Delete Practice');
   await second.tap('This one');
   for (const phone of [first, second]) {

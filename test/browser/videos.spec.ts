@@ -163,7 +163,7 @@ test('tags are suggested and filter the grid, with highlights', async ({ family,
   await expect(phone.role('link', /^Wall passes, Vimeo/)).toBeVisible();
   await phone.tap('Highlights only');
   await expect(phone.role('link')).toHaveText([/Free kick/]);
-  await phone.tap('Show 2 Hidden Videos');
+  await phone.tap('Show 2 hidden videos');
   await expect(phone.role('link')).toHaveCount(3);
 });
 

@@ -1,13 +1,11 @@
-import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import { mapProps } from './map-props';
 
 const DEFAULT_FONT_SIZE = 16;
 
-interface ForwardRefComponent {
-  render(props: TextProps, ref: unknown): ReactNode;
-}
+type FontProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 'style'>;
 
-function scaleProps(props: TextProps, fontScale: number): TextProps {
+function scaleProps<Props extends FontProps>(props: Props, fontScale: number): Props {
   if (props.allowFontScaling === false) return props;
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
@@ -29,8 +27,6 @@ export function emulateFontScale(): void {
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
-  for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
-    const { render } = component;
-    component.render = (props, ref) => render(scaleProps(props, fontScale), ref);
-  }
+  mapProps(Text, (props) => scaleProps(props, fontScale));
+  mapProps(TextInput, (props) => scaleProps(props, fontScale));
 }

@@ -1,7 +1,9 @@
 import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
 import type { ComponentType, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { emulateFontScale } from './font-scale';
+import { mapProps } from './map-props';
 import { PAGE_STYLE } from './page-style';
 import { browserServices } from './services';
 import { SystemSheetHost } from './SystemSheet';
@@ -32,6 +34,8 @@ function PhoneColumn(): ReactNode {
 
 function createPreview(): ComponentType {
   emulateFontScale();
+  // A keyboard can scroll only what it can focus.
+  mapProps(ScrollView, (props) => ({ ...props, tabIndex: 0 as const }));
   const Cleatbook = createApp(browserServices);
   return function Preview(): ReactNode {
     return (

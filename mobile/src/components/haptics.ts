@@ -19,6 +19,3 @@ const HAPTICS = {
 export function triggerHaptic(kind: keyof typeof HAPTICS): void {
   HAPTICS[kind]().catch(() => undefined);
 }
-
-/** @deprecated Use `triggerHaptic`. */
-export const feel = triggerHaptic;

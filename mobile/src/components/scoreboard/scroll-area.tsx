@@ -36,7 +36,6 @@ export function ScrollArea({ children, contentContainerStyle, ...props }: Scroll
   return (
     <ScrollView
       ref={scrollRef}
-      tabIndex={0}
       alwaysBounceVertical={false}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

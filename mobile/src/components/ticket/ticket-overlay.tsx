@@ -93,7 +93,7 @@ function TicketScene({ content, onShare, onClose }: Props): ReactNode {
   return (
     <View onStartShouldSetResponderCapture={skipEntrance} style={styles.scene}>
       <StatusBar style="light" />
-      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View ref={pictureRef} collapsable={false} style={[styles.picture, padding]}>
           <BackdropGrid />
           <Animated.View style={[styles.ticket, isEntering && entrance]}>

@@ -5,9 +5,9 @@ import { useServices, useSession } from '@/features/app/context';
 import { goBack, goHome } from '@/features/app/navigation';
 import { useRecordSet, useIsParent } from '@/features/records/use-records';
 import { RestoreScreen } from './restore-screen';
-import { waitForPaint } from '@/components/deferred';
+import { yieldToEventLoop } from '@/store/run-sliced';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
-import { feel } from '@/components/haptics';
+import { triggerHaptic } from '@/components/haptics';
 import { showToast } from '@/components/overlay/toast';
 
 type Choice = { isBusy?: boolean; problem?: string; file?: Backup & { name: string } };
@@ -35,12 +35,12 @@ export function RestoreRoute(): ReactNode {
   const restore = async (): Promise<void> => {
     if (!file || !preview) return;
     setChoice({ isBusy: true, file });
-    await waitForPaint();
-    // A pull may have changed the records while the busy state was painted.
+    await yieldToEventLoop();
+    // A pull may have changed the records meanwhile.
     const plan = recordStore.recordSet === recordSet ? preview.plan : planRestore(recordStore.recordSet, file);
     setChoice({ isBusy: true });
     recordStore.put(plan.records);
-    feel('success');
+    triggerHaptic('success');
     showToast('Your data is back');
     goHome();
   };

@@ -1,7 +1,7 @@
 import { writeExport } from '@cleatbook/domain/backup/export';
 import { toDay } from '@cleatbook/domain/days';
 import { UserFacingError } from '@/services/user-facing-error';
-import { waitForPaint } from '@/components/deferred';
+import { yieldToEventLoop } from '@/store/run-sliced';
 import { useBusy } from '@/components/use-busy';
 import { useServices, useSession } from '@/features/app/context';
 import { LAST_SYNC_AT } from '@/store/settings/sync';
@@ -14,7 +14,7 @@ export function useExport(): { isExporting: boolean; onExport(): void } {
   async function share(): Promise<void> {
     if (!settings.get(LAST_SYNC_AT)) throw new UserFacingError('Your family’s data is still on its way to this phone.');
     // Years of records take a moment to write out, so the screen gets to say so first.
-    await waitForPaint();
+    await yieldToEventLoop();
     const now = device.now();
     const text = writeExport(recordStore.recordSet.listStored(), now);
     await sharing.shareFile({ name: `cleatbook-${toDay(now)}.json`, mimeType: 'application/json', text });
