@@ -2,7 +2,7 @@ import type { CalendarPreview } from '@cleatbook/domain/calendars/calls';
 import { calendarFeed } from '@cleatbook/domain/calendars/records';
 import type { Day } from '@cleatbook/domain/days';
 import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
-import { previewed } from '@cleatbook/domain/schedule/occurrences';
+import { previewClubEvent } from '@cleatbook/domain/calendars/club-occurrences';
 import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode, useMemo, useState } from 'react';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
@@ -29,7 +29,7 @@ interface Props {
 export function CalendarReview({ source, preview: { events, unreadable }, today, reminders }: Props): ReactNode {
   const form = useSheetForm(calendarFeed.fields, source);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const all = useMemo(() => events.map(previewed), [events]);
+  const all = useMemo(() => events.map(previewClubEvent), [events]);
   const coming = all.filter(({ day }) => day >= today);
   const listed = coming.length > 0 ? coming : all;
   const games = all.filter(({ type }) => type === 'game').length;

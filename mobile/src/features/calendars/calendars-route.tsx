@@ -1,5 +1,5 @@
 import { compareText } from '@cleatbook/domain/lists';
-import { hiddenOccurrences } from '@cleatbook/domain/schedule/occurrences';
+import { listHiddenOccurrences } from '@cleatbook/domain/calendars/club-occurrences';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/features/app/use-clock';
@@ -29,7 +29,7 @@ export function CalendarsRoute(): ReactNode {
     <CalendarsScreen
       athleteName={athlete.name}
       feeds={[...recordSet.list('calendarFeed', athleteId)].sort((a, b) => compareText(a.id, b.id))}
-      hidden={hiddenOccurrences(recordSet, athleteId)}
+      hidden={listHiddenOccurrences(recordSet, athleteId)}
       today={today}
       actions={isParent ? actions : undefined}
       onShow={(id) => session.records.save('feedEventNote', id, { hidden: false })}

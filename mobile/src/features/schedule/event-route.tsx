@@ -1,6 +1,6 @@
 import { dateField as dayField } from '@cleatbook/domain/records/fields';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { imported } from '@cleatbook/domain/schedule/occurrences';
+import { getClubOccurrence } from '@cleatbook/domain/calendars/club-occurrences';
 import { recentPlaces } from '@cleatbook/domain/schedule/places';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -38,7 +38,7 @@ function ClubEvent({ event }: { event: ActiveRecord<'feedEvent'> }): ReactNode {
   return (
     <ClubEventForm
       editor={editor}
-      occurrence={imported(recordSet, event)}
+      occurrence={getClubOccurrence(recordSet, event)}
       feed={recordSet.get('calendarFeed', event.feedId)}
       today={today}
       reminders={reminders}
