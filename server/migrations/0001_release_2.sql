@@ -39,6 +39,7 @@ CREATE TABLE "teams" (
 	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"name" text,
+	"club_since" date,
 	CONSTRAINT "teams_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
@@ -204,7 +205,12 @@ CREATE TABLE "game_logs" (
 	"opponent" text,
 	"team_id" text,
 	"period_count" integer,
+	"is_starter" boolean,
 	"scorer_id" text,
+	"scorer_member_id" text,
+	"clock_offset_sec" integer,
+	"created_at" timestamp(3) with time zone,
+	"replaced_hashes" text[],
 	CONSTRAINT "game_logs_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
@@ -325,6 +331,7 @@ ALTER TABLE "action_steps" ADD COLUMN "done_on" date;--> statement-breakpoint
 ALTER TABLE "athletes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "athletes" ADD COLUMN "birth_month" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "game_reviews" ADD COLUMN "is_unscheduled" boolean;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "saves" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "goals_conceded" integer;--> statement-breakpoint

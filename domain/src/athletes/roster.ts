@@ -2,7 +2,7 @@ import { type Day, weekDays } from '../days';
 import { memoize, compareText, getOrCreate } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { logsOn } from '../today/logging';
+import { listDayLogs } from '../today/logging';
 
 const inOrderAdded = memoize((athletes: readonly ActiveRecord<'athlete'>[]) =>
   [...athletes].sort((a, b) => compareText(a.createdAt ?? '', b.createdAt ?? '') || compareText(a.id, b.id)),
@@ -67,5 +67,5 @@ export function getLastActivity(recordSet: RecordSet, athleteId: string, today: 
 
 /** Returns the days of this week on which any of `athleteIds` has a workout or a game. */
 export function getActiveDays(recordSet: RecordSet, athleteIds: readonly string[], today: Day): Day[] {
-  return weekDays(today).filter((day) => athleteIds.some((id) => logsOn(recordSet, id, day).length > 0));
+  return weekDays(today).filter((day) => athleteIds.some((id) => listDayLogs(recordSet, id, day).length > 0));
 }

@@ -4,7 +4,7 @@ import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
 import { isOn } from '../today/agenda';
-import { matchLogsToEvents, logsOn, getLogType, getEventMinutes } from '../today/logging';
+import { matchLogsToEvents, listDayLogs, getLogType, getEventMinutes } from '../today/logging';
 
 const FEWEST_REST_DAYS = 2;
 
@@ -35,8 +35,8 @@ export function trainingLoad(recordSet: RecordSet, athlete: ActiveRecord<'athlet
   const daily = weekDays(today).map((day) =>
     sum([
       ...unlogged.filter((event) => (event.allDay ? isOn(event, day) : event.day === day)).map(getEventMinutes),
-      ...logsOn(recordSet, athlete.id, day).map((log) =>
-        log.recordType === 'workout' ? log.durationMin : log.minutesPlayed,
+      ...listDayLogs(recordSet, athlete.id, day).map((log) =>
+        log.recordType === 'workout' ? log.durationMin : (log.minutesPlayed ?? 0),
       ),
     ]),
   );

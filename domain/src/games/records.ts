@@ -1,29 +1,35 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { dateField, enumField, integerField, longTextField, recordId, textField } from '../records/fields';
-import { homeAway } from '../schedule/records';
+import { dateField, enumField, integerField, longTextField, optionalTextField, recordId } from '../records/fields';
 import { skillIds } from '../skills/records';
 
+export const MAX_MINUTES_PLAYED = 130;
+export const MAX_COUNT = 999;
+export const MAX_SHOOTOUT_SCORE = 99;
+
+/** Only the athlete and the date are required. A field without a value is unknown, not zero. */
 export const gameReview = {
   noun: 'game review',
   plural: 'game reviews',
   fields: z.object({
     athleteId: recordId,
     eventId: recordId.nullish(),
+    /** The family said that this is none of the day's scheduled games. */
+    isUnscheduled: z.boolean().nullish(),
     date: dateField('Date'),
-    opponent: textField('Opponent'),
-    homeAway,
-    teamScore: integerField('Team score', 0, 999),
-    oppScore: integerField('Opponent score', 0, 999),
-    minutesPlayed: integerField('Minutes played', 0, 130),
-    goals: integerField('Goals', 0, 999),
-    assists: integerField('Assists', 0, 999),
-    rating: integerField('Overall rating', 1, 10),
+    opponent: optionalTextField('Opponent'),
+    homeAway: enumField('Home or away', ['home', 'away', 'neutral']).nullish(),
+    teamScore: integerField('Team score', 0, MAX_COUNT).nullish(),
+    oppScore: integerField('Opponent score', 0, MAX_COUNT).nullish(),
+    minutesPlayed: integerField('Minutes played', 0, MAX_MINUTES_PLAYED).nullish(),
+    goals: integerField('Goals', 0, MAX_COUNT).nullish(),
+    assists: integerField('Assists', 0, MAX_COUNT).nullish(),
+    rating: integerField('Overall rating', 1, 10).nullish(),
     teamId: recordId.nullish(),
-    saves: integerField('Saves', 0, 999).nullish(),
-    goalsConceded: integerField('Goals conceded', 0, 999).nullish(),
-    teamShootoutScore: integerField('Team penalties', 0, 99).nullish(),
-    oppShootoutScore: integerField('Opponent penalties', 0, 99).nullish(),
+    saves: integerField('Saves', 0, MAX_COUNT).nullish(),
+    goalsConceded: integerField('Goals conceded', 0, MAX_COUNT).nullish(),
+    teamShootoutScore: integerField('Team penalties', 0, MAX_SHOOTOUT_SCORE).nullish(),
+    oppShootoutScore: integerField('Opponent penalties', 0, MAX_SHOOTOUT_SCORE).nullish(),
     feeling: enumField('Feeling', ['sad', 'okay', 'happy']).nullish(),
     /** The skills to work on. */
     skillIds,

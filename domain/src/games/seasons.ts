@@ -1,49 +1,73 @@
 import type { Day } from '../days';
-import { memoize, compareText, groupBy } from '../lists';
+import { compareText, groupBy, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { type Result, resultOf } from './results';
+import { createTeamResolver, listTeams, type Team } from '../teams/teams';
+import { type GameTotals, getTotals } from './totals';
 
 type Review = ActiveRecord<'gameReview'>;
 
-export interface Season {
+/** Both days are included. */
+interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export interface SeasonYear extends DayRange {
   /** "2026–27" */
   name: string;
-  /** Newest first. */
-  games: readonly Review[];
-  /** Wins, losses and draws: "7–3–2". */
-  record: string;
-  minutes: number;
-  goals: number;
-  assists: number;
 }
 
-/** A season runs from August 1 to July 31, as youth soccer's registration year does. */
-function seasonName(day: Day): string {
-  const firstYear = Number(day.slice(0, 4)) - (day.slice(5) < '08' ? 1 : 0);
-  return `${firstYear}–${String(firstYear + 1).slice(2)}`;
+export interface ReviewFilter extends DayRange {
+  /** Without it, the games of every team pass. */
+  teamId?: string;
 }
 
-function total(name: string, games: readonly Review[]): Season {
-  const count = (result: Result): number => games.filter((game) => resultOf(game) === result).length;
-  const sum = (field: 'minutesPlayed' | 'goals' | 'assists'): number =>
-    games.reduce((all, game) => all + game[field], 0);
-  const record = `${count('Won')}–${count('Lost')}–${count('Drew')}`;
-  return { name, games, record, minutes: sum('minutesPlayed'), goals: sum('goals'), assists: sum('assists') };
+function getFirstYear(day: Day): number {
+  return Number(day.slice(0, 4)) - (day.slice(5) < '08' ? 1 : 0);
 }
 
-const bySeason = memoize((reviews: readonly Review[]) => {
-  const games = [...reviews].sort((a, b) => compareText(b.date, a.date) || compareText(b.id, a.id));
-  return [...groupBy(games, (game) => seasonName(game.date))].map(([name, played]) => total(name, played));
-});
-
-/** The seasons that have a game, newest first. */
-export function seasons(recordSet: RecordSet, athleteId: string): readonly Season[] {
-  return bySeason(recordSet.list('gameReview', athleteId));
+function createSeasonYear(firstYear: number): SeasonYear {
+  const name = `${firstYear}–${String(firstYear + 1).slice(2)}`;
+  return { name, from: `${firstYear}-08-01`, to: `${firstYear + 1}-07-31` };
 }
 
-/** The season that a day falls in or, until that has a game, the last one that does. */
-export function seasonOn(recordSet: RecordSet, athleteId: string, day: Day): Season {
-  const name = seasonName(day);
-  return seasons(recordSet, athleteId).find((season) => season.name <= name) ?? total(name, []);
+/** A season year runs from August 1 to July 31, as youth soccer's registration year does. */
+export function getSeasonYear(day: Day): SeasonYear {
+  return createSeasonYear(getFirstYear(day));
+}
+
+const groupByFirstYear = memoize((reviews: readonly Review[]) => groupBy(reviews, ({ date }) => getFirstYear(date)));
+
+/** The season years that have a review, newest first. */
+export function listSeasonYears(recordSet: RecordSet, athleteId: string): SeasonYear[] {
+  return [...groupByFirstYear(recordSet.list('gameReview', athleteId)).keys()]
+    .sort((a, b) => b - a)
+    .map(createSeasonYear);
+}
+
+/** The season year of `day` or, until that has a review, the last one that does. */
+export function getLatestSeasonYear(recordSet: RecordSet, athleteId: string, day: Day): SeasonYear {
+  return listSeasonYears(recordSet, athleteId).find(({ from }) => from <= day) ?? getSeasonYear(day);
+}
+
+/** The reviews that pass `filter`, newest date first. */
+export function listReviews(recordSet: RecordSet, athleteId: string, { from, to, teamId }: ReviewFilter): Review[] {
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
+  return recordSet
+    .list('gameReview', athleteId)
+    .filter(({ date }) => date >= from && date <= to)
+    .filter((review) => teamId === undefined || resolveTeam(review.teamId, review.date).id === teamId)
+    .sort((a, b) => compareText(b.date, a.date) || compareText(b.id, a.id));
+}
+
+/** The totals of each team that has a review in `range`. */
+export function listTeamTotals(
+  recordSet: RecordSet,
+  athleteId: string,
+  { from, to }: DayRange,
+): { team: Team; totals: GameTotals }[] {
+  return listTeams(recordSet, athleteId)
+    .map((team) => ({ team, totals: getTotals(listReviews(recordSet, athleteId, { from, to, teamId: team.id })) }))
+    .filter(({ totals }) => totals.gameCount > 0);
 }

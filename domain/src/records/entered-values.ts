@@ -7,6 +7,9 @@ const LABELS: Record<string, string | undefined> = {
   ratedAt: 'Date',
   homeAway: 'Home or away',
   oppScore: 'Opponent score',
+  teamShootoutScore: 'Team penalties',
+  oppShootoutScore: 'Opponent penalties',
+  isStarter: 'Started',
   durationMin: 'Minutes',
   distanceKm: 'Distance in km',
   improve: 'Areas to improve',
@@ -22,6 +25,9 @@ const INTERNAL_FIELDS = [
   'durationSec',
   'clipMissing',
   'isEnding',
+  'isUnscheduled',
+  'clockOffsetSec',
+  'replacedHashes',
   'source',
 ];
 

@@ -1,6 +1,7 @@
 import { type Day, shiftDay } from '../days';
-import { opponentLine } from '../games/results';
-import { seasonOn } from '../games/seasons';
+import { formatOpponent } from '../games/results';
+import { getLatestSeasonYear, listReviews } from '../games/seasons';
+import { getTotals } from '../games/totals';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { occurrencesBetween } from '../schedule/occurrences';
@@ -17,7 +18,8 @@ export function buildProfile(
   { today, hasRatings }: { today: Day; hasRatings: boolean },
   { fullDate }: Almanac,
 ): Summary {
-  const season = seasonOn(recordSet, id, today);
+  const season = getLatestSeasonYear(recordSet, id, today);
+  const totals = getTotals(listReviews(recordSet, id, season));
   const highlights = newestVideos(recordSet.list('video', id)).filter(
     ({ highlight, source }) => highlight && source === 'link',
   );
@@ -32,10 +34,10 @@ export function buildProfile(
     dates: `${season.name} season`,
     lead: [`Born ${birthYear}`, jerseyNumber != null && `#${jerseyNumber}`, position, club].filter(Boolean).join(' · '),
     figures: [
-      tally(season.games.length, 'Game'),
-      tally(season.minutes, 'Minute'),
-      tally(season.goals, 'Goal'),
-      tally(season.assists, 'Assist'),
+      tally(totals.gameCount, 'Game'),
+      tally(totals.minutes ?? 0, 'Minute'),
+      tally(totals.goals ?? 0, 'Goal'),
+      tally(totals.assists ?? 0, 'Assist'),
     ],
     // These bounds are what keeps it to one page.
     sections: [
@@ -45,7 +47,7 @@ export function buildProfile(
         value: fullDate(date),
       })),
       ...section({ title: 'Coming Games', most: 4 }, games, ({ title, opponent, homeAway = 'home', day }) => ({
-        title: opponent ? opponentLine({ opponent, homeAway }) : title,
+        title: opponent ? formatOpponent({ opponent, homeAway }) : title,
         value: fullDate(day),
       })),
       ...section({ title: 'Skills, as Rated by the Family', most: levels.length }, levels, ({ category, average }) => ({

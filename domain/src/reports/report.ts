@@ -1,6 +1,6 @@
 import type { Day } from '../days';
 import { formatDistance, type Unit } from '../fitness/distance';
-import { opponentLine, resultLine } from '../games/results';
+import { formatOpponent, formatResult } from '../games/results';
 import { formatProgress } from '../goals/progress';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord, RecordType } from '../records/registry';
@@ -49,9 +49,14 @@ function skillSection({ skills }: Facts): SummarySection[] {
 function gameSection({ games }: Facts, dateOf: DateWords): SummarySection[] {
   const note = games.length > 1 ? listed(`${sum(games, 'minutesPlayed')} min`, ...scoring(games)) : undefined;
   return section({ title: 'Games', note, most: 3 }, games, (game) => ({
-    title: opponentLine(game),
-    detail: listed(dateOf(game.date), `${game.minutesPlayed} min`, ...scoring([game]), `rated ${game.rating}/10`),
-    value: resultLine(game),
+    title: formatOpponent(game),
+    detail: listed(
+      dateOf(game.date),
+      game.minutesPlayed != null && `${game.minutesPlayed} min`,
+      ...scoring([game]),
+      game.rating != null && `rated ${game.rating}/10`,
+    ),
+    value: formatResult(game) ?? '',
   }));
 }
 

@@ -1,8 +1,19 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { dateField, enumField, instant, integerField, optionalTextField, recordId } from '../records/fields';
+import {
+  arrayField,
+  dateField,
+  enumField,
+  instant,
+  integerField,
+  optionalTextField,
+  recordId,
+} from '../records/fields';
 
-/** One log of a game. Two offline phones can each start one for the same `gameId`. */
+export const MAX_CLOCK_OFFSET_SEC = 2_000_000_000;
+export const MAX_REPLACED_LOGS = 100;
+
+/** One phone's log of a game. A take-over copies it, so the presses of two phones are never in one log. */
 export const gameLog = {
   noun: 'game log',
   plural: 'game logs',
@@ -14,8 +25,16 @@ export const gameLog = {
     opponent: optionalTextField('Opponent'),
     teamId: recordId.nullish(),
     periodCount: integerField('Periods', 1, 4),
+    /** Whether the athlete was on the field at kick-off. */
+    isStarter: z.boolean().nullish(),
     /** Identifies the phone that keeps score. */
     scorerId: recordId.nullish(),
+    scorerMemberId: recordId.nullish(),
+    /** The server's clock minus the scorer's, by which the entries are timed. */
+    clockOffsetSec: integerField('Clock offset', -MAX_CLOCK_OFFSET_SEC, MAX_CLOCK_OFFSET_SEC).nullish(),
+    createdAt: instant.nullish(),
+    /** The content hashes of the logs that this one took over from, or was chosen over. */
+    replacedHashes: arrayField('Replaced logs', recordId, MAX_REPLACED_LOGS).nullish(),
   }),
   parents: { athleteId: 'athlete' },
   links: { gameId: 'gameReview', teamId: 'team' },

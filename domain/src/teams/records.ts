@@ -2,15 +2,21 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import { dateField, recordId, textField } from '../records/fields';
 
+/** An athlete's first team has the athlete's id, and needs no record while its name is the athlete's club. */
 export const team = {
   noun: 'team',
   plural: 'teams',
-  fields: z.object({ athleteId: recordId, name: textField('Team name') }),
+  fields: z.object({
+    athleteId: recordId,
+    name: textField('Team name'),
+    /** The day on which this team became the athlete's club. */
+    clubSince: dateField('Club since').nullish(),
+  }),
   parents: { athleteId: 'athlete' },
   titleField: 'name',
 } as const satisfies RecordDefinition;
 
-/** A season that the family ended. Without `teamId` it covers the records that name no team. */
+/** A season that the family ended. */
 export const season = {
   noun: 'season',
   plural: 'seasons',

@@ -2,19 +2,23 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day } from '../days';
 import { DURATION_LIMIT } from '../fitness/records';
+import { includesName, isSameName, isSimilarName } from '../games/names';
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { Fields, ActiveRecord } from '../records/registry';
-import type { Occurrence } from '../schedule/occurrences';
+import { findOccurrence, type Occurrence, occurrencesBetween } from '../schedule/occurrences';
+import { getTeam } from '../teams/teams';
 
 /** The record types that say what became of an event. One made from an event takes its id, on every phone. */
 export type LogType = 'workout' | 'gameReview';
 export type Log = ActiveRecord<'workout'> | ActiveRecord<'gameReview'>;
 
-const USUAL_MINUTES = 60;
+const DEFAULT_MINUTES = 60;
+/** A title such as "Game" or "League match 2", which says nothing of the opponent. */
+const GENERIC_GAME_TITLE = /^((home|away|league|cup|soccer|football|friendly) )*(game|match|scrimmage)( #?\d+)?$/i;
 
-/** Ordered by id, so that editing a log does not change which event it is matched to. */
-export function logsOn(recordSet: RecordSet, athleteId: string, day: Day): Log[] {
+/** The athlete's workouts and reviews of one day, in the same order on every phone. */
+export function listDayLogs(recordSet: RecordSet, athleteId: string, day: Day): Log[] {
   const familyLogs = [...recordSet.listBy('workout', 'date', day), ...recordSet.listBy('gameReview', 'date', day)];
   return familyLogs.filter((log) => log.athleteId === athleteId).sort((a, b) => compareText(a.id, b.id));
 }
@@ -24,51 +28,92 @@ export function getLogType({ type, cancelled }: Occurrence): LogType | undefined
   return type === 'game' ? 'gameReview' : 'workout';
 }
 
-function isNamedAfter(log: Log, { title, opponent }: Occurrence): boolean {
-  if (log.recordType === 'workout') return log.title.toLowerCase() === title.toLowerCase();
-  return (opponent ?? title).toLowerCase().includes(log.opponent.toLowerCase());
+function findLinkedLog(recordSet: RecordSet, type: LogType, eventId: string): Log | undefined {
+  const linkedLogs = [...recordSet.listBy(type, 'eventId', eventId)].sort((a, b) => compareText(a.id, b.id));
+  return (recordSet.get(type, eventId) ?? linkedLogs[0]) as Log | undefined;
 }
 
-/**
- * The workout or review of each event that has one, by the event's id. One that was typed from scratch stands for an
- * event of its day too: first by name, and then any review for any game.
- */
-export function matchLogsToEvents(recordSet: RecordSet, events: readonly Occurrence[]): Map<string, Log> {
-  const found = new Map<string, Log>();
-  const claim = (find: (event: Occurrence, type: LogType, free: Log[]) => Log | undefined): void => {
-    for (const event of events) {
-      const type = getLogType(event);
-      if (!type || found.has(event.id)) continue;
-      const taken = new Set(found.values());
-      const free = logsOn(recordSet, event.athleteId, event.day).filter(
-        (log) => log.recordType === type && !taken.has(log),
-      );
-      const log = find(event, type, free);
-      if (log) found.set(event.id, log);
-    }
-  };
-  claim(
-    ({ id }, type, free) => (recordSet.get(type, id) as Log | undefined) ?? free.find(({ eventId }) => eventId === id),
+/** A log whose event no longer exists, as after a calendar was replaced, counts as unlinked. */
+function isUnlinked(recordSet: RecordSet, log: Log): boolean {
+  if (log.recordType === 'gameReview' ? log.isUnscheduled : log.drillIds) return false;
+  return !findOccurrence(recordSet, log.athleteId, log.eventId ?? log.id);
+}
+
+function hasSameName(log: Log, { title, opponent }: Occurrence): boolean {
+  return isSameName(log.recordType === 'workout' ? log.title : log.opponent, opponent ?? title);
+}
+
+/** Whether a review's opponent is a form of the event's, or one of the two names no opponent. */
+function hasCompatibleName(log: Log, { title, opponent }: Occurrence): boolean {
+  if (log.recordType === 'workout') return false;
+  if (!log.opponent) return true;
+  if (opponent) return isSimilarName(opponent, log.opponent);
+  return includesName(title, log.opponent) || GENERIC_GAME_TITLE.test(title);
+}
+
+/** Returns an unlinked log only if it is the single one that fits `event`, and fits no other event of the day. */
+function findUnambiguousLog(recordSet: RecordSet, type: LogType, event: Occurrence): Log | undefined {
+  const { athleteId, day } = event;
+  const logs = listDayLogs(recordSet, athleteId, day).filter(
+    (log) => log.recordType === type && isUnlinked(recordSet, log),
   );
-  claim((event, _, free) => free.find((log) => isNamedAfter(log, event)));
-  claim((_, type, free) => (type === 'gameReview' ? free[0] : undefined));
-  return found;
+  if (logs.length === 0) return undefined;
+  const otherEvents = occurrencesBetween(recordSet, athleteId, day, day, day).filter(
+    (other) => other.id !== event.id && getLogType(other) === type && !findLinkedLog(recordSet, type, other.id),
+  );
+  const hasCompatibleTeam = (log: Log, candidate: Occurrence): boolean =>
+    !log.teamId || getTeam(recordSet, log, day).id === getTeam(recordSet, candidate, day).id;
+
+  for (const hasMatchingName of [hasSameName, hasCompatibleName]) {
+    const isMatch = (log: Log, candidate: Occurrence): boolean =>
+      hasMatchingName(log, candidate) && hasCompatibleTeam(log, candidate);
+    const [match, secondMatch] = logs.filter((log) => isMatch(log, event));
+    if (match) return secondMatch || otherEvents.some((other) => isMatch(match, other)) ? undefined : match;
+  }
+  return undefined;
+}
+
+/** The workout or review of `event`: the one that has its id, or else a stored one that matches it beyond doubt. */
+export function findEventLog(recordSet: RecordSet, event: Occurrence): Log | undefined {
+  const type = getLogType(event);
+  return type && (findLinkedLog(recordSet, type, event.id) ?? findUnambiguousLog(recordSet, type, event));
+}
+
+/** The inverse of `findEventLog`. */
+export function findLogEvent(recordSet: RecordSet, log: Log): Occurrence | undefined {
+  const { athleteId, date } = log;
+  return (
+    findOccurrence(recordSet, athleteId, log.eventId ?? log.id) ??
+    occurrencesBetween(recordSet, athleteId, date, date, date).find((event) => findEventLog(recordSet, event) === log)
+  );
+}
+
+/** The result of `findEventLog` for each of `events` that has one, by the event's id. */
+export function matchLogsToEvents(recordSet: RecordSet, events: readonly Occurrence[]): Map<string, Log> {
+  const logs = new Map<string, Log>();
+  for (const event of events) {
+    const log = findEventLog(recordSet, event);
+    if (log) logs.set(event.id, log);
+  }
+  return logs;
 }
 
 /** An event with no times, no length or the length of a camp says nothing of the time played, and counts as an hour. */
 export function getEventMinutes({ start, end, allDay }: Occurrence): number {
   const minutes = differenceInMinutes(parseISO(end), parseISO(start));
-  return allDay || minutes < 1 || minutes > DURATION_LIMIT ? USUAL_MINUTES : minutes;
+  return allDay || minutes < 1 || minutes > DURATION_LIMIT ? DEFAULT_MINUTES : minutes;
 }
 
 export function getWorkoutDefaults(event: Occurrence): Fields<'workout'> {
-  const { id: eventId, athleteId, title, day: date } = event;
-  return { athleteId, eventId, title, date, category: 'cardio', durationMin: getEventMinutes(event), intensity: 5 };
-}
-
-/** Minutes and rating start unset, so that no guess reaches a coach. */
-export function newReview(athleteId: string, today: Day, game: Occurrence | undefined): Partial<Fields<'gameReview'>> {
-  const nil = { athleteId, teamScore: 0, oppScore: 0, goals: 0, assists: 0 };
-  if (!game) return { ...nil, date: today, homeAway: 'home' };
-  return { ...nil, eventId: game.id, date: game.day, opponent: game.opponent, homeAway: game.homeAway };
+  const { id: eventId, athleteId, teamId, title, day: date } = event;
+  return {
+    athleteId,
+    eventId,
+    teamId,
+    title,
+    date,
+    category: 'cardio',
+    durationMin: getEventMinutes(event),
+    intensity: 5,
+  };
 }

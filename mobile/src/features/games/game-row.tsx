@@ -1,46 +1,52 @@
-import { opponentLine, resultLine, resultOf, scoreLine } from '@cleatbook/domain/games/results';
+import { formatOpponent, formatResult, formatShootout, formatShortResult } from '@cleatbook/domain/games/results';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { pluralize } from '@cleatbook/domain/words';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { details, monthDay } from '@/components/format';
 import { OtherVersionMark } from '@/components/page/other-version-mark';
-import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { Row } from '@/components/page/row';
+import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { ValueChip } from '@/components/page/value-chip';
 
 interface Props {
-  game: ActiveRecord<'gameReview'>;
+  review: ActiveRecord<'gameReview'>;
+  /** Given only where the list mixes teams. */
+  teamName?: string;
   onOpen(id: string): void;
   onDelete(id: string): void;
 }
 
-export function GameRow({ game, onOpen, onDelete }: Props): ReactNode {
-  const { id, goals, assists, rating } = game;
-  const opponent = opponentLine(game);
+export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNode {
+  const { id, minutesPlayed, goals, assists, saves, rating } = review;
+  const title = formatOpponent(review);
+  const shortResult = formatShortResult(review);
   const facts = details(
-    monthDay(game.date),
-    `${game.minutesPlayed} min`,
-    goals > 0 && pluralize(goals, 'goal'),
-    assists > 0 && pluralize(assists, 'assist'),
+    monthDay(review.date),
+    teamName,
+    formatShootout(review),
+    minutesPlayed != null && `${minutesPlayed} min`,
+    !!goals && pluralize(goals, 'goal'),
+    !!assists && pluralize(assists, 'assist'),
+    !!saves && pluralize(saves, 'save'),
   );
   const accessibilityLabel = details(
-    opponent,
-    resultLine(game),
+    title,
+    formatResult(review),
     facts,
-    `Rated ${rating} of 10`,
-    hasOtherVersions(game) && 'Has another version',
+    rating != null && `Rated ${rating} of 10`,
+    hasOtherVersions(review) && 'Has another version',
   );
   return (
-    <SwipeToDelete id={id} label={`Delete the game ${opponent}`} onDelete={() => onDelete(id)}>
+    <SwipeToDelete id={id} label={`Delete the game ${title}`} onDelete={() => onDelete(id)}>
       <Row
-        title={opponent}
-        detail={details(facts, `rated ${rating}`)}
-        end={<ValueChip value={`${resultOf(game).charAt(0)} ${scoreLine(game)}`} />}
+        title={title}
+        detail={details(facts, rating != null && `rated ${rating}`)}
+        end={shortResult !== undefined && <ValueChip value={shortResult} />}
         label={accessibilityLabel}
         onPress={() => onOpen(id)}
       >
-        <OtherVersionMark record={game} />
+        <OtherVersionMark record={review} />
       </Row>
     </SwipeToDelete>
   );

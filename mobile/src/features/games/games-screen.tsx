@@ -1,4 +1,5 @@
-import type { Season } from '@cleatbook/domain/games/seasons';
+import { getTotals } from '@cleatbook/domain/games/totals';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode, useState } from 'react';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -7,6 +8,11 @@ import { Figures } from '@/components/page/figures';
 import { GroupedList } from '@/components/page/grouped-list';
 import { Choices } from '@/components/page/chip';
 import { GameRow } from './game-row';
+
+interface Season {
+  name: string;
+  games: ActiveRecord<'gameReview'>[];
+}
 
 interface Props {
   summary: ReactNode;
@@ -17,11 +23,12 @@ interface Props {
 }
 
 function SeasonFigures({ season }: { season: Season }): ReactNode {
+  const totals = getTotals(season.games);
   const figures = [
-    { title: 'W–L–D', value: season.record },
-    { title: 'Minutes', value: season.minutes },
-    { title: 'Goals', value: season.goals },
-    { title: 'Assists', value: season.assists },
+    { title: 'W–L–D', value: totals.record ?? '—' },
+    { title: 'Minutes', value: totals.minutes ?? '—' },
+    { title: 'Goals', value: totals.goals ?? '—' },
+    { title: 'Assists', value: totals.assists ?? '—' },
   ];
   return <Figures figures={figures} />;
 }
@@ -44,7 +51,7 @@ export function GamesScreen({ summary, seasons, onAdd, onOpen, onDelete }: Props
           : []
       }
       getKey={(game) => game.id}
-      renderRow={(game) => <GameRow game={game} onOpen={onOpen} onDelete={onDelete} />}
+      renderRow={(game) => <GameRow review={game} onOpen={onOpen} onDelete={onDelete} />}
       empty={
         <EmptyState icon={Trophy} title="No games yet" hint="Review a game to keep its score and what you learned." />
       }

@@ -1,5 +1,5 @@
 import { findOccurrence } from '@cleatbook/domain/schedule/occurrences';
-import { newReview } from '@cleatbook/domain/today/logging';
+import { getReviewDefaults, getScheduledGame } from '@cleatbook/domain/games/games';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/features/app/use-clock';
@@ -20,7 +20,8 @@ export function ReviewRoute(): ReactNode {
     .list('athlete')
     .flatMap((athlete) => (id && findOccurrence(recordSet, athlete.id, id)) || []);
   const { athleteId } = game ?? params;
-  const defaults = newReview(athleteId, useToday(), game);
+  const date = useToday();
+  const defaults = game ? getReviewDefaults(getScheduledGame(recordSet, game)) : { athleteId, date };
   const editor = useEditor('gameReview', { noun: 'Review', defaults, ...(game ? { derivedId: id } : { id }) });
   if (!editor) return <NotFoundScreen />;
 

@@ -21,7 +21,7 @@ export function ClipRoute(): ReactNode {
       video={video}
       clip={clip}
       athleteName={athlete?.name}
-      opponent={game?.opponent}
+      opponent={game?.opponent ?? undefined}
       today={today}
       player={clip.place && <LiveClipPlayer place={clip.place} />}
       onEdit={() => open('/video', { id, from: 'player' })}

@@ -1,4 +1,4 @@
-import { resultLine } from '@cleatbook/domain/games/results';
+import { formatResult } from '@cleatbook/domain/games/results';
 import { getRecordKey } from '@cleatbook/domain/records/registry';
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { getSkillLevel } from '@cleatbook/domain/skills/levels';
@@ -41,7 +41,7 @@ describe.each([
     const practices = occurrencesBetween(recordSet, 'sam', '2027-03-11', '2027-03-23', '2027-03-11');
     expect(practices.map(({ day }) => day)).toEqual(['2027-03-11', '2027-03-18', '2027-03-23']);
     expect(getSkillLevel(recordSet, 'sam', recordSet.get('skill', 'close-control')!).stars).toBe(3);
-    expect(resultLine(review)).toContain('2–1');
+    expect(formatResult(review)).toContain('2–1');
     expect(getOtherVersions(review, 'reflection')).toMatchObject([{ text: 'A hard game' }]);
   });
 

@@ -14,6 +14,7 @@ export const athletes = recordTable('athletes', {
 export const teams = recordTable('teams', {
   athleteId: text(),
   name: text(),
+  clubSince: date(),
 });
 
 export const seasons = recordTable('seasons', {

@@ -1,4 +1,4 @@
-import { date, integer, text } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
 import { recordTable } from '../record-table';
 
 export const gameReviews = recordTable('game_reviews', {
@@ -13,6 +13,7 @@ export const gameReviews = recordTable('game_reviews', {
   goals: integer(),
   assists: integer(),
   rating: integer(),
+  isUnscheduled: boolean(),
   teamId: text(),
   saves: integer(),
   goalsConceded: integer(),

@@ -1,4 +1,4 @@
-import { date, integer, text } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
 import { dateTime, recordTable } from '../record-table';
 
 export const gameLogs = recordTable('game_logs', {
@@ -8,7 +8,12 @@ export const gameLogs = recordTable('game_logs', {
   opponent: text(),
   teamId: text(),
   periodCount: integer(),
+  isStarter: boolean(),
   scorerId: text(),
+  scorerMemberId: text(),
+  clockOffsetSec: integer(),
+  createdAt: dateTime(),
+  replacedHashes: text().array(),
 });
 
 export const gameLogEntries = recordTable('game_log_entries', {
