@@ -245,7 +245,8 @@ export class RecordStore {
   private rebase({ ref, entry }: EntryChange): EntryChange {
     const { server, unsent = 0 } = this.getEntry(ref) ?? {};
     if (!entry) return { ref, entry: server && { record: server } };
-    return { ref, entry: { record: mergeRecords(server, entry.record), unsent: unsent + 1, server } };
+    const record = server ? mergeRecords(server, entry.record) : entry.record;
+    return { ref, entry: { record, unsent: unsent + 1, server } };
   }
 
   private apply(changes: readonly EntryChange[]): void {
