@@ -1,7 +1,8 @@
 import { type Action, Button } from '@cleatbook/mobile/src/components/page/button';
-import { Panel } from '@cleatbook/mobile/src/components/overlay/panel';
 import { Text } from '@cleatbook/mobile/src/components/text';
+import { color, layout, radius, space } from '@cleatbook/mobile/src/theme/tokens';
 import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 interface Sheet {
@@ -24,6 +25,7 @@ export function showSystemSheet(sheet: Sheet): Promise<void> {
   });
 }
 
+/** Like the system's own sheets it is outside the app's overlay host, so that it also covers the lock screen. */
 export function SystemSheetHost(): ReactNode {
   const { sheet } = useSheet();
   if (!sheet) return null;
@@ -33,14 +35,33 @@ export function SystemSheetHost(): ReactNode {
     close();
   };
   return (
-    <Panel isUrgent title={title} onClose={close}>
-      {lines.map((line, index) => (
-        <Text key={index} selectable>
-          {line}
-        </Text>
-      ))}
-      {action && <Button kind="main" title={action.title} onPress={act} />}
-      <Button title="Done" onPress={close} />
-    </Panel>
+    <Modal transparent aria-label={title} onRequestClose={close}>
+      <View style={styles.backdrop}>
+        <ScrollView style={styles.sheet} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title" centered>
+            {title}
+          </Text>
+          {lines.map((line, index) => (
+            <Text key={index} selectable>
+              {line}
+            </Text>
+          ))}
+          {action && <Button kind="main" title={action.title} onPress={act} />}
+          <Button title="Done" onPress={close} />
+        </ScrollView>
+      </View>
+    </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', padding: space.tight, backgroundColor: color.scrim },
+  sheet: {
+    flexGrow: 0,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: color.divider,
+    backgroundColor: color.page,
+  },
+  content: { ...layout.cards, padding: space.row },
+});

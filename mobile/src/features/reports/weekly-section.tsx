@@ -1,7 +1,6 @@
 import type { Day } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { Recipient } from '@cleatbook/domain/reports/recipients';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/page/card';
 import { Notice } from '@/components/page/notice';
