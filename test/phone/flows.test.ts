@@ -2,6 +2,9 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+// React captures a stack trace for every element, and Jest raises their depth to 100.
+Error.stackTraceLimit = 10;
+
 const FLOWS_DIRECTORY = join(__dirname, 'flows');
 const allSubjects = readdirSync(FLOWS_DIRECTORY).map((name) => name.replace(/\.flow\.tsx?$/, ''));
 
