@@ -1,4 +1,6 @@
+import { beeper } from '@cleatbook/mobile/src/services/phone/beeper';
 import { device } from '@cleatbook/mobile/src/services/phone/device';
+import { wakeLock } from '@cleatbook/mobile/src/services/phone/wake-lock';
 import type { Services } from '@cleatbook/mobile/src/services/services';
 import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
@@ -24,6 +26,8 @@ export const browserServices: Services = {
   device,
   sharing,
   pdf,
+  beeper,
+  wakeLock,
   composers,
   links,
   clips,

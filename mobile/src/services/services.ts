@@ -1,3 +1,5 @@
+import type { Beeper } from './beeper';
+import type { WakeLock } from './wake-lock';
 import type { DateTimePicker } from './date-time-picker';
 import type { Reminders } from './reminders';
 import type { Lock } from './lock';
@@ -12,6 +14,8 @@ import type { CoreServices } from './core-services';
 export interface Services extends CoreServices {
   sharing: Sharing;
   pdf: Pdf;
+  beeper: Beeper;
+  wakeLock: WakeLock;
   composers: Composers;
   links: Links;
   clips: Clips;

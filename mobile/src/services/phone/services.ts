@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services/services';
+import { beeper } from './beeper';
+import { wakeLock } from './wake-lock';
 import { device } from './device';
 import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
@@ -20,6 +22,8 @@ export function phoneServices(serverUrl: string, compressor: Compressor): Servic
     device,
     sharing,
     pdf,
+    beeper,
+    wakeLock,
     composers,
     links,
     clips: createClips(compressor),

@@ -1,0 +1,4 @@
+export interface WakeLock {
+  /** Keeps the screen on until the returned function is called. */
+  acquire(): () => void;
+}
