@@ -55,6 +55,9 @@ test('a distance does not drift when the unit changes and the workout is edited'
   await phone.tap('Add workout');
   await phone.fill({ Title: 'Run' });
   await phone.tap('More');
+  // The preview selects a focused input's text one task later, which would take a digit typed at once with it.
+  await phone.field('Distance (mi)').click();
+  await phone.page.evaluate('new Promise((resolve) => setTimeout(resolve))');
   await phone.field('Distance (mi)').pressSequentially('3.1');
   await phone.tap('Save workout');
   await expect(phone.button(/3\.1 mi/)).toBeVisible();

@@ -9,6 +9,9 @@ import { useMetrics } from '@/theme/metrics';
 import { color, layout, size, space } from '@/theme/tokens';
 import { RoundButton } from './round-button';
 
+/** The header is pinned, so its text grows less than the page's, as a system navigation bar's does. */
+const MAX_FONT_SCALE = 1.4;
+
 /** What every page pins under its title, such as the offline banner. */
 export const PageBanners = createContext<ReactNode>(null);
 
@@ -30,11 +33,11 @@ function PageHeader({ title, subtitle, onBack, onClose, titleAction, end }: Omit
   const [endWidth, setEndWidth] = useState(0);
   const titles = (
     <>
-      <Text role="heading" variant="title" centered numberOfLines={2}>
+      <Text role="heading" variant="title" centered maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="detail" tone="muted" centered numberOfLines={1}>
+        <Text variant="detail" tone="muted" centered maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
           {subtitle}
         </Text>
       )}

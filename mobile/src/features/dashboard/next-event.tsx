@@ -27,7 +27,12 @@ export function NextEvent({ next, now, onPress }: Props): ReactNode {
   const time = next && formatStart(next, now);
   return (
     <Press label={`Next event: ${details(title, time)}`} feedback="fade" onPress={() => onPress()} style={styles.line}>
-      <Text variant="monoCaps" tone="orangeDim" numberOfLines={1} style={[styles.title, isLargeType && styles.wide]}>
+      <Text
+        variant="monoCaps"
+        tone="orangeDim"
+        numberOfLines={isLargeType ? 2 : 1}
+        style={[styles.title, isLargeType && styles.wide]}
+      >
         {next ? `Next \u00A0${title}` : title}
       </Text>
       {!!time && (
