@@ -10,12 +10,12 @@ const MONTH_COUNTS = { '3m': 3, '6m': 6, '1y': 12 };
 const MIN_DAY = '1990-01-01';
 
 /** Returns the year of the August 1 on or before `day`, when youth soccer's registration year begins. */
-export function getSeasonYear(day: Day): number {
+export function getSeasonStartYear(day: Day): number {
   return Number(day.slice(0, 4)) - (day.slice(5) < '08' ? 1 : 0);
 }
 
 export function getPeriodStart(period: Period, today: Day): Day {
   if (period === 'all') return MIN_DAY;
-  if (period === 'season') return `${getSeasonYear(today)}-08-01`;
+  if (period === 'season') return `${getSeasonStartYear(today)}-08-01`;
   return toDay(subMonths(parseISO(today), MONTH_COUNTS[period]));
 }

@@ -1,5 +1,5 @@
 import type { Day } from '../days';
-import { getSeasonYear } from '../periods';
+import { getSeasonStartYear } from '../periods';
 import type { Fields } from '../records/registry';
 
 export type BirthDate = Pick<Fields<'athlete'>, 'birthYear' | 'birthMonth'>;
@@ -32,7 +32,7 @@ export function formatAge(birthDate: BirthDate, day: Day): string {
 
 /** Returns 10 for U10. Groups run from August 1 to July 31. Without a month it is the younger possible group. */
 export function getAgeGroup({ birthYear, birthMonth }: BirthDate, day: Day): number {
-  return getSeasonYear(day) - birthYear + ((birthMonth ?? DECEMBER) < AUGUST ? 1 : 0);
+  return getSeasonStartYear(day) - birthYear + ((birthMonth ?? DECEMBER) < AUGUST ? 1 : 0);
 }
 
 /** "U10", or "U10/11" without a birth month. Returns `undefined` outside the youth groups. */

@@ -1,5 +1,6 @@
 import type { Day } from '../days';
 import { compareText, groupBy, memoize } from '../lists';
+import { getSeasonStartYear } from '../periods';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { createTeamResolver, listTeams, type Team } from '../teams/teams';
@@ -23,10 +24,6 @@ export interface ReviewFilter extends DayRange {
   teamId?: string;
 }
 
-function getFirstYear(day: Day): number {
-  return Number(day.slice(0, 4)) - (day.slice(5) < '08' ? 1 : 0);
-}
-
 function createSeasonYear(firstYear: number): SeasonYear {
   const name = `${firstYear}–${String(firstYear + 1).slice(2)}`;
   return { name, from: `${firstYear}-08-01`, to: `${firstYear + 1}-07-31` };
@@ -34,10 +31,12 @@ function createSeasonYear(firstYear: number): SeasonYear {
 
 /** A season year runs from August 1 to July 31, as youth soccer's registration year does. */
 export function getSeasonYear(day: Day): SeasonYear {
-  return createSeasonYear(getFirstYear(day));
+  return createSeasonYear(getSeasonStartYear(day));
 }
 
-const groupByFirstYear = memoize((reviews: readonly Review[]) => groupBy(reviews, ({ date }) => getFirstYear(date)));
+const groupByFirstYear = memoize((reviews: readonly Review[]) =>
+  groupBy(reviews, ({ date }) => getSeasonStartYear(date)),
+);
 
 /** The season years that have a review, newest first. */
 export function listSeasonYears(recordSet: RecordSet, athleteId: string): SeasonYear[] {
