@@ -350,6 +350,7 @@ ALTER TABLE "skill_ratings" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;-
 ALTER TABLE "skill_ratings" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "skills" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "workouts" ADD COLUMN "is_unscheduled" boolean;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "drill_ids" text[];--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "skill_ids" text[];--> statement-breakpoint

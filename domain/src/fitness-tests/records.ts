@@ -11,15 +11,18 @@ import {
   textField,
 } from '../records/fields';
 
+export const MAX_COUNTDOWN_SEC = 3600;
+
 /** A family's own test. The bundled tests are not records, and share the space of test ids. */
 export const fitnessTest = {
   noun: 'test',
   plural: 'tests',
   fields: z.object({
     name: textField('Name', NAME_LIMIT),
-    measure: enumField('Measure', ['count', 'time', 'distance']),
+    /** A `distance` is shown in meters or yards, and a `length` in centimeters or inches. */
+    measure: enumField('Measure', ['count', 'time', 'distance', 'length']),
     better: enumField('Better', ['higher', 'lower']),
-    countdownSec: integerField('Time limit', 1, 3600).nullish(),
+    countdownSec: integerField('Time limit', 1, MAX_COUNTDOWN_SEC).nullish(),
   }),
   titleField: 'name',
 } as const satisfies RecordDefinition;

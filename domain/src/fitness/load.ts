@@ -2,45 +2,76 @@ import { getAge } from '../athletes/age';
 import { type Day, shiftDay, weekDays, weekStart } from '../days';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { occurrencesBetween } from '../schedule/occurrences';
-import { isOn } from '../today/agenda';
-import { matchLogsToEvents, listDayLogs, getLogType, getEventMinutes } from '../today/logging';
+import { listOverlappingOccurrences, type Occurrence } from '../schedule/occurrences';
+import { findEventLog, findLogEvent, getEventMinutes, getLogType, listDayLogs, type Log } from '../today/logging';
 
-const FEWEST_REST_DAYS = 2;
+const MIN_REST_DAY_COUNT = 2;
 
-export interface TrainingLoad {
-  /** To one decimal. */
+export interface WeekLoad {
+  /** Workouts and reviewed games up to today. */
+  doneMinutes: number;
+  /** Events with no workout or review, and logs that are dated after today. */
+  plannedMinutes: number;
+  /** Done and planned together, unrounded. */
   hours: number;
-  restDays: number;
-  /** Said only when the week goes past the guidance. */
-  note: string | undefined;
+  /** The days with nothing done or planned. */
+  restDays: Day[];
 }
 
-function noteOn(hours: number, restDays: number, age: number): string | undefined {
-  const [isLong, isFull] = [hours > age, restDays < FEWEST_REST_DAYS];
-  if (!isLong && !isFull) return undefined;
-  const both = (long: string, full: string): string => [isLong && long, isFull && full].filter(Boolean).join(' and ');
-  const fact = both(`more than ${age} hours`, 'fewer than two rest days');
-  const guidance = both('no more hours a week than a player’s age', 'two days off a week');
-  return `This week has ${fact}. The National Athletic Trainers’ Association suggests ${guidance}.`;
+/** A review with unknown minutes counts at its event's length. Without an event, its minutes stay unknown. */
+export function getLogMinutes(recordSet: RecordSet, log: Log): number | undefined {
+  if (log.recordType === 'workout') return log.durationMin;
+  if (log.minutesPlayed != null) return log.minutesPlayed;
+  const event = findLogEvent(recordSet, log);
+  return event && getEventMinutes(event);
 }
 
-/** This whole week, done and planned. An event that has its workout or review counts as that alone. */
-export function trainingLoad(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, today: Day): TrainingLoad {
+export function sumLogMinutes(recordSet: RecordSet, logs: readonly Log[]): number {
+  return logs.reduce((total, log) => total + (getLogMinutes(recordSet, log) ?? 0), 0);
+}
+
+/** An all-day event counts on each of its days, and any other on the day that it starts. */
+function isCountedOn(event: Occurrence, day: Day): boolean {
+  return event.allDay ? event.day <= day && day <= event.lastDay : event.day === day;
+}
+
+/** Returns the load of the whole week of `today`. An event that has its workout or review counts as that alone. */
+export function getWeekLoad(recordSet: RecordSet, athleteId: string, today: Day): WeekLoad {
   const monday = weekStart(today);
-  const events = occurrencesBetween(recordSet, athlete.id, monday, shiftDay(monday, 6), today);
-  const logs = matchLogsToEvents(recordSet, events);
-  const unlogged = events.filter((event) => getLogType(event) && !logs.has(event.id));
-  const sum = (numbers: readonly number[]): number => numbers.reduce((all, one) => all + one, 0);
-  const daily = weekDays(today).map((day) =>
-    sum([
-      ...unlogged.filter((event) => (event.allDay ? isOn(event, day) : event.day === day)).map(getEventMinutes),
-      ...listDayLogs(recordSet, athlete.id, day).map((log) =>
-        log.recordType === 'workout' ? log.durationMin : (log.minutesPlayed ?? 0),
-      ),
-    ]),
+  const unloggedEvents = listOverlappingOccurrences(recordSet, athleteId, monday, shiftDay(monday, 6), today).filter(
+    (event) => getLogType(event) && !findEventLog(recordSet, event),
   );
-  const hours = Math.round(sum(daily) / 6) / 10;
-  const restDays = daily.filter((minutes) => minutes === 0).length;
-  return { hours, restDays, note: noteOn(hours, restDays, getAge(athlete, today)) };
+  let doneMinutes = 0;
+  let plannedMinutes = 0;
+  const restDays: Day[] = [];
+  for (const day of weekDays(today)) {
+    const events = unloggedEvents.filter((event) => isCountedOn(event, day));
+    const logs = listDayLogs(recordSet, athleteId, day).filter((log) => getLogMinutes(recordSet, log) !== 0);
+    plannedMinutes += events.reduce((total, event) => total + getEventMinutes(event), 0);
+    if (day > today) plannedMinutes += sumLogMinutes(recordSet, logs);
+    else doneMinutes += sumLogMinutes(recordSet, logs);
+    if (events.length + logs.length === 0) restDays.push(day);
+  }
+  return { doneMinutes, plannedMinutes, hours: (doneMinutes + plannedMinutes) / 60, restDays };
+}
+
+/** Returns one line of guidance, only for a week that goes past it. */
+export function getLoadNote(load: WeekLoad, athlete: ActiveRecord<'athlete'>, today: Day): string | undefined {
+  const age = getAge(athlete, today);
+  const exceededLimits = [
+    {
+      isExceeded: load.hours > age,
+      fact: `more than ${age} hours`,
+      guidance: 'no more hours a week than a player’s age',
+    },
+    {
+      isExceeded: load.restDays.length < MIN_REST_DAY_COUNT,
+      fact: 'fewer than two rest days',
+      guidance: 'two days off a week',
+    },
+  ].filter(({ isExceeded }) => isExceeded);
+  if (exceededLimits.length === 0) return undefined;
+  const facts = exceededLimits.map(({ fact }) => fact).join(' and ');
+  const guidance = exceededLimits.map((limit) => limit.guidance).join(' and ');
+  return `This week has ${facts}. The National Athletic Trainers’ Association suggests ${guidance}.`;
 }

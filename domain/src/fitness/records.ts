@@ -22,11 +22,13 @@ export const workout = {
   fields: z.object({
     athleteId: recordId,
     eventId: recordId.nullish(),
-    category: enumField('Category', ['cardio', 'strength', 'agility', 'flexibility', 'speed']),
+    /** The family said that this is none of the day's scheduled events. */
+    isUnscheduled: z.boolean().nullish(),
+    category: enumField('Category', ['cardio', 'strength', 'agility', 'flexibility', 'speed']).nullish(),
     title: textField('Title'),
     date: dateField('Date'),
     durationMin: integerField('Duration', 1, DURATION_LIMIT),
-    intensity: integerField('Intensity', 1, 10),
+    intensity: integerField('Intensity', 1, 10).nullish(),
     sets: integerField('Sets', 0, 999).nullish(),
     reps: integerField('Reps', 0, 9999).nullish(),
     distanceKm: decimalField('Distance', 0, DISTANCE_LIMIT_KM).nullish(),

@@ -1,55 +1,68 @@
 import { type Day, shiftDay, weekStart } from '../days';
-import { memoize, compareText } from '../lists';
+import { compareText, memoize } from '../lists';
+import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
+import type { Log } from '../today/logging';
+import { sumLogMinutes } from './load';
 
 type Workout = ActiveRecord<'workout'>;
 
-export interface Week {
+export interface LogWeek {
   start: Day;
-  minutes: number;
-  workouts: Workout[];
+  logs: Log[];
 }
 
-const WEEKS_CHARTED = 6;
-const REPEATS_OFFERED = 4;
+export interface WeekTotal {
+  start: Day;
+  minutes: number;
+}
 
-const newestFirst = memoize((workouts: readonly Workout[]) =>
-  [...workouts].sort(
-    (a, b) => compareText(b.date, a.date) || compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id),
-  ),
+const CHARTED_WEEK_COUNT = 6;
+const MAX_RECENT_WORKOUT_COUNT = 4;
+
+function compareNewestFirst(a: Log, b: Log): number {
+  return compareText(b.date, a.date) || compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id);
+}
+
+const sortWorkouts = memoize((workouts: readonly Workout[]) => [...workouts].sort(compareNewestFirst));
+
+const getWeekGrouper = memoize((workouts: readonly Workout[]) =>
+  memoize((reviews: readonly Log[]): readonly LogWeek[] => {
+    const weeks: LogWeek[] = [];
+    let week: LogWeek | undefined;
+    for (const log of [...sortWorkouts(workouts), ...reviews].sort(compareNewestFirst)) {
+      if (!week || log.date < week.start) {
+        week = { start: weekStart(log.date), logs: [] };
+        weeks.push(week);
+      }
+      week.logs.push(log);
+    }
+    return weeks;
+  }),
 );
 
-/** The weeks that have a workout. Weeks and workouts are newest first. */
-export const workoutWeeks = memoize((workouts: readonly Workout[]): readonly Week[] => {
-  const weeks: Week[] = [];
-  let week: Week | undefined;
-  for (const workout of newestFirst(workouts)) {
-    if (!week || workout.date < week.start) {
-      week = { start: weekStart(workout.date), minutes: 0, workouts: [] };
-      weeks.push(week);
-    }
-    week.minutes += workout.durationMin;
-    week.workouts.push(workout);
-  }
-  return weeks;
-});
+/** Returns the weeks that have a workout or a reviewed game. Weeks and logs are newest first. */
+export function listLogWeeks(recordSet: RecordSet, athleteId: string): readonly LogWeek[] {
+  return getWeekGrouper(recordSet.list('workout', athleteId))(recordSet.list('gameReview', athleteId));
+}
 
-/** The six weeks that end with this one, oldest first, empty ones too. */
-export function chartedWeeks(weeks: readonly Week[], today: Day): Week[] {
-  const monday = weekStart(today);
-  return Array.from({ length: WEEKS_CHARTED }, (_, index) => {
-    const start = shiftDay(monday, 7 * (index + 1 - WEEKS_CHARTED));
-    return weeks.find((week) => week.start === start) ?? { start, minutes: 0, workouts: [] };
+/** Returns the minutes done in the six weeks that end with this one, oldest first, empty weeks too. */
+export function getWeekTotals(recordSet: RecordSet, athleteId: string, today: Day): WeekTotal[] {
+  const weeks = listLogWeeks(recordSet, athleteId);
+  return Array.from({ length: CHARTED_WEEK_COUNT }, (_, index) => {
+    const start = shiftDay(weekStart(today), 7 * (index + 1 - CHARTED_WEEK_COUNT));
+    const logs = weeks.find((week) => week.start === start)?.logs.filter(({ date }) => date <= today);
+    return { start, minutes: sumLogMinutes(recordSet, logs ?? []) };
   });
 }
 
-/** The latest workout under each of the last few titles. */
-export function recentWorkouts(workouts: readonly Workout[]): Workout[] {
+/** Returns the latest workout under each of the last few titles. A home session is started, not typed, and is left out. */
+export function listRecentWorkouts(workouts: readonly Workout[]): Workout[] {
   const byTitle = new Map<string, Workout>();
-  for (const workout of newestFirst(workouts)) {
+  for (const workout of sortWorkouts(workouts)) {
     const title = workout.title.toLowerCase();
-    if (!byTitle.has(title)) byTitle.set(title, workout);
-    if (byTitle.size === REPEATS_OFFERED) break;
+    if (!workout.drillIds && !byTitle.has(title)) byTitle.set(title, workout);
+    if (byTitle.size === MAX_RECENT_WORKOUT_COUNT) break;
   }
   return [...byTitle.values()];
 }

@@ -35,7 +35,7 @@ function findLinkedLog(recordSet: RecordSet, type: LogType, eventId: string): Lo
 
 /** A log whose event no longer exists, as after a calendar was replaced, counts as unlinked. */
 function isUnlinked(recordSet: RecordSet, log: Log): boolean {
-  if (log.recordType === 'gameReview' ? log.isUnscheduled : log.drillIds) return false;
+  if (log.isUnscheduled || (log.recordType === 'workout' && log.drillIds)) return false;
   return !findOccurrence(recordSet, log.athleteId, log.eventId ?? log.id);
 }
 
@@ -43,9 +43,12 @@ function hasSameName(log: Log, { title, opponent }: Occurrence): boolean {
   return isSameName(log.recordType === 'workout' ? log.title : log.opponent, opponent ?? title);
 }
 
-/** Whether a review's opponent is a form of the event's, or one of the two names no opponent. */
+/**
+ * Whether a workout's title is part of the event's ("Practice" of "U8 Practice"), a review's opponent is a form of the
+ * event's, or one of those two names no opponent.
+ */
 function hasCompatibleName(log: Log, { title, opponent }: Occurrence): boolean {
-  if (log.recordType === 'workout') return false;
+  if (log.recordType === 'workout') return includesName(title, log.title);
   if (!log.opponent) return true;
   if (opponent) return isSimilarName(opponent, log.opponent);
   return includesName(title, log.opponent) || GENERIC_GAME_TITLE.test(title);
@@ -104,16 +107,8 @@ export function getEventMinutes({ start, end, allDay }: Occurrence): number {
   return allDay || minutes < 1 || minutes > DURATION_LIMIT ? DEFAULT_MINUTES : minutes;
 }
 
+/** What the schedule knows of a workout. Its category and intensity stay unknown. */
 export function getWorkoutDefaults(event: Occurrence): Fields<'workout'> {
   const { id: eventId, athleteId, teamId, title, day: date } = event;
-  return {
-    athleteId,
-    eventId,
-    teamId,
-    title,
-    date,
-    category: 'cardio',
-    durationMin: getEventMinutes(event),
-    intensity: 5,
-  };
+  return { athleteId, eventId, teamId, title, date, durationMin: getEventMinutes(event) };
 }

@@ -1,12 +1,10 @@
-import type { Unit } from '@cleatbook/domain/fitness/distance';
 import { DURATION_LIMIT, workout } from '@cleatbook/domain/fitness/records';
+import { listRecentWorkouts } from '@cleatbook/domain/fitness/weeks';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { capitalized } from '@cleatbook/domain/words';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { Editor } from '@/features/records/use-editor';
-import { Chip, ChipRow } from '@/components/page/chip';
 import {
   ChoiceField,
   DateField,
@@ -20,20 +18,27 @@ import {
   TextField,
   useSheetForm,
 } from '@/components/form';
+import { Chip, ChipRow } from '@/components/page/chip';
+import type { Editor } from '@/features/records/use-editor';
+import { useList } from '@/features/records/use-records';
+import { TeamField } from '@/features/teams/team-field';
+import { useTeams } from '@/features/teams/use-teams';
 import { DistanceField } from './distance-field';
+import { EventField } from './event-field';
+import { useUnit } from './use-unit';
 
-const CATEGORIES = workout.fields.shape.category.options.map((value) => ({ value, title: capitalized(value) }));
+const CATEGORIES = workout.fields.shape.category.unwrap().unwrap().options;
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, title: capitalized(value) }));
 /** The date and the notes belong to the day that it was done. */
 const REPEATED_FIELDS = ['category', 'title', 'durationMin', 'intensity', 'sets', 'reps', 'distanceKm'] as const;
 
-interface Props {
-  editor: Editor<'workout'>;
-  unit: Unit;
-  recent: readonly ActiveRecord<'workout'>[];
-}
-
-export function WorkoutForm({ editor, unit, recent }: Props): ReactNode {
+export function WorkoutForm({ editor, athleteId }: { editor: Editor<'workout'>; athleteId: string }): ReactNode {
   const form = useSheetForm(workout.fields, editor);
+  const unit = useUnit();
+  const hasSeveralTeams = useTeams(athleteId).length > 1;
+  const workouts = useList('workout', athleteId);
+  const recentWorkouts = editor.isNew ? listRecentWorkouts(workouts) : [];
+  const date = useWatch({ control: form.control, name: 'date' });
   const hasMeasurements = useWatch({
     control: form.control,
     name: ['sets', 'reps', 'distanceKm'],
@@ -43,10 +48,11 @@ export function WorkoutForm({ editor, unit, recent }: Props): ReactNode {
     REPEATED_FIELDS.forEach((name) => form.setValue(name, earlier[name] ?? null, { shouldValidate: true }));
   return (
     <FormSheet form={form} title={editor.isNew ? 'New workout' : 'Edit workout'} action="Save workout">
-      {editor.isNew && recent.length > 0 && (
+      {!editor.initial.drillIds && <EventField form={form} athleteId={athleteId} workoutId={editor.id} />}
+      {recentWorkouts.length > 0 && (
         <Field label="Repeat">
           <ChipRow isScrollable label="Recent workouts">
-            {recent.map((earlier) => (
+            {recentWorkouts.map((earlier) => (
               <Chip
                 key={earlier.id}
                 icon={Repeat}
@@ -58,20 +64,39 @@ export function WorkoutForm({ editor, unit, recent }: Props): ReactNode {
           </ChipRow>
         </Field>
       )}
-      <ChoiceField form={form} name="category" label="Category" options={CATEGORIES} />
       <FieldGroup>
-        <TextField form={form} name="title" label="Title" placeholder="What did you do?" autoCapitalize="words" />
-        <DateField form={form} name="date" label="Date" />
+        <TextField form={form} name="title" label="Title" placeholder="What did you do?" />
+        <DateField
+          form={form}
+          name="date"
+          label="Date"
+          onChange={(day, previousDay) => editor.isNew && day !== previousDay && form.setValue('eventId', null)}
+        />
         <StepperField form={form} name="durationMin" label="Duration (minutes)" min={0} max={DURATION_LIMIT} step={5} />
       </FieldGroup>
-      <ScaleField form={form} name="intensity" label="Intensity" hint="1 is very easy. 10 is all out." max={10} />
+      <ChoiceField
+        form={form}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        onChange={(category, previousCategory) => category === previousCategory && form.setValue('category', null)}
+      />
+      <ScaleField
+        isOptional
+        form={form}
+        name="intensity"
+        label="Intensity"
+        hint="1 is very easy. 10 is all out."
+        max={10}
+      />
       <LongTextField form={form} name="notes" label="Notes" placeholder="How did it feel?" />
-      <MoreFields summary="Sets, reps, distance" isInitiallyOpen={hasMeasurements}>
+      <MoreFields summary="Sets, reps, distance, team" isInitiallyOpen={hasMeasurements || hasSeveralTeams}>
         <FieldGroup>
           <StepperField isOptional form={form} name="sets" label="Sets" min={0} max={999} />
           <StepperField isOptional form={form} name="reps" label="Reps" min={0} max={9999} />
           <DistanceField form={form} unit={unit} />
         </FieldGroup>
+        <TeamField form={form} name="teamId" athleteId={athleteId} day={date} />
       </MoreFields>
     </FormSheet>
   );

@@ -1,9 +1,10 @@
-import { date, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
+import { boolean, date, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
 import { dateTime, recordTable } from '../record-table';
 
 export const workouts = recordTable('workouts', {
   athleteId: text(),
   eventId: text(),
+  isUnscheduled: boolean(),
   category: text(),
   title: text(),
   date: date(),

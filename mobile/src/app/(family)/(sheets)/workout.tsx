@@ -1,1 +1,1 @@
-export { WorkoutRoute as default } from '@/features/fitness/workout-route';
+export { WorkoutScreen as default } from '@/features/fitness/workout-screen';

@@ -1,1 +1,1 @@
-export { FitnessRoute as default } from '@/features/fitness/fitness-route';
+export { FitnessScreen as default } from '@/features/fitness/fitness-screen';
