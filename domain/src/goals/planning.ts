@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
+import type { FitnessTest } from '../fitness-tests/catalogue';
+import { getTestHistory } from '../fitness-tests/results';
 import { optionalTextField, recordId } from '../records/fields';
+import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord, Fields } from '../records/registry';
 import type { SkillLevel } from '../skills/levels';
-import { MAX_STARS, STAR_LEVELS } from '../skills/star-meanings';
-import { pluralize } from '../words';
+import { MAX_STARS } from '../skills/star-meanings';
 import { actionStep, goal, STEP_LIMIT } from './records';
+import { suggestSkillTitle, suggestTitle, suggestUpkeepTitle } from './titles';
 
 const DEFAULT_GOAL_DAYS = 56;
 /** Every goal stores two levels, but only one with a skill shows them. */
@@ -27,11 +30,36 @@ const goalWithSteps = goal.fields.safeExtend({ steps: z.array(plannedStep) });
 export type GoalInput = z.input<typeof goalWithSteps>;
 export type GoalOutput = z.output<typeof goalWithSteps>;
 
-/** The goal form's rules. The fields that it hides never block a save. */
-export const goalFormSchema = z
-  .custom<GoalInput>()
-  .transform((input): GoalInput => (input.skillId ? input : { ...input, ...UNUSED_LEVELS }))
-  .pipe(goalWithSteps);
+function getTargetError({ better }: FitnessTest, { baselineValue, targetValue }: GoalOutput): string | undefined {
+  if (targetValue == null) return 'Target is required.';
+  if (baselineValue == null) return undefined;
+  const isBetter = better === 'lower' ? targetValue < baselineValue : targetValue > baselineValue;
+  return isBetter ? undefined : `Target must be ${better === 'lower' ? 'lower' : 'higher'} than the starting result.`;
+}
+
+function resetHiddenFields(input: GoalInput): GoalInput {
+  return {
+    ...input,
+    ...(!input.skillId && UNUSED_LEVELS),
+    ...(!input.testId && { baselineValue: null, targetValue: null }),
+  };
+}
+
+/** Returns the goal form's rules. The fields that the form hides never block a save. */
+export function createGoalFormSchema(tests: readonly FitnessTest[]): z.ZodType<GoalOutput, GoalInput> {
+  const schema = goalWithSteps.superRefine((values, context) => {
+    const test = tests.find(({ id }) => id === values.testId);
+    if (!test) return;
+    const errors = {
+      baselineValue: values.baselineValue == null && 'Starting result is required.',
+      targetValue: getTargetError(test, values),
+    };
+    for (const [field, message] of Object.entries(errors)) {
+      if (message) context.addIssue({ code: 'custom', path: [field], message });
+    }
+  });
+  return z.custom<GoalInput>().transform(resetHiddenFields).pipe(schema);
+}
 
 export function toPlannedStep({ id, text, done, order }: ActiveRecord<'actionStep'>): PlannedStep {
   return { stepId: id, text, done, order, opened: { text, done } };
@@ -68,21 +96,7 @@ export function rebaseSteps(currentSteps: readonly PlannedStep[], draftSteps: re
   return [...rebasedSteps, ...addedSteps];
 }
 
-export function suggestSkillTitle(skillName: string, targetLevel: number | undefined): string {
-  return targetLevel ? `${skillName} to ${pluralize(targetLevel, 'star')}` : skillName;
-}
-
-/** True if the user has not written `title`, so that the form may replace it. */
-export function isSuggestedSkillTitle(title: string, skillName: string): boolean {
-  const titles = [undefined, ...STAR_LEVELS].map((level) => suggestSkillTitle(skillName, level));
-  return [...titles, suggestUpkeepTitle(skillName)].includes(title);
-}
-
-function suggestUpkeepTitle(skillName: string): string {
-  return `${skillName}: stay at ${MAX_STARS} stars`;
-}
-
-export interface SkillProposal {
+interface SkillProposal {
   skillId: string | null;
   title: string;
   currentLevel: number | undefined;
@@ -99,7 +113,16 @@ export function proposeSkillGoal({ skill, stars }: SkillLevel): SkillProposal {
   return { skillId: skill.id, title: suggestSkillTitle(skill.name, targetLevel), currentLevel: stars, targetLevel };
 }
 
-export function getGoalDefaults(today: Day, level: SkillLevel | undefined): Partial<Fields<'goal'>> {
-  const dates = { startDate: today, targetDate: shiftDay(today, DEFAULT_GOAL_DAYS) };
-  return { ...dates, status: 'active', ...UNUSED_LEVELS, ...(level && proposeSkillGoal(level)) };
+export function getGoalDefaults(today: Day): Partial<Fields<'goal'>> {
+  return { startDate: today, targetDate: shiftDay(today, DEFAULT_GOAL_DAYS), status: 'active', ...UNUSED_LEVELS };
+}
+
+/** Proposes the athlete's best result as the start. The target is the user's to choose. */
+export function proposeTestGoal(
+  recordSet: RecordSet,
+  athleteId: string,
+  test: FitnessTest,
+): Pick<Fields<'goal'>, 'testId' | 'title' | 'baselineValue'> {
+  const baselineValue = getTestHistory(recordSet, athleteId, test).best?.value ?? null;
+  return { testId: test.id, title: suggestTitle(test.name), baselineValue };
 }

@@ -17,6 +17,7 @@ import {
   readStoredRecords,
   relaunchApp,
   runOnSecondPhone,
+  writeOnServer,
 } from '../harness';
 
 const PLAN_PATH = '/athletes/sam/plan';
@@ -170,4 +171,28 @@ flow('a draft shows the steps that changed after it was written', async () => {
   expect(getInput('Step 2')).toHaveDisplayValue('Juggle');
   await press('Save goal');
   expect((await readStoredRecords('actionStep')).map(({ text }) => text).sort()).toEqual(['Juggle', 'Shoot daily']);
+});
+
+const createJump = (value: number, date: string) => record('testResult', { testId: 'standing-jump', value, date });
+
+flow('a goal on a test moves with its results until it prints a ticket', async () => {
+  await openPlan(createJump(1.5, '2027-03-01'));
+  await press('Add goal');
+  await press('Linked test: None');
+  await press('Standing jump');
+  expect(getInput('Starting result')).toHaveDisplayValue('150');
+  await fill('Target', '170');
+  await press('Save goal');
+  await writeOnServer([createJump(1.6, '2027-03-10')]);
+  expectVisible(/^Standing jump to 170.cm, Best 160.cm, 50%/);
+  await writeOnServer([createJump(1.7, '2027-03-10')]);
+  expectVisible('Goal achieved', '170', 'Centimeters');
+});
+
+flow('a sprint’s target must be faster than its starting result', async () => {
+  await launchApp({ records: [record('athlete')], path: '/goal?athleteId=sam&testId=sprint-20m' });
+  await fill('Starting result', '4,2');
+  await fill('Target', '4.5');
+  await press('Save goal');
+  expectVisible('Target must be lower than the starting result.');
 });

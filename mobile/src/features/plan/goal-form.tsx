@@ -1,4 +1,5 @@
-import { goalFormSchema, type GoalInput, type GoalOutput } from '@cleatbook/domain/goals/planning';
+import { listTests } from '@cleatbook/domain/fitness-tests/catalogue';
+import { createGoalFormSchema, type GoalInput, type GoalOutput } from '@cleatbook/domain/goals/planning';
 import type { GoalProgress } from '@cleatbook/domain/goals/progress';
 import { capitalized } from '@cleatbook/domain/words';
 import { type ReactNode, useState } from 'react';
@@ -13,9 +14,11 @@ import {
   useSheetForm,
 } from '@/components/form';
 import { Row } from '@/components/page/row';
+import { useRecordSet } from '@/features/records/use-records';
 import { GoalTicket } from './goal-ticket';
 import { SkillLevelFields, SkillLinkField } from './skill-target-fields';
 import { StepsField } from './steps-field';
+import { TestLinkField, TestValueFields } from './test-target-fields';
 
 interface Props {
   source: FormSource<GoalInput, GoalOutput>;
@@ -25,7 +28,7 @@ interface Props {
 }
 
 export function GoalForm({ source, athleteId, progress }: Props): ReactNode {
-  const form = useSheetForm(goalFormSchema, source);
+  const form = useSheetForm(createGoalFormSchema(listTests(useRecordSet())), source);
   const [startDate, targetDate] = useWatch({ control: form.control, name: ['startDate', 'targetDate'] });
   const [isTicketOpen, setIsTicketOpen] = useState(false);
   return (
@@ -46,9 +49,11 @@ export function GoalForm({ source, athleteId, progress }: Props): ReactNode {
       {progress && isTicketOpen && <GoalTicket progress={progress} onClose={() => setIsTicketOpen(false)} />}
       <FieldGroup>
         <SkillLinkField form={form} athleteId={athleteId} />
+        <TestLinkField form={form} athleteId={athleteId} />
         <TextField form={form} name="title" label="Title" placeholder="What to get better at" />
       </FieldGroup>
       <SkillLevelFields form={form} athleteId={athleteId} />
+      <TestValueFields form={form} />
       <FieldGroup title="Dates">
         <DateField form={form} name="startDate" label="Start date" />
         <DateField

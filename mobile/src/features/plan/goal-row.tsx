@@ -1,6 +1,10 @@
 import { type Day, daysBetween } from '@cleatbook/domain/days';
+import type { Unit } from '@cleatbook/domain/fitness/distance';
+import { findTest, type FitnessTest } from '@cleatbook/domain/fitness-tests/catalogue';
+import { formatTestValue } from '@cleatbook/domain/fitness-tests/units';
 import { getTickFields } from '@cleatbook/domain/goals/planning';
 import { formatProgress, type GoalProgress } from '@cleatbook/domain/goals/progress';
+import { suggestSkillTitle } from '@cleatbook/domain/goals/titles';
 import { pluralize } from '@cleatbook/domain/words';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -13,7 +17,8 @@ import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { Text } from '@/components/text';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
-import { useRemove } from '@/features/records/use-records';
+import { useUnit } from '@/features/fitness/use-unit';
+import { useRecordStore, useRemove } from '@/features/records/use-records';
 import { layout, space } from '@/theme/tokens';
 import { StepCheck } from './step-check';
 
@@ -26,10 +31,15 @@ function describeStatus({ goal, status, achievedOn }: GoalProgress, today: Day):
 }
 
 /** Says what moves the goal, unless its title or its steps already do. */
-function describeMeasure({ goal, skill, steps, measure, status }: GoalProgress): string | undefined {
-  if (skill)
-    return goal.title.startsWith(`${skill.name} to `) ? undefined : `${skill.name} to ${goal.targetLevel} stars`;
-  return measure === 'steps' && steps.length === 0 && status !== 'achieved' ? 'No steps yet' : undefined;
+function describeMeasure(progress: GoalProgress, test: FitnessTest | undefined, unit: Unit): string | undefined {
+  const { goal, skill, steps, measure, value, status } = progress;
+  if (skill) {
+    const text = suggestSkillTitle(skill.name, goal.targetLevel);
+    return text === goal.title ? undefined : text;
+  }
+  if (measure === 'steps') return steps.length === 0 && status !== 'achieved' ? 'No steps yet' : undefined;
+  if (!test) return 'Its test was deleted';
+  return value === undefined ? 'No result yet' : `Best ${formatTestValue(test, value, unit)}`;
 }
 
 export function GoalRow({ progress, today }: { progress: GoalProgress; today: Day }): ReactNode {
@@ -39,7 +49,8 @@ export function GoalRow({ progress, today }: { progress: GoalProgress; today: Da
   const isAchieved = progress.status === 'achieved';
   const percent = formatProgress(progress.progress);
   const statusText = describeStatus(progress, today);
-  const measureText = describeMeasure(progress);
+  const test = useRecordStore(({ recordSet }) => findTest(recordSet, goal.testId));
+  const measureText = describeMeasure(progress, test, useUnit());
   return (
     <SwipeToDelete id={goal.id} label={`Delete ${goal.title}`} onDelete={() => removeGoal(goal.id)}>
       <RowFrame

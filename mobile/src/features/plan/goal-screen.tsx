@@ -1,4 +1,12 @@
-import { getGoalDefaults, type GoalOutput, rebaseSteps, toPlannedStep } from '@cleatbook/domain/goals/planning';
+import { findTest } from '@cleatbook/domain/fitness-tests/catalogue';
+import {
+  getGoalDefaults,
+  type GoalOutput,
+  proposeSkillGoal,
+  proposeTestGoal,
+  rebaseSteps,
+  toPlannedStep,
+} from '@cleatbook/domain/goals/planning';
 import { getGoalProgress, getSteps } from '@cleatbook/domain/goals/progress';
 import { getSkillLevel } from '@cleatbook/domain/skills/levels';
 import { useLocalSearchParams } from 'expo-router';
@@ -13,7 +21,7 @@ import { saveGoal } from './goal-actions';
 import { GoalForm } from './goal-form';
 
 export function GoalScreen(): ReactNode {
-  const params = useLocalSearchParams<{ id?: string; athleteId: string; skillId?: string }>();
+  const params = useLocalSearchParams<{ id?: string; athleteId: string; skillId?: string; testId?: string }>();
   const { device } = useServices();
   const session = useSession();
   const recordSet = useRecordSet();
@@ -21,8 +29,13 @@ export function GoalScreen(): ReactNode {
   const [stored] = useState(() => recordSet.get('goal', params.id));
   const [steps] = useState(() => (stored ? getSteps(recordSet, stored.id).map(toPlannedStep) : []));
   const skill = recordSet.get('skill', params.skillId);
-  const level = skill && getSkillLevel(recordSet, params.athleteId, skill);
-  const defaults = { athleteId: params.athleteId, ...getGoalDefaults(today, level) };
+  const test = findTest(recordSet, params.testId);
+  const defaults = {
+    athleteId: params.athleteId,
+    ...getGoalDefaults(today),
+    ...(skill && proposeSkillGoal(getSkillLevel(recordSet, params.athleteId, skill))),
+    ...(test && proposeTestGoal(recordSet, params.athleteId, test)),
+  };
   const editor = useEditor('goal', { noun: 'Goal', id: params.id, defaults });
   const athleteId = editor?.initial.athleteId;
   if (!editor || !athleteId) return <NotFoundScreen />;

@@ -1,10 +1,5 @@
-import {
-  type GoalInput,
-  type GoalOutput,
-  isSuggestedSkillTitle,
-  proposeSkillGoal,
-  suggestSkillTitle,
-} from '@cleatbook/domain/goals/planning';
+import { type GoalInput, type GoalOutput, proposeSkillGoal } from '@cleatbook/domain/goals/planning';
+import { suggestSkillTitle } from '@cleatbook/domain/goals/titles';
 import { getSkillLevel } from '@cleatbook/domain/skills/levels';
 import { getStarMeaning, MAX_STARS } from '@cleatbook/domain/skills/star-meanings';
 import { getVisibleSkills } from '@cleatbook/domain/skills/visibility';
@@ -13,25 +8,16 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScaleField, SelectField, type SheetForm, useField } from '@/components/form';
 import { useRecordSet } from '@/features/records/use-records';
+import { useTitleSuggestion } from './use-title-suggestion';
 
 interface Props {
   form: SheetForm<GoalInput, GoalOutput>;
   athleteId: string;
 }
 
-/** Returns a function that sets the goal's title, unless the user has written one. */
-function useTitleSuggestion(form: Props['form']): (title: string) => void {
-  const recordSet = useRecordSet();
-  return (title) => {
-    const input = form.getValues('title');
-    const isSuggested = !input || recordSet.list('skill').some(({ name }) => isSuggestedSkillTitle(input, name));
-    if (isSuggested) form.setValue('title', title, { shouldValidate: true });
-  };
-}
-
 export function SkillLinkField({ form, athleteId }: Props): ReactNode {
   const recordSet = useRecordSet();
-  const suggestTitle = useTitleSuggestion(form);
+  const setSuggestedTitle = useTitleSuggestion(form);
   const currentLevel = useField({ form, name: 'currentLevel' });
   const targetLevel = useField({ form, name: 'targetLevel' });
   const [hint, setHint] = useState<string>();
@@ -45,6 +31,7 @@ export function SkillLinkField({ form, athleteId }: Props): ReactNode {
     if (!level || skillId === previousSkillId) return;
     const proposal = proposeSkillGoal(level);
     form.setValue('skillId', proposal.skillId);
+    form.setValue('testId', null);
     if (proposal.currentLevel && proposal.targetLevel) {
       currentLevel.setValue(proposal.currentLevel);
       targetLevel.setValue(proposal.targetLevel);
@@ -52,7 +39,7 @@ export function SkillLinkField({ form, athleteId }: Props): ReactNode {
       currentLevel.clearValue();
       targetLevel.clearValue();
     }
-    suggestTitle(proposal.title);
+    setSuggestedTitle(proposal.title);
     setHint(
       proposal.skillId ? undefined : `${level.skill.name} already has ${MAX_STARS} stars, so steps move this goal.`,
     );
@@ -79,7 +66,7 @@ export function SkillLinkField({ form, athleteId }: Props): ReactNode {
 /** The two levels of a goal that has a skill. */
 export function SkillLevelFields({ form, athleteId }: Props): ReactNode {
   const recordSet = useRecordSet();
-  const suggestTitle = useTitleSuggestion(form);
+  const setSuggestedTitle = useTitleSuggestion(form);
   const [skillId, currentLevel, targetLevel] = useWatch({
     control: form.control,
     name: ['skillId', 'currentLevel', 'targetLevel'],
@@ -105,7 +92,7 @@ export function SkillLevelFields({ form, athleteId }: Props): ReactNode {
         label="Target level"
         hint={getStarMeaning(skill.category, targetLevel)}
         max={MAX_STARS}
-        onChange={(level) => suggestTitle(suggestSkillTitle(skill.name, level))}
+        onChange={(level) => setSuggestedTitle(suggestSkillTitle(skill.name, level))}
       />
     </>
   );
