@@ -9,6 +9,7 @@ CREATE TABLE "absences" (
 	"json_bytes" integer DEFAULT 0 NOT NULL,
 	"athlete_id" text,
 	"event_id" text,
+	"date" date,
 	CONSTRAINT "absences_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
@@ -313,6 +314,14 @@ ALTER TABLE "calendar_feeds" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;
 ALTER TABLE "calendar_feeds" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "feed_event_notes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "description" text;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "arrival_minutes" integer;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "venue_start" text;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "venue_zone" text;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "changed_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "previous_start" text;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "previous_location" text;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "was_cancelled" boolean;--> statement-breakpoint
 ALTER TABLE "spaces" ADD COLUMN "record_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "spaces" ADD COLUMN "record_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "spaces" ADD COLUMN "needs_repair" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -53,7 +53,7 @@ const models: Record<RecordType, TypeModel> = {
   calendarFeed: defineModel({ name: text }, parentOnly),
   feedEvent: defineModel({}, { writer: 'server', parents: { athleteId: 'athlete', feedId: 'calendarFeed' } }),
   feedEventNote: defineModel({ hidden: boolean }, withNotes),
-  timeOff: defineModel({ endDate: date }, withNotes),
+  timeOff: defineModel({ startDate: date }, withNotes),
   absence: defineModel({}, { idField: 'eventId' }),
   drill: defineModel({ name: text, cue: text }, { parents: {} }),
   homePlan: defineModel({ sessionsPerWeek: integer(1, 5) }, { idField: 'athleteId' }),

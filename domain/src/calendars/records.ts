@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { booleanField, instant, longTextField, optionalTextField, recordId, textField } from '../records/fields';
+import {
+  booleanField,
+  instant,
+  integerField,
+  longTextField,
+  optionalTextField,
+  recordId,
+  textField,
+} from '../records/fields';
 import { repairEventFields } from '../schedule/event-time';
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
@@ -44,6 +52,19 @@ export const feedEvent = {
     location: optionalTextField('Location', LOCATION_LIMIT),
     opponent: optionalTextField('Opponent'),
     homeAway: homeAway.nullish(),
+    /** The club's own text, as plain text. */
+    description: longTextField('Description'),
+    /** How long before `start` the club wants the players there. */
+    arrivalMinutes: integerField('Arrival', 1, 240).nullish(),
+    /** The local time of `start` at the venue, such as `2027-03-14T08:00`, if the calendar names a zone. */
+    venueStart: z.string().nullish(),
+    /** That zone's name for display, such as "Central time". Phones never resolve a zone by its name. */
+    venueZone: optionalTextField('Time zone'),
+    /** When a refresh last found the event moved, cancelled or reinstated. The next three are the values replaced. */
+    changedAt: instant.nullish(),
+    previousStart: z.string().nullish(),
+    previousLocation: optionalTextField('Location', LOCATION_LIMIT),
+    wasCancelled: z.boolean().nullish(),
   }),
   parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
   writer: 'server',

@@ -34,6 +34,12 @@ export interface Occurrence {
   homeAway: HomeAway | undefined;
   notes: string | undefined;
   reminderMinutes: number | undefined;
+  /** The club's own text. */
+  description?: string;
+  /** How long before `start` the club wants the players there. */
+  arrivalMinutes?: number;
+  /** The start on the venue's clock, only where that differs from this phone's. */
+  venueTime?: { start: WallTime; zone: string };
   source: Source;
 }
 
@@ -42,6 +48,10 @@ type OptionalField = 'allDay' | 'location' | 'opponent' | 'homeAway' | 'notes' |
 interface OccurrenceFields extends Pick<Fields<'event'>, 'athleteId' | 'title' | 'start' | 'end' | OptionalField> {
   id: string;
   type?: EventType | null;
+  description?: string | null;
+  arrivalMinutes?: number | null;
+  venueStart?: string | null;
+  venueZone?: string | null;
 }
 
 function getLastDay(start: WallTime, end: WallTime, isAllDay: boolean): Day {
@@ -56,6 +66,8 @@ export function createOccurrence(fields: OccurrenceFields, source: Source, cance
   const start = onThisWall(fields.start);
   const end = onThisWall(fields.end);
   const isGame = fields.type === 'game';
+  const { venueStart, venueZone } = fields;
+  const hasVenueTime = !fields.allDay && venueStart && venueZone && !venueStart.startsWith(start);
   return {
     id: fields.id,
     athleteId: fields.athleteId,
@@ -73,6 +85,9 @@ export function createOccurrence(fields: OccurrenceFields, source: Source, cance
     homeAway: (isGame && fields.homeAway) || undefined,
     notes: fields.notes ?? undefined,
     reminderMinutes: (!cancelled && fields.reminderMinutes) || undefined,
+    description: fields.description ?? undefined,
+    arrivalMinutes: (!fields.allDay && fields.arrivalMinutes) || undefined,
+    venueTime: hasVenueTime ? { start: venueStart.slice(0, 16), zone: venueZone } : undefined,
     source,
   };
 }

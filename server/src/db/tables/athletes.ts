@@ -35,4 +35,5 @@ export const timeOffEntries = recordTable('time_off_entries', {
 export const absences = recordTable('absences', {
   athleteId: text(),
   eventId: text(),
+  date: date(),
 });

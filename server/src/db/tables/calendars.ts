@@ -31,6 +31,14 @@ export const feedEvents = recordTable('feed_events', {
   location: text(),
   opponent: text(),
   homeAway: text(),
+  description: text(),
+  arrivalMinutes: integer(),
+  venueStart: text(),
+  venueZone: text(),
+  changedAt: dateTime(),
+  previousStart: text(),
+  previousLocation: text(),
+  wasCancelled: boolean(),
 });
 
 export const feedEventNotes = recordTable('feed_event_notes', {
