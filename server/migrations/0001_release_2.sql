@@ -341,6 +341,7 @@ ALTER TABLE "athletes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> st
 ALTER TABLE "athletes" ADD COLUMN "birth_month" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "is_unscheduled" boolean;--> statement-breakpoint
+ALTER TABLE "game_reviews" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "saves" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "goals_conceded" integer;--> statement-breakpoint

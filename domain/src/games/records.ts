@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
-import { dateField, enumField, integerField, longTextField, optionalTextField, recordId } from '../records/fields';
+import {
+  dateField,
+  enumField,
+  instant,
+  integerField,
+  longTextField,
+  optionalTextField,
+  recordId,
+} from '../records/fields';
 import { skillIds } from '../skills/records';
 
 export const MAX_MINUTES_PLAYED = 130;
@@ -14,8 +22,10 @@ export const gameReview = {
   fields: z.object({
     athleteId: recordId,
     eventId: recordId.nullish(),
-    /** The family said that this is none of the day's scheduled games. */
+    /** The family said that this is none of the day's other games, scheduled or reviewed. */
     isUnscheduled: z.boolean().nullish(),
+    /** Orders the games of one day that are not on the schedule. */
+    createdAt: instant.nullish(),
     date: dateField('Date'),
     opponent: optionalTextField('Opponent'),
     homeAway: enumField('Home or away', ['home', 'away', 'neutral']).nullish(),

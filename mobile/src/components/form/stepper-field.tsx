@@ -11,6 +11,8 @@ import { type FieldProps, useField } from './use-field';
 import type { NumberValue } from './use-number-input';
 
 interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output, NumberValue>, StepperRange {
+  /** Shown in place of `label`, which still names the controls. */
+  title?: string;
   step?: number;
   /** Common values, each one tap away. */
   presets?: readonly number[];
@@ -18,7 +20,7 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<Values, O
 
 /** A whole number that can be stepped or typed. The buttons stop at `min` and `max`; the schema judges typed input. */
 export function StepperField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactNode {
-  const { label, hint, min, max, isOptional, step = 1, presets } = props;
+  const { label, title = label, hint, min, max, isOptional, step = 1, presets } = props;
   const { value, setValue, error } = useField(props);
   const applyStep = (delta: number, isRepeat: boolean): void => {
     const nextValue = stepValue(value, delta, { min, max, isOptional: isOptional && !isRepeat });
@@ -43,7 +45,7 @@ export function StepperField<Values extends FieldValues, Output>(props: Props<Va
     </>
   );
   return (
-    <FieldRow label={label} hint={hint} error={error} end={control}>
+    <FieldRow label={title} hint={hint} error={error} end={control}>
       {presets && (
         <RowContent>
           <NumberGrid label={label} numbers={presets} value={value} onChange={setValue} />

@@ -1,4 +1,5 @@
 import { reminderWords } from '@/features/schedule/wording';
+import { startClockWorker } from '@/features/sideline/clock-worker';
 import { getClipWorkers } from '@/features/videos/use-clips';
 import type { Services } from '@/services/services';
 import { startDeletionWorker } from '@/store/deletion-worker';
@@ -11,6 +12,7 @@ import type { Session } from '@/store/session';
  */
 export function startWorkers(session: Session, services: Services): void {
   const { reminders, device, sharing } = services;
+  startClockWorker({ session, device });
   session.sync.start();
   getClipWorkers(services)(session).uploads.start();
   startDeletionWorker(session, device);

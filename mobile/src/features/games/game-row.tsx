@@ -4,10 +4,12 @@ import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { details, monthDay } from '@/components/format';
+import { Icon } from '@/components/icon';
 import { OtherVersionMark } from '@/components/page/other-version-mark';
 import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { ValueChip } from '@/components/page/value-chip';
+import { FACES } from './feeling-field';
 
 interface Props {
   review: ActiveRecord<'gameReview'>;
@@ -21,6 +23,7 @@ export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNod
   const { id, minutesPlayed, goals, assists, saves, rating } = review;
   const title = formatOpponent(review);
   const shortResult = formatShortResult(review);
+  const face = FACES.find(({ value }) => value === review.feeling);
   const facts = details(
     monthDay(review.date),
     teamName,
@@ -35,6 +38,7 @@ export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNod
     formatResult(review),
     facts,
     rating != null && `Rated ${rating} of 10`,
+    face && `Felt ${face.title.toLowerCase()}`,
     hasOtherVersions(review) && 'Has another version',
   );
   return (
@@ -42,7 +46,9 @@ export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNod
       <Row
         title={title}
         detail={details(facts, rating != null && `rated ${rating}`)}
-        end={shortResult !== undefined && <ValueChip value={shortResult} />}
+        end={
+          shortResult ? <ValueChip value={shortResult} /> : face && <Icon glyph={face.glyph} size={26} tone="muted" />
+        }
         label={accessibilityLabel}
         onPress={() => onOpen(id)}
       >

@@ -1,73 +1,104 @@
-import { getTotals } from '@cleatbook/domain/games/totals';
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { pluralize } from '@cleatbook/domain/words';
-import { type ReactNode, useState } from 'react';
+import { isKeeper } from '@cleatbook/domain/athletes/position';
+import { listPendingGames } from '@cleatbook/domain/games/pending';
+import { groupBy } from '@cleatbook/domain/lists';
+import { createTeamResolver } from '@cleatbook/domain/teams/teams';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactNode, useState } from 'react';
+import { formatMonth } from '@/components/format';
+import { ask } from '@/components/overlay/dialog';
+import { RowGroup } from '@/components/page/card';
 import { EmptyState } from '@/components/page/empty-state';
 import { Figures } from '@/components/page/figures';
 import { GroupedList } from '@/components/page/grouped-list';
-import { Choices } from '@/components/page/chip';
+import { Row } from '@/components/page/row';
+import { useSession } from '@/features/app/context';
+import { open } from '@/features/app/navigation';
+import { useDashboard } from '@/features/dashboard/use-dashboard';
+import { useIsParent, useRecordSet, useUndoable } from '@/features/records/use-records';
+import { useToday } from '@/services/use-clock';
 import { GameRow } from './game-row';
+import { GamesFilters } from './games-filters';
+import { buildGamesModel, type GamesFilter, type GamesModel, getFigures } from './games-model';
+import { PendingGames } from './pending-games';
+import { deleteReview } from './review-actions';
+import { formatGameChoice } from './wording';
 
-interface Season {
-  name: string;
-  games: ActiveRecord<'gameReview'>[];
+const MAX_OFFERED_GAMES = 5;
+
+function SeasonRows({ athleteId, model }: { athleteId: string; model: GamesModel }): ReactNode {
+  const { teams, endedSeasons } = model;
+  const isParent = useIsParent();
+  const hasManyTeams = teams.length > 1;
+  const hasTeamsPage = hasManyTeams || endedSeasons.length > 0;
+  const openEndSeason = async (): Promise<void> => {
+    const answers = teams.map(({ id, name }) => ({ value: id, title: name }));
+    const teamId = model.teamId ?? (hasManyTeams ? await ask({ title: 'Which team?' }, answers) : teams[0]?.id);
+    if (teamId) open('/end-season', { athleteId, teamId });
+  };
+  if (!isParent && !hasTeamsPage) return null;
+  return (
+    <RowGroup>
+      {hasTeamsPage && <Row title="Teams and seasons" onPress={() => open('/teams', { athleteId })} />}
+      {isParent && <Row title="End season" onPress={() => void openEndSeason()} />}
+    </RowGroup>
+  );
 }
 
-interface Props {
-  summary: ReactNode;
-  seasons: readonly Season[];
-  onAdd(): void;
-  onOpen(id: string): void;
-  onDelete(id: string): void;
-}
+export function GamesScreen(): ReactNode {
+  const { athlete, summary } = useDashboard();
+  const session = useSession();
+  const recordSet = useRecordSet();
+  const runUndoable = useUndoable();
+  const today = useToday();
+  const [filter, setFilter] = useState<GamesFilter>({});
+  const athleteId = athlete.id;
+  const model = buildGamesModel(recordSet, athleteId, filter, today);
+  const { teams, teamId, reviews } = model;
+  const hasGames = model.years.length > 0;
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
 
-function SeasonFigures({ season }: { season: Season }): ReactNode {
-  const totals = getTotals(season.games);
-  const figures = [
-    { title: 'W–L–D', value: totals.record ?? '—' },
-    { title: 'Minutes', value: totals.minutes ?? '—' },
-    { title: 'Goals', value: totals.goals ?? '—' },
-    { title: 'Assists', value: totals.assists ?? '—' },
-  ];
-  return <Figures figures={figures} />;
-}
-
-export function GamesScreen({ summary, seasons, onAdd, onOpen, onDelete }: Props): ReactNode {
-  const [selectedName, setSelectedName] = useState<string>();
-  const season = seasons.find(({ name }) => name === selectedName) ?? seasons[0];
+  const chooseGameToReview = async (): Promise<void> => {
+    const answers = listPendingGames(recordSet, athleteId, today)
+      .slice(-MAX_OFFERED_GAMES)
+      .reverse()
+      .map((game) => ({ value: { id: game.id }, title: formatGameChoice(game, today) }));
+    const newGame = { value: { athleteId, teamId }, title: 'Another game' };
+    const params =
+      answers.length > 0
+        ? await ask<Record<string, string | undefined>>({ title: 'Which game?' }, [...answers, newGame])
+        : newGame.value;
+    if (params) open('/review', params);
+  };
+  const groups = [...groupBy(reviews, ({ date }) => date.slice(0, 7))].map(([month, items]) => ({
+    key: month,
+    title: formatMonth(`${month}-01`),
+    items,
+  }));
   return (
     <GroupedList
-      groups={
-        season
-          ? [
-              {
-                key: season.name,
-                title: `${season.name} season`,
-                end: pluralize(season.games.length, 'game'),
-                items: season.games,
-              },
-            ]
-          : []
-      }
-      getKey={(game) => game.id}
-      renderRow={(game) => <GameRow review={game} onOpen={onOpen} onDelete={onDelete} />}
-      empty={
-        <EmptyState icon={Trophy} title="No games yet" hint="Review a game to keep its score and what you learned." />
-      }
-      action={{ title: 'Review game', onPress: onAdd }}
-    >
-      {summary}
-      {seasons.length > 1 && (
-        <Choices
-          isScrollable
-          label="Season"
-          options={seasons.map(({ name }) => ({ value: name, title: name }))}
-          value={season?.name}
-          onChange={setSelectedName}
+      groups={groups}
+      getKey={(review) => review.id}
+      renderRow={(review) => (
+        <GameRow
+          review={review}
+          teamName={teams.length > 1 && !teamId ? resolveTeam(review.teamId, review.date).name : undefined}
+          onOpen={(id) => open('/review', { id })}
+          onDelete={(id) => runUndoable('Review deleted', () => deleteReview(session, id))}
         />
       )}
-      {season && <SeasonFigures season={season} />}
+      empty={<EmptyState icon={Trophy} title={hasGames ? 'No games in this season' : 'No games yet'} />}
+      footer={(hasGames || teams.length > 1) && <SeasonRows athleteId={athleteId} model={model} />}
+      action={{ title: 'Review game', onPress: () => void chooseGameToReview() }}
+    >
+      {summary}
+      {hasGames && <GamesFilters model={model} onChange={setFilter} />}
+      {reviews.length > 0 && <Figures figures={getFigures(model.totals, isKeeper(athlete))} />}
+      <PendingGames
+        athleteId={athleteId}
+        teamId={teamId}
+        from={model.year.from}
+        duplicatePairs={model.duplicatePairs}
+      />
     </GroupedList>
   );
 }

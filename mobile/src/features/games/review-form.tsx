@@ -1,40 +1,89 @@
-import { gameReview } from '@cleatbook/domain/games/records';
-import type { ReactNode } from 'react';
-import type { Editor } from '@/features/records/use-editor';
+import { isKeeper } from '@cleatbook/domain/athletes/position';
+import type { Day } from '@cleatbook/domain/days';
+import { MAX_COUNT, MAX_MINUTES_PLAYED, MAX_SHOOTOUT_SCORE } from '@cleatbook/domain/games/records';
+import { createReviewFormSchema } from '@cleatbook/domain/games/review-rules';
+import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
+import { getVisibleSkills } from '@cleatbook/domain/skills/visibility';
+import { getTeam } from '@cleatbook/domain/teams/teams';
+import { type ReactNode, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   DateField,
   FieldGroup,
   FormSheet,
   LongTextField,
   MoreFields,
+  MultiSelectField,
+  type NumberValue,
   ScaleField,
   SegmentField,
+  type SheetForm,
   StepperField,
   TextField,
   useSheetForm,
 } from '@/components/form';
-import { weekdayDate } from '@/components/format';
+import { useSession } from '@/features/app/context';
+import type { Editor } from '@/features/records/use-editor';
+import { TeamField } from '@/features/teams/team-field';
+import { FeelingField } from './feeling-field';
 
-const VENUE_OPTIONS = [
+const SIDE_OPTIONS = [
   { value: 'home', title: 'Home' },
   { value: 'away', title: 'Away' },
+  { value: 'neutral', title: 'Neutral' },
 ];
 /** The usual halves and whole games, from the youngest age group to the oldest. */
-const USUAL_MINUTES = [20, 25, 30, 40, 45, 50, 60, 70, 80, 90];
-const COUNT_RANGE = { min: 0, max: 999 };
+const MINUTE_PRESETS = [20, 25, 30, 40, 45, 50, 60, 70, 80, 90];
+const COUNT_RANGE = { min: 0, max: MAX_COUNT, isOptional: true };
+const SHOOTOUT_RANGE = { ...COUNT_RANGE, max: MAX_SHOOTOUT_SCORE };
 
-interface Props {
-  editor: Editor<'gameReview'>;
-  /** An athlete who opens a saved review has come to reflect, so that field is first. */
-  startsWithReflection: boolean;
-  videos: ReactNode;
+type Form = SheetForm<FieldsInput<'gameReview'>, Fields<'gameReview'>>;
+type ScoreField = 'teamScore' | 'oppScore' | 'teamShootoutScore' | 'oppShootoutScore';
+
+interface FieldsProps {
+  form: Form;
+  athleteId: string;
 }
 
-export function ReviewForm({ editor, startsWithReflection, videos }: Props): ReactNode {
-  const form = useSheetForm(gameReview.fields, editor);
-  const { initial } = editor;
-  const hasKnownGame = !!initial.opponent && !!initial.homeAway;
-  const gameDetails = (
+/** Returns the change handler of a score, which proposes 0 for `otherField` when the first of the two is entered. */
+function proposeZero(form: Form, otherField: ScoreField): (value: NumberValue, previousValue?: NumberValue) => void {
+  return (value, previousValue) => {
+    if (typeof value === 'number' && previousValue == null && form.getValues(otherField) == null)
+      form.setValue(otherField, 0);
+  };
+}
+
+function ScoreFields({ form, athleteId }: FieldsProps): ReactNode {
+  const { recordSet } = useSession().recordStore;
+  const [opponent, teamId, date] = useWatch({ control: form.control, name: ['opponent', 'teamId', 'date'] });
+  const team = getTeam(recordSet, { athleteId, teamId }, date);
+  return (
+    <FieldGroup>
+      <StepperField
+        form={form}
+        name="teamScore"
+        label="Team score"
+        title={team.hasName ? team.name : undefined}
+        onChange={proposeZero(form, 'oppScore')}
+        {...COUNT_RANGE}
+      />
+      <StepperField
+        form={form}
+        name="oppScore"
+        label="Opponent score"
+        title={opponent?.trim() || undefined}
+        onChange={proposeZero(form, 'teamScore')}
+        {...COUNT_RANGE}
+      />
+    </FieldGroup>
+  );
+}
+
+function GameFields({ form, children }: { form: Form; children?: ReactNode }): ReactNode {
+  const clearRepeatedSide = (side: string, previousSide?: string): void => {
+    if (side === previousSide) form.setValue('homeAway', null);
+  };
+  return (
     <FieldGroup>
       <TextField
         form={form}
@@ -44,47 +93,119 @@ export function ReviewForm({ editor, startsWithReflection, videos }: Props): Rea
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <SegmentField isLabelHidden form={form} name="homeAway" label="Home or away" options={VENUE_OPTIONS} />
+      <SegmentField
+        isLabelHidden
+        form={form}
+        name="homeAway"
+        label="Home or away"
+        options={SIDE_OPTIONS}
+        onChange={clearRepeatedSide}
+      />
       <DateField form={form} name="date" label="Date" />
+      {children}
     </FieldGroup>
   );
-  const reflection = (
-    <LongTextField form={form} name="reflection" label="Athlete reflection" placeholder="How did the game feel?" />
+}
+
+function ReviewTeamField({ form, athleteId }: FieldsProps): ReactNode {
+  const date = useWatch({ control: form.control, name: 'date' });
+  return <TeamField form={form} name="teamId" athleteId={athleteId} day={date} />;
+}
+
+interface Props {
+  editor: Editor<'gameReview'>;
+  athleteId: string;
+  title: string;
+  subtitle?: string;
+  today: Day;
+  /** An athlete has come to reflect, so those fields are first. */
+  startsWithReflection: boolean;
+  hasManyTeams: boolean;
+  /** The row that opens the game's log, if it has one. The minutes were then measured, and need no presets. */
+  logRow: ReactNode;
+  videos: ReactNode;
+}
+
+export function ReviewForm(props: Props): ReactNode {
+  const { editor, athleteId, title, subtitle, today, startsWithReflection, hasManyTeams, logRow, videos } = props;
+  const { recordSet } = useSession().recordStore;
+  const schema = useMemo(() => createReviewFormSchema(today), [today]);
+  const form = useSheetForm(schema, editor);
+  const { initial } = editor;
+  const hasOpponent = !!initial.opponent;
+  const hasShootout = (initial.teamShootoutScore ?? initial.oppShootoutScore) != null;
+  const hasKeeperFields =
+    isKeeper(recordSet.get('athlete', athleteId) ?? {}) || (initial.saves ?? initial.goalsConceded) != null;
+  const skillOptions = getVisibleSkills(recordSet, athleteId).map(({ id, name, category }) => ({
+    value: id,
+    title: name,
+    group: category,
+  }));
+
+  const teamField = <ReviewTeamField form={form} athleteId={athleteId} />;
+  const gameFields = <GameFields form={form}>{hasManyTeams && teamField}</GameFields>;
+  const keeperFields = (
+    <>
+      <StepperField form={form} name="saves" label="Saves" {...COUNT_RANGE} />
+      <StepperField form={form} name="goalsConceded" label="Goals conceded" {...COUNT_RANGE} />
+    </>
+  );
+  const reflectionFields = (
+    <FieldGroup>
+      <FeelingField form={form} />
+      <LongTextField form={form} name="reflection" label="Athlete reflection" placeholder="What will you remember?" />
+    </FieldGroup>
   );
   return (
-    <FormSheet
-      form={form}
-      title={initial.opponent ? `vs ${initial.opponent}` : 'Review game'}
-      subtitle={initial.date && hasKnownGame ? weekdayDate(initial.date) : undefined}
-      action="Save review"
-    >
-      {startsWithReflection && reflection}
-      {!hasKnownGame && gameDetails}
-      <FieldGroup>
-        <StepperField form={form} name="teamScore" label="Team score" {...COUNT_RANGE} />
-        <StepperField form={form} name="oppScore" label="Opponent score" {...COUNT_RANGE} />
-      </FieldGroup>
+    <FormSheet form={form} title={title} subtitle={subtitle} action="Save review">
+      {startsWithReflection && reflectionFields}
+      {!hasOpponent && gameFields}
+      <ScoreFields form={form} athleteId={athleteId} />
       <FieldGroup>
         <StepperField
+          isOptional
           form={form}
           name="minutesPlayed"
           label="Minutes played"
           min={0}
-          max={130}
-          step={5}
-          presets={USUAL_MINUTES}
+          max={MAX_MINUTES_PLAYED}
+          step={logRow ? 1 : 5}
+          presets={logRow ? undefined : MINUTE_PRESETS}
         />
+        {hasKeeperFields && keeperFields}
         <StepperField form={form} name="goals" label="Goals" {...COUNT_RANGE} />
         <StepperField form={form} name="assists" label="Assists" {...COUNT_RANGE} />
       </FieldGroup>
-      <ScaleField form={form} name="rating" label="Overall rating" max={10} />
-      <FieldGroup title="Notes">
+      <ScaleField isOptional form={form} name="rating" label="Overall rating" max={10} />
+      <MultiSelectField form={form} name="skillIds" label="To work on" options={skillOptions} addTitle="Add skill" />
+      <FieldGroup>
         <LongTextField form={form} name="strengths" label="Strengths" placeholder="What went well?" />
         <LongTextField form={form} name="improve" label="Areas to improve" placeholder="What could go better?" />
         <LongTextField form={form} name="coachFeedback" label="Coach feedback" placeholder="What did the coach say?" />
-        {!startsWithReflection && reflection}
       </FieldGroup>
-      {hasKnownGame && <MoreFields summary="Opponent, home or away, date">{gameDetails}</MoreFields>}
+      {!startsWithReflection && reflectionFields}
+      {logRow}
+      <MoreFields summary={hasOpponent ? 'Opponent, date, shoot-out' : 'Shoot-out'} isInitiallyOpen={hasShootout}>
+        {hasOpponent && gameFields}
+        {!hasManyTeams && <FieldGroup>{teamField}</FieldGroup>}
+        <FieldGroup title="Shoot-out">
+          <StepperField
+            form={form}
+            name="teamShootoutScore"
+            label="Team penalties"
+            onChange={proposeZero(form, 'oppShootoutScore')}
+            {...SHOOTOUT_RANGE}
+          />
+          <StepperField
+            form={form}
+            name="oppShootoutScore"
+            label="Opponent penalties"
+            onChange={proposeZero(form, 'teamShootoutScore')}
+            {...SHOOTOUT_RANGE}
+          />
+        </FieldGroup>
+        {!hasKeeperFields && <FieldGroup title="In goal">{keeperFields}</FieldGroup>}
+      </MoreFields>
       {videos}
     </FormSheet>
   );

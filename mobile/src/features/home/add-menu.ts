@@ -1,4 +1,5 @@
 import { ask } from '@/components/overlay/dialog';
+import { chooseGameToKickOff } from '@/features/sideline/open-sideline';
 import type { HomeCommands, HomeHandler } from './home-row';
 
 type Pathname = Parameters<HomeCommands['open']>[0];
@@ -14,10 +15,16 @@ function createFormHandler(pathname: Pathname, question: string): HomeHandler {
 export const addAthlete: HomeHandler = ({ open }) => open('/athlete');
 export const addWorkout = createFormHandler('/workout', 'Whose workout?');
 
+const kickOffGame: HomeHandler = async ({ chooseAthlete, session, today }) => {
+  const athleteId = await chooseAthlete('Whose game?');
+  if (athleteId) await chooseGameToKickOff(session.recordStore.recordSet, athleteId, today);
+};
+
 const MENU_ITEMS = [
   { title: 'Workout', value: addWorkout },
   { title: 'Event', value: createFormHandler('/event', 'Whose event?') },
   { title: 'Video', value: createFormHandler('/video', 'Whose video?') },
+  { title: 'Kick off a game', value: kickOffGame },
   { title: 'Athlete', value: addAthlete },
 ];
 

@@ -33,6 +33,7 @@ export const URGENCY = {
 /** What a row's actions can do. */
 export interface HomeCommands {
   session: Session;
+  today: Day;
   open: typeof open;
   /** Runs `change` on the records, and shows `message` with Undo. */
   runUndoable(message: string, change: () => void): void;

@@ -1,5 +1,6 @@
 import { getUnfinishedAssessmentRows } from '@/features/assessment/home-rows';
 import { getCoveredEditRows } from '@/features/recently-deleted/home-rows';
+import { getKickOffRows, getOpenGameRows } from '@/features/sideline/home-rows';
 import type { HomeRowSource } from './home-row';
 import { getDraftRows } from './sources/drafts';
 import { getFirstRunRows } from './sources/first-run';
@@ -14,6 +15,8 @@ export const ROW_SOURCES: readonly HomeRowSource[] = [
   getCoveredEditRows,
   getTodayEventRows,
   getUnloggedEventRows,
+  getKickOffRows,
+  getOpenGameRows,
   getUnfinishedAssessmentRows,
   getDraftRows,
   getNextEventRows,

@@ -6,6 +6,7 @@ import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
 import { useMemberActions } from '@/features/family/use-access';
 import { useUndoable } from '@/features/records/use-records';
+import { useToday } from '@/services/use-clock';
 import type { HomeCommands, HomeHandler } from './home-row';
 
 async function chooseAthlete(title: string, athletes: readonly ActiveRecord<'athlete'>[]): Promise<string | undefined> {
@@ -28,6 +29,7 @@ async function runHandler(handler: HomeHandler, commands: HomeCommands): Promise
 export function useHomeCommands(athletes: readonly ActiveRecord<'athlete'>[]): (handler: HomeHandler) => void {
   const commands: HomeCommands = {
     session: useSession(),
+    today: useToday(),
     open,
     runUndoable: useUndoable(),
     showToast,

@@ -1,14 +1,77 @@
+import type { Day } from '@cleatbook/domain/days';
 import { isSameName } from '@cleatbook/domain/games/names';
-import { createTeamId, listTeams } from '@cleatbook/domain/teams/teams';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { planTeamRepeatsEnd } from '@cleatbook/domain/schedule/team-repeats';
+import { listTeamRecipients, type TeamSeason } from '@cleatbook/domain/teams/seasons';
+import { createTeamId, createTeamResolver, getTeam, listTeams, type Team } from '@cleatbook/domain/teams/teams';
+import { applyWrites } from '@/store/schedule';
 import type { Session } from '@/store/session';
 
-type Store = Pick<Session, 'records' | 'recordStore'>;
+const TYPES_WITH_TEAM = ['coachContact', 'calendarFeed', 'eventSeries', 'event', 'season'] as const;
 
 /** Returns the id of the athlete's team called `name`, which is created if there is none. */
-export function addTeam({ records, recordStore: { recordSet } }: Store, athleteId: string, name: string): string {
+export function addTeam({ records, recordStore: { recordSet } }: Session, athleteId: string, name: string): string {
   const existingTeam = listTeams(recordSet, athleteId).find((team) => isSameName(team.name, name));
   if (existingTeam) return existingTeam.id;
   const id = createTeamId(recordSet, athleteId, name);
   records.save('team', id, { name }, { defaults: { athleteId } });
   return id;
+}
+
+export function renameTeam({ records }: Session, athleteId: string, teamId: string, name: string): void {
+  records.save('team', teamId, { name }, { defaults: { athleteId } });
+}
+
+export function countTeamGames(recordSet: RecordSet, athleteId: string, teamId: string): number {
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
+  return recordSet
+    .list('gameReview', athleteId)
+    .filter((review) => resolveTeam(review.teamId, review.date).id === teamId).length;
+}
+
+/** What names a deleted team would fall to the club, so only a team that nothing names can be deleted. */
+export function canDeleteTeam(recordSet: RecordSet, athleteId: string, { id }: Team): boolean {
+  const isInUse = TYPES_WITH_TEAM.some((type) => recordSet.listBy(type, 'teamId', id).length > 0);
+  return id !== athleteId && !isInUse && countTeamGames(recordSet, athleteId, id) === 0;
+}
+
+/** Makes `name` the athlete's club from `today` on. Call it before the athlete is saved with the new club. */
+export function joinClub(session: Session, athleteId: string, name: string, today: Day): void {
+  const { records, memberId } = session;
+  const { recordSet } = session.recordStore;
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
+  const formerClub = getTeam(recordSet, { athleteId }, today);
+  const isParent = recordSet.get('member', memberId)?.role === 'parent';
+  records.transact(() => {
+    renameTeam(session, athleteId, formerClub.id, formerClub.name);
+    records.save('team', addTeam(session, athleteId, name), { clubSince: today });
+    // Today's games, and those of an earlier spell at the same club, would otherwise change teams.
+    const resolveNewTeam = createTeamResolver(session.recordStore.recordSet, athleteId);
+    for (const review of recordSet.list('gameReview', athleteId)) {
+      const teamId = resolveTeam(review.teamId, review.date).id;
+      if (resolveNewTeam(review.teamId, review.date).id !== teamId) records.save('gameReview', review.id, { teamId });
+    }
+    for (const type of isParent ? (['coachContact', 'calendarFeed'] as const) : [])
+      for (const { id, teamId } of recordSet.list(type, athleteId))
+        if (!teamId) records.save(type, id, { teamId: formerClub.id });
+  });
+}
+
+/** Stores the season, ends its team's repeats after the last day, and stops the weekly report to its coaches. */
+export function endSeason(
+  { records, recordStore: { recordSet } }: Session,
+  season: TeamSeason,
+  createId: () => string,
+): void {
+  const { athleteId, team, from, to } = season;
+  const coachIds = listTeamRecipients(recordSet, season).map(({ id }) => id);
+  const recipientIds = (recordSet.get('reportSchedule', athleteId)?.recipientIds ?? []).filter(
+    (id) => !coachIds.includes(id) && recordSet.get('coachContact', id),
+  );
+  records.transact(() => {
+    records.save('season', `${team.id}.${to}`, { athleteId, teamId: team.id, startDate: from, endDate: to });
+    applyWrites(records, planTeamRepeatsEnd(recordSet, { athleteId, teamId: team.id, lastDay: to }, createId));
+    if (coachIds.length > 0)
+      records.save('reportSchedule', athleteId, { recipientIds, enabled: recipientIds.length > 0 });
+  });
 }

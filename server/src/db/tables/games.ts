@@ -1,5 +1,5 @@
 import { boolean, date, integer, text } from 'drizzle-orm/pg-core';
-import { recordTable } from '../record-table';
+import { dateTime, recordTable } from '../record-table';
 
 export const gameReviews = recordTable('game_reviews', {
   athleteId: text(),
@@ -14,6 +14,7 @@ export const gameReviews = recordTable('game_reviews', {
   assists: integer(),
   rating: integer(),
   isUnscheduled: boolean(),
+  createdAt: dateTime(),
   teamId: text(),
   saves: integer(),
   goalsConceded: integer(),

@@ -1,1 +1,1 @@
-export { ReviewRoute as default } from '@/features/games/review-route';
+export { ReviewScreen as default } from '@/features/games/review-screen';

@@ -1,1 +1,1 @@
-export { GamesRoute as default } from '@/features/games/games-route';
+export { GamesScreen as default } from '@/features/games/games-screen';

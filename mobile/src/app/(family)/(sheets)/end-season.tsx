@@ -1,0 +1,1 @@
+export { EndSeasonScreen as default } from '@/features/teams/end-season-screen';

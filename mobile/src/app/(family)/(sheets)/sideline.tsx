@@ -1,0 +1,1 @@
+export { SidelineScreen as default } from '@/features/sideline/sideline-screen';
