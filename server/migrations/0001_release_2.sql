@@ -333,8 +333,20 @@ ALTER TABLE "coach_contacts" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "report_schedules" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "overrides" text[];--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "first_dates" text[];--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "stop_dates" text[];--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "anchor_date" date;--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "replaced_overrides" text[];--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "day_shift" integer;--> statement-breakpoint
 ALTER TABLE "events" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "events" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "follows_series" boolean;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "own_date" date;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "own_start_time" text;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "own_end_time" text;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "own_all_day" boolean;--> statement-breakpoint
+ALTER TABLE "events" ADD COLUMN "deleter_id" text;--> statement-breakpoint
 ALTER TABLE "action_steps" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "action_steps" ADD COLUMN "done_on" date;--> statement-breakpoint
 ALTER TABLE "athletes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint

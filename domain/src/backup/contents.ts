@@ -2,7 +2,7 @@ import { RecordSet } from '../records/record-set';
 import { getDefinition, isRecordType, type SyncRecord } from '../records/registry';
 import { allowUnknownValues } from '../records/unknown-values';
 import { validateFields } from '../sync/validate-push';
-import { getDateTombstone } from './series';
+import { getDateTombstone, isDeletedDate } from './series';
 
 /** True for a type that only a newer release knows, too. */
 export function isRestoredType(type: string): boolean {
@@ -14,7 +14,7 @@ export function selectExportable(records: readonly SyncRecord[]): SyncRecord[] {
   const recordSet = RecordSet.empty.with(records);
   return records.flatMap((record) => {
     const { recordType, id, deleted } = record;
-    if (deleted) return getDateTombstone(recordSet, record) ?? [];
+    if (deleted || isDeletedDate(record)) return getDateTombstone(recordSet, record) ?? [];
     return !isRecordType(recordType) || recordSet.get(recordType, id) ? record : [];
   });
 }

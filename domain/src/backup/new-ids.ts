@@ -1,6 +1,6 @@
 import { RecordSet } from '../records/record-set';
 import { getDefinition, getParents, isRecordType, RECORD_TYPES, type SyncRecord } from '../records/registry';
-import { slotId, slotNamed } from '../schedule/series';
+import { formatRecurrenceId, parseRecurrenceId } from '../schedule/recurrence';
 import { isRestoredType } from './contents';
 
 type IdMapper = (id: string) => string;
@@ -42,8 +42,8 @@ function createIdMapper(recordSet: RecordSet, athleteId: string): IdMapper {
       .map(({ id }) => [getOriginalId(id), id]),
   );
   return function mapId(id): string {
-    const slot = slotNamed(id);
-    if (slot) return slotId({ ...slot, seriesId: mapId(slot.seriesId) });
+    const recurrence = parseRecurrenceId(id);
+    if (recurrence) return formatRecurrenceId({ ...recurrence, seriesId: mapId(recurrence.seriesId) });
     return storedIds.get(getOriginalId(id)) ?? (targetId === athleteId ? id : prefix + getOriginalId(id));
   };
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '../lists';
 import { RecordSet } from '../records/record-set';
 import { getDefinition, isRecordType, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
+import { restoreRecord } from '../sync/deletion';
 import { isSame } from '../sync/equality';
 import { mergeRecords } from '../sync/merge';
 import { hasContent, joinRecord, splitRecord } from '../sync/record-parts';
@@ -37,10 +38,10 @@ function mergeExported(recordSet: RecordSet, exported: SyncRecord): SyncRecord |
   if (stored.deleted) {
     // The fields keep their timestamps, so they keep their rank, and an edit that is still on its way wins.
     const updatedAt = getNextTimestamp(Date.parse(record.updatedAt), stored.updatedAt);
-    return mergeRecords(stored, joinRecord(record, { ...splitRecord(record), updatedAt }));
+    return restoreRecord(mergeRecords(stored, joinRecord(record, { ...splitRecord(record), updatedAt })), 0);
   }
   if (getDefinition(exported.recordType)?.restore?.mode === 'ifMissing') return undefined;
-  const merged = mergeRecords(stored, record);
+  const merged = restoreRecord(mergeRecords(stored, record), 0);
   return isSame(merged, mergeRecords(stored, stored)) ? undefined : merged;
 }
 

@@ -1,19 +1,24 @@
 import type { RecordSet } from '../records/record-set';
 import type { SyncRecord } from '../records/registry';
+import { listSeriesEndings } from '../schedule/deleted-dates';
+import { openEvent } from '../schedule/event-form';
+import { createEmptyException } from '../schedule/event-writes';
 import { LAST_DAY, occurrencesBetween } from '../schedule/occurrences';
-import { governing, type Segment, slotNamed } from '../schedule/series';
+import { parseRecurrenceId } from '../schedule/recurrence';
 import { createTombstone, eraseRecord } from '../sync/deletion';
-import { applyEdit } from '../sync/edit';
-import { getFieldsTimestamp } from '../sync/stamps';
-import { getNextTimestamp, PREFILLED_AT } from '../sync/timestamps';
+import { getNextTimestamp } from '../sync/timestamps';
 
 // The dates of a repeating event are not records. Deleting one stores a tombstone, and deleting all future dates stores
 // an ending segment, so export and restore need rules of their own for them.
 
+export function isDeletedDate(record: SyncRecord | undefined): boolean {
+  return record?.recordType === 'event' && (record.deleted || !!record.deleterId);
+}
+
 /** The content-free tombstone that an export needs for `record`, if it is a deleted date of a visible series. */
 export function getDateTombstone(recordSet: RecordSet, record: SyncRecord): SyncRecord | undefined {
   if (record.recordType !== 'event') return undefined;
-  const series = recordSet.get('eventSeries', slotNamed(record.id)?.seriesId);
+  const series = recordSet.get('eventSeries', parseRecurrenceId(record.id)?.seriesId);
   return series && { ...createTombstone(record, record.updatedAt), athleteId: series.athleteId };
 }
 
@@ -32,30 +37,17 @@ export function recreateDeletedDates(recordSet: RecordSet, file: RecordSet, expo
   return file
     .list('athlete')
     .flatMap((athlete) => occurrencesBetween(file, athlete.id, '1990-01-01', LAST_DAY, exportedAt.slice(0, 10)))
-    .flatMap(({ id, source, ...details }) => {
-      if (source.kind !== 'series' || file.stored('event', id) || !recordSet.stored('event', id)?.deleted) return [];
-      const origin = governing(file, details.athleteId, source);
-      const defaults = { ...origin, ...details, seriesId: source.seriesId };
-      return applyEdit(
-        undefined,
-        { recordType: 'event', id, changes: {}, defaults, seen: undefined, origin },
-        PREFILLED_AT,
-      );
+    .filter(({ id }) => !file.stored('event', id) && isDeletedDate(recordSet.stored('event', id)))
+    .flatMap(({ id, athleteId }) => {
+      const opened = openEvent(file, athleteId, id);
+      return opened?.seriesDate ? createEmptyException(opened, opened.seriesDate) : [];
     });
 }
 
-/** Tombstones for the endings that were added after the export. An ending with a later segment only moved the series. */
+/** Tombstones for the endings that were added after the export. Removing one can uncover another. */
 export function removeLaterEndings(recordSet: RecordSet, file: RecordSet): SyncRecord[] {
-  const segments = recordSet.list('eventSeries');
-  const hasLaterSegment = (ending: Segment): boolean =>
-    segments.some(
-      (next) =>
-        next.seriesId === ending.seriesId && !next.isEnding && getFieldsTimestamp(next) > getFieldsTimestamp(ending),
-    );
-  return segments
-    .filter(
-      ({ id, isEnding, seriesId }) => isEnding && file.get('eventSeries', seriesId) && !file.get('eventSeries', id),
-    )
-    .filter((ending) => !hasLaterSegment(ending))
+  const tombstones = listSeriesEndings(recordSet)
+    .filter(({ id, seriesId }) => file.get('eventSeries', seriesId) && !file.get('eventSeries', id))
     .map((ending) => eraseRecord(createTombstone(ending, getNextTimestamp(0, ending.updatedAt))));
+  return tombstones.length > 0 ? [...tombstones, ...removeLaterEndings(recordSet.with(tombstones), file)] : [];
 }

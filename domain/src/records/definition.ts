@@ -44,6 +44,8 @@ export interface RecordDefinition {
    * all that the record owns, and no later edit revives it.
    */
   onDelete?: 'erase' | 'final';
+  /** A field that marks the record as deleted even after a concurrent edit has revived it. A restore clears it. */
+  deletionField?: string;
   /** Replacements for values that an earlier release stored and `fields` now refuses, if the record has any. */
   repair?: (values: FieldValues) => FieldValues | undefined;
   /** The default is `{ mode: 'merge' }`. */

@@ -1,23 +1,25 @@
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { type Day, shiftDay } from '../days';
+import type { Day } from '../days';
+import { dateField, timeField } from '../records/fields';
 import type { RecordSet } from '../records/record-set';
-import { timeField, dateField } from '../records/fields';
-import type { ActiveRecord, SyncRecord } from '../records/registry';
+import type { ActiveRecord } from '../records/registry';
 import { allowUnknownValues } from '../records/unknown-values';
-import { findOccurrence } from './occurrences';
+import { isSame } from '../sync/equality';
+import { DATE_FIELDS, type DateField, type DateValues, DEFAULT_TIMES, getEventValues } from './date-values';
 import { END_AFTER_START, eventDetails, type EventType, PICK_A_DAY } from './records';
-import { governing, lastDayOf, notesSeenAfter, type Slot } from './series';
-import { timeOfDay } from './wall-time';
+import { findNextWeekday } from './recurrence';
+import { getSeriesEndDate } from './series';
+import { findSeriesDate, getDateValues, isVisible, type SeriesDate } from './series-dates';
+import { getActualWeekday, listActualWeekdays, listWeeklyRules, type WeeklyRule } from './weekly-rules';
 
 export const TYPE_NAMES: Record<EventType, string> = {
   practice: 'Practice',
   game: 'Game',
   training: 'Training',
-  rest: 'Rest Day',
+  rest: 'Rest day',
 };
 
-const fields = eventDetails.extend({
+const formFields = eventDetails.extend({
   date: dateField('Date'),
   startTime: timeField('Start time'),
   endTime: timeField('End time'),
@@ -26,9 +28,17 @@ const fields = eventDetails.extend({
   endDate: dateField('End date').nullish(),
 });
 
-export type EventValues = z.infer<typeof fields>;
+export type EventValues = z.infer<typeof formFields>;
 
-/** What the form was opened on. */
+/** One date of a series, as it was when the form opened. */
+export interface OpenedDate extends SeriesDate {
+  /** What "all future" means from this date. */
+  rules: readonly WeeklyRule[];
+  /** The notes that the user's own notes replace. Any other notes that they cover become "Another version". */
+  seenNotes: string | null | undefined;
+}
+
+/** What the form was opened on. A save is relative to it, so that what arrives while the form is open stands. */
 export interface OpenedEvent {
   id: string;
   athleteId: string;
@@ -36,22 +46,19 @@ export interface OpenedEvent {
   initial: EventValues;
   /** Its own record, which a date of a series has only after "this one". */
   seen?: ActiveRecord<'event'>;
-  /** `seen`, or else the segment that governs the date. A record that a save creates derives from it. */
-  origin?: SyncRecord;
-  slot?: Slot;
-  notesSeen?: string[];
+  seriesDate?: OpenedDate;
 }
 
-export function weekdayOf(date: Day): number {
-  return parseISO(date).getDay();
+export function hasRepeatingDay({ date, weekdays, endDate }: EventValues): boolean {
+  return !endDate || weekdays.some((weekday) => findNextWeekday(date, weekday) <= endDate);
 }
 
-export function repeatsAtAll({ date, weekdays, endDate }: EventValues): boolean {
-  return !endDate || weekdays.some((weekday) => shiftDay(date, (weekday - weekdayOf(date) + 7) % 7) <= endDate);
+export function hasSamePattern(a: EventValues, b: EventValues): boolean {
+  return a.repeats === b.repeats && isSame(a.endDate, b.endDate) && isSame(a.weekdays, b.weekdays);
 }
 
-export function eventForm({ slot, initial }: OpenedEvent): typeof fields {
-  return allowUnknownValues(fields, initial)
+export function createEventSchema({ seriesDate, initial }: OpenedEvent): typeof formFields {
+  return allowUnknownValues(formFields, initial)
     .refine(({ allDay, startTime, endTime }) => allDay || endTime > startTime, {
       path: ['endTime'],
       error: END_AFTER_START,
@@ -59,7 +66,7 @@ export function eventForm({ slot, initial }: OpenedEvent): typeof fields {
     .refine(({ repeats, weekdays }) => !repeats || weekdays.length > 0, { path: ['weekdays'], error: PICK_A_DAY })
     .refine(
       // One date may be moved past the end of its series.
-      (values) => !values.repeats || (slot && hasSamePattern(values, initial)) || repeatsAtAll(values),
+      (values) => !values.repeats || (seriesDate && hasSamePattern(values, initial)) || hasRepeatingDay(values),
       {
         path: ['endDate'],
         error: 'End date is before the first day that repeats.',
@@ -68,50 +75,42 @@ export function eventForm({ slot, initial }: OpenedEvent): typeof fields {
     );
 }
 
-export function hasSamePattern(a: EventValues, b: EventValues): boolean {
-  const pattern = ({ repeats, weekdays, endDate }: EventValues): string => [repeats, endDate, ...weekdays].join();
-  return pattern(a) === pattern(b);
+export function openNewEvent(athleteId: string, id: string, date: Day): OpenedEvent {
+  const details = { type: 'practice', title: TYPE_NAMES.practice, allDay: false } as const;
+  return { id, athleteId, isNew: true, initial: { ...details, ...DEFAULT_TIMES, date, repeats: false, weekdays: [] } };
 }
 
-export function newEvent(athleteId: string, id: string, date: Day): OpenedEvent {
-  const initial: EventValues = {
-    type: 'practice',
-    title: TYPE_NAMES.practice,
-    date,
-    allDay: false,
-    startTime: '17:00',
-    endTime: '18:30',
-    repeats: false,
-    weekdays: [],
-  };
-  return { id, athleteId, isNew: true, initial };
-}
-
+/** `undefined` if `id` is not on the athlete's schedule. */
 export function openEvent(recordSet: RecordSet, athleteId: string, id: string): OpenedEvent | undefined {
-  const occurrence = findOccurrence(recordSet, athleteId, id);
-  if (occurrence?.athleteId !== athleteId) return undefined;
-  const { source, day: date, start, end, allDay } = occurrence;
-  const slot = source.kind === 'series' ? { seriesId: source.seriesId, date: source.date } : undefined;
-  const segment = slot && governing(recordSet, athleteId, slot);
   const seen = recordSet.get('event', id);
-  const origin = seen ?? segment;
+  const seriesDate = findSeriesDate(recordSet, athleteId, id);
+  if (!seriesDate) {
+    if (seen?.athleteId !== athleteId || seen.deleterId) return undefined;
+    return { id, athleteId, isNew: false, seen, initial: { ...getEventValues(seen), repeats: false, weekdays: [] } };
+  }
+  if (!isVisible(recordSet, seriesDate)) return undefined;
+
+  const values = getDateValues(seriesDate);
+  const rules = listWeeklyRules(recordSet, seriesDate.series, values.date);
+  const weekdays = listActualWeekdays(rules);
   const initial = {
-    ...newEvent(athleteId, id, date).initial,
-    ...allowUnknownValues(eventDetails, occurrence).parse({ ...origin, ...occurrence }),
-    ...(!allDay && { startTime: timeOfDay(start), endTime: timeOfDay(end) }),
-    ...(segment && {
-      repeats: true,
-      weekdays: [...segment.weekdays].sort(),
-      endDate: lastDayOf(recordSet, athleteId, slot.seriesId),
-    }),
+    ...values,
+    repeats: true,
+    weekdays: weekdays.length > 0 ? weekdays : [getActualWeekday(seriesDate.span)],
+    endDate: getSeriesEndDate(seriesDate.series),
   };
-  const notesSeen = segment && notesSeenAfter(segment);
-  return { id, athleteId, isNew: false, initial, seen, origin, slot, notesSeen };
+  return { id, athleteId, isNew: false, seen, initial, seriesDate: { ...seriesDate, rules, seenNotes: values.notes } };
 }
 
-/** The end that keeps an event as long as it was when its start moves, within the day. */
-export function endAfterMove(endTime: string, startBefore: string, startTime: string): string {
-  const read = (time: string): number => Date.parse(`1970-01-01T${time}Z`);
-  const length = read(endTime) - read(startBefore);
-  return length > 0 ? new Date(Math.min(read(startTime) + length, read('23:59'))).toISOString().slice(11, 16) : endTime;
+/** The fields of the date that the user changed. A field that the form hid when they saved does not count. */
+export function getDateChanges(initial: EventValues, values: EventValues): Partial<DateValues> {
+  const isChanged = (field: DateField): boolean => {
+    if (field === 'opponent' || field === 'homeAway') {
+      if (values.type !== 'game') return false;
+    } else if (field === 'startTime' || field === 'endTime') {
+      if (values.allDay || initial.allDay) return !values.allDay;
+    }
+    return !isSame(values[field] || null, initial[field] || null);
+  };
+  return Object.fromEntries(DATE_FIELDS.filter(isChanged).map((field) => [field, values[field] ?? null]));
 }

@@ -1,130 +1,193 @@
-import hash from '@emotion/hash';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { parseISO } from 'date-fns/parseISO';
-import { type Day, toDay, shiftDay } from '../days';
-import { memoize, compareText, groupBy } from '../lists';
+import { type Day, shiftDay } from '../days';
+import { compareText, groupBy, memoize } from '../lists';
+import type { FieldValues } from '../records/definition';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { getFieldsTimestamp } from '../sync/stamps';
-import { NOTES_SEEN_LIMIT } from './records';
+import { type DateValues, DETAIL_FIELDS, fixEndTime } from './date-values';
+import { LAST_DAY } from './occurrence';
+import { findNextWeekday, getWeekday, shiftWeekday, WEEKDAYS } from './recurrence';
+
+// A series is a stack of segments. Each covers some recurrence dates and overrides some fields, and a field of a date
+// comes from the highest segment that does both. docs/schedule.md has the whole model.
 
 export const HORIZON_DAYS = 84;
 
 export type Segment = ActiveRecord<'eventSeries'>;
 
-/** One date of a repeating event. `seriesId` is its first series, whichever segment governs the date. */
-export interface Slot {
-  seriesId: string;
-  date: Day;
+export interface Series {
+  id: string;
+  /** Highest timestamp first. */
+  segments: readonly Segment[];
 }
 
-export function slotId({ seriesId, date }: Slot): string {
-  return `${seriesId}:${date}`;
+/** Consecutive recurrence dates of one weekday that the same segments cover. */
+export interface Span {
+  weekday: number;
+  firstDate: Day;
+  /** The first date of the next span. */
+  stopDate: Day | undefined;
+  /** Highest timestamp first. */
+  segments: readonly [Segment, ...Segment[]];
+  dayShift: number;
+  /** Whether the series repeats on these dates, unless it has ended. */
+  repeats: boolean;
+  /** The segment that ended the series before these dates. */
+  ending: Segment | undefined;
 }
 
-export function slotNamed(id: string): Slot | undefined {
-  const [, seriesId, date] = /^(.+):(\d{4}-\d\d-\d\d)$/.exec(id) ?? [];
-  return seriesId && date ? { seriesId, date } : undefined;
+const TEMPLATE_FIELDS = [...DETAIL_FIELDS, 'startTime', 'endTime'] as const;
+
+function overridesField({ overrides, isEnding }: Segment, field: keyof Segment): boolean {
+  if (isEnding) return field === 'endDate';
+  return overrides?.includes(field as string) ?? true;
 }
 
-/** The days on which one segment repeats: from its start to its end, or until a higher one begins. */
-interface Span {
-  segment: Segment;
-  last: Day | undefined;
+/** The highest of `segments` that overrides `field`. */
+export function findSource(segments: readonly Segment[], field: keyof Segment): Segment | undefined {
+  return segments.find((segment) => overridesField(segment, field));
 }
 
-/** A first series and all that were added under it. Both lists have the highest stamp first. */
-interface Run {
-  segments: Segment[];
-  spans: Span[];
+/** The segment that decides whether the dates repeat. One that overrides `startDate` postpones the series past them. */
+export function findPatternSource(segments: readonly Segment[]): Segment | undefined {
+  return segments.find((segment) => overridesField(segment, 'weekdays') || overridesField(segment, 'startDate'));
 }
 
-function runOf(segments: Segment[]): Run {
-  segments.sort((a, b) => compareText(getFieldsTimestamp(b), getFieldsTimestamp(a)) || compareText(b.id, a.id));
-  const spans: Span[] = [];
-  let lastFree: Day | undefined;
-  for (const segment of segments) {
-    if (lastFree && lastFree < segment.startDate) continue;
-    const [last] = [lastFree, segment.endDate ?? undefined].sort();
-    if (!hasEnded(segment, segment.startDate)) spans.push({ segment, last });
-    lastFree = shiftDay(segment.startDate, -1);
+/** The recurrence dates on `weekday` that `segment` covers, as ranges whose stop date is excluded. */
+function listCoveredRanges(segment: Segment, weekday: number): { firstDate: Day; stopDate?: Day }[] {
+  const { overrides, startDate, firstDates, stopDates, anchorDate } = segment;
+  const isOnWeekday = (date: Day): boolean => getWeekday(date) === weekday;
+  const firstDate = overrides && firstDates ? firstDates.find(isOnWeekday) : findNextWeekday(startDate, weekday);
+  const ranges = firstDate ? [{ firstDate, stopDate: stopDates?.find(isOnWeekday) }] : [];
+  if (anchorDate && isOnWeekday(anchorDate)) ranges.push({ firstDate: anchorDate, stopDate: shiftDay(anchorDate, 7) });
+  return ranges;
+}
+
+function createSpan(weekday: number, firstDate: Day, stopDate: Day | undefined, segments: Span['segments']): Span {
+  const pattern = findPatternSource(segments);
+  const isPostponed = !!pattern?.overrides?.includes('startDate');
+  const endSource = findSource(segments, 'endDate');
+  const hasEnded = !!endSource?.isEnding || (endSource?.endDate ?? LAST_DAY) < firstDate;
+  return {
+    weekday,
+    firstDate,
+    stopDate,
+    segments,
+    dayShift: findSource(segments, 'dayShift')?.dayShift ?? 0,
+    repeats: !isPostponed && !!pattern?.weekdays.includes(shiftWeekday(weekday, pattern.dayShift ?? 0)),
+    ending: hasEnded || isEndLimit(endSource) ? endSource : undefined,
+  };
+}
+
+/** A new end date is stored as a segment that starts after it, and that covers only the dates that it removes. */
+function isEndLimit(segment: Segment | undefined): boolean {
+  return !!segment?.endDate && segment.endDate < segment.startDate;
+}
+
+function createSpans(segments: readonly Segment[], weekday: number): Span[] {
+  const coverage = segments.map((segment) => ({ segment, ranges: listCoveredRanges(segment, weekday) }));
+  const boundarySet = new Set<Day>();
+  for (const { segment, ranges } of coverage) {
+    for (const { firstDate, stopDate } of ranges) boundarySet.add(firstDate).add(stopDate ?? firstDate);
+    if (segment.endDate) boundarySet.add(findNextWeekday(shiftDay(segment.endDate, 1), weekday));
   }
-  return { segments, spans };
+  const boundaries = [...boundarySet].sort();
+  return boundaries.flatMap((date, index) => {
+    const [highest, ...lower] = coverage
+      .filter(({ ranges }) =>
+        ranges.some(({ firstDate, stopDate }) => firstDate <= date && (!stopDate || date < stopDate)),
+      )
+      .map(({ segment }) => segment);
+    return highest ? createSpan(weekday, date, boundaries[index + 1], [highest, ...lower]) : [];
+  });
 }
 
-const byFirstSeries = memoize(
-  (all: readonly Segment[]) =>
-    new Map(
-      Array.from(
-        groupBy(all, (segment) => segment.seriesId ?? segment.id),
-        ([seriesId, segments]) => [seriesId, runOf(segments)],
-      ),
-    ),
+/** For each weekday, its spans in date order. */
+export const getSpansByWeekday = memoize(({ segments }: Series): readonly (readonly Span[])[] =>
+  WEEKDAYS.map((weekday) => createSpans(segments, weekday)),
 );
 
-const runs = (recordSet: RecordSet, athleteId: string): Map<string, Run> =>
-  byFirstSeries(recordSet.list('eventSeries', athleteId));
-
-/** Of the segments that have begun by a date, the highest stamp governs it. */
-export function governing(recordSet: RecordSet, athleteId: string, { seriesId, date }: Slot): Segment | undefined {
-  return runs(recordSet, athleteId)
-    .get(seriesId)
-    ?.segments.find(({ startDate }) => startDate <= date);
-}
-
-/** The day after which nothing repeats, whether an end date or "delete all future" set it. */
-export function lastDayOf(recordSet: RecordSet, athleteId: string, seriesId: string): Day | undefined {
-  return runs(recordSet, athleteId).get(seriesId)?.spans[0]?.last;
-}
-
-/** The `notesSeen` of a segment that is made from this one. */
-export function notesSeenAfter({ notes, notesSeen }: Segment): string[] {
-  return [...new Set([...(notesSeen ?? []), ...(notes ? [hash(notes)] : [])])].slice(-NOTES_SEEN_LIMIT);
-}
-
-/** Segments whose notes now show on no date, because this date's segment was written without sight of them. */
-export function withCoveredNotes(recordSet: RecordSet, athleteId: string, slot: Slot): Segment[] {
-  const { segments = [], spans = [] } = runs(recordSet, athleteId).get(slot.seriesId) ?? {};
-  const [shown, ...beneath] = segments.filter(({ startDate }) => startDate <= slot.date);
-  return beneath.filter(
-    ({ notes }) =>
-      notes && !spans.some(({ segment }) => segment.notes === notes) && !shown?.notesSeen?.includes(hash(notes)),
+export function findSpan(series: Series, date: Day): Span | undefined {
+  return getSpansByWeekday(series)[getWeekday(date)]?.find(
+    ({ firstDate, stopDate }) => firstDate <= date && (!stopDate || date < stopDate),
   );
 }
 
-export function hasEnded({ isEnding, endDate }: Segment, date: Day): boolean {
-  return !!isEnding || (!!endDate && endDate < date);
+const getTemplate = memoize(({ segments, firstDate }: Span): DateValues => {
+  // Dates that were added before the first segment have no source for most fields. Every segment is a whole record.
+  const getSource = (field: keyof Segment): Segment => findSource(segments, field) ?? segments.at(-1) ?? segments[0];
+  const values: FieldValues = { date: firstDate };
+  for (const field of TEMPLATE_FIELDS) values[field] = getSource(field)[field] ?? undefined;
+  return fixEndTime({ ...(values as unknown as DateValues), allDay: !!values.allDay }, getSource('startTime'));
+});
+
+/** What the series alone says about a recurrence date in `span`. */
+export function getSeriesValues(span: Span, date: Day): DateValues {
+  return { ...getTemplate(span), date: span.dayShift === 0 ? date : shiftDay(date, span.dayShift) };
 }
 
-/** The date that an event stands in for. One that was made to repeat later keeps its id, and stands in for the first. */
-export function slotOf(recordSet: RecordSet, { id, seriesId, start }: ActiveRecord<'event'>): Slot | undefined {
-  const named = slotNamed(id);
-  if (named && (named.seriesId === seriesId || recordSet.get('eventSeries', named.seriesId))) return named;
-  const first = recordSet.get('eventSeries', seriesId);
-  return first && { seriesId: first.id, date: first.id === id ? first.startDate : start.slice(0, 10) };
+const indexSeries = memoize((allSegments: readonly Segment[]): ReadonlyMap<string, Series> => {
+  const index = new Map<string, Series>();
+  for (const [id, segments] of groupBy(allSegments, (segment) => segment.seriesId ?? segment.id)) {
+    segments.sort((a, b) => compareText(getFieldsTimestamp(b), getFieldsTimestamp(a)) || compareText(b.id, a.id));
+    index.set(id, { id, segments });
+  }
+  return index;
+});
+
+export function listSeries(recordSet: RecordSet, athleteId: string): Series[] {
+  return [...indexSeries(recordSet.list('eventSeries', athleteId)).values()];
 }
 
-/** The dates in a range that repeat, less those that "this one" has changed or deleted. */
-export function* repeats(
-  recordSet: RecordSet,
-  athleteId: string,
-  from: Day,
-  to: Day,
-  today: Day,
-): Generator<[Slot, Segment]> {
-  for (const [seriesId, { spans }] of runs(recordSet, athleteId)) {
-    for (const { segment, last = to } of spans) {
-      const { startDate, weekdays } = segment;
-      const start = startDate > from ? startDate : from;
-      if (start > to || start > last) continue;
-      const horizon = shiftDay(startDate > today ? startDate : today, HORIZON_DAYS - 1);
-      const [end = to] = [to, last, horizon].sort();
-      if (start > end) continue;
-      for (const moment of eachDayOfInterval({ start: parseISO(start), end: parseISO(end) })) {
-        if (!weekdays.includes(moment.getDay())) continue;
-        const slot = { seriesId, date: toDay(moment) };
-        if (!recordSet.stored('event', slotId(slot))) yield [slot, segment];
-      }
+export function findSeries(recordSet: RecordSet, athleteId: string, seriesId: string): Series | undefined {
+  return indexSeries(recordSet.list('eventSeries', athleteId)).get(seriesId);
+}
+
+/** Most series were never edited and belong to another season. Their spans need not be built. */
+function isOutsideRange({ segments }: Series, from: Day, to: Day): boolean {
+  return segments.every(
+    ({ overrides, startDate, endDate }) => !overrides && (startDate > to || (endDate ?? LAST_DAY) < from),
+  );
+}
+
+/** The recurrence dates that the series schedules from `from` to `to`, up to the horizon, before any exception. */
+export function listScheduledDates(series: Series, from: Day, to: Day, today: Day): { date: Day; span: Span }[] {
+  if (isOutsideRange(series, from, to)) return [];
+  const datesByDay = new Map<Day, { date: Day; span: Span }>();
+  for (const span of getSpansByWeekday(series).flat()) {
+    if (!span.repeats || span.ending) continue;
+    const { weekday, firstDate, stopDate, dayShift, segments } = span;
+    const patternStart = findPatternSource(segments)?.startDate ?? today;
+    const horizon = shiftDay(patternStart > today ? patternStart : today, HORIZON_DAYS - 1);
+    const lastDate = shiftDay(to < horizon ? to : horizon, -dayShift);
+    const rangeStart = findNextWeekday(shiftDay(from, -dayShift), weekday);
+    let date = rangeStart > firstDate ? rangeStart : firstDate;
+    for (; date <= lastDate && (!stopDate || date < stopDate); date = shiftDay(date, 7)) {
+      const day = shiftDay(date, dayShift);
+      // Two edits can put two weekdays on one day. The one that was moved less keeps it.
+      const rivalShift = datesByDay.get(day)?.span.dayShift ?? Infinity;
+      if (Math.abs(dayShift) < Math.abs(rivalShift)) datesByDay.set(day, { date, span });
     }
   }
+  return [...datesByDay.values()];
+}
+
+/** For each weekday, the spans after its last date. They are empty if the series has no end. */
+export function listEndedSpans(series: Series): Span[][] {
+  return getSpansByWeekday(series).map((spans) =>
+    spans.slice(spans.map(({ ending }) => !ending).lastIndexOf(true) + 1),
+  );
+}
+
+/** The day after which nothing repeats, whether an end date or "delete all future" set it. */
+export function getSeriesEndDate(series: Series): Day | undefined {
+  const candidates = listEndedSpans(series).flatMap(([span]) => {
+    if (!span?.ending) return [];
+    const { isEnding, startDate, endDate } = span.ending;
+    const lastDate = shiftDay(span.firstDate, -7);
+    const lastSpan = findSpan(series, lastDate);
+    const lastScheduledDay = lastSpan?.repeats ? shiftDay(lastDate, lastSpan.dayShift) : undefined;
+    return [shiftDay(startDate, -1), isEnding ? undefined : endDate, lastScheduledDay].filter((day) => day != null);
+  });
+  return candidates.sort().at(-1);
 }

@@ -1,135 +1,145 @@
 import { type Day, shiftDay } from '../days';
 import type { RecordSet } from '../records/record-set';
-import type { Fields, ActiveRecord, SyncRecord } from '../records/registry';
-import { allowUnknownValues } from '../records/unknown-values';
-import { isSame } from '../sync/equality';
-import { type EventValues, hasSamePattern, type OpenedEvent, repeatsAtAll, weekdayOf } from './event-form';
-import { eventDetails } from './records';
-import { governing, lastDayOf, type Slot, slotId } from './series';
+import type { Fields } from '../records/registry';
+import { type DateValues, getEventTimes, pickDetails } from './date-values';
+import {
+  type EventValues,
+  getDateChanges,
+  hasRepeatingDay,
+  hasSamePattern,
+  type OpenedDate,
+  type OpenedEvent,
+} from './event-form';
+import { planEventWrite, type Write } from './event-writes';
+import { planEnding, planFutureChanges, type SegmentChange } from './future-changes';
+import { formatRecurrenceId } from './recurrence';
+import { getSeriesValues, listScheduledDates } from './series';
+import { findSeriesDate, isInSeries, type SeriesDate } from './series-dates';
+import { getTargetWeekdays, isRestart, listWeekdayChanges } from './weekday-changes';
 
 export type Scope = 'thisOne' | 'allFuture';
 
-/** One record to save, or, without `changes`, to delete. Segments must be saved in order: each outranks the last. */
-export interface Write {
-  recordType: 'event' | 'eventSeries';
-  id: string;
-  changes?: Partial<Fields<'event'> | Fields<'eventSeries'>>;
-  defaults?: Fields<'event'>;
-  seen?: ActiveRecord<'event'>;
-  origin?: SyncRecord;
+export interface WriteContext {
+  recordSet: RecordSet;
+  memberId: string;
+  today: Day;
+  createId(): string;
 }
 
-function getEventDetails(
-  { athleteId, initial, slot }: OpenedEvent,
-  values: EventValues,
-): Omit<Fields<'event'>, 'start' | 'end'> {
-  const { opponent, homeAway, location, notes, reminderMinutes } = values;
-  const isGame = values.type === 'game';
-  return {
-    ...allowUnknownValues(eventDetails, initial).parse(values),
-    athleteId,
-    seriesId: slot?.seriesId ?? null,
-    location: location ?? null,
-    notes: notes ?? null,
-    reminderMinutes: reminderMinutes ?? null,
-    opponent: (isGame && opponent) || null,
-    homeAway: (isGame && homeAway) || null,
-  };
-}
-
-/** Only what the user changed counts as a change, so that what arrived while the form was open stands. */
-function eventWrite(opened: OpenedEvent, values: EventValues, more?: Partial<Fields<'event'>>): Write {
-  const getEventFields = (of: EventValues): Fields<'event'> => ({
-    ...getEventDetails(opened, of),
-    start: `${of.date}T${of.allDay ? '00:00' : of.startTime}`,
-    end: `${of.date}T${of.allDay ? '23:59' : of.endTime}`,
-  });
-  const before: Record<string, unknown> = getEventFields(opened.initial);
-  const defaults = { ...getEventFields(values), ...more };
-  if (opened.isNew) return { recordType: 'event', id: opened.id, changes: defaults };
-  const changes = Object.fromEntries(Object.entries(defaults).filter(([field, now]) => !isSame(now, before[field])));
-  return { recordType: 'event', id: opened.id, changes, defaults, seen: opened.seen, origin: opened.origin };
-}
-
-function segmentWrite(opened: OpenedEvent, id: string, values: EventValues, isEnding?: true): Write {
+function getSeriesFields(
+  athleteId: string,
+  values: DateValues & Pick<EventValues, 'weekdays' | 'endDate'>,
+): Fields<'eventSeries'> {
   const { date: startDate, startTime, endTime, weekdays, endDate } = values;
-  const pattern = { startDate, startTime, endTime, weekdays, endDate, isEnding, notesSeen: opened.notesSeen };
-  return {
-    recordType: 'eventSeries',
-    id,
-    changes: { ...getEventDetails(opened, values), ...pattern },
-    origin: opened.origin,
-  };
+  return { ...pickDetails(values), athleteId, startDate, startTime, endTime, weekdays, endDate };
 }
 
-function endingWrite(opened: OpenedEvent, id: string, date: Day): Write {
-  return segmentWrite(opened, id, { ...opened.initial, date, allDay: true, notes: null }, true);
+/** A whole record: what the series says about `seriesDate` and never its exception, then `edited`, then `change`. */
+export function planSegmentWrite(
+  id: string,
+  { series, span, date }: SeriesDate,
+  change: SegmentChange,
+  edited: Partial<EventValues> = {},
+): Write {
+  const [highest] = span.segments;
+  const values = { weekdays: highest.weekdays, ...getSeriesValues(span, date), ...edited };
+  const changes = { ...getSeriesFields(highest.athleteId, values), seriesId: series.id, ...change };
+  return { recordType: 'eventSeries', id, changes, origin: { ...highest, ...pickDetails(values) } };
 }
 
-/** Moving a Tuesday to a Wednesday for all future moves every Tuesday, unless the user picked the days too. */
-function withMovedWeekday({ initial }: OpenedEvent, slot: Slot, values: EventValues): EventValues {
-  const { date, weekdays } = values;
-  if (date === initial.date || !isSame(weekdays, initial.weekdays) || weekdays.includes(weekdayOf(date))) return values;
-  const kept = weekdays.filter((weekday) => weekday !== weekdayOf(slot.date));
-  return { ...values, weekdays: [...kept, weekdayOf(date)].sort() };
+function planNewEvent({ id, athleteId }: Pick<OpenedEvent, 'id' | 'athleteId'>, input: EventValues): Write {
+  const values = input.type === 'game' ? input : { ...input, opponent: null, homeAway: null };
+  if (values.repeats) return { recordType: 'eventSeries', id, changes: getSeriesFields(athleteId, values) };
+  return { recordType: 'event', id, changes: { ...pickDetails(values), ...getEventTimes(values), athleteId } };
 }
 
-function splitWrites(
-  recordSet: RecordSet,
+function planAllFuture(
+  context: WriteContext,
   opened: OpenedEvent,
-  slot: Slot,
-  typed: EventValues,
-  newId: () => string,
+  openedDate: OpenedDate,
+  values: EventValues,
 ): Write[] {
-  const { id, athleteId, initial } = opened;
-  const values = withMovedWeekday(opened, slot, typed);
-  const isMoved = values.date !== initial.date;
-  const from = isMoved ? values.date : slot.date;
-  // The new segment outranks every other, so it has to carry the run's end, or deleted weeks would come back.
-  const endDate = isSame(values.endDate, initial.endDate)
-    ? lastDayOf(recordSet, athleteId, slot.seriesId)
-    : values.endDate;
-  const writes = from > slot.date ? [endingWrite(opened, newId(), slot.date)] : [];
-  const origin = governing(recordSet, athleteId, slot);
-  writes.push(segmentWrite({ ...opened, origin }, newId(), { ...values, date: from, endDate }));
-  if (!recordSet.get('event', id)) return writes;
+  const { recordSet, today, createId } = context;
+  const { initial } = opened;
+  const { date: movedTo, ...fieldChanges } = getDateChanges(initial, values);
+  const weekdayChanges = listWeekdayChanges(openedDate, initial, values);
+  const weekdays = getTargetWeekdays(openedDate, initial, values);
+  const { startTime, endTime, endDate } = values;
+  // A record's end must be after its start, even if the segment overrides only one of them.
+  const times = (fieldChanges.startTime ?? fieldChanges.endTime) ? { startTime, endTime } : undefined;
+  const edited = { ...fieldChanges, ...times, date: initial.date, weekdays, endDate };
+  const writes = planFutureChanges(recordSet, { openedDate, initial, values, fieldChanges, weekdayChanges, today }).map(
+    (change) => planSegmentWrite(createId(), openedDate, change, edited),
+  );
 
-  const staysOn = values.weekdays.includes(weekdayOf(slot.date)) || (!isMoved && hasSamePattern(values, initial));
-  const own = { ...values, date: isMoved ? slot.date : values.date };
-  return [...writes, staysOn ? eventWrite(opened, own) : { recordType: 'event', id }];
+  const ownChange = weekdayChanges.find(({ rule }) => rule.weekday === openedDate.span.weekday);
+  const isMovedWithWeekday =
+    ownChange?.kind === 'move' && shiftDay(openedDate.date, ownChange.rule.dayShift) === movedTo;
+  if (movedTo && !isMovedWithWeekday && !isRestart(initial, values))
+    writes.push(planEventWrite(recordSet, opened, { date: movedTo }));
+  return writes;
 }
 
 /** What the user can mean by saving one date of a series. */
-export function scopesFor(opened: OpenedEvent, slot: Slot, values: EventValues): Scope[] {
-  if (!hasSamePattern(values, opened.initial)) return ['allFuture'];
-  return repeatsAtAll(withMovedWeekday(opened, slot, values)) ? ['thisOne', 'allFuture'] : ['thisOne'];
-}
-
-export function writesToSave(
-  recordSet: RecordSet,
-  opened: OpenedEvent,
-  values: EventValues,
-  scope: Scope,
-  newId: () => string,
-): Write[] {
-  const { id, slot } = opened;
-  if (slot ? scope === 'thisOne' : !values.repeats) return [eventWrite(opened, values)];
-  if (slot) {
-    return values.repeats
-      ? splitWrites(recordSet, opened, slot, values, newId)
-      : [eventWrite(opened, values), endingWrite(opened, newId(), shiftDay(slot.date, 1))];
+export function listScopes({ initial, seriesDate: openedDate }: OpenedEvent, values: EventValues): Scope[] {
+  if (!openedDate) return ['thisOne'];
+  if (!hasSamePattern(values, initial)) return ['allFuture'];
+  if (isRestart(initial, values)) {
+    const weekdays = getTargetWeekdays(openedDate, initial, values);
+    const passedDates = listScheduledDates(openedDate.series, values.date, shiftDay(initial.date, -1), initial.date);
+    return passedDates.length === 0 && hasRepeatingDay({ ...values, weekdays })
+      ? ['thisOne', 'allFuture']
+      : ['thisOne'];
   }
-  const series = segmentWrite(opened, id, values);
-  if (opened.isNew) return [series];
-  // The event stays, in place of the first date, because a workout or a review may hold its id.
-  const firstDate = slotId({ seriesId: id, date: values.date });
-  return [series, eventWrite(opened, values, { seriesId: id }), { recordType: 'event', id: firstDate }];
+  const changesOthers =
+    Object.keys(getDateChanges(initial, values)).some((field) => field !== 'date') ||
+    listWeekdayChanges(openedDate, initial, values).length > 0;
+  return changesOthers ? ['thisOne', 'allFuture'] : ['thisOne'];
 }
 
-export function writesToDelete(opened: OpenedEvent, scope: Scope, newId: () => string): Write[] {
-  const { id, slot } = opened;
-  if (slot && scope === 'allFuture') return [endingWrite(opened, newId(), slot.date)];
+export function planSave(context: WriteContext, opened: OpenedEvent, values: EventValues, scope: Scope): Write[] {
+  const { recordSet, createId } = context;
+  const { id, initial, seriesDate } = opened;
+  if (opened.isNew) return [planNewEvent(opened, values)];
+  const dateChanges = getDateChanges(initial, values);
+  if (!seriesDate && values.repeats) {
+    // The event stays, in place of the first date, because a workout or a review may hold its id.
+    return [
+      { ...planNewEvent(opened, values), origin: opened.seen },
+      planEventWrite(recordSet, opened, dateChanges, { seriesId: id }),
+      { recordType: 'event', id: formatRecurrenceId({ seriesId: id, date: values.date }) },
+    ];
+  }
+  if (seriesDate && scope === 'allFuture' && values.repeats) return planAllFuture(context, opened, seriesDate, values);
+
+  const writes = [planEventWrite(recordSet, opened, dateChanges)];
+  if (seriesDate && !values.repeats) {
+    const ending = planEnding(recordSet, seriesDate.series, shiftDay(initial.date, 1));
+    writes.push(planSegmentWrite(createId(), seriesDate, ending));
+  }
+  return writes;
+}
+
+/** Saves a date that was deleted while its form was open: under its own id if its series still includes it. */
+export function planRevival({ recordSet, createId }: WriteContext, opened: OpenedEvent, values: EventValues): Write[] {
+  const { id, athleteId, initial } = opened;
+  const seriesDate = findSeriesDate(recordSet, athleteId, id);
+  if (seriesDate && !isInSeries(seriesDate))
+    return [planNewEvent({ id: createId(), athleteId }, { ...values, repeats: false })];
+  return [planEventWrite(recordSet, opened, getDateChanges(initial, values), { deleterId: null })];
+}
+
+export function planDelete(
+  { recordSet, memberId, createId }: WriteContext,
+  opened: OpenedEvent,
+  scope: Scope,
+): Write[] {
+  const { id, initial, seriesDate } = opened;
   const deletion: Write = { recordType: 'event', id };
-  // A date of a series first gets a record of its own, so that there is content to list and restore.
-  return slot && !opened.seen ? [eventWrite(opened, opened.initial), deletion] : [deletion];
+  if (!seriesDate) return [deletion];
+  if (scope === 'allFuture') {
+    const ending = { ...planEnding(recordSet, seriesDate.series, initial.date), anchorDate: seriesDate.date };
+    return [planSegmentWrite(createId(), seriesDate, ending)];
+  }
+  return [planEventWrite(recordSet, opened, {}, { deleterId: memberId }), deletion];
 }

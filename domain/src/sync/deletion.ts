@@ -1,7 +1,15 @@
 import hash from '@emotion/hash';
-import type { RecordRef, SyncRecord } from '../records/registry';
+import { getDefinition, type RecordRef, type SyncRecord } from '../records/registry';
 import { toCanonicalText } from './equality';
-import { getContent, getGroupTimestamp, hasContent, joinRecord, type RecordContent, splitRecord } from './record-parts';
+import {
+  getContent,
+  getGroupTimestamp,
+  hasContent,
+  joinRecord,
+  type RecordContent,
+  setGroup,
+  splitRecord,
+} from './record-parts';
 import { type Deletion, SEEN_EDIT_LIMIT } from './stamps';
 import { getNextTimestamp } from './timestamps';
 
@@ -40,14 +48,15 @@ export function isRestorable(record: SyncRecord): boolean {
   return record.deleted && hasContent(record);
 }
 
-/** Every field keeps its timestamp, so a restore overwrites no edit and changes no rank. */
+/** Every field but the `deletionField` keeps its timestamp, so a restore overwrites no edit and changes no rank. */
 export function restoreRecord(record: SyncRecord, now: number): SyncRecord {
-  if (!isRestorable(record)) return record;
-  return joinRecord(record, {
-    ...splitRecord(record),
-    updatedAt: getNextTimestamp(now, record.updatedAt),
-    deleted: false,
-  });
+  const deletionField = getDefinition(record.recordType)?.deletionField;
+  const isMarkedDeleted = !!deletionField && !!record[deletionField];
+  if (!isRestorable(record) && !isMarkedDeleted) return record;
+  const updatedAt = getNextTimestamp(now, record.updatedAt);
+  const content = getContent(record);
+  if (isMarkedDeleted) setGroup(content, [deletionField], {}, updatedAt);
+  return joinRecord(record, { ...splitRecord(record), content, updatedAt, deleted: false });
 }
 
 /** A tombstone that no copy can refill, unless that copy was edited after `record.updatedAt`. */

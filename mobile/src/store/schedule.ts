@@ -1,4 +1,4 @@
-import type { Write } from '@cleatbook/domain/schedule/writes';
+import type { Write } from '@cleatbook/domain/schedule/event-writes';
 import type { Records } from './records';
 
 export function applyWrites(records: Records, writes: readonly Write[]): void {

@@ -16,7 +16,8 @@ interface Props {
 }
 
 function formatStart({ day, start, allDay }: Occurrence, now: WallTime): string {
-  const date = nearDate(day, now.slice(0, 10));
+  const today = now.slice(0, 10);
+  const date = nearDate(day > today ? day : today, today);
   if (allDay) return date;
   return start <= now ? 'Now' : `${date}, ${clock(timeOfDay(start))}`;
 }

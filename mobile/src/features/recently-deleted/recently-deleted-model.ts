@@ -1,8 +1,8 @@
-import { compareText, groupBy } from '@cleatbook/domain/lists';
+import { compareText } from '@cleatbook/domain/lists';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
-import { type ActiveRecord, isRecordType, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { isRecordType, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { listEditedDeletions, listSeriesEndings } from '@cleatbook/domain/schedule/deleted-dates';
 import { getDeletion, isRestorable, RETENTION_DAYS } from '@cleatbook/domain/sync/deletion';
-import { getFieldsTimestamp } from '@cleatbook/domain/sync/stamps';
 import { listAncestors, type Records } from '@/store/records';
 
 const DAY_MS = 86_400_000;
@@ -28,27 +28,27 @@ function listDeletedRecords(recordSet: RecordSet): DeletedItem[] {
     });
 }
 
-function compareNewestFirst(a: ActiveRecord<'eventSeries'>, b: ActiveRecord<'eventSeries'>): number {
-  return compareText(getFieldsTimestamp(b), getFieldsTimestamp(a));
-}
-
-/** An ending that a later segment outranks was part of a move, or no longer decides where the series ends. */
-function listSeriesEndings(recordSet: RecordSet): DeletedItem[] {
-  const segmentsBySeries = groupBy(recordSet.list('eventSeries'), (segment) => segment.seriesId ?? segment.id);
-  return [...segmentsBySeries.values()]
-    .flatMap((segments) => segments.sort(compareNewestFirst).slice(0, 1))
-    .filter((segment) => segment.isEnding)
-    .map((record) => ({
+/** The deleted dates of repeating events that no tombstone stands for. */
+function listSeriesDeletions(recordSet: RecordSet): DeletedItem[] {
+  return [
+    ...listEditedDeletions(recordSet).map((record) => ({
+      record,
+      isSeriesEnding: false,
+      deletedAt: Date.parse(record.updatedAt),
+      deletedBy: record.deleterId ?? undefined,
+    })),
+    ...listSeriesEndings(recordSet).map((record) => ({
       record,
       isSeriesEnding: true,
       deletedAt: Date.parse(record.updatedAt),
       deletedBy: record.updatedBy,
-    }));
+    })),
+  ];
 }
 
 /** What can be restored, most recently deleted first. */
 export function listDeletedItems(recordSet: RecordSet, now: number): DeletedItem[] {
-  return [...listDeletedRecords(recordSet), ...listSeriesEndings(recordSet)]
+  return [...listDeletedRecords(recordSet), ...listSeriesDeletions(recordSet)]
     .filter(({ deletedAt }) => now - deletedAt < RETENTION_DAYS * DAY_MS)
     .sort((a, b) => b.deletedAt - a.deletedAt || compareText(a.record.id, b.record.id));
 }
@@ -61,9 +61,15 @@ export function getDeleterName(recordSet: RecordSet, deletedBy: string | undefin
 
 export function restoreItem(records: Records, { record, isSeriesEnding }: DeletedItem): void {
   if (isSeriesEnding) records.remove(record.recordType, record.id);
-  else records.restore(record.recordType, record.id);
+  else if (record.deleted) records.restore(record.recordType, record.id);
+  else records.save('event', record.id, { deleterId: null });
 }
 
 export function eraseItems(records: Records, items: readonly DeletedItem[]): void {
-  records.transact(() => items.forEach(({ record }) => records.erase(record.recordType, record.id)));
+  records.transact(() => {
+    for (const { record } of items) {
+      records.remove(record.recordType, record.id);
+      records.erase(record.recordType, record.id);
+    }
+  });
 }

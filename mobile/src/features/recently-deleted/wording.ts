@@ -2,6 +2,7 @@ import { shortName } from '@cleatbook/domain/athletes/roster';
 import { type Day, daysBetween } from '@cleatbook/domain/days';
 import { describeRecord } from '@cleatbook/domain/records/description';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { resolveDeletedDate } from '@cleatbook/domain/schedule/deleted-dates';
 import { RETENTION_DAYS } from '@cleatbook/domain/sync/deletion';
 import { pluralize } from '@cleatbook/domain/words';
 import { details, shortDate } from '@/components/format';
@@ -15,12 +16,13 @@ interface ItemDescription {
 }
 
 export function describeItem(recordSet: RecordSet, item: DeletedItem, memberId: string, today: Day): ItemDescription {
-  const { record, isSeriesEnding, deletedBy } = item;
+  const { isSeriesEnding, deletedBy } = item;
+  const record = resolveDeletedDate(recordSet, item.record);
   const { title, athleteId } = describeRecord(recordSet, record.recordType, record);
   const date = record.date ?? record.ratedAt ?? record.start ?? record.startDate;
   const dateText = typeof date === 'string' && shortDate(date.slice(0, 10), today);
   return {
-    title,
+    title: isSeriesEnding ? `All future: ${record.title as string}` : title,
     detail: details(athleteId && shortName(recordSet, athleteId), isSeriesEnding ? `from ${dateText}` : dateText),
     deleterName: getDeleterName(recordSet, deletedBy, memberId),
   };

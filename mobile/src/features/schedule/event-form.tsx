@@ -1,4 +1,5 @@
-import { endAfterMove, eventForm, type EventValues, TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
+import { moveEndTime } from '@cleatbook/domain/schedule/date-values';
+import { createEventSchema, type EventValues, TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { EventType } from '@cleatbook/domain/schedule/records';
 import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -49,7 +50,7 @@ interface Props {
 
 export function EventForm({ editor, reminders, places }: Props): ReactNode {
   const { opened } = editor;
-  const schema = useMemo(() => eventForm(opened), [opened]);
+  const schema = useMemo(() => createEventSchema(opened), [opened]);
   const form = useSheetForm(schema, editor);
   const { control, getValues, setValue } = form;
   const [type, allDay, repeats, minutes] = useWatch({
@@ -62,8 +63,8 @@ export function EventForm({ editor, reminders, places }: Props): ReactNode {
     if (!title || title === TYPE_NAMES[type]) setValue('title', TYPE_NAMES[chosen], { shouldValidate: true });
     if ((chosen === 'rest') !== (type === 'rest')) setValue('allDay', chosen === 'rest');
   };
-  const moveEndTime = (start: string, previousStart = start): void =>
-    setValue('endTime', endAfterMove(getValues('endTime'), previousStart, start), { shouldValidate: true });
+  const keepDuration = (start: string, previousStart = start): void =>
+    setValue('endTime', moveEndTime(getValues('endTime'), previousStart, start), { shouldValidate: true });
 
   return (
     <FormSheet form={form} title={opened.isNew ? 'Add event' : 'Edit event'} action="Save event">
@@ -102,7 +103,7 @@ export function EventForm({ editor, reminders, places }: Props): ReactNode {
         <DateField form={form} name="date" label="Date" />
         {!allDay && (
           <>
-            <TimeField form={form} name="startTime" label="Start time" onChange={moveEndTime} />
+            <TimeField form={form} name="startTime" label="Start time" onChange={keepDuration} />
             <TimeField form={form} name="endTime" label="End time" />
           </>
         )}

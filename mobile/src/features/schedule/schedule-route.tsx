@@ -1,7 +1,7 @@
 import { shiftDay, weekStart } from '@cleatbook/domain/days';
 import { dateField as dayField } from '@cleatbook/domain/records/fields';
 import { LAST_DAY, type Occurrence, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
-import { withCoveredNotes } from '@cleatbook/domain/schedule/series';
+import { listCoveredSegments } from '@cleatbook/domain/schedule/covered-notes';
 import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -48,7 +48,7 @@ export function ScheduleRoute(): ReactNode {
   const hasOtherVersion = ({ id, source }: Occurrence): boolean => {
     const record = recordSet.get('event', id) ?? recordSet.get('feedEventNote', id);
     if (record && hasOtherVersions(record)) return true;
-    return source.kind === 'series' && withCoveredNotes(recordSet, athleteId, source).length > 0;
+    return source.kind === 'series' && listCoveredSegments(recordSet, athleteId, id).length > 0;
   };
 
   return (

@@ -1,19 +1,21 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
 import type { Day } from '@cleatbook/domain/days';
-import type { EventValues, OpenedEvent } from '@cleatbook/domain/schedule/event-form';
-import { withCoveredNotes } from '@cleatbook/domain/schedule/series';
-import { type Scope, scopesFor, writesToSave } from '@cleatbook/domain/schedule/writes';
+import { listCoveredSegments } from '@cleatbook/domain/schedule/covered-notes';
+import { type EventValues, type OpenedEvent, openEvent } from '@cleatbook/domain/schedule/event-form';
+import type { Write } from '@cleatbook/domain/schedule/event-writes';
+import { listScopes, planRevival, planSave } from '@cleatbook/domain/schedule/writes';
 import type { TextVersion } from '@cleatbook/domain/sync/long-text';
 import { useState } from 'react';
 import { applyWrites } from '@/store/schedule';
 import type { FormSource } from '@/components/form/sheet-form';
+import { ask } from '@/components/overlay/dialog';
 import { useServices, useSession } from '@/features/app/context';
 import { useDraft } from '@/features/records/use-draft';
 import { type EditableVersions, useOtherVersions } from '@/features/records/use-other-versions';
 import { useCloseSheet } from '@/features/app/navigation';
 import { useRecordSet, useUndoable } from '@/features/records/use-records';
 import { openEventEditor } from './event-editor-model';
-import { askScope, useDeleteOccurrence, savedDay } from './use-schedule';
+import { askScope, savedDay, useDeleteOccurrence, useWriteContext } from './use-schedule';
 
 export interface EventEditor extends FormSource<EventValues> {
   opened: OpenedEvent;
@@ -26,7 +28,7 @@ function useNoteVersions(opened: OpenedEvent | undefined): EditableVersions {
   const undoable = useUndoable();
   const own = useOtherVersions('event', opened?.id ?? '');
   const [taken, setTaken] = useState<TextVersion['text'][]>([]);
-  const segments = opened?.slot ? withCoveredNotes(recordSet, opened.athleteId, opened.slot) : [];
+  const segments = opened ? listCoveredSegments(recordSet, opened.athleteId, opened.id) : [];
   const covered = new Map(segments.map(({ notes, updatedAt }) => [notes, { at: updatedAt, text: notes }]));
   // Notes are stamped apart, so clearing them leaves a segment's rank as it was.
   const clear = (text: TextVersion['text']): void => {
@@ -52,6 +54,7 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
   const { device } = useServices();
   const { records, recordStore } = useSession();
   const remove = useDeleteOccurrence();
+  const getWriteContext = useWriteContext();
   const closeSheet = useCloseSheet();
   const { opened, draft, onDraft } = useDraft('event', id, (storedDraft) =>
     openEventEditor(recordStore.recordSet, { athleteId, id, day }, storedDraft, device.newId),
@@ -59,12 +62,21 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
   const versions = useNoteVersions(opened);
   if (!opened) return undefined;
 
-  const save = (values: EventValues, scope: Scope | undefined): boolean => {
-    if (!scope) return false;
-    applyWrites(records, writesToSave(recordStore.recordSet, opened, values, scope, device.newId));
+  const commit = (values: EventValues, writes: Write[] | undefined): boolean => {
+    if (!writes) return false;
+    applyWrites(records, writes);
     versions.dismissTaken();
     savedDay.setState({ day: values.date });
     return true;
+  };
+  const askForSeriesWrites = async (values: EventValues): Promise<Write[] | undefined> => {
+    if (!openEvent(recordStore.recordSet, athleteId, opened.id)) {
+      const question = { title: 'This one was deleted', message: 'Saving puts it back on the schedule.' };
+      const isConfirmed = await ask(question, [{ value: true, title: 'Put it back' }]);
+      return isConfirmed ? planRevival(getWriteContext(), opened, values) : undefined;
+    }
+    const scope = await askScope('Change', listScopes(opened, values));
+    return scope && planSave(getWriteContext(), opened, values, scope);
   };
   return {
     opened,
@@ -74,9 +86,9 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
     onDraft,
     versions,
     onSave(values, changes) {
-      if (!opened.slot) return save(values, 'thisOne');
+      if (!opened.seriesDate) return commit(values, planSave(getWriteContext(), opened, values, 'thisOne'));
       if (Object.keys(changes).length === 0) return true;
-      return askScope('Change', scopesFor(opened, opened.slot, values)).then((scope) => save(values, scope));
+      return askForSeriesWrites(values).then((writes) => commit(values, writes));
     },
     remove: opened.isNew ? undefined : { title: 'Delete event', run: () => remove(opened) },
     onClose: closeSheet,

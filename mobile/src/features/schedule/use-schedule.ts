@@ -1,7 +1,7 @@
-import type { Day } from '@cleatbook/domain/days';
+import { type Day, toDay } from '@cleatbook/domain/days';
 import { openEvent } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
-import { type Scope, writesToDelete } from '@cleatbook/domain/schedule/writes';
+import { planDelete, type Scope, type WriteContext } from '@cleatbook/domain/schedule/writes';
 import { createStore } from 'zustand';
 import { applyWrites } from '@/store/schedule';
 import { ask } from '@/components/overlay/dialog';
@@ -31,9 +31,15 @@ export function askScope(verb: 'Change' | 'Delete', scopes: readonly Scope[]): P
   );
 }
 
-/** Deletes a typed event or hides a club's, with Undo. Answers false when the user backs out. */
-export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<boolean> {
+export function useWriteContext(): () => WriteContext {
   const { device } = useServices();
+  const { recordStore, memberId } = useSession();
+  return () => ({ recordSet: recordStore.recordSet, memberId, today: toDay(device.now()), createId: device.newId });
+}
+
+/** Deletes an entered event or hides a club's, with Undo. Answers false when the user backs out. */
+export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<boolean> {
+  const getWriteContext = useWriteContext();
   const { records, recordStore } = useSession();
   const undoable = useUndoable();
   return async ({ id, athleteId }) => {
@@ -43,10 +49,10 @@ export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<bo
     }
     const opened = openEvent(recordStore.recordSet, athleteId, id);
     if (!opened) return true;
-    const scope = opened.slot ? await askScope('Delete', ['thisOne', 'allFuture']) : 'thisOne';
+    const scope = opened.seriesDate ? await askScope('Delete', ['thisOne', 'allFuture']) : 'thisOne';
     if (!scope) return false;
     undoable(scope === 'thisOne' ? 'Event deleted' : 'Events deleted', () =>
-      applyWrites(records, writesToDelete(opened, scope, device.newId)),
+      applyWrites(records, planDelete(getWriteContext(), opened, scope)),
     );
     return true;
   };

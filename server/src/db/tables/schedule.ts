@@ -16,7 +16,17 @@ const details = () => ({
 });
 
 /** Times are text, so that a wall-clock time comes back exactly as it was typed. */
-export const events = recordTable('events', { ...details(), start: text(), end: text() });
+export const events = recordTable('events', {
+  ...details(),
+  start: text(),
+  end: text(),
+  followsSeries: boolean(),
+  ownDate: date(),
+  ownStartTime: text(),
+  ownEndTime: text(),
+  ownAllDay: boolean(),
+  deleterId: text(),
+});
 
 export const eventSeries = recordTable('event_series', {
   ...details(),
@@ -27,4 +37,10 @@ export const eventSeries = recordTable('event_series', {
   endTime: text(),
   isEnding: boolean(),
   notesSeen: text().array(),
+  overrides: text().array(),
+  firstDates: text().array(),
+  stopDates: text().array(),
+  anchorDate: date(),
+  replacedOverrides: text().array(),
+  dayShift: integer(),
 });
