@@ -61,6 +61,44 @@ CREATE TABLE "time_off_entries" (
 	CONSTRAINT "time_off_entries_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "former_members" (
+	"family_id" text NOT NULL,
+	"id" text NOT NULL,
+	"cursor" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
+	"display_name" text,
+	CONSTRAINT "former_members_family_id_id_pk" PRIMARY KEY("family_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotent_replies" (
+	"request_hash" text PRIMARY KEY NOT NULL,
+	"family_id" text NOT NULL,
+	"encrypted_reply" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_recovery_keys" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"family_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_stops" (
+	"family_id" text NOT NULL,
+	"id" text NOT NULL,
+	"cursor" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	"stamps" jsonb,
+	"json_bytes" integer DEFAULT 0 NOT NULL,
+	"stopped_at" timestamp(3) with time zone,
+	CONSTRAINT "report_stops_family_id_id_pk" PRIMARY KEY("family_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "fitness_tests" (
 	"family_id" text NOT NULL,
 	"id" text NOT NULL,
@@ -314,6 +352,7 @@ ALTER TABLE "calendar_feeds" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;
 ALTER TABLE "calendar_feeds" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "feed_event_notes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "is_restored" boolean;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "description" text;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "arrival_minutes" integer;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "venue_start" text;--> statement-breakpoint
@@ -325,9 +364,15 @@ ALTER TABLE "feed_events" ADD COLUMN "was_cancelled" boolean;--> statement-break
 ALTER TABLE "spaces" ADD COLUMN "record_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "spaces" ADD COLUMN "record_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "spaces" ADD COLUMN "needs_repair" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "devices" ADD COLUMN "kind" text;--> statement-breakpoint
+ALTER TABLE "devices" ADD COLUMN "last_synced_at" bigint;--> statement-breakpoint
 ALTER TABLE "families" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "families" ADD COLUMN "recovery_key_changed_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "invites" ADD COLUMN "id" text DEFAULT gen_random_uuid()::text NOT NULL;--> statement-breakpoint
 ALTER TABLE "members" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "members" ADD COLUMN "athlete_id" text;--> statement-breakpoint
+ALTER TABLE "members" ADD COLUMN "role_changed_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "members" ADD COLUMN "revoked_device_ids" text[];--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "report_schedules" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -381,6 +426,10 @@ ALTER TABLE "absences" ADD CONSTRAINT "absences_family_id_spaces_id_fk" FOREIGN 
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off_entries" ADD CONSTRAINT "time_off_entries_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_members" ADD CONSTRAINT "former_members_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotent_replies" ADD CONSTRAINT "idempotent_replies_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_recovery_keys" ADD CONSTRAINT "pending_recovery_keys_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_stops" ADD CONSTRAINT "report_stops_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fitness_tests" ADD CONSTRAINT "fitness_tests_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evaluation_marks" ADD CONSTRAINT "evaluation_marks_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +451,12 @@ CREATE INDEX "teams_changes" ON "teams" USING btree ("family_id","cursor","id") 
 CREATE INDEX "teams_restorable" ON "teams" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
 CREATE INDEX "time_off_entries_changes" ON "time_off_entries" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
 CREATE INDEX "time_off_entries_restorable" ON "time_off_entries" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "former_members_changes" ON "former_members" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "former_members_restorable" ON "former_members" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
+CREATE INDEX "idempotent_replies_family" ON "idempotent_replies" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "pending_recovery_keys_family" ON "pending_recovery_keys" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "report_stops_changes" ON "report_stops" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
+CREATE INDEX "report_stops_restorable" ON "report_stops" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
 CREATE INDEX "fitness_tests_changes" ON "fitness_tests" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint
 CREATE INDEX "fitness_tests_restorable" ON "fitness_tests" USING btree ((stamps -> 'deletion' ->> 'at')) WHERE deleted and stamps ->> 'fields' is not null;--> statement-breakpoint
 CREATE INDEX "test_results_changes" ON "test_results" USING btree ("family_id","cursor","id") WHERE cursor > 0;--> statement-breakpoint

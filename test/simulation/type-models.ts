@@ -33,6 +33,8 @@ const parentOnly = { writer: 'parent', isErasedOnDelete: true } as const;
 const models: Record<RecordType, TypeModel> = {
   family: defineModel({ name: text }, { parents: {} }),
   member: defineModel({ displayName: text }, { parents: {} }),
+  formerMember: defineModel({ displayName: text }, { ...parentOnly, parents: {} }),
+  reportStop: defineModel({}, { writer: 'server', parents: {} }),
   athlete: defineModel({ name: text, club: text }, { parents: {}, isErasedOnDelete: true }),
   team: defineModel({ name: text }),
   season: defineModel({ endDate: date }),

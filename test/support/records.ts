@@ -9,6 +9,8 @@ const date = '2027-03-10';
 export const VALID_FIELDS: Record<RecordType, object> = {
   family: { name: 'Okafor', unit: 'km', timeZone: 'America/New_York' },
   member: { displayName: 'Alex' },
+  formerMember: { displayName: 'Robin' },
+  reportStop: { stoppedAt: `${date}T15:00:00.000Z` },
   athlete: { name: 'Sam', birthYear: 2013 },
   skill: { category: 'Dribbling', name: 'Step-Overs', isCustom: true, sortOrder: 10 },
   skillRating: { athleteId, skillId: 'close-control', stars: 3, ratedAt: date },

@@ -1,6 +1,13 @@
 import { groupBy } from '../lists';
 import { RecordSet } from '../records/record-set';
-import { getDefinition, isRecordType, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
+import {
+  getDefinition,
+  getParents,
+  isRecordType,
+  RECORD_TYPES,
+  type RecordType,
+  type SyncRecord,
+} from '../records/registry';
 import { restoreRecord } from '../sync/deletion';
 import { isSame } from '../sync/equality';
 import { mergeRecords } from '../sync/merge';
@@ -35,6 +42,11 @@ function mergeExported(recordSet: RecordSet, exported: SyncRecord): SyncRecord |
   if (!stored) return mergeRecords(undefined, record);
   if (endsStoredSeries(recordSet, exported)) return undefined;
 
+  const mode = getDefinition(exported.recordType)?.restore?.mode;
+  const hasParents = getParents(exported.recordType).every(({ type, field }) =>
+    recordSet.get(type, exported[field] as string),
+  );
+  if (mode === 'ifNew' && (!stored.deleted || hasParents)) return undefined;
   if (stored.deleted) {
     // The fields keep their timestamps, so they keep their rank, and an edit that is still on its way wins.
     const updatedAt = getNextTimestamp(Date.parse(record.updatedAt), stored.updatedAt);

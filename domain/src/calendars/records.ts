@@ -28,9 +28,9 @@ export const calendarFeed = {
   titleField: 'name',
   onDelete: 'erase',
   restore: {
-    mode: 'skip',
-    getNote: () =>
-      'Club calendars are skipped. Add any that are missing in Schedule; notes on their events may not show again.',
+    mode: 'ifMissing',
+    getOverrides: () => ({}),
+    getNote: () => 'Club calendars come back without their links. Add a link again to get updates.',
   },
 } as const satisfies RecordDefinition;
 
@@ -42,7 +42,9 @@ export const feedEvent = {
     athleteId: recordId,
     feedId: recordId,
     /** How the club's calendar names it, hashed. A refresh recognizes a moved event by this. */
-    sourceKey: z.string().nullish(),
+    sourceKey: z.string().max(200).nullish(),
+    /** It came from an export, which is the only case in which a phone may push one. */
+    isRestored: z.boolean().nullish(),
     type: eventType.nullish(),
     title: textField('Title'),
     start: z.string(),
@@ -72,7 +74,7 @@ export const feedEvent = {
   fieldGroups: [['start', 'end', 'allDay']],
   repair: repairEventFields,
   onDelete: 'erase',
-  restore: { mode: 'skip' },
+  restore: { mode: 'ifNew', getOverrides: () => ({ isRestored: true }) },
 } as const satisfies RecordDefinition;
 
 /** In a note, no value means the calendar's reminder, so turning that off takes a value of its own. */

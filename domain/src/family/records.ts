@@ -16,7 +16,8 @@ export const family = {
       .overwrite(tidyZone)
       .refine(isTimeZone, 'Time zone must be a name like America/Chicago.'),
   }),
-  serverFields: z.object({ createdAt: instant, hasRecoveryKey: z.boolean() }),
+  serverFields: z.object({ createdAt: instant, hasRecoveryKey: z.boolean(), recoveryKeyChangedAt: instant }),
+  parentOnlyFields: ['timeZone'],
   remover: 'server',
   restore: { mode: 'skip' },
 } as const satisfies RecordDefinition;
@@ -29,11 +30,32 @@ export const member = {
     /** The athlete that this member is, on an athlete's own phone. */
     athleteId: recordId.nullish(),
   }),
-  serverFields: z.object({ familyId: recordId, role, deviceIds: z.array(recordId) }),
+  serverFields: z.object({
+    familyId: recordId,
+    role,
+    roleChangedAt: instant,
+    deviceIds: z.array(recordId),
+    revokedDeviceIds: z.array(recordId),
+  }),
   links: { athleteId: 'athlete' },
   writer: 'self',
   remover: 'server',
   titleField: 'displayName',
   onDelete: 'erase',
-  restore: { mode: 'skip', getNote: () => 'Members are skipped. Invite anyone who is missing.' },
+  restore: { mode: 'skip' },
+} as const satisfies RecordDefinition;
+
+/** The name of someone who is no longer a member, under their member id, so that it stays on what they wrote. */
+export const formerMember = {
+  noun: 'author’s name',
+  plural: 'authors’ names',
+  fields: z.object({ displayName: textField('Name', NAME_LIMIT) }),
+  writer: 'parent',
+  titleField: 'displayName',
+  onDelete: 'erase',
+  restore: {
+    mode: 'ifNew',
+    getOverrides: () => ({}),
+    getNote: () => 'Members come back only as names on what they wrote. Invite anyone who is missing.',
+  },
 } as const satisfies RecordDefinition;

@@ -4,11 +4,14 @@ export type FieldValues = Record<string, unknown>;
 
 /** What restoring an export does with the records of one type. */
 export interface RestorePolicy {
-  /** `merge` merges each with the family's copy, `ifMissing` leaves an active copy alone, and `skip` restores none. */
-  mode: 'merge' | 'ifMissing' | 'skip';
+  /**
+   * `merge` merges each with the family's copy, and `ifMissing` leaves an active copy alone. `ifNew` also leaves a deleted
+   * copy deleted, unless its parent is restored too. `skip` restores none.
+   */
+  mode: 'merge' | 'ifMissing' | 'ifNew' | 'skip';
   /** Values that replace the file's when the family has no content for the record. */
   getOverrides?: (exported: FieldValues) => FieldValues | undefined;
-  /** A sentence for the restore preview, shown if the type was skipped or any of its records overridden. */
+  /** A sentence for the restore preview, shown if `getOverrides` applied to any record. */
   getNote?: (overriddenCount: number) => string;
 }
 
@@ -37,6 +40,8 @@ export interface RecordDefinition {
   rankedWithin?: readonly string[];
   /** Who may write it, when not every member. */
   writer?: 'parent' | 'self' | 'server';
+  /** Fields that only a parent may change, in a record that any member may write. */
+  parentOnlyFields?: readonly string[];
   /** Who may delete it, when fewer than may write it. */
   remover?: 'parent' | 'server';
   /**

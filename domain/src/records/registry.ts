@@ -2,7 +2,8 @@ import type { z } from 'zod';
 import { athlete } from '../athletes/records';
 import { calendarFeed, feedEvent, feedEventNote } from '../calendars/records';
 import { evaluation, evaluationMark } from '../evaluations/records';
-import { family, member } from '../family/records';
+import { family, formerMember, member } from '../family/records';
+import { reportStop } from '../family/report-stop';
 import { fitnessTest, testResult } from '../fitness-tests/records';
 import { workout } from '../fitness/records';
 import { gameReview } from '../games/records';
@@ -24,6 +25,7 @@ import type { RecordDefinition } from './definition';
 export const registry = {
   family,
   member,
+  formerMember,
   athlete,
   team,
   season,
@@ -53,6 +55,7 @@ export const registry = {
   video,
   videoMoment,
   drillSetting,
+  reportStop,
   coachContact,
   reportSchedule,
   playerProfile,

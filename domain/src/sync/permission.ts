@@ -8,9 +8,13 @@ export interface Author {
 }
 
 /** Why a member may not write this record, or nothing if they may. */
-export function getPermissionError(author: Author, record: RecordRef & { deleted: boolean }): string | undefined {
+export function getPermissionError(
+  author: Author,
+  record: RecordRef & { deleted: boolean; isRestored?: unknown },
+): string | undefined {
   const { writer, remover } = getDefinition(record.recordType) ?? {};
-  const allowed = (record.deleted && remover) || writer;
+  const isRestoredCopy = writer === 'server' && !record.deleted && record.isRestored === true;
+  const allowed = isRestoredCopy ? 'parent' : (record.deleted && remover) || writer;
   const verb = record.deleted ? 'delete' : 'change';
   if (record.recordType === 'family' && record.id !== author.familyId) return 'That is not your family.';
   if (allowed === 'server') return `A phone cannot ${verb} this.`;

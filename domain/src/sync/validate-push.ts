@@ -62,7 +62,7 @@ function validateRecord(input: unknown, author: Author, maxTimestamp: string): V
   if (error) return { reason: firstProblem(error) };
   const definition = getDefinition(data.recordType);
   if (!definition) return { reason: 'The server does not know this kind of record.' };
-  const permissionError = getPermissionError(author, data);
+  const permissionError = getPermissionError(author, { ...data, isRestored: (input as FieldValues).isRestored });
   if (permissionError) return { reason: permissionError };
 
   const head: SyncRecord = { ...data, stamps: data.stamps ?? undefined };

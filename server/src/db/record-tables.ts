@@ -2,7 +2,7 @@ import type { Fields, RecordType, ServerFields } from '@cleatbook/domain/records
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { absences, athletes, seasons, teams, timeOffEntries } from './tables/athletes';
 import { calendarFeeds, feedEventNotes, feedEvents } from './tables/calendars';
-import { families, members } from './tables/family';
+import { families, formerMembers, members, reportStops } from './tables/family';
 import { fitnessTests, testResults, workouts } from './tables/fitness';
 import { gameReviews } from './tables/games';
 import { actionSteps, goals } from './tables/goals';
@@ -18,6 +18,8 @@ import { videoMoments, videos } from './tables/videos';
 const tables = {
   family: families,
   member: members,
+  formerMember: formerMembers,
+  reportStop: reportStops,
   athlete: athletes,
   skill: skills,
   skillRating: skillRatings,

@@ -9,6 +9,7 @@ import type { MessageContext } from '../messages/outgoing';
 import { createFamily, joinFamily, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
 import { registerMemberRoutes } from './member-routes';
+import { enforcePushedStops } from './report-stops';
 
 export function createFamilyModule(context: MessageContext): ServerModule {
   const { db, pool } = context;
@@ -57,6 +58,7 @@ export function createFamilyModule(context: MessageContext): ServerModule {
 
       registerMemberRoutes(api, context);
     },
+    afterWrite: enforcePushedStops,
     jobs: [
       scheduleJob('forgetExpired', '17 * * * *', async () => {
         await db.delete(invites).where(lt(invites.expiresAt, new Date(context.now()).toISOString()));

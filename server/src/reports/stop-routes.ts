@@ -6,6 +6,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { reportConsents } from '../db/tables/reports';
+import { storeReportStop } from '../family/report-stops';
 import type { Api } from '../http/api';
 import { markStopped } from './consent';
 
@@ -81,6 +82,7 @@ export function registerStopRoutes(api: Api, { db, write }: Context): void {
       if (!consent) return show(reply, UNKNOWN);
       await write(consent.familyId, async (family) => {
         await family.db.update(reportConsents).set({ isStopped: !undo }).where(eq(reportConsents.token, token));
+        await storeReportStop(family, consent.addressHash, !undo);
         await markStopped(family);
       });
       return show(reply, undo ? RESUMED : STOPPED);

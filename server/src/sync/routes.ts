@@ -14,6 +14,7 @@ import { ChangeFeed } from './change-feed';
 import { CONTINUATION_PATTERN, readPullReply } from './pull';
 import { applyPush } from './push';
 import { createRetentionJobs } from './retention';
+import { recordSyncTime } from './sync-time';
 
 const MAX_WAIT_SECONDS = 25;
 
@@ -82,6 +83,7 @@ export function createSyncModule(context: Context): ServerModule {
         async (request, reply) => {
           const { since, wait, seen = since } = request.query;
           const { familyId, cursor, checkedAt } = request.caller;
+          await recordSyncTime(context, request.caller);
           let isIdle = since === cursor && seen === cursor;
           if (isIdle && wait > 0 && (await feed.waitForChange(familyId, checkedAt, wait * 1000))) {
             // The change may have been this member's removal.

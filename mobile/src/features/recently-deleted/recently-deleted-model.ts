@@ -1,3 +1,4 @@
+import { getAuthorName } from '@cleatbook/domain/family/authors';
 import { compareText } from '@cleatbook/domain/lists';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { isRecordType, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
@@ -56,7 +57,7 @@ export function listDeletedItems(recordSet: RecordSet, now: number): DeletedItem
 /** Completes "Deleted by". */
 export function getDeleterName(recordSet: RecordSet, deletedBy: string | undefined, memberId: string): string {
   if (!deletedBy || deletedBy === memberId) return 'you';
-  return recordSet.get('member', deletedBy)?.displayName ?? 'a former member';
+  return getAuthorName(recordSet, deletedBy) ?? 'a former member';
 }
 
 export function restoreItem(records: Records, { record, isSeriesEnding }: DeletedItem): void {

@@ -22,6 +22,7 @@ export const feedEvents = recordTable('feed_events', {
   athleteId: text(),
   feedId: text(),
   sourceKey: text(),
+  isRestored: boolean(),
   type: text(),
   title: text(),
   start: text(),
