@@ -34,7 +34,7 @@ test('taps: log', async ({ family, openPhone }) => {
   const phone = await openPhone({ as: family, time });
   const effort = await countEffort(phone);
   await phone.tap(LOG);
-  await expect(phone.role('img', 'Active this week on Thursday')).toBeVisible();
+  await expect(phone.role('button', 'Week, active on Thursday')).toBeVisible();
   expect(await effort()).toEqual({ taps: 1, typed: 0 });
 
   await phone.tap('Undo');

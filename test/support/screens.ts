@@ -87,6 +87,8 @@ export const RECORD_SCREENS: Screen[] = [
   { path: '/progress?athleteId=sam', expectedName: 'Progress' },
   { path: '/event?athleteId=sam&id=series:2027-03-12', expectedName: 'Edit event', control: 'Delete event' },
   { path: '/event?athleteId=sam&id=club', expectedName: 'Club event' },
+  { path: '/event-details?athleteId=sam&id=series:2027-03-12', expectedName: 'Edit event' },
+  { path: '/time-off?athleteId=sam', expectedName: 'Save time off', control: 'Save time off' },
   { path: '/calendars?athleteId=sam', expectedName: 'Add calendar' },
   { path: '/add-calendar?athleteId=sam', expectedName: 'Find events', control: 'Find events' },
   { path: '/calendar?id=feed', expectedName: 'Save calendar' },
@@ -104,6 +106,7 @@ export const RECORD_SCREENS: Screen[] = [
 export const SIGNED_IN_SCREENS: Screen[] = [
   { path: '/', expectedName: 'Add', control: 'Add' },
   ...RECORD_SCREENS,
+  { path: '/week', expectedName: 'Next week' },
   { path: '/settings', expectedName: 'Settings', control: 'Leave family / delete all data' },
   { path: '/invites', expectedName: 'Invite family', control: 'Invite a parent' },
   { path: '/family', expectedName: 'Save family' },

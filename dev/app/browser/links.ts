@@ -1,4 +1,5 @@
 import type { Links } from '@cleatbook/mobile/src/services/links';
+import { showSystemSheet } from './SystemSheet';
 
 /** A new tab stands in for the platform's app. */
 export const links: Links = {
@@ -8,4 +9,5 @@ export const links: Links = {
     if (!tab) throw new Error('The browser blocked the new tab.');
     tab.opener = null;
   },
+  openMap: (location) => showSystemSheet({ title: 'Maps', lines: [location] }),
 };

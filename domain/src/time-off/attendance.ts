@@ -1,6 +1,7 @@
 import type { RecordSet } from '../records/record-set';
 import type { Fields } from '../records/registry';
 import type { Occurrence } from '../schedule/occurrence';
+import type { WallTime } from '../schedule/wall-time';
 import { isOnTimeOff } from './time-off';
 
 /** A club event's date is taken as stored, so that it is the same in every time zone. */
@@ -17,4 +18,20 @@ export function isAbsent(recordSet: RecordSet, event: Occurrence): boolean {
 /** Whether an absence, or time off on `day`, silences the event: no offer, reminder or planned load. */
 export function isExcused(recordSet: RecordSet, event: Occurrence, day = event.day): boolean {
   return isAbsent(recordSet, event) || isOnTimeOff(recordSet, event.athleteId, day);
+}
+
+/** What the absence mark is called: it changes tense when the event begins. */
+export function getAbsenceLabel(event: Occurrence, now: WallTime): string {
+  return event.start > now ? 'Not going' : 'Didn’t go';
+}
+
+/** Why the athlete is not at the event, if `isExcused`. It never gives the reason for time off. */
+export function getExcuseLabel(
+  recordSet: RecordSet,
+  event: Occurrence,
+  now: WallTime,
+  day = event.day,
+): string | undefined {
+  if (isOnTimeOff(recordSet, event.athleteId, day)) return 'Time off';
+  return isAbsent(recordSet, event) ? getAbsenceLabel(event, now) : undefined;
 }

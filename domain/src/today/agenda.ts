@@ -1,81 +1,81 @@
-import { roster, shortName } from '../athletes/roster';
-import { type Day, shiftDay } from '../days';
+import { roster } from '../athletes/roster';
+import { type Day, shiftDay, weekDays } from '../days';
 import type { RecordSet } from '../records/record-set';
-import { earlierFirst, LAST_DAY, type Occurrence, occurrencesBetween } from '../schedule/occurrences';
+import { generateFutureRanges } from '../schedule/future-ranges';
+import { earlierFirst, listOverlappingOccurrences, type Occurrence } from '../schedule/occurrences';
 import type { WallTime } from '../schedule/wall-time';
-import { type Log, matchLogsToEvents, type LogType, getLogType } from './logging';
+import { getExcuseLabel, isExcused } from '../time-off/attendance';
+import { findEventLog, getLogType, type Log, type LogType } from './logging';
+import { findOverlap, type Overlap } from './overlaps';
 
 /** For how many days after an event its log is still offered. */
-const OFFER_DAYS: Record<LogType, number> = { gameReview: 7, workout: 1 };
+const OFFER_DAYS = 7;
+const SEARCH_GROWTH_RATE = 3;
 
 export interface AgendaItem {
   event: Occurrence;
-  /** The siblings who are busy at the same time, and the titles of the athlete's own events that are. */
-  overlaps: string[];
+  overlap?: Overlap;
   log: Log | undefined;
-  /** What the event can be recorded as, once it has begun and until it has been. */
+  /** "Time off", "Didn’t go" or "Not going". A logged event has none. */
+  excuse: string | undefined;
+  /** What the event can be recorded as, once it has begun and until it has been. An excused event has none. */
   offer: LogType | undefined;
 }
 
-function doOverlap(a: Occurrence, b: Occurrence): boolean {
-  const takeTime = [a, b].every(({ allDay, cancelled, type }) => !allDay && !cancelled && type !== 'rest');
-  return a !== b && takeTime && (a.start === b.start || (a.start < b.end && b.start < a.end));
+/** An event that lasts several days, such as a tournament, is on each of them. */
+export function isOn(event: Occurrence, day: Day): boolean {
+  return event.day <= day && day <= event.lastDay;
 }
 
-/** An event that began earlier, such as a tournament, is on each of its days. */
-export function isOn({ day: firstDay, end, allDay }: Occurrence, day: Day): boolean {
-  return firstDay === day || (firstDay < day && end > (allDay ? day : `${day}T00:00`));
-}
-
-function listFamilyEvents(recordSet: RecordSet, from: Day, to: Day, today: Day): Occurrence[] {
+function listFamilyEvents(recordSet: RecordSet, from: Day, to: Day, now: WallTime): Occurrence[] {
   return roster(recordSet)
-    .flatMap(({ id }) => occurrencesBetween(recordSet, id, from, to, today))
+    .flatMap(({ id }) => listOverlappingOccurrences(recordSet, id, from, to, now.slice(0, 10)))
     .sort(earlierFirst);
 }
 
-function listRecentEvents(recordSet: RecordSet, today: Day): Occurrence[] {
-  return listFamilyEvents(recordSet, shiftDay(today, -OFFER_DAYS.gameReview), today, today);
+/** The state of `event` on `day`, which is one of its days, without its overlap. */
+export function createAgendaItem(recordSet: RecordSet, event: Occurrence, now: WallTime, day = event.day): AgendaItem {
+  const log = findEventLog(recordSet, event);
+  const excuse = log ? undefined : getExcuseLabel(recordSet, event, now, day);
+  return { event, log, excuse, offer: log || excuse || event.start > now ? undefined : getLogType(event) };
 }
 
-function createItems(recordSet: RecordSet, events: readonly Occurrence[], now: WallTime): AgendaItem[] {
-  const logs = matchLogsToEvents(recordSet, events);
-  return events.map((event) => {
-    const log = logs.get(event.id);
-    const overlaps = events
-      .filter((other) => doOverlap(event, other))
-      .map((other) => (other.athleteId === event.athleteId ? other.title : shortName(recordSet, other.athleteId)));
-    const offer = log || event.start > now ? undefined : getLogType(event);
-    return { event, overlaps: [...new Set(overlaps)], log, offer };
+function createDayItems(recordSet: RecordSet, events: readonly Occurrence[], day: Day, now: WallTime): AgendaItem[] {
+  const dayEvents = events.filter((event) => isOn(event, day));
+  const attendedEvents = dayEvents.filter((event) => !isExcused(recordSet, event, day));
+  return dayEvents.map((event) => {
+    const item = createAgendaItem(recordSet, event, now, day);
+    return item.excuse ? item : { ...item, overlap: findOverlap(recordSet, event, attendedEvents) };
   });
 }
 
 /** Returns the whole family's events of today, in order. */
 export function getTodayItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
   const today = now.slice(0, 10);
-  const events = listRecentEvents(recordSet, today).filter((event) => isOn(event, today));
-  return createItems(recordSet, events, now);
+  return createDayItems(recordSet, listFamilyEvents(recordSet, today, today, now), today, now);
 }
 
-/** Returns the events of the first day after today that has any. */
+/** Returns the whole family's events for each day of the week that starts on `monday`. */
+export function getWeekItems(recordSet: RecordSet, monday: Day, now: WallTime): { day: Day; items: AgendaItem[] }[] {
+  const events = listFamilyEvents(recordSet, monday, shiftDay(monday, 6), now);
+  return weekDays(monday).map((day) => ({ day, items: createDayItems(recordSet, events, day, now) }));
+}
+
+/** Returns the events of the first day after today on which any starts. */
 export function getNextDayItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
-  const today = now.slice(0, 10);
-  const tomorrow = shiftDay(today, 1);
-  // The coming week nearly always has the answer, and is far less work than the whole future.
-  const comingWeek = listFamilyEvents(recordSet, tomorrow, shiftDay(today, 7), today);
-  const future = comingWeek.length > 0 ? comingWeek : listFamilyEvents(recordSet, tomorrow, LAST_DAY, today);
-  const events = future.filter(({ day }) => day === future[0]?.day);
-  return createItems(recordSet, events, now);
+  for (const { from, to } of generateFutureRanges(shiftDay(now.slice(0, 10), 1), SEARCH_GROWTH_RATE)) {
+    const events = listFamilyEvents(recordSet, from, to, now).filter(({ day }) => day >= from);
+    if (events[0]) return createDayItems(recordSet, events, events[0].day, now);
+  }
+  return [];
 }
 
 /** Returns the events of earlier days that still wait for a workout or a review, newest first. */
 export function getUnloggedItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
   const today = now.slice(0, 10);
-  const events = listRecentEvents(recordSet, today).filter((event) => {
-    const recordType = getLogType(event);
-    return recordType && !isOn(event, today) && event.day >= shiftDay(today, -OFFER_DAYS[recordType]);
-  });
-  return createItems(recordSet, events, now)
+  return listFamilyEvents(recordSet, shiftDay(today, -OFFER_DAYS), shiftDay(today, -1), now)
+    .filter(({ lastDay }) => lastDay < today)
+    .map((event) => createAgendaItem(recordSet, event, now))
     .filter(({ offer }) => offer)
-    .map((item) => ({ ...item, overlaps: [] }))
     .reverse();
 }

@@ -25,6 +25,7 @@ const MENU_ITEMS = [
   { title: 'Event', value: createFormHandler('/event', 'Whose event?') },
   { title: 'Video', value: createFormHandler('/video', 'Whose video?') },
   { title: 'Kick off a game', value: kickOffGame },
+  { title: 'Time off', value: createFormHandler('/time-off', 'Whose time off?') },
   { title: 'Athlete', value: addAthlete },
 ];
 

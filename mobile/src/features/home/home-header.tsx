@@ -2,13 +2,11 @@ import { getActiveDays } from '@cleatbook/domain/athletes/roster';
 import { type Day, weekDays } from '@cleatbook/domain/days';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { longWeekday } from '@/components/format';
-import { BodyLabel } from '@/components/scoreboard/body-label';
 import { Key, KeySpacer } from '@/components/scoreboard/key';
-import { type LightState, LightStrip } from '@/components/scoreboard/lights';
+import type { LightState } from '@/components/scoreboard/lights';
+import { LightsKey } from '@/components/scoreboard/lights-key';
 import { open } from '@/features/app/navigation';
-import { layout, space } from '@/theme/tokens';
 import type { HomeContext } from './home-row';
 
 function getWeekLights(activeDays: readonly Day[], today: Day): LightState[] {
@@ -19,8 +17,8 @@ function getWeekLights(activeDays: readonly Day[], today: Day): LightState[] {
 }
 
 function getWeekLabel(activeDays: readonly Day[]): string {
-  if (activeDays.length === 0) return 'No workouts or games this week';
-  return `Active this week on ${activeDays.map((day) => longWeekday(day)).join(', ')}`;
+  if (activeDays.length === 0) return 'Week, no workouts or games yet';
+  return `Week, active on ${activeDays.map((day) => longWeekday(day)).join(', ')}`;
 }
 
 export function HomeHeader({
@@ -33,13 +31,13 @@ export function HomeHeader({
   return (
     <>
       <Key icon={SlidersHorizontal} accessibilityLabel="Settings" onPress={() => open('/settings')} />
-      <View accessible role="img" aria-label={getWeekLabel(activeDays)} style={styles.week}>
-        <LightStrip lights={getWeekLights(activeDays, today)} />
-        <BodyLabel>This week</BodyLabel>
-      </View>
+      <LightsKey
+        lights={getWeekLights(activeDays, today)}
+        title="Week"
+        accessibilityLabel={getWeekLabel(activeDays)}
+        onPress={() => open('/week')}
+      />
       <KeySpacer />
     </>
   );
 }
-
-const styles = StyleSheet.create({ week: { ...layout.center, gap: space.hair } });

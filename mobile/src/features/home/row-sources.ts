@@ -1,6 +1,8 @@
 import { getUnfinishedAssessmentRows } from '@/features/assessment/home-rows';
 import { getCoveredEditRows } from '@/features/recently-deleted/home-rows';
 import { getKickOffRows, getOpenGameRows } from '@/features/sideline/home-rows';
+import { getTimeOffRows } from '@/features/time-off/home-rows';
+import { getClubChangeRows } from '@/features/week/home-rows';
 import type { HomeRowSource } from './home-row';
 import { getDraftRows } from './sources/drafts';
 import { getFirstRunRows } from './sources/first-run';
@@ -13,7 +15,9 @@ import { getUnloggedEventRows } from './sources/unlogged-events';
 export const ROW_SOURCES: readonly HomeRowSource[] = [
   getLostPhoneRows,
   getCoveredEditRows,
+  getClubChangeRows,
   getTodayEventRows,
+  getTimeOffRows,
   getUnloggedEventRows,
   getKickOffRows,
   getOpenGameRows,

@@ -9,7 +9,10 @@ import { useUndoable } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
 import type { HomeCommands, HomeHandler } from './home-row';
 
-async function chooseAthlete(title: string, athletes: readonly ActiveRecord<'athlete'>[]): Promise<string | undefined> {
+export async function chooseAthlete(
+  title: string,
+  athletes: readonly ActiveRecord<'athlete'>[],
+): Promise<string | undefined> {
   if (athletes.length <= 1) return athletes[0]?.id;
   const answers = athletes.map(({ id, name }) => ({ value: id, title: name }));
   return ask({ title }, answers);

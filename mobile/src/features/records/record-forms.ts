@@ -13,6 +13,8 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   eventSeries: ({ athleteId, startDate }) => [`/athletes/${athleteId}/schedule`, { day: startDate }],
   calendarFeed: ({ id }) => ['/calendar', { id }],
   feedEventNote: ({ id, athleteId }) => ['/event', { athleteId, id }],
+  timeOff: ({ id }) => ['/time-off', { id }],
+  absence: ({ id, athleteId }) => ['/event-details', { athleteId, id }],
   workout: ({ id }) => ['/workout', { id }],
   goal: ({ id }) => ['/goal', { id }],
   actionStep: ({ goalId }) => ['/goal', { id: goalId }],

@@ -2,10 +2,15 @@ import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import { type AgendaItem, isOn } from '@cleatbook/domain/today/agenda';
 import { type Log, getEventMinutes, getWorkoutDefaults } from '@cleatbook/domain/today/logging';
+import { getArrivalTime } from '@cleatbook/domain/today/overlaps';
 import { pluralize } from '@cleatbook/domain/words';
+import { createAbsenceAction } from '@/features/time-off/home-rows';
 import { type HomeCommands, type HomeContext, type HomeHandler, type HomeRow, URGENCY } from '../home-row';
 
-function logWorkout({ session, runUndoable }: HomeCommands, event: Occurrence): void {
+export function logWorkout(
+  { session, runUndoable }: Pick<HomeCommands, 'session' | 'runUndoable'>,
+  event: Occurrence,
+): void {
   const defaults = getWorkoutDefaults(event);
   runUndoable(`Logged ${pluralize(defaults.durationMin, 'minute')}`, () =>
     session.records.save('workout', event.id, {}, { defaults }),
@@ -24,7 +29,7 @@ function getTimeFacts(event: Occurrence, { today, formatDay, formatTime }: HomeC
 }
 
 /** Returns an event's row. A source that offers something else for the event can spread it and keep its id. */
-export function createEventRow({ event, overlaps, log, offer }: AgendaItem, context: HomeContext): HomeRow {
+export function createEventRow({ event, overlap, log, excuse, offer }: AgendaItem, context: HomeContext): HomeRow {
   const { id, athleteId } = event;
   const timeFacts = getTimeFacts(event, context);
   const identity = { id: `event:${id}`, athleteId, title: event.opponent ? `vs ${event.opponent}` : event.title };
@@ -43,15 +48,20 @@ export function createEventRow({ event, overlaps, log, offer }: AgendaItem, cont
 
   const isOver = event.day < context.today && !isOn(event, context.today);
   const openEvent: HomeHandler = ({ open }) => open('/event', { athleteId, id });
+  const status = event.cancelled ? 'Canceled' : excuse;
+  const isUpcoming = !status && event.start > context.now;
+  const arrival = isUpcoming && !!event.arrivalMinutes && context.formatTime(timeOfDay(getArrivalTime(event)));
   const row: HomeRow = {
     ...identity,
-    urgency: event.cancelled || event.start <= context.now ? URGENCY.none : URGENCY.upcoming,
+    urgency: isUpcoming ? URGENCY.upcoming : URGENCY.none,
     value: offer === 'workout' ? `${getEventMinutes(event)} min` : undefined,
     details: [
-      { facts: [...timeFacts, !isOver && event.location], value: event.cancelled ? 'Canceled' : undefined },
-      { facts: [overlaps.length > 0 && `Overlaps with ${overlaps.join(' and ')}`] },
+      { facts: [...timeFacts, !isOver && event.location], value: status },
+      { facts: [arrival && `Arrive ${arrival}`] },
+      { facts: [overlap && `Overlaps with ${overlap.names.join(' and ')}`] },
     ],
     action: { title: 'Open', run: openEvent },
+    sideAction: offer || (isUpcoming && event.type !== 'rest') ? createAbsenceAction(event, context) : undefined,
   };
   if (!offer) return row;
   return {

@@ -1,0 +1,1 @@
+export { TimeOffScreen as default } from '@/features/time-off/time-off-screen';

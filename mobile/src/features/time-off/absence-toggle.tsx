@@ -1,0 +1,34 @@
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import { getAbsenceLabel, isAbsent } from '@cleatbook/domain/time-off/attendance';
+import { listTimeOff } from '@cleatbook/domain/time-off/time-off';
+import { findEventLog } from '@cleatbook/domain/today/logging';
+import type { ReactNode } from 'react';
+import { Row } from '@/components/page/row';
+import { Toggle } from '@/components/page/toggle';
+import { useSession } from '@/features/app/context';
+import { open } from '@/features/app/navigation';
+import { useRecordSet } from '@/features/records/use-records';
+import { useNow } from '@/services/use-clock';
+import { setAbsent } from './time-off-actions';
+import { formatTimeOff } from './wording';
+
+/** The "Didn't go" switch of one event, which saves at once. During time off it shows that entry instead. */
+export function AbsenceToggle({ event }: { event: Occurrence }): ReactNode {
+  const session = useSession();
+  const recordSet = useRecordSet();
+  const now = wallTimeOf(useNow());
+  if (event.cancelled || event.type === 'rest' || findEventLog(recordSet, event)) return null;
+  const [entry] = listTimeOff(recordSet, event.athleteId, event.day, event.day);
+  if (entry) {
+    const detail = formatTimeOff(entry, now.slice(0, 10));
+    return <Row title="Time off" detail={detail} onPress={() => open('/time-off', { id: entry.id })} />;
+  }
+  return (
+    <Toggle
+      title={getAbsenceLabel(event, now)}
+      isOn={isAbsent(recordSet, event)}
+      onChange={(isOn) => setAbsent(session, event, isOn)}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import { findOccurrence } from '@cleatbook/domain/schedule/occurrences';
+import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import { getTeam } from '@cleatbook/domain/teams/teams';
+import { createAgendaItem } from '@cleatbook/domain/today/agenda';
+import { capitalized } from '@cleatbook/domain/words';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { details, nearDate } from '@/components/format';
+import { blockDoubleTap } from '@/components/overlay/touch-blocker';
+import { ScrollBody } from '@/components/page/body';
+import { type Action, Button } from '@/components/page/button';
+import { RowGroup } from '@/components/page/card';
+import { NotFoundScreen } from '@/components/page/not-found-screen';
+import { Page } from '@/components/page/page';
+import { Row } from '@/components/page/row';
+import { Text } from '@/components/text';
+import { useSession } from '@/features/app/context';
+import { goBack, open } from '@/features/app/navigation';
+import { logWorkout } from '@/features/home/sources/event-row';
+import { useRecordSet, useUndoable } from '@/features/records/use-records';
+import { eventHeading, eventTimes } from '@/features/schedule/wording';
+import { AbsenceToggle } from '@/features/time-off/absence-toggle';
+import { useNow } from '@/services/use-clock';
+import { EventFacts } from './event-facts';
+
+export function EventDetailsScreen(): ReactNode {
+  const { athleteId = '', id = '' } = useLocalSearchParams<{ athleteId?: string; id?: string }>();
+  const session = useSession();
+  const recordSet = useRecordSet();
+  const runUndoable = useUndoable();
+  const now = wallTimeOf(useNow());
+  const event = findOccurrence(recordSet, athleteId, id);
+  if (!event) return <NotFoundScreen />;
+
+  const { log, offer } = createAgendaItem(recordSet, event, now);
+  const team = getTeam(recordSet, event, event.day);
+  const handleLog = (): void => {
+    blockDoubleTap();
+    logWorkout({ session, runUndoable }, event);
+  };
+  const getAction = (): Action | undefined => {
+    if (log?.recordType === 'workout')
+      return { title: 'Open workout', onPress: () => open('/workout', { id: log.id }) };
+    if (log) return { title: 'Open review', onPress: () => open('/review', { id: log.id }) };
+    if (offer === 'workout') return { title: 'Log workout', onPress: handleLog };
+    return offer && { title: 'Review game', onPress: () => open('/review', { id }) };
+  };
+  return (
+    <Page
+      title={eventHeading(event)}
+      subtitle={shortName(recordSet, athleteId)}
+      onBack={goBack}
+      end={<Button shape="pill" title="Edit" label="Edit event" onPress={() => open('/event', { athleteId, id })} />}
+    >
+      <ScrollBody action={getAction()}>
+        <RowGroup>
+          <Row
+            title={details(nearDate(event.day, now.slice(0, 10)), eventTimes(event))}
+            detail={details(
+              event.cancelled && 'Canceled',
+              event.homeAway && capitalized(event.homeAway),
+              team.hasName && team.name,
+            )}
+          />
+          <EventFacts event={event} />
+          {!!event.notes && (
+            <Row title="Notes">
+              <Text tone="muted" selectable>
+                {event.notes}
+              </Text>
+            </Row>
+          )}
+        </RowGroup>
+        <AbsenceToggle event={event} />
+      </ScrollBody>
+    </Page>
+  );
+}

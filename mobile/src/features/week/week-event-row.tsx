@@ -1,0 +1,53 @@
+import type { Day } from '@cleatbook/domain/days';
+import type { AgendaItem } from '@cleatbook/domain/today/agenda';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { details } from '@/components/format';
+import { Row } from '@/components/page/row';
+import { Text } from '@/components/text';
+import { open } from '@/features/app/navigation';
+import { formatArrival, formatEventName, formatOverlap, formatStartTime, formatVenueTime } from './wording';
+
+interface Props {
+  item: AgendaItem;
+  day: Day;
+  athleteName: string;
+}
+
+export function WeekEventRow({ item: { event, log, excuse, overlap }, day, athleteName }: Props): ReactNode {
+  const status = event.cancelled ? 'Canceled by the club' : excuse;
+  const isPending = !status && !log;
+  const time = formatStartTime(event, day);
+  const title = formatEventName(athleteName, event);
+  const detail = status ?? details(isPending && day === event.day && formatArrival(event), event.location);
+  const venueTime = isPending && day === event.day && formatVenueTime(event);
+  const overlapText = isPending && overlap && formatOverlap(event, overlap);
+  return (
+    <Row
+      label={details(time, title, detail, venueTime, overlapText, log && 'Done')}
+      start={
+        <Text variant="label" style={[styles.time, !!status && styles.struck]}>
+          {time}
+        </Text>
+      }
+      title={title}
+      detail={detail}
+      accessory={log ? 'check' : 'chevron'}
+      onPress={() => open('/event-details', { athleteId: event.athleteId, id: event.id })}
+    >
+      {!!venueTime && (
+        <Text variant="detail" tone="muted">
+          {venueTime}
+        </Text>
+      )}
+      {isPending && !!event.description && (
+        <Text variant="detail" tone="muted" numberOfLines={1}>
+          {event.description.replace(/\s+/g, ' ')}
+        </Text>
+      )}
+      {!!overlapText && <Text variant="detail">{overlapText}</Text>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ time: { minWidth: 70 }, struck: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,107 @@
+import { roster, shortName } from '@cleatbook/domain/athletes/roster';
+import { daysBetween, shiftDay, weekStart } from '@cleatbook/domain/days';
+import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import { listTimeOff } from '@cleatbook/domain/time-off/time-off';
+import { getWeekItems } from '@cleatbook/domain/today/agenda';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useState } from 'react';
+import { shortWeekday } from '@/components/format';
+import { RowGroup } from '@/components/page/card';
+import { EmptyState } from '@/components/page/empty-state';
+import { GroupedList } from '@/components/page/grouped-list';
+import { Notice } from '@/components/page/notice';
+import { Page } from '@/components/page/page';
+import { RoundButton } from '@/components/page/round-button';
+import { Row } from '@/components/page/row';
+import { Segments } from '@/components/page/segments';
+import { goBack, open } from '@/features/app/navigation';
+import { chooseAthlete } from '@/features/home/use-home-commands';
+import { useRecordSet } from '@/features/records/use-records';
+import { dayOfMonth, weekTitle } from '@/features/schedule/wording';
+import { formatTimeOff } from '@/features/time-off/wording';
+import { useNow } from '@/services/use-clock';
+import { WeekEventRow } from './week-event-row';
+
+const EVERYONE = '';
+const REPEAT_HORIZON_DAYS = 84;
+
+export function WeekScreen(): ReactNode {
+  const recordSet = useRecordSet();
+  const now = wallTimeOf(useNow());
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [selectedId, setSelectedId] = useState(EVERYONE);
+  const today = now.slice(0, 10);
+  const monday = shiftDay(weekStart(today), 7 * weekOffset);
+  const sunday = shiftDay(monday, 6);
+  const selectedAthlete = recordSet.get('athlete', selectedId);
+  const athletes = selectedAthlete ? [selectedAthlete] : roster(recordSet);
+  const athleteOptions = roster(recordSet).map(({ id }) => ({ value: id, title: shortName(recordSet, id) }));
+  const timeOffEntries = athletes.flatMap(({ id }) => listTimeOff(recordSet, id, monday, sunday));
+  const isPastHorizon =
+    daysBetween(today, sunday) >= REPEAT_HORIZON_DAYS &&
+    athletes.some(({ id }) => recordSet.list('eventSeries', id).length > 0);
+  const groups = getWeekItems(recordSet, monday, now).map(({ day, items }) => ({
+    key: day,
+    title: day === today ? 'Today' : `${shortWeekday(day)} ${dayOfMonth(day)}`,
+    isCurrent: day === today,
+    items: items
+      .filter(({ event }) => !selectedAthlete || event.athleteId === selectedId)
+      .map((item) => ({ item, day })),
+  }));
+  const addEvent = async (): Promise<void> => {
+    const athleteId = await chooseAthlete('Whose event?', athletes);
+    if (athleteId) open('/event', { athleteId, day: weekOffset === 0 ? today : monday });
+  };
+  return (
+    <Page
+      title={weekTitle(monday, today)}
+      subtitle={athleteOptions.length === 1 ? athleteOptions[0]?.title : undefined}
+      onBack={goBack}
+      end={
+        <>
+          <RoundButton icon={ChevronUp} label="Previous week" onPress={() => setWeekOffset(weekOffset - 1)} />
+          <RoundButton icon={ChevronDown} label="Next week" onPress={() => setWeekOffset(weekOffset + 1)} />
+        </>
+      }
+    >
+      <GroupedList
+        key={monday}
+        groups={groups}
+        getKey={({ item }) => item.event.id}
+        renderRow={({ item, day }) => (
+          <WeekEventRow item={item} day={day} athleteName={shortName(recordSet, item.event.athleteId)} />
+        )}
+        empty={<EmptyState icon={CalendarDays} title="Nothing planned" />}
+        action={
+          athletes.length > 0
+            ? { title: 'Add event', onPress: () => void addEvent() }
+            : { title: 'Add athlete', onPress: () => open('/athlete') }
+        }
+      >
+        {athleteOptions.length > 1 && (
+          <Segments
+            label="Whose week"
+            options={[{ value: EVERYONE, title: 'Everyone' }, ...athleteOptions]}
+            value={selectedAthlete?.id ?? EVERYONE}
+            onChange={setSelectedId}
+          />
+        )}
+        {isPastHorizon && <Notice text="Repeats show 12 weeks ahead." />}
+        {timeOffEntries.length > 0 && (
+          <RowGroup>
+            {timeOffEntries.map((entry) => (
+              <Row
+                key={entry.id}
+                title={`${shortName(recordSet, entry.athleteId)}, time off`}
+                detail={formatTimeOff(entry, today)}
+                onPress={() => open('/time-off', { id: entry.id })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </GroupedList>
+    </Page>
+  );
+}
