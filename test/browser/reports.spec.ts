@@ -122,7 +122,7 @@ test('a failed send shows in Reports until one succeeds, and so does a coach who
   const { send } = channel;
   channel.send = () => {
     channel.send = send;
-    throw new SendFailure('The mail server refused that address.', false);
+    throw new SendFailure('The mail server refused that address.', 'permanent');
   };
   await phone.tap('Send now');
   await expect(phone.role('alert')).toContainText('Email to Coach Rivera: The mail server refused that address.');

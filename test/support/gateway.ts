@@ -4,6 +4,9 @@ import type { AddressInfo } from 'node:net';
 import { isGsm7 } from '@cleatbook/domain/sms';
 import type { Text } from '@cleatbook/server/messages/channels';
 
+/** The gateway stores a text to this number and never answers. */
+export const UNACKNOWLEDGED_NUMBER = '+12015550199';
+
 export interface TestGateway {
   url: string;
   /** What each phone would show. */
@@ -27,6 +30,7 @@ export async function startGateway(): Promise<TestGateway> {
     const status = password === 'secret' ? (refusals.get(to) ?? 202) : 403;
     const shown = coding === '2' ? text : [...text].map((character) => (isGsm7(character) ? character : '?')).join('');
     if (status === 202) received.push(...to.split(' ').map((number) => ({ to: number, text: shown })));
+    if (to === UNACKNOWLEDGED_NUMBER) return;
     response.writeHead(status, { connection: 'close' }).end(status === 202 ? '0: Accepted for delivery' : 'Denied');
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

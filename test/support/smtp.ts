@@ -9,6 +9,9 @@ export interface ReceivedMail {
   mail: any;
 }
 
+/** The server stores a message to this address and never acknowledges it. */
+export const UNACKNOWLEDGED_ADDRESS = 'unacknowledged@example.com';
+
 export interface TestSmtp {
   url: string;
   received: ReceivedMail[];
@@ -35,7 +38,7 @@ export async function startSmtp(): Promise<TestSmtp> {
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((mail) => {
         received.push({ recipients: envelope.rcptTo.map(({ address }) => address), mail });
-        done();
+        if (envelope.rcptTo[0]?.address !== UNACKNOWLEDGED_ADDRESS) done();
       }, done);
     },
   });

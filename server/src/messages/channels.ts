@@ -1,5 +1,6 @@
 export interface Mail {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
   html?: string;
@@ -24,13 +25,22 @@ export interface Channels {
   sms?: Channel<Text>;
 }
 
-/** Its message is a sentence for a parent, and holds no address. */
-export class SendFailure extends Error {
-  /** Whether the same message may go through later. */
-  readonly isPassing: boolean;
+export const CONNECT_TIMEOUT_MS = 15_000;
+/** RFC 5321 allows a mail server ten minutes to acknowledge a message. */
+export const REPLY_TIMEOUT_MS = 10 * 60_000;
 
-  constructor(message: string, isPassing: boolean, options?: ErrorOptions) {
+/**
+ * `transient`: the message was not accepted, and a retry may succeed. `permanent`: it was refused. `unconfirmed`: it was
+ * transmitted and never acknowledged, so a retry could deliver it twice.
+ */
+export type FailureKind = 'transient' | 'permanent' | 'unconfirmed';
+
+/** Its message is a sentence for a parent, and holds no address. The log gets the `code` of its `cause`. */
+export class SendFailure extends Error {
+  readonly kind: FailureKind;
+
+  constructor(message: string, kind: FailureKind, options?: ErrorOptions) {
     super(message, options);
-    this.isPassing = isPassing;
+    this.kind = kind;
   }
 }

@@ -1,10 +1,12 @@
-import { startGateway } from '@cleatbook/test/support/gateway';
+import { startGateway, UNACKNOWLEDGED_NUMBER } from '@cleatbook/test/support/gateway';
 import { startServer } from '@cleatbook/test/support/server';
-import { startSmtp } from '@cleatbook/test/support/smtp';
+import { startSmtp, UNACKNOWLEDGED_ADDRESS } from '@cleatbook/test/support/smtp';
 import { afterAll, expect, test } from 'vitest';
 import { readSettings } from '../settings';
+import { createChannels } from './create-channels';
+import { createKannelChannel } from './kannel';
 import { createOutgoing } from './outgoing';
-import { realChannels } from './real-channels';
+import { createSmtpChannel } from './smtp';
 
 const [server, smtp, gateway] = await Promise.all([startServer(), startSmtp(), startGateway()]);
 afterAll(() => Promise.all([server.stop(), smtp.stop(), gateway.stop()]));
@@ -20,7 +22,7 @@ const ENVIRONMENT = {
 
 function outgoingWith(environment = {}) {
   const settings = readSettings({ ...ENVIRONMENT, ...environment });
-  return createOutgoing({ ...server.context, settings, channels: realChannels(settings) }, 'report');
+  return createOutgoing({ ...server.context, settings, channels: createChannels(settings) }, 'report');
 }
 const mailTo = (to: string) => ({ to, subject: 'Zoë\r\nBcc: x@example.com', text: '★ 4', html: '<b>★ 4</b>' });
 const TEXT = { to: '+12015550123', text: 'Zoë: 4★ & 100% +1' };
@@ -44,15 +46,15 @@ test.each([TEXT.text, 'Søren: 4/5 é'])('the text "%s" arrives as written', asy
 });
 
 test.each([
-  [{ SMTP_URL: '' }, 0, 'This server is not set up to send email.', false],
-  [{ SMTP_URL: smtp.url.replace('secret', 'x') }, 0, 'The mail server refused this server’s login.', false],
-  [{}, 550, 'The mail server refused that address.', false],
-  [{}, 451, 'The mail server is busy.', true],
-])('mail failure %#', async (environment, code, message, isPassing) => {
+  [{ SMTP_URL: '' }, 0, 'This server is not set up to send email.', 'permanent'],
+  [{ SMTP_URL: smtp.url.replace('secret', 'x') }, 0, 'The mail server refused this server’s login.', 'permanent'],
+  [{}, 550, 'The mail server refused that address.', 'permanent'],
+  [{}, 451, 'The mail server is busy.', 'transient'],
+])('mail failure %#', async (environment, code, message, kind) => {
   smtp.refusals.set('lee@example.com', code);
   await expect(outgoingWith(environment).mail('b', mailTo('lee@example.com'))).rejects.toMatchObject({
     message,
-    isPassing,
+    kind,
   });
   expect(server.logs.join()).not.toContain('lee@');
 });
@@ -66,15 +68,25 @@ test.each([
 ])('text failure %#', async (environment, change, message) => {
   await expect(outgoingWith(environment).text('b', { ...TEXT, ...change })).rejects.toMatchObject({
     message,
-    isPassing: false,
+    kind: 'permanent',
   });
+});
+
+test('a timeout after a mail was transmitted is unconfirmed', async () => {
+  const channel = createSmtpChannel(smtp.url, ENVIRONMENT.MAIL_FROM, 2000);
+  await expect(channel.send(mailTo(UNACKNOWLEDGED_ADDRESS))).rejects.toMatchObject({ kind: 'unconfirmed' });
+});
+
+test('a timeout after a text was transmitted is unconfirmed', async () => {
+  const channel = createKannelChannel(gateway.url, 100);
+  await expect(channel.send({ ...TEXT, to: UNACKNOWLEDGED_NUMBER })).rejects.toMatchObject({ kind: 'unconfirmed' });
 });
 
 test('an outage uses up no cap, and a tag or a capital does not get round one', async () => {
   const outgoing = outgoingWith();
   gateway.refusals.set(TEXT.to, 503);
   for (let tries = 0; tries < 15; tries++)
-    await expect(outgoing.text('c', TEXT)).rejects.toMatchObject({ isPassing: true });
+    await expect(outgoing.text('c', TEXT)).rejects.toMatchObject({ kind: 'transient' });
   const sends = Array.from({ length: 15 }, (_, tag) => outgoing.mail('c', mailTo(`Pat+${tag}@example.com`)));
   expect((await Promise.allSettled(sends)).filter(({ status }) => status === 'fulfilled')).toHaveLength(12);
 });

@@ -22,7 +22,7 @@ export interface Outgoing {
 }
 
 /** A tag after a plus sign reaches the same mailbox. A phone number stays as it is. */
-export function mailboxOf(address: string): string {
+export function normalizeMailbox(address: string): string {
   return address.toLowerCase().replace(/\+[^@]*@/, '@');
 }
 
@@ -48,7 +48,7 @@ export function createOutgoing(
     channel: Channel<Message>,
     message: Message,
   ): Promise<void> {
-    const address = mailboxOf(message.to);
+    const address = normalizeMailbox(message.to);
     const counts: [RateLimiter, string][] = [
       [fromFamilyToAddress, `${familyId} ${address}`],
       [fromFamily, familyId],
@@ -59,10 +59,10 @@ export function createOutgoing(
       for (const [limit, key] of counts) await limit.consume(key);
       await channel.send(message);
     } catch (error) {
-      if (error instanceof HttpError) throw new SendFailure(error.message, false, { cause: error });
+      if (error instanceof HttpError) throw new SendFailure(error.message, 'permanent', { cause: error });
       log.warn({ err: error, purpose }, 'A message was not sent');
       // Otherwise the retries during an outage would use up the day's messages.
-      if (error instanceof SendFailure && error.isPassing)
+      if (error instanceof SendFailure && error.kind === 'transient')
         await Promise.allSettled(counts.map(([limit, key]) => limit.refund(key)));
       throw error;
     }
@@ -70,14 +70,14 @@ export function createOutgoing(
 
   return {
     async mail(familyId, mail) {
-      if (!channels.mail) throw new SendFailure('This server is not set up to send email.', false);
+      if (!channels.mail) throw new SendFailure('This server is not set up to send email.', 'permanent');
       await send(familyId, channels.mail, mail);
     },
     async text(familyId, text) {
-      if (!channels.sms) throw new SendFailure('This server is not set up to send texts.', false);
+      if (!channels.sms) throw new SendFailure('This server is not set up to send texts.', 'permanent');
       if (!settings.SMS_COUNTRIES.includes(countryOf(text.to) ?? ''))
-        throw new SendFailure('This server does not send texts to that country.', false);
-      if (!fitsInText(text.text)) throw new SendFailure('The message is too long for a text.', false);
+        throw new SendFailure('This server does not send texts to that country.', 'permanent');
+      if (!fitsInText(text.text)) throw new SendFailure('The message is too long for a text.', 'permanent');
       await send(familyId, channels.sms, text);
     },
   };

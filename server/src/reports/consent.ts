@@ -5,12 +5,12 @@ import type { FamilyTransaction } from '../db/family-transaction';
 import { readRecordSet } from '../db/read-records';
 import { reportConsents } from '../db/tables/reports';
 import { hashSecret } from '../lib/hash';
-import { mailboxOf } from '../messages/outgoing';
+import { normalizeMailbox } from '../messages/outgoing';
 
 /** 96 bits, in characters that no messaging app leaves off the end of a link. */
 const TOKEN_BYTES = 12;
 
-const hashOf = (address: string): string => hashSecret(mailboxOf(address));
+const hashOf = (address: string): string => hashSecret(normalizeMailbox(address));
 
 /** The same for every message from a family to an address, so that the link in an old one still works. */
 export async function stopToken(db: Database, familyId: string, address: string): Promise<string> {

@@ -20,7 +20,7 @@ type Message = typeof reportMessages.$inferSelect;
 const MINUTE = 60_000;
 const RETRY_MINUTES = [1, 5, 15, 60, 180, 360, 720];
 /** Well past the channels' own timeouts. */
-const LONGEST_SEND_MINUTES = 10;
+const LONGEST_SEND_MINUTES = 30;
 const REASON = 'A parent added you as a coach in Cleatbook, the app that sends this report.';
 
 /** Matches only while no other process has begun or settled an attempt since `message` was read. */
@@ -39,7 +39,7 @@ export function createSender(context: MessageContext): (id: string) => Promise<v
   const outgoing = createOutgoing(context, 'report');
 
   async function post(familyId: string, { channel, address: to }: Recipient, report: Summary): Promise<void> {
-    if (!settings.PUBLIC_URL) throw new SendFailure('This server is not set up to send reports.', false);
+    if (!settings.PUBLIC_URL) throw new SendFailure('This server is not set up to send reports.', 'permanent');
     const link = `${settings.PUBLIC_URL.replace(/\/$/, '')}/stop/${await stopToken(db, familyId, to)}`;
     if (channel === 'phone') return outgoing.text(familyId, { to, text: shortText(report, `Stop: ${link}`) });
     return outgoing.mail(familyId, {
@@ -54,11 +54,11 @@ export function createSender(context: MessageContext): (id: string) => Promise<v
   function asFailure(error: unknown): SendFailure {
     if (error instanceof SendFailure) return error;
     context.log.error({ err: error }, 'A report was not sent');
-    return new SendFailure('The server had a problem.', true);
+    return new SendFailure('The server had a problem.', 'transient');
   }
 
   function settle(message: Message, failure: SendFailure | undefined): Promise<void> {
-    const wait = failure?.isPassing && RETRY_MINUTES[message.attempts - 1];
+    const wait = failure?.kind === 'transient' && RETRY_MINUTES[message.attempts - 1];
     return context.write(message.familyId, async (write) => {
       await write.db
         .update(reportMessages)
@@ -78,7 +78,10 @@ export function createSender(context: MessageContext): (id: string) => Promise<v
     if (!message) return;
     // Its process died, before or after the message left. Sending it again could give the coach two.
     if (message.isSending)
-      return settle(message, new SendFailure('The server stopped while sending, so it may not have arrived.', false));
+      return settle(
+        message,
+        new SendFailure('The server stopped while sending, so it may not have arrived.', 'permanent'),
+      );
 
     const { familyId, athleteId, day, previousAt } = message;
     const recordSet = await readRecordSet(pool, familyId, [...REPORT_TYPES, 'coachContact', 'reportSchedule']).catch(
@@ -87,7 +90,7 @@ export function createSender(context: MessageContext): (id: string) => Promise<v
       },
     );
     if (!recordSet)
-      return settle(message, new SendFailure('Your family has more stored than a report can cover.', false));
+      return settle(message, new SendFailure('Your family has more stored than a report can cover.', 'permanent'));
     const athlete = recordSet.get('athlete', athleteId);
     const recipient = recipientsOf(recordSet, athleteId).find(
       ({ coach, channel }) => coach.id === message.coachId && channel === message.channel,

@@ -5,8 +5,8 @@ import { at, deletionOf, record } from '@cleatbook/test/support/records';
 import { startServer, type TestServer, type TestServerOptions } from '@cleatbook/test/support/server';
 import { startSmtp, type TestSmtp } from '@cleatbook/test/support/smtp';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { kannelChannel } from '../messages/kannel';
-import { smtpChannel } from '../messages/smtp';
+import { createKannelChannel } from '../messages/kannel';
+import { createSmtpChannel } from '../messages/smtp';
 
 const RIVERA = 'rivera@club.example';
 const CHEN = 'chen@club.example';
@@ -19,7 +19,7 @@ let [now, smtp, gateway, server] = [0, {} as TestSmtp, {} as TestGateway, {} as 
 
 const options = (): TestServerOptions => ({
   now: () => now,
-  channels: { mail: smtpChannel(smtp.url, 'reports@cleatbook.test'), sms: kannelChannel(gateway.url) },
+  channels: { mail: createSmtpChannel(smtp.url, 'reports@cleatbook.test'), sms: createKannelChannel(gateway.url) },
   environment: { SMS_COUNTRIES: 'US' },
 });
 
