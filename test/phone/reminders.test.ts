@@ -3,10 +3,11 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),

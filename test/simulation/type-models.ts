@@ -56,7 +56,7 @@ const models: Record<RecordType, TypeModel> = {
   feedEvent: defineModel({}, { writer: 'server', parents: { athleteId: 'athlete', feedId: 'calendarFeed' } }),
   feedEventNote: defineModel({ hidden: boolean }, withNotes),
   timeOff: defineModel({ startDate: date }, withNotes),
-  absence: defineModel({}, { idField: 'eventId' }),
+  absence: defineModel({ date }, { idField: 'eventId', isErasedOnDelete: true }),
   drill: defineModel({ name: text, cue: text }, { parents: {} }),
   homePlan: defineModel({ sessionsPerWeek: integer(1, 5) }, { idField: 'athleteId' }),
   fitnessTest: defineModel({ name: text }, { parents: {} }),

@@ -2,6 +2,7 @@ import { beeper } from '@cleatbook/mobile/src/services/phone/beeper';
 import { device } from '@cleatbook/mobile/src/services/phone/device';
 import { wakeLock } from '@cleatbook/mobile/src/services/phone/wake-lock';
 import type { Services } from '@cleatbook/mobile/src/services/services';
+import { backgroundTask } from './background-task';
 import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
 import { lock } from './lock';
@@ -33,5 +34,6 @@ export const browserServices: Services = {
   clips,
   lock,
   reminders,
+  backgroundTask,
   dateTimePicker,
 };

@@ -3,7 +3,8 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { createRecordSet, record } from '../../../test/support/records';
 import { shiftDay } from '../days';
 import { LAST_DAY, nextOccurrence, occurrencesBetween } from './occurrences';
-import { comingReminders } from './reminders';
+import { runToCompletion } from '../tasks';
+import { planReminders } from './reminders';
 
 /** Clocks here change at 02:00, at midnight, by half an hour, and not at all. */
 const ZONES = ['America/New_York', 'Europe/Copenhagen', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kolkata'];
@@ -15,7 +16,7 @@ test('Tuesdays at 17:00 in New York stay at 17:00 across 14 March 2027, and so d
   const recordSet = createRecordSet(
     record('eventSeries', { weekdays: [2], startDate: '2027-03-09', reminderMinutes: 60 }),
   );
-  const [before, after] = comingReminders(recordSet, Date.parse('2027-03-08T12:00Z'));
+  const [before, after] = runToCompletion(planReminders(recordSet, Date.parse('2027-03-08T12:00Z')));
   expect([before, after]).toMatchObject([
     { at: Date.parse('2027-03-09T21:00Z'), occurrence: { start: '2027-03-09T17:00' } },
     { at: Date.parse('2027-03-16T20:00Z'), occurrence: { start: '2027-03-16T17:00' } },

@@ -37,4 +37,5 @@ export const absence = {
   parents: { athleteId: 'athlete' },
   links: { eventId: 'event' },
   idField: 'eventId',
+  onDelete: 'erase',
 } as const satisfies RecordDefinition;

@@ -1,6 +1,6 @@
 import { createRecordSet, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
-import { type AgendaItem, getNextDayItems, getTodayItems, getUnloggedItems } from './agenda';
+import { type AgendaItem, getNextDayItems, getTodayItems, getUnloggedItems, getWeekItems } from './agenda';
 
 const NOW = '2027-03-10T12:00';
 
@@ -27,7 +27,7 @@ test('the next day with an event is found, however far off', () => {
 });
 
 test('only events that share time overlap', () => {
-  expect(getTodayItems(busyDay, NOW).map(({ overlaps }) => overlaps)).toEqual([[], ['Futsal'], ['Cup']]);
+  expect(getTodayItems(busyDay, NOW).map(({ overlap }) => overlap?.names)).toEqual([undefined, ['Futsal'], ['Cup']]);
 });
 
 test('a log is offered once its event has begun', () => {
@@ -36,7 +36,7 @@ test('a log is offered once its event has begun', () => {
 
 test.each([
   ['game', '03-03', '03-02'],
-  ['practice', '03-09', '03-08'],
+  ['practice', '03-03', '03-02'],
 ])('a %s is offered from %s but not from %s', (type, recentDay, oldDay) => {
   const recordSet = createRecordSet(
     createEvent('Old', oldDay, '10:00', '11:00', { type }),
@@ -64,5 +64,54 @@ test.each([
     createEvent('Cup', '03-10', '10:00', '11:00'),
     createEvent('Futsal', '03-10', '10:30', '11:30', { athleteId: 'sibling' }),
   );
-  expect(getTodayItems(recordSet, NOW)[0]?.overlaps).toEqual([expected]);
+  expect(getTodayItems(recordSet, NOW)[0]?.overlap?.names).toEqual([expected]);
+});
+
+const mia = record('athlete', { id: 'mia', name: 'Mia' });
+
+test('the arrival time counts in an overlap between siblings', () => {
+  const recordSet = createRecordSet(
+    mia,
+    createEvent('Futsal', '03-10', '09:00', '09:45', { athleteId: 'mia' }),
+    record('calendarFeed', { id: 'feed' }),
+    record('feedEvent', { arrivalMinutes: 30 }),
+  );
+  const expected = { names: ['Mia'], start: '2027-03-10T09:30', end: '2027-03-10T09:45' };
+  expect(getTodayItems(recordSet, NOW)[1]?.overlap).toEqual(expected);
+});
+
+test('an event that is skipped overlaps with nothing', () => {
+  const recordSet = busyDay.with([record('absence', { eventId: 'Futsal' })]);
+  expect(getTodayItems(recordSet, NOW).filter(({ overlap }) => overlap)).toEqual([]);
+});
+
+test('time off silences every offer of its days', () => {
+  const recordSet = busyDay.with([record('timeOff')]);
+  expect(getTodayItems(recordSet, NOW).filter(({ offer }) => offer)).toEqual([]);
+});
+
+test('a sibling’s time off silences nothing', () => {
+  const recordSet = busyDay.with([mia, record('timeOff', { athleteId: 'mia' })]);
+  expect(getTodayItems(recordSet, NOW).filter(({ excuse }) => excuse)).toEqual([]);
+});
+
+test('events missed during time off are not offered after it ends', () => {
+  const recordSet = createRecordSet(
+    createEvent('Before', '03-04', '10:00', '11:00'),
+    createEvent('During', '03-06', '10:00', '11:00'),
+    record('timeOff', { startDate: '2027-03-05', endDate: '2027-03-09' }),
+  );
+  expect(getIds(getUnloggedItems(recordSet, NOW))).toEqual(['Before']);
+});
+
+test('a log from another phone outweighs an absence', () => {
+  const recordSet = busyDay.with([record('absence', { eventId: 'Warm-up' }), record('workout', { id: 'Warm-up' })]);
+  expect(getTodayItems(recordSet, NOW)[0]).toMatchObject({ log: { id: 'Warm-up' }, excuse: undefined });
+});
+
+test('a tournament that began last week is on each of its days in this one', () => {
+  const recordSet = createRecordSet(
+    record('event', { start: '2027-03-06T00:00', end: '2027-03-09T00:00', allDay: true }),
+  );
+  expect(getWeekItems(recordSet, '2027-03-08', NOW).map(({ items }) => items.length)).toEqual([1, 1, 0, 0, 0, 0, 0]);
 });

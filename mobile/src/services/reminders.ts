@@ -12,6 +12,7 @@ export interface Reminder {
 export interface Reminders {
   permission(): Promise<ReminderPermission>;
   askPermission(): Promise<ReminderPermission>;
+  /** Opens the system's page that has the switch which is off. */
   openSystemSettings(): Promise<void>;
   /** Defined where reminders may be late until the user allows exact alarms: on Android 14 and later. */
   openExactAlarmSettings?: () => Promise<unknown>;

@@ -1,3 +1,4 @@
+import type { BackgroundTask } from './background-task';
 import type { Beeper } from './beeper';
 import type { WakeLock } from './wake-lock';
 import type { DateTimePicker } from './date-time-picker';
@@ -21,5 +22,6 @@ export interface Services extends CoreServices {
   clips: Clips;
   lock: Lock;
   reminders: Reminders;
+  backgroundTask: BackgroundTask;
   dateTimePicker: DateTimePicker;
 }

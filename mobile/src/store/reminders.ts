@@ -1,8 +1,9 @@
-import { comingReminders, type DueReminder } from '@cleatbook/domain/schedule/reminders';
+import { type DueReminder, planReminders } from '@cleatbook/domain/schedule/reminders';
 import { getVersionId } from '@cleatbook/domain/sync/long-text';
 import type { Device } from '@/services/device';
 import type { Reminder, Reminders } from '@/services/reminders';
 import { permissionStore } from './reminders-permission';
+import { runSliced } from './run-sliced';
 import type { Session } from './session';
 import { HAS_ASKED } from './settings/reminders';
 
@@ -12,7 +13,18 @@ const SETTLE_MS = 250;
 const MAX_LATENESS_MS = 2 * 60 * 60_000;
 /** The system discards a notification whose time has passed when it is set. */
 const MIN_LEAD_MS = 5000;
-const SOURCES = ['athlete', 'event', 'eventSeries', 'calendarFeed', 'feedEvent', 'feedEventNote'] as const;
+const SOURCES = [
+  'athlete',
+  'event',
+  'eventSeries',
+  'calendarFeed',
+  'feedEvent',
+  'feedEventNote',
+  'timeOff',
+  'absence',
+] as const;
+
+const reconcilersBySession = new WeakMap<Session, () => Promise<void>>();
 
 export interface ReminderOptions {
   reminders: Reminders;
@@ -51,10 +63,10 @@ export function startReminderWorker(session: Session, { reminders, device, descr
 
   async function reconcile(): Promise<void> {
     const permission = await permissions.getState().check();
+    const now = device.now();
+    const due = await runSliced(planReminders(recordStore.recordSet, now - MAX_LATENESS_MS));
     const pending = await reminders.pending();
     if (isStopped) return;
-    const now = device.now();
-    const due = comingReminders(recordStore.recordSet, now - MAX_LATENESS_MS);
     const canAsk = permission === 'askable' && !settings.get(HAS_ASKED) && device.isInForeground();
     // This phone's first reminder may have been set on another.
     if (canAsk && due.some(({ at }) => at > now)) {
@@ -66,14 +78,15 @@ export function startReminderWorker(session: Session, { reminders, device, descr
     for (const reminder of expected) await scheduleReminder(reminder, pending.includes(reminder.id)).catch(tryLater);
   }
 
-  function reconcileNow(): void {
+  function reconcileNow(): Promise<void> {
     clearTimeout(timer);
     working = working.then(reconcile).catch(tryLater);
+    return working;
   }
 
   function reconcileSoon(): void {
     clearTimeout(timer);
-    timer = setTimeout(reconcileNow, SETTLE_MS);
+    timer = setTimeout(() => void reconcileNow(), SETTLE_MS);
   }
 
   const subscriptions = [
@@ -86,7 +99,7 @@ export function startReminderWorker(session: Session, { reminders, device, descr
     // On leaving too: timers stop in the background, and a reminder saved a moment ago must still be set.
     device.onForeground((isInForeground) => {
       if (isInForeground) scheduledIds.clear();
-      reconcileNow();
+      void reconcileNow();
     }),
   ];
 
@@ -101,7 +114,13 @@ export function startReminderWorker(session: Session, { reminders, device, descr
     await working;
     await reminders.clear();
   });
+  reconcilersBySession.set(session, reconcileNow);
   reconcileSoon();
+}
+
+/** Resolves when the worker of `session` has brought the phone's notifications up to date. */
+export async function refreshReminders(session: Session): Promise<void> {
+  await reconcilersBySession.get(session)?.();
 }
 
 /** The event that a notification is for. */

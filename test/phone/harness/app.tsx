@@ -10,6 +10,7 @@ import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { type MemoryServer, startMemoryServer } from '../../support/memory-server';
 import { MemoryStorage, TestPhone } from '../../support/phone';
 import { record } from '../../support/records';
+import { setAppState } from '../mocks/app-state';
 import { setDisplay } from '../mocks/display';
 import { network } from '../mocks/network';
 import { disk } from '../mocks/storage';
@@ -105,6 +106,13 @@ export async function relaunchApp({ now, path }: Pick<LaunchOptions, 'now' | 'pa
   if (now) jest.setSystemTime(new Date(now));
   await startApp();
   if (path) await navigate(path);
+}
+
+/** Kills the app and starts it as the system does for a background task: the entry point runs, and nothing mounts. */
+export async function relaunchInBackground() {
+  await killApp();
+  setAppState('background');
+  createApp(phoneServices(APP_SERVER_URL, compressor));
 }
 
 export async function reinstallApp() {

@@ -5,6 +5,7 @@ export {
   readStoredRecords,
   reinstallApp,
   relaunchApp,
+  relaunchInBackground,
   runOnSecondPhone,
   startApp,
   writeOnServer,

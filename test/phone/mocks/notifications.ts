@@ -5,6 +5,7 @@ export const notifications = createSystemState(() => ({
   permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
   /** What the user answers when the system asks. */
   answer: 'granted' as 'granted' | 'denied',
+  isChannelBlocked: false,
   /** What the library lists as scheduled, by identifier. */
   requests: new Map<string, any>(),
   /** The identifiers that the system will deliver. */
@@ -33,10 +34,11 @@ function cancelRequest(identifier: string) {
 }
 
 jest.doMock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
+  getNotificationChannelAsync: jest.fn(async () => ({ importance: notifications.isChannelBlocked ? 2 : 6 })),
   getPermissionsAsync: jest.fn(async () => getPermissions()),
   requestPermissionsAsync: jest.fn(async () => {
     if (notifications.permission === 'undetermined') notifications.permission = notifications.answer;

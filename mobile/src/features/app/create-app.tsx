@@ -5,13 +5,14 @@ import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { SessionManagerContext, ServicesContext } from './context';
 import type { Services } from '@/services/services';
 import { AppLock } from '@/store/app-lock';
+import { runBackgroundSync } from '@/store/background-sync';
 import { SessionManager } from '@/store/session-manager';
 import { AppLockContext } from '@/features/lock/lock-gate';
 import { FONT_ASSETS } from '@/theme/font-assets';
 import { routes } from './routes';
 import { startWorkers } from './workers';
 
-/** The whole app, on the services that an entry point hands in. */
+/** The whole app, on the services that an entry point hands in. Call it at the top level: it defines the background task. */
 export function createApp(given: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const sessionManager = new SessionManager(given);
@@ -27,6 +28,7 @@ export function createApp(given: Services): ComponentType {
   };
   sessionManager.onSignIn((session) => startWorkers(session, services));
   const loading = sessionManager.load();
+  given.backgroundTask.define(() => runBackgroundSync(sessionManager));
 
   return function App(): ReactNode {
     const [hasFonts, fontError] = useFonts(FONT_ASSETS);

@@ -1,7 +1,8 @@
-import { reminderWords } from '@/features/schedule/wording';
+import { describeReminder } from '@/features/reminders/wording';
 import { startClockWorker } from '@/features/sideline/clock-worker';
 import { getClipWorkers } from '@/features/videos/use-clips';
 import type { Services } from '@/services/services';
+import { scheduleBackgroundSync } from '@/store/background-sync';
 import { startDeletionWorker } from '@/store/deletion-worker';
 import { startReminderWorker } from '@/store/reminders';
 import type { Session } from '@/store/session';
@@ -16,6 +17,7 @@ export function startWorkers(session: Session, services: Services): void {
   session.sync.start();
   getClipWorkers(services)(session).uploads.start();
   startDeletionWorker(session, device);
-  startReminderWorker(session, { reminders, device, describe: reminderWords });
+  startReminderWorker(session, { reminders, device, describe: describeReminder });
+  scheduleBackgroundSync(session, services.backgroundTask);
   session.onClose((erase) => (erase ? sharing.forgetFiles() : undefined));
 }

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { showFailure } from '@/components/overlay/toast';
 import { Row } from '@/components/page/row';
-import { useServices } from '@/services/context';
 import type { ReminderPermission } from '@/services/reminders';
 import { ExactAlarmRow } from './exact-alarms';
 import { useReminderAccess } from './use-reminders';
@@ -17,20 +15,13 @@ const PERMISSION_TEXTS: Record<ReminderPermission, { value: string; detail?: str
 
 /** The notification rows of Settings. */
 export function ReminderSettings(): ReactNode {
-  const { reminders } = useServices();
-  const { permission, onAsk } = useReminderAccess();
+  const { permission, onAsk, onOpenSettings } = useReminderAccess();
   return (
     <>
       <Row title="Notifications" {...(permission && PERMISSION_TEXTS[permission])} />
       {permission === 'on' && <ExactAlarmRow />}
       {permission === 'askable' && <Row title="Allow notifications" tone="orange" onPress={onAsk} />}
-      {permission === 'off' && (
-        <Row
-          title="Open phone settings"
-          tone="orange"
-          onPress={() => void reminders.openSystemSettings().catch(showFailure)}
-        />
-      )}
+      {permission === 'off' && <Row title="Open phone settings" tone="orange" onPress={onOpenSettings} />}
     </>
   );
 }

@@ -3,24 +3,25 @@ import type { ReminderPermission } from '@/services/reminders';
 import { permissionStore } from '@/store/reminders-permission';
 import { showFailure } from '@/components/overlay/toast';
 import { useServices, useSession } from '@/features/app/context';
-import { open } from '@/features/app/navigation';
 import { HAS_ASKED } from '@/store/settings/reminders';
 
 export interface ReminderAccess {
   permission: ReminderPermission | undefined;
   onAsk(): void;
+  /** Opens the system's notification settings for this app. */
   onOpenSettings(): void;
 }
 
 export function useReminderAccess(): ReminderAccess {
   const { settings } = useSession();
-  const store = permissionStore(useServices().reminders);
+  const { reminders } = useServices();
+  const store = permissionStore(reminders);
   return {
     permission: useStore(store, (state) => state.permission),
     onAsk() {
       settings.set(HAS_ASKED, true);
       store.getState().ask().catch(showFailure);
     },
-    onOpenSettings: () => open('/settings'),
+    onOpenSettings: () => void reminders.openSystemSettings().catch(showFailure),
   };
 }

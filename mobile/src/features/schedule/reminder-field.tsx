@@ -36,7 +36,11 @@ export function ReminderField({ minutes, onChange, access, isAllDay }: Props): R
         <Notice
           icon={BellOff}
           text="Reminders are off on this phone."
-          action={{ title: 'Settings', onPress: access.onOpenSettings }}
+          action={
+            access.permission === 'askable'
+              ? { title: 'Allow', onPress: access.onAsk }
+              : { title: 'Settings', onPress: access.onOpenSettings }
+          }
         />
       )}
       {!!minutes && access.permission === 'on' && <ExactAlarmNotice />}

@@ -1,10 +1,9 @@
-import { type Day, toDay, shiftDay } from '@cleatbook/domain/days';
+import { type Day, shiftDay } from '@cleatbook/domain/days';
 import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { eventType } from '@cleatbook/domain/schedule/records';
-import type { DueReminder } from '@cleatbook/domain/schedule/reminders';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
-import { clock, details, monthDay, nearDate } from '@/components/format';
+import { clock, monthDay } from '@/components/format';
 
 export const TYPE_OPTIONS = eventType.options.map((value) => ({ value, title: TYPE_NAMES[value] }));
 
@@ -36,14 +35,4 @@ export function weekTitle(monday: Day, today: Day): string {
 
 export function dayOfMonth(day: Day): string {
   return String(Number(day.slice(8)));
-}
-
-/** It names the time and not the wait, because Android may show a reminder late. */
-export function reminderWords({ at, athleteName, occurrence }: DueReminder): { title: string; body: string } {
-  const { day, start, allDay, location } = occurrence;
-  const date = nearDate(day, toDay(at));
-  return {
-    title: `${athleteName}: ${eventHeading(occurrence)}`,
-    body: details(allDay ? date : `${date} at ${clock(timeOfDay(start))}`, location),
-  };
 }

@@ -1,5 +1,6 @@
 import { roster, shortName } from '@cleatbook/domain/athletes/roster';
 import { daysBetween, shiftDay, weekStart } from '@cleatbook/domain/days';
+import { HORIZON_DAYS } from '@cleatbook/domain/schedule/series';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { listTimeOff } from '@cleatbook/domain/time-off/time-off';
 import { getWeekItems } from '@cleatbook/domain/today/agenda';
@@ -25,7 +26,6 @@ import { useNow } from '@/services/use-clock';
 import { WeekEventRow } from './week-event-row';
 
 const EVERYONE = '';
-const REPEAT_HORIZON_DAYS = 84;
 
 export function WeekScreen(): ReactNode {
   const recordSet = useRecordSet();
@@ -40,7 +40,7 @@ export function WeekScreen(): ReactNode {
   const athleteOptions = roster(recordSet).map(({ id }) => ({ value: id, title: shortName(recordSet, id) }));
   const timeOffEntries = athletes.flatMap(({ id }) => listTimeOff(recordSet, id, monday, sunday));
   const isPastHorizon =
-    daysBetween(today, sunday) >= REPEAT_HORIZON_DAYS &&
+    daysBetween(today, sunday) >= HORIZON_DAYS &&
     athletes.some(({ id }) => recordSet.list('eventSeries', id).length > 0);
   const groups = getWeekItems(recordSet, monday, now).map(({ day, items }) => ({
     key: day,

@@ -7,12 +7,21 @@ import type { ReminderPermission, Reminders } from '@/services/reminders';
 const channelId = 'reminders';
 /** From Android 14, SCHEDULE_EXACT_ALARM is denied until the user grants it. */
 const NEEDS_EXACT_ALARM_GRANT = Platform.OS === 'android' && Platform.Version >= 34;
+/** The value of `UIApplication.openNotificationSettingsURLString`. */
+const IOS_NOTIFICATION_SETTINGS_URL = 'app-settings:notifications';
 
 // Without a handler, a reminder that is due while the app is open never shows.
 Notifications.setNotificationHandler({
   handleNotification: () =>
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 });
+
+/** On Android the user can switch off the reminders' channel and leave the app's notifications on. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(channelId);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
 
 /** Android 13 has to have a channel before it asks, and says "denied" until then, so `status` is no guide. */
 async function permissionFrom(
@@ -24,8 +33,25 @@ async function permissionFrom(
   }
   const { granted, status, canAskAgain } = await call();
   // Android can hold the permission while the app's notifications are switched off.
-  if (granted) return status === 'denied' ? 'off' : 'on';
+  if (granted) return status === 'denied' || (await isChannelBlocked()) ? 'off' : 'on';
   return canAskAgain ? 'askable' : 'off';
+}
+
+async function openNotificationSettings(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await Linking.openURL(IOS_NOTIFICATION_SETTINGS_URL);
+    return;
+  }
+  const { status } = await Notifications.getPermissionsAsync();
+  const isOnlyChannelOff = status === 'granted' && (await isChannelBlocked());
+  const extra = {
+    'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package,
+    ...(isOnlyChannelOff && { 'android.provider.extra.CHANNEL_ID': channelId }),
+  };
+  const action = isOnlyChannelOff
+    ? ActivityAction.CHANNEL_NOTIFICATION_SETTINGS
+    : ActivityAction.APP_NOTIFICATION_SETTINGS;
+  await startActivityAsync(action, { extra });
 }
 
 function openExactAlarmSettings(): Promise<unknown> {
@@ -37,7 +63,8 @@ export const reminders: Reminders = {
   permission: () => permissionFrom(Notifications.getPermissionsAsync),
   askPermission: () =>
     permissionFrom(() => Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
-  openSystemSettings: () => Linking.openSettings(),
+  // Android 7 has no notification page, so the app's own page stands in.
+  openSystemSettings: () => openNotificationSettings().catch(() => Linking.openSettings()),
   openExactAlarmSettings: NEEDS_EXACT_ALARM_GRANT ? openExactAlarmSettings : undefined,
   pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   async set({ id, at, title, body }) {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services/services';
+import { backgroundTask } from './background-task';
 import { beeper } from './beeper';
 import { wakeLock } from './wake-lock';
 import { device } from './device';
@@ -29,6 +30,7 @@ export function phoneServices(serverUrl: string, compressor: Compressor): Servic
     clips: createClips(compressor),
     lock,
     reminders,
+    backgroundTask,
     dateTimePicker,
   };
 }
