@@ -12,6 +12,7 @@ import {
 } from '../records/fields';
 
 export const MAX_COUNTDOWN_SEC = 3600;
+export const MAX_TEST_VALUE = 1_000_000;
 
 /** A family's own test. The bundled tests are not records, and share the space of test ids. */
 export const fitnessTest = {
@@ -25,11 +26,12 @@ export const fitnessTest = {
     countdownSec: integerField('Time limit', 1, MAX_COUNTDOWN_SEC).nullish(),
   }),
   titleField: 'name',
+  remover: 'parent',
 } as const satisfies RecordDefinition;
 
 /** A count, seconds or meters, whatever unit the family reads. */
 export function testValueField(label: string): z.ZodNumber {
-  return decimalField(label, 0, 1_000_000);
+  return decimalField(label, 0, MAX_TEST_VALUE);
 }
 
 export const testResult = {

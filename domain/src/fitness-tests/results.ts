@@ -2,7 +2,7 @@ import type { Day } from '../days';
 import { compareText, groupBy, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { type FitnessTest, listTests } from './catalogue';
+import { findTest, type FitnessTest, listTests } from './catalogue';
 
 export type TestResult = ActiveRecord<'testResult'>;
 
@@ -89,4 +89,13 @@ export function listPersonalBests(
     const [first, last] = [inRange[0], inRange.at(-1)];
     return first && last ? { ...last, previous: first.previous } : [];
   });
+}
+
+/** Returns the personal best that the result `resultId` set, unless another result has beaten it since. */
+export function findPersonalBest(recordSet: RecordSet, resultId: string): PersonalBest | undefined {
+  const result = recordSet.get('testResult', resultId);
+  const test = findTest(recordSet, result?.testId);
+  if (!result || !test) return undefined;
+  const { best, personalBests } = getTestHistory(recordSet, result.athleteId, test);
+  return best === result ? personalBests.find((personalBest) => personalBest.result === result) : undefined;
 }

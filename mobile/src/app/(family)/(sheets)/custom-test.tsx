@@ -1,0 +1,1 @@
+export { CustomTestFormScreen as default } from '@/features/fitness-tests/custom-test-form';

@@ -1,0 +1,1 @@
+export { ResultFormScreen as default } from '@/features/fitness-tests/result-form';

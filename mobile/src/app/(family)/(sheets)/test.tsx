@@ -1,0 +1,1 @@
+export { TestScreen as default } from '@/features/fitness-tests/test-screen';

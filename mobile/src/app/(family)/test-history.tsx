@@ -1,0 +1,1 @@
+export { TestDetailScreen as default } from '@/features/fitness-tests/test-detail-screen';
