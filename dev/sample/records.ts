@@ -2,6 +2,7 @@ import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
 import type { FieldsInput, RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
 import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue';
 import { Dice } from './dice';
+import { createSampleTestResults } from './fitness-tests';
 import { CLIPS, GROUNDS, remark, STEPS, TAGS, TEAMS, WORKOUTS } from './words';
 
 const ATHLETES = [
@@ -166,7 +167,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
   }
   for (let weeksAgo = -2; records.length < count; weeksAgo++) {
     const monday = shiftDay(weekStart(today), -7 * weeksAgo);
-    for (const { id: athleteId, weekdays, startTime, endTime, kickoff } of ATHLETES) {
+    for (const { id: athleteId, age, weekdays, startTime, endTime, kickoff } of ATHLETES) {
       if (weeksAgo % TERM_WEEKS === 0) {
         const term = {
           startDate: shiftDay(monday, -7 * (TERM_WEEKS - 1)),
@@ -184,6 +185,8 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
         });
       }
       if (weeksAgo % 4 === 1) addGoal(athleteId, monday);
+      for (const result of createSampleTestResults({ id: athleteId, age }, { monday, weeksAgo, today }))
+        add('testResult', result.date, result);
       addGame(athleteId, shiftDay(monday, 5), kickoff);
       for (let day = 0; day < 7 && shiftDay(monday, day) < today; day++)
         addDay(athleteId, shiftDay(monday, day), weeksAgo);

@@ -76,7 +76,7 @@ export function getValueRange({ range, measure }: FitnessTest): readonly [min: n
 }
 
 /** The rules for a stored value of `test`. Its messages use the family's `unit`. */
-export function createValueSchema(test: FitnessTest, unit: Unit, label = 'Result'): z.ZodNumber {
+function createValueSchema(test: FitnessTest, unit: Unit, label: string): z.ZodNumber {
   const [min, max] = getValueRange(test).map((limit) => toStoredValue(test, toDisplayValue(test, limit, unit), unit));
   const formatLimit = (limit = 0): string => formatTestValue(test, limit, unit);
   const schema = z

@@ -1,8 +1,6 @@
 import { createRecordSet, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
-import { findOccurrence } from '../schedule/occurrences';
-import { getWorkoutDefaults } from '../today/logging';
 import { getLoadNote, getWeekLoad } from './load';
 import { getWeekTotals } from './weeks';
 
@@ -53,6 +51,8 @@ test('a workout that is dated after today is planned', () => {
 test.each([
   ['a rest day', [record('event', { type: 'rest' })]],
   ['a canceled game', [record('calendarFeed', { id: 'feed' }), record('feedEvent', { cancelled: true })]],
+  ['a practice during time off', [practice, record('timeOff', { startDate: TODAY, endDate: TODAY })]],
+  ['a missed practice', [practice, record('absence', { id: 'practice', eventId: 'practice' })]],
   ['last Sunday', [record('workout', { date: '2027-03-07' })]],
   ['a sibling', [record('athlete', { id: 'mia' }), record('workout', { athleteId: 'mia' })]],
 ])('%s counts for nothing', (_, records) => {

@@ -3,6 +3,7 @@ import { type Day, shiftDay, weekDays, weekStart } from '../days';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { listOverlappingOccurrences, type Occurrence } from '../schedule/occurrences';
+import { isExcused } from '../time-off/attendance';
 import { findEventLog, findLogEvent, getEventMinutes, getLogType, listDayLogs, type Log } from '../today/logging';
 
 const MIN_REST_DAY_COUNT = 2;
@@ -10,7 +11,7 @@ const MIN_REST_DAY_COUNT = 2;
 export interface WeekLoad {
   /** Workouts and reviewed games up to today. */
   doneMinutes: number;
-  /** Events with no workout or review, and logs that are dated after today. */
+  /** Events with no workout, review, absence or time off, and logs that are dated after today. */
   plannedMinutes: number;
   /** Done and planned together, unrounded. */
   hours: number;
@@ -45,7 +46,7 @@ export function getWeekLoad(recordSet: RecordSet, athleteId: string, today: Day)
   let plannedMinutes = 0;
   const restDays: Day[] = [];
   for (const day of weekDays(today)) {
-    const events = unloggedEvents.filter((event) => isCountedOn(event, day));
+    const events = unloggedEvents.filter((event) => isCountedOn(event, day) && !isExcused(recordSet, event, day));
     const logs = listDayLogs(recordSet, athleteId, day).filter((log) => getLogMinutes(recordSet, log) !== 0);
     plannedMinutes += events.reduce((total, event) => total + getEventMinutes(event), 0);
     if (day > today) plannedMinutes += sumLogMinutes(recordSet, logs);

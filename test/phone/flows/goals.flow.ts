@@ -180,8 +180,8 @@ flow('a goal on a test moves with its results until it prints a ticket', async (
   await press('Add goal');
   await press('Linked test: None');
   await press('Standing jump');
-  expect(getInput('Starting result')).toHaveDisplayValue('150');
-  await fill('Target', '170');
+  expect(getInput('Starting result (cm)')).toHaveDisplayValue('150');
+  await fill('Target (cm)', '170');
   await press('Save goal');
   await writeOnServer([createJump(1.6, '2027-03-10')]);
   expectVisible(/^Standing jump to 170.cm, Best 160.cm, 50%/);
@@ -191,8 +191,8 @@ flow('a goal on a test moves with its results until it prints a ticket', async (
 
 flow('a sprint’s target must be faster than its starting result', async () => {
   await launchApp({ records: [record('athlete')], path: '/goal?athleteId=sam&testId=sprint-20m' });
-  await fill('Starting result', '4,2');
-  await fill('Target', '4.5');
+  await fill('Starting result (s)', '4,2');
+  await fill('Target (s)', '4.5');
   await press('Save goal');
   expectVisible('Target must be lower than the starting result.');
 });

@@ -24,7 +24,8 @@ function CustomTestForm({ editor }: { editor: Editor<'fitnessTest'> }): ReactNod
   const isMetric = useUnit() !== 'mi';
   const otherTests = listTests(recordSet).filter(({ id }) => id !== editor.id);
   const schema = fitnessTest.fields.refine(
-    ({ name }) => name === editor.initial.name || otherTests.every((other) => other.name.toLowerCase() !== name.toLowerCase()),
+    ({ name }) =>
+      name === editor.initial.name || otherTests.every((other) => other.name.toLowerCase() !== name.toLowerCase()),
     { path: ['name'], error: 'There is already a test with that name.' },
   );
   const form = useSheetForm(schema, editor);
@@ -42,7 +43,12 @@ function CustomTestForm({ editor }: { editor: Editor<'fitnessTest'> }): ReactNod
     if (nextMeasure === 'time') form.setValue('countdownSec', null);
   };
   return (
-    <FormSheet form={form} title={editor.isNew ? 'New test' : 'Edit test'} subtitle="For every athlete" action="Save test">
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'New test' : 'Edit test'}
+      subtitle="For every athlete"
+      action="Save test"
+    >
       <TextField form={form} name="name" label="Name" placeholder="Crossbar hits" autoFocus={editor.isNew} />
       {hasResults ? (
         <Row title="Measure" value={measureOptions.find(({ value }) => value === measure)?.title} />

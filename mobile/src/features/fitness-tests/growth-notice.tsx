@@ -12,5 +12,7 @@ export function GrowthNotice({ athleteId }: { athleteId: string }): ReactNode {
   const today = useToday();
   const test = findTest(recordSet, HEIGHT_TEST_ID);
   if (!test || !isGrowingFast(getTestHistory(recordSet, athleteId, test).results, today)) return null;
-  return <Notice text={`${shortName(recordSet, athleteId)} is growing fast. It is a good time to keep rest days free.`} />;
+  return (
+    <Notice text={`${shortName(recordSet, athleteId)} is growing fast. It is a good time to keep rest days free.`} />
+  );
 }

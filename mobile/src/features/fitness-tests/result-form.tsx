@@ -40,7 +40,12 @@ function ResultForm({ editor, athleteId, test }: Props): ReactNode {
   const form = useSheetForm(schema, { ...editor, onDone: showTicketOrClose });
   const hint = editor.isNew ? formatLastAndBest(test, history, unit) : undefined;
   return (
-    <FormSheet form={form} title={editor.isNew ? 'New result' : 'Edit result'} subtitle={test.name} action="Save result">
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'New result' : 'Edit result'}
+      subtitle={test.name}
+      action="Save result"
+    >
       <FieldGroup>
         <TestValueField form={form} name="value" label="Result" hint={hint} test={test} />
         <DateField form={form} name="date" label="Date" />

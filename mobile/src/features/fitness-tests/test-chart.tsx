@@ -1,7 +1,12 @@
 import type { Day } from '@cleatbook/domain/days';
 import type { FitnessTest } from '@cleatbook/domain/fitness-tests/catalogue';
 import type { TestHistory } from '@cleatbook/domain/fitness-tests/results';
-import { formatTestValue, getDisplayChange, getDisplayUnit, getValueParts } from '@cleatbook/domain/fitness-tests/units';
+import {
+  formatTestValue,
+  getDisplayChange,
+  getDisplayUnit,
+  getValueParts,
+} from '@cleatbook/domain/fitness-tests/units';
 import { getPeriodStart, type Period } from '@cleatbook/domain/periods';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';

@@ -24,9 +24,10 @@ export function TestRound({ athleteId, startAt }: { athleteId: string; startAt: 
   const session = useSession();
   const recordSet = useRecordSet();
   const today = useToday();
-  const steps = listRoundTests(recordSet, athleteId, today).map(
-    (test): RoundStep => ({ test, result: getDayResult(recordSet, athleteId, test, today) }),
-  );
+  const steps = listRoundTests(recordSet, athleteId, today).map((test): RoundStep => ({
+    test,
+    result: getDayResult(recordSet, athleteId, test, today),
+  }));
   const [testId, setTestId] = useState(() => {
     const entries = listCurrentEntries(session.settings.get(TEST_ENTRIES), today);
     const unfinishedEntry = entries.filter((entry) => entry.athleteId === athleteId && entry.isInRound).at(-1);

@@ -99,7 +99,9 @@ export function TestScoreboard({ athleteId, test, roundPosition, headerKey, onUn
     onDone(result.id);
   };
 
-  const undo = isEntryEmpty(entry) ? { onUndo } : { undoLabel: 'Start over', onUndo: () => setEntry(clearEntry(entry)) };
+  const undo = isEntryEmpty(entry)
+    ? { onUndo }
+    : { undoLabel: 'Start over', onUndo: () => setEntry(clearEntry(entry)) };
   const controls = (
     <EntryKeys
       test={test}
@@ -114,7 +116,11 @@ export function TestScoreboard({ athleteId, test, roundPosition, headerKey, onUn
   // A body that scrolls starts each test at its top, where the test's name is.
   const scrollResetKey = isBodyScrollable ? test.id : undefined;
   return (
-    <Scoreboard key={scrollResetKey} header={<ScoreboardHeader {...undo}>{headerKey}</ScoreboardHeader>} controls={controls}>
+    <Scoreboard
+      key={scrollResetKey}
+      header={<ScoreboardHeader {...undo}>{headerKey}</ScoreboardHeader>}
+      controls={controls}
+    >
       <Display contentKey={test.id}>
         <DisplayLine role="heading" variant="title" text={test.name} value={roundPosition} />
         <DisplayLine tone="dim" numberOfLines={3} text={joinDisplayParts(athleteName, test.summary)} />

@@ -23,5 +23,7 @@ export function TestScreen(): ReactNode {
   const test = useRecordStore(({ recordSet }) => findTest(recordSet, testId));
   if (!athlete || (testId && !test)) return <NotFoundScreen />;
   if (!test) return <TestRound key={athleteId} athleteId={athleteId} startAt={startAt} />;
-  return <TestScoreboard athleteId={athleteId} test={test} headerKey={<BodyLabel>Test</BodyLabel>} onDone={closeSheet} />;
+  return (
+    <TestScoreboard athleteId={athleteId} test={test} headerKey={<BodyLabel>Test</BodyLabel>} onDone={closeSheet} />
+  );
 }

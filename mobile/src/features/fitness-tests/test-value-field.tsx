@@ -25,7 +25,15 @@ function parseTexts(test: FitnessTest, texts: readonly string[], unit: Unit): Nu
 }
 
 /** The text boxes of a value, each followed by its unit, for a parent that lays them out in a row. */
-export function TestValueInputs({ test, label, value, isLarge, autoFocus, onChange, ...props }: InputsProps): ReactNode {
+export function TestValueInputs({
+  test,
+  label,
+  value,
+  isLarge,
+  autoFocus,
+  onChange,
+  ...props
+}: InputsProps): ReactNode {
   const unit = useUnit();
   const symbols = getInputSymbols(test, unit);
   const [input, setInput] = useState<{ texts: string[]; value: NumberValue; symbols: string }>();
