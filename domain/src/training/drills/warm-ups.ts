@@ -1,0 +1,78 @@
+import type { Drill } from '../drill';
+
+export const WARM_UPS: readonly Drill[] = [
+  {
+    id: 'jog-and-skip',
+    name: 'Jog and skip',
+    skillIds: [],
+    needs: [],
+    cue: 'Jog to the far cone and skip back. Swing your arms and go a little faster each time.',
+    levels: ['Walk there, skip back', 'Jog there, skip back', 'High knees there, high skips back'],
+    diagram: {
+      player: '10,32',
+      cones: '20,32 88,32',
+      runs: ['24,23 84,23', '84,42 24,42'],
+      labels: { Jog: '54,15', '5 steps': '54,32', Skip: '54,51' },
+    },
+  },
+  {
+    id: 'ball-wander',
+    name: 'Wander with the ball',
+    skillIds: [],
+    needs: [],
+    cue: 'Dribble all around the square with soft touches. Visit every corner.',
+    levels: ['Walk, with any foot', 'Jog, with both feet', 'Jog, and turn at every corner'],
+    diagram: {
+      cones: '26,8 74,8 26,56 74,56',
+      player: '36,50',
+      ball: '41,45',
+      dribbles: ['43,41 35,28 36,16 50,23 64,15 66,30 58,40 67,50'],
+    },
+  },
+  {
+    id: 'line-hops',
+    name: 'Line hops',
+    skillIds: [],
+    needs: [],
+    cue: 'Jog on the spot and count to 20. Then do 10 small, quiet hops over a line, and start again.',
+    levels: ['Two feet, side to side', 'Two feet, then front to back too', 'Five on each foot'],
+    diagram: {
+      lines: ['50,20 50,60'],
+      feet: '26,42 38,42',
+      runs: ['34,24 50,12 68,24'],
+      labels: { 'Land softly': '74,42' },
+    },
+  },
+  {
+    id: 'march-and-lunge',
+    name: 'March and lunge',
+    skillIds: [],
+    needs: [],
+    cue: 'March for 10 steps with your knees high. Then take a long step, sink down slowly and stand up.',
+    levels: ['Sink halfway', 'Back knee close to the ground', 'Sink low and twist to each side'],
+    diagram: { figure: ['lunge', 42], runs: ['68,26 68,48'], labels: { Slowly: '82,36' } },
+  },
+  {
+    id: 'around-the-square',
+    name: 'Around the square',
+    skillIds: [],
+    needs: [],
+    cue: 'Face the same way all the time. Jog forward, step sideways, jog backward and step sideways home.',
+    levels: ['At walking pace', 'At a jog', 'Touch the ground at each cone'],
+    diagram: {
+      cones: '26,8 74,8 26,56 74,56',
+      player: '16,56',
+      runs: ['26,49 26,15', '33,8 67,8', '74,15 74,49', '67,56 33,56'],
+      labels: { '4 steps': '50,32' },
+    },
+  },
+  {
+    id: 'jog-and-swing',
+    name: 'Jog and swing',
+    skillIds: [],
+    needs: [],
+    cue: 'Jog on the spot and count to 20. Then swing each leg forward and back 10 times, and start again.',
+    levels: ['Small swings, holding on', 'Bigger swings, hands free', 'Swing across your body too'],
+    diagram: { figure: ['swing', 42], runs: ['52,57 64,53 71,41'], labels: { 'Easy swings': '76,30' } },
+  },
+];
