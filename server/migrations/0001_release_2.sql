@@ -313,6 +313,9 @@ CREATE TABLE "home_plans" (
 	"sessions_per_week" integer,
 	"duration_min" integer,
 	"available" text[],
+	"swap_date" date,
+	"swap_step_ids" text[],
+	"swap_drill_ids" text[],
 	CONSTRAINT "home_plans_family_id_id_pk" PRIMARY KEY("family_id","id")
 );
 --> statement-breakpoint
@@ -421,6 +424,7 @@ ALTER TABLE "workouts" ADD COLUMN "is_unscheduled" boolean;--> statement-breakpo
 ALTER TABLE "workouts" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "drill_ids" text[];--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "skill_ids" text[];--> statement-breakpoint
+ALTER TABLE "workouts" ADD COLUMN "is_single_drill" boolean;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -37,6 +37,8 @@ export const workout = {
     /** Present only on a home session: the drills that were done, and the skills that they practiced. */
     drillIds: arrayField('Drills', recordId, MAX_SESSION_DRILLS).nullish(),
     skillIds,
+    /** One drill that was started by itself. It does not count toward the week's home sessions. */
+    isSingleDrill: z.boolean().nullish(),
   }),
   parents: { athleteId: 'athlete' },
   links: { eventId: 'event', teamId: 'team', drillIds: 'drill', skillIds: 'skill' },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
   arrayField,
+  dateField,
   enumField,
   integerField,
   NAME_LIMIT,
@@ -45,16 +46,25 @@ export const drillSetting = {
   links: { drillId: 'drill', videoId: 'video' },
 } as const satisfies RecordDefinition;
 
+export const MAX_SESSIONS_PER_WEEK = 5;
+const MAX_SWAP_COUNT = 20;
+const swapIds = arrayField('Swaps', recordId, MAX_SWAP_COUNT).nullish();
+
 export const homePlan = {
   noun: 'home training plan',
   plural: 'home training plans',
   fields: z.object({
     athleteId: recordId,
-    sessionsPerWeek: integerField('Sessions a week', 0, 5).nullish(),
+    sessionsPerWeek: integerField('Sessions a week', 0, MAX_SESSIONS_PER_WEEK).nullish(),
     durationMin: integerField('Minutes', 10, 20).nullish(),
     /** The drill needs that the family can meet at home. */
     available: needs,
+    /** On `swapDate`, the step with each of `swapStepIds` is replaced by the drill at the same index of `swapDrillIds`. */
+    swapDate: dateField('Swap date').nullish(),
+    swapStepIds: swapIds,
+    swapDrillIds: swapIds,
   }),
   parents: { athleteId: 'athlete' },
   idField: 'athleteId',
+  fieldGroups: [['swapDate', 'swapStepIds', 'swapDrillIds']],
 } as const satisfies RecordDefinition;

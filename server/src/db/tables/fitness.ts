@@ -17,6 +17,7 @@ export const workouts = recordTable('workouts', {
   teamId: text(),
   drillIds: text().array(),
   skillIds: text().array(),
+  isSingleDrill: boolean(),
 });
 
 export const fitnessTests = recordTable('fitness_tests', {

@@ -1,4 +1,4 @@
-import { integer, text } from 'drizzle-orm/pg-core';
+import { date, integer, text } from 'drizzle-orm/pg-core';
 import { recordTable } from '../record-table';
 
 export const drills = recordTable('drills', {
@@ -20,4 +20,7 @@ export const homePlans = recordTable('home_plans', {
   sessionsPerWeek: integer(),
   durationMin: integer(),
   available: text().array(),
+  swapDate: date(),
+  swapStepIds: text().array(),
+  swapDrillIds: text().array(),
 });
