@@ -4,6 +4,10 @@ import { fitsInText, isGsm7 } from './sms';
 
 test.each([
   ['(201) 555-0123', 'US', '+12015550123'],
+  ['Mobile: (201) 555-0123', 'US', '+12015550123'],
+  ['Cell 201-555-0123;', 'US', '+12015550123'],
+  ['📞 +1 201 555 0123 (mobile)', undefined, '+12015550123'],
+  ['tel:+12015550123', undefined, '+12015550123'],
   ['201.555.0123', 'US', '+12015550123'],
   ['\u202A+1\u00A0(201) 555\u20110123\u202C', undefined, '+12015550123'],
   ['07400 123456', 'GB', '+447400123456'],
@@ -25,12 +29,16 @@ test('countries that share +1 are told apart', () => {
   expect(['+12015550123', '+18765550123'].map(countryOf)).toEqual(['US', 'JM']);
 });
 
-test.each([' Kim@Example.com\n', 'Kim Lee <kim@example.com>', 'mailto:kim@example.com'])(
-  '%j is one address',
-  (typed) => {
-    expect(emailAddress.parse(typed)).toBe('kim@example.com');
-  },
-);
+test.each([
+  ' Kim@Example.com\n',
+  'Kim Lee <kim@example.com>',
+  'mailto:kim@example.com',
+  'kim@example.com;',
+  'Lee, Kim <kim@example.com>; ',
+  'Email: kim@example.com.',
+])('%j is one address', (typed) => {
+  expect(emailAddress.parse(typed)).toBe('kim@example.com');
+});
 
 test.each(['kim', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com'])('%j is refused', (typed) => {
   expect(emailAddress.safeParse(typed).error?.issues[0]?.message).toContain('one address');

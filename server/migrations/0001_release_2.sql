@@ -426,6 +426,8 @@ ALTER TABLE "workouts" ADD COLUMN "drill_ids" text[];--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "skill_ids" text[];--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "is_single_drill" boolean;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "videos" ADD COLUMN "upload_id" text;--> statement-breakpoint
+ALTER TABLE "videos" ADD COLUMN "clip_duration_sec" integer;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -15,6 +15,8 @@ export const DEFAULT_LIMITS = {
   bufferedBytesPerClient: 48 * MEGABYTE,
   /** Past this total, a process accepts only small bodies. */
   bufferedBytesPerProcess: 96 * MEGABYTE,
+  /** How long a reply waits for a resumable upload to be remuxed and stored. Android gives up after 60 seconds. */
+  clipReplyTimeoutMs: 8000,
 
   /** Five children with 60 logged games and 1,500 other records a year each store 170,000 records, or 70 MB, in ten years. */
   recordsPerFamily: 1_000_000,

@@ -15,6 +15,11 @@ const schema = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://cleatbook.example.com').optional(),
   CLIP_DIR: z.string().default('clips'),
   CLIP_QUOTA_GB: z.coerce.number('must be a number of gigabytes').positive('must be above 0').default(20),
+  S3_ENDPOINT: address(/^https?$/, 'https://s3.example.com').optional(),
+  S3_REGION: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z
     .string()
@@ -40,6 +45,8 @@ const NEEDS: [keyof Settings, keyof Settings][] = [
   ['SMS_GATEWAY_URL', 'PUBLIC_URL'],
 ];
 
+const S3_SETTINGS = ['S3_ENDPOINT', 'S3_REGION', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
   const { data, error } = schema.safeParse(Object.fromEntries(given));
@@ -47,5 +54,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const unmet = NEEDS.filter(([name, needed]) => data[name] && !data[needed]);
   if (unmet.length > 0)
     throw new SetupError(unmet.map(([name, needed]) => `${needed} must be set when ${name} is.`).join('\n'));
+  const missingS3Settings = S3_SETTINGS.filter((name) => !data[name]);
+  if (missingS3Settings.length > 0 && missingS3Settings.length < S3_SETTINGS.length)
+    throw new SetupError(`${missingS3Settings.join(', ')} must be set when any other S3 setting is.`);
   return data;
 }

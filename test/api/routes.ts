@@ -10,6 +10,7 @@ export interface Route {
   /** Whether it names something of one family, so that another family's parent finds nothing. */
   names?: boolean;
   param?: string;
+  query?: string;
   body?: unknown;
 }
 
@@ -24,6 +25,13 @@ const ROUTES = {
   'GET /sync/pull': { access: 'member' },
   'POST /sync/push': { access: 'member', body: [record('gameReview', { id: 'game', reflection: 'Fun' })] },
   'POST /videos/:id/check': { access: 'member', names: true, param: 'clip', body: { bytes: 100 } },
+  'POST /videos/:id/pieces': {
+    access: 'member',
+    names: true,
+    param: 'resumed',
+    query: `?uploadId=upload&bytes=${CLIP.length}&offset=0`,
+    body: new Blob([CLIP], { type: 'application/octet-stream' }),
+  },
   'POST /videos/:id/upload': { access: 'member', names: true, param: 'unsent', body: formWith(CLIP) },
   'GET /videos/:id/stream': { access: 'member', names: true, param: 'clip' },
   'POST /calendars/preview': { access: 'member', body: new Blob([CALENDAR], { type: 'text/calendar' }) },
@@ -56,6 +64,7 @@ export async function startWithEveryRoute() {
     record('athlete', { name: 'Secret Sam' }),
     clipRecord({ id: 'clip' }),
     clipRecord({ id: 'unsent' }),
+    clipRecord({ id: 'resumed' }),
   );
   await uploadClip(server, parent, 'clip');
   const calendar = await parent.call('POST', '/calendars', { ...VALID_FIELDS.calendarFeed, url: feed.url });
@@ -70,10 +79,10 @@ export async function startWithEveryRoute() {
   };
 
   async function send(name: string, token: string | undefined, changes: Partial<Route> = {}) {
-    const { param = '', body } = { ...routes[name], ...changes };
+    const { param = '', query = '', body } = { ...routes[name], ...changes };
     const [method, path] = name.split(' ');
     const isRaw = body === undefined || body instanceof Blob || body instanceof FormData;
-    const response = await fetch(server.url + path!.replace(/:\w+/, () => param), {
+    const response = await fetch(server.url + path!.replace(/:\w+/, () => param) + query, {
       method,
       headers: token ? { authorization: `Bearer ${token}` } : {},
       body: isRaw ? body : new Blob([JSON.stringify(body)], { type: 'application/json' }),

@@ -12,6 +12,7 @@ import {
 } from '../records/fields';
 import { pluralize } from '../words';
 import { readLink } from './links';
+import { MAX_OFFSET_SEC } from './offsets';
 import { tidyTags } from './tags';
 
 const TAG_LIMIT = 20;
@@ -38,7 +39,7 @@ export const video = {
       notes: longTextField('Notes'),
       highlight: booleanField('Highlight'),
       gameId: recordId.nullish(),
-      durationSec: integerField('Length', 0, 1_000_000).nullish(),
+      durationSec: integerField('Length', 0, MAX_OFFSET_SEC).nullish(),
       /** No phone is expected to send the clip, as when the video came from an export. */
       clipMissing: z.boolean().nullish(),
     })
@@ -46,7 +47,14 @@ export const video = {
       path: ['url'],
       error: 'Link is required.',
     }),
-  serverFields: z.object({ storageKey: z.string(), uploadState: z.enum(['pending', 'done']) }),
+  serverFields: z.object({
+    storageKey: z.string(),
+    uploadState: z.enum(['pending', 'done']),
+    /** The upload that became the clip. It tells a phone whether its own file is the family's. */
+    uploadId: z.string(),
+    /** The length of the stored clip, where `durationSec` is that of the file last chosen. */
+    clipDurationSec: z.number(),
+  }),
   parents: { athleteId: 'athlete' },
   links: { gameId: 'gameReview' },
   longText: ['notes'],
@@ -63,7 +71,7 @@ export const video = {
 export const videoMoment = {
   noun: 'video moment',
   plural: 'video moments',
-  fields: z.object({ videoId: recordId, offsetSec: integerField('Time', 0, 1_000_000), text: textField('Note') }),
+  fields: z.object({ videoId: recordId, offsetSec: integerField('Time', 0, MAX_OFFSET_SEC), text: textField('Note') }),
   parents: { videoId: 'video' },
   titleField: 'text',
 } as const satisfies RecordDefinition;

@@ -1,25 +1,28 @@
 import { stat } from 'node:fs/promises';
-import { createWorkerPool } from '../lib/worker-pool';
-import { notVideo } from './errors';
-import type { RemuxRequest } from './remux-worker';
+import { createWorkerPool, WorkerLimitError } from '../lib/worker-pool';
+import { ClipRejectedError, createClipError } from './errors';
+import type { RemuxedClip, RemuxRequest, RemuxResult } from './remux-worker';
 
-/** A small young generation is collected often, which frees each copied buffer soon after its use. */
-const MEMORY_LIMITS = { maxYoungGenerationSizeMb: 2, maxOldGenerationSizeMb: 256 };
-/** The output's sample index can be larger than the input's. */
-const MAX_GROWTH_BYTES = 16 * 1024 * 1024;
+/**
+ * A small young generation is collected often, which frees each copied buffer soon after its use. The old generation
+ * grows with the clip's number of packets.
+ */
+const MEMORY_LIMITS = { maxYoungGenerationSizeMb: 2, maxOldGenerationSizeMb: 1024 };
 
-const remuxPool = createWorkerPool<RemuxRequest, number>('remux-worker', import.meta.url, MEMORY_LIMITS);
+const remuxPool = createWorkerPool<RemuxRequest, RemuxResult>('remux-worker', import.meta.url, MEMORY_LIMITS);
 
-/** Copies a clip's video and audio, without its metadata and so without its location, into a new MP4. Returns its size. */
-export async function remuxClip(inputPath: string, outputPath: string): Promise<number> {
-  const { size } = await stat(inputPath);
-  // 30 seconds plus one for each megabyte is many times what a real clip takes on a busy server.
-  const timeoutMs = 30_000 + Math.ceil(size / 1000);
-  try {
-    return await remuxPool.run(() => ({ inputPath, outputPath, maxOutputBytes: size + MAX_GROWTH_BYTES }), timeoutMs);
-  } catch (error) {
-    const { syscall, code } = error as NodeJS.ErrnoException;
-    const isServerError = syscall !== undefined || String(code).endsWith('MODULE_NOT_FOUND');
-    throw isServerError ? error : notVideo();
-  }
+function translateError(error: NodeJS.ErrnoException): never {
+  const isServerError = error.syscall !== undefined || String(error.code).endsWith('MODULE_NOT_FOUND');
+  if (isServerError) throw error;
+  throw error instanceof WorkerLimitError ? createClipError('remuxLimit') : new ClipRejectedError('damaged');
+}
+
+/** Copies a clip's video and audio, without its metadata and so without its location, into a new MP4. */
+export async function remuxClip(inputPath: string, outputPath: string): Promise<RemuxedClip> {
+  const { size: inputBytes } = await stat(inputPath);
+  // Two minutes plus a second for each megabyte is many times what a real clip takes on a busy server.
+  const timeoutMs = 120_000 + Math.ceil(inputBytes / 1000);
+  const result = await remuxPool.run(() => ({ inputPath, inputBytes, outputPath }), timeoutMs).catch(translateError);
+  if ('rejection' in result) throw new ClipRejectedError(result.rejection);
+  return result;
 }

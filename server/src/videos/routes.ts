@@ -1,26 +1,45 @@
+import { randomUUID } from 'node:crypto';
 import type { ServerResponse } from 'node:http';
+import { Readable } from 'node:stream';
 import { recordId } from '@cleatbook/domain/records/fields';
-import { clipCheckReply, uploadReply } from '@cleatbook/domain/videos/clips';
+import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { PIECE_CONTENT_TYPE, uploadStatus } from '@cleatbook/domain/videos/clips';
 import multipart from '@fastify/multipart';
-import send from '@fastify/send';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context, ServerModule } from '../context';
 import type { Api } from '../http/api';
-import { HttpError } from '../http/errors';
-import { handleJob, scheduleJob } from '../jobs/job';
-import { ClipDirectory } from './clip-directory';
-import { notArrived } from './errors';
-import { ERASE_FAMILY_CLIPS } from './jobs';
-import { receiveFile } from './receive';
-import { ClipStore } from './store';
+import { handleError } from '../http/errors';
+import { enqueueJobs, handleJob, scheduleJob } from '../jobs/job';
+import { eraseFamilyClips, reconcileClips, sweepClips } from './cleanup';
+import { type ClipContext, ClipStore } from './clip-store';
+import { createClipError, isDiskFull } from './errors';
+import { ERASE_FAMILY_CLIPS, RECONCILE_CLIPS } from './jobs';
+import { getClipKey } from './keys';
+import { receiveFile, withStallTimeout } from './receive';
+import { ResumableUploads } from './resumable-uploads';
+import { createStorage } from './storage/create-storage';
+import { ScratchDirectory } from './storage/scratch-directory';
+import { streamClip } from './stream';
 
 /** The most that a multipart body adds round its file. */
 const FRAMING_BYTES = 16 * 1024;
+/** For one family on one process. Scratch files count toward no quota, so this bounds them. */
+const MAX_CONCURRENT_UPLOADS = 12;
+const SCRATCH_SWEEP_INTERVAL_MS = 10 * 60_000;
 
 const params = z.object({ id: recordId });
-const checkBody = z.object({ bytes: z.int('bytes must be the size of the clip.').min(0) });
+const checkBody = z.object({
+  bytes: z.int('bytes must be the size of the clip.').min(0),
+  uploadId: recordId.optional(),
+});
+const pieceQuery = z.object({
+  uploadId: recordId,
+  bytes: z.coerce.number('bytes must be the size of the clip.').int().min(0),
+  offset: z.coerce.number('offset must be the number of bytes before this piece.').int().min(0),
+});
 
-/** A slow upload or a paused player would hold up a shutdown for as long as it liked. Both try again by themselves. */
+/** A slow upload or a paused player would delay a shutdown indefinitely. Both try again by themselves. */
 function endTransfersOnClose(api: Api): void {
   const transfers = new Set<ServerResponse>();
   api.addHook('onRequest', async (_request, { raw }) => {
@@ -29,77 +48,132 @@ function endTransfersOnClose(api: Api): void {
   api.addHook('preClose', async () => transfers.forEach((transfer) => transfer.destroy()));
 }
 
-export function createVideoModule(context: Context): ServerModule {
-  const directory = new ClipDirectory(context.settings.CLIP_DIR);
-  const clips = new ClipStore(context, directory);
+/** This is no job, because a job runs on one process and each process may have its own disk. */
+function sweepScratchPeriodically(api: Api, { scratch, now, log }: ClipContext): void {
+  const sweepScratch = (): Promise<void> =>
+    scratch.removeAbandoned(now()).catch((err: unknown) => log.error({ err }, 'Could not sweep CLIP_DIR'));
+  const timer = setInterval(() => void sweepScratch(), SCRATCH_SWEEP_INTERVAL_MS).unref();
+  api.addHook('onReady', sweepScratch);
+  api.addHook('onClose', async () => clearInterval(timer));
+}
+
+function createUploadLimiter(): <Result>(request: FastifyRequest, task: () => Promise<Result>) => Promise<Result> {
+  const activeRequests = new Set<FastifyRequest>();
+  return async (request, task) => {
+    const familyRequests = [...activeRequests].filter(({ caller }) => caller.familyId === request.caller.familyId);
+    if (familyRequests.length >= MAX_CONCURRENT_UPLOADS) throw createClipError('tooMany');
+    activeRequests.add(request);
+    return task().finally(() => activeRequests.delete(request));
+  };
+}
+
+function registerClipRoutes(api: Api, context: ClipContext, clips: ClipStore): void {
+  const uploads = new ResumableUploads(context, clips);
+  const limitUploads = createUploadLimiter();
+
+  api.post(
+    '/videos/:id/check',
+    {
+      schema: {
+        summary: 'Ask whether a clip is still needed and would fit, and how much of an upload has arrived',
+        params,
+        body: checkBody,
+        response: { 200: uploadStatus },
+      },
+    },
+    async ({ caller: { familyId }, params: { id: videoId }, body: { bytes, uploadId } }) => {
+      if (uploadId) return uploads.checkUpload({ familyId, videoId, uploadId, totalBytes: bytes });
+      const clip = await clips.findClip({ familyId, videoId });
+      if (!clip) await clips.assertRoom(familyId, bytes);
+      return { storageKey: clip?.storageKey };
+    },
+  );
+
+  api.post(
+    '/videos/:id/pieces',
+    {
+      config: { streamedContentType: PIECE_CONTENT_TYPE },
+      schema: {
+        summary: 'Send a video’s clip from an offset, as an application/octet-stream body',
+        params,
+        querystring: pieceQuery,
+        response: { 200: uploadStatus },
+      },
+    },
+    async (request) => {
+      const { body, caller, query } = request;
+      if (!(body instanceof Readable)) throw createClipError('invalidPiece');
+      const { uploadId, bytes: totalBytes, offset } = query;
+      const upload = { familyId: caller.familyId, videoId: request.params.id, uploadId, totalBytes };
+      await limitUploads(request, () => withStallTimeout(request, () => uploads.receivePieces(upload, offset, body)));
+      return uploads.checkUpload(upload);
+    },
+  );
+
+  api.post(
+    '/videos/:id/upload',
+    {
+      config: { streamedContentType: 'multipart/form-data' },
+      schema: {
+        summary: 'Send a video’s clip, as the multipart field "file"',
+        params,
+        response: { 200: z.object({ storageKey: z.string() }) },
+      },
+    },
+    async (request) => {
+      const video = { familyId: request.caller.familyId, videoId: request.params.id };
+      const clip = await clips.findClip(video);
+      if (clip) return { storageKey: clip.storageKey };
+      await clips.assertRoom(video.familyId, Number(request.headers['content-length'] ?? 0) - FRAMING_BYTES);
+      const writeInput = (path: string): Promise<void> => withStallTimeout(request, () => receiveFile(request, path));
+      const addClip = (): Promise<string> => clips.addClip({ ...video, uploadId: randomUUID() }, writeInput);
+      return { storageKey: await limitUploads(request, addClip) };
+    },
+  );
+
+  api.get(
+    '/videos/:id/stream',
+    { compress: false, schema: { summary: 'Play a clip, with Range', params } },
+    async (request, reply) => {
+      const video = { familyId: request.caller.familyId, videoId: request.params.id };
+      const clip = await clips.findClip(video);
+      if (!clip) throw createClipError('notArrived');
+      return streamClip(context.storage, { key: getClipKey(video), byteCount: clip.byteCount }, request, reply);
+    },
+  );
+}
+
+/** An erased video, or one that waits for its clip. A link has no clip to look for. */
+function needsReconciling({ recordType, source, storageKey }: SyncRecord): boolean {
+  return recordType === 'video' && source !== 'link' && !storageKey;
+}
+
+export function createVideoModule(serverContext: Context): ServerModule {
+  const { settings, log } = serverContext;
+  const scratch = new ScratchDirectory(settings.CLIP_DIR);
+  const context: ClipContext = { ...serverContext, storage: createStorage(settings), scratch };
+  const clips = new ClipStore(context);
   return {
     async registerRoutes(api) {
       await api.register(multipart);
+      api.addContentTypeParser(PIECE_CONTENT_TYPE, (_request, body, done) => done(null, body));
+      api.setErrorHandler((error: FastifyError, request, reply) => {
+        if (!isDiskFull(error)) return handleError(error, request, reply);
+        log.error('The disk that holds CLIP_DIR is full');
+        handleError(createClipError('diskFull'), request, reply);
+      });
       endTransfersOnClose(api);
-
-      api.post(
-        '/videos/:id/check',
-        {
-          schema: {
-            summary: 'Ask whether a clip is still wanted and would fit, before sending it',
-            params,
-            body: checkBody,
-            response: { 200: clipCheckReply },
-          },
-        },
-        async ({ caller: { familyId }, params: { id }, body }) => {
-          const storageKey = await clips.findStorageKey(familyId, id);
-          if (!storageKey) await clips.checkRoom(familyId, body.bytes);
-          return { storageKey };
-        },
-      );
-
-      api.post(
-        '/videos/:id/upload',
-        {
-          config: { streamedContentType: 'multipart/form-data' },
-          schema: {
-            summary: 'Send a video’s clip, as the multipart field "file"',
-            params,
-            response: { 200: uploadReply },
-          },
-        },
-        async (request) => {
-          const [{ familyId }, { id }] = [request.caller, request.params];
-          const storageKey = await clips.findStorageKey(familyId, id);
-          if (storageKey) return { storageKey };
-          await clips.checkRoom(familyId, Number(request.headers['content-length'] ?? 0) - FRAMING_BYTES);
-          return { storageKey: await clips.add(familyId, id, (path) => receiveFile(request, path)) };
-        },
-      );
-
-      api.get(
-        '/videos/:id/stream',
-        { compress: false, schema: { summary: 'Play a clip, with Range', params } },
-        async (request, reply) => {
-          const { familyId } = request.caller;
-          const storageKey = await clips.findStorageKey(familyId, request.params.id);
-          if (!storageKey) throw notArrived();
-          const sent = await send(request.raw, `/${storageKey}`, {
-            root: directory.getFamilyPath(familyId),
-            cacheControl: false,
-          });
-          if (sent.type !== 'error') return reply.status(sent.statusCode).headers(sent.headers).send(sent.stream);
-          if (sent.statusCode >= 500) throw sent.metadata.error;
-          const range = sent.headers['Content-Range'];
-          throw new HttpError(
-            sent.statusCode,
-            'invalid',
-            'The clip has no such part.',
-            range ? { 'content-range': range } : {},
-          );
-        },
-      );
+      sweepScratchPeriodically(api, context);
+      registerClipRoutes(api, context, clips);
     },
-    afterWrite: (write, records) => clips.reconcileFiles(write, records),
+    // As a job, so that records go on syncing while the storage is slow or down.
+    async afterWrite({ client, familyId }, records) {
+      if (records.some(needsReconciling)) await enqueueJobs(client, RECONCILE_CLIPS, [{ familyId }]);
+    },
     jobs: [
-      handleJob(ERASE_FAMILY_CLIPS, ({ familyId }) => directory.removeFamily(familyId)),
-      scheduleJob('sweepClips', '*/10 * * * *', () => clips.sweep()),
+      handleJob(ERASE_FAMILY_CLIPS, ({ familyId }) => eraseFamilyClips(context, familyId)),
+      handleJob(RECONCILE_CLIPS, ({ familyId }) => reconcileClips(context, clips, familyId)),
+      scheduleJob('sweepClips', '*/10 * * * *', () => sweepClips(context)),
     ],
   };
 }

@@ -16,6 +16,8 @@ export const videos = recordTable('videos', {
   durationSec: integer(),
   clipMissing: boolean(),
   storageKey: text(),
+  uploadId: text(),
+  clipDurationSec: integer(),
   uploadState: text().generatedAlwaysAs(
     sql`case when source = 'upload' then case when storage_key is null then 'pending' else 'done' end end`,
   ),
