@@ -84,6 +84,10 @@ test.each([
   expect(listPendingGames(createRecordSet(falcons, eagles, other), 'sam', DAY)).toMatchObject([{ id: 'eagles' }]);
 });
 
+test('a game during time off is not pending', () => {
+  expect(listPendingGames(createRecordSet(falcons, record('timeOff')), 'sam', DAY)).toEqual([]);
+});
+
 test.each([
   ['2027-03-09T23:59', false],
   [`${DAY}T07:00`, true],

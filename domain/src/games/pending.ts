@@ -3,6 +3,7 @@ import type { RecordSet } from '../records/record-set';
 import type { Occurrence } from '../schedule/occurrences';
 import type { WallTime } from '../schedule/wall-time';
 import { listLogs } from '../sideline/logs';
+import { isExcused } from '../time-off/attendance';
 import { getEventMinutes } from '../today/logging';
 import { type Game, listScheduledGames } from './games';
 
@@ -26,10 +27,10 @@ export function canKickOff(event: Occurrence, now: WallTime): boolean {
     : -getMinutesUntilStart(event, now) < getEventMinutes(event);
 }
 
-/** The recent scheduled games, today's included, that have neither a review nor a log. In time order. */
+/** The recent scheduled games, today's included, that have no review, log or excuse. In time order. */
 export function listPendingGames(recordSet: RecordSet, athleteId: string, today: Day): ScheduledGame[] {
   return listScheduledGames(recordSet, athleteId, shiftDay(today, -OFFER_DAYS), today).filter(
     (game): game is ScheduledGame =>
-      !game.review && !recordSet.get('absence', game.id) && listLogs(recordSet, game).length === 0,
+      !game.review && !!game.event && !isExcused(recordSet, game.event) && listLogs(recordSet, game).length === 0,
   );
 }

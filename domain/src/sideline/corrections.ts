@@ -14,10 +14,9 @@ export function isPeriodLine({ entry }: LogLine): boolean {
   return PERIOD_KINDS.includes(entry.kind);
 }
 
-/** A press at 11:20 is in the 12th minute. A period starts and ends at the nearest minute. */
+/** The nearest minute on the game clock. Only a period line can be at minute 0. */
 export function getLineMinute(timeline: Timeline, line: LogLine): number {
-  const minutes = getClockMs(timeline, line.time) / MINUTE_MS;
-  return isPeriodLine(line) ? Math.round(minutes) : Math.max(1, Math.ceil(minutes));
+  return Math.max(isPeriodLine(line) ? 0 : 1, Math.round(getClockMs(timeline, line.time) / MINUTE_MS));
 }
 
 function countMinutes(durationMs: number): number {
@@ -37,7 +36,7 @@ export function getPlayScale(timeline: Timeline, now: number): MinuteScale {
     }
     return time;
   };
-  return { min: 1, max: Math.max(1, Math.ceil(getClockMs(timeline, now) / MINUTE_MS)), toTime };
+  return { min: 1, max: Math.max(1, countMinutes(getClockMs(timeline, now))), toTime };
 }
 
 /** The times between which a period line at `time` can move without passing another one. */

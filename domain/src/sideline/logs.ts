@@ -61,7 +61,7 @@ export interface OpenGame {
   needsChoice: boolean;
 }
 
-/** The games since `from` that have a log without full time, or logs to choose from. */
+/** The games since `from` that have a log without full time or without a review, or logs to choose from. */
 export function listOpenGames(recordSet: RecordSet, athleteId: string, from: Day): OpenGame[] {
   const gameIds = recordSet
     .list('gameLog', athleteId)
@@ -69,9 +69,11 @@ export function listOpenGames(recordSet: RecordSet, athleteId: string, from: Day
     .map(({ gameId }) => gameId);
   return [...new Set(gameIds)].sort().flatMap((id) => {
     const [log, secondLog] = listCurrentLogs(recordSet, { id });
-    if (!log || (!secondLog && isFinished(recordSet, log))) return [];
+    if (!log) return [];
+    const isSettled = !secondLog && isFinished(recordSet, log);
+    if (isSettled && recordSet.get('gameReview', id)) return [];
     const game = findGame(recordSet, id);
-    return game ? { game, log, needsChoice: !!secondLog } : [];
+    return game && !(isSettled && game.review) ? { game, log, needsChoice: !!secondLog } : [];
   });
 }
 

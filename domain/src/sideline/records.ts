@@ -37,7 +37,7 @@ export const gameLog = {
     replacedHashes: arrayField('Replaced logs', recordId, MAX_REPLACED_LOGS).nullish(),
   }),
   parents: { athleteId: 'athlete' },
-  links: { gameId: 'gameReview', teamId: 'team' },
+  links: { gameId: 'gameReview', teamId: 'team', scorerMemberId: 'member' },
   titleField: 'opponent',
 } as const satisfies RecordDefinition;
 

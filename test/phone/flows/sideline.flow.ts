@@ -2,8 +2,8 @@ import { record } from '../../support/records';
 import {
   advanceTime,
   countRenders,
+  expectAbsent,
   expectVisible,
-  fill,
   flow,
   getInput,
   launchApp,
@@ -64,6 +64,12 @@ flow('a clock left running asks when the game ended', async () => {
   await relaunchApp({ now: '2027-03-11T08:00', path: '/' });
   for (const name of ['Finish vs Millford', 'Minute 60', 'Save full time']) await press(name);
   expect(getInput('Minutes played')).toHaveDisplayValue('60');
+});
+
+flow('Home offers no kick-off during time off', async () => {
+  await launchApp({ records: [SAM, GAME, record('timeOff')], now: SIDELINE.now });
+  expectVisible(/^vs Millford/);
+  expectAbsent('Kick off vs Millford');
 });
 
 flow('a following phone can take over', async () => {

@@ -13,7 +13,7 @@ import { FACES } from './feeling-field';
 
 interface Props {
   review: ActiveRecord<'gameReview'>;
-  /** Given only where the list mixes teams. */
+  /** Given where the list mixes teams, for a game that is not the current club's. */
   teamName?: string;
   onOpen(id: string): void;
   onDelete(id: string): void;

@@ -1,4 +1,5 @@
 import { isKeeper } from '@cleatbook/domain/athletes/position';
+import type { Day } from '@cleatbook/domain/days';
 import { listPendingGames } from '@cleatbook/domain/games/pending';
 import { groupBy } from '@cleatbook/domain/lists';
 import { createTeamResolver } from '@cleatbook/domain/teams/teams';
@@ -56,6 +57,10 @@ export function GamesScreen(): ReactNode {
   const { teams, teamId, reviews } = model;
   const hasGames = model.years.length > 0;
   const resolveTeam = createTeamResolver(recordSet, athleteId);
+  const getOtherTeamName = (reviewTeamId: string | null | undefined, date: Day): string | undefined => {
+    const team = resolveTeam(reviewTeamId, date);
+    return team.id === resolveTeam(teamId, today).id ? undefined : team.name;
+  };
 
   const chooseGameToReview = async (): Promise<void> => {
     const answers = listPendingGames(recordSet, athleteId, today)
@@ -81,7 +86,7 @@ export function GamesScreen(): ReactNode {
       renderRow={(review) => (
         <GameRow
           review={review}
-          teamName={teams.length > 1 && !teamId ? resolveTeam(review.teamId, review.date).name : undefined}
+          teamName={getOtherTeamName(review.teamId, review.date)}
           onOpen={(id) => open('/review', { id })}
           onDelete={(id) => runUndoable('Review deleted', () => deleteReview(session, id))}
         />

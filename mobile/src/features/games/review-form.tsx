@@ -176,6 +176,7 @@ export function ReviewForm(props: Props): ReactNode {
         <StepperField form={form} name="goals" label="Goals" {...COUNT_RANGE} />
         <StepperField form={form} name="assists" label="Assists" {...COUNT_RANGE} />
       </FieldGroup>
+      {logRow}
       <ScaleField isOptional form={form} name="rating" label="Overall rating" max={10} />
       <MultiSelectField form={form} name="skillIds" label="To work on" options={skillOptions} addTitle="Add skill" />
       <FieldGroup>
@@ -184,7 +185,6 @@ export function ReviewForm(props: Props): ReactNode {
         <LongTextField form={form} name="coachFeedback" label="Coach feedback" placeholder="What did the coach say?" />
       </FieldGroup>
       {!startsWithReflection && reflectionFields}
-      {logRow}
       <MoreFields summary={hasOpponent ? 'Opponent, date, shoot-out' : 'Shoot-out'} isInitiallyOpen={hasShootout}>
         {hasOpponent && gameFields}
         {!hasManyTeams && <FieldGroup>{teamField}</FieldGroup>}

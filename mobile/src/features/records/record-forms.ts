@@ -18,6 +18,8 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   workout: ({ id }) => ['/workout', { id }],
   goal: ({ id }) => ['/goal', { id }],
   actionStep: ({ goalId }) => ['/goal', { id: goalId }],
+  team: ({ athleteId }) => ['/teams', { athleteId }],
+  gameLog: ({ athleteId, gameId }) => ['/sideline', { athleteId, gameId }],
   gameReview: ({ id }) => ['/review', { id }],
   video: ({ id }) => ['/video', { id }],
   coachContact: ({ id }) => ['/coach', { id }],

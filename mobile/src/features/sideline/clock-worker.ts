@@ -2,7 +2,8 @@ import { shiftDay, toDay } from '@cleatbook/domain/days';
 import { getTimeline } from '@cleatbook/domain/sideline/logs';
 import { MAX_CLOCK_OFFSET_SEC } from '@cleatbook/domain/sideline/records';
 import { CLOCK_OFFSET_SEC } from '@/store/settings/sideline';
-import { isOwnLog, type SidelineContext } from './sideline-actions';
+import { isOwnLog } from './scorer';
+import type { SidelineContext } from './sideline-actions';
 
 /** The `Date` header has whole seconds, and a server may cache it. */
 const TOLERANCE_MS = 3000;
@@ -14,7 +15,8 @@ function saveOffset({ session, device }: SidelineContext, clockOffsetSec: number
   const liveLogs = recordSet
     .list('gameLog')
     .filter(
-      (log) => log.date >= yesterday && isOwnLog(session, log) && getTimeline(recordSet, log).phase !== 'finished',
+      (log) =>
+        log.date >= yesterday && isOwnLog(session.settings, log) && getTimeline(recordSet, log).phase !== 'finished',
     );
   for (const log of liveLogs) session.records.save('gameLog', log.id, { clockOffsetSec });
 }

@@ -31,6 +31,7 @@ import {
   deleteLines,
   discardLog,
   getScorerTime,
+  saveToReview,
   takeOver,
 } from './sideline-actions';
 import { SidelineHeader } from './sideline-header';
@@ -119,9 +120,13 @@ export function GameBoard({ model }: { model: SidelineModel }): ReactNode {
 
   const renderControls = (): ReactNode => {
     if (isFinished) {
+      const reviewGame = (): void => {
+        if (!game.review) saveToReview(session, log.id);
+        openReview();
+      };
       return (
         <ControlRow left={<Key shape="square" title="Add line" onPress={() => setPanel({ name: 'line' })} />}>
-          <LargeKey title="Review" onPress={openReview} />
+          <LargeKey title="Review" onPress={reviewGame} />
         </ControlRow>
       );
     }

@@ -1,4 +1,5 @@
 import { getClockMs, getMinutesPlayed, type LogLine } from '@cleatbook/domain/sideline/timeline';
+import { formatClock } from '@cleatbook/domain/timer';
 import type { ReactNode } from 'react';
 import { details } from '@/components/format';
 import { Display } from '@/components/scoreboard/display';
@@ -8,7 +9,7 @@ import { LogLines } from './log-lines';
 import { ClockText, ScoreDisplay } from './score-display';
 import type { SidelineModel } from './sideline-model';
 import { useScorerTime } from './use-scorer-time';
-import { formatClock, listAthleteCounts } from './wording';
+import { listAthleteCounts } from './wording';
 
 interface TimedProps {
   model: SidelineModel;
@@ -18,7 +19,9 @@ interface TimedProps {
 
 function GameClock({ model, isEndUnknown }: TimedProps): ReactNode {
   const { timeline } = model;
-  const text = useScorerTime(model, (time) => (isEndUnknown ? '--:--' : formatClock(getClockMs(timeline, time))));
+  const text = useScorerTime(model, (time) =>
+    isEndUnknown ? '--:--' : formatClock(Math.floor(getClockMs(timeline, time) / 1000)),
+  );
   return <ClockText text={text} />;
 }
 

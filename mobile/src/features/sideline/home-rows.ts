@@ -1,6 +1,7 @@
 import { shiftDay } from '@cleatbook/domain/days';
 import { canKickOff, getMinutesUntilStart } from '@cleatbook/domain/games/pending';
 import { listOpenGames, type OpenGame } from '@cleatbook/domain/sideline/logs';
+import { isExcused } from '@cleatbook/domain/time-off/attendance';
 import { getTodayItems } from '@cleatbook/domain/today/agenda';
 import { getLogType } from '@cleatbook/domain/today/logging';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,6 +19,7 @@ export function getKickOffRows(context: HomeContext): HomeRow[] {
   const { recordSet, now } = context;
   return getTodayItems(recordSet, now)
     .filter(({ event, log }) => getLogType(event) === 'gameReview' && !log && canKickOff(event, now))
+    .filter(({ event }) => !isExcused(recordSet, event))
     .map((item) => {
       const { id, athleteId, allDay } = item.event;
       const isImminent = !allDay && getMinutesUntilStart(item.event, now) <= IMMINENT_MINUTES;

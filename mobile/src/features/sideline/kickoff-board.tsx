@@ -13,6 +13,7 @@ import { Key } from '@/components/scoreboard/key';
 import { LargeKey } from '@/components/scoreboard/large-key';
 import { Scoreboard } from '@/components/scoreboard/scoreboard';
 import { useRecordSet } from '@/features/records/use-records';
+import { useMetrics } from '@/theme/metrics';
 import { space } from '@/theme/tokens';
 import { ClockText, ScoreDisplay } from './score-display';
 import { SetupPanel } from './setup-panel';
@@ -28,6 +29,7 @@ const LINEUP_OPTIONS = [
 ];
 
 function DisplayChoices<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
+  const { isLargeType } = useMetrics();
   return (
     <>
       <DisplayLine tone="dim" text={label} />
@@ -40,7 +42,7 @@ function DisplayChoices<Value>({ label, options, value, onChange }: ChoicesProps
             aria-checked={option.value === value}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={styles.choice}
+            style={[styles.choice, !isLargeType && styles.halfWidth]}
           >
             <DisplayText centered variant="title" tone={option.value === value ? 'bright' : 'dim'}>
               {option.title}
@@ -79,7 +81,7 @@ export function KickoffBoard({ game }: { game: Game }): ReactNode {
     >
       <Display>
         <ScoreDisplay names={names} teamScore={0} oppScore={0}>
-          <ClockText text="00:00" />
+          <ClockText text="0:00" />
         </ScoreDisplay>
         <DisplayFill />
         <DisplayChoices
@@ -110,5 +112,6 @@ export function KickoffBoard({ game }: { game: Game }): ReactNode {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
-  choice: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.tight, paddingVertical: space.card },
+  choice: { flexGrow: 1, paddingHorizontal: space.tight, paddingVertical: space.card },
+  halfWidth: { flexBasis: 0 },
 });

@@ -2,7 +2,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getTimeline, listCurrentLogs, type OpenGame } from '@cleatbook/domain/sideline/logs';
 import { isLeftRunning, MINUTE_MS } from '@cleatbook/domain/sideline/timeline';
 import type { SettingReader } from '@/store/local-settings';
-import { CLOCK_OFFSET_SEC, SCORER_ID } from '@/store/settings/sideline';
+import { getScorerSkewMs, isOwnLog } from './scorer';
 import { formatPhase } from './wording';
 
 /** A game whose break has lasted this long is no longer shown as live. */
@@ -22,12 +22,14 @@ export function summarizeOpenGame(
   getSetting: SettingReader,
   now: number,
 ): OpenGameSummary {
-  const scorerId = getSetting(SCORER_ID);
-  const ownLog = listCurrentLogs(recordSet, openGame.game).find((log) => !!scorerId && log.scorerId === scorerId);
+  const settings = { get: getSetting };
+  const ownLog = listCurrentLogs(recordSet, openGame.game).find((log) => isOwnLog(settings, log));
   const log = ownLog ?? openGame.log;
   const timeline = getTimeline(recordSet, log);
-  const time = ownLog ? now : now + (getSetting(CLOCK_OFFSET_SEC) - (log.clockOffsetSec ?? 0)) * 1000;
+  const time = now + getScorerSkewMs(settings, log);
   const score = `${timeline.teamScore}–${timeline.oppScore}`;
+  if (timeline.phase === 'finished' && !openGame.needsChoice)
+    return { isLive: false, score, status: 'Full time', actionTitle: 'Open' };
   if (timeline.phase === 'finished')
     return { isLive: false, score, status: 'More than one log', actionTitle: 'Compare' };
   if (isLeftRunning(timeline, time))

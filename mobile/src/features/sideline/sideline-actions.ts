@@ -16,6 +16,7 @@ import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
 import type { Device } from '@/services/device';
 import type { Session } from '@/store/session';
 import { CLOCK_OFFSET_SEC, SCORER_ID } from '@/store/settings/sideline';
+import { getScorerSkewMs } from './scorer';
 
 export interface SidelineContext {
   session: Session;
@@ -25,14 +26,9 @@ export interface SidelineContext {
 export type GameSetup = Pick<Fields<'gameLog'>, 'opponent' | 'teamId' | 'periodCount' | 'isStarter'>;
 type ReviewValues = Partial<Fields<'gameReview'>>;
 
-export function isOwnLog({ settings }: Session, log: GameLog): boolean {
-  return !!log.scorerId && log.scorerId === settings.get(SCORER_ID);
-}
-
 /** What the clock of the phone that keeps `log` reads now. */
 export function getScorerTime({ session, device }: SidelineContext, log: GameLog): number {
-  if (isOwnLog(session, log)) return device.now();
-  return device.now() + (session.settings.get(CLOCK_OFFSET_SEC) - (log.clockOffsetSec ?? 0)) * 1000;
+  return device.now() + getScorerSkewMs(session.settings, log);
 }
 
 function createLog({ session, device }: SidelineContext, fields: Fields<'gameLog'>): string {
@@ -63,7 +59,7 @@ function readReviewValues({ recordStore: { recordSet } }: Session, logId: string
 }
 
 /** Saves the log's values that differ from `previousValues`, so that a value that was edited in the review stays. */
-function saveToReview(session: Session, logId: string, previousValues: ReviewValues = {}): void {
+export function saveToReview(session: Session, logId: string, previousValues: ReviewValues = {}): void {
   const { recordSet } = session.recordStore;
   const log = recordSet.get('gameLog', logId);
   const game = findGame(recordSet, log?.gameId);
@@ -117,7 +113,7 @@ export function takeOver(context: SidelineContext, log: GameLog): void {
   const { session, device } = context;
   const { recordSet } = session.recordStore;
   const { athleteId, gameId, date, opponent, teamId, periodCount, isStarter } = log;
-  const shiftMs = ((log.clockOffsetSec ?? 0) - session.settings.get(CLOCK_OFFSET_SEC)) * 1000;
+  const skewMs = getScorerSkewMs(session.settings, log);
   const replacedHashes = [getLogHash(recordSet, log)];
   session.records.transact(() => {
     const logId = createLog(context, {
@@ -131,7 +127,7 @@ export function takeOver(context: SidelineContext, log: GameLog): void {
       replacedHashes,
     });
     for (const entry of recordSet.list('gameLogEntry', log.id)) {
-      const occurredAt = new Date(Date.parse(entry.occurredAt) + shiftMs).toISOString();
+      const occurredAt = new Date(Date.parse(entry.occurredAt) - skewMs).toISOString();
       session.records.save('gameLogEntry', device.newId(), { logId, kind: entry.kind, occurredAt }, { origin: entry });
     }
   });

@@ -6,7 +6,8 @@ import { type GameLog, getTimeline, listCurrentLogs, listLogs } from '@cleatbook
 import type { Timeline } from '@cleatbook/domain/sideline/timeline';
 import { getTeam } from '@cleatbook/domain/teams/teams';
 import type { Session } from '@/store/session';
-import { type GameSetup, isOwnLog } from './sideline-actions';
+import { isOwnLog } from './scorer';
+import type { GameSetup } from './sideline-actions';
 import { type GameNames, getScorerName } from './wording';
 
 export interface SidelineModel {
@@ -36,7 +37,7 @@ export function getGameNames(recordSet: RecordSet, { athleteId, date, review }: 
 /** Undefined until someone has kicked `game` off. */
 export function buildSidelineModel(recordSet: RecordSet, session: Session, game: Game): SidelineModel | undefined {
   const currentLogs = listCurrentLogs(recordSet, game);
-  const ownLog = currentLogs.filter((log) => isOwnLog(session, log)).at(-1);
+  const ownLog = currentLogs.filter((log) => isOwnLog(session.settings, log)).at(-1);
   const log = ownLog ?? currentLogs[0];
   if (!log) return undefined;
   const timeline = getTimeline(recordSet, log);

@@ -1,3 +1,4 @@
+import { getAuthorName } from '@cleatbook/domain/family/authors';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { GameLog } from '@cleatbook/domain/sideline/logs';
 import type { EntryKind, LogLine, Timeline } from '@cleatbook/domain/sideline/timeline';
@@ -35,12 +36,6 @@ export function formatPhase({ phase, periods }: Timeline, periodCount: number): 
   return phase === 'break' ? formatBreak(periods.length, periodCount) : formatPeriod(periods.length, periodCount);
 }
 
-/** "48:12" */
-export function formatClock(clockMs: number): string {
-  const seconds = Math.floor(clockMs / 1000);
-  return [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, '0')).join(':');
-}
-
 export function formatKind(kind: EntryKind, { athlete, team, opponent }: GameNames): string {
   const titles: Partial<Record<EntryKind, string>> = {
     fullTime: 'Full time',
@@ -69,5 +64,5 @@ export function listAthleteCounts({ goals, assists, saves }: Timeline): string[]
 }
 
 export function getScorerName(recordSet: RecordSet, log: GameLog): string {
-  return recordSet.get('member', log.scorerMemberId)?.displayName ?? 'Another phone';
+  return getAuthorName(recordSet, log.scorerMemberId) ?? 'Another phone';
 }
