@@ -146,6 +146,7 @@ describe('iOS', () => {
       'DeviceID',
       'EmailAddress',
       'Fitness',
+      'Health',
       'Name',
       'OtherDataTypes',
       'OtherUserContent',

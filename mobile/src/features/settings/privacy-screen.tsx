@@ -12,6 +12,9 @@ import { useOpenLink } from '@/features/videos/use-open-link';
 const SECTIONS = {
   'What is stored':
     'What your family types or adds: names, birth years, ratings, schedules, notes, clips and coach contacts.',
+  Health:
+    'Time off can say that a child is hurt or ill. The reason and its notes stay in your family. A report shows only the dates.',
+  Maps: 'When you tap a place, its name goes to your phone’s maps app.',
   Where: 'On your family’s phones, and in your family’s space on the server.',
   'Phone backups':
     'Records and clips stay out of iCloud and Google backups. A new phone gets everything that has synced when it joins your family.',

@@ -57,8 +57,7 @@ export function createEventRow({ event, overlap, log, excuse, offer }: AgendaIte
     value: offer === 'workout' ? `${getEventMinutes(event)} min` : undefined,
     details: [
       { facts: [...timeFacts, !isOver && event.location], value: status },
-      { facts: [arrival && `Arrive ${arrival}`] },
-      { facts: [overlap && `Overlaps with ${overlap.names.join(' and ')}`] },
+      { facts: [arrival && `Arrive ${arrival}`, overlap && `Overlaps with ${overlap.names.join(' and ')}`] },
     ],
     action: { title: 'Open', run: openEvent },
     sideAction: offer || (isUpcoming && event.type !== 'rest') ? createAbsenceAction(event, context) : undefined,
