@@ -1,21 +1,48 @@
 import type { Day } from '../days';
+import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { listEventsNearRange } from '../schedule/month-index';
 import { createOccurrence, earlierFirst, type Occurrence } from '../schedule/occurrence';
 import type { ClubEvent } from './calls';
+import { findClubEvent, getOccurrenceId, listCopies } from './copies';
+import { applyOverrides } from './overrides';
+
+type FeedEvent = ActiveRecord<'feedEvent'>;
+type Note = ActiveRecord<'feedEventNote'>;
+type FeedSettings = Pick<ActiveRecord<'calendarFeed'>, 'reminderMinutes' | 'teamId'>;
+
+const getSharedIds = memoize((events: readonly FeedEvent[]) => {
+  const ids = new Set<string>();
+  events.forEach(({ occurrenceId }) => occurrenceId && ids.add(occurrenceId));
+  return ids;
+});
+
+function createClubOccurrence(event: FeedEvent, feed: FeedSettings | undefined, note: Note | undefined): Occurrence {
+  const fields = note ? { ...event, ...applyOverrides(event, note) } : event;
+  // Assigning to the result is several times faster without a JIT than spreading each event.
+  const occurrence = createOccurrence(fields, { kind: 'feed', feedId: event.feedId }, fields.cancelled);
+  occurrence.id = getOccurrenceId(event);
+  occurrence.teamId = feed?.teamId ?? undefined;
+  occurrence.notes = note?.notes ?? undefined;
+  if (!fields.cancelled) occurrence.reminderMinutes = (note?.reminderMinutes ?? feed?.reminderMinutes) || undefined;
+  return occurrence;
+}
+
+/** Each setting comes from the first calendar that has both the event and a value. */
+export function getFeedSettings(recordSet: RecordSet, event: FeedEvent): FeedSettings {
+  const copies = [...listCopies(recordSet, getOccurrenceId(event)), event];
+  const feeds = copies.flatMap(({ feedId }) => recordSet.get('calendarFeed', feedId) ?? []);
+  return {
+    reminderMinutes: feeds.find((feed) => feed.reminderMinutes)?.reminderMinutes,
+    teamId: feeds.find((feed) => feed.teamId)?.teamId,
+  };
+}
 
 /** A club's event with what the family added to it, whether or not they hid it. */
-export function getClubOccurrence(recordSet: RecordSet, event: ActiveRecord<'feedEvent'>): Occurrence {
-  const note = recordSet.get('feedEventNote', event.id);
-  const feed = recordSet.get('calendarFeed', event.feedId);
-  const added = {
-    type: note?.type ?? event.type,
-    notes: note?.notes,
-    reminderMinutes: note?.reminderMinutes ?? feed?.reminderMinutes,
-    teamId: feed?.teamId,
-  };
-  return createOccurrence({ ...event, ...added }, { kind: 'feed', feedId: event.feedId }, event.cancelled);
+export function getClubOccurrence(recordSet: RecordSet, event: FeedEvent): Occurrence {
+  const note = recordSet.get('feedEventNote', getOccurrenceId(event));
+  return createClubOccurrence(event, getFeedSettings(recordSet, event), note);
 }
 
 /** A club's event as it would show, before it belongs to anyone. */
@@ -23,15 +50,24 @@ export function previewClubEvent(event: ClubEvent): Occurrence {
   return createOccurrence({ ...event, id: '', athleteId: '' }, { kind: 'feed', feedId: '' }, event.cancelled);
 }
 
-/** The visible club events that overlap the range, unsorted. Some that are just outside it may be among them. */
+/** The visible club events that overlap the range, each once, unsorted. Some just outside it may be among them. */
 export function listClubOccurrences(recordSet: RecordSet, athleteId: string, from: Day, to: Day): Occurrence[] {
-  return listEventsNearRange(recordSet.list('feedEvent', athleteId), from, to)
-    .filter(({ id }) => !recordSet.get('feedEventNote', id)?.hidden)
-    .map((event) => getClubOccurrence(recordSet, event));
+  const events = recordSet.list('feedEvent', athleteId);
+  const sharedIds = getSharedIds(events);
+  const feeds = new Map(recordSet.list('calendarFeed', athleteId).map((feed) => [feed.id, feed]));
+  const occurrences: Occurrence[] = [];
+  listEventsNearRange(events, from, to).forEach((event) => {
+    const id = getOccurrenceId(event);
+    const note = recordSet.get('feedEventNote', id);
+    if (note?.hidden) return;
+    if (!sharedIds.has(id)) occurrences.push(createClubOccurrence(event, feeds.get(event.feedId), note));
+    else if (findClubEvent(recordSet, id) === event) occurrences.push(getClubOccurrence(recordSet, event));
+  });
+  return occurrences;
 }
 
 export function findClubOccurrence(recordSet: RecordSet, id: string): Occurrence | undefined {
-  const event = recordSet.get('feedEvent', id);
+  const event = findClubEvent(recordSet, id);
   return event && getClubOccurrence(recordSet, event);
 }
 
@@ -40,4 +76,12 @@ export function listHiddenOccurrences(recordSet: RecordSet, athleteId: string): 
     .list('feedEventNote', athleteId)
     .flatMap(({ id, hidden }) => (hidden && findClubOccurrence(recordSet, id)) || [])
     .sort(earlierFirst);
+}
+
+/** The notes with text whose event is in no calendar any more, latest first. */
+export function listOrphanedNotes(recordSet: RecordSet, athleteId: string): Note[] {
+  return recordSet
+    .list('feedEventNote', athleteId)
+    .filter(({ id, notes }) => notes && !findClubEvent(recordSet, id))
+    .sort((a, b) => compareText(b.eventDate ?? b.updatedAt, a.eventDate ?? a.updatedAt));
 }

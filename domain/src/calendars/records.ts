@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
   booleanField,
+  dateField,
+  enumField,
   instant,
   integerField,
   longTextField,
@@ -15,12 +17,21 @@ import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedul
 export const calendarFeed = {
   noun: 'club calendar',
   plural: 'club calendars',
-  fields: z.object({ athleteId: recordId, name: textField('Name'), reminderMinutes, teamId: recordId.nullish() }),
+  fields: z.object({
+    athleteId: recordId,
+    name: textField('Name'),
+    reminderMinutes,
+    teamId: recordId.nullish(),
+    /** What the titles call our team, where a parent has corrected the inferred name. */
+    teamName: optionalTextField('Our team'),
+  }),
   serverFields: z.object({
     refreshedAt: instant.nullable(),
     lastError: z.string().nullable(),
     /** The link itself is a secret, and never leaves the server. A calendar without one came from a file. */
     hasLink: z.boolean().nullable(),
+    /** How many entries the last update could not read, if any. */
+    unreadableCount: z.number().int().nullable(),
   }),
   parents: { athleteId: 'athlete' },
   links: { teamId: 'team' },
@@ -43,6 +54,10 @@ export const feedEvent = {
     feedId: recordId,
     /** How the club's calendar names it, hashed. A refresh recognizes a moved event by this. */
     sourceKey: z.string().max(200).nullish(),
+    /** The id of its occurrence, where that is the id of another calendar's copy. It outlives that copy. */
+    occurrenceId: recordId.nullish(),
+    /** It has left the club's calendar, and is kept as cancelled. */
+    isRemoved: z.boolean().nullish(),
     /** It came from an export, which is the only case in which a phone may push one. */
     isRestored: z.boolean().nullish(),
     type: eventType.nullish(),
@@ -69,6 +84,7 @@ export const feedEvent = {
     wasCancelled: z.boolean().nullish(),
   }),
   parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
+  links: { occurrenceId: 'feedEvent' },
   writer: 'server',
   titleField: 'title',
   fieldGroups: [['start', 'end', 'allDay']],
@@ -86,11 +102,22 @@ export const feedEventNote = {
   plural: 'club event notes',
   fields: z.object({
     athleteId: recordId,
-    type: eventType.nullish(),
+    /** This and the next three override the club's values. `other` is an event with no type, such as a party. */
+    type: enumField('Type', [...eventType.options, 'other']).nullish(),
+    opponent: optionalTextField('Opponent'),
+    homeAway: homeAway.nullish(),
+    cancelled: z.boolean().nullish(),
+    /** The result of `getCancellationKey` when `cancelled` was set. The override lapses when that changes. */
+    cancellationKey: z.string().max(200).nullish(),
+    /** The event's title and date when the note was last saved, which name the note once the event is gone. */
+    eventTitle: optionalTextField('Title'),
+    eventDate: dateField('Date').nullish(),
     notes: longTextField('Notes'),
     reminderMinutes,
     hidden: booleanField('Hidden'),
   }),
   parents: { athleteId: 'athlete' },
+  titleField: 'eventTitle',
+  fieldGroups: [['cancelled', 'cancellationKey']],
   longText: ['notes'],
 } as const satisfies RecordDefinition;

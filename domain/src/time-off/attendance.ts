@@ -1,3 +1,4 @@
+import { findClubEvent } from '../calendars/copies';
 import type { RecordSet } from '../records/record-set';
 import type { Fields } from '../records/registry';
 import type { Occurrence } from '../schedule/occurrence';
@@ -6,7 +7,7 @@ import { isOnTimeOff } from './time-off';
 
 /** A club event's date is taken as stored, so that it is the same in every time zone. */
 export function getAbsenceFields(recordSet: RecordSet, { id, athleteId, day }: Occurrence): Fields<'absence'> {
-  return { athleteId, eventId: id, date: recordSet.get('feedEvent', id)?.start.slice(0, 10) ?? day };
+  return { athleteId, eventId: id, date: findClubEvent(recordSet, id)?.start.slice(0, 10) ?? day };
 }
 
 /** Whether the event is marked "Didn't go". The mark lapses when the event moves to another date. */

@@ -1,4 +1,5 @@
 import { listClubOccurrences } from '../calendars/club-occurrences';
+import { findClubEvent, getOccurrenceId } from '../calendars/copies';
 import { shiftDay } from '../days';
 import { getOrCreate, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
@@ -27,7 +28,7 @@ const listChangedEvents = memoize((events: readonly ActiveRecord<'feedEvent'>[])
 
 /** What the club has changed about `event` since its calendar was added, if anything. */
 export function findClubChange(recordSet: RecordSet, event: Occurrence): ClubChange | undefined {
-  const stored = recordSet.get('feedEvent', event.id);
+  const stored = findClubEvent(recordSet, event.id);
   if (!stored?.changedAt) return undefined;
   const key = `${event.id}@${stored.changedAt}`;
   if (stored.cancelled)
@@ -62,8 +63,10 @@ export function listClubChanges(recordSet: RecordSet, athleteId: string, now: Wa
     .filter(
       ({ start, end, previousStart }) => isNear(start, end) || (previousStart && isNear(previousStart, previousStart)),
     )
-    .flatMap(({ id, start }) => {
-      const day = onThisWall(start).slice(0, 10);
+    .filter((stored) => findClubEvent(recordSet, getOccurrenceId(stored)) === stored)
+    .flatMap((stored) => {
+      const id = getOccurrenceId(stored);
+      const day = onThisWall(stored.start).slice(0, 10);
       const visibleEvents = getOrCreate(eventsByDay, day, () => listClubOccurrences(recordSet, athleteId, day, day));
       const event = visibleEvents.find((candidate) => candidate.id === id);
       return (event && findClubChange(recordSet, event)) ?? [];

@@ -1,14 +1,16 @@
-import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { dateTime, familyKey, recordTable } from '../record-table';
 
 export const calendarFeeds = recordTable('calendar_feeds', {
   athleteId: text(),
   name: text(),
   teamId: text(),
+  teamName: text(),
   reminderMinutes: integer(),
   refreshedAt: dateTime(),
   lastError: text(),
   hasLink: boolean(),
+  unreadableCount: integer(),
 });
 
 /** Apart from the records, so that no pull, report or export can carry a link. */
@@ -22,6 +24,8 @@ export const feedEvents = recordTable('feed_events', {
   athleteId: text(),
   feedId: text(),
   sourceKey: text(),
+  occurrenceId: text(),
+  isRemoved: boolean(),
   isRestored: boolean(),
   type: text(),
   title: text(),
@@ -45,6 +49,12 @@ export const feedEvents = recordTable('feed_events', {
 export const feedEventNotes = recordTable('feed_event_notes', {
   athleteId: text(),
   type: text(),
+  opponent: text(),
+  homeAway: text(),
+  cancelled: boolean(),
+  cancellationKey: text(),
+  eventTitle: text(),
+  eventDate: date(),
   notes: text(),
   reminderMinutes: integer(),
   hidden: boolean(),
