@@ -16,6 +16,8 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   timeOff: ({ id }) => ['/time-off', { id }],
   absence: ({ id, athleteId }) => ['/event-details', { athleteId, id }],
   workout: ({ id }) => ['/workout', { id }],
+  fitnessTest: ({ id }) => ['/custom-test', { id }],
+  testResult: ({ id }) => ['/test-result', { id }],
   goal: ({ id }) => ['/goal', { id }],
   actionStep: ({ goalId }) => ['/goal', { id: goalId }],
   team: ({ athleteId }) => ['/teams', { athleteId }],
