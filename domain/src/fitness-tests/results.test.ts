@@ -88,7 +88,9 @@ test('a range has one personal best a test, compared with the best before the ra
 });
 
 test('the result of a day is the best of its tries', () => {
-  const recordSet = createRecordSet(...[4.4, 4.1, 4.3].map((value) => record('testResult', { testId: 'sprint-20m', value })));
+  const recordSet = createRecordSet(
+    ...[4.4, 4.1, 4.3].map((value) => record('testResult', { testId: 'sprint-20m', value })),
+  );
   expect(getDayResult(recordSet, 'sam', findTest(recordSet, 'sprint-20m')!, TODAY)?.value).toBe(4.1);
 });
 
@@ -110,6 +112,8 @@ test.each([
   ['a spurt that has ended', false, { '2026-06-10': 1.3, '2026-12-10': 1.4, [TODAY]: 1.405 }],
   ['a spurt measured a year ago', false, { '2025-12-10': 1.3, '2026-03-10': 1.34 }],
 ])('%s is fast growth: %s', (_, expected, heights) => {
-  const records = Object.entries(heights).map(([date, value]) => record('testResult', { testId: 'height', date, value }));
+  const records = Object.entries(heights).map(([date, value]) =>
+    record('testResult', { testId: 'height', date, value }),
+  );
   expect(isGrowingFast(getHistory('height', records).results, TODAY)).toBe(expected);
 });

@@ -134,7 +134,7 @@ flow('a sprint saves the better of two tries', async () => {
   await launchAt(`${ROUND_PATH}&testId=sprint-20m`);
   await press('Start', { settleMs: 4200 });
   await press('Stop');
-  await press('Go again', { settleMs: 4500 });
+  await press('Again', { settleMs: 4500 });
   await press('Stop');
   await press('Save');
   expect(await readStoredRecords('testResult')).toMatchObject([{ value: 4.2 }]);
@@ -205,7 +205,10 @@ flow('a custom test joins the round', async () => {
 });
 
 flow('deleting a custom test names the results that go with it', async () => {
-  await launchAt('/test-history?athleteId=sam&testId=own', [record('fitnessTest', { id: 'own' }), createResult('own', 3)]);
+  await launchAt('/test-history?athleteId=sam&testId=own', [
+    record('fitnessTest', { id: 'own' }),
+    createResult('own', 3),
+  ]);
   await press(/^Edit test/);
   await press('Delete test');
   expectVisible('This also takes away 1 result for Sam.');

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { duration } from '@/theme/motion';
@@ -12,6 +12,14 @@ import { TouchBlocker } from './touch-blocker';
 /** True while the app is locked. Overlays then stay mounted, but are hidden and ignore Back. */
 export const AreOverlaysHiddenContext = createContext(false);
 
+/** Placed before an overlay's content, so that it runs before an input in that content takes the focus. */
+function KeyboardDismisser(): null {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return null;
+}
+
 function OverlayLayer({ entry, isVisible }: { entry: OverlayEntry; isVisible: boolean }): ReactNode {
   const { label, content, onClose } = entry;
   const handleBackPress = useEffectEvent(() => {
@@ -19,9 +27,7 @@ function OverlayLayer({ entry, isVisible }: { entry: OverlayEntry; isVisible: bo
     return true;
   });
   useEffect(() => {
-    if (!isVisible) return;
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(label);
+    if (isVisible) AccessibilityInfo.announceForAccessibility(label);
   }, [isVisible, label]);
   useEffect(() => {
     if (!isVisible || Platform.OS !== 'android') return undefined;
@@ -39,6 +45,7 @@ function OverlayLayer({ entry, isVisible }: { entry: OverlayEntry; isVisible: bo
       style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
     >
       <Pressable aria-hidden tabIndex={-1} testID="backdrop" onPress={onClose} style={StyleSheet.absoluteFill} />
+      {isVisible && <KeyboardDismisser />}
       {content}
     </View>
   );

@@ -15,10 +15,11 @@ function Light({ state }: { state: LightState }): ReactNode {
   return <View aria-hidden style={[styles.light, styles[state]]} />;
 }
 
-/** Of a long sequence, returns the page that has the current light. */
+/** Of a long sequence, returns the page that has the current light. The last page is full too. */
 function getVisibleLights(lights: readonly LightState[]): readonly LightState[] {
   const currentIndex = Math.max(lights.indexOf('current'), 0);
-  const startIndex = currentIndex - (currentIndex % MAX_VISIBLE_LIGHTS);
+  const maxStartIndex = Math.max(lights.length - MAX_VISIBLE_LIGHTS, 0);
+  const startIndex = Math.min(currentIndex - (currentIndex % MAX_VISIBLE_LIGHTS), maxStartIndex);
   return lights.slice(startIndex, startIndex + MAX_VISIBLE_LIGHTS);
 }
 

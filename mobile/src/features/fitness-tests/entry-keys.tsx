@@ -60,7 +60,7 @@ export function EntryKeys(props: Props): ReactNode {
   const rightKeys = (
     <>
       {test.measure === 'time' ? (
-        <Key shape="square" title="Go again" disabled={!isEntering} onPress={onStart} />
+        <Key shape="square" title="Again" disabled={!isEntering} onPress={onStart} />
       ) : (
         <Key shape="square" title={`+${largeStep}`} disabled={!isEntering} onPress={() => onStep(largeStep)} />
       )}

@@ -57,7 +57,7 @@ export function TestValueInputs({
         selectTextOnFocus
         autoFocus={autoFocus && index === focusIndex}
         label={symbol ? `${label} (${symbol})` : label}
-        variant={isLarge ? 'heading' : 'monoValue'}
+        variant={isLarge ? 'hero' : 'monoValue'}
         inputMode={test.measure === 'count' ? 'numeric' : 'decimal'}
         placeholder="–"
         value={getTexts()[index]}
@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   narrowInput: { width: 56 },
-  largeInput: { flexGrow: 1, minHeight: 64, borderRadius: radius.control, backgroundColor: color.control },
+  largeInput: { flexGrow: 1, minHeight: 76, borderRadius: radius.control, backgroundColor: color.control },
   symbol: { flexShrink: 0, paddingRight: space.tight },
 });

@@ -22,7 +22,7 @@ const kickOffGame: HomeHandler = async ({ chooseAthlete, session, today }) => {
 
 const MENU_ITEMS = [
   { title: 'Workout', value: addWorkout },
-  { title: 'Test result', value: createFormHandler('/test', 'Whose test?') },
+  { title: 'Test', value: createFormHandler('/test', 'Whose test?') },
   { title: 'Event', value: createFormHandler('/event', 'Whose event?') },
   { title: 'Video', value: createFormHandler('/video', 'Whose video?') },
   { title: 'Kick off a game', value: kickOffGame },
