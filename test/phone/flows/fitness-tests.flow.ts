@@ -122,6 +122,15 @@ flow('a countdown resumes from Home after a kill', async () => {
   expectVisible('9/10', /^3:3\d Go$/);
 });
 
+flow('a number typed over yesterday’s unsaved one is dated today', async () => {
+  await launchAt(ROUND_PATH);
+  await press('Add 1');
+  await relaunchApp({ now: '2027-03-11T17:00', path: ROUND_PATH });
+  expectVisible('1 touch');
+  await typeResult('9');
+  expect(await readStoredRecords('testResult')).toMatchObject([{ value: 9, date: '2027-03-11' }]);
+});
+
 flow('a sibling does not see an unsaved number', async () => {
   await launchAt(ROUND_PATH, [record('athlete', { id: 'mia', name: 'Mia' })]);
   await press('+10');

@@ -89,6 +89,18 @@ flow('one-tap Log leaves the category and the intensity unknown', async () => {
   expect([workout?.category ?? null, workout?.intensity ?? null]).toEqual([null, null]);
 });
 
+flow('an event that is logged again takes nothing from its deleted workout', async () => {
+  await launchFitness([practice, record('workout', { id: 'practice', eventId: 'practice', notes: 'Windy' })]);
+  await press(/^Easy Run/);
+  await press('Delete workout');
+  await advanceTime(10_000);
+  await press('Add workout');
+  await press(/^U8 Practice/);
+  await press('Save workout');
+  const [workout] = await readStoredRecords('workout');
+  expect([workout?.title, workout?.notes ?? null, workout?.intensity ?? null]).toEqual(['U8 Practice', null, null]);
+});
+
 flow('Log is still on offer after seven days', async () => {
   await launchFitness([practice], { path: undefined, now: '2027-03-17T18:00' });
   expectVisible(/^Log .*U8 Practice/);

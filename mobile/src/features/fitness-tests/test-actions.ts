@@ -22,7 +22,9 @@ export function storeEntry({ session, today }: TestContext, entry: TestEntry): v
 
 /** Saves `value` as the result of `entry`, and returns the result's id. */
 export function saveEntry(context: TestContext & { device: Device }, entry: TestEntry, value: number): string {
-  const { athleteId, testId, day: date } = entry;
+  const { athleteId, testId } = entry;
+  // A number that was left unsaved yesterday is yesterday's result. A new one is today's.
+  const date = value === entry.value ? entry.day : context.today;
   const id = context.device.newId();
   const createdAt = new Date(context.device.now()).toISOString();
   context.session.records.save('testResult', id, { athleteId, testId, date, value, createdAt });

@@ -67,7 +67,7 @@ export function TestScoreboard({ athleteId, test, roundPosition, headerKey, onUn
   const entry = { athleteId, testId: test.id, day: context.today, ...storedEntry, isInRound: !!roundPosition };
   const history = getTestHistory(recordSet, athleteId, test);
   const athleteName = shortName(recordSet, athleteId);
-  const setEntry = (nextEntry: TestEntry): void => storeEntry(context, nextEntry);
+  const setEntry = (nextEntry: TestEntry): void => storeEntry(context, { ...nextEntry, day: context.today });
 
   // Each of these actions changes what the large key does. The touch blocker alone misses a second tap that is
   // already queued while the JavaScript thread is busy.

@@ -37,6 +37,8 @@ export function EventField({ form, athleteId, workoutId }: Props): ReactNode {
       form.setValue('durationMin', getEventMinutes(event), { shouldValidate: true });
     }
   };
+  const isChecked = (event: Occurrence | undefined): boolean =>
+    event ? event.id === selected?.id : !selected && !!isUnscheduled;
   const describeTime = ({ day, allDay, start }: Occurrence): string =>
     details(day !== date && weekdayDate(day), allDay ? 'All day' : clock(start.slice(11, 16)));
   return (
@@ -45,10 +47,10 @@ export function EventField({ form, athleteId, workoutId }: Props): ReactNode {
         <Row
           key={event?.id ?? ''}
           role="radio"
-          aria-checked={event?.id === selected?.id}
+          aria-checked={isChecked(event)}
           title={event?.title ?? 'Something else'}
           detail={event && describeTime(event)}
-          accessory={event?.id === selected?.id ? 'selected' : 'none'}
+          accessory={isChecked(event) ? 'selected' : 'none'}
           onPress={() => selectEvent(event)}
         />
       ))}

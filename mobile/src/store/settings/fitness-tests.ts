@@ -5,7 +5,7 @@ import { defineSetting } from '../local-settings';
 const testEntry = z.object({
   athleteId: z.string(),
   testId: z.string(),
-  /** The day on which the test was begun, and the date of its result. */
+  /** The day on which the entry last changed. */
   day: z.string(),
   /** Whether the test is a step of a whole round. */
   isInRound: z.boolean(),
