@@ -3,6 +3,7 @@ import type { FieldsInput, RecordType, SyncRecord } from '@cleatbook/domain/reco
 import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue';
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
+import { createSampleTimeOff } from './time-off';
 import { CLIPS, GROUNDS, remark, STEPS, TAGS, TEAMS, WORKOUTS } from './words';
 
 const ATHLETES = [
@@ -184,6 +185,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
           location: dice.pick(GROUNDS),
         });
       }
+      for (const entry of createSampleTimeOff(athleteId, monday, weeksAgo)) add('timeOff', monday, entry);
       if (weeksAgo % 4 === 1) addGoal(athleteId, monday);
       for (const result of createSampleTestResults({ id: athleteId, age }, { monday, weeksAgo, today }))
         add('testResult', result.date, result);

@@ -1,7 +1,7 @@
-import { listClubOccurrences } from '../calendars/club-occurrences';
+import { getClubOccurrence } from '../calendars/club-occurrences';
 import { findClubEvent, getOccurrenceId } from '../calendars/copies';
 import { shiftDay } from '../days';
-import { getOrCreate, memoize } from '../lists';
+import { memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { earlierFirst, type Occurrence } from '../schedule/occurrence';
@@ -31,17 +31,18 @@ export function findClubChange(recordSet: RecordSet, event: Occurrence): ClubCha
   const stored = findClubEvent(recordSet, event.id);
   if (!stored?.changedAt) return undefined;
   const key = `${event.id}@${stored.changedAt}`;
-  if (stored.cancelled)
-    return event.cancelled && stored.wasCancelled === false ? { key, event, kind: 'cancelled' } : undefined;
-  const { previousStart } = stored;
+  if (stored.cancelled && event.cancelled)
+    return stored.wasCancelled === false ? { key, event, kind: 'cancelled' } : undefined;
+  const { previousStart, previousLocation, wasCancelled } = stored;
+  if (!previousStart && !previousLocation && !wasCancelled) return undefined;
   return {
     key,
     event,
-    kind: stored.wasCancelled ? 'reinstated' : 'moved',
+    kind: wasCancelled ? 'reinstated' : 'moved',
     previousTime: previousStart
       ? { start: onThisWall(previousStart), allDay: !previousStart.includes('T') }
       : undefined,
-    previousLocation: stored.previousLocation ?? undefined,
+    previousLocation: previousLocation ?? undefined,
   };
 }
 
@@ -58,19 +59,13 @@ export function listClubChanges(recordSet: RecordSet, athleteId: string, now: Wa
   const minDate = shiftDay(now.slice(0, 10), -ZONE_MARGIN_DAYS);
   const maxDate = shiftDay(now.slice(0, 10), NOTICE_DAYS + ZONE_MARGIN_DAYS + 1);
   const isNear = (start: string, end: string): boolean => end >= minDate && start < maxDate;
-  const eventsByDay = new Map<string, Occurrence[]>();
   return listChangedEvents(recordSet.list('feedEvent', athleteId))
     .filter(
       ({ start, end, previousStart }) => isNear(start, end) || (previousStart && isNear(previousStart, previousStart)),
     )
     .filter((stored) => findClubEvent(recordSet, getOccurrenceId(stored)) === stored)
-    .flatMap((stored) => {
-      const id = getOccurrenceId(stored);
-      const day = onThisWall(stored.start).slice(0, 10);
-      const visibleEvents = getOrCreate(eventsByDay, day, () => listClubOccurrences(recordSet, athleteId, day, day));
-      const event = visibleEvents.find((candidate) => candidate.id === id);
-      return (event && findClubChange(recordSet, event)) ?? [];
-    })
+    .filter((stored) => !recordSet.get('feedEventNote', getOccurrenceId(stored))?.hidden)
+    .flatMap((stored) => findClubChange(recordSet, getClubOccurrence(recordSet, stored)) ?? [])
     .filter((change) => affectsNextWeek(change, now))
     .sort((a, b) => earlierFirst(a.event, b.event));
 }

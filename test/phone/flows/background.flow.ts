@@ -25,6 +25,7 @@ const runBackgroundTask = () => perform(triggerTaskWorkerForTestingAsync);
 const deleteGameElsewhere = () => runOnSecondPhone((phone) => phone.records.remove('event', 'game'));
 
 async function launchAndLeave(prepare?: (phone: TestPhone) => void) {
+  notifications.permission = 'granted';
   const game = record('event', { id: 'game', start: '2027-03-13T10:00', end: '2027-03-13T11:30', reminderMinutes: 60 });
   await launchApp({ records: [record('athlete'), game], prepare });
   await sendToBackground();

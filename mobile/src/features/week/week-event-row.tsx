@@ -1,4 +1,7 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import { findClubEvent } from '@cleatbook/domain/calendars/copies';
 import type { Day } from '@cleatbook/domain/days';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { AgendaItem } from '@cleatbook/domain/today/agenda';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,14 +14,15 @@ import { formatArrival, formatEventName, formatOverlap, formatStartTime, formatV
 interface Props {
   item: AgendaItem;
   day: Day;
-  athleteName: string;
+  recordSet: RecordSet;
 }
 
-export function WeekEventRow({ item: { event, log, excuse, overlap }, day, athleteName }: Props): ReactNode {
-  const status = event.cancelled ? 'Canceled by the club' : excuse;
+export function WeekEventRow({ item: { event, log, excuse, overlap }, day, recordSet }: Props): ReactNode {
+  const cancellation = findClubEvent(recordSet, event.id)?.cancelled ? 'Canceled by the club' : 'Canceled';
+  const status = event.cancelled ? cancellation : excuse;
   const isPending = !status && !log;
   const time = formatStartTime(event, day);
-  const title = formatEventName(athleteName, event);
+  const title = formatEventName(shortName(recordSet, event.athleteId), event);
   const detail = status ?? details(isPending && day === event.day && formatArrival(event), event.location);
   const venueTime = isPending && day === event.day && formatVenueTime(event);
   const overlapText = isPending && overlap && formatOverlap(event, overlap);

@@ -70,9 +70,7 @@ export function WeekScreen(): ReactNode {
         key={monday}
         groups={groups}
         getKey={({ item }) => item.event.id}
-        renderRow={({ item, day }) => (
-          <WeekEventRow item={item} day={day} athleteName={shortName(recordSet, item.event.athleteId)} />
-        )}
+        renderRow={({ item, day }) => <WeekEventRow item={item} day={day} recordSet={recordSet} />}
         empty={<EmptyState icon={CalendarDays} title="Nothing planned" />}
         action={
           athletes.length > 0
