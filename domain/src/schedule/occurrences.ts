@@ -3,7 +3,6 @@ import { type Day, shiftDay } from '../days';
 import { memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { getEventTimes } from './date-values';
 import { listEventsNearRange } from './month-index';
 import { createOccurrence, earlierFirst, LAST_DAY, type Occurrence } from './occurrence';
 import { formatRecurrenceId } from './recurrence';
@@ -18,7 +17,8 @@ type Event = ActiveRecord<'event'>;
 function createSeriesOccurrence(athleteId: string, id: string, seriesDate: SeriesDate): Occurrence {
   const { series, date, exception } = seriesDate;
   const values = getDateValues(seriesDate);
-  const { start, end } = exception && hasStoredTiming(seriesDate) ? exception : getEventTimes(values);
+  const times = { start: `${values.date}T${values.startTime}`, end: `${values.date}T${values.endTime}` };
+  const { start, end } = exception && hasStoredTiming(seriesDate) ? exception : times;
   return createOccurrence({ ...values, id, athleteId, start, end }, { kind: 'series', seriesId: series.id, date });
 }
 

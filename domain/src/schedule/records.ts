@@ -16,7 +16,7 @@ import { eventTime, repairEventFields } from './event-time';
 export const LOCATION_LIMIT = 200;
 
 export const eventType = enumField('Type', ['practice', 'game', 'training', 'rest']);
-export const homeAway = enumField('Home or away', ['home', 'away']);
+export const homeAway = enumField('Home or away', ['home', 'away', 'neutral']);
 export type EventType = z.infer<typeof eventType>;
 export type HomeAway = z.infer<typeof homeAway>;
 export const reminderMinutes = integerField('Reminder', 0, 10_080).nullish();
@@ -66,7 +66,7 @@ export const event = {
     })
     .refine(({ allDay, start, end }) => allDay || end > start, { path: ['end'], error: END_AFTER_START }),
   parents: { athleteId: 'athlete' },
-  links: { seriesId: 'eventSeries', teamId: 'team' },
+  links: { seriesId: 'eventSeries', teamId: 'team', deleterId: 'member' },
   longText: ['notes'],
   titleField: 'title',
   fieldGroups: [['start', 'end', 'allDay']],

@@ -172,6 +172,17 @@ export function listScheduledDates(series: Series, from: Day, to: Day, today: Da
   return [...datesByDay.values()];
 }
 
+/** Whether a series of the athlete has a date from `from` to `to` that is too far ahead to show yet. */
+export function hasDatesPastHorizon(recordSet: RecordSet, athleteId: string, from: Day, to: Day, today: Day): boolean {
+  if (to < shiftDay(today, HORIZON_DAYS)) return false;
+  // Seen from a week later, a series that goes on shows more dates.
+  const laterDay = shiftDay(from > today ? from : today, 7);
+  return listSeries(recordSet, athleteId).some(
+    (series) =>
+      listScheduledDates(series, from, to, laterDay).length > listScheduledDates(series, from, to, today).length,
+  );
+}
+
 /** For each weekday, the spans after its last date. They are empty if the series has no end. */
 export function listEndedSpans(series: Series): Span[][] {
   return getSpansByWeekday(series).map((spans) =>

@@ -36,3 +36,22 @@ test('a draft for a date that its series lost opens as a single event', () => {
     initial: { title: 'Practice', date: '2027-03-11', repeats: false },
   });
 });
+
+test('a draft’s notes do not count as having seen notes that were saved since', () => {
+  const recordSet = createRecordSet(record('eventSeries', { id: 'series', notes: 'Dana drives' }));
+  expect(openEventEditor(recordSet, TARGET, createDraft(), createId)?.seriesDate).toMatchObject({
+    seenNotes: undefined,
+  });
+});
+
+test('a draft for an exception past the end of its series opens as a single event', () => {
+  const recordSet = createRecordSet(
+    record('eventSeries', { id: 'series', endDate: '2027-03-10' }),
+    record('event', { id: TARGET.id, title: 'Keepers' }),
+  );
+  const draft = { ...createDraft(), defaults: undefined };
+  expect(openEventEditor(recordSet, TARGET, draft, createId)).toMatchObject({
+    id: 'new',
+    initial: { title: 'Keepers' },
+  });
+});

@@ -6,12 +6,12 @@ import { useWatch } from 'react-hook-form';
 import type { EventEditor } from './use-event-editor';
 import type { ReminderAccess } from '@/features/reminders/use-reminders';
 import {
-  ChoiceField,
   DateField,
   Field,
   FieldGroup,
   FormSheet,
   LongTextField,
+  MoreFields,
   SegmentField,
   type SheetForm,
   TextField,
@@ -22,12 +22,15 @@ import {
   useSheetForm,
 } from '@/components/form';
 import { WeekdayChips } from '@/components/page/weekday-chips';
+import { TeamField } from '@/features/teams/team-field';
+import { useTeams } from '@/features/teams/use-teams';
 import { ReminderField } from './reminder-field';
 import { TYPE_OPTIONS } from './wording';
 
 const VENUE_OPTIONS = [
   { value: 'home', title: 'Home' },
   { value: 'away', title: 'Away' },
+  { value: 'neutral', title: 'Neutral' },
   { value: null, title: 'Not sure' },
 ];
 
@@ -53,22 +56,23 @@ export function EventForm({ editor, reminders, places }: Props): ReactNode {
   const schema = useMemo(() => createEventSchema(opened), [opened]);
   const form = useSheetForm(schema, editor);
   const { control, getValues, setValue } = form;
+  const hasSeveralTeams = useTeams(opened.athleteId).length > 1;
   const [type, allDay, repeats, minutes] = useWatch({
     control,
     name: ['type', 'allDay', 'repeats', 'reminderMinutes'],
   });
 
-  const applyTypeDefaults = (chosen: EventType): void => {
+  const applyTypeDefaults = (newType: EventType): void => {
     const title = getValues('title');
-    if (!title || title === TYPE_NAMES[type]) setValue('title', TYPE_NAMES[chosen], { shouldValidate: true });
-    if ((chosen === 'rest') !== (type === 'rest')) setValue('allDay', chosen === 'rest');
+    if (!title || title === TYPE_NAMES[type]) setValue('title', TYPE_NAMES[newType], { shouldValidate: true });
+    if ((newType === 'rest') !== (type === 'rest')) setValue('allDay', newType === 'rest');
   };
   const keepDuration = (start: string, previousStart = start): void =>
     setValue('endTime', moveEndTime(getValues('endTime'), previousStart, start), { shouldValidate: true });
 
   return (
     <FormSheet form={form} title={opened.isNew ? 'Add event' : 'Edit event'} action="Save event">
-      <ChoiceField
+      <SegmentField
         isLabelHidden
         form={form}
         name="type"
@@ -125,6 +129,9 @@ export function EventForm({ editor, reminders, places }: Props): ReactNode {
         isAllDay={!!allDay}
       />
       <LongTextField form={form} name="notes" label="Notes" placeholder="What to bring, who drives" />
+      <MoreFields summary="Team" isInitiallyOpen={hasSeveralTeams}>
+        <TeamField form={form} name="teamId" athleteId={opened.athleteId} day={opened.initial.date} />
+      </MoreFields>
     </FormSheet>
   );
 }

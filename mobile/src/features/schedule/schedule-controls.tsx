@@ -1,16 +1,15 @@
 import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
-import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/page/chip';
-import { useMetrics } from '@/theme/metrics';
 import { RoundButton } from '@/components/page/round-button';
-import { Text } from '@/components/text';
-import { layout, space } from '@/theme/tokens';
 import { Segments } from '@/components/page/segments';
-import { WeekStrip } from './week-strip';
+import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
+import { layout, space } from '@/theme/tokens';
+import { createWeekView, LIST_PAGE_SIZE, type ScheduleView } from './schedule-model';
 import { weekTitle } from './wording';
 
 const EARLIER_DAYS = 28;
@@ -19,70 +18,55 @@ const MODES = [
   { value: 'list', title: 'List' },
 ] as const;
 
-/** What the schedule shows: the week that begins on `from`, or everything from that day on. */
-export interface Viewpoint {
-  mode: 'week' | 'list';
-  from: Day;
-  picked?: Day;
-}
-
-export function weekOf(day: Day): Viewpoint {
-  return { mode: 'week', from: weekStart(day) };
-}
-
 interface Props {
-  view: Viewpoint;
-  onView(view: Viewpoint): void;
+  view: ScheduleView;
   today: Day;
-  occurrences: readonly Occurrence[];
+  onChange(view: ScheduleView): void;
 }
 
-export function ScheduleControls({ view, onView, today, occurrences }: Props): ReactNode {
-  const { isLargeType, isNarrow } = useMetrics();
-  const { mode, from } = view;
-  const move = (days: number): void => onView({ mode, from: shiftDay(weekStart(from), days) });
-  const selectMode = (newMode: Viewpoint['mode']): void =>
-    onView(newMode === 'week' ? weekOf(today) : { mode: newMode, from: today });
-  const isStacked = isLargeType || isNarrow;
-  const modes = <Segments isCompact={!isStacked} label="View" options={MODES} value={mode} onChange={selectMode} />;
-
-  if (mode === 'list') {
+function RangeControl({ view, today, onChange }: Props): ReactNode {
+  if (view.mode === 'list') {
+    const from = shiftDay(weekStart(view.from), -EARLIER_DAYS);
     return (
-      <View style={layout.cards}>
-        {isStacked && modes}
-        <View style={layout.spread}>
-          <Chip title="Show earlier" onPress={() => move(-EARLIER_DAYS)} />
-          {!isStacked && modes}
-        </View>
+      <View style={styles.range}>
+        <Chip
+          title="Show earlier"
+          onPress={() => onChange({ ...view, from, maxCount: view.maxCount + LIST_PAGE_SIZE })}
+        />
       </View>
     );
   }
+  const shiftWeek = (days: number): void => onChange(createWeekView(shiftDay(view.from, days)));
+  return (
+    <View style={styles.range}>
+      <RoundButton icon={ChevronLeft} label="Previous week" onPress={() => shiftWeek(-7)} />
+      <Text role="heading" aria-live="polite" variant="strong" centered style={layout.fill}>
+        {weekTitle(view.from, today)}
+      </Text>
+      <RoundButton icon={ChevronRight} label="Next week" onPress={() => shiftWeek(7)} />
+    </View>
+  );
+}
 
-  const title = weekTitle(from, today);
+export function ScheduleControls({ view, today, onChange }: Props): ReactNode {
+  const { isLargeType, isNarrow } = useMetrics();
+  const isStacked = isLargeType || isNarrow;
+  const selectMode = (mode: ScheduleView['mode']): void =>
+    onChange(mode === 'week' ? createWeekView(today) : { mode, from: today, maxCount: LIST_PAGE_SIZE });
+  const modeSegments = (
+    <Segments isCompact={!isStacked} label="View" options={MODES} value={view.mode} onChange={selectMode} />
+  );
   return (
     <View style={layout.cards}>
-      {isStacked && modes}
+      {isStacked && modeSegments}
       <View style={layout.row}>
-        <View style={styles.pager}>
-          <RoundButton icon={ChevronLeft} label="Previous week" onPress={() => move(-7)} />
-          <Text role="heading" aria-live="polite" variant="strong" centered style={layout.fill}>
-            {title}
-          </Text>
-          <RoundButton icon={ChevronRight} label="Next week" onPress={() => move(7)} />
-        </View>
-        {!isStacked && modes}
+        <RangeControl view={view} today={today} onChange={onChange} />
+        {!isStacked && modeSegments}
       </View>
-      <WeekStrip
-        monday={from}
-        today={today}
-        occurrences={occurrences}
-        picked={view.picked}
-        onPick={(picked) => onView({ ...view, picked })}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { ...layout.fill, flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  range: { ...layout.fill, flexDirection: 'row', alignItems: 'center', gap: space.hair },
 });

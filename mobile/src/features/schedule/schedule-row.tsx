@@ -1,24 +1,116 @@
+import { type Day, daysBetween } from '@cleatbook/domain/days';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
+import { getExcuseLabel } from '@cleatbook/domain/time-off/attendance';
+import { findEventLog } from '@cleatbook/domain/today/logging';
+import { capitalized } from '@cleatbook/domain/words';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clock, details, monthDay, shortWeekday, weekdayDate } from '@/components/format';
+import { Icon } from '@/components/icon';
+import { Button } from '@/components/page/button';
 import { OtherVersionMark } from '@/components/page/other-version-mark';
+import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
-import { EventRow } from './event-row';
+import { Text } from '@/components/text';
+import { open } from '@/features/app/navigation';
+import { hasOtherNotes, needsReview } from './schedule-model';
+import { openOccurrence } from './use-schedule';
+import { dayOfMonth, eventHeading, eventTimes } from './wording';
 
 interface Props {
+  recordSet: RecordSet;
   occurrence: Occurrence;
-  date: string;
-  hasOtherVersion: boolean;
-  onOpen(id: string): void;
-  onDelete(id: string): void;
+  /** The day that the row stands for, which is not the first of a tournament that began earlier. */
+  day: Day;
+  now: WallTime;
+  /** False where the week strip already shows the dates. */
+  showsDate: boolean;
+  onDelete(occurrence: Occurrence): void;
 }
 
-export function ScheduleRow({ occurrence, date, hasOtherVersion, onOpen, onDelete }: Props): ReactNode {
-  const { id, title } = occurrence;
+function formatTitle(occurrence: Occurrence): string {
+  const { title, opponent } = occurrence;
+  return opponent && title === TYPE_NAMES.game ? `vs ${opponent}` : eventHeading(occurrence);
+}
+
+function formatStart({ day: firstDay, start, allDay }: Occurrence, day: Day): string {
+  if (day > firstDay) return `Day ${daysBetween(firstDay, day) + 1}`;
+  return allDay ? 'All day' : clock(timeOfDay(start));
+}
+
+export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDelete }: Props): ReactNode {
+  const { id, title, cancelled, lastDay, homeAway, location, notes, reminderMinutes, source } = occurrence;
+  const isToday = now.startsWith(day);
+  const isDone = !!findEventLog(recordSet, occurrence);
+  const excuse = isDone ? undefined : getExcuseLabel(recordSet, occurrence, now);
+  const status = cancelled ? 'Canceled' : excuse;
+  const isReviewOffered = needsReview(recordSet, occurrence, now);
+  const hasReminder = !!reminderMinutes && !status && occurrence.start > now;
+  const hasOtherVersion = hasOtherNotes(recordSet, occurrence);
+  const venue = details(homeAway && capitalized(homeAway), location);
+  const heading = eventHeading(occurrence);
+  const formatDay = showsDate ? weekdayDate : shortWeekday;
+  const accessibleDetails = details(
+    status,
+    isToday ? 'Today' : formatDay(day),
+    eventTimes(occurrence),
+    venue,
+    notes,
+    isDone && 'Done',
+    source.kind === 'series' && 'Repeats',
+    hasReminder && 'Has a reminder',
+    hasOtherVersion && 'Has another version',
+  );
+  const weekday = showsDate ? `${shortWeekday(day)} ${dayOfMonth(day)}` : shortWeekday(day);
+  const tone = status ? 'muted' : 'text';
+  const openAccessory = isReviewOffered ? 'none' : 'chevron';
   return (
-    <SwipeToDelete id={id} label={`Delete ${title}`} onDelete={() => onDelete(id)}>
-      <EventRow occurrence={occurrence} date={date} onPress={() => onOpen(id)}>
-        {hasOtherVersion && <OtherVersionMark isShown />}
-      </EventRow>
+    <SwipeToDelete id={id} label={`Delete ${title}`} onDelete={() => onDelete(occurrence)}>
+      <Row
+        label={`${heading} ${accessibleDetails}`}
+        title={formatTitle(occurrence)}
+        tone={tone}
+        detail={details(status, lastDay > day && `Until ${monthDay(lastDay)}`, venue)}
+        detailLines={2}
+        start={
+          <View style={styles.time}>
+            <Text variant="label" tone={isToday ? 'orange' : tone}>
+              {isToday ? 'Today' : weekday}
+            </Text>
+            <Text variant="label" tone={tone}>
+              {formatStart(occurrence, day)}
+            </Text>
+          </View>
+        }
+        end={hasReminder && <Icon glyph={Bell} size={16} tone="faint" />}
+        accessory={isDone ? 'check' : openAccessory}
+        controls={
+          isReviewOffered && (
+            <Button
+              kind="accent"
+              shape="pill"
+              title="Review"
+              label={`Review ${heading}`}
+              onPress={() => open('/review', { id })}
+            />
+          )
+        }
+        onPress={() => openOccurrence(occurrence)}
+      >
+        {!!notes && (
+          <Text variant="detail" numberOfLines={1}>
+            {notes}
+          </Text>
+        )}
+        <OtherVersionMark isShown={hasOtherVersion} />
+      </Row>
     </SwipeToDelete>
   );
 }
+
+/** Wide enough for "10:00 AM", so that the titles line up. */
+const styles = StyleSheet.create({ time: { minWidth: 70 } });

@@ -1,99 +1,107 @@
-import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { type Day, weekStart } from '@cleatbook/domain/days';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
-import { HORIZON_DAYS } from '@cleatbook/domain/schedule/series';
-import { pluralize } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
+import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { type ReactNode, useMemo } from 'react';
 import { Button } from '@/components/page/button';
+import { RowGroup } from '@/components/page/card';
 import { EmptyState } from '@/components/page/empty-state';
-import { shortWeekday, weekdayDate } from '@/components/format';
-import { Row } from '@/components/page/row';
 import { type Group, GroupedList } from '@/components/page/grouped-list';
-import { ScheduleControls, type Viewpoint, weekOf } from './schedule-controls';
+import { Notice } from '@/components/page/notice';
+import { open } from '@/features/app/navigation';
+import { useDashboard } from '@/features/dashboard/use-dashboard';
+import { useRecordSet } from '@/features/records/use-records';
+import { TimeOffRows } from '@/features/time-off/time-off-rows';
+import { useNow, useToday } from '@/services/use-clock';
+import { CalendarsRow } from './calendars-row';
+import { ScheduleControls } from './schedule-controls';
+import {
+  createWeekView,
+  filterByDay,
+  getListedDay,
+  getSchedule,
+  groupByWeek,
+  LIST_PAGE_SIZE,
+  type ScheduleView,
+  summarizeWeek,
+} from './schedule-model';
 import { ScheduleRow } from './schedule-row';
+import { useDeleteOccurrence } from './use-schedule';
+import { useScheduleView } from './use-schedule-view';
+import { WeekStrip } from './week-strip';
 import { weekTitle } from './wording';
 
-interface Props {
-  summary: ReactNode;
-  today: Day;
-  view: Viewpoint;
-  occurrences: readonly Occurrence[];
-  feeds: readonly ActiveRecord<'calendarFeed'>[];
-  hasOtherVersion(occurrence: Occurrence): boolean;
-  onView(view: Viewpoint): void;
-  onAdd(): void;
-  onOpen(id: string): void;
-  onDelete(id: string): void;
-  onOpenCalendars(): void;
+function createGroups(occurrences: readonly Occurrence[], view: ScheduleView, today: Day): Group<Occurrence>[] {
+  if (view.mode === 'week')
+    return [{ key: 'week', items: view.selectedDay ? filterByDay(occurrences, view.selectedDay) : occurrences }];
+  return Array.from(groupByWeek(occurrences, view), ([monday, items]) => {
+    const isCurrent = monday === weekStart(today);
+    return { key: monday, title: isCurrent ? 'This week' : weekTitle(monday, today), isCurrent, items };
+  });
 }
 
-/** `occurrences` are sorted by day. */
-function groupByWeek(occurrences: readonly Occurrence[], today: Day): Group<Occurrence>[] {
-  const groups: (Group<Occurrence> & { items: Occurrence[] })[] = [];
-  let nextMonday = '';
-  for (const occurrence of occurrences) {
-    if (occurrence.day >= nextMonday) {
-      const monday = weekStart(occurrence.day);
-      nextMonday = shiftDay(monday, 7);
-      const isCurrent = monday <= today && today < nextMonday;
-      groups.push({ key: monday, title: isCurrent ? 'This week' : weekTitle(monday, today), isCurrent, items: [] });
-    }
-    groups.at(-1)?.items.push(occurrence);
-  }
-  return groups;
+function getEmptyTitle({ mode, selectedDay }: ScheduleView): string {
+  if (mode === 'list') return 'Nothing coming up';
+  return selectedDay ? 'Nothing that day' : 'No events this week';
 }
 
-function getEmptyText({ mode, from, picked }: Viewpoint, today: Day): { title: string; hint: string } {
-  const weekViewTitle = picked ? 'Nothing that day' : 'No events this week';
-  const title = mode === 'list' ? 'Nothing coming up' : weekViewTitle;
-  const isFar = (picked ?? from) >= shiftDay(today, HORIZON_DAYS);
-  return { title, hint: isFar ? 'Repeating events show 12 weeks ahead.' : 'Add a practice, a game or a rest day.' };
-}
+export function ScheduleScreen(): ReactNode {
+  const { athlete, summary } = useDashboard();
+  const athleteId = athlete.id;
+  const recordSet = useRecordSet();
+  const today = useToday();
+  const now = wallTimeOf(useNow());
+  const deleteOccurrence = useDeleteOccurrence();
+  const [view, setView] = useScheduleView(today);
+  const { occurrences, hasMore, lacksRepeats } = useMemo(
+    () => getSchedule(recordSet, athleteId, view, today),
+    [recordSet, athleteId, view, today],
+  );
+  const isOtherWeek = view.mode === 'week' && view.from !== weekStart(today);
+  const newEventDay = view.selectedDay ?? (isOtherWeek ? view.from : undefined);
+  const horizonNotice = lacksRepeats && <Notice icon={Repeat} text="Repeating events show 12 weeks ahead." />;
 
-export function ScheduleScreen(props: Props): ReactNode {
-  const { summary, today, view, occurrences, feeds, hasOtherVersion, onView, onAdd, onOpen, onDelete } = props;
-  const isWeek = view.mode === 'week';
-  const thisMonday = weekStart(today);
-  const isFailing = feeds.some((feed) => feed.lastError);
-  const feedCount = feeds.length > 0 ? pluralize(feeds.length, 'calendar') : 'Bring in the team’s schedule';
-
-  const renderRow = (item: Occurrence): ReactNode => {
-    const date = item.day === today ? 'Today' : (isWeek ? shortWeekday : weekdayDate)(item.day);
-    return (
-      <ScheduleRow
-        occurrence={item}
-        date={date}
-        hasOtherVersion={hasOtherVersion(item)}
-        onOpen={onOpen}
-        onDelete={onDelete}
-      />
-    );
-  };
   return (
     <GroupedList
-      groups={
-        isWeek
-          ? [{ key: 'week', items: occurrences.filter(({ day }) => day === (view.picked ?? day)) }]
-          : groupByWeek(occurrences, today)
-      }
+      groups={createGroups(occurrences, view, today)}
       getKey={(occurrence) => occurrence.id}
-      renderRow={renderRow}
-      empty={<EmptyState {...getEmptyText(view, today)} />}
+      renderRow={(occurrence) => (
+        <ScheduleRow
+          recordSet={recordSet}
+          occurrence={occurrence}
+          day={getListedDay(occurrence, view)}
+          now={now}
+          showsDate={view.mode === 'list'}
+          onDelete={(deleted) => void deleteOccurrence(deleted)}
+        />
+      )}
+      empty={!lacksRepeats && <EmptyState title={getEmptyTitle(view)} />}
       footer={
         <>
-          {isWeek && view.from !== thisMonday && <Button title="Back to today" onPress={() => onView(weekOf(today))} />}
-          <Row
-            title="Club calendars"
-            detail={isFailing ? 'A calendar could not refresh' : feedCount}
-            detailTone={isFailing ? 'red' : 'muted'}
-            onPress={props.onOpenCalendars}
-          />
+          {view.mode === 'list' && horizonNotice}
+          {view.mode === 'list' && hasMore && (
+            <Button title="Show more" onPress={() => setView({ ...view, maxCount: view.maxCount + LIST_PAGE_SIZE })} />
+          )}
+          {isOtherWeek && <Button title="Back to today" onPress={() => setView(createWeekView(today))} />}
+          <RowGroup>
+            <CalendarsRow athleteId={athleteId} />
+            <TimeOffRows athleteId={athleteId} />
+          </RowGroup>
         </>
       }
-      action={{ title: 'Add event', onPress: onAdd }}
+      action={{ title: 'Add event', onPress: () => open('/event', { athleteId, day: newEventDay }) }}
     >
       {summary}
-      <ScheduleControls view={view} onView={onView} today={today} occurrences={occurrences} />
+      <ScheduleControls view={view} today={today} onChange={setView} />
+      {view.mode === 'week' && (
+        <WeekStrip
+          days={summarizeWeek(recordSet, athleteId, view.from, occurrences)}
+          today={today}
+          selectedDay={view.selectedDay}
+          onSelect={(selectedDay) => setView({ ...view, selectedDay })}
+        />
+      )}
+      {view.mode === 'week' && horizonNotice}
     </GroupedList>
   );
 }

@@ -15,6 +15,7 @@ import { type EditableVersions, useOtherVersions } from '@/features/records/use-
 import { useCloseSheet } from '@/features/app/navigation';
 import { useRecordSet, useUndoable } from '@/features/records/use-records';
 import { openEventEditor } from './event-editor-model';
+import { describeFutureChange } from './scope-wording';
 import { askScope, savedDay, useDeleteOccurrence, useWriteContext } from './use-schedule';
 
 export interface EventEditor extends FormSource<EventValues> {
@@ -25,13 +26,13 @@ export interface EventEditor extends FormSource<EventValues> {
 function useNoteVersions(opened: OpenedEvent | undefined): EditableVersions {
   const { records } = useSession();
   const recordSet = useRecordSet();
-  const undoable = useUndoable();
+  const runUndoable = useUndoable();
   const own = useOtherVersions('event', opened?.id ?? '');
   const [taken, setTaken] = useState<TextVersion['text'][]>([]);
   const segments = opened ? listCoveredSegments(recordSet, opened.athleteId, opened.id) : [];
   const covered = new Map(segments.map(({ notes, updatedAt }) => [notes, { at: updatedAt, text: notes }]));
   // Notes are stamped apart, so clearing them leaves a segment's rank as it was.
-  const clear = (text: TextVersion['text']): void => {
+  const clearNotes = (text: TextVersion['text']): void => {
     for (const { id, notes } of segments) if (notes === text) records.save('eventSeries', id, { notes: null });
   };
   return {
@@ -40,11 +41,11 @@ function useNoteVersions(opened: OpenedEvent | undefined): EditableVersions {
       covered.has(version.text) ? setTaken([...taken, version.text]) : own.onTake(field, version),
     onDismiss: (field, version) =>
       covered.has(version.text)
-        ? undoable('Version dismissed', () => clear(version.text))
+        ? runUndoable('Version dismissed', () => clearNotes(version.text))
         : own.onDismiss(field, version),
     dismissTaken() {
       own.dismissTaken();
-      taken.forEach(clear);
+      taken.forEach(clearNotes);
     },
   };
 }
@@ -75,7 +76,7 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
       const isConfirmed = await ask(question, [{ value: true, title: 'Put it back' }]);
       return isConfirmed ? planRevival(getWriteContext(), opened, values) : undefined;
     }
-    const scope = await askScope('Change', listScopes(opened, values));
+    const scope = await askScope('Change', listScopes(opened, values), describeFutureChange(opened, values));
     return scope && planSave(getWriteContext(), opened, values, scope);
   };
   return {

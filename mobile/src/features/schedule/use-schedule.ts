@@ -11,20 +11,22 @@ import { useUndoable } from '@/features/records/use-records';
 
 type OccurrenceRef = Pick<Occurrence, 'id' | 'athleteId'>;
 
+const DELETE_QUESTION = 'Delete only this one, or this one and all that come after it?';
 const SCOPE_TITLES: Record<Scope, string> = { thisOne: 'This one', allFuture: 'All future' };
 
 /** The date of the event that was saved last. The week view turns to it, so that a save is always seen. */
 export const savedDay = createStore<{ day?: Day }>(() => ({}));
 
 export function openOccurrence({ id, athleteId }: OccurrenceRef): void {
-  open('/event', { athleteId, id });
+  open('/event-details', { athleteId, id });
 }
 
-export function askScope(verb: 'Change' | 'Delete', scopes: readonly Scope[]): Promise<Scope | undefined> {
+export function askScope(
+  verb: 'Change' | 'Delete',
+  scopes: readonly Scope[],
+  message: string,
+): Promise<Scope | undefined> {
   if (!scopes.includes('allFuture')) return Promise.resolve('thisOne');
-  const message = scopes.includes('thisOne')
-    ? `${verb} only this one, or this one and all that come after it?`
-    : 'You changed how it repeats. That changes this one and all that come after it.';
   return ask(
     { title: `${verb} repeating event`, message },
     scopes.map((value) => ({ value, title: SCOPE_TITLES[value], kind: verb === 'Delete' ? 'danger' : 'neutral' })),
@@ -49,7 +51,7 @@ export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<bo
     }
     const opened = openEvent(recordStore.recordSet, athleteId, id);
     if (!opened) return true;
-    const scope = opened.seriesDate ? await askScope('Delete', ['thisOne', 'allFuture']) : 'thisOne';
+    const scope = opened.seriesDate ? await askScope('Delete', ['thisOne', 'allFuture'], DELETE_QUESTION) : 'thisOne';
     if (!scope) return false;
     undoable(scope === 'thisOne' ? 'Event deleted' : 'Events deleted', () =>
       applyWrites(records, planDelete(getWriteContext(), opened, scope)),

@@ -4,8 +4,8 @@ import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { getTeam } from '@cleatbook/domain/teams/teams';
 import { createAgendaItem } from '@cleatbook/domain/today/agenda';
 import { capitalized } from '@cleatbook/domain/words';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { details, nearDate } from '@/components/format';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { ScrollBody } from '@/components/page/body';
@@ -31,6 +31,14 @@ export function EventDetailsScreen(): ReactNode {
   const runUndoable = useUndoable();
   const now = wallTimeOf(useNow());
   const event = findOccurrence(recordSet, athleteId, id);
+  const [wasFound] = useState(!!event);
+  const isDeleted = wasFound && !event;
+  // Deleting the event in its form returns here.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) goBack();
+    }, [isDeleted]),
+  );
   if (!event) return <NotFoundScreen />;
 
   const { log, offer } = createAgendaItem(recordSet, event, now);

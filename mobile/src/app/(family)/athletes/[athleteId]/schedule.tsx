@@ -1,1 +1,1 @@
-export { ScheduleRoute as default } from '@/features/schedule/schedule-route';
+export { ScheduleScreen as default } from '@/features/schedule/schedule-screen';
