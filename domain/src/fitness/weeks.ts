@@ -1,5 +1,5 @@
 import { type Day, shiftDay, weekStart } from '../days';
-import { compareText, memoize } from '../lists';
+import { compareText, groupBy, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import type { Log } from '../today/logging';
@@ -20,17 +20,23 @@ export interface WeekTotal {
 const CHARTED_WEEK_COUNT = 6;
 const MAX_RECENT_WORKOUT_COUNT = 4;
 
-function compareNewestFirst(a: Log, b: Log): number {
-  return compareText(b.date, a.date) || compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id);
+/** Sorts the distinct dates without a comparator, which costs far less than comparing thousands of logs. */
+function sortNewestFirst<Item extends Log>(logs: readonly Item[]): Item[] {
+  const logsByDate = groupBy(logs, ({ date }) => date);
+  const compareWithinDay = (a: Log, b: Log): number => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id);
+  return [...logsByDate.keys()]
+    .sort()
+    .reverse()
+    .flatMap((date) => logsByDate.get(date)?.sort(compareWithinDay) ?? []);
 }
 
-const sortWorkouts = memoize((workouts: readonly Workout[]) => [...workouts].sort(compareNewestFirst));
+const sortWorkouts = memoize(sortNewestFirst<Workout>);
 
 const getWeekGrouper = memoize((workouts: readonly Workout[]) =>
   memoize((reviews: readonly Log[]): readonly LogWeek[] => {
     const weeks: LogWeek[] = [];
     let week: LogWeek | undefined;
-    for (const log of [...sortWorkouts(workouts), ...reviews].sort(compareNewestFirst)) {
+    for (const log of sortNewestFirst([...workouts, ...reviews])) {
       if (!week || log.date < week.start) {
         week = { start: weekStart(log.date), logs: [] };
         weeks.push(week);
