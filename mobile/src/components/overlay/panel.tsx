@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/text';
 import { duration } from '@/theme/motion';
 import { color, layout, radius, space } from '@/theme/tokens';
 import { Overlay, type OverlayProps } from './overlay';
+
+// Keyframes, not `entering`: that can hide a view at first, and a hidden input does not take the focus.
+const SLIDE_IN = { from: { opacity: 0, transform: [{ translateY: 96 }] } };
+const FADE_IN = { from: { opacity: 0 } };
 
 interface Props extends Omit<OverlayProps, 'label'> {
   title: string;
@@ -20,13 +24,11 @@ interface Props extends Omit<OverlayProps, 'label'> {
 export function Panel({ title, searchBox, footer, children, ...overlayProps }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const insets = { marginTop: top + space.section, paddingBottom: bottom + space.inset };
+  const entrance = { animationName: useReducedMotion() ? FADE_IN : SLIDE_IN, animationDuration: duration.change };
   return (
     <Overlay label={title} {...overlayProps}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.container}>
-        <Animated.View
-          entering={SlideInDown.duration(duration.change)}
-          style={[styles.panel, insets, !!searchBox && styles.fullHeight]}
-        >
+        <Animated.View style={[styles.panel, insets, entrance, !!searchBox && styles.fullHeight]}>
           <Text role="heading" variant="title" centered numberOfLines={3} style={styles.title}>
             {title}
           </Text>
