@@ -12,7 +12,6 @@ export type Pose =
   | 'balance'
   | 'swing'
   | 'lunge'
-  | 'squat'
   | 'plank'
   | 'crawl'
   | 'jump'

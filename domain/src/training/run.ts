@@ -61,7 +61,7 @@ export function isPracticed(step: RunStep): boolean {
   return step.practicedMs >= MIN_PRACTICE_MS;
 }
 
-export function updateCurrentStep(run: TrainingRun, changes: Partial<RunStep>): TrainingRun {
+function updateCurrentStep(run: TrainingRun, changes: Partial<RunStep>): TrainingRun {
   return { ...run, steps: run.steps.map((step, index) => (index === run.index ? { ...step, ...changes } : step)) };
 }
 

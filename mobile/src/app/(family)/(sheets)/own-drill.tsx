@@ -1,0 +1,1 @@
+export { OwnDrillScreen as default } from '@/features/training/own-drill-screen';

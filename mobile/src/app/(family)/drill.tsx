@@ -1,0 +1,1 @@
+export { DrillScreen as default } from '@/features/training/drill-screen';

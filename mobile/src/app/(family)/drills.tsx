@@ -1,0 +1,1 @@
+export { DrillListScreen as default } from '@/features/training/drill-list-screen';

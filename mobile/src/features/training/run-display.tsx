@@ -1,0 +1,124 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import { findTest } from '@cleatbook/domain/fitness-tests/catalogue';
+import { getTestHistory } from '@cleatbook/domain/fitness-tests/results';
+import { formatTestValue } from '@cleatbook/domain/fitness-tests/units';
+import { formatClock } from '@cleatbook/domain/timer';
+import { findDrill, isWarmUp } from '@cleatbook/domain/training/library';
+import { getCurrentStep, isRunPaused, type TrainingRun } from '@cleatbook/domain/training/run';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Display, DisplayFill } from '@/components/scoreboard/display';
+import { DisplayLine, DisplayText, joinDisplayParts } from '@/components/scoreboard/display-text';
+import { RollingNumber } from '@/components/scoreboard/rolling-number';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
+import { useUnit } from '@/features/fitness/use-unit';
+import { useRecordSet } from '@/features/records/use-records';
+import { useServices } from '@/services/context';
+import { useElapsedMs } from '@/services/use-timer';
+import { diagramSize } from '@/theme/diagram';
+import { displayType } from '@/theme/scoreboard';
+import { layout, space } from '@/theme/tokens';
+import { DrillDiagram } from './drill-diagram';
+
+const TICK_COUNT = 3;
+
+/** The only part of the screen that renders each second. It also sounds the last three. */
+function Countdown({ run }: { run: TrainingRun }): ReactNode {
+  const { beeper } = useServices();
+  const variant = useScoreboardLayout().isCompact ? 'smallNumber' : 'number';
+  const remainingSec = Math.max(0, Math.ceil((run.phaseMs - useElapsedMs(run.timer)) / 1000));
+  const isTicking = !isRunPaused(run) && remainingSec > 0 && remainingSec <= TICK_COUNT;
+  useEffect(() => {
+    if (isTicking) beeper.play('tick');
+  }, [beeper, isTicking, remainingSec]);
+
+  if (run.phase === 'setup') {
+    return (
+      <View style={[styles.setup, { minHeight: displayType[variant].lineHeight }]}>
+        <DisplayText variant="title">Get ready</DisplayText>
+        <RollingNumber variant="smallNumber" value={remainingSec} accessibilityLabel={`Starts in ${remainingSec}`} />
+      </View>
+    );
+  }
+  const time = formatClock(remainingSec);
+  return <RollingNumber variant={variant} tone={isRunPaused(run) ? 'dim' : 'bright'} value={time} accessibilityLabel={`${time} left`} />;
+}
+
+function DrillContent({ run }: { run: TrainingRun }): ReactNode {
+  const { isBodyScrollable } = useScoreboardLayout();
+  const { id, cue, level = 0 } = getCurrentStep(run);
+  const drill = findDrill(useRecordSet(), id);
+  const levelText = drill?.levels?.[level - 1];
+  // Where the display scrolls, the clock comes first, so that it is always in view.
+  return (
+    <>
+      {isBodyScrollable && <Countdown run={run} />}
+      <View style={styles.diagram}>{drill && <DrillDiagram diagram={drill.diagram} />}</View>
+      {!!cue && <DisplayLine variant="sentence" tone="white" text={cue} />}
+      {!!levelText && <DisplayLine text={levelText} />}
+      {!isBodyScrollable && <Countdown run={run} />}
+    </>
+  );
+}
+
+function TestContent({ run }: { run: TrainingRun }): ReactNode {
+  const recordSet = useRecordSet();
+  const unit = useUnit();
+  const { id, cue } = getCurrentStep(run);
+  const test = findTest(recordSet, id);
+  const best = test && getTestHistory(recordSet, run.athleteId, test).best;
+  return (
+    <>
+      <DisplayFill>
+        <DisplayText centered tone="dim">
+          {best ? 'Your best' : 'No score yet'}
+        </DisplayText>
+        <DisplayText centered variant={best ? 'smallNumber' : 'heading'}>
+          {test && best ? formatTestValue(test, best.value, unit) : 'Set your first'}
+        </DisplayText>
+      </DisplayFill>
+      <DisplayLine variant="sentence" tone="white" text={cue} />
+    </>
+  );
+}
+
+function describeNextStep({ steps, index }: TrainingRun): string {
+  const nextStep = steps[index + 1];
+  if (nextStep) return joinDisplayParts('Next', nextStep.name);
+  return steps.length > 1 ? 'Last one' : '';
+}
+
+export function RunDisplay({ run }: { run: TrainingRun }): ReactNode {
+  const recordSet = useRecordSet();
+  const step = getCurrentStep(run);
+  const isDrill = step.kind === 'drill';
+  return (
+    <Display contentKey={run.index}>
+      <DisplayLine
+        role="heading"
+        variant="title"
+        numberOfLines={3}
+        text={step.name}
+        value={run.steps.length > 1 ? `${run.index + 1}/${run.steps.length}` : undefined}
+      />
+      <DisplayLine
+        tone="dim"
+        numberOfLines={2}
+        text={joinDisplayParts(
+          shortName(recordSet, run.athleteId),
+          recordSet.get('skill', step.skillId)?.name,
+          isWarmUp(step) && 'Warm-up',
+          !isDrill && 'Test',
+        )}
+        value={step.level === undefined ? undefined : `Level ${step.level}`}
+      />
+      {isDrill ? <DrillContent run={run} /> : <TestContent run={run} />}
+      <DisplayLine tone="dim" numberOfLines={2} text={describeNextStep(run)} value={isDrill && isRunPaused(run) ? 'Paused' : undefined} />
+    </Display>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagram: { flexGrow: 1, minHeight: diagramSize.minHeight, margin: space.tight },
+  setup: { ...layout.row, justifyContent: 'center', gap: space.inset },
+});
