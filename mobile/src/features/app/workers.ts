@@ -1,5 +1,6 @@
 import { describeReminder } from '@/features/reminders/wording';
 import { startClockWorker } from '@/features/sideline/clock-worker';
+import { startTrainingWorker } from '@/features/training/training-actions';
 import { getClipWorkers } from '@/features/videos/use-clips';
 import type { Services } from '@/services/services';
 import { scheduleBackgroundSync } from '@/store/background-sync';
@@ -17,6 +18,7 @@ export function startWorkers(session: Session, services: Services): void {
   session.sync.start();
   getClipWorkers(services)(session).uploads.start();
   startDeletionWorker(session, device);
+  startTrainingWorker(session, device);
   startReminderWorker(session, { reminders, device, describe: describeReminder });
   scheduleBackgroundSync(session, services.backgroundTask);
   session.onClose((erase) => (erase ? sharing.forgetFiles() : undefined));

@@ -2,6 +2,7 @@ import { getUnfinishedAssessmentRows } from '@/features/assessment/home-rows';
 import { getCoveredEditRows } from '@/features/recently-deleted/home-rows';
 import { getKickOffRows, getOpenGameRows } from '@/features/sideline/home-rows';
 import { getTimeOffRows } from '@/features/time-off/home-rows';
+import { getHomeSessionRows, getRateAgainRows } from '@/features/training/home-rows';
 import { getClubChangeRows } from '@/features/week/home-rows';
 import type { HomeRowSource } from './home-row';
 import { getDraftRows } from './sources/drafts';
@@ -18,11 +19,13 @@ export const ROW_SOURCES: readonly HomeRowSource[] = [
   getClubChangeRows,
   getTodayEventRows,
   getTimeOffRows,
+  getHomeSessionRows,
   getUnloggedEventRows,
   getKickOffRows,
   getOpenGameRows,
   getUnfinishedAssessmentRows,
   getDraftRows,
+  getRateAgainRows,
   getNextEventRows,
   getFirstRunRows,
 ];

@@ -6,6 +6,7 @@ import { Row } from '@/components/page/row';
 import { open } from '@/features/app/navigation';
 import { useDashboard } from '@/features/dashboard/use-dashboard';
 import { useRecordSet } from '@/features/records/use-records';
+import { HomeSessionSection, TrainingLinks, useHomeSessionAction } from '@/features/training/home-session-section';
 import { useToday } from '@/services/use-clock';
 import { GoalRow } from './goal-row';
 
@@ -17,6 +18,7 @@ export function PlanScreen(): ReactNode {
   const today = useToday();
   const goals = listGoalProgress(useRecordSet(), athlete.id, today);
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
+  const action = useHomeSessionAction(athlete);
   const openGoals = goals.filter(isOpen);
   const closedGoals = goals.filter((progress) => !isOpen(progress)).reverse();
 
@@ -50,8 +52,11 @@ export function PlanScreen(): ReactNode {
       groups={groups}
       getKey={(item) => (typeof item === 'string' ? item : item.goal.id)}
       renderRow={renderRow}
+      action={action}
+      footer={<TrainingLinks athlete={athlete} />}
     >
       {summary}
+      <HomeSessionSection athlete={athlete} />
     </GroupedList>
   );
 }

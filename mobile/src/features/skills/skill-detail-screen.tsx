@@ -17,6 +17,7 @@ import { Toggle } from '@/components/page/toggle';
 import { useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
+import { SkillDrills } from '@/features/training/skill-drills';
 import { useToday } from '@/services/use-clock';
 import { RatingRow } from './rating-row';
 import { setSkillHidden } from './skill-actions';
@@ -63,6 +64,7 @@ export function SkillDetailScreen(): ReactNode {
         ) : (
           <EmptyState icon={Star} title="Not rated yet" hint={getSkillHint(skillId)} />
         )}
+        <SkillDrills athleteId={athleteId} skillId={skillId} />
       </GroupedList>
     </Page>
   );
