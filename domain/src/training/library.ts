@@ -4,7 +4,7 @@ import type { Day } from '../days';
 import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { CATALOGUE } from '../skills/catalogue';
+import { CATALOGUE, KEEPER_SKILL_IDS } from '../skills/catalogue';
 import type { Diagram } from './diagram';
 import type { Drill, DrillNeed } from './drill';
 import { BALL_CONTROL_DRILLS } from './drills/ball-control';
@@ -103,9 +103,10 @@ export function listSuitableDrills(
   available: readonly DrillNeed[],
 ): Drill[] {
   const age = getAge(athlete, day);
+  const allowsKeeperDrills = isKeeper(athlete);
   return listDrillGroups(recordSet, athlete, day)
-    .filter(({ title }) => title !== KEEPER_GROUP.title || isKeeper(athlete))
     .flatMap(({ drills }) => drills)
+    .filter(({ skillIds }) => allowsKeeperDrills || !KEEPER_SKILL_IDS.has(skillIds[0] ?? ''))
     .filter((drill) => (drill.minAge ?? 0) <= age && listMissingNeeds(drill, available).length === 0);
 }
 
