@@ -4,6 +4,7 @@ import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue'
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
 import { createSampleTimeOff } from './time-off';
+import { createSampleHomeSessions, SAMPLE_HOME } from './training';
 import { CLIPS, GROUNDS, remark, STEPS, TAGS, TEAMS, WORKOUTS } from './words';
 
 const ATHLETES = [
@@ -159,6 +160,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
       { name, birthYear: Number(today.slice(0, 4)) - age, position, jerseyNumber, club: 'Riverside SC', createdAt },
       id,
     );
+    add('homePlan', today, { athleteId: id, available: SAMPLE_HOME }, id);
     add('coachContact', today, {
       athleteId: id,
       name: 'Coach Rivera',
@@ -186,6 +188,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
         });
       }
       for (const entry of createSampleTimeOff(athleteId, monday, weeksAgo)) add('timeOff', monday, entry);
+      for (const workout of createSampleHomeSessions(athleteId, monday, today)) add('workout', monday, workout);
       if (weeksAgo % 4 === 1) addGoal(athleteId, monday);
       for (const result of createSampleTestResults({ id: athleteId, age }, { monday, weeksAgo, today }))
         add('testResult', result.date, result);

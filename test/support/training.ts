@@ -5,7 +5,9 @@ import { createRecordSet, record } from './records';
 /** A Wednesday. */
 export const TODAY = '2027-03-10';
 
-const SKILLS = CATALOGUE.map(({ id, category, name, sortOrder }) => record('skill', { id, category, name, sortOrder, isCustom: false }));
+const SKILLS = CATALOGUE.map(({ id, category, name, sortOrder }) =>
+  record('skill', { id, category, name, sortOrder, isCustom: false }),
+);
 
 /** Returns the arguments that the training rules take, for the athlete "sam" with the skill catalogue and `records`. */
 export function createTrainingArgs(records: readonly SyncRecord[], day = TODAY) {
@@ -14,5 +16,11 @@ export function createTrainingArgs(records: readonly SyncRecord[], day = TODAY) 
 }
 
 export function createHomeWorkout(date: string, fields: object = {}) {
-  return record('workout', { date, durationMin: 10, drillIds: ['cone-slalom'], skillIds: ['close-control'], ...fields });
+  return record('workout', {
+    date,
+    durationMin: 10,
+    drillIds: ['cone-slalom'],
+    skillIds: ['close-control'],
+    ...fields,
+  });
 }

@@ -10,7 +10,11 @@ import { DRILL_NEEDS } from './records';
 
 const SKILL_IDS = CATALOGUE.map(({ id }) => id);
 const HEADING_SKILL_IDS = CATALOGUE.filter(({ category }) => category === 'Heading').map(({ id }) => id);
-const TEST_NEEDS: Record<string, string> = { 'wall-passes-left': 'wall', 'wall-passes-right': 'wall', 'sprint-20m': 'space' };
+const TEST_NEEDS: Record<string, string> = {
+  'wall-passes-left': 'wall',
+  'wall-passes-right': 'wall',
+  'sprint-20m': 'space',
+};
 
 const skillId = fc.constantFrom(...SKILL_IDS);
 const needs = fc.subarray([...DRILL_NEEDS]);
@@ -26,7 +30,11 @@ const familyArbitrary = fc.record({
   goalSkillIds: fc.array(skillId, { maxLength: 8 }),
   goalTestIds: fc.subarray(['juggling', 'six-minute-run', ...Object.keys(TEST_NEEDS)], { maxLength: 2 }),
   gameSkillIds: fc.array(skillId),
-  hiddenSkillIds: fc.oneof(fc.subarray(SKILL_IDS, { maxLength: 3 }), fc.subarray(SKILL_IDS, { minLength: 55 }), fc.constant([])),
+  hiddenSkillIds: fc.oneof(
+    fc.subarray(SKILL_IDS, { maxLength: 3 }),
+    fc.subarray(SKILL_IDS, { minLength: 55 }),
+    fc.constant([]),
+  ),
   ownDrills: fc.array(fc.record({ skillIds: fc.array(skillId, { maxLength: 3 }), needs }), { maxLength: 3 }),
   hasRecentSession: fc.boolean(),
   swap: fc.record({ index: fc.integer({ min: 1, max: 3 }), drill: fc.constantFrom(...BUNDLED_DRILLS) }),
@@ -50,7 +58,8 @@ function createRecords(family: Family) {
   ];
 }
 
-const planSession = (family: Family, day = family.day) => planHomeSession(...createTrainingArgs(createRecords(family), day));
+const planSession = (family: Family, day = family.day) =>
+  planHomeSession(...createTrainingArgs(createRecords(family), day));
 const getDrills = (steps: SessionStep[]) => steps.flatMap((step) => (step.kind === 'drill' ? step.drill : []));
 
 /** The swap may name a drill that does not fit, as when the home setup changed on another phone. */
@@ -67,13 +76,17 @@ function checkProperty(assertProperty: (family: Family) => void) {
 
 test('a session lasts exactly its minutes', () => {
   checkProperty((family) => {
-    expect(planSwappedSession(family).reduce((total, step) => total + step.durationSec, 0)).toBe(60 * family.durationMin);
+    expect(planSwappedSession(family).reduce((total, step) => total + step.durationSec, 0)).toBe(
+      60 * family.durationMin,
+    );
   });
 });
 
 test('a session needs only what the family has at home', () => {
   checkProperty((family) => {
-    const sessionNeeds = planSwappedSession(family).flatMap((step) => (step.kind === 'drill' ? step.drill.needs : (TEST_NEEDS[step.test.id] ?? [])));
+    const sessionNeeds = planSwappedSession(family).flatMap((step) =>
+      step.kind === 'drill' ? step.drill.needs : (TEST_NEEDS[step.test.id] ?? []),
+    );
     expect(family.available).toEqual(expect.arrayContaining(sessionNeeds));
   });
 });
@@ -119,7 +132,9 @@ test('a session has at most one intense drill', () => {
 
 test('the order in which records arrived does not change the session', () => {
   checkProperty((family) => {
-    expect(planHomeSession(...createTrainingArgs(createRecords(family).reverse(), family.day))).toEqual(planSession(family));
+    expect(planHomeSession(...createTrainingArgs(createRecords(family).reverse(), family.day))).toEqual(
+      planSession(family),
+    );
   });
 });
 

@@ -8,12 +8,14 @@ import { getSwapChanges, listSwapOptions, planHomeSession } from './home-session
 import { findDrill, isWarmUp } from './library';
 
 const planSession = (records: SyncRecord[], day?: string) => planHomeSession(...createTrainingArgs(records, day));
-const getFocuses = (...records: SyncRecord[]) => planSession(records).flatMap((step) => (step.kind === 'drill' && step.focus) || []);
+const getFocuses = (...records: SyncRecord[]) =>
+  planSession(records).flatMap((step) => (step.kind === 'drill' && step.focus) || []);
 const getSources = (...records: SyncRecord[]) => getFocuses(...records).map(({ source }) => source);
 const getDrillIds = (records: SyncRecord[], day?: string) =>
   planSession(records, day).flatMap((step) => (step.kind === 'drill' ? step.drill.id : []));
 const findTestId = (...records: SyncRecord[]) => planSession(records).find((step) => step.kind === 'test')?.test.id;
-const createRating = (skillId: string, stars: number) => record('skillRating', { skillId, stars, ratedAt: '2027-03-01' });
+const createRating = (skillId: string, stars: number) =>
+  record('skillRating', { skillId, stars, ratedAt: '2027-03-01' });
 const createEvaluation = (id: string, date: string, marks: Record<string, number>) => [
   record('evaluation', { id, date, coachName: 'Coach Kim' }),
   ...Object.entries(marks).map(([skillId, stars]) => record('evaluationMark', { evaluationId: id, skillId, stars })),
@@ -37,7 +39,9 @@ describe('the choice of skills', () => {
   });
 
   test('the lowest ratings are chosen', () => {
-    const ratings = Object.entries({ turns: 1, juggling: 4, pressing: 2, balance: 3 }).map((entry) => createRating(...entry));
+    const ratings = Object.entries({ turns: 1, juggling: 4, pressing: 2, balance: 3 }).map((entry) =>
+      createRating(...entry),
+    );
     expect(new Set(getFocuses(...ratings).map(({ skillId }) => skillId))).toEqual(new Set(['turns', 'pressing']));
   });
 
@@ -54,13 +58,24 @@ describe('the choice of skills', () => {
   });
 
   test('only the latest evaluation counts', () => {
-    const records = [...createEvaluation('fall', '2026-10-01', { turns: 1 }), ...createEvaluation('winter', '2027-02-01', { pressing: 2 })];
+    const records = [
+      ...createEvaluation('fall', '2026-10-01', { turns: 1 }),
+      ...createEvaluation('winter', '2027-02-01', { pressing: 2 }),
+    ];
     expect(getFocuses(...records).filter(({ source }) => source === 'coach')).toMatchObject([{ skillId: 'pressing' }]);
   });
 
   test('a source that found no room last time goes first', () => {
-    const records = [record('goal', { skillId: 'juggling' }), record('gameReview', { date: '2027-03-06', skillIds: ['turns'] }), createRating('pressing', 1)];
-    expect(getSources(...records, createHomeWorkout('2027-03-08', { skillIds: ['turns'] }))).toEqual(['goal', 'rating', 'game']);
+    const records = [
+      record('goal', { skillId: 'juggling' }),
+      record('gameReview', { date: '2027-03-06', skillIds: ['turns'] }),
+      createRating('pressing', 1),
+    ];
+    expect(getSources(...records, createHomeWorkout('2027-03-08', { skillIds: ['turns'] }))).toEqual([
+      'goal',
+      'rating',
+      'game',
+    ]);
   });
 
   test('a keeper with no ratings starts with a keeper skill', () => {
@@ -74,12 +89,19 @@ describe('the choice of skills', () => {
   });
 
   test('an own drill serves a goal on a custom skill', () => {
-    const records = [record('skill', { id: 'rainbow' }), record('goal', { skillId: 'rainbow' }), record('drill', { id: 'own', skillIds: ['rainbow'] })];
+    const records = [
+      record('skill', { id: 'rainbow' }),
+      record('goal', { skillId: 'rainbow' }),
+      record('drill', { id: 'own', skillIds: ['rainbow'] }),
+    ];
     expect(getDrillIds(records)[1]).toBe('own');
   });
 
   test('an own drill for a heading skill is never chosen', () => {
-    const records = [record('goal', { skillId: 'heading-technique' }), record('drill', { id: 'own', skillIds: ['heading-technique'] })];
+    const records = [
+      record('goal', { skillId: 'heading-technique' }),
+      record('drill', { id: 'own', skillIds: ['heading-technique'] }),
+    ];
     expect(getDrillIds(records)).not.toContain('own');
   });
 });
@@ -100,11 +122,15 @@ describe('the test', () => {
   });
 
   test('a goal’s test returns after three days', () => {
-    expect(findTestId(testGoal, record('testResult', { date: '2027-03-07' }), createHomeWorkout('2027-03-08'))).toBe('juggling');
+    expect(findTestId(testGoal, record('testResult', { date: '2027-03-07' }), createHomeWorkout('2027-03-08'))).toBe(
+      'juggling',
+    );
   });
 
   test('the six-minute run does not fit a session', () => {
-    expect(findTestId({ ...testGoal, testId: 'six-minute-run' }, record('homePlan', { available: ['space'] }))).not.toBe('six-minute-run');
+    expect(
+      findTestId({ ...testGoal, testId: 'six-minute-run' }, record('homePlan', { available: ['space'] })),
+    ).not.toBe('six-minute-run');
   });
 });
 
@@ -127,7 +153,10 @@ describe('a swap', () => {
 });
 
 test('a sibling’s home stands in until the athlete’s own is set', () => {
-  const [recordSet] = createTrainingArgs([record('athlete', { id: 'mia' }), record('homePlan', { athleteId: 'mia', available: ['wall'], sessionsPerWeek: 1 })]);
+  const [recordSet] = createTrainingArgs([
+    record('athlete', { id: 'mia' }),
+    record('homePlan', { athleteId: 'mia', available: ['wall'], sessionsPerWeek: 1 }),
+  ]);
   expect(getHomePlan(recordSet, 'sam')).toMatchObject({ available: ['wall'], sessionsPerWeek: 3 });
 });
 
@@ -136,7 +165,11 @@ test.each([
   ['an unrated teenager', [], 2],
   ['a teenager with one star', [createRating('close-control', 1)], 1],
   ['a teenager with five stars', [createRating('close-control', 5)], 3],
-  ['an athlete who chose it', [createRating('close-control', 5), record('drillSetting', { drillId: 'cone-slalom', level: 1 })], 1],
+  [
+    'an athlete who chose it',
+    [createRating('close-control', 5), record('drillSetting', { drillId: 'cone-slalom', level: 1 })],
+    1,
+  ],
 ])('the level of %s', (_, records, expected) => {
   const [recordSet, athlete] = createTrainingArgs(records);
   expect(getDrillLevel(recordSet, athlete, findDrill(recordSet, 'cone-slalom')!, TODAY)).toBe(expected);

@@ -6,7 +6,13 @@ import type { Drill } from './drill';
 import { BUNDLED_DRILLS, isWarmUp, listSkillDrills } from './library';
 
 /** These take a header, or a team and a referee. */
-const UNPRACTICABLE_SKILL_IDS = ['heading-technique', 'defensive-headers', 'attacking-headers', 'safe-challenges', 'sportsmanship'];
+const UNPRACTICABLE_SKILL_IDS = [
+  'heading-technique',
+  'defensive-headers',
+  'attacking-headers',
+  'safe-challenges',
+  'sportsmanship',
+];
 
 const listOffenders = (isOffender: (drill: Drill) => unknown) => BUNDLED_DRILLS.filter(isOffender).map(({ id }) => id);
 const getText = ({ name, cue, levels }: Drill) => [name, cue, ...levels!].join(' ');
@@ -25,7 +31,9 @@ test('every skill that can be practiced alone or with one helper is the main ski
 });
 
 test('a drill names only skills of the catalogue', () => {
-  expect(listOffenders(({ skillIds }) => skillIds.some((id) => !CATALOGUE.some((skill) => skill.id === id)))).toEqual([]);
+  expect(listOffenders(({ skillIds }) => skillIds.some((id) => !CATALOGUE.some((skill) => skill.id === id)))).toEqual(
+    [],
+  );
 });
 
 test('every drill has three different levels that fit one line of the display', () => {
@@ -41,7 +49,9 @@ test('no drill speaks of heading or weights', () => {
 });
 
 test('a warm-up suits every athlete in every home', () => {
-  expect(listOffenders((drill) => isWarmUp(drill) && (drill.needs.length > 0 || drill.minAge || drill.isIntense))).toEqual([]);
+  expect(
+    listOffenders((drill) => isWarmUp(drill) && (drill.needs.length > 0 || drill.minAge || drill.isIntense)),
+  ).toEqual([]);
 });
 
 test.each(['wall', 'goal'] as const)('a diagram has a %s exactly when its drill needs one', (need) => {
@@ -49,7 +59,9 @@ test.each(['wall', 'goal'] as const)('a diagram has a %s exactly when its drill 
 });
 
 test('a diagram has a helper exactly when its drill needs one', () => {
-  expect(listOffenders(({ needs, diagram }) => needs.includes('helper') !== !!(diagram.helper ?? diagram.helperFigure))).toEqual([]);
+  expect(
+    listOffenders(({ needs, diagram }) => needs.includes('helper') !== !!(diagram.helper ?? diagram.helperFigure)),
+  ).toEqual([]);
 });
 
 test.each(['wall', 'helper'] as const)('a cue names a %s exactly when its drill needs one', (need) => {
@@ -66,6 +78,9 @@ test('every point lies inside its diagram', () => {
 
 test('a skill lists first the drills that the family can do at home', () => {
   const recordSet = createRecordSet(record('drill', { skillIds: ['finishing'], needs: ['goal'] }));
-  const drills = listSkillDrills(recordSet, recordSet.get('athlete', 'sam')!, '2027-03-10', { skillId: 'finishing', available: [] });
+  const drills = listSkillDrills(recordSet, recordSet.get('athlete', 'sam')!, '2027-03-10', {
+    skillId: 'finishing',
+    available: [],
+  });
   expect(drills.slice(0, 2).map(({ name }) => name)).toEqual(['Hit the cone', 'Garden slalom']);
 });

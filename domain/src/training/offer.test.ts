@@ -6,17 +6,26 @@ import { listSkillsToRate } from './history';
 import { getNoOfferReason } from './offer';
 
 const createPractices = (weekdays: number[]) => record('eventSeries', { weekdays, startDate: '2027-03-01' });
-const createWorkouts = (...minutes: number[]) => minutes.map((durationMin) => record('workout', { date: '2027-03-08', durationMin }));
+const createWorkouts = (...minutes: number[]) =>
+  minutes.map((durationMin) => record('workout', { date: '2027-03-08', durationMin }));
 
 test.each([
   ['with none planned', [record('homePlan', { sessionsPerWeek: 0 })], 'turnedOff'],
   ['during time off', [record('timeOff', { startDate: '2027-03-01' })], 'timeOff'],
   ['on a rest day', [record('event', { type: 'rest' })], 'restDay'],
   ['on a game day', [record('event')], 'gameDay'],
-  ['on the second day of a tournament', [record('event', { allDay: true, start: '2027-03-09T00:00', end: '2027-03-11T00:00' })], 'gameDay'],
+  [
+    'on the second day of a tournament',
+    [record('event', { allDay: true, start: '2027-03-09T00:00', end: '2027-03-11T00:00' })],
+    'gameDay',
+  ],
   ['after a game that was only reviewed', [record('gameReview')], 'gameDay'],
   ['after today’s session', [createHomeWorkout(TODAY)], 'doneToday'],
-  ['once the week’s lights are lit', [record('homePlan', { sessionsPerWeek: 1 }), createHomeWorkout('2027-03-08')], 'weekDone'],
+  [
+    'once the week’s lights are lit',
+    [record('homePlan', { sessionsPerWeek: 1 }), createHomeWorkout('2027-03-08')],
+    'weekDone',
+  ],
   ['where it would take the week past 13 hours', createWorkouts(600, 171), 'tooManyHours'],
   ['on one of the week’s two free days', [createPractices([1, 2, 4, 5, 6])], 'tooFewFreeDays'],
 ])('no session is offered %s', (_, records, expected) => {
@@ -38,7 +47,8 @@ test.each([
 
 describe('rating again', () => {
   const workouts = ['02', '04', '06', '08'].map((day) => createHomeWorkout(`2027-03-${day}`));
-  const getSkillIds = (records: SyncRecord[]) => listSkillsToRate(...createTrainingArgs(records)).map(({ skill }) => skill.id);
+  const getSkillIds = (records: SyncRecord[]) =>
+    listSkillsToRate(...createTrainingArgs(records)).map(({ skill }) => skill.id);
 
   test('is offered after four days of practice', () => {
     expect(getSkillIds([record('skillRating', { ratedAt: '2027-03-01' }), ...workouts])).toEqual(['close-control']);

@@ -2,14 +2,28 @@ import { record } from '@cleatbook/test/support/records';
 import { createTrainingArgs } from '@cleatbook/test/support/training';
 import { expect, test } from 'vitest';
 import { planHomeSession } from './home-session';
-import { adjustTime, createRun, getRemainingMs, getRunWorkout, goToStep, pauseRun, resumeRun, startPractice } from './run';
+import {
+  adjustTime,
+  createRun,
+  getRemainingMs,
+  getRunWorkout,
+  goToStep,
+  pauseRun,
+  resumeRun,
+  startPractice,
+} from './run';
 
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
 
 const [recordSet, athlete, day] = createTrainingArgs([record('goal', { skillId: 'turns' })]);
 /** A ten-minute session whose two-minute warm-up started at time 0. */
-const run = createRun(recordSet, athlete, { steps: planHomeSession(recordSet, athlete, day), workoutId: 'workout', day, now: 0 });
+const run = createRun(recordSet, athlete, {
+  steps: planHomeSession(recordSet, athlete, day),
+  workoutId: 'workout',
+  day,
+  now: 0,
+});
 
 test('a stop just short of a minute saves nothing', () => {
   expect(getRunWorkout(run, 'stopped', 59 * SECOND)).toBeUndefined();

@@ -30,7 +30,8 @@ const SETUP_MS = 20_000;
 const recentResult = record('testResult', { date: '2027-03-09' });
 const jugglingGoal = record('goal', { testId: 'juggling', baselineValue: 10, targetValue: 50 });
 
-const launchAt = (path: string, ...records: SyncRecord[]) => launchApp({ records: [record('athlete'), ...records], path });
+const launchAt = (path: string, ...records: SyncRecord[]) =>
+  launchApp({ records: [record('athlete'), ...records], path });
 
 async function startSession(...records: SyncRecord[]) {
   await launchAt(PLAN_PATH, ...(records.length > 0 ? records : [recentResult]));

@@ -38,7 +38,7 @@ export const BALL_CONTROL_DRILLS: readonly Drill[] = [
     name: 'Around the cone',
     skillIds: ['first-touch', 'short-passing'],
     needs: ['wall'],
-    cue: 'Pass on one side of the cone. Touch the rebound across, and pass on the other side.',
+    cue: 'Pass to the wall on one side of the cone. Touch the rebound across, and pass on the other side.',
     levels: ['Take as many touches as you need', 'One touch across, one to pass', 'Outside across, inside to pass'],
     diagram: {
       target: 'wall',
@@ -70,7 +70,7 @@ export const BALL_CONTROL_DRILLS: readonly Drill[] = [
     name: 'Open up',
     skillIds: ['receiving-on-the-turn', 'scanning'],
     needs: ['helper'],
-    cue: 'Stand side-on. Let the pass run to your far foot, then dribble to the cone behind you.',
+    cue: 'Stand side-on. Let your helper’s pass run to your far foot, then dribble to the cone.',
     levels: ['Slow pass, three touches to turn', 'Look behind first, two touches', 'Firm pass, one touch to turn'],
     diagram: {
       helper: '8,32',

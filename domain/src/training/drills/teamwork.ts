@@ -70,7 +70,7 @@ export const TEAMWORK_DRILLS: readonly Drill[] = [
     name: 'Go away, come back',
     skillIds: ['off-the-ball', 'communication'],
     needs: ['helper'],
-    cue: 'Jog away to the cone, then dart into space and call for the ball. Pass it back and go again.',
+    cue: 'Jog away to the cone, then dart into space and call to your helper. Pass back and go again.',
     levels: ['Walk away, jog back', 'Jog away, sprint back', 'Point to the foot you want it on'],
     diagram: {
       helper: '8,44',

@@ -119,8 +119,9 @@ describe('event rows', () => {
 describe('first run', () => {
   const settings = { isRecoveryKeyUnsaved: true };
 
-  test('a parent is offered four steps', () => {
+  test('a parent is offered four setup steps', () => {
     expect(getIds(getRows([], { settings }))).toEqual([
+      'home-session:sam',
       'first-assessment:sam',
       'club-calendar',
       'recovery-key',
@@ -136,8 +137,8 @@ describe('first run', () => {
     expect(getRows([], { settings, hasSynced: false })).toEqual([]);
   });
 
-  test('an athlete is offered only the assessment', () => {
-    expect(getIds(getRows([], { settings, isParent: false }))).toEqual(['first-assessment:sam']);
+  test('an athlete’s only setup step is the assessment', () => {
+    expect(getIds(getRows([], { settings, isParent: false }))).toEqual(['home-session:sam', 'first-assessment:sam']);
   });
 
   test.each([

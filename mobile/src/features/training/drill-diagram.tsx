@@ -9,7 +9,8 @@ import { getArrowPaths, GROUND_Y, POSES } from './diagram-model';
 
 const VIEW_BOX = `-1 -1 ${DIAGRAM_WIDTH + 2} ${DIAGRAM_HEIGHT + 2}`;
 const BODY_STROKE_WIDTH = 1.6;
-const FOOT_OUTLINE = 'M0,-10 C6,-10 5,-1 3.4,3 C4.4,12 -4.4,12 -3.4,3 C-5,-1 -6,-10 0,-10 Z M-1.6,-4 H1.6 M-1.6,-1 H1.6';
+const FOOT_OUTLINE =
+  'M0,-10 C6,-10 5,-1 3.4,3 C4.4,12 -4.4,12 -3.4,3 C-5,-1 -6,-10 0,-10 Z M-1.6,-4 H1.6 M-1.6,-1 H1.6';
 
 const ARROW_STYLES = {
   passes: { stroke: color.orange, line: {} },
@@ -72,7 +73,9 @@ export const DrillDiagram = memo(function DrillDiagram(props: { diagram: Diagram
     <Svg aria-hidden width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
       <G fill="none" stroke={color.orange} strokeWidth={1.2} strokeLinecap="round" strokeLinejoin="round">
         {diagram.figure && <Path d={`M1,${GROUND_Y + 1} H${DIAGRAM_WIDTH - 1}`} stroke={color.inactive} />}
-        {diagram.lines?.map((points) => <Path key={points} d={`M${points}`} stroke={color.faint} strokeWidth={0.6} />)}
+        {diagram.lines?.map((points) => (
+          <Path key={points} d={`M${points}`} stroke={color.faint} strokeWidth={0.6} />
+        ))}
         <Target diagram={diagram} />
         <Arrows diagram={diagram} kind="runs" />
         <Arrows diagram={diagram} kind="dribbles" />

@@ -72,7 +72,14 @@ export function DrillListScreen(): ReactNode {
         empty={<EmptyState icon={Search} title="No drill matches" hint="Try another word, or add your own" />}
         action={{ title: 'Add drill', onPress: () => open('/own-drill', { skillId }) }}
       >
-        <Input label="Search drills" placeholder="Search" inputMode="search" autoCorrect={false} clearButtonMode="while-editing" onChangeText={setQuery} />
+        <Input
+          label="Search drills"
+          placeholder="Search"
+          inputMode="search"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          onChangeText={setQuery}
+        />
         <Segments label="Show" options={SCOPE_OPTIONS} value={isSuitableOnly} onChange={setIsSuitableOnly} />
       </GroupedList>
     </Page>

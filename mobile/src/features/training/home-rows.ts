@@ -84,8 +84,13 @@ export function getRateAgainRows(context: HomeContext): HomeRow[] {
         athleteId: athlete.id,
         urgency: URGENCY.suggested,
         title: first.skill.name,
-        details: [{ facts: [pluralize(first.sessionCount, 'session')], value: first.isRated ? 'Rate again' : 'To rate' }],
-        action: { title: 'Rate', run: ({ open }) => open('/rating', { athleteId: athlete.id, skillId: first.skill.id }) },
+        details: [
+          { facts: [pluralize(first.sessionCount, 'session')], value: first.isRated ? 'Rate again' : 'To rate' },
+        ],
+        action: {
+          title: 'Rate',
+          run: ({ open }) => open('/rating', { athleteId: athlete.id, skillId: first.skill.id }),
+        },
         sideAction: createPostponeAction(context, id, shiftDay(context.today, RATING_POSTPONE_DAYS)),
       },
     ];

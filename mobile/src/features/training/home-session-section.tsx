@@ -87,7 +87,9 @@ function TodaySession({ athlete }: Props): ReactNode {
             key={index}
             title={step.name}
             detail={index === run.index ? 'You are here' : undefined}
-            end={<ValueChip tone={isPracticed(step) ? 'green' : 'orange'} value={formatClock(step.durationMs / 1000)} />}
+            end={
+              <ValueChip tone={isPracticed(step) ? 'green' : 'orange'} value={formatClock(step.durationMs / 1000)} />
+            }
           />
         ))}
       </RowGroup>
@@ -98,7 +100,10 @@ function TodaySession({ athlete }: Props): ReactNode {
   return (
     <RowGroup>
       <Row {...NO_OFFER_LABELS[noOfferReason]} accessory={isDone ? 'check' : 'none'} />
-      <Row title={isDone ? 'Do another' : 'Start one anyway'} onPress={() => open('/train', { athleteId: athlete.id })} />
+      <Row
+        title={isDone ? 'Do another' : 'Start one anyway'}
+        onPress={() => open('/train', { athleteId: athlete.id })}
+      />
     </RowGroup>
   );
 }
@@ -126,12 +131,20 @@ export function HomeSessionSection({ athlete }: Props): ReactNode {
 export function TrainingLinks({ athlete }: Props): ReactNode {
   const { sessionsPerWeek, available } = getHomePlan(useRecordSet(), athlete.id);
   const [isSetupOpen, setIsSetupOpen] = useState(false);
-  const setup = details(sessionsPerWeek > 0 ? `${sessionsPerWeek} a week` : 'Off', `with ${formatNeeds(available) || 'a ball'}`);
+  const setup = details(
+    sessionsPerWeek > 0 ? `${sessionsPerWeek} a week` : 'Off',
+    `with ${formatNeeds(available) || 'a ball'}`,
+  );
   return (
     <>
       <RowGroup>
         <Row title="All drills" onPress={() => open('/drills', { athleteId: athlete.id })} />
-        <Row title="Home setup" detail={setup} label={details('Home setup', setup)} onPress={() => setIsSetupOpen(true)} />
+        <Row
+          title="Home setup"
+          detail={setup}
+          label={details('Home setup', setup)}
+          onPress={() => setIsSetupOpen(true)}
+        />
       </RowGroup>
       {isSetupOpen && <HomeSetupPanel athleteId={athlete.id} onClose={() => setIsSetupOpen(false)} />}
     </>

@@ -3,7 +3,15 @@ import { SKILL_CATEGORIES } from '@cleatbook/domain/skills/records';
 import { drill, DRILL_NEEDS } from '@cleatbook/domain/training/records';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FieldGroup, FormSheet, LongTextField, MultiChoiceField, MultiSelectField, TextField, useSheetForm } from '@/components/form';
+import {
+  FieldGroup,
+  FormSheet,
+  LongTextField,
+  MultiChoiceField,
+  MultiSelectField,
+  TextField,
+  useSheetForm,
+} from '@/components/form';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { useSession } from '@/features/app/context';
 import { type Editor, useEditor } from '@/features/records/use-editor';
@@ -15,10 +23,18 @@ const NEED_OPTIONS = DRILL_NEEDS.map((value) => ({ value, title: NEED_LABELS[val
 function OwnDrillForm({ editor }: { editor: Editor<'drill'> }): ReactNode {
   const form = useSheetForm(drill.fields, editor);
   const skillOptions = [...useList('skill')]
-    .sort((a, b) => SKILL_CATEGORIES.indexOf(a.category) - SKILL_CATEGORIES.indexOf(b.category) || compareText(a.name, b.name))
+    .sort(
+      (a, b) =>
+        SKILL_CATEGORIES.indexOf(a.category) - SKILL_CATEGORIES.indexOf(b.category) || compareText(a.name, b.name),
+    )
     .map(({ id, name, category }) => ({ value: id, title: name, group: category }));
   return (
-    <FormSheet form={form} title={editor.isNew ? 'New drill' : 'Edit drill'} subtitle="For every athlete" action="Save drill">
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'New drill' : 'Edit drill'}
+      subtitle="For every athlete"
+      action="Save drill"
+    >
       <FieldGroup>
         <TextField form={form} name="name" label="Name" autoFocus={editor.isNew} />
         <LongTextField form={form} name="cue" label="What to do" />

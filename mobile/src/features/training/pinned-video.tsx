@@ -21,7 +21,12 @@ export function PinnedVideo({ athleteId, drillId }: { athleteId: string; drillId
   if (video) {
     return (
       <RowGroup>
-        <Row title={video.title} label={`Watch ${video.title}`} accessory="play" onPress={() => open('/clip', { id: video.id })} />
+        <Row
+          title={video.title}
+          label={`Watch ${video.title}`}
+          accessory="play"
+          onPress={() => open('/clip', { id: video.id })}
+        />
         <Row title="Unpin video" tone="muted" accessory="none" onPress={() => pinVideo(null)} />
       </RowGroup>
     );

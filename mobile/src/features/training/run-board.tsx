@@ -56,14 +56,34 @@ export function RunBoard({ run, onEnd }: Props): ReactNode {
   };
   const levelKeys = level !== undefined && (
     <>
-      <Key shape="square" title="Harder" disabled={level >= MAX_DRILL_LEVEL} onPress={() => controls.setLevel(level + 1)} />
-      <Key shape="square" title="Easier" disabled={level <= MIN_DRILL_LEVEL} onPress={() => controls.setLevel(level - 1)} />
+      <Key
+        shape="square"
+        title="Harder"
+        disabled={level >= MAX_DRILL_LEVEL}
+        onPress={() => controls.setLevel(level + 1)}
+      />
+      <Key
+        shape="square"
+        title="Easier"
+        disabled={level <= MIN_DRILL_LEVEL}
+        onPress={() => controls.setLevel(level - 1)}
+      />
     </>
   );
   const timeKeys = (
     <>
-      <Key shape="square" title="+15" accessibilityLabel="15 seconds more" onPress={() => controls.addSeconds(TIME_STEP_SEC)} />
-      <Key shape="square" title="−15" accessibilityLabel="15 seconds less" onPress={() => controls.addSeconds(-TIME_STEP_SEC)} />
+      <Key
+        shape="square"
+        title="+15"
+        accessibilityLabel="15 seconds more"
+        onPress={() => controls.addSeconds(TIME_STEP_SEC)}
+      />
+      <Key
+        shape="square"
+        title="−15"
+        accessibilityLabel="15 seconds less"
+        onPress={() => controls.addSeconds(-TIME_STEP_SEC)}
+      />
     </>
   );
   return (
@@ -74,11 +94,22 @@ export function RunBoard({ run, onEnd }: Props): ReactNode {
           {run.steps.length > 1 && (
             <StepKey
               lights={getLights(run)}
-              previous={{ accessibilityLabel: 'Previous drill', disabled: run.index === 0, onPress: controls.goToPrevious }}
-              next={{ accessibilityLabel: isLastStep(run) ? 'Finish session' : 'Next drill', onPress: controls.goToNext }}
+              previous={{
+                accessibilityLabel: 'Previous drill',
+                disabled: run.index === 0,
+                onPress: controls.goToPrevious,
+              }}
+              next={{
+                accessibilityLabel: isLastStep(run) ? 'Finish session' : 'Next drill',
+                onPress: controls.goToNext,
+              }}
             />
           )}
-          {kind === 'drill' ? <Key icon={Info} accessibilityLabel="About this drill" onPress={openDrill} /> : <KeySpacer />}
+          {kind === 'drill' ? (
+            <Key icon={Info} accessibilityLabel="About this drill" onPress={openDrill} />
+          ) : (
+            <KeySpacer />
+          )}
         </>
       }
       controls={

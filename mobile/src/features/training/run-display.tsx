@@ -41,7 +41,14 @@ function Countdown({ run }: { run: TrainingRun }): ReactNode {
     );
   }
   const time = formatClock(remainingSec);
-  return <RollingNumber variant={variant} tone={isRunPaused(run) ? 'dim' : 'bright'} value={time} accessibilityLabel={`${time} left`} />;
+  return (
+    <RollingNumber
+      variant={variant}
+      tone={isRunPaused(run) ? 'dim' : 'bright'}
+      value={time}
+      accessibilityLabel={`${time} left`}
+    />
+  );
 }
 
 function DrillContent({ run }: { run: TrainingRun }): ReactNode {
@@ -113,7 +120,12 @@ export function RunDisplay({ run }: { run: TrainingRun }): ReactNode {
         value={step.level === undefined ? undefined : `Level ${step.level}`}
       />
       {isDrill ? <DrillContent run={run} /> : <TestContent run={run} />}
-      <DisplayLine tone="dim" numberOfLines={2} text={describeNextStep(run)} value={isDrill && isRunPaused(run) ? 'Paused' : undefined} />
+      <DisplayLine
+        tone="dim"
+        numberOfLines={2}
+        text={describeNextStep(run)}
+        value={isDrill && isRunPaused(run) ? 'Paused' : undefined}
+      />
     </Display>
   );
 }

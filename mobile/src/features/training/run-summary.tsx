@@ -87,7 +87,13 @@ export function RunSummary({ athlete, outcome: { steps, durationMin } }: Props):
         {steps.map((step) => {
           const result = formatStepResult(step);
           return (
-            <DisplayRow key={`${step.kind}:${step.id}`} isDone={!!result} title={step.name} value={result ?? 'Skipped'} valueVariant="detail" />
+            <DisplayRow
+              key={`${step.kind}:${step.id}`}
+              isDone={!!result}
+              title={step.name}
+              value={result ?? 'Skipped'}
+              valueVariant="detail"
+            />
           );
         })}
       </Display>

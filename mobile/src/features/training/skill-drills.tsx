@@ -31,7 +31,11 @@ export function SkillDrills({ athleteId, skillId }: { athleteId: string; skillId
     <RowGroup>
       {skillToRate && <RateAgainRow athleteId={athleteId} item={skillToRate} />}
       {drills.slice(0, MAX_VISIBLE_DRILLS).map(({ id, name, needs }) => {
-        const detail = details('Drill', `${SINGLE_DRILL_MINUTES} min`, formatNeeds(needs) && `with ${formatNeeds(needs)}`);
+        const detail = details(
+          'Drill',
+          `${SINGLE_DRILL_MINUTES} min`,
+          formatNeeds(needs) && `with ${formatNeeds(needs)}`,
+        );
         return (
           <Row
             key={id}

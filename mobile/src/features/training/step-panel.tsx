@@ -32,7 +32,12 @@ function SwapPanel({ athlete, row: { step }, onClose }: Props): ReactNode {
     drills: group.drills.filter((drill) => drills.includes(drill) && !sameSkillDrills.includes(drill)),
   }));
   const options = [{ title: 'Same skill', drills: sameSkillDrills }, ...otherGroups].flatMap((group) =>
-    group.drills.map((drill) => ({ value: drill.id, title: drill.name, detail: describeDrill(recordSet, drill), group: group.title })),
+    group.drills.map((drill) => ({
+      value: drill.id,
+      title: drill.name,
+      detail: describeDrill(recordSet, drill),
+      group: group.title,
+    })),
   );
   return (
     <SelectPanel

@@ -106,13 +106,21 @@ export function setDrillLevel(session: Session, athleteId: string, drillId: stri
   saveDrillSetting(session, athleteId, drillId, { level });
   const run = findRun(session.settings.get(TRAINING_RUNS), athleteId);
   if (!run) return;
-  storeRun(session, athleteId, { ...run, steps: run.steps.map((step) => (step.id === drillId ? { ...step, level } : step)) });
+  storeRun(session, athleteId, {
+    ...run,
+    steps: run.steps.map((step) => (step.id === drillId ? { ...step, level } : step)),
+  });
 }
 
 export function saveHomePlan({ records }: Session, athleteId: string, changes: Partial<Fields<'homePlan'>>): void {
   records.save('homePlan', athleteId, changes, { defaults: { athleteId } });
 }
 
-export function swapStep(session: Session, athlete: Athlete, day: Day, swap: { stepId: string; drillId: string }): void {
+export function swapStep(
+  session: Session,
+  athlete: Athlete,
+  day: Day,
+  swap: { stepId: string; drillId: string },
+): void {
   saveHomePlan(session, athlete.id, getSwapChanges(session.recordStore.recordSet, athlete, day, swap));
 }

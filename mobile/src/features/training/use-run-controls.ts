@@ -94,7 +94,8 @@ export function useRunControls(run: TrainingRun, onEnd: (outcome: RunOutcome | u
   };
 
   useTimerAlarm(run.timer, step.kind === 'drill' ? run.phaseMs : undefined, ({ isLate }) => {
-    if (isLate) changeRun((current, now) => pauseRun(current.phase === 'setup' ? startPractice(current, now) : current, now));
+    if (isLate)
+      changeRun((current, now) => pauseRun(current.phase === 'setup' ? startPractice(current, now) : current, now));
     else if (run.phase === 'setup') controls.startDrill();
     else controls.goToNext();
   });

@@ -28,7 +28,14 @@ export interface SessionRow {
 export function useSessionRows(athlete: ActiveRecord<'athlete'>): SessionRow[] {
   const recordSet = useRecordSet();
   const today = useToday();
-  const context = { recordSet, athleteId: athlete.id, today, unit: useUnit(), formatWeekday: longWeekday, formatDate: monthDay };
+  const context = {
+    recordSet,
+    athleteId: athlete.id,
+    today,
+    unit: useUnit(),
+    formatWeekday: longWeekday,
+    formatDate: monthDay,
+  };
   return planHomeSession(recordSet, athlete, today).map((step) => ({
     step,
     ...describeStep(step, context),

@@ -5,5 +5,11 @@ import { useWeekLights } from './use-training';
 export function WeekLightsKey({ athleteId }: { athleteId: string }): ReactNode {
   const { lights, label } = useWeekLights(athleteId);
   if (lights.length === 0) return null;
-  return <LightsKey title="This week" accessibilityLabel={label} lights={lights.map((isDone) => (isDone ? 'done' : 'off'))} />;
+  return (
+    <LightsKey
+      title="This week"
+      accessibilityLabel={label}
+      lights={lights.map((isDone) => (isDone ? 'done' : 'off'))}
+    />
+  );
 }

@@ -94,7 +94,10 @@ function describeBest(test: FitnessTest, { recordSet, athleteId, unit }: StepCon
 export function describeStep(step: SessionStep, context: StepContext): { title: string; reason: string } {
   if (step.kind === 'test') {
     const { name } = step.test;
-    return { title: /,|\btest\b/i.test(name) ? `Test: ${name}` : `${name} test`, reason: describeBest(step.test, context) };
+    return {
+      title: /,|\btest\b/i.test(name) ? `Test: ${name}` : `${name} test`,
+      reason: describeBest(step.test, context),
+    };
   }
   const { drill, focus, isSwapped } = step;
   if (isWarmUp(drill)) return { title: 'Warm-up', reason: drill.name };
