@@ -64,8 +64,9 @@ export function EventDetailsScreen(): ReactNode {
       <ScrollBody action={getAction()}>
         <RowGroup>
           <Row
-            title={details(nearDate(event.day, now.slice(0, 10)), eventTimes(event))}
+            title={eventTimes(event)}
             detail={details(
+              nearDate(event.day, now.slice(0, 10)),
               event.cancelled && 'Canceled',
               event.homeAway && capitalized(event.homeAway),
               team.hasName && team.name,

@@ -47,7 +47,7 @@ export function createEventRow({ event, overlap, log, excuse, offer }: AgendaIte
   }
 
   const isOver = event.day < context.today && !isOn(event, context.today);
-  const openEvent: HomeHandler = ({ open }) => open('/event', { athleteId, id });
+  const openEvent: HomeHandler = ({ open }) => open('/event-details', { athleteId, id });
   const status = event.cancelled ? 'Canceled' : excuse;
   const isUpcoming = !status && event.start > context.now;
   const arrival = isUpcoming && !!event.arrivalMinutes && context.formatTime(timeOfDay(getArrivalTime(event)));
