@@ -8,6 +8,7 @@ export type Pose =
   | 'stand'
   | 'run'
   | 'kick'
+  | 'strike'
   | 'knee'
   | 'balance'
   | 'swing'

@@ -159,7 +159,7 @@ export const BALL_CONTROL_DRILLS: readonly Drill[] = [
     name: 'Drop, kick, catch',
     skillIds: ['juggling'],
     needs: [],
-    cue: 'Drop the ball onto your laces and kick it gently back to your hands. Try to make it not spin.',
+    cue: 'Drop the ball onto your laces and kick it gently back to your hands. Try not to let it spin.',
     levels: ['One kick, then catch', 'Left, right, then catch', 'Four kicks, then catch'],
     diagram: {
       figure: ['kick', 36],

@@ -116,11 +116,26 @@ export const DEFENDING_DRILLS: readonly Drill[] = [
     },
   },
   {
+    id: 'read-the-bounce',
+    name: 'Read the bounce',
+    skillIds: ['intercepting', 'first-touch'],
+    needs: [],
+    cue: 'Toss the ball ahead and guess where it will go. Get in its way before it reaches the cone.',
+    levels: ['A low, slow toss', 'Win it before the second bounce', 'Win it and turn away in one touch'],
+    diagram: {
+      player: '10,44',
+      ball: '18,42',
+      passes: ['23,41 64,34'],
+      cones: '88,30',
+      runs: ['15,50 44,55 64,50 70,37'],
+    },
+  },
+  {
     id: 'close-down',
     name: 'Fast, then slow',
     skillIds: ['pressing', '1v1-defending'],
     needs: [],
-    cue: 'Run at the ball, then brake with small steps. Stop low and side-on, one arm away.',
+    cue: 'Run at the ball, then brake with small steps. Stop low and side-on, one arm away, then walk back.',
     levels: ['Jog straight in', 'Run in, then shuffle back', 'Curve your run to block one side'],
     diagram: {
       player: '7,32',

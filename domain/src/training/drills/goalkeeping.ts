@@ -140,7 +140,7 @@ export const GOALKEEPING_DRILLS: readonly Drill[] = [
     needs: [],
     cue: 'Creep up to the ball with your hands low. Drop one knee to close the gap, and spread your arms.',
     levels: ['Walk in and hold the shape', 'Jog in, left knee then right', 'Run in, block, and get up fast'],
-    diagram: { figure: ['block', 50], ball: '46,56', labels: { 'Arms wide': '20,34', 'Knee down': '82,53' } },
+    diagram: { figure: ['block', 50], ball: '28,57', labels: { 'Arms wide': '20,34', 'Knee down': '82,53' } },
   },
   {
     id: 'loose-touch',
@@ -201,15 +201,21 @@ export const GOALKEEPING_DRILLS: readonly Drill[] = [
     needs: ['space'],
     cue: 'Place the ball and pick a gate. Run up from the side and kick through it.',
     levels: ['10 steps, along the ground', '20 steps, in the air', '30 steps, left gate then right'],
-    diagram: { ball: '50,50', player: '36,59', cones: '8,18 24,7 76,7 92,18', passes: ['46,46 13,9', '54,46 87,9'] },
+    diagram: {
+      ball: '50,50',
+      player: '28,58',
+      runs: ['34,57 46,52'],
+      cones: '8,18 24,7 76,7 92,18',
+      passes: ['46,46 13,9', '54,46 87,9'],
+    },
   },
   {
     id: 'play-it-short',
     name: 'Play it short',
     skillIds: ['keeper-kicking', 'short-passing'],
     needs: [],
-    cue: 'Place the ball and look at one gate. Pass firmly through the other one.',
-    levels: ['Look and pass to the same gate', 'Look one way, pass the other', 'Left foot and right foot in turn'],
+    cue: 'The gates are your defenders. Place the ball, look up and pass firmly through one of them.',
+    levels: ['Use your best foot', 'Left foot and right foot in turn', 'Look one way, pass the other'],
     diagram: {
       player: '50,10',
       ball: '50,19',

@@ -155,7 +155,7 @@ export const PASSING_DRILLS: readonly Drill[] = [
     },
   },
   {
-    id: 'perfect-weight',
+    id: 'stop-in-the-box',
     name: 'Stop it in the box',
     skillIds: ['through-balls', 'short-passing'],
     needs: [],

@@ -83,6 +83,22 @@ export const TEAMWORK_DRILLS: readonly Drill[] = [
     },
   },
   {
+    id: 'lose-your-marker',
+    name: 'Lose your marker',
+    skillIds: ['off-the-ball'],
+    needs: [],
+    cue: 'The cone is a defender. Jog toward it, then spin away into space and take the ball through the gate.',
+    levels: ['Walk in, jog away', 'Jog in, sprint away', 'Fake one way first, and call for it'],
+    diagram: {
+      player: '14,52',
+      cones: '24,10 86,32 86,54',
+      runs: ['15,45 21,18', '28,17 42,33 56,41'],
+      ball: '60,43',
+      dribbles: ['65,43 94,43'],
+      labels: { 'Spin away': '54,17' },
+    },
+  },
+  {
     id: 'give-and-go',
     name: 'Give and go',
     skillIds: ['off-the-ball', 'one-touch-passing'],

@@ -1,4 +1,5 @@
 import { getUnfinishedAssessmentRows } from '@/features/assessment/home-rows';
+import { getUnfinishedTestRows } from '@/features/fitness-tests/home-rows';
 import { getCoveredEditRows } from '@/features/recently-deleted/home-rows';
 import { getKickOffRows, getOpenGameRows } from '@/features/sideline/home-rows';
 import { getTimeOffRows } from '@/features/time-off/home-rows';
@@ -24,6 +25,7 @@ export const ROW_SOURCES: readonly HomeRowSource[] = [
   getKickOffRows,
   getOpenGameRows,
   getUnfinishedAssessmentRows,
+  getUnfinishedTestRows,
   getDraftRows,
   getRateAgainRows,
   getNextEventRows,

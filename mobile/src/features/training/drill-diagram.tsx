@@ -118,8 +118,9 @@ const LEGEND_ENTRIES: [part: keyof Diagram, title: string, symbol: ReactNode][] 
   ['runs', 'Move', <Path key="runs" d="M1,3 H9" stroke={ARROW_STYLES.runs.stroke} {...ARROW_STYLES.runs.line} />],
 ];
 
-/** Names the symbols that `diagram` uses. */
+/** Names the symbols of a diagram seen from above. The other views explain themselves. */
 export function DiagramLegend({ diagram }: { diagram: Diagram }): ReactNode {
+  if (!diagram.player) return null;
   return (
     <View aria-hidden style={styles.legend}>
       {LEGEND_ENTRIES.filter(([part]) => diagram[part]).map(([part, title, symbol]) => (

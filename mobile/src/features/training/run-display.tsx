@@ -1,7 +1,7 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
 import { findTest } from '@cleatbook/domain/fitness-tests/catalogue';
 import { getTestHistory } from '@cleatbook/domain/fitness-tests/results';
-import { formatTestValue } from '@cleatbook/domain/fitness-tests/units';
+import { getValueParts } from '@cleatbook/domain/fitness-tests/units';
 import { formatClock } from '@cleatbook/domain/timer';
 import { findDrill, isWarmUp } from '@cleatbook/domain/training/library';
 import { getCurrentStep, isRunPaused, type TrainingRun } from '@cleatbook/domain/training/run';
@@ -19,8 +19,10 @@ import { diagramSize } from '@/theme/diagram';
 import { displayType } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
 import { DrillDiagram } from './drill-diagram';
+import { formatTestTitle } from './wording';
 
 const TICK_COUNT = 3;
+const MAX_LARGE_DIGITS = 3;
 
 /** The only part of the screen that renders each second. It also sounds the last three. */
 function Countdown({ run }: { run: TrainingRun }): ReactNode {
@@ -74,15 +76,28 @@ function TestContent({ run }: { run: TrainingRun }): ReactNode {
   const { id, cue } = getCurrentStep(run);
   const test = findTest(recordSet, id);
   const best = test && getTestHistory(recordSet, run.athleteId, test).best;
+  const bestParts = test && best && getValueParts(test, best.value, unit);
   return (
     <>
       <DisplayFill>
-        <DisplayText centered tone="dim">
-          {best ? 'Your best' : 'No score yet'}
-        </DisplayText>
-        <DisplayText centered variant={best ? 'smallNumber' : 'heading'}>
-          {test && best ? formatTestValue(test, best.value, unit) : 'Set your first'}
-        </DisplayText>
+        {bestParts ? (
+          <>
+            <DisplayText centered variant="title">
+              Your best
+            </DisplayText>
+            <RollingNumber
+              value={bestParts.number}
+              variant={bestParts.number.length > MAX_LARGE_DIGITS ? 'smallNumber' : 'number'}
+            />
+            <DisplayText centered tone="dim">
+              {bestParts.unitName}
+            </DisplayText>
+          </>
+        ) : (
+          <DisplayText centered variant="heading">
+            Set your first score
+          </DisplayText>
+        )}
       </DisplayFill>
       <DisplayLine variant="sentence" tone="white" text={cue} />
     </>
@@ -91,7 +106,8 @@ function TestContent({ run }: { run: TrainingRun }): ReactNode {
 
 function describeNextStep({ steps, index }: TrainingRun): string {
   const nextStep = steps[index + 1];
-  if (nextStep) return joinDisplayParts('Next', nextStep.name);
+  if (nextStep)
+    return joinDisplayParts('Next', nextStep.kind === 'test' ? formatTestTitle(nextStep.name) : nextStep.name);
   return steps.length > 1 ? 'Last one' : '';
 }
 

@@ -14,8 +14,8 @@ import { DRILL_NEEDS } from '@cleatbook/domain/training/records';
 import { pluralize } from '@cleatbook/domain/words';
 
 export const NEED_LABELS: Record<DrillNeed, { title: string; detail: string; phrase: string }> = {
-  space: { title: 'Open space', detail: 'A yard or park, 20 steps long', phrase: 'open space' },
-  wall: { title: 'Wall', detail: 'Or a rebounder, away from glass and cars', phrase: 'a wall' },
+  space: { title: 'Open space', detail: 'A yard or park, to run and kick far', phrase: 'open space' },
+  wall: { title: 'Wall', detail: 'Away from glass and cars', phrase: 'a wall' },
   goal: { title: 'Goal', detail: 'Any size, fixed so that it cannot tip', phrase: 'a goal' },
   helper: { title: 'Helper', detail: 'Someone to pass, toss and call', phrase: 'a helper' },
 };
@@ -90,15 +90,15 @@ function describeBest(test: FitnessTest, { recordSet, athleteId, unit }: StepCon
   return best ? `Best ${formatTestValue(test, best.value, unit)}` : 'Set a first score';
 }
 
+/** "Juggling test", or "Test: Wall passes, left". */
+export function formatTestTitle(name: string): string {
+  if (/\btest\b/i.test(name)) return name;
+  return name.includes(',') ? `Test: ${name}` : `${name} test`;
+}
+
 /** Returns a step's title, and why it is in the session. */
 export function describeStep(step: SessionStep, context: StepContext): { title: string; reason: string } {
-  if (step.kind === 'test') {
-    const { name } = step.test;
-    return {
-      title: /,|\btest\b/i.test(name) ? `Test: ${name}` : `${name} test`,
-      reason: describeBest(step.test, context),
-    };
-  }
+  if (step.kind === 'test') return { title: formatTestTitle(step.test.name), reason: describeBest(step.test, context) };
   const { drill, focus, isSwapped } = step;
   if (isWarmUp(drill)) return { title: 'Warm-up', reason: drill.name };
   const source = isSwapped && !focus ? 'Your pick' : describeSource(focus, context);
