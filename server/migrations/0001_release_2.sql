@@ -354,6 +354,7 @@ DROP INDEX "videos_changes";--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD COLUMN "team_name" text;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD COLUMN "applied_team_name" text;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD COLUMN "unreadable_count" integer;--> statement-breakpoint
 ALTER TABLE "feed_event_notes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "feed_event_notes" ADD COLUMN "opponent" text;--> statement-breakpoint
@@ -364,6 +365,7 @@ ALTER TABLE "feed_event_notes" ADD COLUMN "event_title" text;--> statement-break
 ALTER TABLE "feed_event_notes" ADD COLUMN "event_date" date;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "occurrence_id" text;--> statement-breakpoint
+ALTER TABLE "feed_events" ADD COLUMN "revised_at" text;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "is_removed" boolean;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "is_restored" boolean;--> statement-breakpoint
 ALTER TABLE "feed_events" ADD COLUMN "description" text;--> statement-breakpoint

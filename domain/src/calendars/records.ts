@@ -30,6 +30,8 @@ export const calendarFeed = {
     lastError: z.string().nullable(),
     /** The link itself is a secret, and never leaves the server. A calendar without one came from a file. */
     hasLink: z.boolean().nullable(),
+    /** The `teamName` with which the stored titles were read. */
+    appliedTeamName: z.string().nullable(),
     /** How many entries the last update could not read, if any. */
     unreadableCount: z.number().int().nullable(),
   }),
@@ -56,6 +58,8 @@ export const feedEvent = {
     sourceKey: z.string().max(200).nullish(),
     /** The id of its occurrence, where that is the id of another calendar's copy. It outlives that copy. */
     occurrenceId: recordId.nullish(),
+    /** Its LAST-MODIFIED or DTSTAMP when it was last written, which tells an older export from a newer one. */
+    revisedAt: z.string().max(40).nullish(),
     /** It has left the club's calendar, and is kept as cancelled. */
     isRemoved: z.boolean().nullish(),
     /** It came from an export, which is the only case in which a phone may push one. */

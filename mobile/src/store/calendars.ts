@@ -6,10 +6,14 @@ import {
   type CalendarPreview,
   calendarPreview,
   type CalendarSource,
+  clubEvent,
+  type NewCalendar,
 } from '@cleatbook/domain/calendars/calls';
-import type { Fields } from '@cleatbook/domain/records/registry';
+import { mapInSteps } from '@cleatbook/domain/tasks';
+import { z } from 'zod';
 import type { PickedFile } from '@/services/sharing';
 import { UserFacingError } from '@/services/user-facing-error';
+import { runSliced } from './run-sliced';
 import type { Session } from './session';
 import { SYNC_ENABLED } from './settings/sync';
 
@@ -21,27 +25,31 @@ function requireHttp({ settings, http }: Session): Session['http'] {
   return http;
 }
 
-export async function sourceIn(file: PickedFile): Promise<CalendarSource> {
+export async function readCalendarFile(file: PickedFile): Promise<CalendarSource> {
   if (file.bytes > CALENDAR_BYTE_LIMIT) throw new UserFacingError(CALENDAR_TOO_LARGE);
-  return { text: await file.readText() };
+  try {
+    return { text: await file.readText() };
+  } catch (cause) {
+    throw new UserFacingError('That file can’t be read. Use an .ics file saved as UTF-8.', { cause });
+  }
 }
 
-export async function previewCalendar(session: Session, source: CalendarSource): Promise<CalendarPreview> {
-  const http = requireHttp(session);
-  const { data } = await ('url' in source
-    ? http.post('/calendars/preview-link', source, LONG_TIMEOUT)
-    : http.post('/calendars/preview', source.text, { ...LONG_TIMEOUT, headers: { 'Content-Type': 'text/calendar' } }));
-  return calendarPreview.parse(data);
-}
-
-export async function addCalendar(
+export async function previewCalendar(
   session: Session,
-  fields: Fields<'calendarFeed'>,
+  athleteId: string,
   source: CalendarSource,
-): Promise<CalendarOutcome> {
-  return calendarOutcome.parse(
-    (await requireHttp(session).post('/calendars', { ...fields, ...source }, LONG_TIMEOUT)).data,
-  );
+): Promise<CalendarPreview> {
+  const http = requireHttp(session);
+  const config = { ...LONG_TIMEOUT, params: { athleteId } };
+  const { data } = await ('url' in source
+    ? http.post('/calendars/preview-link', source, config)
+    : http.post('/calendars/preview', source.text, { ...config, headers: { 'Content-Type': 'text/calendar' } }));
+  const preview = calendarPreview.extend({ events: z.array(z.unknown()) }).parse(data);
+  return { ...preview, events: await runSliced(mapInSteps(preview.events, (event) => clubEvent.parse(event))) };
+}
+
+export async function addCalendar(session: Session, calendar: NewCalendar): Promise<CalendarOutcome> {
+  return calendarOutcome.parse((await requireHttp(session).post('/calendars', calendar, LONG_TIMEOUT)).data);
 }
 
 export async function refreshCalendar(session: Session, id: string): Promise<CalendarOutcome> {

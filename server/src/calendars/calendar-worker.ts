@@ -1,9 +1,9 @@
 import { HttpError } from '../http/errors';
 import { defineWorkerTask } from '../lib/worker-task';
 import type { CalendarErrorCode } from './errors';
-import { type Range, readCalendar, type Reading } from './reader';
+import { readCalendar, type Reading, type ReadOptions } from './reader';
 
-export type ReadRequest = [text: string, range: Range];
+export type ReadRequest = [text: string, options: ReadOptions];
 /** An `HttpError` would lose its class on the way out of the thread, so only its code travels. */
 export type ReadReply = Reading | CalendarErrorCode;
 

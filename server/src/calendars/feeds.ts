@@ -3,16 +3,15 @@ import { shiftDay } from '@cleatbook/domain/days';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readRecordSet } from '../db/read-records';
-import { feedLinks } from '../db/tables/calendars';
+import { calendarFeeds, feedLinks } from '../db/tables/calendars';
 import { HttpError } from '../http/errors';
-import { toLocalTime } from '../lib/time-zones';
 import { createWorkerPool, WorkerLimitError } from '../lib/worker-pool';
 import type { ReadReply, ReadRequest } from './calendar-worker';
-import { createCalendarError } from './errors';
+import { createFamilyClock } from './clock';
+import { createCalendarError, createCalendarNotFoundError } from './errors';
 import { createFeedFetcher, type FeedPolicy } from './fetching';
-import type { Range } from './reader';
+import type { ReadOptions } from './reader';
 import { type DatedReading, storeReading } from './storing';
-import { isoOf } from './times';
 
 const DAYS_BACK = 365;
 const DAYS_AHEAD = 730;
@@ -23,21 +22,19 @@ const readerPool = createWorkerPool<ReadRequest, ReadReply>('calendar-worker', i
   maxOldGenerationSizeMb: 256,
 });
 
-type Source = { url?: string; text?: string };
+type Source = { url?: string; text?: string } & Pick<ReadOptions, 'teamName'>;
 
 export interface CalendarContext extends Context {
   feedPolicy?: FeedPolicy;
 }
 
 export interface Feeds {
-  read(familyId: string, source: Source, range?: Partial<Range>): Promise<DatedReading>;
+  read(familyId: string, source: Source, range?: Partial<Pick<ReadOptions, 'from' | 'to'>>): Promise<DatedReading>;
   /** As `read`, but a calendar with nothing in it is refused, so that it can delete nothing. */
   readToStore(familyId: string, source: Source): Promise<DatedReading>;
   /** A failure is stored as the calendar's `lastError`, and thrown. */
   refresh(familyId: string, feedId: string): Promise<CalendarOutcome>;
 }
-
-const noSuchCalendar = (): HttpError => new HttpError(404, 'notFound', 'That calendar has been removed.');
 
 export function createFeeds(context: CalendarContext): Feeds {
   const { db, pool } = context;
@@ -45,17 +42,17 @@ export function createFeeds(context: CalendarContext): Feeds {
   /** Calendars are read in turns, so a family whose calendar ran out the clock cannot do so again at once. */
   const pausedUntil = new Map<string, number>();
 
-  const read: Feeds['read'] = async (familyId, { url, text = '' }, range = {}) => {
+  const read: Feeds['read'] = async (familyId, { url, text = '', teamName }, range = {}) => {
     const family = (await readRecordSet(pool, familyId, ['family'])).get('family', familyId);
     const timeZone = family?.timeZone ?? 'UTC';
     const calendar = url ? await fetchFeed(url) : text;
-    const now = context.now();
-    const today = isoOf(toLocalTime(timeZone, now)).slice(0, 10);
+    const clock = createFamilyClock(context.now(), timeZone);
+    const { now, today } = clock;
     const { from = shiftDay(today, -DAYS_BACK), to = shiftDay(today, DAYS_AHEAD) } = range;
     const request = (): ReadRequest => {
       if (now < (pausedUntil.get(familyId) ?? 0))
         throw new HttpError(429, 'tooMany', 'The last calendar took too long to read. Try again in 10 minutes.');
-      return [calendar, { from, to, timeZone }];
+      return [calendar, { from, to, timeZone, teamName }];
     };
     const reply = await readerPool
       .run(request, context.feedPolicy?.readLimitMs ?? READ_LIMIT_MS)
@@ -65,7 +62,7 @@ export function createFeeds(context: CalendarContext): Feeds {
         return 'tooIntricate';
       });
     if (typeof reply === 'string') throw createCalendarError(reply);
-    return { ...reply, now, timeZone };
+    return { ...reply, clock };
   };
 
   const readToStore: Feeds['readToStore'] = async (familyId, source) => {
@@ -76,16 +73,18 @@ export function createFeeds(context: CalendarContext): Feeds {
 
   const refresh: Feeds['refresh'] = async (familyId, feedId) => {
     const [link] = await db
-      .select({ url: feedLinks.url })
+      .select({ url: feedLinks.url, teamName: calendarFeeds.teamName })
       .from(feedLinks)
+      .innerJoin(calendarFeeds, and(eq(calendarFeeds.familyId, familyId), eq(calendarFeeds.id, feedId)))
       .where(and(eq(feedLinks.familyId, familyId), eq(feedLinks.feedId, feedId)));
     try {
       const reading = link && (await readToStore(familyId, link));
       return await context.write(familyId, async (write) => {
         const feed = await write.get('calendarFeed', feedId);
-        if (!feed) throw noSuchCalendar();
+        if (!feed) throw createCalendarNotFoundError();
         if (!reading) throw createCalendarError('noLink');
-        return storeReading(write, feed, reading, context.limits);
+        await write.setServerFields('calendarFeed', feedId, { appliedTeamName: link.teamName });
+        return storeReading(write, feed, reading, { limits: context.limits, isRefresh: true });
       });
     } catch (error) {
       if (link && error instanceof HttpError) {

@@ -5,7 +5,12 @@ import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from 'request-filtering-agent';
+import { decodeCalendar } from './decoding';
 import { type CalendarErrorCode, createCalendarError } from './errors';
+
+/** Office 365 is reported to answer 500 to a user agent that names no current browser. */
+const USER_AGENT =
+  'Mozilla/5.0 (X11; Linux x86_64) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Safari/537.36 Cleatbook';
 
 /** Where feeds may be fetched from, and for how long. With nothing set: public addresses only, for 15 seconds. */
 export interface FeedPolicy extends RequestFilteringAgentOptions {
@@ -34,12 +39,12 @@ export function createFeedFetcher({ timeLimitMs = 15_000, ...addresses }: FeedPo
     proxy: false,
     maxRedirects: 5,
     maxContentLength: CALENDAR_BYTE_LIMIT,
-    responseType: 'text',
-    headers: { Accept: 'text/calendar, */*;q=0.5', 'User-Agent': 'Cleatbook' },
+    responseType: 'arraybuffer',
+    headers: { Accept: 'text/calendar, */*;q=0.5', 'User-Agent': USER_AGENT },
   });
   return (url) =>
-    http.get<string>(url, { signal: AbortSignal.timeout(timeLimitMs) }).then(
-      ({ data }) => data,
+    http.get<Buffer>(url, { signal: AbortSignal.timeout(timeLimitMs) }).then(
+      ({ data, headers }) => decodeCalendar(data, String(headers['content-type'])),
       (error: AxiosError) => Promise.reject(createCalendarError(getErrorCode(error))),
     );
 }

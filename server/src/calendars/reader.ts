@@ -1,130 +1,169 @@
 import { createHash } from 'node:crypto';
 import { type ClubEvent, clubEvent } from '@cleatbook/domain/calendars/calls';
-import { type KeyedEvent, startAndTitle } from '@cleatbook/domain/calendars/matching';
-import { meaningOf } from '@cleatbook/domain/calendars/wording';
+import { createTitleContext, readTitle, type TitleContext } from '@cleatbook/domain/calendars/titles/title-reader';
 import type { Day } from '@cleatbook/domain/days';
-import { memoize, compareText, groupBy } from '@cleatbook/domain/lists';
+import { compareText, groupBy, memoize } from '@cleatbook/domain/lists';
 import { LONG_TEXT_LIMIT, TITLE_LIMIT } from '@cleatbook/domain/records/fields';
 import { repairEventTimes } from '@cleatbook/domain/schedule/event-time';
 import { LOCATION_LIMIT } from '@cleatbook/domain/schedule/records';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
-import ICAL from 'ical.js';
-import { HttpError } from '../http/errors';
+import type ICAL from 'ical.js';
 import { toLocalTime } from '../lib/time-zones';
+import { getDescription, parseArrivalMinutes } from './description';
 import { createCalendarError, OCCURRENCE_LIMIT } from './errors';
-import { type Entry, type Instance, instancesOf, readEntry } from './recurrence';
-import { instantOf, isoOf, UTC, zonesOf } from './times';
+import { getText, parseCalendar, type ParsedEvent } from './parser';
+import { type Entry, type Instance, listInstances, readEntry } from './recurrence';
+import { formatIso, getInstant, UTC, type ZoneResolver } from './times';
+import { createZoneResolver } from './zones';
 
-/** Both days are included, as a phone in that zone counts them. */
-export interface Range {
+export interface ReadOptions {
+  /** `from` and `to` are included, as a phone in `timeZone` counts days. */
   from: Day;
   to: Day;
   timeZone: string;
+  /** A parent's correction of our team's name. */
+  teamName?: string | null;
 }
+
+/** `sourceKey` is the digest of the event's UID, a dot and its recurrence id. */
+export type KeyedEvent = ClubEvent & { sourceKey?: string | null; revisedAt?: string | null };
 
 export interface Reading {
   name: string | undefined;
   events: KeyedEvent[];
-  /** For each entry that was left out, how its events' source keys begin. */
+  /** The UID digest of each entry that was left out, or an empty string for one without a UID. */
   unreadable: string[];
+  titleContext: TitleContext;
 }
 
-export function digest(text: string): string {
+interface TimedInstance extends Instance {
+  /** Its start in the family's zone. */
+  localStart: number;
+  times: Pick<ClubEvent, 'start' | 'end' | 'allDay' | 'venueStart' | 'venueZone'>;
+}
+
+const textFields = clubEvent.pick({ title: true, location: true, description: true });
+const titleFields = clubEvent.pick({ type: true, opponent: true, homeAway: true, cancelled: true });
+
+export function createDigest(text: string): string {
   return createHash('sha256').update(text).digest('base64url').slice(0, 16);
-}
-
-function parse(text: string): ICAL.Component[] {
-  const lines = text.split(/[\r\n]+/).filter((line) => line.trim());
-  const tidy = lines
-    .map((line) => (/^(BEGIN|END|DT|DURATION|RRULE|RDATE|EXDATE|RECURRENCE)/i.test(line) ? line.trimEnd() : line))
-    .join('\n')
-    .trim();
-  if (!/^BEGIN:VCALENDAR/i.test(tidy)) {
-    if (!/<(!doctype html|html|head|body|form)\b/i.test(tidy)) throw createCalendarError('notCalendar');
-    throw createCalendarError(/type=["']?password/i.test(tidy) ? 'needsLogin' : 'webPage');
-  }
-  try {
-    const parsed = ICAL.parse(tidy) as unknown[];
-    return (typeof parsed[0] === 'string' ? [parsed] : (parsed as unknown[][])).map((jCal) => new ICAL.Component(jCal));
-  } catch {
-    throw createCalendarError('damagedCalendar');
-  }
 }
 
 function repeatsTooOften(component: ICAL.Component): boolean {
   return (
-    component.getAllProperties('rrule').some((rule) => /SECONDLY|MINUTELY|HOURLY/.test(rule.toICALString())) ||
+    component.getAllProperties('rrule').some((rule) => /SECONDLY|MINUTELY|HOURLY/.test(JSON.stringify(rule))) ||
     component.getAllSubcomponents().some(repeatsTooOften)
   );
 }
 
-function textOf(component: ICAL.Component | undefined, name: string, limit: number): string | undefined {
-  const text = String(component?.getFirstPropertyValue(name) ?? '').replaceAll('\0', '');
-  return text.trim().slice(0, limit).normalize() || undefined;
+/** Throws on a replacement character, which is what decoding as UTF-8 leaves of a letter in another encoding. */
+function getName(component: ICAL.Component, property: string, maxLength: number): string | undefined {
+  const text = getText(component, property, maxLength);
+  if (text?.includes('\uFFFD')) throw createCalendarError('wrongEncoding');
+  return text;
 }
 
-const words = clubEvent.omit({ start: true, end: true, allDay: true });
+const getEventText = memoize(({ component }: Entry) =>
+  textFields.parse({
+    title: getName(component, 'summary', TITLE_LIMIT) ?? 'Event',
+    location: getName(component, 'location', LOCATION_LIMIT),
+    description: getDescription(component),
+  }),
+);
 
-function wordsOf({ component }: Entry, team: string | undefined): Omit<ClubEvent, 'start' | 'end' | 'allDay'> {
-  const title = textOf(component, 'summary', TITLE_LIMIT)?.replace(/\s+/g, ' ') ?? 'Event';
-  const location = textOf(component, 'location', LOCATION_LIMIT);
-  const meaning = meaningOf({ title, location, team, description: textOf(component, 'description', LONG_TEXT_LIMIT) });
-  return words.parse({
-    ...meaning,
-    title,
-    location,
-    type: meaning.type ?? null,
-    opponent: meaning.opponent?.slice(0, TITLE_LIMIT),
-    cancelled: meaning.cancelled || textOf(component, 'status', 6)?.toUpperCase() === 'CANCEL',
-  });
+function getTitleFields(entry: Entry, context: TitleContext): Pick<ClubEvent, keyof typeof titleFields.shape> {
+  const fields = readTitle(getEventText(entry), context);
+  const hasCancelledStatus = getText(entry.component, 'status', 6)?.toUpperCase() === 'CANCEL';
+  return titleFields.parse({ ...fields, type: fields.type ?? null, cancelled: fields.cancelled || hasCancelledStatus });
 }
 
-/** Also says when it starts on the wall in `timeZone`. */
-function place({ entry, shift }: Instance, timeZone: string): [number, Pick<ClubEvent, 'start' | 'end' | 'allDay'>] {
-  const start = { ...entry.start, wall: entry.start.wall + shift };
-  const end = { ...entry.end, wall: entry.end.wall + shift };
+function getRevisionTime({ component }: Entry): string | undefined {
+  const property = component.getFirstProperty('last-modified') ?? component.getFirstProperty('dtstamp');
+  const [, , , value] = (property?.toJSON() ?? []) as unknown[];
+  return /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d/.exec(String(value))?.[0];
+}
+
+function addTimes(instance: Instance, timeZone: string): TimedInstance {
+  const { entry, offsetMs } = instance;
+  const start = { ...entry.start, localTime: entry.start.localTime + offsetMs };
+  const end = { ...entry.end, localTime: entry.end.localTime + offsetMs };
   // Team apps write a day-long event as midnight to midnight.
-  const fillsDays = start.zone !== UTC && start.wall % DAY === 0 && end.wall % DAY === 0 && end.wall > start.wall;
-  const allDay = start.isDate || fillsDays;
-  const [from, to] = allDay ? [start.wall, end.wall - 1] : [instantOf(start), instantOf(end)];
-  const isInstant = !allDay && start.zone;
-  const write = (time: number): string => (isInstant ? isoOf(time) : isoOf(time).slice(0, allDay ? 10 : 16));
-  const times = repairEventTimes({ start: write(from), end: write(Math.max(from, to)) });
-  return [isInstant ? toLocalTime(timeZone, from) : from, { ...times, allDay }];
+  const fillsDays = start.localTime % DAY === 0 && end.localTime % DAY === 0 && end.localTime > start.localTime;
+  const allDay = start.isDate || (fillsDays && start.zone !== UTC);
+  const [from, to] = allDay ? [start.localTime, end.localTime - 1] : [getInstant(start), getInstant(end)];
+  const zone = allDay ? undefined : start.zone;
+  const formatTime = (time: number): string => (zone ? formatIso(time) : formatIso(time).slice(0, allDay ? 10 : 16));
+  const times = repairEventTimes({ start: formatTime(from), end: formatTime(Math.max(from, to)) });
+  const venue = zone?.name ? { venueStart: formatIso(start.localTime).slice(0, 16), venueZone: zone.name } : {};
+  return { ...instance, localStart: zone ? toLocalTime(timeZone, from) : from, times: { ...times, allDay, ...venue } };
 }
 
-/**
- * The occurrences that start in a range, in order. Call it in a thread that can be cut off: ical.js searches forever for
- * a date that never comes, such as February 30.
- */
-export function readCalendar(text: string, { from, to, timeZone }: Range): Reading {
-  const calendars = parse(text);
-  if (calendars.some(repeatsTooOften)) throw createCalendarError('repeatsTooOften');
-  const all = (kind: string): ICAL.Component[] => calendars.flatMap((calendar) => calendar.getAllSubcomponents(kind));
-  const name = textOf(calendars[0], 'x-wr-calname', TITLE_LIMIT)?.replace(/\\(?=[,;])/g, '');
-  const zones = zonesOf(all('vtimezone'));
-  const describe = memoize((entry: Entry) => wordsOf(entry, name));
-  const [first, last] = [Date.parse(from), Date.parse(to) + DAY - 1];
-
-  const found = new Map<string, { wall: number; event: KeyedEvent }>();
-  const unreadable: string[] = [];
-  for (const [uid, components] of groupBy(all('vevent'), (event) => textOf(event, 'uid', LONG_TEXT_LIMIT) ?? event)) {
-    const key = typeof uid === 'string' ? digest(uid) : undefined;
-    try {
-      const entries = components.map((component) => readEntry(component, zones));
-      for (const instance of instancesOf(entries, zones, [first - 2 * DAY, last + 2 * DAY])) {
-        const [wall, times] = place(instance, timeZone);
-        if (wall < first || wall > last) continue;
-        const event = { ...describe(instance.entry), ...times, sourceKey: key && `${key}.${instance.slot}` };
-        const identity = `${startAndTitle(event)} ${event.location}`;
-        if (!event.cancelled || !found.has(identity)) found.set(identity, { wall, event });
-        if (found.size > OCCURRENCE_LIMIT) throw createCalendarError('tooManyEvents');
-      }
-    } catch (error) {
-      if (error instanceof HttpError) throw error;
-      unreadable.push(`${key}`);
+/** The instances in range of the events that share one UID, or undefined if their dates cannot be read. */
+function expandEvents(
+  events: readonly ParsedEvent[],
+  resolveZone: ZoneResolver,
+  { from, to, timeZone }: ReadOptions,
+): TimedInstance[] | undefined {
+  if (events.some(({ component, isDamaged }) => isDamaged || repeatsTooOften(component))) return undefined;
+  const [minTime, maxTime] = [Date.parse(from), Date.parse(to) + DAY - 1];
+  const instances: TimedInstance[] = [];
+  try {
+    const entries = events.map(({ component }) => readEntry(component, resolveZone));
+    for (const instance of listInstances(entries, resolveZone, [minTime - 2 * DAY, maxTime + 2 * DAY])) {
+      const timed = addTimes(instance, timeZone);
+      if (timed.localStart >= minTime && timed.localStart <= maxTime) instances.push(timed);
+      if (instances.length > OCCURRENCE_LIMIT) break;
     }
+    return instances;
+  } catch {
+    return undefined;
   }
-  const inOrder = [...found.values()].sort((a, b) => a.wall - b.wall || compareText(a.event.title, b.event.title));
-  return { name, events: inOrder.map(({ event }) => event), unreadable };
+}
+
+/** Of events with the same start, title and location, keeps one, and prefers one that is not cancelled. */
+function removeDuplicates(events: readonly KeyedEvent[]): KeyedEvent[] {
+  const unique = new Map<string, KeyedEvent>();
+  for (const event of events) {
+    const key = `${event.start} ${event.title} ${event.location}`;
+    if (!event.cancelled || !unique.has(key)) unique.set(key, event);
+  }
+  return [...unique.values()];
+}
+
+/** The occurrences that start in the range, in order. Call it in a thread that can be cut off. */
+export function readCalendar(text: string, options: ReadOptions): Reading {
+  const calendar = parseCalendar(text);
+  const name = getName(calendar.properties, 'x-wr-calname', TITLE_LIMIT)?.replace(/\\(?=[,;])/g, '');
+  const resolveZone = createZoneResolver(calendar.timeZones.filter((zone) => !repeatsTooOften(zone)));
+
+  const instances: (TimedInstance & Pick<KeyedEvent, 'sourceKey'>)[] = [];
+  const unreadable: string[] = [];
+  const eventsByUid = groupBy(calendar.events, (event) => getText(event.component, 'uid', LONG_TEXT_LIMIT) ?? event);
+  for (const [uid, events] of eventsByUid) {
+    const uidDigest = typeof uid === 'string' ? createDigest(uid) : undefined;
+    const expanded = expandEvents(events, resolveZone, options);
+    if (!expanded) unreadable.push(uidDigest ?? '');
+    for (const instance of expanded ?? [])
+      instances.push({ ...instance, sourceKey: uidDigest && `${uidDigest}.${instance.recurrenceId}` });
+    if (instances.length > OCCURRENCE_LIMIT) throw createCalendarError('tooManyEvents');
+  }
+  if (instances.length === 0 && calendar.events.some(({ component }) => repeatsTooOften(component)))
+    throw createCalendarError('repeatsTooOften');
+
+  const texts = [...new Set(instances.map(({ entry }) => getEventText(entry)))];
+  const titleContext = createTitleContext(texts, { calendarName: name, teamName: options.teamName });
+  const getFields = memoize((entry: Entry) => ({
+    ...getEventText(entry),
+    ...getTitleFields(entry, titleContext),
+    revisedAt: getRevisionTime(entry),
+  }));
+  const events = instances
+    .sort((a, b) => a.localStart - b.localStart || compareText(getFields(a.entry).title, getFields(b.entry).title))
+    .map(({ entry, times, localStart, sourceKey }): KeyedEvent => {
+      const fields = getFields(entry);
+      const venueStart = times.venueStart ? Date.parse(`${times.venueStart}Z`) : localStart;
+      const arrivalText = times.allDay ? '' : `${fields.title}\n${fields.description ?? ''}`;
+      return { ...fields, ...times, sourceKey, arrivalMinutes: parseArrivalMinutes(arrivalText, venueStart) };
+    });
+  return { name, events: removeDuplicates(events), unreadable, titleContext };
 }

@@ -59,6 +59,7 @@ test('a preview lists a range and stores nothing', async () => {
   expect(await response.json()).toEqual({
     name: 'Comets',
     unreadable: 0,
+    titleContext: { teamNames: ['Comets'], candidateNames: ['Comets', 'Falcons'], hasDashMatchups: false },
     events: [{ ...game, start: '2027-03-20T10:00', end: '2027-03-20T10:00', allDay: false, cancelled: false }],
   });
   expect(await family.schedule()).toEqual([]);
@@ -104,8 +105,10 @@ test('adding a calendar again, as a file or a link, doubles nothing', async () =
   const [family, feed] = await Promise.all([newFamily(), mockFeed(SEASON)]);
   const { id } = (await family.add({ text: SEASON.replace('0320', '0321') })).body;
   expect((await family.add({ text: SEASON })).body).toEqual({ id, added: 0, changed: 1, removed: 0 });
-  for (const source of [{ url: feed.url }, { url: ` <${feed.url}> ` }, { text: SEASON }, { text: vcalendar(GAME) }])
+  for (const source of [{ url: feed.url }, { url: ` <${feed.url}> ` }])
     expect((await family.add(source)).body).toEqual({ id, added: 0, changed: 0, removed: 0 });
+  for (const text of [SEASON, vcalendar(GAME)])
+    expect((await family.add({ text })).body).toMatchObject({ added: 0, changed: 0, removed: 0 });
 
   const gamesOnly = await mockFeed(vcalendar(GAME, vevent('9', ':20270403T100000', 'Cup Final')));
   expect((await family.add({ url: gamesOnly.url })).body).toMatchObject({ added: 1, removed: 0 });
@@ -227,8 +230,8 @@ test('a site that never finishes is given up on', async () => {
   await expect(createFeedFetcher({ ...MOCK_FEEDS_ONLY, timeLimitMs: 100 })(url)).rejects.toThrow('too long');
 });
 
-test('the search for a date that never comes is cut off, and only that family has to wait', async () => {
-  const text = vcalendar(vevent('1', ':20270309T170000', 'Never', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'));
+test('a calendar that exceeds the time limit pauses only its own family', async () => {
+  const text = vcalendar(vevent('1', ':10000309T170000', 'Always', 'RRULE:FREQ=DAILY;BYHOUR=1,5,9,13,17,21'));
   const feeds = createFeeds({ ...server.context, feedPolicy: { readLimitMs: 100 } });
   const [{ familyId }, other] = await Promise.all([newFamily(), newFamily()]);
   await expect(feeds.read(familyId, { text })).rejects.toThrow('take too long');

@@ -7,21 +7,21 @@ import {
   newCalendar,
 } from '@cleatbook/domain/calendars/calls';
 import { dateField, recordId } from '@cleatbook/domain/records/fields';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { ServerModule } from '../context';
 import { createRateLimiter } from '../http/rate-limit';
+import { addCalendar, deleteFeedLinks, findOverlap } from './adding';
+import { decodeCalendar } from './decoding';
 import { type CalendarContext, createFeeds } from './feeds';
+import { resolveFeedUrl } from './google-links';
 import { createRefreshJobs } from './jobs';
-import type { Reading } from './reader';
-import { addCalendar, deleteFeedLinks } from './storing';
+import { applyTeamName } from './storing';
 
-const range = z
-  .object({ from: dateField('From').optional(), to: dateField('To').optional() })
+const previewQuery = z
+  .object({ from: dateField('From').optional(), to: dateField('To').optional(), athleteId: recordId.optional() })
   .refine(({ from, to }) => !from || !to || from <= to, 'From must not be after To.');
-
-function toPreview({ name, events, unreadable }: Reading): CalendarPreview {
-  return { name, events, unreadable: unreadable.length };
-}
 
 export function createCalendarModule(context: CalendarContext): ServerModule {
   const feeds = createFeeds(context);
@@ -32,10 +32,23 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
     message: 'Too many calendars were read for this family.',
   });
 
+  async function previewCalendar(
+    familyId: string,
+    source: { url?: string; text?: string },
+    { athleteId, ...range }: z.infer<typeof previewQuery>,
+  ): Promise<CalendarPreview> {
+    const reading = await feeds.read(familyId, source, range);
+    const { name, events, unreadable, titleContext } = reading;
+    const overlap = athleteId
+      ? await context.write(familyId, (write) => findOverlap(write, athleteId, source.url, reading))
+      : undefined;
+    return { name, events, unreadable: unreadable.length, titleContext, overlap };
+  }
+
   return {
     registerRoutes(api) {
-      api.addContentTypeParser('text/calendar', { parseAs: 'buffer' }, (_request, body, done) =>
-        done(null, body.toString()),
+      api.addContentTypeParser('text/calendar', { parseAs: 'buffer' }, async (request: FastifyRequest, body: Buffer) =>
+        decodeCalendar(body, request.headers['content-type']),
       );
       api.addHook('preHandler', (request) => readings.consume(request.caller.familyId));
 
@@ -45,12 +58,12 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
           bodyLimit: CALENDAR_BYTE_LIMIT,
           schema: {
             summary: 'List the events in a text/calendar body, storing nothing',
-            querystring: range,
+            querystring: previewQuery,
             body: z.string('Send the calendar as text/calendar.'),
             response: { 200: calendarPreview },
           },
         },
-        async ({ caller, body, query }) => toPreview(await feeds.read(caller.familyId, { text: body }, query)),
+        ({ caller, body, query }) => previewCalendar(caller.familyId, { text: body }, query),
       );
 
       api.post(
@@ -59,12 +72,12 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
           config: { access: 'parent' },
           schema: {
             summary: 'List the events at a calendar link, storing nothing',
-            querystring: range,
+            querystring: previewQuery,
             body: linkRequest,
             response: { 200: calendarPreview },
           },
         },
-        async ({ caller, body, query }) => toPreview(await feeds.read(caller.familyId, body, query)),
+        ({ caller, body, query }) => previewCalendar(caller.familyId, { url: resolveFeedUrl(body.url) }, query),
       );
 
       api.post(
@@ -79,9 +92,12 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
             response: { 200: calendarOutcome },
           },
         },
-        async ({ caller: { familyId }, body: { url, text, ...fields } }) => {
-          const reading = await feeds.readToStore(familyId, { url, text });
-          return context.write(familyId, (write) => addCalendar(write, fields, url, reading, context.limits));
+        async ({ caller: { familyId }, body: { url: pastedUrl, text, replaceId, ...fields } }) => {
+          const url = pastedUrl && resolveFeedUrl(pastedUrl);
+          const reading = await feeds.readToStore(familyId, { url, text, teamName: fields.teamName });
+          return context.write(familyId, (write) =>
+            addCalendar(write, { fields, url, replaceId }, reading, context.limits),
+          );
         },
       );
 
@@ -100,9 +116,11 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
     },
 
     async afterWrite(write, records) {
-      const removed = records.filter(({ recordType, deleted }) => recordType === 'calendarFeed' && deleted);
-      const ids = removed.map(({ id }) => id);
-      if (ids.length > 0) await deleteFeedLinks(write, ids);
+      const versions = records.filter(({ recordType }) => recordType === 'calendarFeed');
+      for (const feed of new Map(versions.map((version) => [version.id, version])).values()) {
+        if (feed.deleted) await deleteFeedLinks(write, [feed.id]);
+        else await applyTeamName(write, feed as ActiveRecord<'calendarFeed'>);
+      }
     },
     jobs: createRefreshJobs(context, feeds),
   };

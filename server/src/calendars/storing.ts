@@ -1,162 +1,115 @@
-import { randomUUID } from 'node:crypto';
 import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
-import { type KeyedEvent, Pairing, startAndTitle } from '@cleatbook/domain/calendars/matching';
+import { createTitleContext, readTitle } from '@cleatbook/domain/calendars/titles/title-reader';
 import { compareText } from '@cleatbook/domain/lists';
-import type { ActiveRecord, Fields } from '@cleatbook/domain/records/registry';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { createTombstone } from '@cleatbook/domain/sync/deletion';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import { getPlainFields } from '@cleatbook/domain/sync/record-parts';
-import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
-import { and, eq, inArray } from 'drizzle-orm';
-import { SERVER_AUTHOR, type FamilyTransaction } from '../db/family-transaction';
+import { type FamilyTransaction, SERVER_AUTHOR } from '../db/family-transaction';
 import { isOverQuota } from '../db/quota';
-import { feedLinks } from '../db/tables/calendars';
-import { HttpError } from '../http/errors';
-import { toLocalTime } from '../lib/time-zones';
 import type { Limits } from '../limits';
-import { createCalendarError, FEED_LIMIT } from './errors';
-import { digest, type Reading } from './reader';
-import { isoOf } from './times';
+import type { FamilyClock } from './clock';
+import type { EventRow } from './copies';
+import { createCalendarError } from './errors';
+import type { Reading } from './reader';
+import { formatIso } from './times';
+import { planUpdate } from './update-plan';
 
-/** A reading, with the moment and the family's zone that tell its past from its future. */
 export interface DatedReading extends Reading {
-  now: number;
-  timeZone: string;
+  clock: FamilyClock;
 }
 
-type Stored = ActiveRecord<'feedEvent'>;
+type Feed = ActiveRecord<'calendarFeed'>;
 
-function pastIn({ now, timeZone }: DatedReading): (event: KeyedEvent) => boolean {
-  const [instant, wall] = [isoOf(now), isoOf(toLocalTime(timeZone, now))];
-  return ({ start }) => start <= (start.endsWith('Z') ? instant : wall);
+/** Each table and column in which a family's record can hold an occurrence id. */
+const REFERENCE_COLUMNS = [
+  ['feed_event_notes', 'id'],
+  ['absences', 'id'],
+  ['workouts', 'coalesce(event_id, id)'],
+  ['game_reviews', 'coalesce(event_id, id)'],
+  ['game_logs', 'game_id'],
+  ['videos', 'game_id'],
+];
+const SELECT_REFERENCED_IDS = REFERENCE_COLUMNS.map(
+  ([table, column]) =>
+    `select ${column} as id from ${table} where family_id = $1 and athlete_id = $2 and not deleted and ${column} like '%club-%'`,
+).join(' union ');
+
+async function readReferencedIds(write: FamilyTransaction, athleteId: string): Promise<Set<string>> {
+  const { rows } = await write.client.query<{ id: string }>(SELECT_REFERENCED_IDS, [write.familyId, athleteId]);
+  return new Set(rows.map(({ id }) => id));
 }
 
-function deleteEvents(write: FamilyTransaction, events: readonly { id: string }[]): Promise<void> {
-  const tombstones = events.map((event) => createTombstone({ ...event, recordType: 'feedEvent' }, isoOf(write.now)));
-  return write.put(tombstones.map((tombstone) => ({ ...tombstone, updatedBy: SERVER_AUTHOR })));
+/** The club events whose `field` equals `value`, in time order. */
+export async function readEventRows(
+  write: FamilyTransaction,
+  field: 'athleteId' | 'feedId',
+  value: string,
+): Promise<EventRow[]> {
+  return (await write.listBy('feedEvent', field, value))
+    .map((event) => ({ ...getPlainFields('feedEvent', event), id: event.id }) as EventRow)
+    .sort((a, b) => compareText(a.start, b.start) || compareText(a.id, b.id));
 }
 
 /** A new UID alone moves no cursor, or a feed that makes them up would be sent to every phone every hour. */
-async function noteNewKeys(write: FamilyTransaction, pairs: Map<KeyedEvent, Stored>): Promise<void> {
-  const rekeyed = [...pairs].filter(([event, stored]) => !isSame(event.sourceKey, stored.sourceKey));
-  if (rekeyed.length === 0) return;
+async function updateSourceKeys(write: FamilyTransaction, rows: readonly EventRow[]): Promise<void> {
+  if (rows.length === 0) return;
   await write.client.query(
-    `update feed_events set source_key = fresh.key from unnest($2::text[], $3::text[]) as fresh(id, key)
-     where family_id = $1 and feed_events.id = fresh.id`,
-    [write.familyId, rekeyed.map(([, { id }]) => id), rekeyed.map(([{ sourceKey }]) => sourceKey)],
+    `update feed_events set source_key = incoming.key from unnest($2::text[], $3::text[]) as incoming(id, key)
+     where family_id = $1 and feed_events.id = incoming.id`,
+    [write.familyId, rows.map(({ id }) => id), rows.map(({ sourceKey }) => sourceKey)],
   );
+}
+
+function deleteEvents(write: FamilyTransaction, ids: readonly string[]): Promise<void> {
+  const tombstones = ids.map((id) => createTombstone({ id, recordType: 'feedEvent' }, formatIso(write.now)));
+  return write.put(tombstones.map((tombstone) => ({ ...tombstone, updatedBy: SERVER_AUTHOR })));
 }
 
 /** Brings a calendar's events into line with a reading, writing only those that differ, and nothing if none does. */
 export async function storeReading(
   write: FamilyTransaction,
-  {
-    id: feedId,
-    athleteId,
-    refreshedAt,
-    lastError,
-  }: Pick<ActiveRecord<'calendarFeed'>, 'id' | 'athleteId' | 'refreshedAt' | 'lastError'>,
+  { id: feedId, athleteId, refreshedAt, lastError }: Pick<Feed, 'id' | 'athleteId' | 'refreshedAt' | 'lastError'>,
   reading: DatedReading,
-  limits: Limits,
+  { limits, isRefresh }: { limits: Limits; isRefresh: boolean },
 ): Promise<CalendarOutcome> {
-  const isPast = pastIn(reading);
-  const all = (await write.listBy('feedEvent', 'athleteId', athleteId)).sort((a, b) => compareText(a.start, b.start));
-  // An event that two calendars have belongs to the one that was added first, whose id is the lower.
-  const elsewhere = new Set(all.filter((event) => event.feedId < feedId).map(startAndTitle));
-  const found = reading.events.filter((event) => !elsewhere.has(startAndTitle(event)));
-  const own = all.filter((event) => event.feedId === feedId);
-  const { pairs, left } = new Pairing(own, found).withMoved(isPast);
-
-  // An id derives from the event, so one that leaves and comes back finds its notes and its review again.
-  const ids = new Set(all.map(({ id }) => id));
-  const newId = (event: KeyedEvent): string => {
-    let id = `${athleteId} ${startAndTitle(event)}`;
-    do id = `club-${digest(id)}`;
-    while (ids.has(id));
-    ids.add(id);
-    return id;
-  };
-  const written = found.flatMap((event) => {
-    const stored = pairs.get(event);
-    const fields = { ...event, athleteId, feedId };
-    const isUnchanged =
-      stored && isSame({ ...fields, sourceKey: stored.sourceKey }, getPlainFields('feedEvent', stored));
-    return isUnchanged ? [] : { ...fields, id: stored?.id ?? newId(event) };
-  });
-  const unreadable = new Set<string | undefined>(reading.unreadable);
-  const removed = [...left].filter((event) => !isPast(event) && !unreadable.has(`${event.sourceKey}`.split('.')[0]));
-
-  const added = found.length - pairs.size;
-  const growth = added - removed.length;
-  if (growth > 0 && all.length + growth > limits.clubEventsPerAthlete) throw createCalendarError('tooManyClubEvents');
-  if (added > 0 && isOverQuota(write.usage, limits)) throw createCalendarError('overQuota');
-
-  await noteNewKeys(write, pairs);
-  await write.create('feedEvent', written);
-  await deleteEvents(write, removed);
-  if (written.length > 0 || removed.length > 0 || lastError || !refreshedAt)
-    await write.setServerFields('calendarFeed', feedId, { refreshedAt: isoOf(reading.now), lastError: null });
-  return { id: feedId, added, changed: written.length - added, removed: removed.length };
-}
-
-/** Whether a reading has at least half of a calendar's events, leaving aside those that are over and before it. */
-function isNewerCopy(reading: DatedReading, stored: readonly Stored[]): boolean {
-  const isPast = pastIn(reading);
-  const { left } = new Pairing(stored, reading.events);
-  const keyAndTitle = ({ sourceKey, title }: KeyedEvent): string => `${sourceKey} ${title}`;
-  const known = new Set(reading.events.filter(({ sourceKey }) => sourceKey).map(keyAndTitle));
-  const missing = [...left].filter((event) => !known.has(keyAndTitle(event)));
-  const counting = missing.filter((event) => !isPast(event) || event.start >= `${reading.events[0]?.start}`);
-  return stored.length - missing.length >= Math.max(1, counting.length);
-}
-
-/** Adds a calendar, or updates the one that it turns out to be. */
-export async function addCalendar(
-  write: FamilyTransaction,
-  fields: Fields<'calendarFeed'>,
-  url: string | undefined,
-  reading: DatedReading,
-  limits: Limits,
-): Promise<CalendarOutcome> {
-  const { familyId, db } = write;
-  const { athleteId } = fields;
-  if (!(await write.get('athlete', athleteId)))
-    throw new HttpError(404, 'notFound', 'This athlete has not reached the server yet. Sync, then try again.');
+  const { clock } = reading;
+  const storedRows = await readEventRows(write, 'athleteId', athleteId);
+  const referencedIds = await readReferencedIds(write, athleteId);
   const feeds = await write.listBy('calendarFeed', 'athleteId', athleteId);
-  const events = await write.listBy('feedEvent', 'athleteId', athleteId);
-  const links = await db.select().from(feedLinks).where(eq(feedLinks.familyId, familyId));
-  const eventsOf = (id: string): Stored[] => events.filter(({ feedId }) => feedId === id);
-  const same =
-    feeds.find(({ id }) => links.some((link) => link.feedId === id && link.url === url)) ??
-    // A link that works is never replaced: a second one may be the same team's games alone.
-    feeds.find(({ id, hasLink, lastError }) => (!hasLink || (url && lastError)) && isNewerCopy(reading, eventsOf(id)));
+  const liveFeedIds = new Set(feeds.filter((feed) => feed.hasLink && !feed.lastError).map(({ id }) => id));
+  const plan = planUpdate({ athleteId, feedId, reading, clock, storedRows, referencedIds, liveFeedIds, isRefresh });
 
-  if (!same) {
-    const { pairs } = new Pairing(events, reading.events);
-    const [holder] = pairs.values();
-    if (!url && holder && pairs.size === reading.events.length)
-      return { id: holder.feedId, added: 0, changed: 0, removed: 0 };
-    if (feeds.length >= FEED_LIMIT) throw createCalendarError('tooManyCalendars');
-  }
+  const growth = plan.insertedCount - plan.deletedIds.length;
+  if (growth > 0 && storedRows.length + growth > limits.clubEventsPerAthlete)
+    throw createCalendarError('tooManyClubEvents');
+  if (plan.insertedCount > 0 && isOverQuota(write.usage, limits)) throw createCalendarError('overQuota');
 
-  // The cursor only rises, so ids sort in the order in which calendars were added.
-  const id = same?.id ?? `${write.cursor}-${randomUUID()}`;
-  const envelope = {
-    id,
-    updatedAt: getNextTimestamp(reading.now, same?.updatedAt),
-    updatedBy: SERVER_AUTHOR,
-    deleted: false,
-  };
-  await write.put([{ recordType: 'calendarFeed', ...envelope, ...fields, hasLink: url !== undefined }]);
-  if (url) {
-    await db
-      .insert(feedLinks)
-      .values({ familyId, feedId: id, url })
-      .onConflictDoUpdate({ target: [feedLinks.familyId, feedLinks.feedId], set: { url } });
-  }
-  return storeReading(write, { id, athleteId }, reading, limits);
+  await updateSourceKeys(write, plan.rekeyedRows);
+  await write.create('feedEvent', plan.writtenRows);
+  await deleteEvents(write, plan.deletedIds);
+  const isUpdated = plan.writtenRows.length + plan.deletedIds.length > 0 || !!lastError || !refreshedAt;
+  await write.setServerFields('calendarFeed', feedId, {
+    refreshedAt: isUpdated ? formatIso(clock.now) : refreshedAt,
+    lastError: null,
+    unreadableCount: reading.unreadable.length || null,
+  });
+  return { id: feedId, ...plan.counts };
 }
 
-export async function deleteFeedLinks({ familyId, db }: FamilyTransaction, feedIds: string[]): Promise<void> {
-  await db.delete(feedLinks).where(and(eq(feedLinks.familyId, familyId), inArray(feedLinks.feedId, feedIds)));
+/** Reads the stored titles again after a parent has changed `feed.teamName`. A file has no refresh that would. */
+export async function applyTeamName(write: FamilyTransaction, feed: Feed): Promise<void> {
+  const { id, name, teamName = null, appliedTeamName = null } = feed;
+  if (teamName === appliedTeamName) return;
+  const rows = await readEventRows(write, 'feedId', id);
+  const context = createTitleContext(rows, { calendarName: name, teamName });
+  const changedRows = rows.flatMap((row) => {
+    const { type, opponent, homeAway } = readTitle(row, context);
+    const updatedRow = { ...row, type, opponent, homeAway };
+    // Release 1.0 stored an opponent from the description without the description.
+    const hasLostSource = !row.description && !!row.opponent && !row.title.includes(row.opponent);
+    return hasLostSource || isSame(row, updatedRow) ? [] : updatedRow;
+  });
+  await write.create('feedEvent', changedRows);
+  await write.setServerFields('calendarFeed', id, { appliedTeamName: teamName });
 }

@@ -1,1 +1,1 @@
-export { CalendarsRoute as default } from '@/features/calendars/calendars-route';
+export { CalendarsScreen as default } from '@/features/calendars/calendars-screen';

@@ -1,55 +1,74 @@
-import type { CalendarPreview } from '@cleatbook/domain/calendars/calls';
+import type { CalendarPreview, ClubEvent } from '@cleatbook/domain/calendars/calls';
+import { previewClubEvent } from '@cleatbook/domain/calendars/club-occurrences';
 import { calendarFeed } from '@cleatbook/domain/calendars/records';
+import { readTitle } from '@cleatbook/domain/calendars/titles/title-reader';
 import type { Day } from '@cleatbook/domain/days';
 import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
-import { previewClubEvent } from '@cleatbook/domain/calendars/club-occurrences';
 import { pluralize } from '@cleatbook/domain/words';
 import { type ReactNode, useMemo, useState } from 'react';
-import type { ReminderAccess } from '@/features/reminders/use-reminders';
-import { Figures } from '@/components/page/figures';
+import { useWatch } from 'react-hook-form';
 import { FormSheet, type FormSource, useSheetForm } from '@/components/form';
-import { nearDate } from '@/components/format';
-import { Notice } from '@/components/page/notice';
-import { Section } from '@/components/page/section';
-import { EventRow } from '@/features/schedule/event-row';
-import { Row } from '@/components/page/row';
 import { RowGroup } from '@/components/page/card';
+import { Figures } from '@/components/page/figures';
+import { Notice } from '@/components/page/notice';
+import { Row } from '@/components/page/row';
+import { Section } from '@/components/page/section';
+import { Text } from '@/components/text';
+import { useToday } from '@/services/use-clock';
 import { CalendarFields } from './calendar-fields';
+import { formatEventDate, formatEventKind, formatUnreadableCount } from './wording';
 
 const PAGE_SIZE = 10;
 
 interface Props {
   source: FormSource<FieldsInput<'calendarFeed'>, Fields<'calendarFeed'>>;
   preview: CalendarPreview;
-  today: Day;
-  reminders: ReminderAccess;
+  action: string;
+}
+
+function countEventTypes(events: readonly ClubEvent[]): { title: string; value: number }[] {
+  const gameCount = events.filter(({ type }) => type === 'game').length;
+  const practiceCount = events.filter(({ type }) => type === 'practice' || type === 'training').length;
+  return [
+    { title: 'Games', value: gameCount },
+    { title: 'Practices', value: practiceCount },
+    { title: 'Other', value: events.length - gameCount - practiceCount },
+  ];
+}
+
+function PreviewRow({ event, today }: { event: ClubEvent; today: Day }): ReactNode {
+  const occurrence = previewClubEvent(event);
+  const kind = formatEventKind(occurrence);
+  return (
+    <Row title={event.title} tone={event.cancelled ? 'muted' : 'text'} detail={formatEventDate(occurrence, today)}>
+      {!event.title.includes(kind) && <Text variant="detail">{kind}</Text>}
+    </Row>
+  );
 }
 
 /** What was found, before anything is saved. */
-export function CalendarReview({ source, preview: { events, unreadable }, today, reminders }: Props): ReactNode {
+export function CalendarReview({ source, preview, action }: Props): ReactNode {
+  const { events, unreadable, titleContext } = preview;
+  const today = useToday();
   const form = useSheetForm(calendarFeed.fields, source);
+  const teamName = useWatch({ control: form.control, name: 'teamName' });
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const all = useMemo(() => events.map(previewClubEvent), [events]);
-  const coming = all.filter(({ day }) => day >= today);
-  const listed = coming.length > 0 ? coming : all;
-  const games = all.filter(({ type }) => type === 'game').length;
-  const practices = all.filter(({ type }) => type === 'practice' || type === 'training').length;
-  const figures = [
-    { title: 'Games', value: games },
-    { title: 'Practices', value: practices },
-    { title: 'Other', value: all.length - games - practices },
-  ];
+  const figures = useMemo(() => countEventTypes(events), [events]);
+  const upcomingEvents = useMemo(() => events.filter(({ end }) => end >= today), [events, today]);
+  const listedEvents = upcomingEvents.length > 0 ? upcomingEvents : events;
+  const applyTeamName = (event: ClubEvent): ClubEvent =>
+    teamName ? { ...event, ...readTitle(event, { ...titleContext, teamNames: [teamName] }) } : event;
   return (
-    <FormSheet form={form} title={`${pluralize(all.length, 'event')} found`} action="Add to schedule">
+    <FormSheet form={form} title={`${pluralize(events.length, 'event')} found`} action={action}>
       <Figures figures={figures} />
-      {unreadable > 0 && <Notice text={`Left out: ${pluralize(unreadable, 'event')} whose dates can’t be read.`} />}
-      <CalendarFields form={form} reminders={reminders} />
-      <Section title={coming.length > 0 ? 'Coming up' : 'All in the past'}>
+      {unreadable > 0 && <Notice text={formatUnreadableCount(unreadable)} />}
+      <CalendarFields form={form} titleContext={titleContext} />
+      <Section title={upcomingEvents.length > 0 ? 'Coming up' : 'All in the past'}>
         <RowGroup>
-          {listed.slice(0, visibleCount).map((occurrence, index) => (
-            <EventRow key={index} occurrence={occurrence} date={nearDate(occurrence.day, today)} />
+          {listedEvents.slice(0, visibleCount).map((event, index) => (
+            <PreviewRow key={index} event={applyTeamName(event)} today={today} />
           ))}
-          {listed.length > visibleCount && (
+          {listedEvents.length > visibleCount && (
             <Row tone="orange" title="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
           )}
         </RowGroup>

@@ -1,87 +1,114 @@
-import type { Day } from '@cleatbook/domain/days';
+import { shortName } from '@cleatbook/domain/athletes/roster';
+import { listHiddenOccurrences, listOrphanedNotes } from '@cleatbook/domain/calendars/club-occurrences';
+import { compareText } from '@cleatbook/domain/lists';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
-import { type ReactNode, useState } from 'react';
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrence';
+import { useLocalSearchParams } from 'expo-router';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import { GroupedList } from '@/components/page/grouped-list';
+import { type ReactNode, useState } from 'react';
+import { nearDate } from '@/components/format';
+import { showFailure, showToast } from '@/components/overlay/toast';
+import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { Button } from '@/components/page/button';
+import { RowGroup } from '@/components/page/card';
 import { EmptyState } from '@/components/page/empty-state';
-import { details, nearDate } from '@/components/format';
+import { GroupedList } from '@/components/page/grouped-list';
+import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Notice } from '@/components/page/notice';
 import { Page } from '@/components/page/page';
 import { Row } from '@/components/page/row';
-import { eventHeading, eventTimes } from '@/features/schedule/wording';
-import { RowGroup } from '@/components/page/card';
-import { refreshLine } from './wording';
+import { Text } from '@/components/text';
+import { useSession } from '@/features/app/context';
+import { goBack, open } from '@/features/app/navigation';
+import { useIsParent, useRecordSet } from '@/features/records/use-records';
+import { eventHeading } from '@/features/schedule/wording';
+import { useToday } from '@/services/use-clock';
+import { refreshCalendar } from '@/store/calendars';
+import { formatEventDate, formatLastUpdate, formatOutcome, formatUnreadableCount } from './wording';
 
-interface ParentActions {
-  onAdd(): void;
-  onEdit(feedId: string): void;
-  onRefresh(feedId: string): Promise<void>;
-}
+type Note = ActiveRecord<'feedEventNote'>;
 
-interface Props {
-  athleteName: string;
-  feeds: readonly ActiveRecord<'calendarFeed'>[];
-  hidden: readonly Occurrence[];
-  today: Day;
-  /** Absent on an athlete's phone. */
-  actions: ParentActions | undefined;
-  onShow(occurrenceId: string): void;
-  onBack(): void;
-}
-
-function FeedCard({
-  feed,
-  today,
-  actions,
-}: { feed: ActiveRecord<'calendarFeed'> } & Pick<Props, 'today' | 'actions'>): ReactNode {
-  const { id, name, lastError, hasLink } = feed;
+function CalendarCard({ feed }: { feed: ActiveRecord<'calendarFeed'> }): ReactNode {
+  const { id, name, lastError, hasLink, unreadableCount } = feed;
+  const session = useSession();
+  const today = useToday();
+  const isParent = useIsParent();
   const [isBusy, setIsBusy] = useState(false);
-  const refresh = (): void => {
+  const handleRefresh = (): void => {
     setIsBusy(true);
-    void actions?.onRefresh(id).finally(() => setIsBusy(false));
+    void refreshCalendar(session, id)
+      .then((outcome) => showToast(formatOutcome(outcome)), showFailure)
+      .finally(() => setIsBusy(false));
   };
   return (
     <RowGroup>
-      <Row title={name} detail={refreshLine(feed, today)} onPress={actions && (() => actions.onEdit(id))} />
+      <Row
+        title={name}
+        detail={formatLastUpdate(feed, today)}
+        onPress={isParent ? () => open('/calendar', { id }) : undefined}
+      />
       {!!lastError && <Notice isError text={lastError} />}
-      {actions && !!hasLink && (
-        <Row title="Refresh" tone="orange" label={`Refresh ${name}`} isBusy={isBusy} onPress={refresh} />
+      {!!unreadableCount && <Notice text={formatUnreadableCount(unreadableCount)} />}
+      {isParent && !!hasLink && (
+        <Row title="Refresh" tone="orange" label={`Refresh ${name}`} isBusy={isBusy} onPress={handleRefresh} />
       )}
     </RowGroup>
   );
 }
 
-export function CalendarsScreen({ athleteName, feeds, hidden, today, actions, onShow, onBack }: Props): ReactNode {
-  const hint = actions
+function HiddenEventRow({ event }: { event: Occurrence }): ReactNode {
+  const { records } = useSession();
+  const showEvent = (): void => {
+    blockDoubleTap();
+    records.save('feedEventNote', event.id, { hidden: false });
+  };
+  return (
+    <Row
+      title={eventHeading(event)}
+      detail={formatEventDate(event, useToday())}
+      controls={<Button kind="accent" shape="pill" title="Show" label={`Show ${event.title}`} onPress={showEvent} />}
+    />
+  );
+}
+
+function OrphanedNoteRow({ note: { id, athleteId, eventTitle, eventDate, notes } }: { note: Note }): ReactNode {
+  const today = useToday();
+  return (
+    <Row
+      title={eventTitle ?? 'Club event'}
+      detail={eventDate ? nearDate(eventDate, today) : undefined}
+      onPress={() => open('/event', { athleteId, id })}
+    >
+      <Text variant="detail" numberOfLines={2}>
+        {notes}
+      </Text>
+    </Row>
+  );
+}
+
+export function CalendarsScreen(): ReactNode {
+  const { athleteId } = useLocalSearchParams<{ athleteId: string }>();
+  const recordSet = useRecordSet();
+  const isParent = useIsParent();
+  if (!recordSet.get('athlete', athleteId)) return <NotFoundScreen />;
+  const feeds = [...recordSet.list('calendarFeed', athleteId)].sort((a, b) => compareText(a.id, b.id));
+  const hint = isParent
     ? 'Paste the team’s calendar link once, and its games and practices stay up to date.'
     : 'A parent can add the team’s calendar link here.';
   return (
-    <Page title="Club calendars" subtitle={athleteName} onBack={onBack}>
-      <GroupedList
-        groups={[{ key: 'hidden', title: 'Hidden events', items: hidden }]}
+    <Page title="Club calendars" subtitle={shortName(recordSet, athleteId)} onBack={goBack}>
+      <GroupedList<Occurrence | Note>
+        groups={[
+          { key: 'hidden', title: 'Hidden events', items: listHiddenOccurrences(recordSet, athleteId) },
+          { key: 'notes', title: 'Notes on removed events', items: listOrphanedNotes(recordSet, athleteId) },
+        ]}
         getKey={({ id }) => id}
-        renderRow={(event) => (
-          <Row
-            title={eventHeading(event)}
-            detail={details(nearDate(event.day, today), eventTimes(event))}
-            controls={
-              <Button
-                kind="accent"
-                shape="pill"
-                title="Show"
-                label={`Show ${event.title}`}
-                onPress={() => onShow(event.id)}
-              />
-            }
-          />
-        )}
-        action={actions && { title: 'Add calendar', onPress: actions.onAdd }}
+        renderRow={(item) => ('recordType' in item ? <OrphanedNoteRow note={item} /> : <HiddenEventRow event={item} />)}
+        action={isParent ? { title: 'Add calendar', onPress: () => open('/add-calendar', { athleteId }) } : undefined}
       >
         {feeds.length === 0 && <EmptyState icon={CalendarSync} title="No calendars yet" hint={hint} />}
         {feeds.map((feed) => (
-          <FeedCard key={feed.id} feed={feed} today={today} actions={actions} />
+          <CalendarCard key={feed.id} feed={feed} />
         ))}
       </GroupedList>
     </Page>

@@ -1,21 +1,49 @@
-import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
+import type { CalendarOutcome, CalendarOverlap } from '@cleatbook/domain/calendars/calls';
 import type { Day } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
+import type { Occurrence } from '@cleatbook/domain/schedule/occurrence';
 import { onThisWall, timeOfDay } from '@cleatbook/domain/schedule/wall-time';
-import { pluralize } from '@cleatbook/domain/words';
-import { clock, pastDate } from '@/components/format';
+import { capitalized, pluralize } from '@cleatbook/domain/words';
+import { clock, details, nearDate, pastDate } from '@/components/format';
+import { eventTimes } from '@/features/schedule/wording';
 
 /** "12 events added, 1 changed" */
-export function outcomeLine({ added, changed, removed }: CalendarOutcome): string {
+export function formatOutcome({ added, changed, removed }: CalendarOutcome): string {
   const parts = Object.entries({ added, changed, removed })
     .filter(([, count]) => count > 0)
     .map(([verb, count], index) => `${index === 0 ? pluralize(count, 'event') : count} ${verb}`);
   return parts.join(', ') || 'Already up to date';
 }
 
-export function refreshLine({ hasLink, refreshedAt }: ActiveRecord<'calendarFeed'>, today: Day): string {
-  if (!refreshedAt) return 'Add its link or file again to see its events.';
+export function formatLastUpdate({ hasLink, refreshedAt }: ActiveRecord<'calendarFeed'>, today: Day): string {
+  if (!refreshedAt) return 'Add its link again to get updates';
   const time = onThisWall(refreshedAt);
-  const when = `${pastDate(time.slice(0, 10), today)} at ${clock(timeOfDay(time))}`;
-  return hasLink ? `Updated ${when}` : `Added from a file ${when}`;
+  const dateTime = `${pastDate(time.slice(0, 10), today)} at ${clock(timeOfDay(time))}`;
+  return hasLink ? `Updated ${dateTime}` : `Added from a file ${dateTime}`;
+}
+
+export function formatUnreadableCount(count: number): string {
+  return `The dates of ${pluralize(count, 'event')} can’t be read. Check with the club.`;
+}
+
+/** Names what replacing a calendar would take away. */
+export function formatReplacement({ sharedCount, removedCount, hasLink }: CalendarOverlap, isLink: boolean): string {
+  const losses = [
+    removedCount > 0 && `removes its ${pluralize(removedCount, 'other upcoming event')}`,
+    hasLink && !isLink && 'stops its hourly updates',
+  ].filter(Boolean);
+  const effect = losses.join(' and ') || 'keeps its settings and your notes';
+  return `It already has ${sharedCount} of these events. Replacing it ${effect}. If you keep both, each event shows once.`;
+}
+
+export function formatEventDate(event: Occurrence, today: Day): string {
+  return details(nearDate(event.day, today), eventTimes(event));
+}
+
+/** How a title was read, as in "Away game against Falcons". */
+export function formatEventKind({ type, homeAway, opponent, cancelled }: Occurrence): string {
+  const typeName = type ? TYPE_NAMES[type] : 'Other';
+  const kind = homeAway ? `${capitalized(homeAway)} game` : typeName;
+  return details(opponent ? `${kind} against ${opponent}` : kind, cancelled && 'canceled');
 }

@@ -1,16 +1,14 @@
 import { dateField as dayField } from '@cleatbook/domain/records/fields';
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { getClubOccurrence } from '@cleatbook/domain/calendars/club-occurrences';
+import { findClubEvent } from '@cleatbook/domain/calendars/copies';
 import { recentPlaces } from '@cleatbook/domain/schedule/places';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '@/features/app/use-clock';
-import { useEditor } from '@/features/records/use-editor';
+import { useSession } from '@/features/app/context';
 import { useEventEditor } from './use-event-editor';
-import { useRecordSet, useRecord } from '@/features/records/use-records';
+import { useRecordSet } from '@/features/records/use-records';
 import { useReminderAccess } from '@/features/reminders/use-reminders';
-import { useDeleteOccurrence } from './use-schedule';
-import { ClubEventForm } from '@/features/calendars/club-event-form';
+import { ClubEventScreen } from '@/features/calendars/club-event-screen';
 import { EventForm } from './event-form';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 
@@ -27,32 +25,11 @@ function TypedEvent({ athleteId, id, day }: Params): ReactNode {
   return <EventForm editor={editor} reminders={reminders} places={recentPlaces(recordSet, athleteId)} />;
 }
 
-function ClubEvent({ event }: { event: ActiveRecord<'feedEvent'> }): ReactNode {
-  const recordSet = useRecordSet();
-  const today = useToday();
-  const reminders = useReminderAccess();
-  const hide = useDeleteOccurrence();
-  const defaults = { athleteId: event.athleteId };
-  const editor = useEditor('feedEventNote', { noun: 'Event', derivedId: event.id, defaults });
-  if (!editor) return <NotFoundScreen />;
-  return (
-    <ClubEventForm
-      editor={editor}
-      occurrence={getClubOccurrence(recordSet, event)}
-      feed={recordSet.get('calendarFeed', event.feedId)}
-      today={today}
-      reminders={reminders}
-      onHide={() => hide(event)}
-    />
-  );
-}
-
 function AnyEvent(params: Params): ReactNode {
-  const current = useRecord('feedEvent', params.id);
-  // A refresh may take the event away while a note is being typed.
-  const [atOpening] = useState(current);
-  const event = current ?? atOpening;
-  return event ? <ClubEvent event={event} /> : <TypedEvent {...params} />;
+  const { id = '' } = params;
+  const { recordSet } = useSession().recordStore;
+  const [isClubEvent] = useState(() => !!(findClubEvent(recordSet, id) ?? recordSet.get('feedEventNote', id)));
+  return isClubEvent ? <ClubEventScreen athleteId={params.athleteId} id={id} /> : <TypedEvent {...params} />;
 }
 
 export function EventRoute(): ReactNode {

@@ -1,3 +1,4 @@
+import { findClubEvent } from '@cleatbook/domain/calendars/copies';
 import { type Day, toDay } from '@cleatbook/domain/days';
 import { openEvent } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
@@ -45,7 +46,7 @@ export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<bo
   const { records, recordStore } = useSession();
   const undoable = useUndoable();
   return async ({ id, athleteId }) => {
-    if (recordStore.recordSet.get('feedEvent', id)) {
+    if (findClubEvent(recordStore.recordSet, id)) {
       undoable('Event hidden', () => records.save('feedEventNote', id, { athleteId, hidden: true }));
       return true;
     }

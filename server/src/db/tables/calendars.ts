@@ -10,6 +10,7 @@ export const calendarFeeds = recordTable('calendar_feeds', {
   refreshedAt: dateTime(),
   lastError: text(),
   hasLink: boolean(),
+  appliedTeamName: text(),
   unreadableCount: integer(),
 });
 
@@ -25,6 +26,7 @@ export const feedEvents = recordTable('feed_events', {
   feedId: text(),
   sourceKey: text(),
   occurrenceId: text(),
+  revisedAt: text(),
   isRemoved: boolean(),
   isRestored: boolean(),
   type: text(),

@@ -1,1 +1,1 @@
-export { AddCalendarRoute as default } from '@/features/calendars/add-calendar-route';
+export { AddCalendarScreen as default } from '@/features/calendars/add-calendar-screen';

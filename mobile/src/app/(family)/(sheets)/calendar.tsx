@@ -1,1 +1,1 @@
-export { CalendarRoute as default } from '@/features/calendars/calendar-route';
+export { EditCalendarScreen as default } from '@/features/calendars/edit-calendar-screen';

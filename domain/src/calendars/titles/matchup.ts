@@ -1,0 +1,89 @@
+import { getActivity } from './activity';
+
+/** The two sides of "A vs B", "A at B" or "A - B". A side is empty where the text leaves it out. */
+export interface Matchup {
+  separator: 'versus' | 'at' | 'dash';
+  first: string;
+  second: string;
+}
+
+const DASH = /\s[-–—]\s/;
+const SEPARATORS: [Matchup['separator'], RegExp][] = [
+  ['versus', /(?:^|[\s(])(?:vs\b\.?|v\.?(?=\s)|versus\b|against\b)/i],
+  ['at', /@|(?:^|\s)(?:at|away to)\s/i],
+];
+/** A small-sided format, such as "3 v 3". */
+const GAME_FORMAT = /\b(\d{1,2}) vs?\.? \1\b/gi;
+const GAME_LABEL =
+  /\b((home|away|league|cup|friendly|playoff|make[- ]?up|rescheduled|practice) )*(game|match|scrimmage|friendly|(semi|quarter)?-?final)\b( #?\d{1,3}\b)?|\b(home|away|make[- ]?up)\s*$/gi;
+const NOTE_WORDS =
+  /\b(field|pitch|court|home|away|neutral|league|division|group|round|week|arrive|wear|bring|kits?|jerseys?|uniforms?|kick[- ]?off|make[- ]?up|rescheduled|moved|updated|tentative|confirmed|indoor|outdoor|tb[adc])\b|\d:\d|\d ?[ap]m\b/i;
+const AGE_GROUP = /\b([bg]?u-?\d{1,2}[bg]?|\d{1,2}u|[bg]?20[012]\d[bg]?|\d\d[bg])\b/i;
+const CLUB_WORDS = /\b([a-z]?fc|[a-z]?sc|united|city|town|rovers|rangers|athletic|academy)\b/i;
+const VENUE =
+  /\b(park|fields?|complex|stadium|arena|cent(er|re)|dome|gym|pitch|turf|grounds?|sportsplex|fieldhouse|clubhouse|facility|elementary|middle school|rec|home)( #?\w{1,2})?$|^\d{1,2}(:\d\d| ?[ap]m)/i;
+const PLACEHOLDER =
+  /^(tb[adc]\b.*|unknown|opponent( tb[adc])?|(to be|winners?|losers?|runner[- ]up) .*|(#?\d|[a-z]\d)( seed)?|\?*)$/i;
+const BRACKETS = /\s*[([][^()[\]]*[)\]]/g;
+/** A coach's surname or a color that tells one club's teams apart, as in "Otters (Pell)". */
+const NAME_SUFFIX = /^ \(\p{Lu}\p{Ll}[\p{L}’'-]+\)$/u;
+
+export const isVenue = (name: string): boolean => VENUE.test(name);
+export const isPlaceholder = (name: string): boolean => PLACEHOLDER.test(name);
+export const hasClubWords = (name: string): boolean => CLUB_WORDS.test(name) || AGE_GROUP.test(name);
+
+function isNote(text: string): boolean {
+  return NOTE_WORDS.test(text) || isVenue(text) || !!getActivity(text);
+}
+
+/** Whether a dash is inside a name, as in "RSC - Tri-County U12" or "Harbor 2014G - West". */
+function continuesName(previous: string, next: string): boolean {
+  if (!previous || !next || isNote(next) || isNote(previous)) return false;
+  const isClubCode = /^[A-Z]{2,6}$/.test(previous);
+  return isClubCode || (AGE_GROUP.test(previous) && previous.includes(' ') && /^\p{Lu}\S*$/u.test(next));
+}
+
+function splitNames(text: string): string[] {
+  const names: string[] = [];
+  for (const segment of text.split(DASH).map((part) => part.trim())) {
+    const previous = names.at(-1) ?? '';
+    if (continuesName(previous, segment)) names[names.length - 1] = `${previous} - ${segment}`;
+    else names.push(segment);
+  }
+  return names;
+}
+
+function removeAnnotations(text: string): string {
+  return text.replace(BRACKETS, (annotation) =>
+    NAME_SUFFIX.test(annotation) && !isNote(annotation) ? annotation : '',
+  );
+}
+
+function trimName(name = ''): string {
+  const trimmed = name.replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}.)]+$/gu, '').replace(/\s+/g, ' ');
+  return trimmed.includes('(') ? trimmed : trimmed.replace(/\).*/, '');
+}
+
+function getLastName(text: string): string {
+  const name = splitNames(`${removeAnnotations(text).split(/[:|]/).at(-1)} `).at(-1);
+  return trimName(name?.replace(GAME_LABEL, ''));
+}
+
+export function getFirstName(text: string): string {
+  const [name = ''] = splitNames(removeAnnotations(text).split(/[,|@]|:\s|\sat\s/i)[0] ?? '');
+  return trimName(name.replace(/\s(\d+ ?[-:] ?\d( .*)?|\d{1,2}(:\d\d| ?[ap]m).*|(field|pitch) #?\d+|home|away)$/i, ''));
+}
+
+export function parseMatchup(line: string): Matchup | undefined {
+  const text = line.replace(GAME_FORMAT, '');
+  for (const [separator, pattern] of SEPARATORS) {
+    const match = pattern.exec(text);
+    if (!match) continue;
+    const first = getLastName(text.slice(0, match.index));
+    return { separator, first, second: getFirstName(text.slice(match.index + match[0].length)) };
+  }
+  const [before, after, ...others] = text.split(DASH);
+  if (!before || !after || others.length > 0) return undefined;
+  const [first, second] = [getLastName(before), getFirstName(after)];
+  return !first || isNote(first) || isNote(second) ? undefined : { separator: 'dash', first, second };
+}

@@ -1,0 +1,117 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { createTitleContext, type EventText, readTitle } from './title-reader';
+
+const readAlone = (event: EventText) =>
+  readTitle(event, createTitleContext([event], { calendarName: 'Harbor FC 13 Blue Schedule' }));
+
+function readAll(titles: string[], names?: Parameters<typeof createTitleContext>[1]) {
+  const events = titles.map((title) => ({ title }));
+  const context = createTitleContext(events, names);
+  return events.map((event) => readTitle(event, context)).map(({ opponent, homeAway }) => [opponent, homeAway]);
+}
+
+test.for<[title: string, type?: string, opponent?: string, homeAway?: string]>([
+  ['Harbor 13 Blue vs Eastfield United', 'game', 'Eastfield United', 'home'],
+  ['HARBOR VS. St. Mary’s', 'game', 'St. Mary’s', 'home'],
+  ['Harbor 13 Blue@São Paulo Juniors', 'game', 'São Paulo Juniors', 'away'],
+  ['Northside SC at Harbor FC', 'game', 'Northside SC', 'home'],
+  ['Northside v Harbor', 'game', 'Northside', 'away'],
+  ['Harbor 13 White vs Harbor 13 Blue', 'game', 'Harbor 13 White', 'away'],
+  ['Game: Harbor vs Falcons - Field 2', 'game', 'Falcons', 'home'],
+  ['Harbor 13 Blue - Game vs Falcons (Away)', 'game', 'Falcons', 'away'],
+  ['@ Falcons', 'game', 'Falcons', 'away'],
+  ['Game: vs Falcons', 'game', 'Falcons', 'home'],
+  ['Harbor vs Elite Training Academy', 'game', 'Elite Training Academy', 'home'],
+  ['Harbor vs TBD', 'game', undefined, 'home'],
+  ['Falcons vs Eagles', 'game'],
+  ['Game at Oakwood', 'game'],
+  ['Spring Break Tournament', 'game'],
+  ['Practice at Oak Park', 'practice'],
+  ['Practice: 3 v 3', 'practice'],
+  ['Practice (no game this week)', 'practice'],
+  ['No game - practice instead', 'practice'],
+  ['Team dinner after practice'],
+  ['Keeper Clinic', 'training'],
+  ['Spring break, no practice', 'rest'],
+  ['Harbor at Mill Park'],
+  ['Harbor team party at Joe’s'],
+  ['Tournament fees due'],
+  ['Racing - Harbor'],
+])('%s', ([title, type, opponent, homeAway]) => {
+  expect(readAlone({ title })).toEqual({ type, opponent, homeAway, cancelled: false });
+});
+
+test.for([
+  ['Meet at 9\nHarbor at Hilltop Rangers', 'Hilltop Rangers', 'away'],
+  ['Opponent: Falcons', 'Falcons', undefined],
+  ['Opponent: Falcons\nHome/Away: Away', 'Falcons', 'away'],
+  ['At half time we need oranges', undefined, undefined],
+])('a game described as %j', ([description, opponent, homeAway]) => {
+  expect(readAlone({ title: 'Game', description })).toMatchObject({ type: 'game', opponent, homeAway });
+});
+
+test.for([
+  '[CANCELED] Harbor vs Falcons',
+  'Cancelled: Harbor vs Falcons',
+  'Harbor vs Falcons - POSTPONED',
+  'Harbor vs Falcons cancelled due to weather',
+  'Harbor vs Falcons - postponed, makeup TBD',
+  'Makeup game vs Falcons - CANCELLED',
+])('%j is cancelled', (title) => {
+  expect(readAlone({ title })).toMatchObject({ cancelled: true, opponent: 'Falcons' });
+});
+
+test.for([
+  ['Makeup game (was postponed)', 'game'],
+  ['Makeup for the canceled game', 'game'],
+  ['Makeup game (rained out 3/6)', 'game'],
+  ['Practice - cancelled if it rains', 'practice'],
+  ['Practice is NOT canceled', 'practice'],
+  ['Practice (may be canceled)', 'practice'],
+  ['Practice (game cancelled)', 'practice'],
+] as const)('%j is on', ([title, type]) => {
+  expect(readAlone({ title })).toMatchObject({ cancelled: false, type });
+});
+
+const LEAGUE = ['Otters vs Herons', 'Foxes vs Magpies', 'Foxes vs Otters', 'Herons vs Magpies'];
+const UNKNOWN = [undefined, undefined];
+
+test('no team of a whole league is taken for ours', () => {
+  expect(readAll(LEAGUE, { calendarName: 'Otters Valley League' })).toEqual(LEAGUE.map(() => UNKNOWN));
+});
+
+test('a parent’s team name decides the sides', () => {
+  expect(readAll(LEAGUE, { teamName: 'otters' })).toEqual([['Herons', 'home'], UNKNOWN, ['Foxes', 'away'], UNKNOWN]);
+});
+
+test('a calendar can have two teams of ours', () => {
+  const sides = readAll(['Otters vs Herons', 'Otters at Foxes', 'Alder Futsal at Lynx', 'Alder Futsal vs Pumas']);
+  expect(sides.map(([opponent]) => opponent)).toEqual(['Herons', 'Foxes', 'Lynx', 'Pumas']);
+});
+
+test('a dash is a matchup where one name recurs on both of its sides', () => {
+  expect(readAll(['Lindau - Tannau', 'Eschen - Lindau'])).toEqual([
+    ['Tannau', 'home'],
+    ['Eschen', 'away'],
+  ]);
+});
+
+interface LabelledCalendar {
+  calendarName: string;
+  events: (EventText & { expected: object })[];
+}
+
+/** Made-up calendars in the patterns of team apps, with model-labelled meanings. */
+const LABELLED_CALENDARS = JSON.parse(
+  readFileSync(new URL('../../../../test/calendars/titles.json', import.meta.url), 'utf8'),
+) as LabelledCalendar[];
+
+test.for(LABELLED_CALENDARS)('every title of $calendarName has its labelled meaning', ({ calendarName, events }) => {
+  const context = createTitleContext(events, { calendarName });
+  const actual = events.map((event) => {
+    const { type = null, opponent = null, homeAway = null, cancelled } = readTitle(event, context);
+    return { ...event, expected: { type, opponent, homeAway, cancelled } };
+  });
+  expect(actual).toEqual(events);
+});

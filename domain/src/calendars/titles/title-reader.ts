@@ -1,0 +1,151 @@
+import { includesName } from '../../games/names';
+import { TITLE_LIMIT } from '../../records/fields';
+import type { EventType, HomeAway } from '../../schedule/records';
+import { getActivity } from './activity';
+import { parseCancellation } from './cancellation';
+import { getFirstName, hasClubWords, isPlaceholder, isVenue, type Matchup, parseMatchup } from './matchup';
+import { getNameScore, isRecurring, rankTeams } from './team-names';
+
+export interface EventText {
+  title: string;
+  description?: string | null;
+  location?: string | null;
+}
+
+/** What the whole calendar says about how to read each of its titles. */
+export interface TitleContext {
+  /** The names of our team or teams. It is empty if they are unknown. */
+  teamNames: string[];
+  /** The most frequent names, from which a parent can correct `teamNames`. */
+  candidateNames: string[];
+  /** Whether the calendar writes a game as "Home - Away". */
+  hasDashMatchups: boolean;
+}
+
+export interface TitleFields {
+  type: EventType | undefined;
+  opponent: string | undefined;
+  homeAway: HomeAway | undefined;
+  cancelled: boolean;
+}
+
+interface Sides {
+  opponent?: string;
+  homeAway?: HomeAway;
+  /** Our team as the text names it. It is absent in "vs Falcons". */
+  ownName?: string;
+}
+
+const MAX_CANDIDATES = 200;
+const MAX_OWN_TEAMS = 8;
+const MAX_DESCRIPTION_LINES = 8;
+const TITLE_SIDE =
+  /[([](home|away|neutral|h|a)[)\]]|\b(home|away) (?:game|match|vs?\b|to\b|against\b)|(?:^|[-–—|,:]\s)(home|away|neutral)(?=$|\s[-–—|]|[:,])|(?<!at)\s(home|away)$/i;
+const DESCRIPTION_SIDE = /^\s*(?:home ?(?:\/|or) ?away\s*:\s*)?(home|away|neutral)(?: game| match)?\s*$/im;
+const SIDES_BY_INITIAL: Record<string, HomeAway> = { h: 'home', a: 'away', n: 'neutral' };
+
+function listDescriptionMatchups(description: EventText['description']): Matchup[] {
+  const lines = description?.split('\n', MAX_DESCRIPTION_LINES) ?? [];
+  return lines
+    .flatMap((line) => (line.length <= 2 * TITLE_LIMIT && parseMatchup(line)) || [])
+    .filter(({ separator, first }) => separator !== 'dash' && !/^(meet|arrive|be|park|please)\b/i.test(first));
+}
+
+/** `teamName` is a parent's correction. Without it our team is the name that recurs, or else the calendar's name. */
+export function createTitleContext(
+  events: readonly EventText[],
+  { calendarName, teamName }: { calendarName?: string; teamName?: string | null } = {},
+): TitleContext {
+  const matchups: Matchup[] = [];
+  const dashMatchups: Matchup[] = [];
+  const otherTitles = new Set<string>();
+  for (const { title, description } of events) {
+    const { remainder } = parseCancellation(title);
+    const matchup = parseMatchup(remainder);
+    const activity = getActivity(remainder);
+    if (matchup?.separator === 'dash') dashMatchups.push(matchup);
+    else if (matchup && (matchup.separator === 'versus' || !activity || activity === 'game')) matchups.push(matchup);
+    else {
+      otherTitles.add(remainder);
+      if (activity === 'game') matchups.push(...listDescriptionMatchups(description).slice(0, 1));
+    }
+  }
+
+  const dashTeams = rankTeams(dashMatchups, []);
+  const hasDashMatchups =
+    dashMatchups.length > matchups.length && dashTeams.some((team) => team.isFirst && team.isSecond);
+  const teams = hasDashMatchups ? dashTeams : rankTeams(matchups, [...otherTitles]);
+  const candidateNames = teams.slice(0, MAX_CANDIDATES).map(({ name }) => name);
+  if (teamName) return { teamNames: [teamName], candidateNames, hasDashMatchups };
+
+  const teamNames = teams.filter(isRecurring).map(({ name }) => name);
+  const canUseCalendarName = calendarName && !/\b(league|division|conference|tournament|cup)\b/i.test(calendarName);
+  if (teamNames.length === 0 && canUseCalendarName) teamNames.push(calendarName);
+  return { teamNames: teamNames.slice(0, MAX_OWN_TEAMS), candidateNames, hasDashMatchups };
+}
+
+/** Higher for a better match. A side that only contains our name, as "Otters Blue" does "Otters", scores lowest. */
+export function getTeamScore(side: string, { teamNames }: TitleContext): number {
+  return Math.max(0, ...teamNames.map((name) => getNameScore(side, name) || (includesName(side, name) ? 0.5 : 0)));
+}
+
+/** Returns nothing unless the matchup says which side we are. A missing first side, as in "vs Falcons", is ours. */
+function getSides(matchup: Matchup, { title, location }: EventText, context: TitleContext): Sides | undefined {
+  const { separator, first, second } = matchup;
+  if (separator === 'dash' && !context.hasDashMatchups) return undefined;
+  const scoreDifference = getTeamScore(first, context) - getTeamScore(second, context);
+  if (scoreDifference < 0) {
+    const isActivityAtOwnVenue = separator === 'at' && !!getActivity(first) && !hasClubWords(first);
+    if (!first || isActivityAtOwnVenue) return undefined;
+    return { opponent: first, homeAway: separator === 'at' ? 'home' : 'away', ownName: second };
+  }
+  if (scoreDifference === 0 && first) return undefined;
+
+  const ownName = first || undefined;
+  if (separator !== 'at') return { opponent: second, homeAway: 'home', ownName };
+  if (/^home$/i.test(second)) return { homeAway: 'home', ownName };
+  // "Game at Oakwood" and "Otters at Lincoln Commons" may name only where it is played.
+  const isLocation = second.includes(' ') && includesName(location, second);
+  const mayBeVenue = isLocation || !!getActivity(second) || (!first && !/^\W*(@|at\s)|:\s*@/i.test(title));
+  if (isVenue(second) || (mayBeVenue && !hasClubWords(second))) return undefined;
+  return { opponent: second, homeAway: 'away', ownName };
+}
+
+function getDescriptionSides(event: EventText, context: TitleContext): Sides | undefined {
+  const statedOpponent = /^\s*opponent\s*:(.+)/im.exec(event.description ?? '')?.[1];
+  if (statedOpponent) return { opponent: getFirstName(statedOpponent) };
+  return listDescriptionMatchups(event.description)
+    .map((matchup) => getSides(matchup, event, context))
+    .find((sides) => sides?.ownName && getTeamScore(sides.ownName, context) >= 1);
+}
+
+function getStatedSide({ title, description }: EventText): HomeAway | undefined {
+  const match = TITLE_SIDE.exec(title) ?? DESCRIPTION_SIDE.exec(description ?? '');
+  return SIDES_BY_INITIAL[match?.slice(1).join('').charAt(0).toLowerCase() ?? ''];
+}
+
+/** What a club's words for an event say about it. What they leave unclear stays empty. */
+export function readTitle(text: EventText, context: TitleContext): TitleFields {
+  const { cancelled, remainder: title } = parseCancellation(text.title);
+  const event = { ...text, title };
+  const emptyFields = { type: undefined, opponent: undefined, homeAway: undefined, cancelled };
+  const matchup = parseMatchup(title);
+  const titleSides = matchup && getSides(matchup, event, context);
+
+  // A team may be called "Elite Training Academy".
+  const names = [titleSides?.opponent ?? '', ...context.teamNames.filter(hasClubWords)];
+  const activity = getActivity(names.reduce((words, name) => words.replace(name, ''), title));
+  const isOwnGame = matchup?.separator === 'versus' && getTeamScore(titleSides?.ownName ?? '', context) >= 1;
+  if (/^bye( week)?$/i.test(titleSides?.opponent ?? '')) return { ...emptyFields, type: 'rest' };
+  if (activity === 'other' && !isOwnGame) return emptyFields;
+  if (activity && activity !== 'game' && activity !== 'other') return { ...emptyFields, type: activity };
+
+  const sides = titleSides ?? getDescriptionSides(event, context);
+  if (!activity && !sides && matchup?.separator !== 'versus') return emptyFields;
+  return {
+    type: 'game',
+    opponent: isPlaceholder(sides?.opponent ?? '') ? undefined : sides?.opponent?.slice(0, TITLE_LIMIT),
+    homeAway: getStatedSide(event) ?? sides?.homeAway,
+    cancelled,
+  };
+}

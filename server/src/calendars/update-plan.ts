@@ -1,0 +1,125 @@
+import { getChangeFields } from '@cleatbook/domain/calendars/change-fields';
+import { getOccurrenceId } from '@cleatbook/domain/calendars/copies';
+import { shiftDay } from '@cleatbook/domain/days';
+import { compareText, groupBy } from '@cleatbook/domain/lists';
+import { isSame } from '@cleatbook/domain/sync/equality';
+import type { FamilyClock } from './clock';
+import { type EventRow, linkCopies, markNewerCopy, unlinkDivergedCopies } from './copies';
+import { getStartAndTitle, getUidDigest, matchVersions } from './matching';
+import { createDigest, type KeyedEvent, type Reading } from './reader';
+
+/** An event that leaves its feed this soon before it starts is kept as cancelled, so that Home can say so. */
+const NOTICE_DAYS = 8;
+
+export interface UpdateInput {
+  athleteId: string;
+  feedId: string;
+  reading: Reading;
+  clock: FamilyClock;
+  /** The events of all the athlete's calendars, in time order. */
+  storedRows: readonly EventRow[];
+  /** The occurrence ids that the family's records refer to. */
+  referencedIds: ReadonlySet<string>;
+  /** The calendars whose links work. */
+  liveFeedIds: ReadonlySet<string>;
+  /** False when a parent replaces the calendar, in which case a missing event is not the club's doing. */
+  isRefresh: boolean;
+}
+
+export interface UpdatePlan {
+  writtenRows: EventRow[];
+  /** Rows that differ only in fields that no phone reads. */
+  rekeyedRows: EventRow[];
+  deletedIds: string[];
+  insertedCount: number;
+  counts: { added: number; changed: number; removed: number };
+}
+
+/** An id derives from the event, so a calendar that is deleted and added again finds its notes and reviews. */
+function createIdGenerator({ athleteId, storedRows }: UpdateInput): (event: KeyedEvent) => string {
+  const usedIds = new Set(storedRows.flatMap((row) => [row.id, getOccurrenceId(row)]));
+  return (event) => {
+    let id = `${athleteId} ${getStartAndTitle(event)}`;
+    do id = `club-${createDigest(id)}`;
+    while (usedIds.has(id));
+    usedIds.add(id);
+    return id;
+  };
+}
+
+function updateRow(stored: EventRow, event: KeyedEvent, { reading, clock }: UpdateInput): EventRow {
+  const { id, athleteId, feedId, occurrenceId, isRestored, type, opponent, homeAway } = stored;
+  // Late in a season a feed may have too few games left to tell which team is ours.
+  const isTeamUnknown = reading.titleContext.candidateNames.length <= 2 && !event.opponent;
+  const keepsSides = isTeamUnknown && opponent && event.title === stored.title && event.title.includes(opponent);
+  const sides = keepsSides ? { type, opponent, homeAway } : {};
+  const changeFields = getChangeFields(stored, event, clock.now);
+  return { ...event, ...sides, ...changeFields, id, athleteId, feedId, occurrenceId, isRestored };
+}
+
+/** Whether an event that has left its calendar stays on the schedule as cancelled. */
+function isKeptAsCancelled(row: EventRow, otherCopies: readonly EventRow[], input: UpdateInput): boolean {
+  const { clock, isRefresh, liveFeedIds, referencedIds } = input;
+  // A copy from a file never updates, so it would go on showing an event that the club has removed.
+  if (otherCopies.length > 0) return isRefresh && !otherCopies.some((copy) => liveFeedIds.has(copy.feedId));
+  if (referencedIds.has(getOccurrenceId(row))) return true;
+  return isRefresh && clock.getDay(row) <= shiftDay(clock.today, NOTICE_DAYS);
+}
+
+function hasSameContent(a: EventRow, b: EventRow): boolean {
+  return isSame({ ...a, sourceKey: null, revisedAt: null }, { ...b, sourceKey: null, revisedAt: null });
+}
+
+/** Works out the writes that bring one calendar into line with a reading. There are none if nothing differs. */
+export function planUpdate(input: UpdateInput): UpdatePlan {
+  const { athleteId, feedId, reading, clock, storedRows, referencedIds } = input;
+  const storedById = new Map(storedRows.map((row) => [row.id, row]));
+  const storedCopies = groupBy(storedRows, getOccurrenceId);
+  const listOtherCopies = (row: EventRow): EventRow[] =>
+    storedCopies.get(getOccurrenceId(row))?.filter((copy) => copy.feedId !== feedId) ?? [];
+  const ownRows = storedRows.filter((row) => row.feedId === feedId);
+  const pairs = matchVersions(ownRows, reading.events, clock);
+
+  const nextById = new Map(storedRows.map((row) => [row.id, { ...row }]));
+  const createId = createIdGenerator(input);
+  for (const event of reading.events) {
+    const stored = pairs.get(event);
+    const row = stored ? updateRow(stored, event, input) : { ...event, id: createId(event), athleteId, feedId };
+    nextById.set(row.id, row);
+  }
+
+  const pairedRows = new Set(pairs.values());
+  const unreadableUids = new Set(reading.unreadable);
+  const missingRows = ownRows.filter(
+    (row) => !pairedRows.has(row) && !row.isRemoved && !clock.hasStarted(row) && !unreadableUids.has(getUidDigest(row)),
+  );
+  for (const row of missingRows) {
+    const cancelledRow = { ...row, cancelled: true, isRemoved: true };
+    if (isKeptAsCancelled(row, listOtherCopies(row), input))
+      nextById.set(row.id, { ...cancelledRow, ...getChangeFields(row, cancelledRow, clock.now) });
+    else nextById.delete(row.id);
+  }
+
+  const rows = [...nextById.values()].sort((a, b) => compareText(a.start, b.start));
+  const newRows = rows.filter(({ id }) => !storedById.has(id));
+  unlinkDivergedCopies(rows);
+  linkCopies(rows, { feedId, newIds: new Set(newRows.map(({ id }) => id)), referencedIds, clock });
+  for (const row of newRows) markNewerCopy(row, listOtherCopies(row), clock.now);
+
+  const writtenRows: EventRow[] = [];
+  const rekeyedRows: EventRow[] = [];
+  const counts = { added: 0, changed: 0, removed: missingRows.length };
+  for (const row of rows) {
+    const stored = storedById.get(row.id);
+    if (stored && hasSameContent(row, stored)) {
+      if (!isSame(row.sourceKey, stored.sourceKey)) rekeyedRows.push(row);
+      continue;
+    }
+    writtenRows.push(row);
+    if (row.feedId !== feedId || row.isRemoved) continue;
+    if (stored || row.changedAt) counts.changed++;
+    else if (!row.occurrenceId) counts.added++;
+  }
+  const deletedIds = missingRows.map(({ id }) => id).filter((id) => !nextById.has(id));
+  return { writtenRows, rekeyedRows, deletedIds, insertedCount: newRows.length, counts };
+}
