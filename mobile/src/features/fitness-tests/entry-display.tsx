@@ -78,6 +78,8 @@ export function EntryDisplay(props: Props): ReactNode {
   const { isCompact } = useScoreboardLayout();
   const unit = useUnit();
   const tries = (entry.tries ?? []).map((seconds) => getValueParts(test, seconds, unit).number);
+  // A sprint that only just beats the best earns no ticket, so the time that does is shown.
+  const recordTarget = test.minGain && history.best ? history.best.value - test.minGain : undefined;
   const instructions = !!test.instructions && (
     <Text tone="controlText" style={styles.instructions}>
       {test.instructions}
@@ -92,6 +94,11 @@ export function EntryDisplay(props: Props): ReactNode {
         {tries.length > 1 && (
           <DisplayText centered tone="dim">
             {joinDisplayParts('Tries', ...tries)}
+          </DisplayText>
+        )}
+        {recordTarget !== undefined && (
+          <DisplayText centered tone="dim">
+            {`${formatTestValue(test, recordTarget, unit)} sets a record`}
           </DisplayText>
         )}
       </DisplayFill>

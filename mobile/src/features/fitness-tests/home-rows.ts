@@ -14,7 +14,7 @@ export function getUnfinishedTestRows({ athletes, recordSet, today, getSetting }
       {
         id: `test:${athleteId}:${testId}`,
         athleteId,
-        urgency: URGENCY.unfinished,
+        urgency: entry.timer && entry.day === today ? URGENCY.imminent : URGENCY.unfinished,
         title: test.name,
         details: [{ facts: ['Test'], value: 'To finish' }],
         action: { title: 'Resume', run: ({ open }) => open('/test', params) },

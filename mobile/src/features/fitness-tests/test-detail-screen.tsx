@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/page/empty-state';
 import { GroupedList } from '@/components/page/grouped-list';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Page } from '@/components/page/page';
-import { Row } from '@/components/page/row';
+import { AddRow, Row } from '@/components/page/row';
 import { goBack, open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
@@ -35,11 +35,10 @@ export function TestDetailScreen(): ReactNode {
     <Button shape="pill" title="Goal" onPress={() => open('/goal', goal ? { id: goal.id } : { athleteId, testId })} />
   );
   const isHeight = testId === HEIGHT_TEST_ID;
-  const addRow = { title: 'Add result', onPress: () => open('/test-result', { athleteId, testId }) };
   return (
     <Page title={test.name} subtitle={shortName(recordSet, athleteId)} onBack={goBack} end={goalButton}>
       <GroupedList
-        groups={[{ key: 'history', title: 'History', items: [...history.results].reverse(), add: addRow }]}
+        groups={[{ key: 'history', title: 'History', items: [...history.results].reverse() }]}
         getKey={(result) => result.id}
         renderRow={(result) => (
           <ResultRow
@@ -71,6 +70,7 @@ export function TestDetailScreen(): ReactNode {
             <Row title={test.summary} detail={test.instructions} />
           )}
           {latestBest && <Row title="Show ticket" onPress={() => setIsTicketOpen(true)} />}
+          <AddRow title="Add result" onPress={() => open('/test-result', { athleteId, testId })} />
         </RowGroup>
       </GroupedList>
       {latestBest && isTicketOpen && <RecordTicket personalBest={latestBest} onClose={() => setIsTicketOpen(false)} />}

@@ -2,10 +2,13 @@ import { getEventChoice } from '@cleatbook/domain/fitness/events';
 import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { getEventMinutes } from '@cleatbook/domain/today/logging';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldGroup, type SheetForm } from '@/components/form';
 import { clock, details, weekdayDate } from '@/components/format';
+import { Icon } from '@/components/icon';
 import { Row } from '@/components/page/row';
 import { useRecordSet } from '@/features/records/use-records';
 
@@ -50,7 +53,7 @@ export function EventField({ form, athleteId, workoutId }: Props): ReactNode {
           aria-checked={isChecked(event)}
           title={event?.title ?? 'Something else'}
           detail={event && describeTime(event)}
-          accessory={isChecked(event) ? 'selected' : 'none'}
+          end={isChecked(event) ? <Icon glyph={CircleCheck} tone="orange" /> : <Icon glyph={Circle} tone="muted" />}
           onPress={() => selectEvent(event)}
         />
       ))}
