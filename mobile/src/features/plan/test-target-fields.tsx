@@ -1,4 +1,4 @@
-import { findTest, type FitnessTest, listTests } from '@cleatbook/domain/fitness-tests/catalogue';
+import { findTest, listTests } from '@cleatbook/domain/fitness-tests/catalogue';
 import { formatTestValue, getDisplayUnit } from '@cleatbook/domain/fitness-tests/units';
 import { type GoalInput, type GoalOutput, proposeTestGoal } from '@cleatbook/domain/goals/planning';
 import { suggestTitle } from '@cleatbook/domain/goals/titles';
