@@ -3,6 +3,7 @@ import type { FieldsInput, RecordType, SyncRecord } from '@cleatbook/domain/reco
 import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue';
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
+import { createSamplePracticeLogs, createSampleSegment } from './schedule';
 import { createSampleTimeOff } from './time-off';
 import { createSampleHomeSessions, SAMPLE_HOME } from './training';
 import { CLIPS, GROUNDS, remark, STEPS, TAGS, TEAMS, WORKOUTS } from './words';
@@ -176,7 +177,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
           startDate: shiftDay(monday, -7 * (TERM_WEEKS - 1)),
           endDate: weeksAgo > 0 ? shiftDay(monday, 6) : undefined,
         };
-        add('eventSeries', term.startDate, {
+        const practice: FieldsInput<'eventSeries'> = {
           ...term,
           athleteId,
           type: 'practice',
@@ -185,7 +186,13 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
           startTime,
           endTime,
           location: dice.pick(GROUNDS),
-        });
+        };
+        const seriesId = add('eventSeries', term.startDate, practice);
+        if (weeksAgo === 0) {
+          add('eventSeries', today, createSampleSegment(seriesId, practice, today));
+          for (const log of createSamplePracticeLogs(seriesId, practice, today))
+            add('workout', log.date, log, log.eventId);
+        }
       }
       for (const entry of createSampleTimeOff(athleteId, monday, weeksAgo)) add('timeOff', monday, entry);
       for (const workout of createSampleHomeSessions(athleteId, monday, today)) add('workout', monday, workout);

@@ -396,6 +396,8 @@ ALTER TABLE "event_series" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "overrides" text[];--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "first_dates" text[];--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "stop_dates" text[];--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "included_dates" text[];--> statement-breakpoint
+ALTER TABLE "event_series" ADD COLUMN "excluded_dates" text[];--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "anchor_date" date;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "replaced_overrides" text[];--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "day_shift" integer;--> statement-breakpoint

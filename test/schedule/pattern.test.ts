@@ -127,6 +127,14 @@ describe('the end of a series', () => {
     expect(phone.listDays()).toEqual([2, 4, 9, 11, 15]);
   });
 
+  test('can be cleared after it spared a date from weeks later', () => {
+    phone.edit(30, 'thisOne', { date: toMarchDay(6) });
+    phone.remove(9, 'allFuture');
+    expect(phone.listDays()).toEqual([2, 4, 6]);
+    phone.edit(2, 'allFuture', { endDate: null });
+    expect(phone.listDays()).toEqual([2, 4, 6, 9, 11, 16, 18, 23, 25]);
+  });
+
   test('is this date when Repeat is turned off', () => {
     phone.edit(9, 'allFuture', { repeats: false });
     expect(phone.listDays()).toEqual([2, 4, 9]);

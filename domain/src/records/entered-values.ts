@@ -33,6 +33,8 @@ const INTERNAL_FIELDS = [
   'overrides',
   'firstDates',
   'stopDates',
+  'includedDates',
+  'excludedDates',
   'anchorDate',
   'replacedOverrides',
   'dayShift',

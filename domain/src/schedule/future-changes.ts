@@ -5,7 +5,8 @@ import { isSame } from '../sync/equality';
 import { listSeenNotes } from './covered-notes';
 import type { DateValues } from './date-values';
 import type { EventValues, OpenedDate } from './event-form';
-import { listEndedSpans, type Series } from './series';
+import { formatRecurrenceId } from './recurrence';
+import { findSpan, listEndedSpans, type Series } from './series';
 import { listOverrides } from './series-dates';
 import { findFirstDate, isRestart, type WeekdayChange } from './weekday-changes';
 import { listWeeklyRules, type WeeklyRule } from './weekly-rules';
@@ -24,8 +25,17 @@ export interface FutureEdit {
   today: Day;
 }
 
-function listFirstDates(rules: readonly WeeklyRule[]): Day[] {
-  return rules.map(({ firstDate }) => firstDate);
+/** The fields that make a segment cover every date of `rules`. */
+function getCoverage(
+  rules: readonly WeeklyRule[],
+): Pick<SegmentChange, 'firstDates' | 'includedDates' | 'excludedDates'> {
+  const includedDates = rules.flatMap((rule) => rule.includedDates ?? []);
+  const excludedDates = rules.flatMap((rule) => rule.excludedDates ?? []);
+  return {
+    firstDates: rules.map(({ firstDate }) => firstDate),
+    includedDates: includedDates.length > 0 ? includedDates : undefined,
+    excludedDates: excludedDates.length > 0 ? excludedDates : undefined,
+  };
 }
 
 /** Makes a segment cover the opened date, and replace what was changed of `fields` for that date alone. */
@@ -38,13 +48,11 @@ function planFieldChanges({ openedDate, fieldChanges }: FutureEdit): SegmentChan
   const overrides = Object.keys(fieldChanges);
   if (overrides.length === 0) return [];
   const notesSeen = 'notes' in fieldChanges ? listSeenNotes(openedDate.span, openedDate.seenNotes) : undefined;
-  return [
-    { overrides, firstDates: listFirstDates(openedDate.rules), notesSeen, ...createAnchor(openedDate, overrides) },
-  ];
+  return [{ overrides, notesSeen, ...getCoverage(openedDate.rules), ...createAnchor(openedDate, overrides) }];
 }
 
 function planWeekdayChange({ openedDate, initial, values }: FutureEdit, { kind, rule }: WeekdayChange): SegmentChange {
-  const change = { firstDates: [rule.firstDate], dayShift: rule.dayShift };
+  const change = { ...getCoverage([rule]), dayShift: rule.dayShift };
   if (kind === 'add') return { ...change, overrides: ['weekdays', 'dayShift'] };
   const isOwnWeekday = rule.weekday === openedDate.span.weekday;
   const replacedFields = values.date === initial.date ? [] : ['date'];
@@ -52,13 +60,23 @@ function planWeekdayChange({ openedDate, initial, values }: FutureEdit, { kind, 
   return { ...change, ...anchor, overrides: [kind === 'move' ? 'dayShift' : 'weekdays'] };
 }
 
+function hasOwnDay(recordSet: RecordSet, series: Series, date: Day): boolean {
+  const span = findSpan(series, date);
+  const exception = recordSet.get('event', formatRecurrenceId({ seriesId: series.id, date }));
+  return !!span && listOverrides({ series, date, span, exception }).some(({ field }) => field === 'date');
+}
+
 /** A new weekday can put this week's date in the past. That date is skipped, unless the user entered its day. */
-function planPastSkips({ openedDate, values, weekdayChanges, today }: FutureEdit): SegmentChange[] {
+function planPastSkips(
+  recordSet: RecordSet,
+  { openedDate, values, weekdayChanges, today }: FutureEdit,
+): SegmentChange[] {
   return weekdayChanges.flatMap(({ kind, rule: { weekday, firstDate, dayShift } }) => {
     const previousDay = shiftDay(firstDate, openedDate.rules[weekday]?.dayShift ?? 0);
     const day = shiftDay(firstDate, dayShift);
-    const isSkipped = kind === 'move' && day < today && previousDay >= today && day !== values.date;
-    return isSkipped ? { overrides: ['startDate'], firstDates: [firstDate], stopDates: [shiftDay(firstDate, 7)] } : [];
+    const landsInPast = kind === 'move' && day < today && previousDay >= today;
+    if (!landsInPast || day === values.date || hasOwnDay(recordSet, openedDate.series, firstDate)) return [];
+    return { overrides: ['startDate'], firstDates: [firstDate], stopDates: [shiftDay(firstDate, 7)] };
   });
 }
 
@@ -73,14 +91,17 @@ function listChangedRules(recordSet: RecordSet, { openedDate, weekdayChanges }: 
 /** A later start skips the dates in between, and an earlier one adds them. */
 function planRestart(recordSet: RecordSet, edit: FutureEdit): SegmentChange[] {
   const { openedDate, initial, values } = edit;
-  if (!isRestart(initial, values)) return [];
+  if (!isRestart(openedDate, initial, values)) return [];
   if (values.date > initial.date) {
-    const stopDates = listFirstDates(listChangedRules(recordSet, edit, values.date));
+    const skipped = getCoverage(openedDate.rules);
+    const resumed = getCoverage(listChangedRules(recordSet, edit, values.date));
     const firstDates = openedDate.rules.map(({ weekday, firstDate }) => {
       const changedDate = edit.weekdayChanges.find(({ rule }) => rule.weekday === weekday)?.rule.firstDate ?? firstDate;
       return changedDate < firstDate ? changedDate : firstDate;
     });
-    return [{ overrides: ['startDate'], startDate: values.date, firstDates, stopDates }];
+    const excludedDates = [...(skipped.excludedDates ?? []), ...(resumed.includedDates ?? [])];
+    const coverage = { ...skipped, firstDates, stopDates: resumed.firstDates, excludedDates };
+    return [{ overrides: ['startDate'], startDate: values.date, ...coverage }];
   }
   return openedDate.rules
     .map((rule) => edit.weekdayChanges.find((change) => change.rule.weekday === rule.weekday)?.rule ?? rule)
@@ -107,8 +128,8 @@ function planEndDate(recordSet: RecordSet, edit: FutureEdit): SegmentChange[] {
   }
   if (endDate) {
     const startDate = shiftDay(endDate, 1);
-    const firstDates = listFirstDates(listChangedRules(recordSet, edit, startDate));
-    changes.push({ overrides: ['endDate'], startDate, endDate, firstDates });
+    const coverage = getCoverage(listChangedRules(recordSet, edit, startDate));
+    changes.push({ overrides: ['endDate'], startDate, endDate, ...coverage });
   }
   return changes;
 }
@@ -118,7 +139,7 @@ export function planFutureChanges(recordSet: RecordSet, edit: FutureEdit): Segme
   return [
     ...planFieldChanges(edit),
     ...edit.weekdayChanges.map((change) => planWeekdayChange(edit, change)),
-    ...planPastSkips(edit),
+    ...planPastSkips(recordSet, edit),
     ...planRestart(recordSet, edit),
     ...planEndDate(recordSet, edit),
   ];
@@ -126,6 +147,6 @@ export function planFutureChanges(recordSet: RecordSet, edit: FutureEdit): Segme
 
 /** The segment that deletes every date of `series` that takes place on or after `from`. */
 export function planEnding(recordSet: RecordSet, series: Series, from: Day): SegmentChange {
-  const firstDates = listFirstDates(listWeeklyRules(recordSet, series, from));
-  return { overrides: ['endDate'], isEnding: true, startDate: from, firstDates, notes: null };
+  const coverage = getCoverage(listWeeklyRules(recordSet, series, from));
+  return { overrides: ['endDate'], isEnding: true, startDate: from, notes: null, ...coverage };
 }

@@ -45,6 +45,7 @@ export const END_AFTER_START = 'End time must be after start time.';
 export const PICK_A_DAY = 'Pick at least one day.';
 export const NOTES_SEEN_LIMIT = 200;
 const MAX_OVERRIDES = 50;
+const MAX_MOVED_DATES = 500;
 
 export const event = {
   noun: 'event',
@@ -95,6 +96,9 @@ export const eventSeries = {
       firstDates: arrayField('firstDates', dateField('Date'), 7).nullish(),
       /** On each weekday, the first recurrence date that it no longer covers. */
       stopDates: arrayField('stopDates', dateField('Date'), 7).nullish(),
+      /** Recurrence dates that it covers, or does not, despite `firstDates`: each had been moved alone past others. */
+      includedDates: arrayField('includedDates', dateField('Date'), MAX_MOVED_DATES).nullish(),
+      excludedDates: arrayField('excludedDates', dateField('Date'), MAX_MOVED_DATES).nullish(),
       /** The recurrence date from which the change was made, which it always covers. */
       anchorDate: dateField('Date').nullish(),
       /** The overrides of that date's exception that the change replaced, each as `<field>/<timestamp>`. */

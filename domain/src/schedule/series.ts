@@ -55,11 +55,12 @@ export function findPatternSource(segments: readonly Segment[]): Segment | undef
 
 /** The recurrence dates on `weekday` that `segment` covers, as ranges whose stop date is excluded. */
 function listCoveredRanges(segment: Segment, weekday: number): { firstDate: Day; stopDate?: Day }[] {
-  const { overrides, startDate, firstDates, stopDates, anchorDate } = segment;
+  const { overrides, startDate, firstDates, stopDates, includedDates, anchorDate } = segment;
   const isOnWeekday = (date: Day): boolean => getWeekday(date) === weekday;
   const firstDate = overrides && firstDates ? firstDates.find(isOnWeekday) : findNextWeekday(startDate, weekday);
   const ranges = firstDate ? [{ firstDate, stopDate: stopDates?.find(isOnWeekday) }] : [];
-  if (anchorDate && isOnWeekday(anchorDate)) ranges.push({ firstDate: anchorDate, stopDate: shiftDay(anchorDate, 7) });
+  for (const date of [anchorDate, ...(includedDates ?? [])])
+    if (date && isOnWeekday(date)) ranges.push({ firstDate: date, stopDate: shiftDay(date, 7) });
   return ranges;
 }
 
@@ -89,6 +90,8 @@ function createSpans(segments: readonly Segment[], weekday: number): Span[] {
   const boundarySet = new Set<Day>();
   for (const { segment, ranges } of coverage) {
     for (const { firstDate, stopDate } of ranges) boundarySet.add(firstDate).add(stopDate ?? firstDate);
+    for (const date of segment.excludedDates ?? [])
+      if (getWeekday(date) === weekday) boundarySet.add(date).add(shiftDay(date, 7));
     if (segment.endDate) boundarySet.add(findNextWeekday(shiftDay(segment.endDate, 1), weekday));
   }
   const boundaries = [...boundarySet].sort();
@@ -97,7 +100,8 @@ function createSpans(segments: readonly Segment[], weekday: number): Span[] {
       .filter(({ ranges }) =>
         ranges.some(({ firstDate, stopDate }) => firstDate <= date && (!stopDate || date < stopDate)),
       )
-      .map(({ segment }) => segment);
+      .map(({ segment }) => segment)
+      .filter(({ excludedDates }) => !excludedDates?.includes(date));
     return highest ? createSpan(weekday, date, boundaries[index + 1], [highest, ...lower]) : [];
   });
 }
@@ -185,9 +189,14 @@ export function hasDatesPastHorizon(recordSet: RecordSet, athleteId: string, fro
 
 /** For each weekday, the spans after its last date. They are empty if the series has no end. */
 export function listEndedSpans(series: Series): Span[][] {
-  return getSpansByWeekday(series).map((spans) =>
-    spans.slice(spans.map(({ ending }) => !ending).lastIndexOf(true) + 1),
+  // A date that was moved to before the end does not continue the series.
+  const sparedDates = series.segments.flatMap(
+    (segment) => (overridesField(segment, 'endDate') && segment.excludedDates) || [],
   );
+  return getSpansByWeekday(series).map((allSpans) => {
+    const spans = allSpans.filter(({ ending, firstDate }) => ending ?? !sparedDates.includes(firstDate));
+    return spans.slice(spans.map(({ ending }) => !ending).lastIndexOf(true) + 1);
+  });
 }
 
 /** The day after which nothing repeats, whether an end date or "delete all future" set it. */

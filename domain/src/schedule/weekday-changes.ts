@@ -2,7 +2,7 @@ import { type Day, daysBetween, shiftDay } from '../days';
 import { isSame } from '../sync/equality';
 import type { EventValues, OpenedDate } from './event-form';
 import { findNextWeekday, getWeekday, getWeekdayDistance } from './recurrence';
-import { findSpan } from './series';
+import { findSpan, listScheduledDates } from './series';
 import { getActualWeekday, type WeeklyRule } from './weekly-rules';
 
 export interface WeekdayChange {
@@ -11,9 +11,11 @@ export interface WeekdayChange {
   rule: WeeklyRule;
 }
 
-/** A date that moves by a week or more moves the start of all future dates, and not only its own weekday. */
-export function isRestart(initial: EventValues, values: EventValues): boolean {
-  return Math.abs(daysBetween(initial.date, values.date)) >= 7;
+/** A date that moves by a week or more moves the start of all future dates, unless it moves back past other dates. */
+export function isRestart({ series }: OpenedDate, initial: EventValues, values: EventValues): boolean {
+  const distance = daysBetween(initial.date, values.date);
+  if (distance > -7) return distance >= 7;
+  return listScheduledDates(series, values.date, shiftDay(initial.date, -1), initial.date).length === 0;
 }
 
 /** The first recurrence date of `rule` that takes place on or after `from`. */

@@ -13,7 +13,7 @@ import {
 import { planEventWrite, type Write } from './event-writes';
 import { planEnding, planFutureChanges, type SegmentChange } from './future-changes';
 import { formatRecurrenceId } from './recurrence';
-import { getSeriesValues, listScheduledDates } from './series';
+import { getSeriesValues } from './series';
 import { findSeriesDate, isInSeries, type SeriesDate } from './series-dates';
 import { getTargetWeekdays, isRestart, listWeekdayChanges } from './weekday-changes';
 
@@ -75,7 +75,7 @@ function planAllFuture(
   const ownChange = weekdayChanges.find(({ rule }) => rule.weekday === openedDate.span.weekday);
   const isMovedWithWeekday =
     ownChange?.kind === 'move' && shiftDay(openedDate.date, ownChange.rule.dayShift) === movedTo;
-  if (movedTo && !isMovedWithWeekday && !isRestart(initial, values))
+  if (movedTo && !isMovedWithWeekday && !isRestart(openedDate, initial, values))
     writes.push(planEventWrite(recordSet, opened, { date: movedTo }));
   return writes;
 }
@@ -84,12 +84,9 @@ function planAllFuture(
 export function listScopes({ initial, seriesDate: openedDate }: OpenedEvent, values: EventValues): Scope[] {
   if (!openedDate) return ['thisOne'];
   if (!hasSamePattern(values, initial)) return ['allFuture'];
-  if (isRestart(initial, values)) {
+  if (isRestart(openedDate, initial, values)) {
     const weekdays = getTargetWeekdays(openedDate, initial, values);
-    const passedDates = listScheduledDates(openedDate.series, values.date, shiftDay(initial.date, -1), initial.date);
-    return passedDates.length === 0 && hasRepeatingDay({ ...values, weekdays })
-      ? ['thisOne', 'allFuture']
-      : ['thisOne'];
+    return hasRepeatingDay({ ...values, weekdays }) ? ['thisOne', 'allFuture'] : ['thisOne'];
   }
   const changesOthers =
     Object.keys(getDateChanges(initial, values)).some((field) => field !== 'date') ||

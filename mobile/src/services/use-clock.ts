@@ -4,7 +4,8 @@ import { useServices } from './context';
 
 const MINUTE = 60_000;
 
-function useClock<Reading>(read: (now: number) => Reading): Reading {
+/** Calls `read` each minute, and renders again only when its result changes. */
+export function useClock<Reading>(read: (now: number) => Reading): Reading {
   const { device } = useServices();
   const subscribe = useCallback(
     (onTick: () => void) => {

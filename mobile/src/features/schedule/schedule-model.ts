@@ -2,6 +2,7 @@ import { type Day, shiftDay, weekDays, weekStart } from '@cleatbook/domain/days'
 import { groupBy } from '@cleatbook/domain/lists';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { listCoveredSegments } from '@cleatbook/domain/schedule/covered-notes';
+import { generateFutureRanges } from '@cleatbook/domain/schedule/future-ranges';
 import {
   LAST_DAY,
   listOverlappingOccurrences,
@@ -17,7 +18,7 @@ import { findEventLog, getLogType } from '@cleatbook/domain/today/logging';
 
 /** How many events the list shows at first, and how many more each "Show more" adds. */
 export const LIST_PAGE_SIZE = 100;
-const FIRST_RANGE_DAYS = 14;
+const RANGE_GROWTH_RATE = 2;
 
 export type ScheduleView =
   | { mode: 'week'; /** A Monday. */ from: Day; selectedDay?: Day }
@@ -38,12 +39,11 @@ export interface Schedule {
 
 /** Reads ever longer ranges until it has more than `count`, so that a large calendar is never read whole. */
 function listUpcoming(recordSet: RecordSet, athleteId: string, from: Day, count: number, today: Day): Occurrence[] {
-  let to = shiftDay(from, FIRST_RANGE_DAYS);
-  let occurrences = listOverlappingOccurrences(recordSet, athleteId, from, to, today);
-  for (let dayCount = FIRST_RANGE_DAYS; occurrences.length <= count && to < LAST_DAY; dayCount *= 2) {
-    const rangeStart = shiftDay(to, 1);
-    to = dayCount > 365 ? LAST_DAY : shiftDay(to, dayCount);
-    occurrences = occurrences.concat(occurrencesBetween(recordSet, athleteId, rangeStart, to, today));
+  let occurrences: Occurrence[] = [];
+  for (const range of generateFutureRanges(from, RANGE_GROWTH_RATE)) {
+    const listRange = range.from === from ? listOverlappingOccurrences : occurrencesBetween;
+    occurrences = occurrences.concat(listRange(recordSet, athleteId, range.from, range.to, today));
+    if (occurrences.length > count) break;
   }
   return occurrences;
 }
@@ -81,6 +81,14 @@ export function groupByWeek(occurrences: readonly Occurrence[], view: ScheduleVi
   return groupBy(occurrences, (occurrence) => weekStart(getListedDay(occurrence, view)));
 }
 
+/** `now`, rounded down to the latest start of one of `occurrences` or of the day. No row changes between two of those. */
+export function roundDownToStart(occurrences: readonly Occurrence[], now: WallTime): WallTime {
+  return occurrences.reduce(
+    (latest, { start }) => (start > latest && start <= now ? start : latest),
+    `${now.slice(0, 10)}T00:00`,
+  );
+}
+
 export interface DaySummary {
   day: Day;
   /** Without the cancelled ones. */
@@ -112,12 +120,6 @@ export function summarizeWeek(
     const events = filterByDay(occurrences, day).filter(({ cancelled }) => !cancelled);
     return { day, eventCount: events.length, status: getDayStatus(recordSet, athleteId, day, events) };
   });
-}
-
-/** Whether `occurrence` is a game that has begun, that the athlete went to, and that has no review. */
-export function needsReview(recordSet: RecordSet, occurrence: Occurrence, now: WallTime): boolean {
-  if (getLogType(occurrence) !== 'gameReview' || occurrence.start > now) return false;
-  return !isExcused(recordSet, occurrence) && !findEventLog(recordSet, occurrence);
 }
 
 export function hasOtherNotes(recordSet: RecordSet, { id, athleteId }: Occurrence): boolean {

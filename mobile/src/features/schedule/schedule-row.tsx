@@ -3,8 +3,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
-import { getExcuseLabel } from '@cleatbook/domain/time-off/attendance';
-import { findEventLog } from '@cleatbook/domain/today/logging';
+import { createAgendaItem } from '@cleatbook/domain/today/agenda';
 import { capitalized } from '@cleatbook/domain/words';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
@@ -17,7 +16,9 @@ import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { Text } from '@/components/text';
 import { open } from '@/features/app/navigation';
-import { hasOtherNotes, needsReview } from './schedule-model';
+import { useMetrics } from '@/theme/metrics';
+import { space } from '@/theme/tokens';
+import { hasOtherNotes } from './schedule-model';
 import { openOccurrence } from './use-schedule';
 import { dayOfMonth, eventHeading, eventTimes } from './wording';
 
@@ -44,11 +45,14 @@ function formatStart({ day: firstDay, start, allDay }: Occurrence, day: Day): st
 
 export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDelete }: Props): ReactNode {
   const { id, title, cancelled, lastDay, homeAway, location, notes, reminderMinutes, source } = occurrence;
+  const { isLargeType, isNarrow } = useMetrics();
   const isToday = now.startsWith(day);
-  const isDone = !!findEventLog(recordSet, occurrence);
-  const excuse = isDone ? undefined : getExcuseLabel(recordSet, occurrence, now);
+  const { log, excuse, offer } = createAgendaItem(recordSet, occurrence, now, day);
+  const isDone = !!log;
   const status = cancelled ? 'Canceled' : excuse;
-  const isReviewOffered = needsReview(recordSet, occurrence, now);
+  const isReviewDue = offer === 'gameReview';
+  // A narrow row has no room for the button. The event's own page has it.
+  const isReviewOffered = isReviewDue && !isNarrow;
   const hasReminder = !!reminderMinutes && !status && occurrence.start > now;
   const hasOtherVersion = hasOtherNotes(recordSet, occurrence);
   const venue = details(homeAway && capitalized(homeAway), location);
@@ -74,10 +78,15 @@ export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDele
         label={`${heading} ${accessibleDetails}`}
         title={formatTitle(occurrence)}
         tone={tone}
-        detail={details(status, lastDay > day && `Until ${monthDay(lastDay)}`, venue)}
+        detail={details(
+          status,
+          isReviewDue && isNarrow && 'No review yet',
+          lastDay > day && `Until ${monthDay(lastDay)}`,
+          venue,
+        )}
         detailLines={2}
         start={
-          <View style={styles.time}>
+          <View style={isLargeType ? styles.timeLine : styles.timeColumn}>
             <Text variant="label" tone={isToday ? 'orange' : tone}>
               {isToday ? 'Today' : weekday}
             </Text>
@@ -112,5 +121,8 @@ export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDele
   );
 }
 
-/** Wide enough for "10:00 AM", so that the titles line up. */
-const styles = StyleSheet.create({ time: { minWidth: 70 } });
+const styles = StyleSheet.create({
+  // Wide enough for "10:00 AM", so that the titles line up.
+  timeColumn: { minWidth: 70 },
+  timeLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.card },
+});

@@ -12,7 +12,7 @@ import { open } from '@/features/app/navigation';
 import { useDashboard } from '@/features/dashboard/use-dashboard';
 import { useRecordSet } from '@/features/records/use-records';
 import { TimeOffRows } from '@/features/time-off/time-off-rows';
-import { useNow, useToday } from '@/services/use-clock';
+import { useClock, useToday } from '@/services/use-clock';
 import { CalendarsRow } from './calendars-row';
 import { ScheduleControls } from './schedule-controls';
 import {
@@ -22,6 +22,7 @@ import {
   getSchedule,
   groupByWeek,
   LIST_PAGE_SIZE,
+  roundDownToStart,
   type ScheduleView,
   summarizeWeek,
 } from './schedule-model';
@@ -50,13 +51,13 @@ export function ScheduleScreen(): ReactNode {
   const athleteId = athlete.id;
   const recordSet = useRecordSet();
   const today = useToday();
-  const now = wallTimeOf(useNow());
   const deleteOccurrence = useDeleteOccurrence();
   const [view, setView] = useScheduleView(today);
   const { occurrences, hasMore, lacksRepeats } = useMemo(
     () => getSchedule(recordSet, athleteId, view, today),
     [recordSet, athleteId, view, today],
   );
+  const now = useClock((time) => roundDownToStart(occurrences, wallTimeOf(time)));
   const isOtherWeek = view.mode === 'week' && view.from !== weekStart(today);
   const newEventDay = view.selectedDay ?? (isOtherWeek ? view.from : undefined);
   const horizonNotice = lacksRepeats && <Notice icon={Repeat} text="Repeating events show 12 weeks ahead." />;

@@ -5,7 +5,7 @@ import { anyDayOn, longWeekday, monthDay } from '@/components/format';
 /** Says what "All future" would do, so that nobody finds out afterwards. */
 export function describeFutureChange({ initial, seriesDate }: OpenedEvent, values: EventValues): string {
   if (!values.repeats) return 'Repeat is off. This one stays, and all that come after it are deleted.';
-  if (isRestart(initial, values)) {
+  if (seriesDate && isRestart(seriesDate, initial, values)) {
     const date = monthDay(values.date);
     return values.date > initial.date
       ? `All future skips every date until ${date}.`

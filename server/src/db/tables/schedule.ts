@@ -40,6 +40,8 @@ export const eventSeries = recordTable('event_series', {
   overrides: text().array(),
   firstDates: text().array(),
   stopDates: text().array(),
+  includedDates: text().array(),
+  excludedDates: text().array(),
   anchorDate: date(),
   replacedOverrides: text().array(),
   dayShift: integer(),
