@@ -15,6 +15,21 @@ export function* mapInSteps<Item, Result>(items: readonly Item[], mapItem: (item
   return results;
 }
 
+export function* flatMapInSteps<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => readonly Result[],
+): Task<Result[]> {
+  const results: Result[] = [];
+  yield* mapInSteps(items, (item) => results.push(...mapItem(item)));
+  return results;
+}
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 /** Makes `task` one phase of a larger task: its progress runs from `start` to `end`. */
 export function* scaleProgress<Result>(task: Task<Result>, start: number, end: number): Task<Result> {
   for (;;) {

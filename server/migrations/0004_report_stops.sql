@@ -17,3 +17,6 @@ WITH "stops" AS (
 INSERT INTO "report_stops" ("family_id", "id", "cursor", "updated_at", "updated_by", "deleted", "json_bytes", "stopped_at")
 SELECT "family_id", "address_hash", "cursor", now(), 'server', false, "json_bytes", now()
 FROM "stops" JOIN "advanced" ON "advanced"."id" = "family_id";
+--> statement-breakpoint
+-- The server replaces an abbreviated time zone with the zone that it was read as.
+UPDATE "spaces" SET "needs_repair" = true WHERE "id" IN (SELECT "family_id" FROM "families" WHERE length("time_zone") = 3);

@@ -34,7 +34,7 @@ const schema = z.object({
       'must be two-letter country codes, like US,CA,GB',
     )
     .default([]),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z.string().default('loopback'),
 });
 export type Settings = z.infer<typeof schema>;
 

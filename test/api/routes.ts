@@ -20,6 +20,7 @@ const ROUTES = {
   'POST /families': { access: 'public', body: { ...VALID_FIELDS.family, ...VALID_FIELDS.member } },
   'POST /families/join': { access: 'public', body: { code: '000000', displayName: 'Kai' } },
   'POST /families/recover': { access: 'public', body: { recoveryKey: '2'.repeat(26), displayName: 'Kai' } },
+  'POST /families/recover/parents': { access: 'public', body: { recoveryKey: '2'.repeat(26) } },
   'GET /stop/:token': { access: 'public', param: 'none' },
   'POST /stop/:token': { access: 'public', param: 'none' },
   'GET /sync/pull': { access: 'member' },
@@ -37,7 +38,10 @@ const ROUTES = {
   'POST /calendars/preview': { access: 'member', body: new Blob([CALENDAR], { type: 'text/calendar' }) },
   'POST /calendars': { access: 'parent', names: true, body: { ...VALID_FIELDS.calendarFeed, text: CALENDAR } },
   'POST /families/invites': { access: 'parent', body: { role: 'parent', email: 'kai@family.example' } },
+  'GET /families/invites': { access: 'parent' },
   'DELETE /families/invites': { access: 'parent' },
+  'GET /devices': { access: 'member' },
+  'PUT /devices/current': { access: 'member', body: { kind: 'iphone' } },
   'POST /families/recovery-key': { access: 'parent' },
   'PUT /report-schedules/:athleteId': {
     access: 'parent',
@@ -69,10 +73,25 @@ export async function startWithEveryRoute() {
   await uploadClip(server, parent, 'clip');
   const calendar = await parent.call('POST', '/calendars', { ...VALID_FIELDS.calendarFeed, url: feed.url });
 
+  const { body: key } = await parent.call('POST', '/families/recovery-key', { needsConfirmation: true });
+  const spare = await addMember(server, parent, 'athlete');
+  const { body: spareDevice } = await spare.call('PUT', '/devices/current', { kind: 'android' });
+  const removals = { members: [], removedMemberIds: [spare.memberId], revokedDeviceIds: [spareDevice.id] };
+
   const routes: Record<string, Route> = {
+    // These three come first, because later calls void the invite and the key.
+    'POST /families/invites/send': {
+      access: 'parent',
+      names: true,
+      body: { code: parent.inviteCode, email: 'kai@family.example' },
+    },
+    'DELETE /families/invites/:id': { access: 'parent', names: true, param: parent.inviteId },
+    'POST /families/recovery-key/confirm': { access: 'parent', names: true, body: { keyId: key.keyId } },
     ...ROUTES,
     'POST /calendars/preview-link': { access: 'parent', body: { url: feed.url } },
     'POST /calendars/:id/refresh': { access: 'parent', names: true, param: calendar.body.id },
+    'DELETE /devices/:id': { access: 'parent', names: true, param: spareDevice.id },
+    'POST /families/reapply-removals': { access: 'parent', body: removals },
     'PUT /members/:id/role': { access: 'parent', names: true, param: memberId, body: { role: 'parent' } },
     'DELETE /members/:id': { access: 'parent', names: true, param: memberId },
     'DELETE /families/:id': { access: 'parent', names: true, param: parent.familyId },

@@ -1,6 +1,5 @@
 import { isRestoredType } from '@cleatbook/domain/backup/contents';
-import { type Backup, readExport, writeExport } from '@cleatbook/domain/backup/export';
-import { planRestore } from '@cleatbook/domain/backup/restore';
+import type { Backup } from '@cleatbook/domain/backup/read-export';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
 import {
   getDefinition,
@@ -19,11 +18,15 @@ import { getPlainFields } from '@cleatbook/domain/sync/record-parts';
 import { validatePush } from '@cleatbook/domain/sync/validate-push';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { planRestore, readExport, writeExport } from '../support/backup';
 import { at, deletionOf, record } from '../support/records';
 
 const TODAY = '2027-03-10';
 const NOW = Date.parse(TODAY);
-const RESTORABLE_TYPES = RECORD_TYPES.filter(isRestoredType);
+/** The types that also come back after a delete. */
+const RESTORABLE_TYPES = RECORD_TYPES.filter(
+  (type) => isRestoredType(type) && getDefinition(type).restore?.mode !== 'ifNew',
+);
 
 /** A family's rows, changed only as the server changes them for a push. */
 class Family implements RecordRepository {
@@ -162,6 +165,55 @@ test('a video in Recently deleted comes back with its clip', async () => {
   await (await family.push(deletionOf(video, at(5)))).restore(backup);
   const { storageKey, clipMissing } = family.recordSet.get('video', video.id)!;
   expect({ storageKey, clipMissing }).toEqual({ storageKey: 'clip' });
+});
+
+test('derived ids still match after an athlete comes back under a new id', async () => {
+  const family = await new Family().push(
+    record('athlete'),
+    record('skill', { id: 'close-control' }),
+    record('team', { id: 'sam' }),
+    record('skillSetting', { id: 'sam:close-control' }),
+    record('drillSetting', { id: 'sam:drill' }),
+  );
+  const backup = family.export();
+  const { recordSet } = await (await family.push(deletionOf(record('athlete'), at(9)))).restore(backup);
+  const ids = (['team', 'skillSetting', 'drillSetting'] as const).map((type) => recordSet.list(type)[0]?.id);
+  expect(ids).toEqual(['restored1.sam', 'restored1.sam:close-control', 'restored1.sam:drill']);
+});
+
+test('a link to a sibling’s record survives new ids', async () => {
+  const family = await new Family().push(
+    record('athlete'),
+    record('athlete', { id: 'mia' }),
+    record('video', { id: 'video', athleteId: 'mia' }),
+    record('drillSetting', { videoId: 'video' }),
+  );
+  const backup = family.export();
+  await (await family.push(deletionOf(record('athlete'), at(9)))).restore(backup);
+  expect(family.recordSet.list('drillSetting')).toMatchObject([{ videoId: 'video' }]);
+});
+
+const calendar = record('calendarFeed', { id: 'feed' });
+const clubEvent = record('feedEvent');
+const stop = record('reportStop');
+
+test.each([
+  ['a club event that the club removed', clubEvent],
+  ['a stop that the coach took back', stop],
+])('%s stays deleted', async (_name, deleted) => {
+  const family = new Family();
+  await family.put([record('athlete'), calendar, clubEvent, stop]);
+  const backup = family.export();
+  await family.put([deletionOf(deleted, at(5))]);
+  expect(planRestore(family.recordSet, backup).records).toEqual([]);
+});
+
+test('a deleted calendar comes back with its events', async () => {
+  const family = new Family();
+  await family.put([record('athlete'), calendar, clubEvent]);
+  const backup = family.export();
+  await (await family.push(deletionOf(calendar, at(5)))).restore(backup);
+  expect(family.recordSet.list('feedEvent')).toMatchObject([{ id: clubEvent.id }]);
 });
 
 const practice = record('eventSeries', { id: 'practice' });

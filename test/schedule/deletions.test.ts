@@ -1,7 +1,6 @@
-import { selectExportable } from '@cleatbook/domain/backup/contents';
-import { planRestore } from '@cleatbook/domain/backup/restore';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { eraseItems, listDeletedItems, restoreItem } from '@/features/recently-deleted/recently-deleted-model';
+import { planRestore, readExport, writeExport } from '../support/backup';
 import { type OfflinePhone, startPhone, syncPhones, TODAY, toMarchDay } from './offline-phone';
 
 let phone: OfflinePhone;
@@ -10,7 +9,7 @@ beforeEach(async () => {
 });
 
 const listItems = () => listDeletedItems(phone.recordStore.recordSet, phone.getNow());
-const exportRecords = () => selectExportable(phone.recordStore.recordSet.listStored());
+const exportRecords = () => readExport(writeExport(phone.recordStore.recordSet.listStored(), phone.getNow())).records;
 
 describe.for(['thisOne', 'allFuture'] as const)('a delete of %s', (scope) => {
   beforeEach(() => {

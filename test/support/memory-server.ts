@@ -71,6 +71,9 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     return { records, cursor: space.cursors.at(-1), more: false };
   });
 
+  // It never loses a removal, so there is none to reapply.
+  http.post('/families/reapply-removals', async () => ({ records: [] }));
+
   const server: MemoryServer = {
     url: await http.listen({ host: '127.0.0.1', port: 0 }),
     mode: 'working',

@@ -17,7 +17,7 @@ function downloadFile(href: string, fileName: string): void {
 export const sharing: Sharing = {
   shareText: (text) => showSystemSheet({ title: 'Share', lines: [text] }),
   async shareFile({ name, mimeType, text }) {
-    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name);
+    downloadFile(URL.createObjectURL(new Blob([text].flat(), { type: mimeType })), name);
   },
   async shareView(view, fileName) {
     downloadFile(await captureRef(view, { result: 'data-uri' }), fileName);

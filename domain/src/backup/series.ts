@@ -3,10 +3,10 @@ import type { SyncRecord } from '../records/registry';
 import { listSeriesEndings } from '../schedule/deleted-dates';
 import { openEvent } from '../schedule/event-form';
 import { createEmptyException } from '../schedule/event-writes';
-import { LAST_DAY, occurrencesBetween } from '../schedule/occurrences';
 import { parseRecurrenceId } from '../schedule/recurrence';
 import { createTombstone, eraseRecord } from '../sync/deletion';
 import { getNextTimestamp } from '../sync/timestamps';
+import type { Task } from '../tasks';
 
 // The dates of a repeating event are not records. Deleting one stores a tombstone, and deleting all future dates stores
 // an ending segment, so export and restore need rules of their own for them.
@@ -33,15 +33,16 @@ export function getItemId({ recordType, id, seriesId }: SyncRecord): unknown {
 }
 
 /** A date that was deleted after the export has no record in `file`, so it comes back as a prefilled event. */
-export function recreateDeletedDates(recordSet: RecordSet, file: RecordSet, exportedAt: string): SyncRecord[] {
-  return file
-    .list('athlete')
-    .flatMap((athlete) => occurrencesBetween(file, athlete.id, '1990-01-01', LAST_DAY, exportedAt.slice(0, 10)))
-    .filter(({ id }) => !file.stored('event', id) && isDeletedDate(recordSet.stored('event', id)))
-    .flatMap(({ id, athleteId }) => {
-      const opened = openEvent(file, athleteId, id);
-      return opened?.seriesDate ? createEmptyException(opened, opened.seriesDate) : [];
-    });
+export function* recreateDeletedDates(recordSet: RecordSet, file: RecordSet): Task<SyncRecord[]> {
+  const events: SyncRecord[] = [];
+  for (const { id } of recordSet.listStored('event').filter(isDeletedDate)) {
+    const series = file.get('eventSeries', parseRecurrenceId(id)?.seriesId);
+    if (!series || file.stored('event', id)) continue;
+    const opened = openEvent(file, series.athleteId, id);
+    if (opened?.seriesDate) events.push(createEmptyException(opened, opened.seriesDate));
+    yield;
+  }
+  return events;
 }
 
 /** Tombstones for the endings that were added after the export. Removing one can uncover another. */

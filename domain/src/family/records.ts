@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import { enumField, instant, NAME_LIMIT, recordId, textField } from '../records/fields';
-import { isTimeZone, tidyZone } from './time-zones';
+import { isTimeZone, normalizeTimeZone, repairTimeZone } from './time-zones';
 
 export const role = enumField('Role', ['parent', 'athlete']);
 export type Role = z.infer<typeof role>;
@@ -13,11 +13,12 @@ export const family = {
     name: textField('Family name', NAME_LIMIT),
     unit: enumField('Unit', ['km', 'mi']),
     timeZone: textField('Time zone', NAME_LIMIT)
-      .overwrite(tidyZone)
+      .overwrite(normalizeTimeZone)
       .refine(isTimeZone, 'Time zone must be a name like America/Chicago.'),
   }),
   serverFields: z.object({ createdAt: instant, hasRecoveryKey: z.boolean(), recoveryKeyChangedAt: instant }),
   parentOnlyFields: ['timeZone'],
+  repair: repairTimeZone,
   remover: 'server',
   restore: { mode: 'skip' },
 } as const satisfies RecordDefinition;

@@ -1,15 +1,10 @@
-/** Phones cannot list their zones, so these are offered. Any other can be typed in full. */
-const COMMON_ZONES = Object.entries({
-  America:
-    'New_York Chicago Denver Los_Angeles Phoenix Anchorage Toronto Vancouver Halifax Mexico_City Bogota Sao_Paulo',
-  Europe: 'London Dublin Paris Berlin Madrid Rome Lisbon Amsterdam Copenhagen Stockholm Oslo Warsaw Athens Istanbul',
-  Australia: 'Sydney Melbourne Brisbane Adelaide Perth',
-  Asia: 'Tokyo Seoul Shanghai Singapore Kolkata Dubai',
-  Africa: 'Lagos Cairo Nairobi Johannesburg',
-  Pacific: 'Auckland Honolulu',
-}).flatMap(([area, cities]) => cities.split(' ').map((city) => `${area}/${city}`));
+const AREAS = ['Europe', 'America', 'Australia', 'Asia', 'Africa', 'Pacific', 'Atlantic', 'Indian'];
 
-function resolve(timeZone: string): string {
+/** Other abbreviations mean several zones: the runtime reads "BST" as Dhaka and "EST" as Panama. */
+const AMBIGUOUS_ABBREVIATION = /^(?!UTC|GMT|CET|EET|WET)[a-z]{3}$/i;
+
+/** The runtime's name for the zone, or the empty string if it knows none. */
+function resolveTimeZone(timeZone: string): string {
   try {
     return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
   } catch {
@@ -18,22 +13,25 @@ function resolve(timeZone: string): string {
 }
 
 export function isTimeZone(timeZone: string): boolean {
-  return /^[a-z]/i.test(resolve(timeZone));
+  return !AMBIGUOUS_ABBREVIATION.test(timeZone) && /^[a-z]/i.test(resolveTimeZone(timeZone));
 }
 
 /** "New York", from `America/New_York`. */
-export function zoneCity(timeZone: string): string {
+export function getZoneCity(timeZone: string): string {
   return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
 /** "new york" and "america/new york" are `America/New_York`. */
-export function tidyZone(typed: string): string {
-  const name = typed.replace(/ ?\/ ?/g, '/').replaceAll(' ', '_');
-  const isNamed = (zone: string): boolean => `/${zone}`.toLowerCase().endsWith(`/${name.toLowerCase()}`);
-  return [...COMMON_ZONES, resolve(name)].find(isNamed) ?? name;
+export function normalizeTimeZone(input: string): string {
+  const name = input.replace(/ ?\/ ?/g, '/').replaceAll(' ', '_');
+  const timeZone = [name, ...AREAS.map((area) => `${area}/${name}`)].find(resolveTimeZone) ?? name;
+  const resolved = resolveTimeZone(timeZone);
+  return resolved.toLowerCase() === timeZone.toLowerCase() ? resolved : timeZone;
 }
 
-/** Returns `preferredZones`, then the other common zones. */
-export function listTimeZones(...preferredZones: string[]): string[] {
-  return [...new Set([...preferredZones, ...COMMON_ZONES])];
+/** Release 1.0 stored abbreviations. Each becomes the zone that it was read as, so no report changes its hour. */
+export function repairTimeZone({ timeZone }: Record<string, unknown>): { timeZone: string } | undefined {
+  if (typeof timeZone !== 'string' || !AMBIGUOUS_ABBREVIATION.test(timeZone)) return undefined;
+  const resolved = resolveTimeZone(timeZone);
+  return { timeZone: isTimeZone(resolved) ? resolved : 'UTC' };
 }

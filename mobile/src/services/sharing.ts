@@ -3,7 +3,8 @@ import type { View } from 'react-native';
 export interface TextFile {
   name: string;
   mimeType: string;
-  text: string;
+  /** A long text comes in parts, which are written one at a time. */
+  text: string | readonly string[];
 }
 
 export interface PickedFile {

@@ -1,70 +1,69 @@
-import { invite, INVITE_LIFETIME_MS, type InviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
+import { type DeviceKind, deviceList, type FamilyDevice } from '@cleatbook/domain/family/devices';
+import { type IssuedKey, issuedKey } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { z } from 'zod';
-import { apiErrorFor } from './api';
+import type { Device } from '@/services/device';
+import { parseResponse } from './api';
 import type { Session } from './session';
-import { LAST_INVITE } from './settings/access';
+import { KNOWN_DEVICES } from './settings/access';
+import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
 import { SYNC_ENABLED } from './settings/sync';
 
-export function lineupOf(members: readonly { id: string; role?: Role }[]): string {
-  return members
-    .map(({ id, role }) => `${id}:${role}`)
-    .sort()
-    .join();
+const changeReply = z.object({ records: z.array(z.custom<SyncRecord>()) });
+
+async function requestChange(session: Session, method: string, url: string, data?: object): Promise<void> {
+  const { records } = parseResponse(changeReply, await session.http.request({ method, url, data }));
+  if (!session.settings.get(SYNC_ENABLED)) session.recordStore.receive(records);
 }
 
-const changeReply = z.looseObject({ records: z.array(z.custom<SyncRecord>()) });
-
-/** A Wi-Fi sign-in page answers 200 to anything, and must not pass for the server. */
-export function understood<Reply>(schema: z.ZodType<Reply>, { data }: { data: unknown }): Reply {
-  const reply = schema.safeParse(data);
-  if (!reply.success) throw apiErrorFor(undefined, undefined);
-  return reply.data;
+/** The earlier key keeps working until `confirmRecoveryKey`, so a lost reply locks nobody out. */
+export async function createRecoveryKey({ http, settings }: Session): Promise<IssuedKey> {
+  const key = parseResponse(issuedKey, await http.post('/families/recovery-key', { needsConfirmation: true }));
+  settings.set(IS_RECOVERY_KEY_UNSAVED, true);
+  return key;
 }
 
-async function change(session: Session, method: string, url: string, data?: object): Promise<unknown> {
-  const reply = understood(changeReply, await session.http.request({ method, url, data }));
-  if (!session.settings.get(SYNC_ENABLED)) session.recordStore.receive(reply.records);
-  return reply;
+/** A new family's first key has no `keyId`, and needs no request. */
+export async function confirmRecoveryKey(session: Session, keyId: string | undefined): Promise<void> {
+  if (keyId) await requestChange(session, 'POST', '/families/recovery-key/confirm', { keyId });
+  session.settings.set(IS_RECOVERY_KEY_UNSAVED, false);
 }
 
-/** The server's `expiresAt` is not used, because a phone whose clock is wrong would hide a valid code. */
-export function getLocalInviteExpiry(now: number): string {
-  return new Date(now + INVITE_LIFETIME_MS).toISOString();
+export function setRole(session: Session, memberId: string, role: Role): Promise<void> {
+  return requestChange(session, 'PUT', `/members/${memberId}/role`, { role });
 }
 
-export async function makeInvite(
-  { http, settings, recordStore }: Session,
-  request: InviteRequest,
-  now: number,
-): Promise<void> {
-  const { inviteCode } = understood(invite, await http.post('/families/invites', request));
-  settings.set(LAST_INVITE, {
-    inviteCode,
-    expiresAt: getLocalInviteExpiry(now),
-    role: request.role,
-    lineup: lineupOf(recordStore.recordSet.list('member')),
-  });
+export function removeMember(session: Session, memberId: string): Promise<void> {
+  return requestChange(session, 'DELETE', `/members/${memberId}`);
 }
 
-export async function cancelInvites(session: Session): Promise<void> {
-  await change(session, 'DELETE', '/families/invites');
-  session.settings.set(LAST_INVITE, undefined);
+export function eraseFamily(session: Session): Promise<void> {
+  return requestChange(session, 'DELETE', `/families/${session.familyId}`);
 }
 
-export async function replaceRecoveryKey(session: Session): Promise<string> {
-  return issuedKey.parse(await change(session, 'POST', '/families/recovery-key', {})).recoveryKey;
+export async function refreshDevices({ http, settings }: Session, signal?: AbortSignal): Promise<FamilyDevice[]> {
+  const { devices } = parseResponse(deviceList, await http.get('/devices', { signal }));
+  settings.set(KNOWN_DEVICES, devices);
+  return devices;
 }
 
-export async function setRole(session: Session, memberId: string, role: Role): Promise<void> {
-  await change(session, 'PUT', `/members/${memberId}/role`, { role });
+export async function revokeDevice(session: Session, deviceId: string): Promise<void> {
+  await requestChange(session, 'DELETE', `/devices/${deviceId}`);
+  session.settings.update(KNOWN_DEVICES, (devices) => devices.filter(({ id }) => id !== deviceId));
 }
 
-export async function removeMember(session: Session, memberId: string): Promise<void> {
-  await change(session, 'DELETE', `/members/${memberId}`);
-}
-
-export async function eraseFamily(session: Session): Promise<void> {
-  await change(session, 'DELETE', `/families/${session.familyId}`);
+/**
+ * Asks the server whether this phone is still in its family, and sends no record. A 401 ends the session, as on any
+ * request. While sync is off nothing else would notice one, so the check repeats on foreground and on reconnecting.
+ */
+export function startMembershipChecks(session: Session, device: Device, kind: DeviceKind): void {
+  // Any other failure is left to the next check.
+  const checkMembership = (): void => void session.http.put('/devices/current', { kind }).catch(() => undefined);
+  const checkIfSyncIsOff = (isActive: boolean): void => {
+    if (isActive && !session.settings.get(SYNC_ENABLED)) checkMembership();
+  };
+  session.onClose(device.onForeground(checkIfSyncIsOff));
+  session.onClose(device.onConnection(checkIfSyncIsOff));
+  checkMembership();
 }

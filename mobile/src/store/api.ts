@@ -1,7 +1,9 @@
 import { errorReply } from '@cleatbook/domain/errors';
+import type { AccessSnapshot } from '@cleatbook/domain/family/access-snapshot';
 import { type PullReply, type PullRequest, pushReply, type PushReply } from '@cleatbook/domain/sync/protocol';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { type AxiosError, type AxiosInstance, create } from 'axios';
+import { z } from 'zod';
 import { UserFacingError } from '@/services/user-facing-error';
 
 const TIMEOUT_MS = 20_000;
@@ -32,6 +34,13 @@ export function apiErrorFor(status: number | undefined, body: unknown): ApiError
     : unreachable();
 }
 
+/** A Wi-Fi sign-in page answers 200 to anything, and must not pass for the server. */
+export function parseResponse<Reply>(schema: z.ZodType<Reply>, { data }: { data: unknown }): Reply {
+  const reply = schema.safeParse(data);
+  if (!reply.success) throw unreachable();
+  return reply.data;
+}
+
 /** Every failure is an `ApiError`. */
 export function createHttp(
   serverUrl: string,
@@ -54,15 +63,22 @@ export function createHttp(
 export interface SyncApi {
   push(records: readonly SyncRecord[], signal?: AbortSignal): Promise<PushReply>;
   pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
+  /** Has no effect unless the server knows this phone as a parent's. */
+  reapplyRemovals(snapshot: AccessSnapshot, signal?: AbortSignal): Promise<void>;
 }
 
 export function createSyncApi(http: AxiosInstance): SyncApi {
   return {
     async push(records, signal) {
-      const reply = await http.post<unknown>('/sync/push', records, { signal, timeout: SYNC_TIMEOUT_MS });
-      const { data } = pushReply.safeParse(reply.data);
-      if (!data) throw unreachable();
-      return data;
+      return parseResponse(pushReply, await http.post('/sync/push', records, { signal, timeout: SYNC_TIMEOUT_MS }));
+    },
+    async reapplyRemovals(snapshot, signal) {
+      try {
+        parseResponse(z.object({}), await http.post('/families/reapply-removals', snapshot, { signal }));
+      } catch (error) {
+        // A 1.0 server has no such route.
+        if (!(error instanceof ApiError && ['parentOnly', 'notFound'].includes(error.code))) throw error;
+      }
     },
     async pull(params, signal) {
       const { data } = await http.get<PullReply | null>('/sync/pull', { params, signal, timeout: SYNC_TIMEOUT_MS });

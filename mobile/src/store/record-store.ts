@@ -4,6 +4,7 @@ import { createTombstone, isExpired } from '@cleatbook/domain/sync/deletion';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import { type PullReply, PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
+import { splitIntoBatches, type Task } from '@cleatbook/domain/tasks';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { LocalSettings } from './local-settings';
@@ -15,6 +16,8 @@ import type { LoadedStore } from './storage/load';
 import type { WriteQueue } from './storage/write-queue';
 
 export type { Entry };
+
+const RESYNC_BATCH_SIZE = 500;
 
 /** Changes that are visible and stored at once, but not pushed until one of these is called or the app restarts. */
 export interface Undoable {
@@ -192,20 +195,23 @@ export class RecordStore {
     this.apply(changes);
   }
 
-  /** For a server that may have lost data: queues every record that passes `canWrite`, and restarts the pull. */
-  resync(memberId: string, canWrite: CanWrite): void {
-    const pendingByRecord = new Map(Array.from(this.pendingEntries.values(), (entry) => [entry.record, entry]));
-    const records = this.recordSet.listStored().filter((record) => canWrite(record) || pendingByRecord.has(record));
-    const changes = records.map((record): EntryChange => {
-      const pending = pendingByRecord.get(record);
-      return {
-        ref: record,
-        entry: { record, unsent: (pending?.unsent ?? 0) + 1, isResend: !pending || pending.isResend },
-      };
-    });
+  /**
+   * For a server that may have lost data: queues every record that passes `canWrite`, and restarts the pull. The
+   * checkpoint changes last, so that after a kill in between the next cycle starts the resync again.
+   */
+  *resync(memberId: string, canWrite: CanWrite): Task {
+    const requeue = (ref: RecordRef): EntryChange[] => {
+      const entry = this.getEntry(ref);
+      if (!entry || !(entry.unsent || canWrite(entry.record))) return [];
+      const { record, unsent = 0, isResend } = entry;
+      return [{ ref, entry: { record, unsent: unsent + 1, isResend: unsent === 0 || isResend } }];
+    };
+    for (const batch of splitIntoBatches(this.recordSet.listStored(), RESYNC_BATCH_SIZE)) {
+      this.apply(batch.flatMap(requeue));
+      yield;
+    }
     this.writeQueue.seen = 0;
     this.updateCheckpoint({ cursor: 0, after: undefined, memberId });
-    this.apply(changes);
   }
 
   private updateCheckpoint(changes: Partial<Checkpoint>): void {

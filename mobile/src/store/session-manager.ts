@@ -2,26 +2,37 @@ import { REVOCATION_MESSAGES, isRevocationReason } from '@cleatbook/domain/error
 import {
   createdFamily,
   type Credentials,
-  credentials,
+  credentials as credentialsSchema,
   type JoinRequest,
   type NewFamily,
+  type ParentList,
+  parentList,
   type RecoveryRequest,
 } from '@cleatbook/domain/family/entry';
 import type { AxiosInstance } from 'axios';
+import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { CoreServices } from '@/services/core-services';
-import { eraseFamily, getLocalInviteExpiry, lineupOf, removeMember, understood } from './access';
-import { createHttp } from './api';
-import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
 import { UserFacingError } from '@/services/user-facing-error';
+import { eraseFamily, removeMember } from './access';
+import { type ApiError, createHttp, parseResponse } from './api';
+import { listUnsentRecords } from './backup';
+import { type KeptFamily, copyKeptFamily } from './kept-family';
+import { LocalStore } from './local-store';
+import type { SliceOptions } from './run-sliced';
 import { openSession, type Session } from './session';
-import { HAS_RECOVERED, LAST_INVITE } from './settings/access';
+import { HAS_RECOVERED, KNOWN_INVITES, REVOCATION_MESSAGE } from './settings/access';
+import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
 import { SYNC_ENABLED } from './settings/sync';
 
+/** Holds the `Idempotency-Key` of every sign-in request, across restarts, until one has succeeded. */
+const IDEMPOTENCY_STORAGE_KEY = 'cleatbook.idempotencyKey';
+
 export interface SessionState {
-  phase: 'loading' | 'unreadable' | 'signedOut' | 'signedIn';
+  /** While `revoked`, the session is open only so that its unsent work can be exported. */
+  phase: 'loading' | 'unreadable' | 'signedOut' | 'signedIn' | 'revoked';
   session?: Session;
-  /** Why the data could not be read, or why the phone was signed out. */
+  /** Why the data could not be read, or why the phone is out of its family. */
   reason?: string;
   /** The recovery key of a family that was created just now, until its user has saved it. It is stored nowhere. */
   initialRecoveryKey?: string;
@@ -61,24 +72,35 @@ export class SessionManager {
     await this.loading;
   }
 
-  async createFamily(family: NewFamily): Promise<void> {
-    const response = understood(createdFamily, await this.http.post('/families', family));
-    const { inviteCode, memberId, recoveryKey } = response;
-    await this.enter(credentials.parse(response), recoveryKey);
-    const expiresAt = getLocalInviteExpiry(this.services.device.now());
-    const lineup = lineupOf([{ id: memberId, role: 'parent' }]);
-    const settings = this.state.getState().session?.settings;
-    settings?.set(IS_RECOVERY_KEY_UNSAVED, true);
-    settings?.set(LAST_INVITE, { inviteCode, expiresAt, role: 'athlete', lineup });
+  /** With `keptFamily`, the new family starts with its data. */
+  async createFamily(family: NewFamily, keptFamily?: KeptFamily, options?: SliceOptions): Promise<void> {
+    const { storage, device } = this.services;
+    const reply = await this.requestSignIn('/families', family, createdFamily);
+    if (keptFamily) {
+      const target = await LocalStore.open(storage, reply.familyId, device.now());
+      await copyKeptFamily(keptFamily, target, device.now(), options).finally(() => target.close());
+    }
+    const session = await this.signIn(credentialsSchema.parse(reply), reply.recoveryKey);
+    session?.settings.set(IS_RECOVERY_KEY_UNSAVED, true);
+    session?.settings.set(KNOWN_INVITES, [
+      { id: reply.inviteId, code: reply.inviteCode, role: 'athlete', expiresAt: reply.expiresAt },
+    ]);
+    // Only now, because a kill before the token is stored would leave the copy out of reach.
+    await keptFamily?.localStore.erase();
   }
 
   async joinFamily(request: JoinRequest): Promise<void> {
-    await this.enter(understood(credentials, await this.http.post('/families/join', request)));
+    await this.signIn(await this.requestSignIn('/families/join', request, credentialsSchema));
+  }
+
+  /** The parents as whom `recoveryKey` can sign this phone in. */
+  async listParents(recoveryKey: string): Promise<ParentList['parents']> {
+    return parseResponse(parentList, await this.http.post('/families/recover/parents', { recoveryKey })).parents;
   }
 
   async recover(request: RecoveryRequest): Promise<void> {
-    await this.enter(understood(credentials, await this.http.post('/families/recover', request)));
-    this.state.getState().session?.settings.set(HAS_RECOVERED, true);
+    const session = await this.signIn(await this.requestSignIn('/families/recover', request, credentialsSchema));
+    session?.settings.set(HAS_RECOVERED, true);
   }
 
   /** Nothing is erased here until the server has agreed. */
@@ -108,24 +130,48 @@ export class SessionManager {
     );
   }
 
-  private async enter(granted: Credentials, initialRecoveryKey?: string): Promise<void> {
-    await this.services.tokenStore.write(granted);
-    await this.open(() => Promise.resolve(granted), { initialRecoveryKey });
+  /** If the reply is lost, the same request gets the same credentials. */
+  private async requestSignIn<Reply>(url: string, body: object, schema: z.ZodType<Reply>): Promise<Reply> {
+    const { storage, device } = this.services;
+    const [storedItem] = await storage.multiGet([IDEMPOTENCY_STORAGE_KEY]);
+    const idempotencyKey = storedItem?.[1] ?? device.newId();
+    await storage.setItem(IDEMPOTENCY_STORAGE_KEY, idempotencyKey);
+    return parseResponse(schema, await this.http.post(url, body, { headers: { 'Idempotency-Key': idempotencyKey } }));
+  }
+
+  private async signIn(credentials: Credentials, initialRecoveryKey?: string): Promise<Session | undefined> {
+    await this.services.tokenStore.write(credentials);
+    await this.services.storage.multiRemove([IDEMPOTENCY_STORAGE_KEY]);
+    await this.open(() => Promise.resolve(credentials), { initialRecoveryKey });
+    return this.state.getState().session;
+  }
+
+  private handleUnauthorized(session: Session, { code, message }: ApiError): void {
+    const state = this.state.getState();
+    if (session !== state.session || state.phase === 'revoked') return;
+    const { settings, recordStore } = session;
+    const erase = isRevocationReason(code);
+    // With sync off, this phone may have the only copy of months of work.
+    if (erase && !settings.get(SYNC_ENABLED) && listUnsentRecords(recordStore.state.getState()).length > 0) {
+      settings.set(REVOCATION_MESSAGE, message);
+      this.state.setState({ phase: 'revoked', reason: message });
+    } else {
+      void this.signOut({ erase, reason: message });
+    }
   }
 
   private async open(
-    read: () => Promise<Credentials | undefined>,
+    readCredentials: () => Promise<Credentials | undefined>,
     details: Pick<SessionState, 'reason' | 'initialRecoveryKey'> = {},
   ): Promise<void> {
     try {
-      const granted = await read();
+      const credentials = await readCredentials();
       const session =
-        granted &&
-        (await openSession(this.services, granted, (refused, { code, message }) => {
-          if (refused === this.state.getState().session)
-            void this.signOut({ erase: isRevocationReason(code), reason: message });
-        }));
-      this.state.setState({ phase: session ? 'signedIn' : 'signedOut', session, ...details }, true);
+        credentials &&
+        (await openSession(this.services, credentials, (refused, error) => this.handleUnauthorized(refused, error)));
+      const revocationMessage = session?.settings.get(REVOCATION_MESSAGE);
+      if (revocationMessage) this.state.setState({ phase: 'revoked', session, reason: revocationMessage }, true);
+      else this.state.setState({ phase: session ? 'signedIn' : 'signedOut', session, ...details }, true);
     } catch (error) {
       const reason =
         error instanceof UserFacingError ? error.message : 'This phone’s storage did not answer. Nothing was lost.';

@@ -144,7 +144,7 @@ export class FamilyTransaction implements RecordRepository {
   /** The active records whose `field` equals `value`. */
   async listBy<Type extends RecordType>(
     type: Type,
-    field: keyof Fields<Type> & string,
+    field: keyof ActiveRecord<Type> & string,
     value: string,
   ): Promise<ActiveRecord<Type>[]> {
     const text = recordStatements[type].selectWhere(`${getColumnName(field)} = $2 and not deleted`);

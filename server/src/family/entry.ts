@@ -1,42 +1,52 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type CreatedFamily,
-  type Credentials,
-  type JoinRequest,
-  type NewFamily,
-  type RecoveryRequest,
+import type {
+  CreatedFamily,
+  Credentials,
+  JoinRequest,
+  NewFamily,
+  ParentList,
+  RecoveryRequest,
 } from '@cleatbook/domain/family/entry';
 import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { FamilyTransaction } from '../db/family-transaction';
-import { spaces } from '../db/tables/core';
 import { invites } from '../db/tables/family';
 import { HttpError } from '../http/errors';
 import { hashSecret } from '../lib/hash';
+import { addDevice } from './devices';
+import { type ReplyStore, skipStoringReply } from './idempotency';
 import { issueInvite } from './invites';
-import { admit } from './members';
-import { issueRecoveryKey } from './recovery-key';
+import { addMember } from './members';
+import { issueRecoveryKey, writeWithRecoveryKey } from './recovery-key';
 
-export async function createFamily(context: Context, { displayName, ...family }: NewFamily): Promise<CreatedFamily> {
+export async function createFamily(
+  context: Context,
+  { displayName, ...family }: NewFamily,
+  storeReply = skipStoringReply,
+): Promise<CreatedFamily> {
   const [id, now] = [randomUUID(), context.now()];
   const initializeFamily = async (write: FamilyTransaction): Promise<CreatedFamily> => {
-    const recoveryKey = await issueRecoveryKey(write);
+    const { recoveryKey } = await issueRecoveryKey(write);
     await write.create('family', [{ id, ...family, createdAt: new Date(now).toISOString(), hasRecoveryKey: true }]);
     await write.create(
       'skill',
       CATALOGUE.map(({ id, category, name, sortOrder }) => ({ id, category, name, sortOrder, isCustom: false })),
     );
-    return {
-      ...(await admit(write, displayName, 'parent')),
+    return storeReply(write, {
+      ...(await addMember(write, displayName, 'parent')),
       ...(await issueInvite(write, 'athlete', now)),
       recoveryKey,
-    };
+    });
   };
   return context.write(id, initializeFamily, { isNewFamily: true });
 }
 
-export async function joinFamily(context: Context, { code, displayName }: JoinRequest): Promise<Credentials> {
+export async function joinFamily(
+  context: Context,
+  { code, displayName }: JoinRequest,
+  storeReply: ReplyStore,
+): Promise<Credentials> {
   const wrongCode = new HttpError(404, 'wrongCode', 'That code is wrong, used or expired. Ask a parent for a new one.');
   const isOpen = and(
     eq(invites.codeHash, hashSecret(code)),
@@ -47,24 +57,26 @@ export async function joinFamily(context: Context, { code, displayName }: JoinRe
   return context.write(invite.familyId, async (write) => {
     const [used] = await write.db.delete(invites).where(isOpen).returning();
     if (used?.familyId !== invite.familyId) throw wrongCode;
-    return admit(write, displayName, used.role);
+    return storeReply(write, await addMember(write, displayName, used.role));
   });
 }
 
-export async function recoverFamily(
+export function listParents(context: Context, recoveryKey: string): Promise<ParentList> {
+  return writeWithRecoveryKey(context, recoveryKey, async (write) => {
+    const parents = await write.listBy('member', 'role', 'parent');
+    return { parents: parents.map(({ id, displayName }) => ({ id, displayName })) };
+  });
+}
+
+export function recoverFamily(
   context: Context,
-  { recoveryKey, displayName }: RecoveryRequest,
+  { recoveryKey, memberId, displayName = '' }: RecoveryRequest,
+  storeReply: ReplyStore,
 ): Promise<Credentials> {
-  const wrongKey = new HttpError(
-    404,
-    'wrongKey',
-    'That key is wrong or no longer works. Check it, or ask a parent for an invite code.',
-  );
-  const hasKey = eq(spaces.recoveryKeyHash, hashSecret(recoveryKey));
-  const [space] = await context.db.select().from(spaces).where(hasKey);
-  if (!space) throw wrongKey;
-  return context.write(space.id, async (write) => {
-    if ((await write.db.$count(spaces, hasKey)) === 0) throw wrongKey;
-    return admit(write, displayName, 'parent');
+  return writeWithRecoveryKey(context, recoveryKey, async (write) => {
+    if (!memberId) return storeReply(write, await addMember(write, displayName, 'parent'));
+    const member = await write.get('member', memberId);
+    if (member?.role !== 'parent') throw new HttpError(404, 'notFound', 'That person is not a parent in this family.');
+    return storeReply(write, await addDevice(write, member));
   });
 }

@@ -1,58 +1,92 @@
-import { type Invite, INVITE_LIFETIME_MS, type InviteRequest } from '@cleatbook/domain/family/entry';
+import { type Invite, INVITE_LIFETIME_MS, type InviteRecipient, type OpenInvite } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
-import { inviteText } from '@cleatbook/domain/family/wording';
-import type { Author } from '@cleatbook/domain/sync/permission';
-import { eq } from 'drizzle-orm';
+import { formatInviteMessage } from '@cleatbook/domain/family/wording';
+import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
 import type { FamilyTransaction } from '../db/family-transaction';
 import { invites } from '../db/tables/family';
 import { HttpError } from '../http/errors';
-import { createRateLimiter } from '../http/rate-limit';
 import { hashSecret } from '../lib/hash';
 import { SendFailure } from '../messages/channels';
-import { createOutgoing, type MessageContext } from '../messages/outgoing';
-import { newInviteCode } from './secrets';
-import { writeAsParent } from './write-as-parent';
+import { waitForDelivery } from '../messages/delivery';
+import type { Outgoing } from '../messages/outgoing';
+import { createInviteCode } from './secrets';
+
+function getExpiry(now: number): string {
+  return new Date(now + INVITE_LIFETIME_MS).toISOString();
+}
+
+function isOpenInvite(familyId: string, now: number): SQL | undefined {
+  return and(eq(invites.familyId, familyId), gt(invites.expiresAt, new Date(now).toISOString()));
+}
+
+function createNoInviteError(): HttpError {
+  return new HttpError(404, 'notFound', 'That code was already used, canceled or has expired.');
+}
 
 export async function issueInvite({ db, familyId }: FamilyTransaction, role: Role, now: number): Promise<Invite> {
-  const expiresAt = new Date(now + INVITE_LIFETIME_MS).toISOString();
+  const expiresAt = getExpiry(now);
   for (;;) {
-    const inviteCode = newInviteCode();
-    const { rowCount } = await db
+    const inviteCode = createInviteCode();
+    const [inserted] = await db
       .insert(invites)
       .values({ codeHash: hashSecret(inviteCode), familyId, role, expiresAt })
-      .onConflictDoNothing();
-    if (rowCount) return { inviteCode, expiresAt };
+      .onConflictDoNothing()
+      .returning();
+    if (inserted) return { inviteId: inserted.id, inviteCode, expiresAt };
   }
+}
+
+/** Gives an open code its full lifetime again, since the message that carries it promises that. */
+export async function renewInvite(
+  { db, familyId, now }: FamilyTransaction,
+  inviteCode: string,
+): Promise<Invite & { role: Role }> {
+  const expiresAt = getExpiry(now);
+  const [renewed] = await db
+    .update(invites)
+    .set({ expiresAt })
+    .where(and(isOpenInvite(familyId, now), eq(invites.codeHash, hashSecret(inviteCode))))
+    .returning();
+  if (!renewed) throw createNoInviteError();
+  return { inviteId: renewed.id, inviteCode, expiresAt, role: renewed.role };
+}
+
+export async function listInvites(db: Database, familyId: string, now: number): Promise<OpenInvite[]> {
+  const rows = await db.select().from(invites).where(isOpenInvite(familyId, now)).orderBy(desc(invites.expiresAt));
+  return rows.map(({ id, role, expiresAt }) => ({ id, role, expiresAt: new Date(expiresAt).toISOString() }));
+}
+
+export async function cancelInvite({ db, familyId }: FamilyTransaction, id: string): Promise<void> {
+  const { rowCount } = await db.delete(invites).where(and(eq(invites.familyId, familyId), eq(invites.id, id)));
+  if (!rowCount) throw createNoInviteError();
 }
 
 export async function voidInvites({ db, familyId }: FamilyTransaction): Promise<void> {
   await db.delete(invites).where(eq(invites.familyId, familyId));
 }
 
-/** Makes a code and sends it wherever it was asked to go. A code that could not be sent is withdrawn. */
-export function createInviter(context: MessageContext): (parent: Author, request: InviteRequest) => Promise<Invite> {
-  const outgoing = createOutgoing(context, 'invite');
-  const codes = createRateLimiter(context.pool, {
-    name: 'codes',
-    points: 100,
-    seconds: 3600,
-    message: 'Too many new codes.',
-  });
-  return async (parent, { role, email, phone }) => {
-    const { familyId } = parent;
-    await codes.consume(familyId);
-    const invite = await writeAsParent(context, parent, (write) => issueInvite(write, role, context.now()));
-    const text = inviteText(invite.inviteCode, role);
-    try {
-      if (phone) await outgoing.text(familyId, { to: phone, text });
-      if (email) await outgoing.mail(familyId, { to: email, subject: 'Your Cleatbook invite code', text });
-    } catch (error) {
-      await context.db.delete(invites).where(eq(invites.codeHash, hashSecret(invite.inviteCode)));
-      if (!(error instanceof SendFailure)) throw error;
-      throw error.cause instanceof HttpError
-        ? error.cause
-        : new HttpError(422, 'notSent', `${error.message} Share a code yourself instead.`);
-    }
-    return invite;
-  };
+function toHttpError(error: unknown): unknown {
+  if (!(error instanceof SendFailure)) return error;
+  if (error.cause instanceof HttpError) return error.cause;
+  return new HttpError(422, 'notSent', `${error.message} Share a code yourself instead.`);
+}
+
+/** Rejects only if no message can have arrived. Otherwise the code must stay valid. */
+export async function sendInvite(
+  outgoing: Outgoing,
+  familyId: string,
+  { inviteCode, role }: Invite & { role: Role },
+  { email, phone }: InviteRecipient,
+): Promise<{ isDeliveryUnconfirmed?: true }> {
+  const text = formatInviteMessage(inviteCode, role);
+  const sendings = [
+    ...(phone ? [outgoing.text(familyId, { to: phone, text })] : []),
+    ...(email ? [outgoing.mail(familyId, { to: email, subject: 'Your Cleatbook invite code', text })] : []),
+  ];
+  const results = await Promise.allSettled(sendings.map((sending) => waitForDelivery(sending)));
+  const failures = results.filter((result) => result.status === 'rejected');
+  if (failures[0] && failures.length === results.length) throw toHttpError(failures[0].reason);
+  const isConfirmed = results.every((result) => result.status === 'fulfilled' && result.value);
+  return isConfirmed ? {} : { isDeliveryUnconfirmed: true };
 }

@@ -1,57 +1,78 @@
-import { invite, inviteRequest, issuedKey } from '@cleatbook/domain/family/entry';
+import { accessSnapshot } from '@cleatbook/domain/family/access-snapshot';
+import { issuedKey } from '@cleatbook/domain/family/entry';
 import { role } from '@cleatbook/domain/family/records';
 import { recordId } from '@cleatbook/domain/records/fields';
-import { envelope } from '@cleatbook/domain/sync/protocol';
 import { z } from 'zod';
-import type { FamilyTransaction } from '../db/family-transaction';
+import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
-import type { MessageContext } from '../messages/outgoing';
-import { createInviter, voidInvites } from './invites';
+import { createRateLimiter } from '../http/rate-limit';
+import { changeReply, returnChanges } from './change-reply';
 import { changeRole, eraseFamily, removeMember } from './members';
-import { issueRecoveryKey } from './recovery-key';
+import { reapplyRemovals } from './reapply-removals';
+import { confirmRecoveryKey, issueRecoveryKey } from './recovery-key';
 import { writeAsParent } from './write-as-parent';
 
 const config = { access: 'parent' } as const;
 const params = z.object({ id: recordId });
-const changed = z.object({ records: z.array(envelope.loose()).describe('The records that the call changed.') });
-const response = { 200: changed };
+const response = { 200: changeReply };
+const SNAPSHOT_BYTE_LIMIT = 1024 ** 2;
 
-/** A phone whose sync is off learns from the reply what its call did. */
-function answering(
-  work: (write: FamilyTransaction) => Promise<void>,
-): (write: FamilyTransaction) => Promise<z.infer<typeof changed>> {
-  return (write) => work(write).then(() => ({ records: write.stored }));
-}
+const keyRequest = z.object({
+  needsConfirmation: z.boolean().optional().describe('The earlier key also works until the new one is confirmed.'),
+});
 
-/** The calls by which members decide who is in their family. */
-export function registerMemberRoutes(api: Api, context: MessageContext): void {
-  const inviter = createInviter(context);
-
-  api.post(
-    '/families/invites',
-    {
-      config,
-      schema: { summary: 'Make an invite code, and send it if asked', body: inviteRequest, response: { 200: invite } },
-    },
-    ({ caller, body }) => inviter(caller, body),
-  );
-
-  api.delete(
-    '/families/invites',
-    { config, schema: { summary: 'Cancel every open invite code', response } },
-    ({ caller }) => writeAsParent(context, caller, answering(voidInvites)),
-  );
+function registerRecoveryKeyRoutes(api: Api, context: Context): void {
+  const limiter = createRateLimiter(context.pool, {
+    name: 'keys',
+    points: 100,
+    seconds: 24 * 3600,
+    message: 'Too many new keys.',
+  });
 
   api.post(
     '/families/recovery-key',
-    { config, schema: { summary: 'Replace the recovery key', response: { 200: changed.extend(issuedKey.shape) } } },
-    ({ caller }) =>
-      writeAsParent(context, caller, async (write) => ({
-        recoveryKey: await issueRecoveryKey(write),
+    {
+      config,
+      schema: {
+        summary: 'Replace the recovery key',
+        body: keyRequest.nullish(),
+        response: { 200: changeReply.extend(issuedKey.shape) },
+      },
+    },
+    async ({ caller, body }) => {
+      await limiter.consume(caller.familyId);
+      return writeAsParent(context, caller, async (write) => ({
+        ...(await issueRecoveryKey(write, body?.needsConfirmation)),
         records: write.stored,
-      })),
+      }));
+    },
   );
+
+  api.post(
+    '/families/recovery-key/confirm',
+    {
+      config,
+      schema: { summary: 'Make a new recovery key the only one', body: z.object({ keyId: recordId }), response },
+    },
+    ({ caller, body }) =>
+      writeAsParent(
+        context,
+        caller,
+        returnChanges((write) => confirmRecoveryKey(write, body.keyId)),
+      ),
+  );
+}
+
+/** The calls by which members decide who is in their family. */
+export function registerMemberRoutes(api: Api, context: Context): void {
+  registerRecoveryKeyRoutes(api, context);
+  const reapplyLimiter = createRateLimiter(context.pool, {
+    name: 'reapply',
+    points: 100,
+    seconds: 3600,
+    message: 'This phone has started its sync over too often.',
+  });
 
   api.put(
     '/members/:id/role',
@@ -60,7 +81,7 @@ export function registerMemberRoutes(api: Api, context: MessageContext): void {
       writeAsParent(
         context,
         caller,
-        answering((write) => changeRole(write, id, body.role)),
+        returnChanges((write) => changeRole(write, id, body.role)),
       ),
   );
 
@@ -68,8 +89,25 @@ export function registerMemberRoutes(api: Api, context: MessageContext): void {
     '/members/:id',
     { schema: { summary: 'Leave the family or, as a parent, remove a member', params, response } },
     ({ caller, params: { id } }) => {
-      const remove = answering((write) => removeMember(write, id, context.now()));
+      const remove = returnChanges((write) => removeMember(write, id));
       return id === caller.memberId ? context.write(caller.familyId, remove) : writeAsParent(context, caller, remove);
+    },
+  );
+
+  api.post(
+    '/families/reapply-removals',
+    {
+      config,
+      bodyLimit: SNAPSHOT_BYTE_LIMIT,
+      schema: { summary: 'Take away the access that a database restore gave back', body: accessSnapshot, response },
+    },
+    async ({ caller, body }) => {
+      await reapplyLimiter.consume(caller.deviceId);
+      return writeAsParent(
+        context,
+        caller,
+        returnChanges((write) => reapplyRemovals(write, caller, body)),
+      );
     },
   );
 
@@ -78,7 +116,7 @@ export function registerMemberRoutes(api: Api, context: MessageContext): void {
     { config, schema: { summary: 'Erase the family and all its data', params, response } },
     ({ caller, params: { id } }) => {
       if (id !== caller.familyId) throw new HttpError(404, 'notFound', 'That is not your family.');
-      return writeAsParent(context, caller, answering(eraseFamily));
+      return writeAsParent(context, caller, returnChanges(eraseFamily));
     },
   );
 }

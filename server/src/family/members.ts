@@ -1,73 +1,63 @@
 import { randomUUID } from 'node:crypto';
-import type { RevocationReason } from '@cleatbook/domain/errors';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { LAST_PARENT } from '@cleatbook/domain/family/wording';
 import { createTombstone } from '@cleatbook/domain/sync/deletion';
 import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { CHANGES_CHANNEL, SERVER_AUTHOR, type FamilyTransaction } from '../db/family-transaction';
-import { devices, members, revokedTokens } from '../db/tables/family';
+import { devices } from '../db/tables/family';
 import { HttpError } from '../http/errors';
 import { enqueueJobs } from '../jobs/job';
-import { hashSecret } from '../lib/hash';
 import { ERASE_FAMILY_CLIPS } from '../videos/jobs';
-import { voidInvites } from './invites';
-import { voidRecoveryKey } from './recovery-key';
-import { newToken } from './secrets';
+import { addDevice, revokeTokens } from './devices';
+import { voidSignInSecrets } from './recovery-key';
 
-const noSuchMember = (): HttpError => new HttpError(404, 'notFound', 'That person is not in your family.');
-
-export async function admit(write: FamilyTransaction, displayName: string, role: Role): Promise<Credentials> {
-  const { familyId } = write;
-  const [memberId, deviceId, token] = [randomUUID(), randomUUID(), newToken()];
-  await write.create('member', [{ id: memberId, displayName, role, deviceIds: [deviceId] }]);
-  await write.db.insert(devices).values({ tokenHash: hashSecret(token), id: deviceId, familyId, memberId });
-  return { familyId, memberId, token };
+function createNoMemberError(): HttpError {
+  return new HttpError(404, 'notFound', 'That person is not in your family.');
 }
 
-/** One member's phones, or else the whole family's. */
-async function revokeTokens(
-  { db, familyId }: FamilyTransaction,
-  reason: RevocationReason,
-  memberId?: string,
-): Promise<void> {
-  const revoked = await db
-    .delete(devices)
-    .where(and(eq(devices.familyId, familyId), memberId ? eq(devices.memberId, memberId) : undefined))
-    .returning();
-  if (revoked.length > 0)
-    await db.insert(revokedTokens).values(revoked.map(({ tokenHash }) => ({ tokenHash, reason })));
+export async function addMember(write: FamilyTransaction, displayName: string, role: Role): Promise<Credentials> {
+  const id = randomUUID();
+  await write.create('member', [{ id, displayName, role }]);
+  return addDevice(write, { id });
 }
 
-/** Someone who stops being a parent may still hold the key or a code, and either would let them back in as one. */
-async function closeWaysBack(write: FamilyTransaction): Promise<void> {
-  const parents = await write.db.$count(members, and(eq(members.familyId, write.familyId), eq(members.role, 'parent')));
-  if (parents === 0) throw new HttpError(409, 'lastParent', LAST_PARENT);
-  await voidRecoveryKey(write);
-  await voidInvites(write);
+/** A parent without a phone does not count, since the key that would sign them in is about to be voided. */
+async function endParentAccess(write: FamilyTransaction): Promise<void> {
+  const parentIds = (await write.listBy('member', 'role', 'parent')).map(({ id }) => id);
+  const isParentDevice = and(eq(devices.familyId, write.familyId), inArray(devices.memberId, parentIds));
+  if ((await write.db.$count(devices, isParentDevice)) === 0) throw new HttpError(409, 'lastParent', LAST_PARENT);
+  await voidSignInSecrets(write);
 }
 
 export async function changeRole(write: FamilyTransaction, id: string, role: Role): Promise<void> {
   const member = await write.get('member', id);
-  if (!member) throw noSuchMember();
+  if (!member) throw createNoMemberError();
   if (member.role === role) return;
-  await write.setServerFields('member', id, { role });
-  if (member.role === 'parent') await closeWaysBack(write);
+  await write.setServerFields('member', id, { role, roleChangedAt: getNextTimestamp(write.now, member.roleChangedAt) });
+  if (member.role === 'parent') await endParentAccess(write);
+}
+
+/** Replaces the member's record with a tombstone, and keeps their name as an author's. */
+export async function storeMemberTombstone(
+  write: FamilyTransaction,
+  { id, displayName, updatedAt }: { id: string; displayName?: string; updatedAt?: string },
+): Promise<void> {
+  const tombstone = createTombstone({ recordType: 'member', id }, getNextTimestamp(write.now, updatedAt));
+  await write.put([{ ...tombstone, updatedBy: SERVER_AUTHOR }]);
+  if (displayName) await write.create('formerMember', [{ id, displayName }]);
 }
 
 /** After a database restore, phones may list someone whom the server has lost, and who may have been a parent. */
-export async function removeMember(write: FamilyTransaction, id: string, now: number): Promise<void> {
-  const [member] = await write.read('member', [id]);
-  if (!member && (await write.db.$count(devices, eq(devices.memberId, id))) > 0) throw noSuchMember();
-  await write.put([
-    {
-      ...createTombstone({ recordType: 'member', id }, getNextTimestamp(now, member?.updatedAt)),
-      updatedBy: SERVER_AUTHOR,
-    },
-  ]);
-  await revokeTokens(write, 'removed', id);
-  if (!member || member.role === 'parent') await closeWaysBack(write);
+export async function removeMember(write: FamilyTransaction, id: string): Promise<void> {
+  const [stored] = await write.read('member', [id]);
+  if (stored?.deleted) return;
+  const member = await write.get('member', id);
+  if (!member && (await write.db.$count(devices, eq(devices.memberId, id))) > 0) throw createNoMemberError();
+  await storeMemberTombstone(write, member ?? { id });
+  await revokeTokens(write, 'removed', eq(devices.memberId, id));
+  if (member?.role !== 'athlete') await endParentAccess(write);
 }
 
 export async function eraseFamily(write: FamilyTransaction): Promise<void> {

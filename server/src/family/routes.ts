@@ -1,67 +1,107 @@
-import { createdFamily, credentials, joinRequest, newFamily, recoveryRequest } from '@cleatbook/domain/family/entry';
+import {
+  createdFamily,
+  credentials,
+  joinRequest,
+  newFamily,
+  parentList,
+  parentsRequest,
+  recoveryRequest,
+} from '@cleatbook/domain/family/entry';
 import { lt } from 'drizzle-orm';
-import type { ServerModule } from '../context';
+import type { Context, ServerModule } from '../context';
 import { rateLimits } from '../db/tables/core';
-import { invites } from '../db/tables/family';
+import { idempotentReplies, invites } from '../db/tables/family';
+import type { Api } from '../http/api';
 import { getClientAddress, createRateLimiter } from '../http/rate-limit';
 import { scheduleJob } from '../jobs/job';
 import type { MessageContext } from '../messages/outgoing';
-import { createFamily, joinFamily, recoverFamily } from './entry';
+import { registerDeviceRoutes } from './device-routes';
+import { createFamily, joinFamily, listParents, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
+import { idempotencyHeaders as headers, runIdempotently } from './idempotency';
+import { registerInviteRoutes } from './invite-routes';
 import { registerMemberRoutes } from './member-routes';
 import { enforcePushedStops } from './report-stops';
 
-export function createFamilyModule(context: MessageContext): ServerModule {
-  const { db, pool } = context;
-  const guess = limitGuessing(pool);
-  const creations = createRateLimiter(pool, {
+const config = { access: 'public' } as const;
+
+function registerSignInRoutes(api: Api, context: Context): void {
+  const guardGuess = limitGuessing(context.pool);
+  const creationLimiter = createRateLimiter(context.pool, {
     name: 'create',
     points: 300,
     seconds: 3600,
     message: 'Too many new families from this network.',
   });
+
+  api.post(
+    '/families',
+    { config, schema: { summary: 'Create a family', headers, body: newFamily, response: { 200: createdFamily } } },
+    (request) =>
+      runIdempotently(context, request, async (storeReply) => {
+        await creationLimiter.consume(getClientAddress(request));
+        return createFamily(context, request.body, storeReply);
+      }),
+  );
+
+  api.post(
+    '/families/join',
+    {
+      config,
+      schema: { summary: 'Join with an invite code', headers, body: joinRequest, response: { 200: credentials } },
+    },
+    (request) =>
+      runIdempotently(context, request, (storeReply) =>
+        guardGuess(getClientAddress(request), () => joinFamily(context, request.body, storeReply)),
+      ),
+  );
+
+  api.post(
+    '/families/recover/parents',
+    {
+      config,
+      schema: {
+        summary: 'List the parents of a recovery key’s family',
+        body: parentsRequest,
+        response: { 200: parentList },
+      },
+    },
+    (request) => guardGuess(getClientAddress(request), () => listParents(context, request.body.recoveryKey)),
+  );
+
+  api.post(
+    '/families/recover',
+    {
+      config,
+      schema: {
+        summary: 'Sign in as a parent with the recovery key',
+        headers,
+        body: recoveryRequest,
+        response: { 200: credentials },
+      },
+    },
+    (request) =>
+      runIdempotently(context, request, (storeReply) =>
+        guardGuess(getClientAddress(request), () => recoverFamily(context, request.body, storeReply)),
+      ),
+  );
+}
+
+export function createFamilyModule(context: MessageContext): ServerModule {
+  const { db } = context;
   return {
     registerRoutes(api) {
-      api.post(
-        '/families',
-        {
-          config: { access: 'public' },
-          schema: { summary: 'Create a family', body: newFamily, response: { 200: createdFamily } },
-        },
-        async (request) => {
-          await creations.consume(getClientAddress(request));
-          return createFamily(context, request.body);
-        },
-      );
-
-      api.post(
-        '/families/join',
-        {
-          config: { access: 'public' },
-          schema: { summary: 'Join with an invite code', body: joinRequest, response: { 200: credentials } },
-        },
-        (request) => guess(getClientAddress(request), () => joinFamily(context, request.body)),
-      );
-
-      api.post(
-        '/families/recover',
-        {
-          config: { access: 'public' },
-          schema: {
-            summary: 'Join as a parent with the recovery key',
-            body: recoveryRequest,
-            response: { 200: credentials },
-          },
-        },
-        (request) => guess(getClientAddress(request), () => recoverFamily(context, request.body)),
-      );
-
+      registerSignInRoutes(api, context);
+      registerInviteRoutes(api, context);
       registerMemberRoutes(api, context);
+      registerDeviceRoutes(api, context);
     },
     afterWrite: enforcePushedStops,
     jobs: [
       scheduleJob('forgetExpired', '17 * * * *', async () => {
-        await db.delete(invites).where(lt(invites.expiresAt, new Date(context.now()).toISOString()));
+        const now = new Date(context.now()).toISOString();
+        await db.delete(invites).where(lt(invites.expiresAt, now));
+        await db.delete(idempotentReplies).where(lt(idempotentReplies.expiresAt, now));
         await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
       }),
     ],

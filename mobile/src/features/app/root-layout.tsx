@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { SessionContext, useSessionManager } from './context';
 import { StoppedScreen } from './stopped-screen';
 import { Crash, useFatalErrors } from './crash';
+import { RevokedScreen } from '@/features/family/revoked-screen';
 import { LockGate } from '@/features/lock/lock-gate';
 import { AppStack } from './app-stack';
 import { cancelDialogs } from '@/components/overlay/dialog';
@@ -34,14 +35,16 @@ export function RootLayout(): ReactNode {
           <LockGate>
             <SessionContext value={session ?? previousSession}>
               <OverlayHost>
-                {phase === 'unreadable' ? (
+                {phase === 'revoked' && <RevokedScreen reason={reason ?? ''} />}
+                {phase === 'unreadable' && (
                   <StoppedScreen
                     icon={CircleAlert}
                     title="Can’t open your data"
                     hint={reason ?? ''}
                     action={{ title: 'Try again', onPress: () => void sessionManager.load() }}
                   />
-                ) : (
+                )}
+                {phase !== 'revoked' && phase !== 'unreadable' && (
                   <AppStack>
                     <Stack.Protected guard={phase !== 'signedOut'}>
                       <Stack.Screen name="(family)" />

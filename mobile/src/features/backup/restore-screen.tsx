@@ -1,66 +1,59 @@
-import { getNoun } from '@cleatbook/domain/records/registry';
-import type { RestorePlan } from '@cleatbook/domain/backup/restore';
-import { toDay } from '@cleatbook/domain/days';
-import { capitalized } from '@cleatbook/domain/words';
+import { useNavigation } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { triggerHaptic } from '@/components/haptics';
+import { showToast } from '@/components/overlay/toast';
 import { ScrollBody } from '@/components/page/body';
 import { EmptyState } from '@/components/page/empty-state';
-import { fullDate } from '@/components/format';
+import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Notice } from '@/components/page/notice';
 import { Page } from '@/components/page/page';
+import { ProgressBar } from '@/components/page/progress-bar';
 import { Row } from '@/components/page/row';
-import { Section } from '@/components/page/section';
-import { RowGroup } from '@/components/page/card';
-import { ValueChip } from '@/components/page/value-chip';
+import { useSession } from '@/features/app/context';
+import { goBack, goHome } from '@/features/app/navigation';
+import { useIsParent } from '@/features/records/use-records';
+import { RestorePreview } from './restore-preview';
+import { useKeptFamily } from './use-kept-family';
+import { useRestore } from './use-restore';
 
-interface Props {
-  preview: { fileName: string; exportedAt: string; plan: RestorePlan } | undefined;
-  /** Why the chosen file cannot be used. */
-  problem: string | undefined;
-  isBusy: boolean;
-  onChoose(): void;
-  onRestore(): void;
-  onClose(): void;
-}
+export function RestoreScreen(): ReactNode {
+  const navigation = useNavigation();
+  const keptFamily = useKeptFamily(useSession().familyId);
+  const { source, errorMessage, isBusy, progress, chooseFile, chooseKeptFamily, restore } = useRestore();
+  if (!useIsParent()) return <NotFoundScreen />;
 
-function Preview({ fileName, exportedAt, plan }: NonNullable<Props['preview']>): ReactNode {
+  const handleRestored = (): void => {
+    triggerHaptic('success');
+    showToast('Your data is back');
+    // A restore continues after its screen is closed.
+    if (navigation.isFocused()) goHome();
+  };
+  const action = source?.plan.records.length
+    ? { title: 'Restore', onPress: () => restore(source, handleRestored) }
+    : { title: 'Choose file', onPress: chooseFile };
   return (
-    <>
-      <Row title={fileName} detail={`Exported ${fullDate(toDay(Date.parse(exportedAt)))}`} />
-      {plan.records.length === 0 ? (
-        <EmptyState title="Nothing to bring back" hint="Your family already has all of this, or something newer." />
-      ) : (
-        <Section title="Coming back">
-          <RowGroup>
-            {plan.counts.map(({ type, count }) => (
-              <Row key={type} title={capitalized(getNoun(type, 2))} end={<ValueChip value={count} />} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      {plan.notes.map((note) => (
-        <Notice key={note} text={note} />
-      ))}
-    </>
-  );
-}
-
-export function RestoreScreen({ preview, problem, isBusy, onChoose, onRestore, onClose }: Props): ReactNode {
-  const action = preview?.plan.records.length
-    ? { title: 'Restore', onPress: onRestore }
-    : { title: 'Choose file', onPress: onChoose };
-  return (
-    <Page title="Restore" onClose={onClose}>
+    <Page title="Restore" onClose={goBack}>
       <ScrollBody action={{ ...action, isBusy }}>
-        {problem !== undefined && <Notice isError text={`${problem} Nothing was changed.`} />}
-        {preview ? (
-          <Preview {...preview} />
+        {progress > 0 && <ProgressBar label={source ? 'Restoring' : 'Reading'} share={progress} tone="orange" />}
+        {errorMessage !== undefined && <Notice isError text={`${errorMessage} Nothing was changed.`} />}
+        {source ? (
+          <>
+            <Row title={source.title} detail={source.detail} />
+            <RestorePreview plan={source.plan} />
+          </>
         ) : (
           <EmptyState
             icon={FileText}
             title="Pick a Cleatbook export"
             hint="You see what would come back before anything changes. Nothing newer is overwritten, and nothing is doubled."
+          />
+        )}
+        {!source && keptFamily && (
+          <Row
+            title={keptFamily.family.name}
+            detail="Still on this phone"
+            onPress={() => chooseKeptFamily(keptFamily)}
           />
         )}
       </ScrollBody>

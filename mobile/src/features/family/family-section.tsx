@@ -1,55 +1,50 @@
-import { zoneCity } from '@cleatbook/domain/family/time-zones';
-import { compareText } from '@cleatbook/domain/lists';
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { capitalized } from '@cleatbook/domain/words';
+import { getZoneCity } from '@cleatbook/domain/family/time-zones';
 import type { ReactNode } from 'react';
-import { details } from '@/components/format';
-import { showFailure } from '@/components/overlay/toast';
 import { RowGroup } from '@/components/page/card';
 import { AddRow, Row } from '@/components/page/row';
 import { Section } from '@/components/page/section';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
-import { useFamily, useIsParent, useList } from '@/features/records/use-records';
-import { useMemberActions } from './use-access';
-
-type Member = ActiveRecord<'member'>;
-
-/** Sorts parents first, then by name. */
-function compareMembers(a: Member, b: Member): number {
-  return compareText(b.role ?? '', a.role ?? '') || a.displayName.localeCompare(b.displayName);
-}
-
-function MemberRow({ member }: { member: Member }): ReactNode {
-  const { memberId } = useSession();
-  const isParent = useIsParent();
-  const { manage } = useMemberActions();
-  const role = capitalized(member.role ?? '');
-  if (member.id === memberId) {
-    return <Row title={member.displayName} detail={details(role, 'this phone')} onPress={() => open('/name')} />;
-  }
-  const manageMember = (): void => void manage(member).catch(showFailure);
-  return <Row title={member.displayName} detail={role} onPress={isParent ? manageMember : undefined} />;
-}
+import { useFamily, useIsParent, useList, useSetting } from '@/features/records/use-records';
+import { useNow } from '@/services/use-clock';
+import { refreshDevices } from '@/store/access';
+import { KNOWN_DEVICES } from '@/store/settings/access';
+import { IS_RECOVERY_KEY_UNSAVED } from '@/store/settings/home';
+import { describeMember, sortMembers } from './members-model';
+import { useServerRefresh } from './use-server-refresh';
 
 /** The first section of Settings: who is in the family, and what they share. */
 export function FamilySection(): ReactNode {
+  const { memberId } = useSession();
   const family = useFamily();
   const members = useList('member');
   const isParent = useIsParent();
+  const now = useNow();
+  const [devices] = useSetting(KNOWN_DEVICES);
+  const [isKeyUnsaved] = useSetting(IS_RECOVERY_KEY_UNSAVED);
+  useServerRefresh(refreshDevices);
   if (!family) return null;
+  const openFamilyForm = (): void => open('/family');
+  const needsKey = isKeyUnsaved || family.hasRecoveryKey === false;
   return (
     <Section title="Family">
       <RowGroup>
-        {[...members].sort(compareMembers).map((member) => (
-          <MemberRow key={member.id} member={member} />
+        {sortMembers(members).map((member) => (
+          <Row
+            key={member.id}
+            title={member.displayName}
+            detail={describeMember(member, devices, member.id === memberId, now)}
+            onPress={() => open('/member', { id: member.id })}
+          />
         ))}
         {isParent && <AddRow title="Invite someone" onPress={() => open('/invites')} />}
       </RowGroup>
       <RowGroup>
-        <Row title="Family name" value={family.name} onPress={() => open('/family')} />
-        <Row title="Time zone" value={zoneCity(family.timeZone)} onPress={() => open('/family')} />
-        {isParent && <Row title="Recovery key" onPress={() => open('/recovery-key')} />}
+        <Row title="Family name" value={family.name} onPress={openFamilyForm} />
+        <Row title="Time zone" value={getZoneCity(family.timeZone)} onPress={isParent ? openFamilyForm : undefined} />
+        {isParent && (
+          <Row title="Recovery key" value={needsKey ? 'Not saved' : undefined} onPress={() => open('/recovery-key')} />
+        )}
       </RowGroup>
     </Section>
   );

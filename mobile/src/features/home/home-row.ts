@@ -41,8 +41,6 @@ export interface HomeCommands {
   confirm(question: { title: string; message?: string; action: string }): Promise<boolean>;
   /** Resolves with an athlete's id, at once if there is only one, or with `undefined` if the user cancels. */
   chooseAthlete(title: string): Promise<string | undefined>;
-  /** Asks for confirmation first. */
-  removeMember(member: ActiveRecord<'member'>): Promise<void>;
 }
 
 /** An error that it throws or rejects with is shown to the user. */

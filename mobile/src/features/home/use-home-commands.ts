@@ -4,7 +4,6 @@ import { showFailure, showToast } from '@/components/overlay/toast';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
-import { useMemberActions } from '@/features/family/use-access';
 import { useUndoable } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
 import type { HomeCommands, HomeHandler } from './home-row';
@@ -38,7 +37,6 @@ export function useHomeCommands(athletes: readonly ActiveRecord<'athlete'>[]): (
     showToast,
     confirm,
     chooseAthlete: (title) => chooseAthlete(title, athletes),
-    removeMember: useMemberActions().remove,
   };
   return (handler) => void runHandler(handler, commands);
 }

@@ -4,16 +4,18 @@ import { RowGroup } from '@/components/page/card';
 import { Row } from '@/components/page/row';
 import { Section } from '@/components/page/section';
 import { useBusy } from '@/components/use-busy';
+import { useSession, useSessionManager } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
-import { useExport } from '@/features/backup/use-export';
-import { useLeaveFamily } from '@/features/family/use-access';
+import { ExportRow } from '@/features/backup/export-row';
+import { confirmLeaving } from '@/features/family/member-actions';
 import { RecentlyDeletedRow } from '@/features/recently-deleted/recently-deleted-row';
 import { useIsParent } from '@/features/records/use-records';
 
 export function DataSection(): ReactNode {
   const isParent = useIsParent();
-  const { isExporting, onExport } = useExport();
-  const leaveFamily = useLeaveFamily();
+  const sessionManager = useSessionManager();
+  const session = useSession();
+  const leaveFamily = (): Promise<void> => confirmLeaving(sessionManager, session);
   const [isLeaving, run] = useBusy();
   const chooseExit = async (): Promise<void> => {
     const choice = await ask(
@@ -30,7 +32,7 @@ export function DataSection(): ReactNode {
     <Section title="Data">
       <RowGroup>
         <RecentlyDeletedRow />
-        <Row title="Export all data" accessory="none" isBusy={isExporting} onPress={onExport} />
+        <ExportRow title="Export all data" />
         {isParent && <Row title="Restore from a file" onPress={() => open('/restore')} />}
         <Row title="Privacy" onPress={() => open('/privacy')} />
         {isParent ? (

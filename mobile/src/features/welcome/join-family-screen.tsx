@@ -1,4 +1,4 @@
-import { codeIn, type JoinRequest, joinRequest } from '@cleatbook/domain/family/entry';
+import { extractCode, type JoinRequest, joinRequest } from '@cleatbook/domain/family/entry';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Field, FormSheet, type FormSource, TextField, useField, useSheetForm } from '@/components/form';
@@ -27,7 +27,7 @@ function JoinFamilyForm({ initialCode }: { initialCode: string }): ReactNode {
 }
 
 export function JoinFamilyScreen(): ReactNode {
-  const linkedCode = codeIn(String(useLocalSearchParams().code ?? ''));
+  const linkedCode = extractCode(String(useLocalSearchParams().code ?? ''));
   // A second invite link can arrive while the form is open.
   return <JoinFamilyForm key={linkedCode} initialCode={linkedCode} />;
 }

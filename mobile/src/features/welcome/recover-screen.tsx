@@ -1,18 +1,28 @@
-import { type RecoveryRequest, recoveryRequest } from '@cleatbook/domain/family/entry';
+import { type ParentList, type ParentsRequest, parentsRequest } from '@cleatbook/domain/family/entry';
 import type { ReactNode } from 'react';
 import { FieldGroup, FormSheet, type FormSource, TextField, useSheetForm } from '@/components/form';
+import { ask } from '@/components/overlay/dialog';
 import { useSessionManager } from '@/features/app/context';
 import { goBack, stay } from '@/features/app/navigation';
 
+function chooseParent(parents: ParentList['parents']): Promise<string | undefined> {
+  const answers = parents.map(({ id, displayName }) => ({ value: id, title: displayName }));
+  return ask({ title: 'Which parent are you?' }, answers);
+}
+
 export function RecoverScreen(): ReactNode {
   const sessionManager = useSessionManager();
-  const source: FormSource<RecoveryRequest> = {
+  const source: FormSource<ParentsRequest> = {
     initial: {},
-    onSave: (request) => sessionManager.recover(request),
+    async onSave({ recoveryKey }) {
+      const memberId = await chooseParent(await sessionManager.listParents(recoveryKey));
+      if (memberId) await sessionManager.recover({ recoveryKey, memberId });
+      return memberId !== undefined;
+    },
     onDone: stay,
     onClose: goBack,
   };
-  const form = useSheetForm(recoveryRequest, source);
+  const form = useSheetForm(parentsRequest, source);
   return (
     <FormSheet form={form} title="Lost phone" action="Get back in">
       <FieldGroup footer="No key? Another parent in your family can make you an invite code in Settings.">
@@ -26,7 +36,6 @@ export function RecoverScreen(): ReactNode {
           autoComplete="off"
           autoCorrect={false}
         />
-        <TextField form={form} name="displayName" label="Your name" autoCapitalize="words" autoComplete="given-name" />
       </FieldGroup>
     </FormSheet>
   );

@@ -14,11 +14,13 @@ import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layo
 import { Text } from '@/components/text';
 import { useSessionManager } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
+import { useKeptFamily } from '@/features/backup/use-kept-family';
 import { keyType } from '@/theme/scoreboard';
 import { space } from '@/theme/tokens';
 
 export function WelcomeScreen(): ReactNode {
   const signOutReason = useStore(useSessionManager().state, (state) => state.reason);
+  const keptFamily = useKeptFamily();
   const { isCompact } = useScoreboardLayout();
   return (
     <Scoreboard
@@ -41,6 +43,14 @@ export function WelcomeScreen(): ReactNode {
               {signOutReason}
             </DisplayText>
           </DisplayRow>
+        )}
+        {keptFamily && (
+          <DisplayRow
+            isSelected
+            title="Use this phone’s data"
+            details={[{ text: `Start ${keptFamily.family.name} again`, value: 'Open' }]}
+            onPress={() => open('/create', { from: 'phone' })}
+          />
         )}
         <PitchMessage title={'Watch them\nget better'} />
       </Display>

@@ -23,7 +23,11 @@ export const sharing: Sharing = {
   async shareFile({ name, mimeType, text }) {
     const file = sharedFile(name);
     file.create({ overwrite: true });
-    file.write(text);
+    for (const part of [text].flat()) {
+      file.write(part, { append: true });
+      // `write` is synchronous, so input and rendering get a turn between two parts.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
   async shareView(view, fileName) {

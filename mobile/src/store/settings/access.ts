@@ -1,16 +1,16 @@
-import { invite } from '@cleatbook/domain/family/entry';
-import { role } from '@cleatbook/domain/family/records';
+import { deviceList } from '@cleatbook/domain/family/devices';
+import { inviteList } from '@cleatbook/domain/family/entry';
 import { z } from 'zod';
 import { defineSetting } from '../local-settings';
 
-const openInvite = invite.extend({
-  role,
-  /** Who was in the family when it was made. Any change may have used or voided the code. */
-  lineup: z.string(),
-});
-export type OpenInvite = z.infer<typeof openInvite>;
+/** The server keeps only a code's hash, so only the phone that made an invite has its `code`. */
+const knownInvite = inviteList.shape.invites.element.extend({ code: z.string().optional() });
+export type KnownInvite = z.infer<typeof knownInvite>;
 
-/** The server keeps only a code's hash, so only the phone that made one can show it again. */
-export const LAST_INVITE = defineSetting('lastInvite', openInvite);
+/** The open invites and the family's phones, as they were last fetched. */
+export const KNOWN_INVITES = defineSetting('knownInvites', z.array(knownInvite), []);
+export const KNOWN_DEVICES = defineSetting('knownDevices', deviceList.shape.devices, []);
 /** This phone came in by the recovery key, and has yet to say which phone was lost. */
 export const HAS_RECOVERED = defineSetting('hasRecovered', z.boolean(), false);
+/** Why this phone is out of its family. It is set while the phone waits for its user to export the unsent work. */
+export const REVOCATION_MESSAGE = defineSetting('revocationMessage', z.string());

@@ -45,3 +45,9 @@ export class FamilyStorage {
     return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 }
+
+/** The families of which `storage` has records. */
+export async function listStoredFamilyIds(storage: Storage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => /^cleatbook\/([^/]+)\/chunk\//.exec(key)?.[1] ?? []))];
+}

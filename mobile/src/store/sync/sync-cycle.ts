@@ -1,10 +1,12 @@
+import { getAccessSnapshot } from '@cleatbook/domain/family/access-snapshot';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
-import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { getDefinition, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { getPermissionError } from '@cleatbook/domain/sync/permission';
 import type { PushReply } from '@cleatbook/domain/sync/protocol';
 import type { SyncApi } from '../api';
 import type { Entry, RecordStore } from '../record-store';
+import { runSliced } from '../run-sliced';
 import type { TransferLimit } from './transfer-limit';
 
 export interface SyncContext {
@@ -20,14 +22,27 @@ interface PushResult extends PushReply {
   batch: Entry[];
 }
 
+/** Whether `role` may write the whole of a record. */
 function createWriteCheck({ credentials }: SyncContext, role: Role): (record: SyncRecord) => boolean {
   const author = { ...credentials, role };
-  return (record) => !getPermissionError(author, record);
+  return (record) =>
+    !getPermissionError(author, record) && (role === 'parent' || !getDefinition(record.recordType)?.parentOnlyFields);
 }
 
-/** The member's role is known only after the pull, so this queues all that a parent may write. */
-function resync(context: SyncContext): void {
-  context.recordStore.resync(context.credentials.memberId, createWriteCheck(context, 'parent'));
+/**
+ * The removals go first: before the pull replaces what this phone knows of them, and before anyone who should be out
+ * could pull the resent records. The member's role is known only after the pull, so all that a parent may write is queued.
+ */
+async function resync(context: SyncContext): Promise<void> {
+  const { api, recordStore, credentials, signal } = context;
+  const snapshot = getAccessSnapshot(recordStore.recordSet, credentials.familyId);
+  if (snapshot) await api.reapplyRemovals(snapshot, signal);
+  await runSliced(recordStore.resync(credentials.memberId, createWriteCheck(context, 'parent')));
+}
+
+/** A phone that rejoins may have records that the server has lost, so it queues them before a pull replaces them. */
+async function resyncIfRejoined(context: SyncContext): Promise<void> {
+  if (context.recordStore.checkpoint.memberId !== context.credentials.memberId) await resync(context);
 }
 
 /** Pulls and stores every page. Resolves to false, having started a resync, when the server does not know a cursor. */
@@ -42,7 +57,7 @@ async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0
     signal,
   );
   if (page.resync) {
-    resync(context);
+    await resync(context);
     return false;
   }
   recordStore.receivePage(page);
@@ -65,8 +80,7 @@ function pushBatch({ api, recordStore, pushLimit, signal }: SyncContext): Promis
 /** Pushes all that is queued and pulls all that is new. With nothing to push, the server may hold the pull `waitSeconds`. */
 export async function runSyncCycle(context: SyncContext, waitSeconds: number): Promise<void> {
   const { recordStore, credentials } = context;
-  // A phone that rejoins may have records that the server has lost, so it queues them before a pull replaces them.
-  if (recordStore.checkpoint.memberId !== credentials.memberId) resync(context);
+  await resyncIfRejoined(context);
   // A pull can name only two cursors, so the one that the records rely on is verified before a push adds a third.
   if (recordStore.checkpoint.seen > recordStore.checkpoint.cursor) await pullAll(context, 0);
 
@@ -80,4 +94,10 @@ export async function runSyncCycle(context: SyncContext, waitSeconds: number): P
     }
     if (!recordStore.hasOutgoing()) return;
   }
+}
+
+/** Pulls all that is new, and pushes nothing. */
+export async function runPullCycle(context: SyncContext): Promise<void> {
+  await resyncIfRejoined(context);
+  if (!(await pullAll(context, 0))) await pullAll(context, 0);
 }

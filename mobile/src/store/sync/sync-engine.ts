@@ -6,7 +6,7 @@ import { UserFacingError } from '@/services/user-facing-error';
 import { ApiError, type SyncApi } from '../api';
 import type { LocalStore } from '../local-store';
 import { LAST_SYNC_AT, SYNC_ENABLED } from '../settings/sync';
-import { runSyncCycle, type SyncContext } from './sync-cycle';
+import { runPullCycle, runSyncCycle, type SyncContext } from './sync-cycle';
 import { TransferLimit } from './transfer-limit';
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -86,14 +86,14 @@ export class SyncEngine {
 
   /**
    * Runs one whole cycle after any that is in progress, whether or not the engine is started or sync is enabled.
-   * Rejects with the cycle's error.
+   * With `isPullOnly` it sends no record. Rejects with the cycle's error.
    */
-  async runCycle(): Promise<void> {
+  async runCycle({ isPullOnly = false } = {}): Promise<void> {
     while (this.activeCycle) {
       if (this.activeCycle.isLongPoll) this.activeCycle.controller.abort();
       await this.activeCycle.ended;
     }
-    await this.startCycle(0);
+    await this.startCycle(0, isPullOnly ? runPullCycle : runSyncCycle);
   }
 
   private get isTransferring(): boolean {
@@ -120,7 +120,7 @@ export class SyncEngine {
     if (isRunning) this.timer = setTimeout(() => void this.startCycle(waitSeconds), delayMs);
   }
 
-  private startCycle(waitSeconds: number): Promise<void> {
+  private startCycle(waitSeconds: number, runCycle = runSyncCycle): Promise<void> {
     clearTimeout(this.timer);
     const { recordStore } = this.localStore;
     const controller = new AbortController();
@@ -128,9 +128,7 @@ export class SyncEngine {
     const initialCursor = recordStore.checkpoint.cursor;
     const isLongPoll = waitSeconds > 0 && !recordStore.hasOutgoing();
     // Deferred, so that `activeCycle` is set before the cycle can notify a subscriber.
-    const cycle = Promise.resolve().then(() =>
-      runSyncCycle({ ...this.context, signal: controller.signal }, waitSeconds),
-    );
+    const cycle = Promise.resolve().then(() => runCycle({ ...this.context, signal: controller.signal }, waitSeconds));
     const ended = cycle.then(
       () => {
         this.activeCycle = undefined;

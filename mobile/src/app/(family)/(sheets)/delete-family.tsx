@@ -1,1 +1,1 @@
-export { DeleteFamilyRoute as default } from '@/features/family/delete-family-route';
+export { DeleteFamilyScreen as default } from '@/features/family/delete-family-screen';

@@ -1,1 +1,1 @@
-export { FamilyRoute as default } from '@/features/family/family-route';
+export { FamilyScreen as default } from '@/features/family/family-screen';

@@ -1,1 +1,1 @@
-export { InviteRoute as default } from '@/features/family/invite-route';
+export { SendInviteScreen as default } from '@/features/family/send-invite-screen';

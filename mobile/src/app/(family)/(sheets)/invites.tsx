@@ -1,1 +1,1 @@
-export { InviteFamilyScreen as default } from '@/features/family/invite-family-screen';
+export { InvitesScreen as default } from '@/features/family/invites-screen';

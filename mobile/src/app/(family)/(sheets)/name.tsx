@@ -1,1 +1,1 @@
-export { NameRoute as default } from '@/features/family/name-route';
+export { NameScreen as default } from '@/features/family/name-screen';

@@ -1,1 +1,1 @@
-export { RecoveryKeyRoute as default } from '@/features/family/recovery-key-route';
+export { RecoveryKeyScreen as default } from '@/features/family/recovery-key-screen';

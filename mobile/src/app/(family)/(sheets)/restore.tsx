@@ -1,1 +1,1 @@
-export { RestoreRoute as default } from '@/features/backup/restore-route';
+export { RestoreScreen as default } from '@/features/backup/restore-screen';

@@ -1,0 +1,40 @@
+import { invite, inviteList, type InviteRecipient, sentInvite } from '@cleatbook/domain/family/entry';
+import type { Role } from '@cleatbook/domain/family/records';
+import { z } from 'zod';
+import { parseResponse } from './api';
+import type { Session } from './session';
+import { KNOWN_INVITES } from './settings/access';
+
+export async function refreshInvites({ http, settings }: Session, signal?: AbortSignal): Promise<void> {
+  const { invites } = parseResponse(inviteList, await http.get('/families/invites', { signal }));
+  settings.update(KNOWN_INVITES, (knownInvites) =>
+    invites.map((openInvite) => ({ ...openInvite, code: knownInvites.find(({ id }) => id === openInvite.id)?.code })),
+  );
+}
+
+export async function createInvite({ http, settings }: Session, role: Role): Promise<void> {
+  const { inviteId, inviteCode, expiresAt } = parseResponse(invite, await http.post('/families/invites', { role }));
+  settings.update(KNOWN_INVITES, (knownInvites) => [
+    { id: inviteId, code: inviteCode, role, expiresAt },
+    ...knownInvites.filter(({ id }) => id !== inviteId),
+  ]);
+}
+
+/** Resolves to false if the server could not confirm the delivery. The code stays valid either way. */
+export async function sendInvite(
+  { http, settings }: Session,
+  code: string,
+  recipient: InviteRecipient,
+): Promise<boolean> {
+  const response = await http.post('/families/invites/send', { code, ...recipient });
+  const { inviteId, expiresAt, isDeliveryUnconfirmed } = parseResponse(sentInvite, response);
+  settings.update(KNOWN_INVITES, (knownInvites) =>
+    knownInvites.map((known) => (known.id === inviteId ? { ...known, expiresAt } : known)),
+  );
+  return !isDeliveryUnconfirmed;
+}
+
+export async function cancelInvite({ http, settings }: Session, inviteId: string): Promise<void> {
+  parseResponse(z.object({}), await http.delete(`/families/invites/${inviteId}`));
+  settings.update(KNOWN_INVITES, (knownInvites) => knownInvites.filter(({ id }) => id !== inviteId));
+}
