@@ -74,6 +74,7 @@ test('the app lock hides everything, keeps a half-filled form, and holds at laun
   await phone.tap('App lock');
   await phone.tap('It’s Me');
   await phone.tap(/^Alex/);
+  await phone.tap(/^Your name/);
   await phone.fill({ 'Your name': 'Alexandra' });
   await phone.tap('Close');
   await show('hidden');

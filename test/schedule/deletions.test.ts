@@ -30,7 +30,7 @@ describe.for(['thisOne', 'allFuture'] as const)('a delete of %s', (scope) => {
     const backup = {
       records: exportRecords(),
       exportedAt: `${TODAY}T12:00:00.000Z`,
-      skippedTypes: [],
+      familySettings: undefined,
       invalidCount: 0,
     };
     phone.remove(dayOfMonth, scope);

@@ -1,5 +1,7 @@
 import { getAuthorName } from '@cleatbook/domain/family/authors';
+import { removeMember } from '@cleatbook/mobile/src/store/access';
 import { findKeptFamily } from '@cleatbook/mobile/src/store/kept-family';
+import { SYNC_ENABLED } from '@cleatbook/mobile/src/store/settings/sync';
 import { afterAll, expect, test } from 'vitest';
 import { prepareFamilyBackups } from '../simulation/database-backup';
 import { addMember, call, type Client, clientFor, createFamily } from '../support/client';
@@ -45,6 +47,19 @@ test('a removed member is out again', async () => {
   const removed = await addMember(server, family, 'parent');
   await loseChangeAndResync(family, () => family.call('DELETE', `/members/${removed.memberId}`));
   expect([await getPullCode(removed), await getKeyStatus(family.recoveryKey)]).toEqual(['removed', 404]);
+});
+
+test('a removal that was made while sync was off is reapplied', async () => {
+  const family = await createFamily(server);
+  const removed = await addMember(server, family, 'athlete');
+  const phone = await TestPhone.start(server, family);
+  await phone.sync();
+  const restoreBackup = await createBackup(family.familyId);
+  phone.session.settings.set(SYNC_ENABLED, false);
+  await removeMember(phone.session, removed.memberId);
+  await restoreBackup();
+  await phone.sync();
+  expect(await getPullCode(removed)).toBe('removed');
 });
 
 test('a revoked phone is out again', async () => {

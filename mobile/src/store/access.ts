@@ -10,11 +10,11 @@ import { KNOWN_DEVICES } from './settings/access';
 import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
 import { SYNC_ENABLED } from './settings/sync';
 
-const changeReply = z.object({ records: z.array(z.custom<SyncRecord>()) });
+const changeReply = z.object({ records: z.array(z.custom<SyncRecord>()), cursor: z.number().optional() });
 
 async function requestChange(session: Session, method: string, url: string, data?: object): Promise<void> {
-  const { records } = parseResponse(changeReply, await session.http.request({ method, url, data }));
-  if (!session.settings.get(SYNC_ENABLED)) session.recordStore.receive(records);
+  const { records, cursor } = parseResponse(changeReply, await session.http.request({ method, url, data }));
+  if (!session.settings.get(SYNC_ENABLED)) session.recordStore.receive(records, cursor);
 }
 
 /** The earlier key keeps working until `confirmRecoveryKey`, so a lost reply locks nobody out. */

@@ -158,8 +158,9 @@ export class RecordStore {
     return batch;
   }
 
-  /** Takes the server's copies. One that has an unsent change here is merged with it. */
-  receive(records: readonly SyncRecord[]): void {
+  /** Takes the server's copies as of `cursor`. One that has an unsent change here is merged with it. */
+  receive(records: readonly SyncRecord[], cursor = 0): void {
+    this.writeQueue.seen = Math.max(this.writeQueue.seen, cursor);
     const changes = records.map((server): EntryChange => {
       const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
       const entry = pending ? { ...pending, record: mergeRecords(server, pending.record), server } : { record: server };
@@ -171,8 +172,7 @@ export class RecordStore {
   /** Takes a pulled page, and advances the checkpoint past it. */
   receivePage({ records, cursor, after, seen = cursor }: PullReply): void {
     this.transact(() => {
-      this.receive(records);
-      this.writeQueue.seen = Math.max(this.writeQueue.seen, seen);
+      this.receive(records, seen);
       this.updateCheckpoint({ cursor, after });
     });
   }

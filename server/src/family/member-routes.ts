@@ -45,6 +45,7 @@ function registerRecoveryKeyRoutes(api: Api, context: Context): void {
       return writeAsParent(context, caller, async (write) => ({
         ...(await issueRecoveryKey(write, body?.needsConfirmation)),
         records: write.stored,
+        cursor: write.cursor,
       }));
     },
   );

@@ -21,7 +21,12 @@ const KEY_ROW = /^Save recovery key/;
 
 async function createFamily() {
   const { credentials } = await launchApp({ isSignedIn: false });
-  const secrets = { inviteCode: 'ABC234', expiresAt: '2027-03-11T00:00:00.000Z', recoveryKey: RECOVERY_KEY };
+  const secrets = {
+    inviteId: 'invite',
+    inviteCode: 'ABC234',
+    expiresAt: '2027-03-11T00:00:00.000Z',
+    recoveryKey: RECOVERY_KEY,
+  };
   stubRoute('POST /families', () => ({ body: { ...credentials, ...secrets } }));
   await press('Create family');
   await fill('Family name', 'Okafor');
@@ -75,7 +80,7 @@ flow('a recovery key that was shown but not saved is replaced after a kill', asy
   await createFamilyWithAthlete();
   await openRecoveryKey();
   await relaunchApp();
-  stubRoute('POST /families/recovery-key', () => ({ body: { records: [], recoveryKey: SECOND_KEY } }));
+  stubRoute('POST /families/recovery-key', () => ({ body: { keyId: 'key', recoveryKey: SECOND_KEY } }));
   await openRecoveryKey();
   await press('Make new key');
   expectVisible(SECOND_KEY);
@@ -122,6 +127,14 @@ flow('the code field takes typing and Backspace', async () => {
     );
   }
   expect(getEnteredCode()).toBe('AAB234');
+});
+
+flow('typing in one cell of a full code replaces that character', async () => {
+  await launchApp({ isSignedIn: false, path: '/join?code=ABC234' });
+  const getThirdCell = () => getInput('Invite code', { index: 2 });
+  await perform(() => fireEvent(getThirdCell(), 'focus'));
+  await perform(() => fireEvent.changeText(getThirdCell(), 'Cx'));
+  expect(getEnteredCode()).toBe('ABX234');
 });
 
 flow('a wrong code stays in the form beside the reason', async () => {

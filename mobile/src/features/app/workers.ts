@@ -1,9 +1,11 @@
+import { getDeviceKind } from '@/features/family/device-kind';
 import { describeReminder } from '@/features/reminders/wording';
 import { startClockWorker } from '@/features/sideline/clock-worker';
 import { startTrainingWorker } from '@/features/training/training-actions';
 import { getClipWorkers } from '@/features/videos/use-clips';
 import type { Services } from '@/services/services';
 import { scheduleBackgroundSync } from '@/store/background-sync';
+import { startMembershipChecks } from '@/store/access';
 import { startDeletionWorker } from '@/store/deletion-worker';
 import { startReminderWorker } from '@/store/reminders';
 import type { Session } from '@/store/session';
@@ -16,6 +18,7 @@ export function startWorkers(session: Session, services: Services): void {
   const { reminders, device, sharing } = services;
   startClockWorker({ session, device });
   session.sync.start();
+  startMembershipChecks(session, device, getDeviceKind());
   getClipWorkers(services)(session).uploads.start();
   startDeletionWorker(session, device);
   startTrainingWorker(session, device);

@@ -154,13 +154,15 @@ describe('first run', () => {
   });
 });
 
-test('after a recovery, only other parents’ phones are offered for removal', () => {
+test.each([
+  [['lost', 'new'], ['lost-phone']],
+  [['new'], []],
+])('after a recovery with the own phones %j, Home offers %j', (deviceIds, expectedIds) => {
   const members = [
-    record('member', { id: 'me', role: 'parent' }),
-    record('member', { id: 'lost', role: 'parent' }),
-    record('member', { id: 'child', role: 'athlete' }),
+    record('member', { id: 'me', role: 'parent', deviceIds }),
+    record('member', { id: 'other', role: 'parent', deviceIds: ['other'] }),
   ];
-  expect(getIds(getRows(members, { settings: { hasRecovered: true }, athletes: [] }))).toEqual(['lost-phone:lost']);
+  expect(getIds(getRows(members, { settings: { hasRecovered: true }, athletes: [] }))).toEqual(expectedIds);
 });
 
 test('a draft stays reachable when Home does not show its athlete', () => {
