@@ -23,7 +23,7 @@ test('acceptance 9: a review added in airplane mode reaches the other phone on r
 
   await first.setOffline(false);
   await expect(second.button(game)).toBeVisible({ timeout: 10_000 });
-  for (const figure of ['W–L–D: 0–1–0', 'Minutes: 45', 'Goals: 0', 'Assists: 1'])
+  for (const figure of ['W–L–D: 0–1–0', 'Minutes: 45', 'Goals: —', 'Assists: 1'])
     await expect(second.role('group', figure)).toBeVisible();
 });
 
