@@ -98,7 +98,8 @@ export function parseCalendar(text: string): ParsedCalendar {
     const [, keyword, name = ''] = BOUNDARY.exec(line)?.map((part) => part.toLowerCase()) ?? [];
     if (!keyword) {
       if (stack.length === 0) looseLines.push(line);
-      if (!addProperty(stack.at(-1) ?? properties, line)) damaged.add(stack[0]);
+      const current = stack.at(-1) ?? properties;
+      if (current.name !== 'valarm' && !addProperty(current, line)) damaged.add(stack[0]);
       continue;
     }
     const component = new ICAL.Component(name);

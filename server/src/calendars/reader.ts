@@ -104,11 +104,11 @@ function expandEvents(
   resolveZone: ZoneResolver,
   { from, to, timeZone }: ReadOptions,
 ): TimedInstance[] | undefined {
-  if (events.some(({ component, isDamaged }) => isDamaged || repeatsTooOften(component))) return undefined;
+  if (events.some(({ component }) => repeatsTooOften(component))) return undefined;
   const [minTime, maxTime] = [Date.parse(from), Date.parse(to) + DAY - 1];
   const instances: TimedInstance[] = [];
   try {
-    const entries = events.map(({ component }) => readEntry(component, resolveZone));
+    const entries = events.map((event) => readEntry(event, resolveZone));
     for (const instance of listInstances(entries, resolveZone, [minTime - 2 * DAY, maxTime + 2 * DAY])) {
       const timed = addTimes(instance, timeZone);
       if (timed.localStart >= minTime && timed.localStart <= maxTime) instances.push(timed);
@@ -142,8 +142,9 @@ export function readCalendar(text: string, options: ReadOptions): Reading {
   for (const [uid, events] of eventsByUid) {
     const uidDigest = typeof uid === 'string' ? createDigest(uid) : undefined;
     const expanded = expandEvents(events, resolveZone, options);
-    if (!expanded) unreadable.push(uidDigest ?? '');
-    for (const instance of expanded ?? [])
+    const readable = expanded?.filter(({ entry }) => !entry.isDamaged) ?? [];
+    if (readable.length !== expanded?.length) unreadable.push(uidDigest ?? '');
+    for (const instance of readable)
       instances.push({ ...instance, sourceKey: uidDigest && `${uidDigest}.${instance.recurrenceId}` });
     if (instances.length > OCCURRENCE_LIMIT) throw createCalendarError('tooManyEvents');
   }

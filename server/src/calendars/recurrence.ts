@@ -1,6 +1,7 @@
 import { groupBy } from '@cleatbook/domain/lists';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import type ICAL from 'ical.js';
+import type { ParsedEvent } from './parser';
 import { expandRule } from './rules';
 import { type CalendarTime, getInstant, getIntendedDay, getTimes, parseTime, type ZoneResolver } from './times';
 
@@ -11,6 +12,8 @@ export interface Entry {
   end: CalendarTime;
   /** The date of its series that it replaces. */
   replaces?: CalendarTime;
+  /** Its own times cannot be read, so it only takes `replaces` out of the series. */
+  isDamaged?: boolean;
 }
 
 export interface Instance {
@@ -21,13 +24,25 @@ export interface Instance {
   recurrenceId: number;
 }
 
-export function readEntry(component: ICAL.Component, resolveZone: ZoneResolver): Entry {
+function parseEntry(component: ICAL.Component, resolveZone: ZoneResolver): Entry {
   const [replaces] = getTimes(component, 'recurrence-id', resolveZone);
   const [start = replaces] = getTimes(component, 'dtstart', resolveZone);
   if (!start) throw new RangeError('VEVENT has no DTSTART.');
   const seconds = (component.getFirstPropertyValue('duration') as ICAL.Duration | null)?.toSeconds() ?? 0;
   const [end = { ...start, localTime: start.localTime + seconds * 1000 }] = getTimes(component, 'dtend', resolveZone);
   return { component, start, end: { ...end, zone: start.zone && (end.zone ?? start.zone) }, replaces };
+}
+
+/** Throws for a damaged event, unless it replaces one date of a series, which is then all that it costs. */
+export function readEntry({ component, isDamaged }: ParsedEvent, resolveZone: ZoneResolver): Entry {
+  try {
+    if (isDamaged) throw new RangeError('VEVENT has a time property that cannot be parsed.');
+    return parseEntry(component, resolveZone);
+  } catch (error) {
+    const [replaces] = getTimes(component, 'recurrence-id', resolveZone);
+    if (!replaces) throw error;
+    return { component, start: replaces, end: replaces, replaces, isDamaged: true };
+  }
 }
 
 /** `time` in the terms of the series that begins at `start`, so that the two compare. */

@@ -24,6 +24,8 @@ test.for<[title: string, type?: string, opponent?: string, homeAway?: string]>([
   ['Game: vs Falcons', 'game', 'Falcons', 'home'],
   ['Harbor vs Elite Training Academy', 'game', 'Elite Training Academy', 'home'],
   ['Harbor vs TBD', 'game', undefined, 'home'],
+  ['Harbor vs Winner of Group B', 'game', undefined, 'home'],
+  ['Game 5 vs Falcons', 'game', 'Falcons', 'home'],
   ['Falcons vs Eagles', 'game'],
   ['Game at Oakwood', 'game'],
   ['Spring Break Tournament', 'game'],
