@@ -1,6 +1,7 @@
 import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
 import type { FieldsInput, RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
 import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue';
+import { createSampleClubEvents, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID } from './calendars';
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
 import { createSamplePracticeLogs, createSampleSegment } from './schedule';
@@ -169,8 +170,10 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
       phone: '+12025550143',
     });
   }
+  add('calendarFeed', today, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID);
   for (let weeksAgo = -2; records.length < count; weeksAgo++) {
     const monday = shiftDay(weekStart(today), -7 * weeksAgo);
+    for (const event of createSampleClubEvents(monday, weeksAgo)) add('feedEvent', monday, event, `club-${monday}`);
     for (const { id: athleteId, age, weekdays, startTime, endTime, kickoff } of ATHLETES) {
       if (weeksAgo % TERM_WEEKS === 0) {
         const term = {

@@ -7,11 +7,7 @@ const MONDAY = { path: '/athletes/sam/schedule', time: '2027-03-08T14:00Z' };
 
 test.use({ serverOptions: { feedPolicy: MOCK_FEEDS_ONLY, now: () => Date.parse(MONDAY.time) } });
 
-test('a feed’s changes reach a second phone without losing its notes', async ({
-  server,
-  family,
-  openPhone,
-}) => {
+test('a feed’s changes reach a second phone without losing its notes', async ({ server, family, openPhone }) => {
   const practice = vevent('1', ':20270309T220000Z', 'Practice', 'DURATION:PT1H');
   const game = vevent('2', ':20270313T150000Z', 'Comets @ Falcons', 'DURATION:PT1H');
   const feed = await serveFeed('<html><body>Team page</body></html>');

@@ -141,7 +141,9 @@ describe('several calendars', () => {
     const times = { start: '2027-03-28T10:00', end: '2027-03-28T10:00' };
     const copy = { ...times, id: 'club-copy', title: 'Comets vs Falcons', sourceKey: `${createDigest('falcons')}.0` };
     await family.push(record('calendarFeed', { id: 'feed' }));
-    await server.context.write(family.familyId, (write) => write.put([record('feedEvent', { ...copy, updatedBy: 'server' })]));
+    await server.context.write(family.familyId, (write) =>
+      write.put([record('feedEvent', { ...copy, updatedBy: 'server' })]),
+    );
     await family.push(record('gameReview', { eventId: 'club-copy' }));
     await link.refreshWith(MOVED_SEASON);
     expect((await family.listEvents()).filter(({ day }) => day === '2027-03-28')).toMatchObject([{ id: 'club-copy' }]);

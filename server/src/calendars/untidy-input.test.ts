@@ -13,7 +13,8 @@ const readFixture = (name: string) =>
   readFileSync(new URL(`../../../test/calendars/untidy/${name}.ics`, import.meta.url));
 const readEvents = (text: string) => readCalendar(text, OPTIONS).events;
 const createPractice = (...lines: string[]) => vevent('practice', ':20270309T170000', 'Practice', ...lines);
-const listRuleDays = (rule: string) => readEvents(vcalendar(createPractice(rule))).map(({ start }) => start.slice(0, 10));
+const listRuleDays = (rule: string) =>
+  readEvents(vcalendar(createPractice(rule))).map(({ start }) => start.slice(0, 10));
 
 async function fetchReply(reply: MockFeed['reply']) {
   const feed = await serveFeed(reply);
