@@ -4,6 +4,7 @@ import { CATALOGUE, KEEPER_SKILL_IDS } from '@cleatbook/domain/skills/catalogue'
 import { createSampleClubEvents, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID } from './calendars';
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
+import { addFutsalTeam, addFutsalWeek } from './games';
 import { createSamplePracticeLogs, createSampleSegment } from './schedule';
 import { createSampleTimeOff } from './time-off';
 import { createSampleHomeSessions, SAMPLE_HOME } from './training';
@@ -171,8 +172,10 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
     });
   }
   add('calendarFeed', today, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID);
+  addFutsalTeam(add, today);
   for (let weeksAgo = -2; records.length < count; weeksAgo++) {
     const monday = shiftDay(weekStart(today), -7 * weeksAgo);
+    addFutsalWeek(add, monday, weeksAgo);
     for (const event of createSampleClubEvents(monday, weeksAgo)) add('feedEvent', monday, event, `club-${monday}`);
     for (const { id: athleteId, age, weekdays, startTime, endTime, kickoff } of ATHLETES) {
       if (weeksAgo % TERM_WEEKS === 0) {
