@@ -18,6 +18,7 @@ import { useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
+import { layout } from '@/theme/tokens';
 import { DrillCard } from './drill-card';
 import { PinnedVideo } from './pinned-video';
 import { setDrillLevel } from './training-actions';
@@ -54,7 +55,11 @@ export function DrillScreen(): ReactNode {
         role="radio"
         aria-checked={isCurrent}
         label={details(`Level ${level}`, text)}
-        start={<ValueChip value={level} tone={isCurrent ? 'orange' : 'muted'} />}
+        start={
+          <View style={layout.inline}>
+            <ValueChip value={level} tone={isCurrent ? 'orange' : 'muted'} />
+          </View>
+        }
         title={text}
         accessory={isCurrent ? 'selected' : 'none'}
         onPress={() => setDrillLevel(session, athleteId, id, level)}

@@ -21,7 +21,7 @@ import { RateAgainRow } from './rate-again-row';
 import { StepPanel } from './step-panel';
 import { saveHomePlan } from './training-actions';
 import { type SessionRow, useRun, useSessionRows, useWeekLights } from './use-training';
-import { formatNeeds, NO_OFFER_LABELS } from './wording';
+import { formatNeeds, getRunStepTitle, NO_OFFER_LABELS } from './wording';
 
 interface Props {
   athlete: ActiveRecord<'athlete'>;
@@ -85,8 +85,9 @@ function TodaySession({ athlete }: Props): ReactNode {
         {run.steps.map((step, index) => (
           <Row
             key={index}
-            title={step.name}
+            title={getRunStepTitle(step)}
             detail={index === run.index ? 'You are here' : undefined}
+            value={isPracticed(step) ? 'Done' : undefined}
             end={
               <ValueChip tone={isPracticed(step) ? 'green' : 'orange'} value={formatClock(step.durationMs / 1000)} />
             }

@@ -6,7 +6,8 @@ import { formatClock } from '@cleatbook/domain/timer';
 import { findDrill, isWarmUp } from '@cleatbook/domain/training/library';
 import { getCurrentStep, isRunPaused, type TrainingRun } from '@cleatbook/domain/training/run';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Display, DisplayFill } from '@/components/scoreboard/display';
 import { DisplayLine, DisplayText, joinDisplayParts } from '@/components/scoreboard/display-text';
 import { RollingNumber } from '@/components/scoreboard/rolling-number';
@@ -19,15 +20,16 @@ import { diagramSize } from '@/theme/diagram';
 import { displayType } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
 import { DrillDiagram } from './drill-diagram';
-import { formatTestTitle } from './wording';
+import { getRunStepTitle } from './wording';
 
+/** The height inside the safe area at which a diagram, a cue and the large clock fit without scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 750;
 const TICK_COUNT = 3;
 const MAX_LARGE_DIGITS = 3;
 
 /** The only part of the screen that renders each second. It also sounds the last three. */
-function Countdown({ run }: { run: TrainingRun }): ReactNode {
+function Countdown({ run, variant }: { run: TrainingRun; variant: 'number' | 'smallNumber' }): ReactNode {
   const { beeper } = useServices();
-  const variant = useScoreboardLayout().isCompact ? 'smallNumber' : 'number';
   const remainingSec = Math.max(0, Math.ceil((run.phaseMs - useElapsedMs(run.timer)) / 1000));
   const isTicking = !isRunPaused(run) && remainingSec > 0 && remainingSec <= TICK_COUNT;
   useEffect(() => {
@@ -54,18 +56,34 @@ function Countdown({ run }: { run: TrainingRun }): ReactNode {
 }
 
 function DrillContent({ run }: { run: TrainingRun }): ReactNode {
-  const { isBodyScrollable } = useScoreboardLayout();
+  const { isCompact } = useScoreboardLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height - top - bottom < MIN_FULL_LAYOUT_HEIGHT;
   const { id, cue, level = 0 } = getCurrentStep(run);
   const drill = findDrill(useRecordSet(), id);
   const levelText = drill?.levels?.[level - 1];
-  // Where the display scrolls, the clock comes first, so that it is always in view.
-  return (
+  const diagram = <View style={styles.diagram}>{drill && <DrillDiagram diagram={drill.diagram} />}</View>;
+  const instructions = (
     <>
-      {isBodyScrollable && <Countdown run={run} />}
-      <View style={styles.diagram}>{drill && <DrillDiagram diagram={drill.diagram} />}</View>
       {!!cue && <DisplayLine variant="sentence" tone="white" text={cue} />}
       {!!levelText && <DisplayLine text={levelText} />}
-      {!isBodyScrollable && <Countdown run={run} />}
+    </>
+  );
+  // Where the display may scroll, the clock and the words come first, so that they are always in view.
+  if (isCompact || isShort) {
+    return (
+      <>
+        <Countdown run={run} variant="smallNumber" />
+        {instructions}
+        {diagram}
+      </>
+    );
+  }
+  return (
+    <>
+      {diagram}
+      {instructions}
+      <Countdown run={run} variant="number" />
     </>
   );
 }
@@ -106,8 +124,7 @@ function TestContent({ run }: { run: TrainingRun }): ReactNode {
 
 function describeNextStep({ steps, index }: TrainingRun): string {
   const nextStep = steps[index + 1];
-  if (nextStep)
-    return joinDisplayParts('Next', nextStep.kind === 'test' ? formatTestTitle(nextStep.name) : nextStep.name);
+  if (nextStep) return joinDisplayParts('Next', getRunStepTitle(nextStep));
   return steps.length > 1 ? 'Last one' : '';
 }
 

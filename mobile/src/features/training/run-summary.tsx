@@ -24,7 +24,7 @@ import { useRecordSet } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
 import type { RunOutcome } from './training-actions';
 import { WeekLightsKey } from './week-lights-key';
-import { describePractice } from './wording';
+import { describePractice, getRunStepTitle } from './wording';
 
 interface Props {
   athlete: ActiveRecord<'athlete'>;
@@ -80,7 +80,7 @@ export function RunSummary({ athlete, outcome: { steps, durationMin } }: Props):
             aria-label={details(`Rate ${item.skill.name}`, describePractice(item))}
             isSelected
             title={`Rate ${item.skill.name}`}
-            details={[{ text: describePractice(item), value: '›' }]}
+            details={[{ text: `${describePractice(item)} ›` }]}
             onPress={() => open('/rating', { athleteId: athlete.id, skillId: item.skill.id })}
           />
         ))}
@@ -90,7 +90,7 @@ export function RunSummary({ athlete, outcome: { steps, durationMin } }: Props):
             <DisplayRow
               key={`${step.kind}:${step.id}`}
               isDone={!!result}
-              title={step.name}
+              title={getRunStepTitle(step)}
               value={result ?? 'Skipped'}
               valueVariant="detail"
             />

@@ -6,10 +6,6 @@ export function WeekLightsKey({ athleteId }: { athleteId: string }): ReactNode {
   const { lights, label } = useWeekLights(athleteId);
   if (lights.length === 0) return null;
   return (
-    <LightsKey
-      title="This week"
-      accessibilityLabel={label}
-      lights={lights.map((isDone) => (isDone ? 'done' : 'off'))}
-    />
+    <LightsKey title="Week" accessibilityLabel={label} lights={lights.map((isDone) => (isDone ? 'done' : 'off'))} />
   );
 }

@@ -11,6 +11,7 @@ import type { SessionStep } from '@cleatbook/domain/training/home-session';
 import { isWarmUp } from '@cleatbook/domain/training/library';
 import type { NoOfferReason } from '@cleatbook/domain/training/offer';
 import { DRILL_NEEDS } from '@cleatbook/domain/training/records';
+import type { RunStep } from '@cleatbook/domain/training/run';
 import { pluralize } from '@cleatbook/domain/words';
 
 export const NEED_LABELS: Record<DrillNeed, { title: string; detail: string; phrase: string }> = {
@@ -91,9 +92,13 @@ function describeBest(test: FitnessTest, { recordSet, athleteId, unit }: StepCon
 }
 
 /** "Juggling test", or "Test: Wall passes, left". */
-export function formatTestTitle(name: string): string {
+function formatTestTitle(name: string): string {
   if (/\btest\b/i.test(name)) return name;
   return name.includes(',') ? `Test: ${name}` : `${name} test`;
+}
+
+export function getRunStepTitle({ kind, name }: RunStep): string {
+  return kind === 'test' ? formatTestTitle(name) : name;
 }
 
 /** Returns a step's title, and why it is in the session. */
