@@ -1,5 +1,6 @@
 import { record } from '../../support/records';
 import {
+  advanceTime,
   expectAbsent,
   expectVisible,
   fill,
@@ -9,6 +10,7 @@ import {
   pickDateTime,
   press,
   readStoredRecords,
+  writeOnServer,
 } from '../harness';
 
 const GAMES_PATH = '/athletes/sam/games';
@@ -31,6 +33,15 @@ flow('entering one score proposes 0 for the other', async () => {
   await launchApp({ records: [SAM], path: NEW_REVIEW_PATH });
   await fill('Opponent score', '2');
   expect(getInput('Team score')).toHaveDisplayValue('0');
+});
+
+flow('a proposed 0 does not replace a score from another phone', async () => {
+  await launchApp({ records: [SAM, GAME], path: '/review?id=game' });
+  await fill('Team score', '3');
+  await writeOnServer([record('gameReview', { id: 'game', oppScore: 1 })]);
+  await press('Save review');
+  await advanceTime(6000);
+  expect(await readStoredRecords('gameReview')).toMatchObject([{ teamScore: 3, oppScore: 1 }]);
 });
 
 flow('a future date blocks the save of a review', async () => {

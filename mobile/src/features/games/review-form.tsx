@@ -5,7 +5,7 @@ import { createReviewFormSchema } from '@cleatbook/domain/games/review-rules';
 import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
 import { getVisibleSkills } from '@cleatbook/domain/skills/visibility';
 import { getTeam } from '@cleatbook/domain/teams/teams';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   DateField,
@@ -14,7 +14,6 @@ import {
   LongTextField,
   MoreFields,
   MultiSelectField,
-  type NumberValue,
   ScaleField,
   SegmentField,
   type SheetForm,
@@ -26,6 +25,7 @@ import { useSession } from '@/features/app/context';
 import type { Editor } from '@/features/records/use-editor';
 import { TeamField } from '@/features/teams/team-field';
 import { FeelingField } from './feeling-field';
+import { createScoreProposals, type ScoreProposals } from './score-proposals';
 
 const SIDE_OPTIONS = [
   { value: 'home', title: 'Home' },
@@ -38,22 +38,13 @@ const COUNT_RANGE = { min: 0, max: MAX_COUNT, isOptional: true };
 const SHOOTOUT_RANGE = { ...COUNT_RANGE, max: MAX_SHOOTOUT_SCORE };
 
 type Form = SheetForm<FieldsInput<'gameReview'>, Fields<'gameReview'>>;
-type ScoreField = 'teamScore' | 'oppScore' | 'teamShootoutScore' | 'oppShootoutScore';
 
 interface FieldsProps {
   form: Form;
   athleteId: string;
 }
 
-/** Returns the change handler of a score, which proposes 0 for `otherField` when the first of the two is entered. */
-function proposeZero(form: Form, otherField: ScoreField): (value: NumberValue, previousValue?: NumberValue) => void {
-  return (value, previousValue) => {
-    if (typeof value === 'number' && previousValue == null && form.getValues(otherField) == null)
-      form.setValue(otherField, 0);
-  };
-}
-
-function ScoreFields({ form, athleteId }: FieldsProps): ReactNode {
+function ScoreFields({ form, athleteId, proposals }: FieldsProps & { proposals: ScoreProposals }): ReactNode {
   const { recordSet } = useSession().recordStore;
   const [opponent, teamId, date] = useWatch({ control: form.control, name: ['opponent', 'teamId', 'date'] });
   const team = getTeam(recordSet, { athleteId, teamId }, date);
@@ -64,7 +55,7 @@ function ScoreFields({ form, athleteId }: FieldsProps): ReactNode {
         name="teamScore"
         label="Team score"
         title={team.hasName ? team.name : undefined}
-        onChange={proposeZero(form, 'oppScore')}
+        onChange={proposals.createHandler(form, 'teamScore')}
         {...COUNT_RANGE}
       />
       <StepperField
@@ -72,7 +63,7 @@ function ScoreFields({ form, athleteId }: FieldsProps): ReactNode {
         name="oppScore"
         label="Opponent score"
         title={opponent?.trim() || undefined}
-        onChange={proposeZero(form, 'teamScore')}
+        onChange={proposals.createHandler(form, 'oppScore')}
         {...COUNT_RANGE}
       />
     </FieldGroup>
@@ -128,9 +119,15 @@ interface Props {
 
 export function ReviewForm(props: Props): ReactNode {
   const { editor, athleteId, title, subtitle, today, startsWithReflection, hasManyTeams, logRow, videos } = props;
-  const { recordSet } = useSession().recordStore;
+  const { recordStore } = useSession();
+  const { recordSet } = recordStore;
   const schema = useMemo(() => createReviewFormSchema(today), [today]);
-  const form = useSheetForm(schema, editor);
+  const [proposals] = useState(createScoreProposals);
+  const form = useSheetForm(schema, {
+    ...editor,
+    onSave: (values, changes) =>
+      editor.onSave(values, proposals.omitProposed(changes, recordStore.recordSet.get('gameReview', editor.id))),
+  });
   const { initial } = editor;
   const hasOpponent = !!initial.opponent;
   const hasShootout = (initial.teamShootoutScore ?? initial.oppShootoutScore) != null;
@@ -160,7 +157,7 @@ export function ReviewForm(props: Props): ReactNode {
     <FormSheet form={form} title={title} subtitle={subtitle} action="Save review">
       {startsWithReflection && reflectionFields}
       {!hasOpponent && gameFields}
-      <ScoreFields form={form} athleteId={athleteId} />
+      <ScoreFields proposals={proposals} form={form} athleteId={athleteId} />
       <FieldGroup>
         <StepperField
           isOptional
@@ -193,14 +190,14 @@ export function ReviewForm(props: Props): ReactNode {
             form={form}
             name="teamShootoutScore"
             label="Team penalties"
-            onChange={proposeZero(form, 'oppShootoutScore')}
+            onChange={proposals.createHandler(form, 'teamShootoutScore')}
             {...SHOOTOUT_RANGE}
           />
           <StepperField
             form={form}
             name="oppShootoutScore"
             label="Opponent penalties"
-            onChange={proposeZero(form, 'teamShootoutScore')}
+            onChange={proposals.createHandler(form, 'oppShootoutScore')}
             {...SHOOTOUT_RANGE}
           />
         </FieldGroup>

@@ -97,7 +97,10 @@ async function saveWithScheduledGames(save: ReviewSave, games: readonly Game[]):
   ]);
   if (answer === 'different') void editor.onSave({ ...values, isUnscheduled: true }, changes);
   else if (answer)
-    session.records.save('gameReview', answer.id, changes, { defaults: getReviewDefaults(answer), seen: undefined });
+    session.records.save('gameReview', answer.id, changes, {
+      defaults: { ...values, ...getReviewDefaults(answer) },
+      seen: undefined,
+    });
   return answer !== undefined;
 }
 
