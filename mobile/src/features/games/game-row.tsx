@@ -1,7 +1,6 @@
-import { formatOpponent, formatResult, formatShootout, formatShortResult } from '@cleatbook/domain/games/results';
+import { formatOpponent, formatResult, formatShortResult } from '@cleatbook/domain/games/results';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
-import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { details, monthDay } from '@/components/format';
 import { Icon } from '@/components/icon';
@@ -10,6 +9,7 @@ import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { ValueChip } from '@/components/page/value-chip';
 import { FACES } from './feeling-field';
+import { formatReviewCounts } from './wording';
 
 interface Props {
   review: ActiveRecord<'gameReview'>;
@@ -20,19 +20,11 @@ interface Props {
 }
 
 export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNode {
-  const { id, minutesPlayed, goals, assists, saves, rating } = review;
+  const { id, rating } = review;
   const title = formatOpponent(review);
   const shortResult = formatShortResult(review);
   const face = FACES.find(({ value }) => value === review.feeling);
-  const facts = details(
-    monthDay(review.date),
-    teamName,
-    formatShootout(review),
-    minutesPlayed != null && `${minutesPlayed} min`,
-    !!goals && pluralize(goals, 'goal'),
-    !!assists && pluralize(assists, 'assist'),
-    !!saves && pluralize(saves, 'save'),
-  );
+  const facts = details(monthDay(review.date), teamName, formatReviewCounts(review));
   const accessibilityLabel = details(
     title,
     formatResult(review),

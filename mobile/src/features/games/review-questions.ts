@@ -11,28 +11,28 @@ import type { Editor } from '@/features/records/use-editor';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { Session } from '@/store/session';
 import { mergeReviews } from './review-actions';
-import { formatGameChoice } from './wording';
+import { formatGameChoice, formatReviewCounts } from './wording';
 
 type Values = Fields<'gameReview'>;
 type Review = ActiveRecord<'gameReview'>;
 type MergeAnswer = 'keepFirst' | 'keepSecond' | 'different';
 
 function summarizeReview(review: Values): string {
-  const { minutesPlayed, rating } = review;
+  const { rating } = review;
   return details(
     formatOpponent(review),
     formatResult(review)?.toLowerCase(),
-    minutesPlayed != null && `${minutesPlayed} min`,
+    formatReviewCounts(review),
     rating != null && `rated ${rating}`,
   );
 }
 
 function askToMerge(first: Values, second: Values): Promise<MergeAnswer | undefined> {
   const message = [
-    `${weekdayDate(first.date)} has two reviews. A merge keeps the notes and videos of both.\n`,
+    `${weekdayDate(first.date)} has two reviews. A merge keeps the notes and videos of both.`,
     `First: ${summarizeReview(first)}`,
     `Second: ${summarizeReview(second)}`,
-  ].join('\n');
+  ].join('\n\n');
   const mergeAnswers = hasConflictingNumbers(first, second)
     ? ([
         { value: 'keepFirst', title: 'Merge, with the first’s numbers' },

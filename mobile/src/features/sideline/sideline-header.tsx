@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Key, KeySpacer } from '@/components/scoreboard/key';
 import type { LightState } from '@/components/scoreboard/lights';
 import { LightsKey } from '@/components/scoreboard/lights-key';
+import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { goBack } from '@/features/app/navigation';
 import { formatPhase } from './wording';
 
@@ -23,13 +24,14 @@ function getLights({ phase, periods }: Timeline, periodCount: number): LightStat
 }
 
 export function SidelineHeader({ timeline, periodCount, undo, onOptions }: Props): ReactNode {
+  const { isCompact } = useScoreboardLayout();
   const title = formatPhase(timeline, periodCount);
   return (
     <>
       <Key icon={ChevronDown} accessibilityLabel="Close" onPress={goBack} />
       <LightsKey
         lights={getLights(timeline, periodCount)}
-        title={title}
+        title={isCompact ? title.replace('quarter', 'qtr') : title}
         accessibilityLabel={onOptions ? `${title}, game options` : title}
         onPress={onOptions}
       />
