@@ -1,28 +1,30 @@
-import type { ClipAddress, ClipPlace, Clips } from '@cleatbook/mobile/src/services/clips';
+import { PIECE_CONTENT_TYPE } from '@cleatbook/domain/videos/clips';
+import type { ClipAddress, Clips, ClipSource } from '@cleatbook/mobile/src/services/clips';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
-import { chooseFile } from './sharing';
+import { chooseFile, downloadFile } from './sharing';
 
 const FRAME_WIDTH = 480;
 
 const files = createStore('clips', 'files');
+const fileNamesByUri = new Map<string, string>();
 
 /** A browser's player sends no headers, so a clip on the server is fetched whole. */
-async function download({ uri, headers }: ClipAddress): Promise<Blob | undefined> {
-  const response = await fetch(uri, { headers });
+async function fetchBlob({ uri, headers }: ClipAddress, signal?: AbortSignal): Promise<Blob | undefined> {
+  const response = await fetch(uri, { headers, signal });
   return response.ok ? response.blob() : undefined;
 }
 
-async function blobAt(place: ClipPlace): Promise<Blob> {
-  const blob = await (typeof place === 'string' ? get<Blob>(place, files) : download(place));
-  if (!blob) throw new Error('The clip is not there.');
+async function loadBlob(source: ClipSource, signal?: AbortSignal): Promise<Blob> {
+  const blob = await (typeof source === 'string' ? get<Blob>(source, files) : fetchBlob(source, signal));
+  if (!blob) throw new Error('The clip was not found.');
   return blob;
 }
 
-/** Nothing when the browser cannot decode the clip. */
-function inspect<Finding>(blob: Blob, look: (video: HTMLVideoElement) => Finding): Promise<Finding | undefined> {
+/** Undefined if the browser cannot decode `blob`. */
+function inspectBlob<Result>(blob: Blob, read: (video: HTMLVideoElement) => Result): Promise<Result | undefined> {
   const video = Object.assign(document.createElement('video'), { src: URL.createObjectURL(blob), currentTime: 0.01 });
-  return new Promise<Finding | undefined>((resolve) => {
-    video.onseeked = () => resolve(look(video));
+  return new Promise<Result | undefined>((resolve) => {
+    video.onseeked = () => resolve(read(video));
     video.onerror = () => resolve(undefined);
   }).finally(() => URL.revokeObjectURL(video.src));
 }
@@ -34,19 +36,27 @@ function drawFrame(video: HTMLVideoElement): string {
   return canvas.toDataURL('image/jpeg');
 }
 
-/** Clips are kept in IndexedDB, and go up as they are. */
+async function listNames(path: string): Promise<string[]> {
+  return (await keys<string>(files)).filter((key) => `${key}/`.startsWith(`${path}/`));
+}
+
+async function saveAsDownload(uri: string): Promise<void> {
+  downloadFile(uri, fileNamesByUri.get(uri) ?? 'Clip');
+}
+
+/** Clips are kept in IndexedDB and uploaded uncompressed. Sharing or saving one downloads it. */
 export const clips: Clips = {
   async pick(name) {
     const file = await chooseFile('video/mp4,video/quicktime');
     if (!file) return undefined;
     await set(name, file, files);
-    return { seconds: await inspect(file, ({ duration }) => (Number.isFinite(duration) ? duration : undefined)) };
+    const durationSec = await inspectBlob(file, ({ duration }) => (Number.isFinite(duration) ? duration : undefined));
+    return { durationSec };
   },
   compress: async () => {},
-  bytes: async (name) => (await get<Blob>(name, files))?.size,
-  async upload(name, { uri, headers = {} }, onProgress, signal) {
-    const form = new FormData();
-    form.set('file', await blobAt(name), 'clip');
+  getSize: async (name) => (await get<Blob>(name, files))?.size,
+  async uploadPiece({ name, offset, byteCount }, { uri, headers = {} }, { onProgress, signal }) {
+    const piece = (await loadBlob(name)).slice(offset, offset + byteCount, PIECE_CONTENT_TYPE);
     signal.throwIfAborted();
     // `fetch` reports no upload progress.
     const request = new XMLHttpRequest();
@@ -56,14 +66,21 @@ export const clips: Clips = {
     signal.addEventListener('abort', () => request.abort());
     return new Promise((resolve, reject) => {
       request.onload = () => resolve({ status: request.status, body: request.responseText });
-      request.onerror = request.onabort = () => reject(new Error('The upload broke off.'));
-      request.send(form);
+      request.onloadend = () => reject(new Error('The request ended without a reply.'));
+      request.send(piece);
     });
   },
-  source: async (place) => ({ uri: URL.createObjectURL(await blobAt(place)) }),
-  frame: async (place) => inspect(await blobAt(place), drawFrame),
-  async remove(name) {
-    const within = (await keys<string>(files)).filter((key) => `${key}/`.startsWith(`${name}/`));
-    await delMany(within, files);
+  async download(from, fileName, { signal }) {
+    const uri = URL.createObjectURL(await loadBlob(from, signal));
+    fileNamesByUri.set(uri, fileName);
+    return uri;
   },
+  shareFile: saveAsDownload,
+  requestPhotoAccess: async () => true,
+  saveToPhotos: saveAsDownload,
+  resolveSource: async (source) => ({ uri: URL.createObjectURL(await loadBlob(source)) }),
+  createFrame: async (source) => inspectBlob(await loadBlob(source), drawFrame),
+  listNames,
+  remove: async (name) => delMany(await listNames(name), files),
+  removeTemporaryFiles: async () => {},
 };

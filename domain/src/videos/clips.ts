@@ -9,13 +9,10 @@ export const PIECE_CONTENT_TYPE = 'application/octet-stream';
 export const uploadStatus = z.object({ storageKey: z.string().optional(), receivedBytes: z.int().min(0).optional() });
 export type UploadStatus = z.infer<typeof uploadStatus>;
 
-/** The key is absent while the server still wants the clip. */
-export const clipCheckReply = z.object({ storageKey: z.string().optional() });
-export const uploadReply = clipCheckReply.required();
+const MAX_FILE_TITLE_LENGTH = 50;
 
-/** "0:24", "1:02:05". */
-export function clipLength(seconds: number): string {
-  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
-  const padded = (part: number): string => String(part).padStart(2, '0');
-  return `${hours > 0 ? `${hours}:${padded(minutes)}` : minutes}:${padded(seconds % 60)}`;
+/** "Left-foot winner 2027-03-09.mp4". It has no character that a file system or a file URI gives a meaning to. */
+export function getClipFileName({ title, date }: { title: string; date: string }): string {
+  const characters = [...title.replace(/[\\/:*?"<>|#%.[\]{}^`]/g, ' ')].slice(0, MAX_FILE_TITLE_LENGTH);
+  return `${characters.join('')} ${date}.mp4`.replace(/\s+/g, ' ').trim();
 }

@@ -1,26 +1,28 @@
-import type { Day } from '../days';
-import { memoize, compareText, groupBy } from '../lists';
+import { compareText, groupBy, memoize } from '../lists';
+import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 
 export type Video = ActiveRecord<'video'>;
-type Game = ActiveRecord<'gameReview'>;
-
-function byNewest(a: Video | Game, b: Video | Game): number {
-  return compareText(b.date, a.date);
-}
+export type VideoMoment = ActiveRecord<'videoMoment'>;
 
 /** A day's videos go by title, so that an edit of anything else moves no tile. */
 export const newestVideos = memoize((videos: readonly Video[]): readonly Video[] =>
-  [...videos].sort((a, b) => byNewest(a, b) || compareText(a.title, b.title) || compareText(a.id, b.id)),
+  [...videos].sort((a, b) => compareText(b.date, a.date) || compareText(a.title, b.title) || compareText(a.id, b.id)),
+);
+
+export const sortMoments = memoize((moments: readonly VideoMoment[]): readonly VideoMoment[] =>
+  [...moments].sort((a, b) => a.offsetSec - b.offsetSec || compareText(a.id, b.id)),
 );
 
 /** The most used first. */
-export const tagsIn = memoize((videos: readonly Video[]): readonly string[] => {
-  const uses = groupBy(
+export const listTags = memoize((videos: readonly Video[]): readonly string[] => {
+  const usesByTag = groupBy(
     videos.flatMap(({ tags }) => tags),
     (tag) => tag,
   );
-  return [...uses].sort(([a, ofA], [b, ofB]) => ofB.length - ofA.length || compareText(a, b)).map(([tag]) => tag);
+  return [...usesByTag]
+    .sort(([a, usesOfA], [b, usesOfB]) => usesOfB.length - usesOfA.length || compareText(a, b))
+    .map(([tag]) => tag);
 });
 
 export interface VideoFilter {
@@ -32,30 +34,33 @@ export interface VideoFilter {
 
 export const NO_FILTER: VideoFilter = { highlightsOnly: false, tags: [], search: '' };
 
-const folded = (text: string): string =>
-  text
+function foldText(text: string): string {
+  return text
     .normalize('NFD')
     .replace(/[\u0300-\u036F'’]/g, '')
     .toLowerCase();
-const wordsOf = memoize(({ title, tags, notes }: Video) => folded([title, ...tags, notes].join(' ')));
+}
 
-export function filterVideos(videos: readonly Video[], { highlightsOnly, tags, search }: VideoFilter): Video[] {
-  const wanted = folded(search)
+const getVideoText = memoize(({ title, tags, notes }: Video) => foldText([title, ...tags, notes].join(' ')));
+const getMomentText = memoize(({ text }: VideoMoment) => foldText(text));
+
+/** The search also reads the videos' moments in `recordSet`. */
+export function filterVideos(recordSet: RecordSet, videos: readonly Video[], filter: VideoFilter): Video[] {
+  const words = foldText(filter.search)
     .split(/[\s,#]+/)
     .filter(Boolean);
+  const hasWord = (video: Video, word: string): boolean =>
+    getVideoText(video).includes(word) ||
+    recordSet.list('videoMoment', video.id).some((videoMoment) => getMomentText(videoMoment).includes(word));
   return videos.filter(
     (video) =>
-      (video.highlight || !highlightsOnly) &&
-      tags.every((tag) => video.tags.includes(tag)) &&
-      wanted.every((word) => wordsOf(video).includes(word)),
+      (video.highlight || !filter.highlightsOnly) &&
+      filter.tags.every((tag) => video.tags.includes(tag)) &&
+      words.every((word) => hasWord(video, word)),
   );
 }
 
-const newestGames = memoize((games: readonly Game[]) => [...games].sort(byNewest));
-
-/** The games that a video of this day may show: the one after it, the last four up to it, and the one it has. */
-export function gamesAround(games: readonly Game[], day: Day, linkedId: string | null | undefined): Game[] {
-  const sorted = newestGames(games);
-  const later = sorted.filter(({ date }) => date > day).length;
-  return sorted.filter(({ id }, index) => id === linkedId || (index >= later - 1 && index < later + 4));
+/** Undefined for a link, and for a clip whose length no phone could read. */
+export function getDurationSec({ clipDurationSec, durationSec, storageKey }: Video): number | undefined {
+  return (storageKey ? clipDurationSec : undefined) ?? durationSec ?? undefined;
 }

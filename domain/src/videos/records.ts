@@ -11,16 +11,16 @@ import {
   textField,
 } from '../records/fields';
 import { pluralize } from '../words';
-import { readLink } from './links';
+import { parseLink } from './links';
 import { MAX_OFFSET_SEC } from './offsets';
-import { tidyTags } from './tags';
+import { normalizeTags } from './tags';
 
 const TAG_LIMIT = 20;
 
 const link = z
   .string('Link must be text.')
-  .overwrite((typed) => readLink(typed).url ?? typed)
-  .refine((typed) => readLink(typed).url, { error: ({ input }) => readLink(String(input)).problem });
+  .overwrite((input) => parseLink(input).url ?? input)
+  .refine((input) => parseLink(input).url, { error: (issue) => parseLink(String(issue.input)).problem });
 
 export const video = {
   noun: 'video',
@@ -34,7 +34,7 @@ export const video = {
       title: textField('Title'),
       date: dateField('Date'),
       tags: arrayField('Tags', textField('A tag', 30), TAG_LIMIT, `A video can have up to ${TAG_LIMIT} tags.`)
-        .overwrite(tidyTags)
+        .overwrite(normalizeTags)
         .default([]),
       notes: longTextField('Notes'),
       highlight: booleanField('Highlight'),

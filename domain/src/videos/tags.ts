@@ -1,34 +1,37 @@
 const SEPARATOR = /[,;#\n，、]/;
-const SUGGESTION_LIMIT = 8;
+const MAX_SUGGESTIONS = 8;
 
 /** One spelling a tag, and each tag once. */
-export function tidyTags(tags: readonly string[]): string[] {
-  const spelled = tags.map((tag) => tag.normalize().replace(/\s+/g, ' ').trim().toLowerCase());
-  return [...new Set(spelled.filter(Boolean))];
+export function normalizeTags(tags: readonly string[]): string[] {
+  const normalized = tags.map((tag) => tag.normalize().replace(/\s+/g, ' ').trim().toLowerCase());
+  return [...new Set(normalized.filter(Boolean))];
 }
 
 /** The tags in "Left Foot, 1v1" or "#goal #header". */
-export function readTags(text: string): string[] {
-  return tidyTags(text.split(SEPARATOR));
+export function parseTags(text: string): string[] {
+  return normalizeTags(text.split(SEPARATOR));
 }
 
-export function writeTags(tags: readonly string[]): string {
+export function formatTags(tags: readonly string[]): string {
   return tags.join(', ');
 }
 
 export interface TagSuggestion {
   tag: string;
-  /** What the field holds once the suggestion is taken. */
+  /** The field's text once the suggestion is accepted. */
   text: string;
 }
 
-/** The earlier tags that finish the one being typed or, when none does, those that could follow it. */
-export function suggestTags(text: string, earlier: readonly string[]): TagSuggestion[] {
-  const typed = readTags(text);
-  const [unfinished] = tidyTags(text.split(SEPARATOR).slice(-1));
-  const unused = earlier.filter((tag) => !typed.includes(tag));
-  const endings =
-    unfinished && !earlier.includes(unfinished) ? unused.filter((tag) => ` ${tag}`.includes(` ${unfinished}`)) : [];
-  const [offered, kept] = endings.length > 0 ? [endings, typed.filter((tag) => tag !== unfinished)] : [unused, typed];
-  return offered.slice(0, SUGGESTION_LIMIT).map((tag) => ({ tag, text: writeTags([...kept, tag, '']) }));
+/** The `knownTags` that complete the last tag in `text` or, when none does, those that could follow it. */
+export function suggestTags(text: string, knownTags: readonly string[]): TagSuggestion[] {
+  const inputTags = parseTags(text);
+  const [lastTag] = normalizeTags(text.split(SEPARATOR).slice(-1));
+  const unusedTags = knownTags.filter((tag) => !inputTags.includes(tag));
+  const completions =
+    lastTag && !knownTags.includes(lastTag) ? unusedTags.filter((tag) => ` ${tag}`.includes(` ${lastTag}`)) : [];
+  const isCompleting = completions.length > 0;
+  const keptTags = isCompleting ? inputTags.filter((tag) => tag !== lastTag) : inputTags;
+  return (isCompleting ? completions : unusedTags)
+    .slice(0, MAX_SUGGESTIONS)
+    .map((tag) => ({ tag, text: formatTags([...keptTags, tag, '']) }));
 }

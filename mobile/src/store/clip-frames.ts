@@ -1,32 +1,32 @@
-import type { ClipFrame, ClipPlace, Clips } from '@/services/clips';
+import type { ClipFrame, Clips, ClipSource } from '@/services/clips';
 
 /** A frame is about half a megabyte of memory. */
-const FRAMES_KEPT = 60;
+const MAX_CACHED_FRAMES = 60;
 
-/** Makes the tiles' frames one at a time, because a phone has few decoders, and remembers the latest. */
+/** Creates the tiles' frames one at a time, because a phone has few decoders, and caches the latest. */
 export class ClipFrames {
   private readonly clips: Clips;
-  private readonly made = new Map<string, ClipFrame>();
-  private lastInLine: Promise<unknown> = Promise.resolve();
+  private readonly cache = new Map<string, ClipFrame>();
+  private queueTail: Promise<unknown> = Promise.resolve();
 
   constructor(clips: Clips) {
     this.clips = clips;
   }
 
-  known(key: string): ClipFrame {
-    return this.made.get(key);
+  getCachedFrame(key: string): ClipFrame {
+    return this.cache.get(key);
   }
 
-  /** Nothing when the phone can make none, or when the tile has scrolled away before its turn. */
-  make(key: string, place: ClipPlace, signal: AbortSignal): Promise<ClipFrame> {
-    const making = this.lastInLine.then(async () => {
-      if (signal.aborted || this.made.has(key)) return this.known(key);
-      const frame = await this.clips.frame(place).catch(() => undefined);
-      if (frame) this.made.set(key, frame);
-      for (const oldest of [...this.made.keys()].slice(0, -FRAMES_KEPT)) this.made.delete(oldest);
+  /** Undefined if the phone cannot decode `source`, or if `signal` aborted while the request was queued. */
+  loadFrame(key: string, source: ClipSource, signal: AbortSignal): Promise<ClipFrame> {
+    const request = this.queueTail.then(async () => {
+      if (signal.aborted || this.cache.has(key)) return this.getCachedFrame(key);
+      const frame = await this.clips.createFrame(source).catch(() => undefined);
+      if (frame) this.cache.set(key, frame);
+      for (const oldKey of [...this.cache.keys()].slice(0, -MAX_CACHED_FRAMES)) this.cache.delete(oldKey);
       return frame;
     });
-    this.lastInLine = making;
-    return making;
+    this.queueTail = request;
+    return request;
   }
 }

@@ -1,30 +1,38 @@
-import { clipCheckReply, uploadReply } from '@cleatbook/domain/videos/clips';
+import { type UploadStatus, uploadStatus } from '@cleatbook/domain/videos/clips';
 import type { ClipAddress } from '@/services/clips';
 import { apiErrorFor } from './api';
 import type { Session } from './session';
+import type { PreparedClip } from './settings/videos';
 
-const pathOf = (videoId: string, call: string): string => `/videos/${encodeURIComponent(videoId)}/${call}`;
+const getPath = (videoId: string, action: string): string => `/videos/${encodeURIComponent(videoId)}/${action}`;
 
-/** For the uploader and the player, which make their own requests. */
-export function clipAddress({ http, token }: Session, videoId: string, call: 'upload' | 'stream'): ClipAddress {
-  return { uri: http.getUri({ url: pathOf(videoId, call) }), headers: { Authorization: `Bearer ${token}` } };
+/** For the native uploader, downloader and player, which make their own requests. */
+function createAddress({ http, token }: Session, url: string, params?: object): ClipAddress {
+  return { uri: http.getUri({ url, params }), headers: { Authorization: `Bearer ${token}` } };
+}
+
+export function getStreamAddress(session: Session, videoId: string): ClipAddress {
+  return createAddress(session, getPath(videoId, 'stream'));
+}
+
+export function getPieceAddress(session: Session, clip: PreparedClip, offset: number): ClipAddress {
+  const { videoId, uploadId, byteCount } = clip;
+  return createAddress(session, getPath(videoId, 'pieces'), { uploadId, bytes: byteCount, offset });
+}
+
+/** Throws an `ApiError` for any other reply, such as a refusal or a Wi-Fi sign-in page. */
+export function parseUploadStatus(httpStatus: number, body: unknown): UploadStatus {
+  const { data } = uploadStatus.safeParse(body);
+  if (!data || (data.storageKey ?? data.receivedBytes) === undefined) throw apiErrorFor(httpStatus, body);
+  return data;
 }
 
 /** Throws the server's refusal, if it has one, before any mobile data is spent on the clip. */
-export async function serverWantsClip(
+export async function fetchUploadStatus(
   { http }: Session,
-  videoId: string,
-  bytes: number,
+  { videoId, uploadId, byteCount }: PreparedClip,
   signal: AbortSignal,
-): Promise<boolean> {
-  const reply = await http.post<unknown>(pathOf(videoId, 'check'), { bytes }, { signal });
-  const { data } = clipCheckReply.safeParse(reply.data);
-  if (!data) throw apiErrorFor(reply.status, reply.data);
-  return !data.storageKey;
-}
-
-/** The uploader resolves whatever the answer, even a Wi-Fi sign-in page. */
-export function assertUploaded({ status, body }: { status: number; body: string }): void {
-  const reply: unknown = JSON.parse(body);
-  if (!uploadReply.safeParse(reply).success) throw apiErrorFor(status, reply);
+): Promise<UploadStatus> {
+  const reply = await http.post<unknown>(getPath(videoId, 'check'), { uploadId, bytes: byteCount }, { signal });
+  return parseUploadStatus(reply.status, reply.data);
 }

@@ -1,40 +1,66 @@
+import { getOrCreate } from '@cleatbook/domain/lists';
 import { CLIP_BYTE_LIMIT, CLIP_TOO_LARGE } from '@cleatbook/domain/videos/clips';
 import { createStore } from 'zustand/vanilla';
-import type { Clips, OnProgress } from '@/services/clips';
+import type { Clips, TransferOptions } from '@/services/clips';
 import type { Device } from '@/services/device';
-import { ApiError } from './api';
 import { UserFacingError } from '@/services/user-facing-error';
+import { ApiError } from './api';
+import { listUnsentClips, LocalClipStore } from './local-clip-store';
 import type { Session } from './session';
-import { assertUploaded, clipAddress, serverWantsClip } from './upload-api';
-import { LocalClipStore } from './local-clip-store';
-import { SYNC_ENABLED } from './settings/sync';
-import { LOCAL_CLIPS, type LocalClip } from './settings/videos';
+import { FOUND_DAMAGE } from './settings/storage';
+import { LAST_SYNC_AT, SYNC_ENABLED } from './settings/sync';
+import { LOCAL_CLIPS, type LocalClip, type PreparedClip } from './settings/videos';
+import { isPrepared, needsWifi } from './upload-status';
+import { UploadTransfer } from './upload-transfer';
 
-/** One wait for each of the three retries. */
-const RETRY_WAITS_MS = [1000, 3000, 9000];
-const UNREACHED_WAIT_MS = 5000;
-/** A sent clip's key comes with the next pull. Should it not, the server is asked again. */
-const KEY_WAIT_MS = 30_000;
-/** A clip whose compression keeps ending the app goes as it is. */
-const COMPRESSION_TRIES = 3;
-/** Refusals that would only be repeated. */
-const FINAL_CODES = ['tooLarge', 'notVideo', 'overQuota'];
+/** One delay for each of the three retries. */
+const RETRY_DELAYS_MS = [2000, 10_000, 30_000];
+const MIN_OFFLINE_DELAY_MS = 1000;
+const MAX_OFFLINE_DELAY_MS = 60_000;
+/** A stored clip's key comes with the next pull. Should it not, the server is asked again. */
+const STORAGE_KEY_TIMEOUT_MS = 30_000;
+/** A clip whose compression keeps failing, or ending the app, is sent as it is. */
+const MAX_COMPRESSION_ATTEMPTS = 3;
+/** The server's refusals that the same file would get again. */
+const PERMANENT_ERROR_CODES = ['tooLarge', 'notVideo'];
 
 export interface UploadServices {
   clips: Clips;
   device: Device;
 }
 
-/** The one worker that compresses and sends this phone's clips. Its queue is every held clip whose video has no key. */
+interface UploadsState {
+  /** By clip name, for the clip that is being prepared or sent. */
+  percents: Record<string, number | undefined>;
+  /** Undefined until the system has answered. */
+  isOnMobileData?: boolean;
+}
+
+/** What the queue remembers of a clip between attempts. The counts are of attempts in a row without progress. */
+interface QueueEntry {
+  failureCount: number;
+  offlineCount: number;
+  delayTimer?: ReturnType<typeof setTimeout>;
+  transfer?: UploadTransfer;
+}
+
+interface Attempt {
+  clip: LocalClip;
+  entry: QueueEntry;
+  controller: AbortController;
+  /** The app went to the background, where the system may end the work. */
+  isInterrupted: boolean;
+}
+
+/** The one worker that compresses and sends this phone's clips. Its queue is every local clip whose video has no key. */
 export class Uploads {
-  /** How far each clip in hand has come, in percent, by name. */
-  readonly progress = createStore<Record<string, number | undefined>>(() => ({}));
+  readonly state = createStore<UploadsState>(() => ({ percents: {} }));
   readonly localClips: LocalClipStore;
   private readonly session: Session;
   private readonly services: UploadServices;
-  private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly entries = new Map<string, QueueEntry>();
   private subscriptions: (() => void)[] = [];
-  private turn: { name: string; controller: AbortController; isExcused: boolean } | undefined;
+  private attempt: Attempt | undefined;
 
   constructor(session: Session, services: UploadServices) {
     this.session = session;
@@ -42,138 +68,192 @@ export class Uploads {
     this.localClips = new LocalClipStore(session, services.clips, services.device);
     session.onClose(async (erase) => {
       this.stop();
-      if (erase) await services.clips.remove(session.familyId);
+      if (erase) await Promise.all([services.clips.remove(session.familyId), services.clips.removeTemporaryFiles()]);
     });
   }
 
   start(): void {
     const { recordStore, settings, sync } = this.session;
-    const { device } = this.services;
-    const excuse = (isOn: boolean): void => {
-      if (this.turn && !isOn) this.turn.isExcused = true;
-    };
+    const { clips, device } = this.services;
+    // Deferred, because processing the queue can change the store that is notifying.
+    const scheduleProcessing = (): void => void Promise.resolve().then(() => this.processQueue());
     this.subscriptions = [
-      ...[recordStore, sync].map(({ state }) => state.subscribe(() => this.review())),
-      ...[LOCAL_CLIPS, SYNC_ENABLED].map((setting) => settings.subscribe(setting, () => this.review())),
-      device.onConnection(excuse),
-      device.onForeground(excuse),
+      recordStore.state.subscribe(scheduleProcessing),
+      settings.subscribe(LOCAL_CLIPS, scheduleProcessing),
+      settings.subscribe(SYNC_ENABLED, scheduleProcessing),
+      sync.state.subscribe(({ connection }) => connection === 'online' && void this.resumeQueue()),
+      device.onConnection((isConnected) => isConnected && void this.resumeQueue()),
+      device.onForeground((isInForeground) => {
+        if (isInForeground) void this.resumeQueue();
+        else if (this.attempt) this.attempt.isInterrupted = true;
+      }),
+      this.sweepAfterSync(),
     ];
-    this.review();
+    // What cannot be removed now is tried again at the next launch.
+    clips.removeTemporaryFiles().catch(() => undefined);
+    void this.resumeQueue();
   }
 
-  stop(): void {
-    for (const end of this.subscriptions.splice(0)) end();
-    for (const name of this.resting.keys()) this.wake(name);
-    this.turn?.controller.abort();
+  retryUpload(name: string): void {
+    this.localClips.updateClip(name, { failure: undefined, isFailurePermanent: undefined, compressionsBegun: 0 });
   }
 
-  retry(name: string): void {
-    this.localClips.change(name, { failure: undefined, failedTries: 0, compressionsBegun: 0 });
+  allowMobileData(name: string): void {
+    this.localClips.updateClip(name, { mayUseMobileData: true });
   }
 
-  private review(): void {
-    if (this.subscriptions.length === 0) return;
+  private get isStarted(): boolean {
+    return this.subscriptions.length > 0;
+  }
+
+  private stop(): void {
+    for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
+    for (const name of this.entries.keys()) this.removeEntry(name);
+    this.attempt?.controller.abort();
+  }
+
+  /** Only after a clean load and a full sync is every video known that might wait for an unlisted file. */
+  private sweepAfterSync(): () => void {
+    const { settings } = this.session;
+    let isSweepDue = !settings.get(FOUND_DAMAGE);
+    return settings.subscribe(LAST_SYNC_AT, () => {
+      if (isSweepDue) this.localClips.sweepUnlistedFiles().catch(() => undefined);
+      isSweepDue = false;
+    });
+  }
+
+  /** At a launch, a return to the app or a reconnection, whatever stopped an upload may have passed. */
+  private async resumeQueue(): Promise<void> {
+    const isOnMobileData = await this.services.device.isOnMobileData().catch(() => true);
+    if (!this.isStarted) return;
+    this.state.setState({ isOnMobileData });
+    for (const entry of this.entries.values()) if (entry.offlineCount > 0) this.delayEntry(entry, 0);
+    for (const { name, failure, isFailurePermanent } of this.localClips.saved)
+      if (failure && !isFailurePermanent) this.retryUpload(name);
+    this.processQueue();
+  }
+
+  private processQueue(): void {
+    if (!this.isStarted) return;
+    const { recordStore, sync } = this.session;
     this.localClips.removeOrphans();
-    const due = this.localClips.saved.filter((clip) => this.isDue(clip));
-    const isDue = (name: string): boolean => due.some((clip) => clip.name === name);
-    for (const name of this.resting.keys()) if (!isDue(name)) this.wake(name);
-    if (this.turn) return isDue(this.turn.name) ? undefined : this.turn.controller.abort();
+    this.localClips.resolveConflicts();
+    const dueClips = listUnsentClips(recordStore.recordSet, this.localClips.saved).filter((clip) => this.isDue(clip));
+    const dueNames = new Set(dueClips.map(({ name }) => name));
+    for (const name of this.entries.keys()) if (!dueNames.has(name)) this.removeEntry(name);
+    if (this.attempt && !dueNames.has(this.attempt.clip.name)) this.attempt.controller.abort();
+    if (this.attempt || !this.services.device.isInForeground()) return;
 
-    const isOffline = this.session.sync.state.getState().connection === 'offline';
-    const next = due.find(({ name, isCompressed }) => !this.resting.has(name) && !(isCompressed && isOffline));
-    if (next) void this.take(next);
+    const canSend = sync.state.getState().connection !== 'offline' && this.state.getState().isOnMobileData !== undefined;
+    const nextClip = dueClips.find((clip) => !this.entries.get(clip.name)?.delayTimer && (canSend || !isPrepared(clip)));
+    if (nextClip) void this.runAttempt(nextClip);
   }
 
-  /** Compressing needs no server. Sending needs the video to have reached it. */
-  private isDue({ videoId, isCompressed, failure }: LocalClip): boolean {
+  /** Preparing needs no server. Sending needs the video to have reached it. */
+  private isDue(clip: LocalClip): boolean {
     const { recordStore, settings } = this.session;
-    const video = recordStore.recordSet.get('video', videoId);
-    if (failure || video?.source !== 'upload' || video.storageKey) return false;
-    const entry = recordStore.getEntry(video);
-    const isOnServer = !entry?.unsent || entry.server?.deleted === false;
-    return !isCompressed || (isOnServer && settings.get(SYNC_ENABLED));
+    if (clip.failure) return false;
+    if (!isPrepared(clip)) return true;
+    if (this.state.getState().isOnMobileData && needsWifi(clip)) return false;
+    const videoEntry = recordStore.getEntry({ recordType: 'video', id: clip.videoId });
+    const isOnServer = !videoEntry?.unsent || videoEntry.server?.deleted === false;
+    return isOnServer && settings.get(SYNC_ENABLED);
   }
 
-  private async take(clip: LocalClip): Promise<void> {
-    const { name } = clip;
-    const turn = (this.turn = { name, controller: new AbortController(), isExcused: false });
-    const { signal } = turn.controller;
-    const onProgress: OnProgress = (share) => this.show(name, Math.min(100, Math.floor(share * 100)));
+  private async runAttempt(clip: LocalClip): Promise<void> {
+    const entry = getOrCreate(this.entries, clip.name, (): QueueEntry => ({ failureCount: 0, offlineCount: 0 }));
+    const attempt = { clip, entry, controller: new AbortController(), isInterrupted: false };
+    const options: TransferOptions = {
+      signal: attempt.controller.signal,
+      onProgress: (fraction) => this.setPercent(clip.name, Math.min(100, Math.floor(fraction * 100))),
+    };
+    this.attempt = attempt;
     try {
-      await (clip.isCompressed ? this.send(clip, onProgress, signal) : this.compress(clip, onProgress));
+      await (isPrepared(clip) ? this.sendClip(clip, entry, options) : this.prepareClip(attempt, options));
     } catch (error) {
-      this.show(name, undefined);
-      if (!signal.aborted) this.fail(clip, error, turn.isExcused);
+      this.setPercent(clip.name, undefined);
+      if (!options.signal.aborted) this.handleFailure(attempt, error);
     }
-    this.turn = undefined;
-    this.review();
+    this.attempt = undefined;
+    this.processQueue();
   }
 
-  private async compress({ name, compressionsBegun = 0 }: LocalClip, onProgress: OnProgress): Promise<void> {
-    if (compressionsBegun < COMPRESSION_TRIES) {
-      onProgress(0);
-      this.localClips.change(name, { compressionsBegun: compressionsBegun + 1 });
-      await this.session.localStore.flush();
-      // A clip that cannot be compressed may be small enough as it is.
-      await this.services.clips.compress(name, onProgress).catch(() => {});
+  /** Each call either makes one attempt at compression or marks the clip as prepared. */
+  private async prepareClip(attempt: Attempt, { onProgress }: TransferOptions): Promise<void> {
+    const { clips, device } = this.services;
+    const { name, isCompressed, compressionsBegun = 0, uploadId = device.newId() } = attempt.clip;
+    const byteCount = await this.readSize(name);
+    if (isCompressed || compressionsBegun >= MAX_COMPRESSION_ATTEMPTS) {
+      if (byteCount > CLIP_BYTE_LIMIT) throw new UserFacingError(CLIP_TOO_LARGE);
+      return this.localClips.updateClip(name, { byteCount, uploadId });
     }
-    if ((await this.bytesOf(name)) > CLIP_BYTE_LIMIT) throw new UserFacingError(CLIP_TOO_LARGE);
-    this.show(name, undefined);
-    this.localClips.change(name, { isCompressed: true });
-  }
-
-  private async send({ name, videoId }: LocalClip, onProgress: OnProgress, signal: AbortSignal): Promise<void> {
-    const bytes = await this.bytesOf(name);
-    const isWanted = (): Promise<boolean> => serverWantsClip(this.session, videoId, bytes, signal);
-    if (await isWanted()) {
-      onProgress(0);
-      try {
-        assertUploaded(
-          await this.services.clips.upload(name, clipAddress(this.session, videoId, 'upload'), onProgress, signal),
-        );
-      } catch (error) {
-        // Asking again tells a failure from a lost reply, and throws "offline" if it was the signal that went.
-        if (await isWanted())
-          throw error instanceof ApiError && error.status ? error : new Error('The upload broke off.');
-      }
+    onProgress(0);
+    this.localClips.updateClip(name, { compressionsBegun: compressionsBegun + 1 });
+    await this.session.localStore.flush();
+    try {
+      await clips.compress(name, onProgress);
+      this.localClips.updateClip(name, { isCompressed: true });
+    } catch {
+      if (attempt.isInterrupted) this.localClips.updateClip(name, { compressionsBegun });
     }
-    onProgress(1);
-    this.rest(name, KEY_WAIT_MS);
+    this.setPercent(name, undefined);
   }
 
-  private async bytesOf(name: string): Promise<number> {
-    const bytes = await this.services.clips.bytes(name);
-    if (bytes === undefined) throw new UserFacingError('This clip is no longer on this phone. Choose it again.');
-    return bytes;
+  private async sendClip(clip: PreparedClip, entry: QueueEntry, options: TransferOptions): Promise<void> {
+    await this.readSize(clip.name);
+    const { isOnMobileData = true } = this.state.getState();
+    entry.transfer ??= new UploadTransfer(this.session, this.services.clips, clip, isOnMobileData);
+    const initialBytes = entry.transfer.receivedBytes;
+    try {
+      await entry.transfer.sendRemainder(options);
+    } finally {
+      if (entry.transfer.receivedBytes > initialBytes) Object.assign(entry, { failureCount: 0, offlineCount: 0 });
+    }
+    if (options.signal.aborted) return;
+    options.onProgress(1);
+    this.delayEntry(entry, STORAGE_KEY_TIMEOUT_MS);
   }
 
-  private fail({ name, failedTries = 0 }: LocalClip, error: unknown, isExcused: boolean): void {
+  private async readSize(name: string): Promise<number> {
+    const byteCount = await this.services.clips.getSize(name);
+    if (!byteCount) throw new UserFacingError('This clip is no longer on this phone. Choose it again.');
+    return byteCount;
+  }
+
+  private handleFailure({ clip, entry, isInterrupted }: Attempt, error: unknown): void {
     const code = error instanceof ApiError ? error.code : undefined;
     const failure = error instanceof UserFacingError ? error.message : 'The upload did not get through.';
-    if (code ? FINAL_CODES.includes(code) : error instanceof UserFacingError)
-      return this.localClips.change(name, { failure });
+    const isFailurePermanent = code ? PERMANENT_ERROR_CODES.includes(code) : error instanceof UserFacingError;
+    if (isFailurePermanent || code === 'overQuota')
+      return this.localClips.updateClip(clip.name, { failure, isFailurePermanent });
     // A restored server does not know the video until sync has sent it again.
-    if (isExcused || code === 'offline' || code === 'notFound') return this.rest(name, UNREACHED_WAIT_MS);
-    const wait = RETRY_WAITS_MS[failedTries];
-    this.localClips.change(name, wait ? { failedTries: failedTries + 1 } : { failure });
-    if (wait) this.rest(name, wait);
+    if (isInterrupted || code === 'offline' || code === 'notFound') {
+      this.delayEntry(entry, Math.min(MIN_OFFLINE_DELAY_MS * 2 ** entry.offlineCount, MAX_OFFLINE_DELAY_MS));
+      entry.offlineCount++;
+      return;
+    }
+    const delayMs = RETRY_DELAYS_MS[entry.failureCount];
+    entry.failureCount++;
+    if (delayMs === undefined) this.localClips.updateClip(clip.name, { failure });
+    else this.delayEntry(entry, delayMs);
   }
 
-  private rest(name: string, wait: number): void {
-    const resume = (): void => {
-      this.wake(name);
-      this.review();
-    };
-    this.resting.set(name, setTimeout(resume, wait));
+  private delayEntry(entry: QueueEntry, delayMs: number): void {
+    clearTimeout(entry.delayTimer);
+    entry.delayTimer = setTimeout(() => {
+      entry.delayTimer = undefined;
+      this.processQueue();
+    }, delayMs);
   }
 
-  private wake(name: string): void {
-    clearTimeout(this.resting.get(name));
-    this.resting.delete(name);
-    this.show(name, undefined);
+  private removeEntry(name: string): void {
+    clearTimeout(this.entries.get(name)?.delayTimer);
+    this.entries.delete(name);
+    this.setPercent(name, undefined);
   }
 
-  private show(name: string, percent: number | undefined): void {
-    if (this.progress.getState()[name] !== percent) this.progress.setState({ [name]: percent });
+  private setPercent(name: string, percent: number | undefined): void {
+    const { percents } = this.state.getState();
+    if (percents[name] !== percent) this.state.setState({ percents: { ...percents, [name]: percent } });
   }
 }

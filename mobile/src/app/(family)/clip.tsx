@@ -1,1 +1,1 @@
-export { ClipRoute as default } from '@/features/videos/clip-route';
+export { VideoScreen as default } from '@/features/videos/video-screen';

@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import type { Clip } from './use-clips';
 import { Notice } from '@/components/page/notice';
 import { ProgressBar } from '@/components/page/progress-bar';
+import { Card } from '@/components/page/card';
 import { Text } from '@/components/text';
-import { layout } from '@/theme/tokens';
-import { briefStatus, STAGES } from './stages';
+import type { Clip } from './use-clips';
+import { formatClipStatus, STAGES } from './wording';
 
-/** Where a clip is on its way to the family. Nothing once it is there. */
-export function ClipNotice({ clip }: { clip: Clip }): ReactNode {
-  const { brief = '', sentence } = STAGES[clip.stage];
-  if (clip.failure) return <Notice isError text={clip.failure} action={{ title: 'Retry', onPress: clip.onRetry }} />;
-  if (clip.percent === undefined) return sentence ? <Notice text={sentence} /> : null;
-  return (
-    <View style={layout.lines}>
-      <Text variant="detail" tone="muted" tabular>
-        {briefStatus(clip)}
-      </Text>
-      <ProgressBar label={brief} share={clip.percent / 100} tone="orange" />
-    </View>
-  );
+/** Where a clip is on its way to the family. It renders nothing once the clip is there. */
+export function ClipNotice({ clip, onChoose }: { clip: Clip; onChoose?(): void }): ReactNode {
+  const { label, sentence } = STAGES[clip.stage];
+  if (clip.percent !== undefined) {
+    return (
+      <Card>
+        <Text variant="strong" tabular>
+          {formatClipStatus(clip)}
+        </Text>
+        <ProgressBar label={label} share={clip.percent / 100} tone="orange" />
+      </Card>
+    );
+  }
+  const text = clip.failure ?? sentence;
+  const action = clip.stage === 'missing' && onChoose ? { title: 'Choose', onPress: onChoose } : clip.action;
+  return text ? <Notice isError={clip.stage === 'failed'} text={text} action={action} /> : null;
 }

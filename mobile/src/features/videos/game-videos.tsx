@@ -1,25 +1,26 @@
+import { findGame } from '@cleatbook/domain/games/games';
 import { newestVideos } from '@cleatbook/domain/videos/library';
 import type { ReactNode } from 'react';
-import { useToday } from '@/features/app/use-clock';
-import { open } from '@/features/app/navigation';
-import { useList, useRecord } from '@/features/records/use-records';
 import { AddRow } from '@/components/page/row';
-import { TileRow, useTileRows } from './tile-row';
 import { Section } from '@/components/page/section';
-import { LiveVideoTile } from './live-video-tile';
+import { open } from '@/features/app/navigation';
+import { useRecordSet } from '@/features/records/use-records';
+import { TileRow, useTileRows } from './tile-row';
 
-/** A game's videos, once its review has been saved. */
+/** A game's videos, whether they name its review or its event. */
 export function GameVideos({ athleteId, gameId }: { athleteId: string; gameId: string }): ReactNode {
-  const today = useToday();
-  const game = useRecord('gameReview', gameId);
-  const rows = useTileRows(newestVideos(useList('video', athleteId)).filter((video) => video.gameId === gameId));
+  const recordSet = useRecordSet();
+  const game = findGame(recordSet, gameId);
+  const gameIds = [gameId, game?.id, game?.event?.id];
+  const videos = newestVideos(recordSet.list('video', athleteId));
+  const rows = useTileRows(videos.filter((video) => video.gameId && gameIds.includes(video.gameId)));
   if (!game) return null;
   return (
     <Section title="Videos">
       {rows.map((row) => (
-        <TileRow key={row.key} row={row} renderTile={(video) => <LiveVideoTile video={video} today={today} />} />
+        <TileRow key={row.key} row={row} />
       ))}
-      <AddRow title="Add video" onPress={() => open('/video', { athleteId, gameId })} />
+      <AddRow title="Add video" onPress={() => open('/video', { athleteId, gameId: game.id })} />
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMetrics } from '@/theme/metrics';
 import { layout, space } from '@/theme/tokens';
+import { VideoTile } from './video-tile';
 
 interface Row {
   key: string;
@@ -12,24 +13,24 @@ interface Row {
 
 /** Two columns, or one under large type. FlashList's `numColumns` overlaps rows of unequal tiles after an insert. */
 export function useTileRows(videos: readonly Video[]): Row[] {
-  const columns = useMetrics().isLargeType ? 1 : 2;
+  const columnCount = useMetrics().isLargeType ? 1 : 2;
   return useMemo(
     () =>
-      videos.flatMap(({ id }, first) =>
-        first % columns === 0
-          ? { key: id, cells: Array.from({ length: columns }, (_, column) => videos[first + column]) }
+      videos.flatMap(({ id }, index) =>
+        index % columnCount === 0
+          ? { key: id, cells: Array.from({ length: columnCount }, (_, column) => videos[index + column]) }
           : [],
       ),
-    [videos, columns],
+    [videos, columnCount],
   );
 }
 
-export function TileRow({ row, renderTile }: { row: Row; renderTile(video: Video): ReactNode }): ReactNode {
+export function TileRow({ row }: { row: Row }): ReactNode {
   return (
     <View style={styles.row}>
       {row.cells.map((video, column) => (
         <View key={column} style={layout.fill}>
-          {video && renderTile(video)}
+          {video && <VideoTile video={video} />}
         </View>
       ))}
     </View>

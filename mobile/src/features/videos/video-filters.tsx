@@ -2,14 +2,13 @@ import type { VideoFilter } from '@cleatbook/domain/videos/library';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Input, toggleValue } from '@/components/form';
 import { Chip, ChipRow } from '@/components/page/chip';
-import { Input } from '@/components/form/input';
 import { layout } from '@/theme/tokens';
 
 /** Rarer tags are found by searching. */
-const CHIP_LIMIT = 20;
-/** Fewer videos than this are taken in at a glance. */
-const SEARCH_FROM = 9;
+const MAX_TAG_CHIPS = 20;
+const MIN_VIDEOS_FOR_SEARCH = 9;
 
 interface Props {
   filter: VideoFilter;
@@ -19,12 +18,11 @@ interface Props {
 }
 
 export function VideoFilters({ filter, tags, videoCount, onChange }: Props): ReactNode {
-  const { highlightsOnly, search, tags: chosen } = filter;
-  const toggle = (tag: string): void =>
-    onChange({ ...filter, tags: chosen.includes(tag) ? chosen.filter((other) => other !== tag) : [...chosen, tag] });
+  const { highlightsOnly, search, tags: selectedTags } = filter;
+  const updateFilter = (changes: Partial<VideoFilter>): void => onChange({ ...filter, ...changes });
   return (
     <View style={layout.cards}>
-      {(videoCount >= SEARCH_FROM || tags.length > CHIP_LIMIT || search !== '') && (
+      {(videoCount >= MIN_VIDEOS_FOR_SEARCH || tags.length > MAX_TAG_CHIPS || search !== '') && (
         <Input
           label="Search videos"
           placeholder="Search videos"
@@ -33,7 +31,7 @@ export function VideoFilters({ filter, tags, videoCount, onChange }: Props): Rea
           autoCorrect={false}
           clearButtonMode="always"
           value={search}
-          onChangeText={(typed) => onChange({ ...filter, search: typed })}
+          onChangeText={(text) => updateFilter({ search: text })}
         />
       )}
       <ChipRow isScrollable label="Filters">
@@ -42,12 +40,21 @@ export function VideoFilters({ filter, tags, videoCount, onChange }: Props): Rea
           icon={Star}
           title="Highlights only"
           isOn={highlightsOnly}
-          onPress={() => onChange({ ...filter, highlightsOnly: !highlightsOnly })}
+          onPress={() => updateFilter({ highlightsOnly: !highlightsOnly })}
         />
+        {tags.length > 0 && (
+          <Chip role="checkbox" title="All" isOn={selectedTags.length === 0} onPress={() => updateFilter({ tags: [] })} />
+        )}
         {tags
-          .filter((tag, index) => index < CHIP_LIMIT || chosen.includes(tag))
+          .filter((tag, index) => index < MAX_TAG_CHIPS || selectedTags.includes(tag))
           .map((tag) => (
-            <Chip key={tag} role="checkbox" title={tag} isOn={chosen.includes(tag)} onPress={() => toggle(tag)} />
+            <Chip
+              key={tag}
+              role="checkbox"
+              title={tag}
+              isOn={selectedTags.includes(tag)}
+              onPress={() => updateFilter({ tags: toggleValue(selectedTags, tag) })}
+            />
           ))}
       </ChipRow>
     </View>

@@ -1,14 +1,10 @@
-import type { Day } from '@cleatbook/domain/days';
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import { type EnteredVideo, type VideoEntry, videoForm } from '@cleatbook/domain/videos/form';
-import { gamesAround } from '@cleatbook/domain/videos/library';
-import { readLink } from '@cleatbook/domain/videos/links';
+import { createVideoSchema, type VideoInput, type VideoOutput } from '@cleatbook/domain/videos/form';
+import { listTags } from '@cleatbook/domain/videos/library';
+import { parseLink } from '@cleatbook/domain/videos/links';
 import { suggestTags } from '@cleatbook/domain/videos/tags';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { Clip } from './use-clips';
-import { Chip, ChipRow } from '@/components/page/chip';
 import {
   DateField,
   FieldGroup,
@@ -17,15 +13,17 @@ import {
   LongTextField,
   MoreFields,
   SegmentField,
-  SelectField,
   type SheetForm,
   TextField,
   ToggleField,
   useSheetForm,
 } from '@/components/form';
-import { details, shortDate } from '@/components/format';
-import { ClipField, type PickClip } from './clip-field';
+import { Chip, ChipRow } from '@/components/page/chip';
+import { useList, useRecord } from '@/features/records/use-records';
+import { ClipField } from './clip-field';
 import { ClipNotice } from './clip-notice';
+import { GameField } from './game-field';
+import { useClip } from './use-clips';
 
 const SOURCES = [
   { value: 'link', title: 'Link' },
@@ -36,22 +34,11 @@ const KINDS = [
   { value: 'game', title: 'Game' },
 ];
 
-type Form = SheetForm<VideoEntry, EnteredVideo>;
-
-interface Props {
-  source: FormSource<VideoEntry, EnteredVideo>;
-  isNew: boolean;
-  /** The clip that the saved video has. */
-  clip: Clip | undefined;
-  earlierTags: readonly string[];
-  games: readonly ActiveRecord<'gameReview'>[];
-  today: Day;
-  onPickClip: PickClip;
-}
+type Form = SheetForm<VideoInput, VideoOutput>;
 
 function LinkField({ form }: { form: Form }): ReactNode {
   const input = useWatch({ control: form.control, name: 'url' }) ?? '';
-  const { url } = readLink(input);
+  const { url } = parseLink(input);
   return (
     <TextField
       form={form}
@@ -66,20 +53,14 @@ function LinkField({ form }: { form: Form }): ReactNode {
   );
 }
 
-function TagsField({ form, earlierTags }: { form: Form } & Pick<Props, 'earlierTags'>): ReactNode {
-  const suggestions = suggestTags(useWatch({ control: form.control, name: 'tags' }), earlierTags);
+function TagsField({ form }: { form: Form }): ReactNode {
+  const suggestions = suggestTags(useWatch({ control: form.control, name: 'tags' }), listTags(useList('video')));
   return (
     <TextField form={form} name="tags" label="Tags" placeholder="goal, left foot" autoCapitalize="none">
       {suggestions.length > 0 && (
         <ChipRow isScrollable label="Earlier tags">
           {suggestions.map(({ tag, text }) => (
-            <Chip
-              key={tag}
-              icon={Plus}
-              title={tag}
-              label={`Add tag ${tag}`}
-              onPress={() => form.setValue('tags', text)}
-            />
+            <Chip key={tag} icon={Plus} title={tag} label={`Add tag ${tag}`} onPress={() => form.setValue('tags', text)} />
           ))}
         </ChipRow>
       )}
@@ -87,49 +68,49 @@ function TagsField({ form, earlierTags }: { form: Form } & Pick<Props, 'earlierT
   );
 }
 
-function GameField({ form, games, today }: { form: Form } & Pick<Props, 'games' | 'today'>): ReactNode {
-  const [date, gameId] = useWatch({ control: form.control, name: ['date', 'gameId'] });
-  const near = gamesAround(games, date, gameId);
+/** The saved clip's status, and the picker while the video can still take a clip or one has been picked. */
+function ClipSection({ form, videoId, isNew }: { form: Form; videoId: string; isNew: boolean }): ReactNode {
+  const clip = useClip(useRecord('video', isNew ? undefined : videoId));
+  const hasPickedClip = !!useWatch({ control: form.control, name: 'clip' });
   return (
-    <SelectField
-      form={form}
-      name="gameId"
-      label="Linked game"
-      emptyText="None"
-      hint={near.length < games.length ? 'Change the date to see other games.' : undefined}
-      options={near.map((game) => ({ value: game.id, title: details(shortDate(game.date, today), game.opponent) }))}
-      onChange={() => form.setValue('kind', 'game')}
-    />
+    <>
+      {clip && <ClipNotice clip={clip} />}
+      {(hasPickedClip || !clip?.source || clip.stage === 'failed') && <ClipField form={form} videoId={videoId} />}
+    </>
   );
 }
 
-export function VideoForm({ source, isNew, clip, earlierTags, games, today, onPickClip }: Props): ReactNode {
-  const form = useSheetForm(videoForm(isNew), source);
-  const isLink = useWatch({ control: form.control, name: 'source' }) === 'link';
+interface Props {
+  source: FormSource<VideoInput, VideoOutput>;
+  videoId: string;
+  isNew: boolean;
+}
+
+export function VideoForm({ source, videoId, isNew }: Props): ReactNode {
+  const form = useSheetForm(createVideoSchema(source.initial, isNew), source);
+  const videoSource = useWatch({ control: form.control, name: 'source' });
   const hasTagsOrNotes = useWatch({
     control: form.control,
     name: ['tags', 'notes'],
     compute: (values) => values.some(Boolean),
   });
-  const mayPick = !clip?.place || clip.stage === 'failed';
   return (
     <FormSheet form={form} title={isNew ? 'Add video' : 'Edit video'} action="Save video">
       {isNew && <SegmentField isLabelHidden form={form} name="source" label="Source" options={SOURCES} />}
-      {clip && !isNew && <ClipNotice clip={clip} />}
-      {!isLink && (isNew || mayPick) && <ClipField form={form} onPick={onPickClip} />}
+      {videoSource === 'upload' && <ClipSection form={form} videoId={videoId} isNew={isNew} />}
       <FieldGroup>
-        {isLink && <LinkField form={form} />}
+        {videoSource === 'link' && <LinkField form={form} />}
         <TextField form={form} name="title" label="Title" placeholder="What does it show?" />
       </FieldGroup>
       <FieldGroup>
         <SegmentField isLabelHidden form={form} name="kind" label="Kind" options={KINDS} />
         <DateField form={form} name="date" label="Date" />
-        {games.length > 0 && <GameField form={form} games={games} today={today} />}
+        <GameField form={form} />
         <ToggleField form={form} name="highlight" label="Highlight" />
       </FieldGroup>
       <MoreFields summary="Tags, notes" isInitiallyOpen={hasTagsOrNotes}>
         <FieldGroup>
-          <TagsField form={form} earlierTags={earlierTags} />
+          <TagsField form={form} />
           <LongTextField form={form} name="notes" label="Notes" placeholder="What should we watch for?" />
         </FieldGroup>
       </MoreFields>

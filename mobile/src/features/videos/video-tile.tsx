@@ -1,140 +1,128 @@
-import type { Day } from '@cleatbook/domain/days';
+import { findGame } from '@cleatbook/domain/games/games';
 import { hasOtherVersions } from '@cleatbook/domain/sync/long-text';
-import { clipLength } from '@cleatbook/domain/videos/clips';
 import type { Video } from '@cleatbook/domain/videos/library';
-import { platformOf } from '@cleatbook/domain/videos/links';
-import { capitalized } from '@cleatbook/domain/words';
+import { pluralize } from '@cleatbook/domain/words';
 import { Image } from 'expo-image';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Pencil from 'lucide-react-native/icons/pencil';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DotGrid } from '@/components/page/display-panel';
-import type { Clip } from './use-clips';
-import type { ClipFrame } from '@/services/clips';
-import { Button } from '@/components/page/button';
-import { details, shortDate } from '@/components/format';
+import { details } from '@/components/format';
 import { Icon } from '@/components/icon';
+import { Button } from '@/components/page/button';
+import { IsOnCardContext } from '@/components/page/card';
+import { DotGrid } from '@/components/page/display-panel';
 import { OtherVersionMark } from '@/components/page/other-version-mark';
 import { Press } from '@/components/press';
-import { ProgressBar } from '@/components/page/progress-bar';
 import { Text } from '@/components/text';
+import { open } from '@/features/app/navigation';
+import { useList, useRecordStore } from '@/features/records/use-records';
+import { useToday } from '@/services/use-clock';
 import { color, layout, radius, size, space } from '@/theme/tokens';
-import { briefStatus, STAGES } from './stages';
+import { type Clip, useClip, useClipFrame } from './use-clips';
+import { useOpenVideo } from './use-open-video';
+import { formatCaption, formatKindAndDate, STAGES } from './wording';
 
-interface Props {
-  video: Video;
-  clip: Clip | undefined;
-  frame: ClipFrame;
-  today: Day;
-  onWatch(): void;
-  onEdit(): void;
-}
+const MEDIA_HEIGHT = 104;
 
-function captionOf({ url, durationSec }: Video, clip: Clip | undefined): string {
-  if (!clip) return url ? platformOf(url) : 'Link';
-  return briefStatus(clip) ?? (durationSec ? clipLength(durationSec) : 'Clip');
-}
-
-export function VideoTile({ video, clip, frame, today, onWatch, onEdit }: Props): ReactNode {
-  const { title, highlight } = video;
-  const caption = captionOf(video, clip);
-  const about = [capitalized(video.kind), shortDate(video.date, today)];
-  const spoken = [title, caption, ...about, highlight && 'highlight', hasOtherVersions(video) && 'has another version'];
-  // A frame can be any color, so whatever lies on one gets a dark ground.
-  const ground = frame ? styles.ground : undefined;
+function TileMedia({ video, clip }: { video: Video; clip: Clip | undefined }): ReactNode {
+  const frame = useClipFrame(clip?.source);
+  const tone = clip?.stage === 'failed' ? 'red' : 'orange';
+  // A frame can be any color, so whatever lies on one gets a dark background.
+  const backdrop = !!frame && styles.backdrop;
   return (
-    <View style={styles.tile}>
-      <Press
-        role={clip ? 'button' : 'link'}
-        label={spoken.filter(Boolean).join(', ')}
-        onPress={onWatch}
-        style={styles.face}
-      >
-        <View style={styles.media}>
-          {frame ? (
-            <Image source={frame} alt="" recyclingKey={video.id} style={StyleSheet.absoluteFill} />
-          ) : (
-            <DotGrid />
-          )}
-          <View style={[styles.sign, ground]}>
-            <Icon
-              glyph={clip ? STAGES[clip.stage].icon : ExternalLink}
-              size={frame ? 18 : 26}
-              tone={clip?.failure ? 'red' : 'orange'}
-            />
+    <View style={styles.media}>
+      {frame ? <Image source={frame} alt="" recyclingKey={video.id} style={StyleSheet.absoluteFill} /> : <DotGrid />}
+      <View style={styles.icons}>
+        <View style={[styles.icon, backdrop]}>
+          <Icon glyph={clip ? STAGES[clip.stage].icon : ArrowUpRight} size={frame ? 18 : 28} tone={tone} />
+        </View>
+        {video.highlight && (
+          <View style={[styles.icon, backdrop]}>
+            <Icon glyph={Star} size={18} filled />
           </View>
-          {highlight && (
-            <View style={[styles.badge, styles.star, ground]}>
-              <Icon glyph={Star} size={16} filled />
-            </View>
-          )}
-          <View style={[styles.caption, ground]}>
-            <Text variant="monoCaption" tone="orange" numberOfLines={1}>
-              {caption}
-            </Text>
-          </View>
-          {clip?.percent !== undefined && (
-            <View aria-hidden style={styles.progress}>
-              <ProgressBar label={caption} share={clip.percent / 100} tone="orange" />
-            </View>
-          )}
-        </View>
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="detail" tone="muted">
-            {details(...about)}
-          </Text>
-          <OtherVersionMark record={video} />
-        </View>
-      </Press>
-      <Press label={`Edit ${title}`} onPress={onEdit} style={styles.edit}>
-        <View style={[styles.badge, ground]}>
-          <Icon glyph={Pencil} size={15} tone={frame ? 'text' : 'muted'} />
-        </View>
-      </Press>
-      {clip?.failure !== undefined && (
-        <View style={styles.failure}>
-          <Text variant="caption" tone="red">
-            {clip.failure}
-          </Text>
-          <Button shape="pill" title="Retry" label={`Retry ${title}`} onPress={clip.onRetry} />
-        </View>
-      )}
+        )}
+      </View>
+      <View style={[styles.caption, !clip && styles.besideButton, backdrop]}>
+        <Text variant="monoCaps" tone={tone} numberOfLines={clip ? 2 : 1}>
+          {formatCaption(video, clip)}
+        </Text>
+      </View>
+      {clip?.percent !== undefined && <View style={[styles.progress, { width: `${clip.percent}%` }]} />}
     </View>
   );
 }
 
+/** Each tile follows its own upload, so that progress re-renders no other. */
+export const VideoTile = memo(function VideoTile({ video }: { video: Video }): ReactNode {
+  const { id, title, gameId, highlight } = video;
+  const today = useToday();
+  const openVideo = useOpenVideo();
+  const clip = useClip(video);
+  const gameTitle = useRecordStore(({ recordSet }) => findGame(recordSet, gameId)?.title);
+  const noteCount = useList('videoMoment', id).length;
+  const detail = details(gameTitle ?? formatKindAndDate(video, today), noteCount > 0 && pluralize(noteCount, 'note'));
+  const marks = details(highlight && 'highlight', hasOtherVersions(video) && 'has another version');
+  return (
+    <View style={styles.tile}>
+      <Press
+        role={clip ? 'button' : 'link'}
+        feedback="fade"
+        label={details(title, formatCaption(video, clip), detail, marks)}
+        onPress={() => openVideo(video)}
+        style={styles.target}
+      >
+        <TileMedia video={video} clip={clip} />
+        <View style={styles.texts}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="detail" tone="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+          <OtherVersionMark record={video} />
+        </View>
+      </Press>
+      {!clip && (
+        <Press label={`Details of ${title}`} onPress={() => open('/clip', { id })} style={styles.detailsButton}>
+          <Icon glyph={Ellipsis} tone="muted" />
+        </Press>
+      )}
+      {clip?.action && (
+        <View style={styles.action}>
+          <IsOnCardContext value>
+            <Button kind="accent" shape="pill" label={`${clip.action.title} ${title}`} {...clip.action} />
+          </IsOnCardContext>
+        </View>
+      )}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, backgroundColor: color.card, borderRadius: radius.card, overflow: 'hidden' },
-  face: { flexGrow: 1 },
-  media: { ...layout.center, width: '100%', aspectRatio: 16 / 9, minHeight: 96, backgroundColor: color.display },
-  ground: { backgroundColor: color.display },
-  sign: { padding: 9, marginBottom: space.hair, borderRadius: radius.round },
-  badge: { ...layout.center, width: 28, height: 28, borderRadius: radius.round },
-  star: { position: 'absolute', top: 8, left: 8 },
-  edit: {
+  tile: { ...layout.surface, flexGrow: 1, overflow: 'hidden' },
+  target: { flexGrow: 1 },
+  media: {
+    minHeight: MEDIA_HEIGHT,
+    justifyContent: 'space-between',
+    padding: space.tight,
+    backgroundColor: color.displayOnPage,
+  },
+  backdrop: { backgroundColor: color.displayOnPage },
+  icons: { flexDirection: 'row', justifyContent: 'space-between' },
+  icon: { ...layout.center, width: 34, height: 34, borderRadius: radius.round },
+  caption: { alignSelf: 'flex-start', paddingHorizontal: 6, marginBottom: space.hair, borderRadius: radius.bar },
+  besideButton: { maxWidth: '80%' },
+  progress: { position: 'absolute', left: 0, bottom: 0, height: space.hair, backgroundColor: color.orange },
+  detailsButton: {
+    ...layout.center,
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: MEDIA_HEIGHT - size.target,
+    right: 3,
     width: size.target,
     height: size.target,
-    padding: 8,
-    alignItems: 'flex-end',
   },
-  caption: {
-    position: 'absolute',
-    left: 6,
-    bottom: 6,
-    maxWidth: '92%',
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    borderRadius: radius.bar,
-  },
-  progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  words: { padding: space.card, gap: 2 },
-  failure: { gap: space.tight, padding: space.card, paddingTop: 0 },
+  texts: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: space.card },
+  action: { padding: space.card, paddingTop: 0 },
 });

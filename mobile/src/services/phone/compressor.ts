@@ -1,8 +1,6 @@
 import { Video } from 'react-native-compressor';
 import type { Compressor } from './clips';
 
-/** The library's own 640 pixels would lose the ball. */
-const LONGEST_SIDE = 1280;
-
-export const compressor: Compressor = (uri, onProgress) =>
-  Video.compress(uri, { maxSize: LONGEST_SIDE, progressDivider: 1 }, onProgress);
+/** The automatic method ignores `bitrate` and stops at 1.67 Mbit/s. */
+export const compressor: Compressor = (uri, options, onProgress) =>
+  Video.compress(uri, { ...options, compressionMethod: 'manual', progressDivider: 1 }, onProgress);

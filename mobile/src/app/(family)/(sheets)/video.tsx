@@ -1,1 +1,1 @@
-export { VideoRoute as default } from '@/features/videos/video-route';
+export { VideoFormScreen as default } from '@/features/videos/video-form-screen';

@@ -1,1 +1,1 @@
-export { VideosRoute as default } from '@/features/videos/videos-route';
+export { VideosScreen as default } from '@/features/videos/videos-screen';

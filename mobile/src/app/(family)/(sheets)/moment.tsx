@@ -1,0 +1,1 @@
+export { MomentFormScreen as default } from '@/features/videos/moment-form-screen';
