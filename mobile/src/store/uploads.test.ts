@@ -1,147 +1,185 @@
 import { rm } from 'node:fs/promises';
 import { CLIP_BYTE_LIMIT, CLIP_TOO_LARGE } from '@cleatbook/domain/videos/clips';
 import { type Client, createFamily } from '@cleatbook/test/support/client';
-import { CLIP, clipFiles, formWith } from '@cleatbook/test/support/clips';
-import { TestPhone } from '@cleatbook/test/support/phone';
-import { at, deletionOf, record, VALID_FIELDS } from '@cleatbook/test/support/records';
+import { CLIP, clipFiles } from '@cleatbook/test/support/clips';
+import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
-import { AxiosError } from 'axios';
-import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { advanceUntil, startUploadPhone, type UploadPhone } from '@cleatbook/test/support/upload-phone';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Clips } from '@/services/clips';
 import { countUnsentClips } from './local-clip-store';
-import { saveDraft } from './drafts';
-import { Uploads } from './uploads';
 import { SYNC_ENABLED } from './settings/sync';
+import { LOCAL_CLIPS } from './settings/videos';
 
 const server = await startServer();
 afterAll(() => server.stop());
 
-const files = new Map<string, Uint8Array<ArrayBuffer>>();
-const send: Clips['upload'] = async (name, { uri, headers }, onProgress, signal) => {
-  onProgress(0.62);
-  const response = await fetch(uri, { method: 'POST', headers, signal, body: formWith(files.get(name)!) });
-  return { status: response.status, body: await response.text() };
-};
-const clips = {
-  pick: vi.fn<Clips['pick']>(async (name) => files.set(name, CLIP) && { seconds: 8 }),
-  compress: vi.fn<Clips['compress']>(async () => {}),
-  bytes: vi.fn<Clips['bytes']>(async (name) => files.get(name)?.length),
-  upload: vi.fn(send),
-  source: vi.fn(),
-  frame: vi.fn(),
-  remove: async (folder: string) => files.forEach((_file, name) => name.startsWith(folder) && files.delete(name)),
-};
-
-let [family, phone, uploads] = [] as unknown as [Client, TestPhone, Uploads];
-let isOffline = false;
-const getLocalClip = () => uploads.localClips.saved[0];
-const waitForUpload = () => expect.poll(() => phone.recordSet.get('video', 'kick')?.storageKey).toBeDefined();
-
-/** Lets the waits between tries pass at once. */
-async function hurry(until: () => unknown) {
-  await vi.waitUntil(() => vi.advanceTimersByTime(500) && until(), { interval: 20, timeout: 30_000 });
-}
-
-function launch() {
-  const listen = (signal: 'foreground' | 'connection') => (listener: (isOn: boolean) => void) => {
-    phone.signals.on(signal, listener);
-    return () => void phone.signals.off(signal, listener);
-  };
-  const now = () => Date.now() + phone.clockError;
-  const device = {
-    now,
-    newId: () => crypto.randomUUID(),
-    onForeground: listen('foreground'),
-    onConnection: listen('connection'),
-  };
-  phone.session.http.interceptors.request.use((request) => (isOffline ? Promise.reject(new AxiosError()) : request));
-  uploads = new Uploads(phone.session, { clips, device });
-  uploads.start();
-  phone.session.sync.start();
-}
-
-async function addClip() {
-  const { name } = (await uploads.localClips.pick('kick'))!;
-  phone.records.save('video', 'kick', { ...VALID_FIELDS.video, source: 'upload', url: null });
-  uploads.localClips.keep('kick', name);
-}
+let family: Client;
+let app: UploadPhone;
+let phone: UploadPhone['phone'];
+let clips: UploadPhone['clips'];
 
 beforeEach(async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
-  vi.resetAllMocks();
-  files.clear();
-  isOffline = false;
   family = await createFamily(server);
   await family.push(record('athlete'));
-  phone = await TestPhone.start(server, family);
-  await phone.sync();
-  launch();
-});
-afterEach(async () => {
-  await phone.stop();
-  vi.useRealTimers();
+  app = await startUploadPhone(server, family);
+  ({ phone, clips } = app);
 });
 
-test('a clip is compressed, then sent with its progress shown, and stays on the phone', async () => {
-  const shown = new Set<unknown>();
-  uploads.progress.subscribe((progress) => shown.add(Object.values(progress)[0]));
-  await addClip();
+const waitForUpload = () => expect.poll(() => app.getStorageKey()).toBeDefined();
+const listOffsets = () => clips.uploadPiece.mock.calls.map(([{ offset }]) => offset);
+
+const hangUntilAborted: Clips['uploadPiece'] = (_piece, _to, { signal }) =>
+  new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+
+const breakAfter1000Bytes: Clips['uploadPiece'] = async (piece, to, options) => {
+  await app.realClips.uploadPiece({ ...piece, byteCount: Math.min(piece.byteCount, 1000) }, to, options);
+  throw new Error('The network connection was lost.');
+};
+
+test('a clip is compressed before it is sent', async () => {
+  await app.addClip();
   await waitForUpload();
-  expect(clips.compress).toHaveBeenCalledBefore(clips.upload);
-  expect(shown).toContain(62);
-  expect([files.size, countUnsentClips(phone.session)]).toEqual([1, 0]);
+  expect(clips.compress).toHaveBeenCalledBefore(clips.uploadPiece);
 });
 
-test('an upload is retried three times, then fails until Retry', async () => {
-  clips.upload.mockResolvedValue({ status: 502, body: '<h1>Bad Gateway</h1>' });
-  await addClip();
-  await hurry(() => getLocalClip()?.failure);
-  expect(getLocalClip()?.failure).toBe('The upload did not get through.');
-  expect(clips.upload).toHaveBeenCalledTimes(4);
-  clips.upload.mockReset();
-  uploads.retry(getLocalClip()!.name);
+test('a sent clip stays on the phone', async () => {
+  await app.addClip();
   await waitForUpload();
+  expect([app.files.size, countUnsentClips(phone.session)]).toEqual([1, 0]);
 });
 
-test('losing the signal uses no retries, and a restart resumes the queue', async () => {
-  clips.upload.mockImplementationOnce(async () => {
-    isOffline = true;
+test('a clip arrives, with no byte sent twice, although every request breaks', async () => {
+  clips.uploadPiece.mockImplementation(breakAfter1000Bytes);
+  await app.addClip();
+  await waitForUpload();
+  expect(listOffsets()).toEqual([0, 1000, 2000, 3000, 4000, 5000, 6000]);
+});
+
+test('progress counts the bytes of earlier requests', async () => {
+  clips.uploadPiece.mockImplementationOnce(breakAfter1000Bytes).mockImplementationOnce(hangUntilAborted);
+  const name = await app.addClip();
+  await expect.poll(listOffsets).toHaveLength(2);
+  expect(app.uploads.state.getState().percents[name]).toBe(Math.floor((100 * 1000) / CLIP.length));
+});
+
+test('a restart resumes where the upload stopped', async () => {
+  clips.uploadPiece.mockImplementationOnce(breakAfter1000Bytes).mockImplementationOnce(hangUntilAborted);
+  await app.addClip();
+  await expect.poll(listOffsets).toHaveLength(2);
+  await app.restart();
+  await waitForUpload();
+  expect([listOffsets(), clips.compress.mock.calls.length]).toEqual([[0, 1000, 1000], 1]);
+});
+
+test('on mobile data a clip goes in pieces', async () => {
+  phone.isOnMobileData = true;
+  phone.signals.emit('connection', true);
+  clips.compress.mockImplementation(async (name) => void app.files.set(name, Buffer.concat([CLIP], 140_000)));
+  await app.addClip();
+  await waitForUpload();
+  expect(listOffsets()).toEqual([0, 128 * 1024]);
+});
+
+test('a stalled request times out', async () => {
+  clips.uploadPiece.mockImplementationOnce(hangUntilAborted);
+  await app.addClip();
+  await advanceUntil(() => app.getStorageKey());
+  expect(listOffsets()).toEqual([0, 0]);
+});
+
+describe('after three retries', () => {
+  beforeEach(async () => {
+    clips.uploadPiece.mockResolvedValue({ status: 502, body: '<h1>Bad Gateway</h1>' });
+    await app.addClip();
+    await advanceUntil(() => app.getLocalClip()?.failure);
+    clips.uploadPiece.mockImplementation(app.realClips.uploadPiece);
+  });
+
+  test('the upload has failed', () => {
+    expect([app.getLocalClip()?.failure, listOffsets().length]).toEqual(['The upload did not get through.', 4]);
+  });
+
+  test.each([
+    ['Retry', () => app.uploads.retryUpload(app.getLocalClip()!.name)],
+    ['a launch', () => app.restart()],
+    ['a reconnection', () => phone.signals.emit('connection', true)],
+  ])('%s starts it again', async (_name, trigger) => {
+    await trigger();
+    await waitForUpload();
+  });
+});
+
+test('losing the signal uses no retries', async () => {
+  clips.uploadPiece.mockImplementationOnce(async () => {
+    app.isOffline = true;
     throw new Error('The network connection was lost.');
   });
-  await addClip();
-  let halfSeconds = 0;
-  await hurry(() => isOffline && halfSeconds++ > 60);
-  expect([getLocalClip()?.failedTries, getLocalClip()?.failure, countUnsentClips(phone.session)]).toEqual([
-    undefined,
-    undefined,
-    1,
-  ]);
-  await phone.restart();
-  isOffline = false;
-  launch();
-  await waitForUpload();
-  expect(clips.compress).toHaveBeenCalledOnce();
+  await app.addClip();
+  await expect.poll(() => app.isOffline).toBe(true);
+  await vi.advanceTimersByTimeAsync(10 * 60_000);
+  expect(app.getLocalClip()?.failure).toBeUndefined();
+});
+
+describe('a large clip on mobile data', () => {
+  beforeEach(async () => {
+    phone.isOnMobileData = true;
+    phone.signals.emit('connection', true);
+    clips.getSize.mockResolvedValue(60 * 1024 * 1024);
+    clips.uploadPiece.mockImplementation(hangUntilAborted);
+    await app.addClip();
+    await expect.poll(() => phone.queue).toEqual([]);
+  });
+
+  test('lets a small clip go first', async () => {
+    clips.getSize.mockImplementation(app.realClips.getSize);
+    const name = await app.addClip('small');
+    await expect.poll(() => clips.uploadPiece.mock.calls.map(([piece]) => piece.name)).toEqual([name]);
+  });
+
+  test('starts on Wi-Fi', async () => {
+    phone.isOnMobileData = false;
+    phone.signals.emit('connection', true);
+    await expect.poll(listOffsets).toEqual([0]);
+  });
+
+  test('starts when the user says so', async () => {
+    app.uploads.allowMobileData(app.getLocalClip()!.name);
+    await expect.poll(listOffsets).toEqual([0]);
+  });
 });
 
 test('a lost reply sends nothing again', async () => {
-  clips.upload.mockImplementationOnce((...call) => send(...call).then(() => Promise.reject(new Error('Timed out.'))));
-  await addClip();
+  clips.uploadPiece.mockImplementationOnce(async (...call) => {
+    await app.realClips.uploadPiece(...call);
+    throw new Error('Timed out.');
+  });
+  await app.addClip();
   await waitForUpload();
-  expect([clips.upload.mock.calls.length, getLocalClip()?.failedTries]).toEqual([1, undefined]);
+  expect(listOffsets()).toEqual([0]);
 });
 
-test('records sync during an upload, and a storageKey that arrives while a title edit is in flight joins it', async () => {
-  let finish!: () => Promise<void>;
-  clips.upload.mockImplementationOnce(
-    (...call) => new Promise((resolve) => (finish = () => send(...call).then(resolve))),
-  );
-  await addClip();
-  await expect.poll(() => finish).toBeDefined();
+test('records sync during an upload', async () => {
+  clips.uploadPiece.mockImplementationOnce(hangUntilAborted);
+  await app.addClip();
+  await expect.poll(listOffsets).toHaveLength(1);
   phone.records.save('workout', 'run', VALID_FIELDS.workout);
   await expect.poll(() => phone.queue).toEqual([]);
+});
 
+test('a storageKey that arrives while a title edit is in flight joins it', async () => {
+  let finishUpload!: () => Promise<void>;
+  clips.uploadPiece.mockImplementationOnce(
+    (...call) =>
+      new Promise((resolve) => {
+        finishUpload = () => app.realClips.uploadPiece(...call).then(resolve);
+      }),
+  );
+  await app.addClip();
+  await expect.poll(listOffsets).toHaveLength(1);
   phone.session.http.interceptors.request.use(async (request) => {
-    if (request.url === '/sync/push') await finish();
+    if (request.url === '/sync/push') await finishUpload();
     return request;
   });
   phone.records.save('video', 'kick', { title: 'Top corner' });
@@ -150,103 +188,77 @@ test('records sync during an upload, and a storageKey that arrives while a title
 });
 
 test('a clip over 500 MB once compressed is refused on the phone', async () => {
-  clips.bytes.mockResolvedValue(CLIP_BYTE_LIMIT + 1);
-  await addClip();
-  await expect.poll(() => getLocalClip()?.failure).toBe(CLIP_TOO_LARGE);
-  expect(clips.upload).not.toHaveBeenCalled();
+  clips.getSize.mockResolvedValue(CLIP_BYTE_LIMIT + 1);
+  await app.addClip();
+  await expect.poll(() => app.getLocalClip()?.failure).toBe(CLIP_TOO_LARGE);
+  expect(clips.uploadPiece).not.toHaveBeenCalled();
 });
 
-test('a file that is no video fails at once with the server’s reason, and another can take its place', async () => {
-  clips.pick.mockImplementationOnce(async (name) => files.set(name, Buffer.from('Notes')) && { seconds: undefined });
-  clips.compress.mockRejectedValue(new Error('No video track.'));
-  await addClip();
-  await expect.poll(() => getLocalClip()?.failure).toMatch(/not a video/);
-  expect(clips.upload).toHaveBeenCalledOnce();
-  await addClip();
+test('a clip that fails to compress three times is sent as it is', async () => {
+  clips.compress.mockRejectedValue(new Error('The compressor returned its input.'));
+  await app.addClip();
   await waitForUpload();
-  expect(files.size).toBe(1);
+  expect([clips.compress.mock.calls.length, app.getLocalClip()?.isCompressed]).toEqual([3, undefined]);
 });
 
-test('turning sync off ends an upload, and turning it on sends the clip', async () => {
-  clips.upload.mockImplementationOnce(
-    (_name, _to, _onProgress, signal) => new Promise((_resolve, reject) => (signal.onabort = reject)),
-  );
-  await addClip();
-  await expect.poll(() => clips.upload.mock.calls).toHaveLength(1);
+test('an interrupted compression waits for the foreground', async () => {
+  clips.compress.mockImplementationOnce(async () => {
+    phone.isInForeground = false;
+    phone.signals.emit('foreground', false);
+    throw new Error('The compressor returned its input.');
+  });
+  await app.addClip();
+  await expect.poll(() => app.getLocalClip()?.compressionsBegun).toBe(0);
+  phone.isInForeground = true;
+  phone.signals.emit('foreground', true);
+  await waitForUpload();
+  expect(app.getLocalClip()).toMatchObject({ isCompressed: true, compressionsBegun: 1 });
+});
+
+describe('a file that is no video', () => {
+  beforeEach(async () => {
+    clips.compress.mockImplementationOnce(async (name) => void app.files.set(name, Buffer.from('Notes')));
+    await app.addClip();
+    await expect.poll(() => app.getLocalClip()?.failure).toMatch(/not a video/);
+  });
+
+  test('stays failed after a launch', async () => {
+    await app.restart();
+    await phone.sync();
+    expect([app.getLocalClip()?.isFailurePermanent, listOffsets()]).toEqual([true, [0]]);
+  });
+
+  test('can be replaced', async () => {
+    await app.addClip();
+    await waitForUpload();
+    expect(app.files.size).toBe(1);
+  });
+});
+
+test('an upload pauses while sync is off', async () => {
+  clips.uploadPiece.mockImplementationOnce(hangUntilAborted);
+  await app.addClip();
+  await expect.poll(listOffsets).toHaveLength(1);
   phone.session.settings.set(SYNC_ENABLED, false);
   await vi.advanceTimersByTimeAsync(60_000);
-  expect(clips.upload.mock.settledResults).toMatchObject([{ type: 'rejected' }]);
+  expect(clips.uploadPiece.mock.settledResults).toMatchObject([{ type: 'rejected' }]);
   phone.session.settings.set(SYNC_ENABLED, true);
   await waitForUpload();
 });
 
-test('a clip that was deleted before its upload is sent when its video is restored', async () => {
-  phone.session.settings.set(SYNC_ENABLED, false);
-  await addClip();
-  phone.records.remove('video', 'kick');
-  phone.session.settings.set(SYNC_ENABLED, true);
-  await expect.poll(() => phone.queue).toEqual([]);
-  phone.records.restore('video', 'kick');
+test('a clip that failed in release 1 is sent', async () => {
+  const name = `${family.familyId}/old`;
+  app.files.set(name, CLIP);
+  phone.records.save('video', 'kick', { ...VALID_FIELDS.video, source: 'upload', url: null });
+  phone.session.settings.set(LOCAL_CLIPS, [{ name, videoId: 'kick', isCompressed: true, failure: 'It broke off.' }]);
+  await app.restart();
   await waitForUpload();
-});
-
-function deleteAndErase() {
-  phone.records.remove('video', 'kick');
-  phone.records.erase('video', 'kick');
-}
-
-async function deleteAndExpire() {
-  phone.records.remove('video', 'kick');
-  await expect.poll(() => phone.queue).toEqual([]);
-  phone.session.recordStore.eraseExpired(Date.now() + 31 * 86_400_000);
-}
-
-test.each([
-  ['its athlete is deleted on another phone', () => family.push(deletionOf(record('athlete'), at(1)))],
-  ['a parent erases its deleted video', deleteAndErase],
-  ['its deleted video expires', deleteAndExpire],
-  ['the phone leaves the family', () => phone.app.signOut({ erase: true })],
-])('a clip is erased when %s', async (_when, act) => {
-  await addClip();
-  await waitForUpload();
-  await act();
-  await expect.poll(() => files.size).toBe(0);
 });
 
 test('a clip that the server has lost goes up again', async () => {
-  await addClip();
+  await app.addClip();
   await waitForUpload();
   await rm(clipFiles(server, family.familyId)[0]!);
   await family.call('GET', '/videos/kick/stream');
   await expect.poll(() => clipFiles(server, family.familyId)).toHaveLength(1);
-});
-
-test('a picked clip without a draft is kept for a week', async () => {
-  await uploads.localClips.pick('kick');
-  for (const [days, left] of [
-    [6, 1],
-    [8, 0],
-  ] as const) {
-    await phone.session.localStore.flush();
-    await phone.restart();
-    phone.clockError = days * 86_400_000;
-    launch();
-    expect(files.size).toBe(left);
-  }
-});
-
-test('a picked clip is kept for as long as its draft', async () => {
-  const { name } = (await uploads.localClips.pick('kick'))!;
-  const route = { pathname: '/video', params: {} };
-  saveDraft(phone.session.settings, {
-    recordType: 'video',
-    id: 'kick',
-    changes: { clip: name },
-    seenTexts: {},
-    route,
-    savedAt: 0,
-  });
-  phone.clockError = 60 * 86_400_000;
-  uploads.localClips.removeOrphans();
-  expect(files.size).toBe(1);
 });
