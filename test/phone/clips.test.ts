@@ -91,7 +91,10 @@ describe('uploadPiece', () => {
   test('sends a whole clip in a background session', async () => {
     await clips.uploadPiece({ name: NAME, offset: 0, byteCount: 10 }, SERVER, createOptions());
     const headers = { ...SERVER.headers, 'Content-Type': 'application/octet-stream' };
-    expect(jest.mocked(File.prototype.upload).mock.lastCall).toMatchObject([SERVER.uri, { headers, sessionType: 'background' }]);
+    expect(jest.mocked(File.prototype.upload).mock.lastCall).toMatchObject([
+      SERVER.uri,
+      { headers, sessionType: 'background' },
+    ]);
   });
 });
 

@@ -43,6 +43,7 @@ export class TestPhone {
   /** How far this phone's clock is ahead, in milliseconds. */
   clockError = 0;
   isInForeground = true;
+  isOnMobileData = false;
   now = (): number => Date.now();
   serverUrl: string;
   app!: SessionManager;
@@ -126,6 +127,7 @@ export class TestPhone {
         now: () => this.now() + this.clockError,
         newId: randomUUID,
         isInForeground: () => this.isInForeground,
+        isOnMobileData: async () => this.isOnMobileData,
         onForeground: listen('foreground'),
         onConnection: listen('connection'),
       },

@@ -25,7 +25,9 @@ export async function startUploadPhone(server: { url: string }, member: Client, 
 
   function startWorkers() {
     const { session, device } = phone;
-    session.http.interceptors.request.use((request) => (fixture.isOffline ? Promise.reject(new AxiosError()) : request));
+    session.http.interceptors.request.use((request) =>
+      fixture.isOffline ? Promise.reject(new AxiosError()) : request,
+    );
     const uploads = new Uploads(session, { clips, device });
     uploads.start();
     session.sync.start();

@@ -10,7 +10,7 @@ export function chooseFile(accept = ''): Promise<File | undefined> {
   });
 }
 
-function downloadFile(href: string, fileName: string): void {
+export function downloadFile(href: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }
 

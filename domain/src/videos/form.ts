@@ -9,7 +9,10 @@ import { parseTags } from './tags';
 export type VideoInput = Omit<FieldsInput<'video'>, 'tags'> & { tags: string; clip?: string };
 export type VideoOutput = Fields<'video'> & { clip?: string };
 
-export function createVideoSchema(initial: Partial<VideoInput>, needsClip: boolean): z.ZodType<VideoOutput, VideoInput> {
+export function createVideoSchema(
+  initial: Partial<VideoInput>,
+  needsClip: boolean,
+): z.ZodType<VideoOutput, VideoInput> {
   const fields = allowUnknownValues(video.fields.safeExtend({ clip: z.string().optional() }), initial).refine(
     ({ source, clip }) => source !== 'upload' || clip || !needsClip,
     { path: ['clip'], error: 'Choose a clip.', when: () => true },

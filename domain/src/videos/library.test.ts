@@ -6,10 +6,10 @@ import { video } from './records';
 import { parseTags, suggestTags } from './tags';
 
 const recordSet = createRecordSet(
-    record('video', { id: 'drill', date: '2027-01-05', tags: ['left foot'], notes: 'With Zoë’s help' }),
-    record('video', { id: 'goal', date: '2027-02-01', tags: ['1v1', 'left foot'], highlight: true }),
-    record('video', { id: 'save', date: '2026-12-01', highlight: true }),
-    record('videoMoment', { videoId: 'save', text: 'Good first touch' }),
+  record('video', { id: 'drill', date: '2027-01-05', tags: ['left foot'], notes: 'With Zoë’s help' }),
+  record('video', { id: 'goal', date: '2027-02-01', tags: ['1v1', 'left foot'], highlight: true }),
+  record('video', { id: 'save', date: '2026-12-01', highlight: true }),
+  record('videoMoment', { videoId: 'save', text: 'Good first touch' }),
 );
 const videos = newestVideos(recordSet.list('video'));
 

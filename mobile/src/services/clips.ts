@@ -1,5 +1,3 @@
-import type { ImageProps } from 'expo-image';
-
 export interface ClipAddress {
   uri: string;
   headers?: Record<string, string>;
@@ -7,7 +5,8 @@ export interface ClipAddress {
 
 /** The name of a clip on this phone, or the address of one on the server. */
 export type ClipSource = string | ClipAddress;
-export type ClipFrame = ImageProps['source'];
+/** A source for expo-image: a native image, or a URI. */
+export type ClipFrame = object | string | undefined;
 /** `fraction` is from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 

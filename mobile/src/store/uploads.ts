@@ -144,8 +144,11 @@ export class Uploads {
     if (this.attempt && !dueNames.has(this.attempt.clip.name)) this.attempt.controller.abort();
     if (this.attempt || !this.services.device.isInForeground()) return;
 
-    const canSend = sync.state.getState().connection !== 'offline' && this.state.getState().isOnMobileData !== undefined;
-    const nextClip = dueClips.find((clip) => !this.entries.get(clip.name)?.delayTimer && (canSend || !isPrepared(clip)));
+    const canSend =
+      sync.state.getState().connection !== 'offline' && this.state.getState().isOnMobileData !== undefined;
+    const nextClip = dueClips.find(
+      (clip) => !this.entries.get(clip.name)?.delayTimer && (canSend || !isPrepared(clip)),
+    );
     if (nextClip) void this.runAttempt(nextClip);
   }
 

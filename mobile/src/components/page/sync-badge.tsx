@@ -14,6 +14,8 @@ import { Light } from './light';
 const APPEARANCES = {
   synced: { light: 'done', glyph: CloudCheck },
   pending: { light: 'current', glyph: CloudUpload },
+  clipsWaiting: { light: 'current', glyph: CloudUpload },
+  clipFailed: { light: 'error', glyph: CloudAlert },
   offline: { light: 'waiting', glyph: CloudOff },
   off: { light: 'waiting', glyph: CloudOff },
   failing: { light: 'error', glyph: CloudAlert },
@@ -22,25 +24,32 @@ const APPEARANCES = {
 
 export type SyncStatus = keyof typeof APPEARANCES;
 
-export const SYNC_STATUS_LABELS: Record<SyncStatus, string> = {
+const LABELS = {
   synced: 'Synced',
   pending: 'Pending',
   offline: 'Offline',
   off: 'Sync off',
   failing: 'Can’t sync',
   rejected: 'Needs a fix',
+  clipFailed: 'Clip failed',
 };
+
+export function getSyncLabel(status: SyncStatus, clipCount: number): string {
+  return status === 'clipsWaiting' ? `${clipCount} to send` : LABELS[status];
+}
 
 interface Props {
   status: SyncStatus;
+  /** The clips that only this phone has. */
+  clipCount: number;
   /** With it the badge is a button for a page's header. Without it, it is dark text for a scoreboard key. */
   onPress?(): void;
 }
 
 /** Under large type an icon stands for the text, which would crowd out the name beside it. */
-export function SyncBadge({ status, onPress }: Props): ReactNode {
+export function SyncBadge({ status, clipCount, onPress }: Props): ReactNode {
   const { light, glyph } = APPEARANCES[status];
-  const text = SYNC_STATUS_LABELS[status];
+  const text = getSyncLabel(status, clipCount);
   const { isLargeType } = useMetrics();
   const label = `Sync status: ${text}`;
   const tone = onPress ? 'controlText' : 'inkMuted';

@@ -23,7 +23,7 @@ export function createApp(given: Services): ComponentType {
     sharing: appLock.excusing(given.sharing, 'shareText', 'shareFile', 'shareView', 'pickFile'),
     composers: appLock.excusing(given.composers, 'mail', 'text'),
     pdf: appLock.excusing(given.pdf, 'share'),
-    clips: appLock.excusing(given.clips, 'pick'),
+    clips: appLock.excusing(given.clips, 'pick', 'shareFile', 'requestPhotoAccess'),
     reminders: appLock.excusing(given.reminders, 'askPermission'),
   };
   sessionManager.onSignIn((session) => startWorkers(session, services));

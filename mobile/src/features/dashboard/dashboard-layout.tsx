@@ -8,6 +8,7 @@ import { type Dashboard, DashboardContext } from './use-dashboard';
 import { goBack, open } from '@/features/app/navigation';
 import { useRecord } from '@/features/records/use-records';
 import { useSyncStatus } from '@/features/sync/use-sync-status';
+import { useUnsentClips } from '@/features/videos/use-unsent-clips';
 import { TABS } from './tabs';
 import { DashboardSummary } from './dashboard-summary';
 import { useToday } from '@/features/app/use-clock';
@@ -17,7 +18,7 @@ import { SyncBadge } from '@/components/page/sync-badge';
 import { TabBar } from '@/components/page/tab-bar';
 
 function Badge(): ReactNode {
-  return <SyncBadge status={useSyncStatus()} onPress={() => open('/settings')} />;
+  return <SyncBadge status={useSyncStatus()} clipCount={useUnsentClips().length} onPress={() => open('/settings')} />;
 }
 
 function DashboardProvider({

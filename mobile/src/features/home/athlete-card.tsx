@@ -3,7 +3,7 @@ import type { Day } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SYNC_STATUS_LABELS, SyncBadge, type SyncStatus } from '@/components/page/sync-badge';
+import { getSyncLabel, SyncBadge, type SyncStatus } from '@/components/page/sync-badge';
 import { PressableKey } from '@/components/scoreboard/key-surface';
 import { Text } from '@/components/text';
 import { open } from '@/features/app/navigation';
@@ -16,6 +16,7 @@ interface Props {
   displayName: string;
   lastActivity: string;
   syncStatus: SyncStatus;
+  unsentClipCount: number;
   today: Day;
   width: number;
 }
@@ -25,6 +26,7 @@ export const AthleteCard = memo(function AthleteCard({
   displayName,
   lastActivity,
   syncStatus,
+  unsentClipCount,
   today,
   width,
 }: Props): ReactNode {
@@ -35,7 +37,9 @@ export const AthleteCard = memo(function AthleteCard({
   const shortAgeText = hasAge ? age : ageText;
   return (
     <PressableKey
-      aria-label={[name, ageText, position, lastActivity, SYNC_STATUS_LABELS[syncStatus]].filter(Boolean).join(', ')}
+      aria-label={[name, ageText, position, lastActivity, getSyncLabel(syncStatus, unsentClipCount)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => open(`/athletes/${id}/skills`)}
       borderRadius={scoreboardRadius.key}
       style={{ width }}
@@ -45,7 +49,7 @@ export const AthleteCard = memo(function AthleteCard({
         <Text variant={keyType.name} tone="ink" numberOfLines={displayName.includes(' ') ? 2 : 1} style={styles.name}>
           {displayName}
         </Text>
-        <SyncBadge status={syncStatus} />
+        <SyncBadge status={syncStatus} clipCount={unsentClipCount} />
       </View>
       <View style={styles.profile}>
         {!!position && (

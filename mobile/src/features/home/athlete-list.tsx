@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { pastDate } from '@/components/format';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useSyncStatus } from '@/features/sync/use-sync-status';
+import { useUnsentClips } from '@/features/videos/use-unsent-clips';
 import { useMetrics } from '@/theme/metrics';
 import { space } from '@/theme/tokens';
 import { AthleteCard } from './athlete-card';
@@ -32,6 +33,7 @@ export function AthleteList({ recordSet, today }: { recordSet: RecordSet; today:
   const { margin, gap, contentWidth } = useScoreboardLayout();
   const { isLargeType } = useMetrics();
   const syncStatus = useSyncStatus();
+  const unsentClipCount = useUnsentClips().length;
   const athletes = roster(recordSet);
   const cardWidth = getCardWidth(contentWidth, athletes.length, isLargeType);
   // The list reaches into the margins and gaps around it, so that it clips no card's shadow.
@@ -50,6 +52,7 @@ export function AthleteList({ recordSet, today }: { recordSet: RecordSet; today:
           displayName={athletes.length === 1 ? athlete.name : shortName(recordSet, athlete.id)}
           lastActivity={formatLastActivity(recordSet, athlete, today)}
           syncStatus={syncStatus}
+          unsentClipCount={unsentClipCount}
           today={today}
           width={cardWidth}
         />

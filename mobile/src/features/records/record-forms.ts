@@ -26,6 +26,7 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   team: ({ athleteId }) => ['/teams', { athleteId }],
   gameLog: ({ athleteId, gameId }) => ['/sideline', { athleteId, gameId }],
   gameReview: ({ id }) => ['/review', { id }],
+  videoMoment: ({ id }) => ['/moment', { id }],
   video: ({ id }) => ['/video', { id }],
   coachContact: ({ id }) => ['/coach', { id }],
   reportSchedule: ({ athleteId }) => ['/auto-report', { athleteId }],

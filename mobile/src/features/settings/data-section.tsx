@@ -10,6 +10,7 @@ import { ExportRow } from '@/features/backup/export-row';
 import { confirmLeaving } from '@/features/family/member-actions';
 import { RecentlyDeletedRow } from '@/features/recently-deleted/recently-deleted-row';
 import { useIsParent } from '@/features/records/use-records';
+import { SaveClipsRow } from '@/features/videos/save-clips-row';
 
 export function DataSection(): ReactNode {
   const isParent = useIsParent();
@@ -33,6 +34,7 @@ export function DataSection(): ReactNode {
       <RowGroup>
         <RecentlyDeletedRow />
         <ExportRow title="Export all data" />
+        <SaveClipsRow />
         {isParent && <Row title="Restore from a file" onPress={() => open('/restore')} />}
         <Row title="Privacy" onPress={() => open('/privacy')} />
         {isParent ? (

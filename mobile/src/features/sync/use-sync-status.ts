@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useSession } from '@/features/app/context';
 import { useRecordStore, useSetting, useSettingSelector } from '@/features/records/use-records';
+import { useUnsentClips } from '@/features/videos/use-unsent-clips';
 import { LAST_SYNC_AT, SYNC_ENABLED } from '@/store/settings/sync';
 import { getSyncStatus, type SyncStatus } from './sync-status-model';
 
@@ -9,7 +10,8 @@ export function useSyncStatus(): SyncStatus {
   const [isEnabled] = useSetting(SYNC_ENABLED);
   const connection = useStore(sync.state, (state) => state.connection);
   const hasSynced = useHasSynced();
-  return useRecordStore(({ queue }) => getSyncStatus({ isEnabled, hasSynced, connection, queue }));
+  const unsentClips = useUnsentClips();
+  return useRecordStore(({ queue }) => getSyncStatus({ isEnabled, hasSynced, connection, queue, unsentClips }));
 }
 
 /** False until the first sync has finished. Until then, a record's parents or children may still be missing. */

@@ -150,12 +150,16 @@ export function ClipPlayer({ source, ...playback }: PlaybackProps & { source: Cl
   const errorNotice = (
     <Notice
       isError
-      text={isRemote ? 'Can’t play this clip. It is not on this phone, so it needs a connection.' : 'Can’t play this clip.'}
+      text={
+        isRemote ? 'Can’t play this clip. It is not on this phone, so it needs a connection.' : 'Can’t play this clip.'
+      }
       action={{ title: 'Try again', onPress: retryPlayback }}
     />
   );
   if (hasFailed) return errorNotice;
-  return <PlayerView key={address?.uri} address={address} isRemote={isRemote} errorNotice={errorNotice} {...playback} />;
+  return (
+    <PlayerView key={address?.uri} address={address} isRemote={isRemote} errorNotice={errorNotice} {...playback} />
+  );
 }
 
 const styles = StyleSheet.create({

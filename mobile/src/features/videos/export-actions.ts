@@ -62,5 +62,7 @@ export async function saveClips(context: ExportContext, videos: readonly Video[]
     }
   }
   if (!failure) return;
-  throw videos.length > 1 ? new UserFacingError(`Saved ${savedCount} of ${videos.length}. ${failure.message}`) : failure;
+  throw videos.length > 1
+    ? new UserFacingError(`Saved ${savedCount} of ${videos.length}. ${failure.message}`)
+    : failure;
 }

@@ -14,12 +14,20 @@ const NOTE_SUGGESTIONS = ['Goal', 'Assist', 'Good first touch', 'Good pass', 'Wo
 function MomentForm({ editor }: { editor: Editor<'videoMoment'> }): ReactNode {
   const { videoId, offsetSec: initialOffsetSec } = editor.initial;
   const video = useRecord('video', videoId);
-  const initial = { ...editor.initial, offsetSec: initialOffsetSec === undefined ? '' : formatOffset(initialOffsetSec) };
+  const initial = {
+    ...editor.initial,
+    offsetSec: initialOffsetSec === undefined ? '' : formatOffset(initialOffsetSec),
+  };
   const form = useSheetForm(createMomentSchema(video && getDurationSec(video)), { ...editor, initial });
   const timeInput = useWatch({ control: form.control, name: 'offsetSec' });
   const offsetSec = parseOffset(timeInput);
   return (
-    <FormSheet form={form} title={editor.isNew ? 'Add moment' : 'Edit moment'} subtitle={video?.title} action="Save moment">
+    <FormSheet
+      form={form}
+      title={editor.isNew ? 'Add moment' : 'Edit moment'}
+      subtitle={video?.title}
+      action="Save moment"
+    >
       <FieldGroup>
         <TextField
           form={form}

@@ -34,7 +34,13 @@ export function MomentList({ videoId, selectedOffsetSec, onSelect, onAdd }: Prop
             title={text}
             accessory={offsetSec === selectedOffsetSec ? 'play' : 'none'}
             controls={
-              <RoundButton isBare icon={Pencil} tone="muted" label={`Edit ${text}`} onPress={() => open('/moment', { id })} />
+              <RoundButton
+                isBare
+                icon={Pencil}
+                tone="muted"
+                label={`Edit ${text}`}
+                onPress={() => open('/moment', { id })}
+              />
             }
             onPress={() => onSelect(offsetSec)}
           />

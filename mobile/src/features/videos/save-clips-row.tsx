@@ -23,17 +23,25 @@ export function SaveClipsRow({ athleteId }: { athleteId?: string }): ReactNode {
   async function askAndSave(): Promise<void> {
     const savedVideoIds = new Set(settings.get(SAVED_VIDEO_IDS));
     const newVideos = videos.filter(({ id }) => !savedVideoIds.has(id));
-    const answers = [{ value: videos, title: `Save ${pluralize(videos.length, 'clip')}${newVideos.length > 0 ? '' : ' again'}` }];
+    const answers = [
+      { value: videos, title: `Save ${pluralize(videos.length, 'clip')}${newVideos.length > 0 ? '' : ' again'}` },
+    ];
     if (newVideos.length > 0 && newVideos.length < videos.length)
       answers.unshift({ value: newVideos, title: `Save the ${newVideos.length} not saved yet` });
-    const message = uploads.state.getState().isOnMobileData ? 'You are not on Wi-Fi, so this uses mobile data.' : undefined;
+    const message = uploads.state.getState().isOnMobileData
+      ? 'You are not on Wi-Fi, so this uses mobile data.'
+      : undefined;
     const chosenVideos = await ask({ title: 'Save to your photos?', message }, answers);
     if (chosenVideos) saveToPhotos(chosenVideos);
   }
 
   return (
     <>
-      <Row title="Save all clips to photos" end={<Icon glyph={Download} tone="muted" />} onPress={() => void askAndSave()} />
+      <Row
+        title="Save all clips to photos"
+        end={<Icon glyph={Download} tone="muted" />}
+        onPress={() => void askAndSave()}
+      />
       {progressPanel}
     </>
   );

@@ -41,7 +41,9 @@ export function useClipExport(): ClipExport {
       const { signal } = controller.current;
       const onProgress = (fraction: number): void => setProgress({ title, fraction });
       try {
-        const result = await task({ session, clips, localClips, signal, onProgress }).finally(() => setProgress(undefined));
+        const result = await task({ session, clips, localClips, signal, onProgress }).finally(() =>
+          setProgress(undefined),
+        );
         if (!signal.aborted) await onDone(result);
       } catch (error) {
         if (!signal.aborted) throw error;

@@ -43,7 +43,12 @@ export function VideoFilters({ filter, tags, videoCount, onChange }: Props): Rea
           onPress={() => updateFilter({ highlightsOnly: !highlightsOnly })}
         />
         {tags.length > 0 && (
-          <Chip role="checkbox" title="All" isOn={selectedTags.length === 0} onPress={() => updateFilter({ tags: [] })} />
+          <Chip
+            role="checkbox"
+            title="All"
+            isOn={selectedTags.length === 0}
+            onPress={() => updateFilter({ tags: [] })}
+          />
         )}
         {tags
           .filter((tag, index) => index < MAX_TAG_CHIPS || selectedTags.includes(tag))

@@ -60,7 +60,13 @@ function TagsField({ form }: { form: Form }): ReactNode {
       {suggestions.length > 0 && (
         <ChipRow isScrollable label="Earlier tags">
           {suggestions.map(({ tag, text }) => (
-            <Chip key={tag} icon={Plus} title={tag} label={`Add tag ${tag}`} onPress={() => form.setValue('tags', text)} />
+            <Chip
+              key={tag}
+              icon={Plus}
+              title={tag}
+              label={`Add tag ${tag}`}
+              onPress={() => form.setValue('tags', text)}
+            />
           ))}
         </ChipRow>
       )}

@@ -100,7 +100,10 @@ function VideoPage({ video, initialOffsetSec }: { video: Video; initialOffsetSec
     if (!url) return undefined;
     const offsetSec = seekRequest?.offsetSec;
     const canSeek = offsetSec !== undefined && getOffsetUrl(url, offsetSec) !== undefined;
-    return { title: canSeek ? `Watch from ${formatOffset(offsetSec)}` : 'Watch', onPress: () => openVideo(video, offsetSec) };
+    return {
+      title: canSeek ? `Watch from ${formatOffset(offsetSec)}` : 'Watch',
+      onPress: () => openVideo(video, offsetSec),
+    };
   }
 
   return (
@@ -118,7 +121,11 @@ function VideoPage({ video, initialOffsetSec }: { video: Video; initialOffsetSec
         <VideoFacts video={video} onEdit={editVideo} />
         <OtherVersionMark record={video} />
         {!!clip?.source && (
-          <Row title="Save to photos" end={<Icon glyph={Download} tone="muted" />} onPress={() => saveToPhotos([video])} />
+          <Row
+            title="Save to photos"
+            end={<Icon glyph={Download} tone="muted" />}
+            onPress={() => saveToPhotos([video])}
+          />
         )}
         {!!url && (
           <Row
@@ -137,7 +144,11 @@ function VideoPage({ video, initialOffsetSec }: { video: Video; initialOffsetSec
 export function VideoScreen(): ReactNode {
   const { id, at = '' } = useLocalSearchParams<{ id: string; at?: string }>();
   const video = useRecord('video', id);
-  return video ? <VideoPage key={`${id}/${at}`} video={video} initialOffsetSec={parseOffset(at)} /> : <NotFoundScreen />;
+  return video ? (
+    <VideoPage key={`${id}/${at}`} video={video} initialOffsetSec={parseOffset(at)} />
+  ) : (
+    <NotFoundScreen />
+  );
 }
 
 const styles = StyleSheet.create({ linkPanel: { gap: space.section, padding: space.row } });

@@ -70,7 +70,12 @@ export function VideosScreen(): ReactNode {
     >
       {summary}
       {videos.length > 0 && (
-        <VideoFilters filter={dropUnusedTags(filter, tags)} tags={tags} videoCount={videos.length} onChange={setFilter} />
+        <VideoFilters
+          filter={dropUnusedTags(filter, tags)}
+          tags={tags}
+          videoCount={videos.length}
+          onChange={setFilter}
+        />
       )}
     </ListBody>
   );

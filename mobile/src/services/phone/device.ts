@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState, NetworkStateType } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Device } from '@/services/device';
 
@@ -7,6 +7,7 @@ export const device: Device = {
   now: () => Date.now(),
   newId: () => randomUUID(),
   isInForeground: () => AppState.currentState !== 'background',
+  isOnMobileData: async () => (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR,
   onForeground(listener) {
     // iOS is `inactive` under Face ID and Control Center, with the app still in view.
     const subscription = AppState.addEventListener(
