@@ -1,6 +1,8 @@
 import { listCoveredSegments } from '@cleatbook/domain/schedule/covered-notes';
+import { planReminders } from '@cleatbook/domain/schedule/reminders';
 import { planRevival } from '@cleatbook/domain/schedule/writes';
 import { getOtherVersions } from '@cleatbook/domain/sync/long-text';
+import { runToCompletion } from '@cleatbook/domain/tasks';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { applyWrites } from '@/store/schedule';
 import { record } from '../support/records';
@@ -19,6 +21,13 @@ describe('a date that was changed alone', () => {
     phone.edit(16, 'thisOne', { notes: 'Bring cones', reminderMinutes: 60 });
     phone.edit(9, 'allFuture', AT_SIX);
     expect(phone.find(16)).toMatchObject({ start: '2027-03-16T18:00', notes: 'Bring cones', reminderMinutes: 60 });
+  });
+
+  test('has its reminder follow the new time', () => {
+    phone.edit(16, 'thisOne', { notes: 'Bring cones', reminderMinutes: 60 });
+    phone.edit(9, 'allFuture', AT_SIX);
+    const reminders = runToCompletion(planReminders(phone.recordStore.recordSet, Date.parse('2027-03-01T12:00')));
+    expect(reminders).toMatchObject([{ at: Date.parse('2027-03-16T17:00') }]);
   });
 
   test('follows the new time on the day that it was moved to', () => {

@@ -95,6 +95,12 @@ describe('moving a date by weeks for all future', () => {
     expect(phone.listDays()).toEqual([2, 4, 24, 25, 31]);
   });
 
+  test('moves the date itself to a day that the series no longer has', () => {
+    phone.edit(18, 'allFuture', { weekdays: [4] });
+    phone.edit(9, 'allFuture', { date: toMarchDay(23) });
+    expect(phone.listDays()).toEqual([2, 4, 23, 25]);
+  });
+
   test('can be taken back', () => {
     phone.edit(9, 'allFuture', { date: toMarchDay(23) });
     phone.edit(23, 'allFuture', { date: toMarchDay(16) });

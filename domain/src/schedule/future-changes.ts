@@ -5,11 +5,11 @@ import { isSame } from '../sync/equality';
 import { listSeenNotes } from './covered-notes';
 import type { DateValues } from './date-values';
 import type { EventValues, OpenedDate } from './event-form';
-import { formatRecurrenceId } from './recurrence';
+import { formatRecurrenceId, getWeekday } from './recurrence';
 import { findSpan, listEndedSpans, type Series } from './series';
 import { listOverrides } from './series-dates';
 import { findFirstDate, isRestart, type WeekdayChange } from './weekday-changes';
-import { listWeeklyRules, type WeeklyRule } from './weekly-rules';
+import { listActualWeekdays, listWeeklyRules, type WeeklyRule } from './weekly-rules';
 
 /** What makes one segment differ from a whole copy of the edited date's series. */
 export type SegmentChange = Partial<Fields<'eventSeries'>> & { overrides: string[]; firstDates: Day[] };
@@ -88,6 +88,17 @@ function listChangedRules(recordSet: RecordSet, { openedDate, weekdayChanges }: 
   });
 }
 
+/** Whether the edit's segments put a date on the day that the user entered. If not, the opened date moves there alone. */
+export function schedulesEnteredDay(recordSet: RecordSet, edit: FutureEdit): boolean {
+  const { openedDate, initial, values, weekdayChanges } = edit;
+  if (!isRestart(openedDate, initial, values)) {
+    const ownChange = weekdayChanges.find(({ rule }) => rule.weekday === openedDate.span.weekday);
+    return ownChange?.kind === 'move' && shiftDay(openedDate.date, ownChange.rule.dayShift) === values.date;
+  }
+  const rules = listChangedRules(recordSet, edit, values.date > initial.date ? values.date : initial.date);
+  return listActualWeekdays(rules).includes(getWeekday(values.date));
+}
+
 /** A later start skips the dates in between, and an earlier one adds them. */
 function planRestart(recordSet: RecordSet, edit: FutureEdit): SegmentChange[] {
   const { openedDate, initial, values } = edit;
@@ -100,6 +111,7 @@ function planRestart(recordSet: RecordSet, edit: FutureEdit): SegmentChange[] {
       return changedDate < firstDate ? changedDate : firstDate;
     });
     const excludedDates = [...(skipped.excludedDates ?? []), ...(resumed.includedDates ?? [])];
+    if (!schedulesEnteredDay(recordSet, edit)) excludedDates.push(openedDate.date);
     const coverage = { ...skipped, firstDates, stopDates: resumed.firstDates, excludedDates };
     return [{ overrides: ['startDate'], startDate: values.date, ...coverage }];
   }

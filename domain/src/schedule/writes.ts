@@ -11,7 +11,7 @@ import {
   type OpenedEvent,
 } from './event-form';
 import { planEventWrite, type Write } from './event-writes';
-import { planEnding, planFutureChanges, type SegmentChange } from './future-changes';
+import { planEnding, planFutureChanges, schedulesEnteredDay, type SegmentChange } from './future-changes';
 import { formatRecurrenceId } from './recurrence';
 import { getSeriesValues } from './series';
 import { findSeriesDate, isInSeries, type SeriesDate } from './series-dates';
@@ -68,14 +68,11 @@ function planAllFuture(
   // A record's end must be after its start, even if the segment overrides only one of them.
   const times = (fieldChanges.startTime ?? fieldChanges.endTime) ? { startTime, endTime } : undefined;
   const edited = { ...fieldChanges, ...times, date: initial.date, weekdays, endDate };
-  const writes = planFutureChanges(recordSet, { openedDate, initial, values, fieldChanges, weekdayChanges, today }).map(
-    (change) => planSegmentWrite(createId(), openedDate, change, edited),
+  const edit = { openedDate, initial, values, fieldChanges, weekdayChanges, today };
+  const writes = planFutureChanges(recordSet, edit).map((change) =>
+    planSegmentWrite(createId(), openedDate, change, edited),
   );
-
-  const ownChange = weekdayChanges.find(({ rule }) => rule.weekday === openedDate.span.weekday);
-  const isMovedWithWeekday =
-    ownChange?.kind === 'move' && shiftDay(openedDate.date, ownChange.rule.dayShift) === movedTo;
-  if (movedTo && !isMovedWithWeekday && !isRestart(openedDate, initial, values))
+  if (movedTo && !schedulesEnteredDay(recordSet, edit))
     writes.push(planEventWrite(recordSet, opened, { date: movedTo }));
   return writes;
 }
