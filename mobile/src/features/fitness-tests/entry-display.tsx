@@ -57,7 +57,12 @@ function EarlierResults({ test, history: { last, best } }: Pick<Props, 'test' | 
   const formatNumber = ({ value }: TestResult): string => getValueParts(test, value, unit).number;
   const isLong = [last, best ?? last].some((result) => formatNumber(result).length > MAX_DOT_MATRIX_LENGTH);
   const renderResult = (label: string, result: TestResult, alignItems: 'flex-start' | 'flex-end'): ReactNode => (
-    <View accessible role="img" aria-label={`${label} ${formatTestValue(test, result.value, unit)}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${label} ${formatTestValue(test, result.value, unit)}`}
+      style={styles.result}
+    >
       <View aria-hidden style={{ alignItems }}>
         <DisplayText tone="dim">{label}</DisplayText>
         <RollingNumber value={formatNumber(result)} variant={isCompact || isLong ? 'clock' : 'smallNumber'} />
@@ -110,5 +115,6 @@ export function EntryDisplay(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   instructions: { marginHorizontal: space.tight },
+  result: { flexGrow: 1 },
   results: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: space.tight },
 });
