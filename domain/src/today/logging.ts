@@ -91,16 +91,6 @@ export function findLogEvent(recordSet: RecordSet, log: Log): Occurrence | undef
   );
 }
 
-/** The result of `findEventLog` for each of `events` that has one, by the event's id. */
-export function matchLogsToEvents(recordSet: RecordSet, events: readonly Occurrence[]): Map<string, Log> {
-  const logs = new Map<string, Log>();
-  for (const event of events) {
-    const log = findEventLog(recordSet, event);
-    if (log) logs.set(event.id, log);
-  }
-  return logs;
-}
-
 /** An event with no times, no length or the length of a camp says nothing of the time played, and counts as an hour. */
 export function getEventMinutes({ start, end, allDay }: Occurrence): number {
   const minutes = differenceInMinutes(parseISO(end), parseISO(start));
