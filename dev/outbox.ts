@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { html } from '@cleatbook/domain/reports/html';
-import { heading, page } from '@cleatbook/domain/reports/page';
+import { renderHeading, renderPage } from '@cleatbook/domain/reports/page';
 import type { Channels, Mail } from '@cleatbook/server/messages/channels';
 
 type Message = Pick<Mail, 'to' | 'subject' | 'text' | 'html'> & { at: Date };
@@ -20,9 +20,9 @@ function render(messages: readonly Message[]): string {
         <pre style="white-space:pre-wrap">${text}</pre>
         ${markup && html`<iframe title="${subject}" sandbox="allow-popups allow-popups-to-escape-sandbox" srcdoc="${`<base target="_blank">${markup}`}" width="100%" height="560"></iframe>`}`,
   );
-  return page(
+  return renderPage(
     'Outbox',
-    html`${heading('Cleatbook in development', 'Outbox')}
+    html`${renderHeading('Cleatbook in development', 'Outbox')}
       <p>Mail and texts land here, newest first, and go nowhere else. Reload for new ones.</p>
       ${items}`,
   );

@@ -200,10 +200,11 @@ CREATE TABLE "player_profiles" (
 	"graduation_year" integer,
 	"school" text,
 	"gpa" double precision,
-	"height_cm" double precision,
+	"height_m" double precision,
 	"foot" text,
 	"positions" text,
 	"statement" text,
+	"is_season_hidden" boolean,
 	"reference_name" text,
 	"reference_email" text,
 	"reference_phone" text,
@@ -211,7 +212,18 @@ CREATE TABLE "player_profiles" (
 	"video_ids" text[],
 	"test_ids" text[],
 	"event_ids" text[],
+	"event_name" text,
 	CONSTRAINT "player_profiles_family_id_id_pk" PRIMARY KEY("family_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "reply_addresses" (
+	"family_id" text NOT NULL,
+	"address_hash" text NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" bigint NOT NULL,
+	"is_confirmed" boolean NOT NULL,
+	CONSTRAINT "reply_addresses_family_id_address_hash_pk" PRIMARY KEY("family_id","address_hash"),
+	CONSTRAINT "reply_addresses_token" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "game_log_entries" (
@@ -390,7 +402,17 @@ ALTER TABLE "members" ADD COLUMN "role_changed_at" timestamp(3) with time zone;-
 ALTER TABLE "members" ADD COLUMN "revoked_device_ids" text[];--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "coach_contacts" ADD COLUMN "coverage" jsonb;--> statement-breakpoint
+ALTER TABLE "report_consents" ADD COLUMN "stopped_by_hash" text;--> statement-breakpoint
+ALTER TABLE "report_messages" ADD COLUMN "address_hash" text;--> statement-breakpoint
 ALTER TABLE "report_schedules" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "signature" text;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "reply_to" text;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "question" text;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "shares_time_off" boolean;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "shares_other_teams" boolean;--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "shared_goal_titles" text[];--> statement-breakpoint
+ALTER TABLE "report_schedules" ADD COLUMN "confirmed_reply_to" text;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "event_series" ADD COLUMN "overrides" text[];--> statement-breakpoint
@@ -429,7 +451,6 @@ ALTER TABLE "goals" ADD COLUMN "baseline_value" double precision;--> statement-b
 ALTER TABLE "goals" ADD COLUMN "target_value" double precision;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "target_set_on" date;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "achieved_on" date;--> statement-breakpoint
-ALTER TABLE "goals" ADD COLUMN "is_title_shared" boolean;--> statement-breakpoint
 ALTER TABLE "skill_ratings" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "skill_ratings" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "skills" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -456,6 +477,7 @@ ALTER TABLE "evaluation_marks" ADD CONSTRAINT "evaluation_marks_family_id_spaces
 ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "player_profiles" ADD CONSTRAINT "player_profiles_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_addresses" ADD CONSTRAINT "reply_addresses_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_log_entries" ADD CONSTRAINT "game_log_entries_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_logs" ADD CONSTRAINT "game_logs_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skill_settings" ADD CONSTRAINT "skill_settings_family_id_spaces_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."spaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

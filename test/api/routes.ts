@@ -23,6 +23,10 @@ const ROUTES = {
   'POST /families/recover/parents': { access: 'public', body: { recoveryKey: '2'.repeat(26) } },
   'GET /stop/:token': { access: 'public', param: 'none' },
   'POST /stop/:token': { access: 'public', param: 'none' },
+  'GET /stop/:token/*': { access: 'public', param: 'abc' },
+  'GET /confirm/:token': { access: 'public', param: 'none' },
+  'POST /confirm/:token': { access: 'public', param: 'none' },
+  'GET /confirm/:token/*': { access: 'public', param: 'abc' },
   'GET /sync/pull': { access: 'member' },
   'POST /sync/push': { access: 'member', body: [record('gameReview', { id: 'game', reflection: 'Fun' })] },
   'POST /videos/:id/check': { access: 'member', names: true, param: 'clip', body: { bytes: 100 } },
@@ -47,9 +51,10 @@ const ROUTES = {
     access: 'parent',
     names: true,
     param: 'sam',
-    body: VALID_FIELDS.reportSchedule,
+    body: { ...VALID_FIELDS.reportSchedule, replyTo: 'alex@family.example' },
   },
   'POST /report-schedules/:athleteId/send': { access: 'parent', names: true, param: 'sam' },
+  'POST /report-schedules/:athleteId/confirmation': { access: 'parent', names: true, param: 'sam' },
 } satisfies Record<string, Route>;
 
 /** A server with one family that has some of everything, and a call to each route that its parent could make. */

@@ -11,6 +11,8 @@ import { sharedFile } from '@cleatbook/mobile/src/services/phone/sharing';
 const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 const mail = { to: 'rivera@club.example', subject: 'Report', body: 'By mail' };
 const text = { to: '+12015550123', body: 'By text' };
+const document = { title: 'Profile', html: '<head></head>', paperSize: 'a4' } as const;
+const message = { subject: 'Sam, Class of 2029', body: 'Dear Coach,' };
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -36,8 +38,29 @@ test('a PDF is shared under its title, which cannot leave its folder, in place o
     printed.write(options!.html!);
     return { uri: printed.uri, numberOfPages: 1 };
   });
-  for (const html of ['first', 'second']) await pdf.share({ title: '../Zoë’s profile', html });
+  for (const html of ['first', 'second']) await pdf.share({ ...document, title: '../Zoë’s profile', html });
   const named = sharedFile('Zoë’s profile.pdf');
   expect(shareAsync).toHaveBeenLastCalledWith(named.uri, expect.objectContaining({ mimeType: 'application/pdf' }));
   expect(await named.text()).toBe('second');
+});
+
+test('a PDF is printed at its paper size', async () => {
+  await pdf.share(document);
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+});
+
+test('a PDF embeds the app’s fonts', async () => {
+  await pdf.share(document);
+  expect(await sharedFile('Profile.pdf').text()).toMatch(/font-family: 'Nunito'[^}]+base64,Zm9udA==/);
+});
+
+test('a mailed PDF is attached under the given subject', async () => {
+  await pdf.mail(document, message);
+  expect(composeAsync).toHaveBeenCalledWith({ ...message, attachments: [sharedFile('Profile.pdf').uri] });
+});
+
+test('a PDF goes to the share sheet on a phone with no mail account', async () => {
+  jest.mocked(composeAsync).mockRejectedValueOnce(new Error('No mail account'));
+  await pdf.mail(document, message);
+  expect(shareAsync).toHaveBeenCalledWith(sharedFile('Profile.pdf').uri, expect.anything());
 });

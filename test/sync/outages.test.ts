@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
+import { shiftDay, toDay } from '@cleatbook/domain/days';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { call, clientFor, createFamily } from '../support/client';
 import { createDatabase, runDuringOutage } from '../support/database';
@@ -121,6 +122,7 @@ test('a process survives a database crash in the middle of sending a report', as
     const family = await createFamily(serverProcess);
     await family.push(
       record('athlete'),
+      record('workout', { date: shiftDay(toDay(Date.now()), -2) }),
       record('coachContact', { id: 'coach' }),
       record('reportSchedule', { enabled: true, recipientIds: ['coach'] }),
     );

@@ -15,6 +15,7 @@ import { emailAddress, phoneNumber } from '../contacts';
 const MAX_VIDEOS = 3;
 const MAX_GAMES = 5;
 const MAX_TESTS = 6;
+export const STATEMENT_LIMIT = 450;
 
 /** What a family chose to put on an athlete's recruiting profile. Every field is optional. */
 export const playerProfile = {
@@ -30,10 +31,14 @@ export const playerProfile = {
     graduationYear: integerField('Graduation year', 1990, 2199).nullish(),
     school: optionalTextField('School', NAME_LIMIT),
     gpa: decimalField('GPA', 0, 100).nullish(),
-    heightCm: decimalField('Height', 50, 250).nullish(),
+    heightM: decimalField('Height', 0.5, 2.5).nullish(),
     foot: enumField('Stronger foot', ['left', 'right', 'both']).nullish(),
     positions: optionalTextField('Positions', NAME_LIMIT),
-    statement: longTextField('About me'),
+    statement: longTextField('About me').refine(
+      (text) => !text || text.length <= STATEMENT_LIMIT,
+      `About me can have up to ${STATEMENT_LIMIT} characters.`,
+    ),
+    isSeasonHidden: z.boolean().nullish(),
     referenceName: optionalTextField('Coach', NAME_LIMIT),
     referenceEmail: emailAddress,
     referencePhone: phoneNumber,
@@ -41,9 +46,12 @@ export const playerProfile = {
     videoIds: arrayField('Videos', recordId, MAX_VIDEOS).nullish(),
     testIds: arrayField('Tests', recordId, MAX_TESTS).nullish(),
     eventIds: arrayField('Games', recordId, MAX_GAMES).nullish(),
+    /** The showcase or tournament of the chosen games. */
+    eventName: optionalTextField('Event', NAME_LIMIT),
   }),
   parents: { athleteId: 'athlete' },
   links: { reelVideoId: 'video', videoIds: 'video', testIds: 'fitnessTest', eventIds: 'event' },
   idField: 'athleteId',
   longText: ['statement'],
+  parentOnlyFields: ['eventIds'],
 } as const satisfies RecordDefinition;

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { type Day, shiftDay } from '../days';
-import type { RecordSet } from '../records/record-set';
 import { dateField } from '../records/fields';
-import { getFieldsTimestamp } from '../sync/stamps';
 
 /** Both ends count. */
 export const dayRange = z.object({ from: dateField('From'), to: dateField('To') });
 export type DayRange = z.infer<typeof dayRange>;
 
-export function lastDays(count: number, to: Day): DayRange {
+const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+export function getLastDays(count: number, to: Day): DayRange {
   return { from: shiftDay(to, 1 - count), to };
 }
 
@@ -16,19 +16,15 @@ export function isWithin({ from, to }: DayRange, date: Day): boolean {
   return date >= from && date <= to;
 }
 
-/**
- * The seven days up to a weekly report. Last week's went out partway through its last day, so that day comes along
- * again if something was logged for it afterwards. Otherwise a Sunday evening game would be in neither.
- */
-export function weekSince(recordSet: RecordSet, athleteId: string, to: Day, previousAt: number): DayRange {
-  const longer = lastDays(8, to);
-  const cutoff = new Date(previousAt).toISOString();
-  const hasMissed = (['skillRating', 'workout', 'gameReview'] as const).some((type) =>
-    recordSet
-      .list(type, athleteId)
-      .some(
-        (entry) => ('date' in entry ? entry.date : entry.ratedAt) === longer.from && getFieldsTimestamp(entry) > cutoff,
-      ),
-  );
-  return hasMissed ? longer : lastDays(7, to);
+/** "Mar 5". It ignores the locale, so that the phone's preview and the server's report have the same text. */
+export function formatMonthDay(day: Day): string {
+  return `${MONTH_NAMES[Number(day.slice(5, 7)) - 1]} ${Number(day.slice(8))}`;
+}
+
+/** "Mar 5 to 11" or "Feb 26 to Mar 4". The year of `from` is added if it differs from that of `to`. */
+export function formatRange({ from, to }: DayRange): string {
+  if (from === to) return formatMonthDay(to);
+  if (from.slice(0, 7) === to.slice(0, 7)) return `${formatMonthDay(from)} to ${Number(to.slice(8))}`;
+  const year = from.slice(0, 4) === to.slice(0, 4) ? '' : `, ${from.slice(0, 4)}`;
+  return `${formatMonthDay(from)}${year} to ${formatMonthDay(to)}`;
 }

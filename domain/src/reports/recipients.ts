@@ -2,31 +2,48 @@ import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 
+type Coach = ActiveRecord<'coachContact'>;
+
 /** Each is named after the contact's field that holds its address. */
-export const REPORT_CHANNELS = ['email', 'phone'] as const;
+const REPORT_CHANNELS = ['email', 'phone'] as const;
 export type ReportChannel = (typeof REPORT_CHANNELS)[number];
 
 export interface Recipient {
-  coach: ActiveRecord<'coachContact'>;
+  coach: Coach;
   channel: ReportChannel;
   address: string;
 }
 
-export function coachesOf(recordSet: RecordSet, athleteId: string): ActiveRecord<'coachContact'>[] {
+export function listCoaches(recordSet: RecordSet, athleteId: string): Coach[] {
   return [...recordSet.list('coachContact', athleteId)].sort((a, b) => compareText(a.name, b.name));
 }
 
-/** Where an athlete's weekly report goes: each address once, and none whose owner has stopped it. */
-export function recipientsOf(recordSet: RecordSet, athleteId: string): Recipient[] {
-  const chosen = recordSet.get('reportSchedule', athleteId)?.recipientIds ?? [];
-  return chosen
+export function listAddresses(coach: Coach): Recipient[] {
+  return REPORT_CHANNELS.flatMap((channel) => {
+    const address = coach[channel];
+    return address ? { coach, channel, address } : [];
+  });
+}
+
+/** A stop at either address covers both. */
+export function hasStopped({ emailStopped, phoneStopped }: Coach): boolean {
+  return !!emailStopped || !!phoneStopped;
+}
+
+export function isReachable(coach: Coach): boolean {
+  return listAddresses(coach).length > 0 && !hasStopped(coach);
+}
+
+/** Where an athlete's weekly report goes: each address once, and none of a coach who has stopped it. */
+export function listRecipients(recordSet: RecordSet, athleteId: string): Recipient[] {
+  return (recordSet.get('reportSchedule', athleteId)?.recipientIds ?? [])
     .flatMap((id) => recordSet.get('coachContact', id) ?? [])
-    .filter((coach) => coach.athleteId === athleteId)
-    .flatMap((coach) =>
-      REPORT_CHANNELS.flatMap((channel) => {
-        const address = coach[channel];
-        return address && !coach[`${channel}Stopped`] ? [{ coach, channel, address }] : [];
-      }),
-    )
+    .filter((coach) => coach.athleteId === athleteId && !hasStopped(coach))
+    .flatMap(listAddresses)
     .filter((recipient, _, all) => recipient === all.find(({ address }) => address === recipient.address));
+}
+
+/** Returns the parent's address once its owner has confirmed it. */
+export function getReplyAddress(schedule: ActiveRecord<'reportSchedule'> | undefined): string | undefined {
+  return schedule?.replyTo && schedule.replyTo === schedule.confirmedReplyTo ? schedule.replyTo : undefined;
 }

@@ -1,9 +1,31 @@
 import { z } from 'zod';
 import { emailAddress, phoneNumber } from '../contacts';
 import type { RecordDefinition } from '../records/definition';
-import { arrayField, instant, integerField, NAME_LIMIT, recordId, textField } from '../records/fields';
+import {
+  arrayField,
+  dateField,
+  instant,
+  integerField,
+  NAME_LIMIT,
+  optionalTextField,
+  recordId,
+  textField,
+} from '../records/fields';
+import { dayRange } from './range';
 
 const MAX_RECIPIENTS = 10;
+const MAX_SHARED_GOAL_TITLES = 50;
+const QUESTION_LIMIT = 200;
+
+/** What the weekly reports to one address have covered of the days `from` to `to`. */
+const coverage = dayRange.extend({
+  entryKeys: z.array(z.string()),
+  /** The id and the progress of each open goal. */
+  goalProgress: z.array(z.tuple([z.string(), z.number()])).optional(),
+  /** The last question that was sent. */
+  question: z.string().optional(),
+});
+export type Coverage = z.infer<typeof coverage>;
 
 export const coachContact = {
   noun: 'coach contact',
@@ -15,7 +37,11 @@ export const coachContact = {
     phone: phoneNumber,
     teamId: recordId.nullish(),
   }),
-  serverFields: z.object({ emailStopped: z.boolean(), phoneStopped: z.boolean() }),
+  serverFields: z.object({
+    emailStopped: z.boolean(),
+    phoneStopped: z.boolean(),
+    coverage: z.object({ email: coverage, phone: coverage }).partial(),
+  }),
   parents: { athleteId: 'athlete' },
   links: { teamId: 'team' },
   writer: 'parent',
@@ -33,6 +59,13 @@ export const reportSettings = z.object({
     MAX_RECIPIENTS,
     `A report can go to up to ${MAX_RECIPIENTS} coaches.`,
   ),
+  signature: optionalTextField('Your name', NAME_LIMIT),
+  replyTo: emailAddress,
+  question: optionalTextField('Question', QUESTION_LIMIT),
+  sharesTimeOff: z.boolean().nullish(),
+  sharesOtherTeams: z.boolean().nullish(),
+  /** Titles and not ids, so that a title that is rewritten after a parent allowed it is private again. */
+  sharedGoalTitles: arrayField('Goal titles', textField('A goal title'), MAX_SHARED_GOAL_TITLES).nullish(),
 });
 export type ReportSettings = z.infer<typeof reportSettings>;
 
@@ -44,6 +77,7 @@ export const reportSchedule = {
     nextSendAt: instant.nullable(),
     lastSentAt: instant.nullable(),
     lastError: z.string().nullable(),
+    confirmedReplyTo: z.string().nullable(),
   }),
   parents: { athleteId: 'athlete' },
   idField: 'athleteId',
@@ -56,5 +90,15 @@ export const reportSchedule = {
     getNote: () => 'Auto-reports come back turned off.',
   },
 } as const satisfies RecordDefinition;
+
+export const sendRequest = z.object({
+  day: dateField('Day').nullish().describe('The last day to cover, within a day of today in the family’s time zone.'),
+  coachIds: arrayField('Coaches', recordId, MAX_RECIPIENTS).nullish().describe('Limits the send to these recipients.'),
+});
+export type SendRequest = z.infer<typeof sendRequest>;
+
+export const confirmationReply = z.object({
+  isConfirmed: z.boolean().describe('True if the address was confirmed before, so no mail was sent.'),
+});
 
 export const sendReply = z.object({ queued: z.number().describe('How many messages are on their way.') });

@@ -1,177 +1,207 @@
 import { createRecordSet, record } from '@cleatbook/test/support/records';
-import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
-import { fitsInText, isGsm7 } from '../sms';
-import { mailHtml, paperHtml } from './page';
-import { buildProfile } from './profile';
-import { lastDays } from './range';
-import { buildReport } from './report';
-import type { Almanac } from './summary';
-import { plainText, shortText } from './text';
+import { fitsInText } from '../sms';
+import { formatRange } from './range';
+import { buildReport, listRows } from './report';
+import { createReportDocument, renderReportMail } from './report-html';
+import { joinFacts, type ReportOptions } from './rows';
+import { formatReportSms, formatReportText } from './text';
 
-const almanac: Almanac = {
-  monthDay: (day) => day.slice(5),
-  fullDate: (day) => day,
-  toDay: (moment) => new Date(moment).toISOString().slice(0, 10),
-};
-const WEEK = lastDays(7, '2027-03-14');
-const STOP = `Stop: https://reports.a-rather-long-club-name.example/stop/${'f'.repeat(24)}`;
+const TODAY = '2027-03-11';
+const skill = record('skill', { id: 'close-control', name: 'Close control' });
+const rating = (stars: number, ratedAt: string) => record('skillRating', { stars, ratedAt });
+const skillGoal = (fields = {}) => record('goal', { skillId: skill.id, startDate: '2027-01-01', ...fields });
 
-function reportOf(records: SyncRecord[], range = WEEK) {
-  const recordSet = createRecordSet(...records);
-  return buildReport(recordSet, recordSet.get('athlete', 'sam')!, range, almanac);
+function createReport(records: SyncRecord[], options: Partial<ReportOptions> = {}) {
+  const recordSet = createRecordSet(skill, ...records);
+  const range = { from: '2027-03-05', to: TODAY };
+  return buildReport(recordSet, recordSet.get('athlete', 'sam')!, { range, today: TODAY, ...options });
 }
 
-const rated = (name: string, history: Record<string, number>) => [
-  record('skill', { id: name, name }),
-  ...Object.entries(history).map(([day, stars]) =>
-    record('skillRating', { skillId: name, ratedAt: `2027-${day}`, stars }),
-  ),
-];
+const listLines = (...args: Parameters<typeof createReport>) =>
+  listRows(createReport(...args)).map(({ label, value }) => joinFacts(label, value));
 
-test('a week reads with its news first', () => {
-  const report = reportOf([
-    record('family', { unit: 'mi' }),
-    ...rated('Turns', { '03-07': 2, '03-08': 3, '03-14': 4, '03-15': 1 }),
-    ...rated('Volleys', { '01-01': 4, '03-10': 3 }),
-    ...rated('Crossing', { '03-09': 2, '03-11': 3 }),
-    ...rated('Marking', { '01-01': 3, '03-09': 4, '03-12': 3 }),
-    ...rated('Juggling', { '01-01': 3 }),
-    record('workout', { date: '2027-03-08', distanceKm: 4.988966 }),
-    record('workout', { date: '2027-03-07', title: 'Too early' }),
-    record('workout', { date: '2027-03-15', title: 'Too late' }),
-    record('workout', { athleteId: 'mia', title: 'A sister’s' }),
-    record('gameReview', { date: '2027-03-14' }),
-    record('goal', { title: 'Turn away', skillId: 'Turns', startDate: '2027-03-01', targetLevel: 5 }),
+test('what a coach cannot know comes first', () => {
+  const lines = listLines([
+    record('gameReview'),
+    record('workout'),
+    skillGoal(),
+    rating(2, '2027-01-01'),
+    rating(3, TODAY),
+    record('workout', { durationMin: 10, drillIds: ['toe-taps'], skillIds: [skill.id] }),
+    record('testResult', { value: 19, date: '2027-02-01' }),
+    record('testResult', { value: 23 }),
   ]);
-  expect(report.figures.map(({ value }) => value)).toEqual([2, 30, 1]);
-  expect(plainText(report)).toBe(`Sam’s soccer report, 03-08 – 2027-03-14
-Turns is up to 4 stars. 1 goal in 1 game.
-
-Skills, 1 to 5 Stars (4 rated, 1 unchanged)
-- Turns: 2 to 4 (+2)
-- Crossing: 2 to 3 (+1)
-- Volleys: 4 to 3 (−1)
-
-Games
-- vs Northside: Won 2–1 (03-14, 60 min, 1 goal, rated 7/10)
-
-Workouts
-- Easy Run: 30 min (03-08, cardio, 3.1 mi)
-
-Development Goals
-- Turn away: 0% to 67% (Due 06-01)`);
-  expect(isGsm7(shortText(report, STOP))).toBe(true);
-  expect(shortText(report, STOP)).toContain('Easy Run');
+  expect(lines).toEqual([
+    'Juggling, new best, 19 to 23',
+    '1 home session, 10 min',
+    'Working on: Close control',
+    'Close control, 2 to 3 stars',
+    'Easy Run, 30 min',
+    'vs Northside, 60 min, 1 goal, W 2–1',
+    'Goal: Close control, 0% to 50%',
+  ]);
 });
 
-test('an empty range says so', () => {
-  expect(reportOf([record('workout')], lastDays(7, '2027-04-01'))).toMatchObject({
-    lead: 'Nothing was logged on these days.',
-    sections: [],
+describe('a title from the schedule', () => {
+  const title = 'Practice @ Lincoln Elementary';
+  const workout = record('workout', { title, durationMin: 90 });
+
+  test.each([
+    ['is linked to an event that is gone', [{ ...workout, eventId: 'gone' }]],
+    ['matches a series', [workout, record('eventSeries', { title })]],
+    ['matches a single event', [workout, record('event', { title })]],
+    ['matches a club’s event', [workout, record('calendarFeed', { id: 'feed' }), record('feedEvent', { title })]],
+    ['repeats an old logged practice', [workout, record('workout', { title, eventId: 'gone', date: '2025-01-01' })]],
+  ])('prints as Practice for a workout that %s', (_, records) => {
+    expect(listLines(records)).toEqual(['Practice, 90 min']);
   });
 });
 
-test('a goal is news in the week that it is achieved, and then leaves the report', () => {
-  const records = [
-    ...rated('Turns', { '03-12': 4 }),
-    record('goal', { id: 'a', title: 'By stars', skillId: 'Turns' }),
-    record('goal', { id: 'b', title: 'By steps' }),
-    record('actionStep', { goalId: 'b', done: true, updatedAt: '2027-03-13T12:00:00.000Z' }),
-    record('goal', { title: 'Given up', status: 'abandoned' }),
-    record('goal', { title: 'Not begun', startDate: '2027-05-01' }),
+describe('skills', () => {
+  test('ratings of 2, 3 and 4 inside the range read 2 to 4', () => {
+    expect(listLines([rating(2, '2027-03-06'), rating(3, '2027-03-08'), rating(4, TODAY)])).toEqual([
+      'Close control, 2 to 4 stars',
+    ]);
+  });
+
+  test('a first assessment is one row', () => {
+    const records = ['a', 'b', 'c', 'd'].flatMap((id) => [
+      record('skill', { id }),
+      record('skillRating', { skillId: id }),
+    ]);
+    expect(listLines(records)).toEqual(['First ratings, 4 skills']);
+  });
+});
+
+describe('goals', () => {
+  const title = 'Make Rival United at May tryouts';
+  const stepGoal = record('goal', { id: 'goal', title, startDate: '2026-09-01' });
+
+  test.each([
+    [{}, 'Personal goal, 0%'],
+    [{ skillId: skill.id }, 'Goal: Close control, 0%'],
+    [{ testId: 'juggling', baselineValue: 10, targetValue: 50 }, 'Goal: Juggling, 0%'],
+  ])('a goal with %j is named without its title', (fields, expected) => {
+    expect(listLines([{ ...stepGoal, ...fields }])).toEqual([expected]);
+  });
+
+  test('a title that a parent shared is printed', () => {
+    expect(listLines([stepGoal], { sharedGoalTitles: [title] })).toEqual([`Goal: ${title}, 0%`]);
+  });
+
+  test('a title that was rewritten after it was shared is private again', () => {
+    expect(listLines([stepGoal], { sharedGoalTitles: ['Get faster'] })).toEqual(['Personal goal, 0%']);
+  });
+
+  test('a last step that was ticked today does not achieve the goal in October', () => {
+    const records = [stepGoal, record('actionStep', { done: true, doneOn: TODAY })];
+    expect(listLines(records, { range: { from: '2026-10-01', to: '2026-10-31' } })).toEqual(['Personal goal, 0%']);
+  });
+
+  test('a last step that was ticked today achieves the goal this week', () => {
+    expect(listLines([stepGoal, record('actionStep', { done: true, doneOn: TODAY })])).toEqual([
+      'Personal goal, Achieved',
+    ]);
+  });
+
+  test('a typo that was fixed in a long-finished goal is no news', () => {
+    const updatedAt = `${TODAY}T18:00:00.000Z`;
+    const stamps = { fields: '2026-10-01T18:00:00.000Z', byField: { text: updatedAt } };
+    expect(listLines([{ ...stepGoal, updatedAt }, record('actionStep', { done: true, updatedAt, stamps })])).toEqual(
+      [],
+    );
+  });
+
+  test('a goal that was made today has no earlier progress', () => {
+    const records = [rating(4, '2027-01-01'), rating(2, TODAY), skillGoal({ startDate: TODAY, targetSetOn: TODAY })];
+    expect(listLines(records).at(-1)).toBe('Goal: Close control, 0%');
+  });
+
+  test('a goal with 11 days left is not late in a range that ends after its target date', () => {
+    const range = { from: '2027-03-01', to: '2027-03-31' };
+    expect(listLines([skillGoal({ targetDate: '2027-03-22' })], { range })).toEqual(['Goal: Close control, 0%']);
+  });
+});
+
+describe('games', () => {
+  const futsal = [
+    record('team', { id: 'futsal', name: 'Futsal' }),
+    record('gameReview', { teamId: 'futsal', opponent: 'Hall Stars', minutesPlayed: 30 }),
+    record('workout', { teamId: 'futsal', durationMin: 60 }),
   ];
-  expect(reportOf(records).lead).toMatch(/^Achieved “By stars”\./);
-  expect(reportOf(records).sections.at(-1)?.rows).toMatchObject([{ value: 'Achieved' }, { value: 'Achieved' }]);
-  expect(reportOf(records, lastDays(7, '2027-03-21')).sections).toEqual([]);
-});
 
-test('ten years stay short, and the totals count everything', () => {
-  const records = Array.from({ length: 300 }, (_, index) => {
-    const date = `${2017 + (index % 10)}-05-01`;
-    return [
-      record('workout', { date }),
-      record('gameReview', { date }),
-      record('goal'),
-      ...rated(`S${index}`, { '01-01': 3 }),
-    ];
+  test('an unknown value is not printed', () => {
+    const unknown = { opponent: null, teamScore: null, minutesPlayed: null, goals: null, rating: null };
+    expect(listLines([record('gameReview', unknown)])).toEqual(['Game']);
   });
-  const report = reportOf(records.flat(), { from: '2017-01-01', to: '2027-03-14' });
-  expect(report.lead).toBe('300 goals in 300 games. 9000 min in 300 workouts.');
-  expect(report.sections.map(({ rows, more }) => rows.length + more)).toEqual([300, 300, 300, 300]);
-  expect(plainText(report).length).toBeLessThan(1100);
+
+  test('a team’s report has nothing of another team', () => {
+    expect(listLines([...futsal, record('workout')], { teamId: 'sam' })).toEqual(['Easy Run, 30 min']);
+  });
+
+  test('other teams are only a number of hours when a parent shares them', () => {
+    expect(listLines(futsal, { teamId: 'sam', sharesOtherTeams: true })).toEqual(['With other teams, 1.5 hours']);
+  });
+
+  test('games past the limit are summed up in one row', () => {
+    const lines = listLines(Array.from({ length: 45 }, () => record('gameReview')));
+    expect([lines.length, lines.at(-1)]).toEqual([40, '6 earlier games, 360 min, 6 goals']);
+  });
 });
 
-test('no note, reflection or place is in a report or a profile', () => {
-  const notes = 'SECRET';
-  const recordSet = createRecordSet(
-    record('skill', { id: 'close-control' }),
-    ...(['skillRating', 'workout'] as const).map((type) => record(type, { notes })),
-    record('video', { notes, highlight: true }),
-    record('gameReview', { strengths: notes, improve: notes, coachFeedback: notes, reflection: notes }),
-    record('event', { notes, location: notes }),
-  );
-  const sam = recordSet.get('athlete', 'sam')!;
-  const profile = buildProfile(recordSet, sam, { today: '2027-03-10', hasRatings: true }, almanac);
-  expect(profile.sections).toHaveLength(3);
-  expect(JSON.stringify([buildReport(recordSet, sam, WEEK, almanac), profile])).not.toContain(notes);
+describe('time off', () => {
+  const injury = record('timeOff', { reason: 'injury', notes: 'Ankle', startDate: '2027-03-09' });
+
+  test('is left out by default', () => {
+    expect(listLines([injury])).toEqual([]);
+  });
+
+  test.each([
+    ['2027-03-20', 'Time off, Mar 9 to 20'],
+    [null, 'Time off, from Mar 9'],
+  ])('that ends on %s is shared as its dates alone', (endDate, expected) => {
+    expect(listLines([{ ...injury, endDate }], { sharesTimeOff: true })).toEqual([expected]);
+  });
 });
 
-test('a profile has the season, highlight links and coming games, and ratings only if chosen', () => {
-  const recordSet = createRecordSet(
-    record('athlete', { position: 'Forward', club: 'Riverside', jerseyNumber: 0 }),
-    ...rated('Turns', { '01-01': 4 }),
-    record('gameReview', { date: '2026-09-01' }),
-    record('gameReview', { date: '2026-05-01' }),
-    record('video', { highlight: true }),
-    record('video', { highlight: true, source: 'upload', url: null }),
-    record('video'),
-    record('event', { opponent: 'Lakeview', homeAway: 'away' }),
-    record('event', { type: 'practice' }),
-    record('calendarFeed', { id: 'feed' }),
-    record('feedEvent', { cancelled: true }),
+test('height is never reported', () => {
+  const heights = [1.4, 1.5].map((value, index) =>
+    record('testResult', { testId: 'height', value, date: `2027-03-0${index + 6}` }),
   );
-  const profile = buildProfile(
-    recordSet,
-    recordSet.get('athlete', 'sam')!,
-    { today: '2027-03-01', hasRatings: false },
-    almanac,
-  );
-  expect(profile.lead).toBe('Born 2013 · #0 · Forward · Riverside');
-  expect(profile.figures.map(({ value }) => value)).toEqual([1, 60, 1, 0]);
-  expect(profile.sections.map(({ rows }) => rows)).toEqual([
-    [{ title: 'Free kick', url: 'https://video.example/watch', value: '2027-03-10' }],
-    [{ title: 'at Lakeview', value: '2027-03-10' }],
-  ]);
+  expect(listLines(heights)).toEqual([]);
 });
 
-test('typed text stays text in a page', () => {
-  const typed = '</title><img src=x>"&';
-  const report = reportOf([record('athlete', { name: typed }), record('workout', { title: typed })]);
-  for (const markup of [mailHtml(report, typed, typed), paperHtml(report)]) {
-    expect(markup).not.toContain('<img');
-    expect(markup).toContain('&#60;img src=x&#62;&#34;&#38;');
-  }
-});
+describe('output', () => {
+  const workouts = Array.from({ length: 20 }, (_, index) => record('workout', { title: `Workout number ${index}` }));
+  const report = createReport([record('athlete', { name: 'Zoë' }), ...workouts]);
 
-test('a text fits in four parts with its name and link, whatever was typed', () => {
-  const typed = (limit: number) =>
-    fc
-      .tuple(fc.constantFrom('a', 'ë', '€', '⚽', '😀'), fc.integer({ min: 1, max: limit }))
-      .map(([letter, length]) => letter.repeat(Math.ceil(length / letter.length)));
-  fc.assert(
-    fc.property(typed(60), fc.array(typed(120), { maxLength: 8 }), (name, titles) => {
-      const records = titles.flatMap((title) => [
-        record('workout', { title }),
-        record('gameReview', { opponent: title }),
-        record('goal', { title, skillId: 'Turns' }),
-      ]);
-      const text = shortText(
-        reportOf([record('athlete', { name }), ...rated('Turns', { '03-12': 5 }), ...records]),
-        STOP,
-      );
-      expect([fitsInText(text), text.startsWith(name), text.endsWith(STOP)]).toEqual([true, true, true]);
-    }),
-  );
+  test('the phone’s own text keeps every row for a name with an accent', () => {
+    expect(formatReportText(report).match(/Workout number/g)).toHaveLength(20);
+  });
+
+  test('the gateway’s text keeps the rows that fit', () => {
+    const text = formatReportSms(report, 'Stop: link');
+    expect(text).toMatch(/^Zoë's soccer report.+(\n- Workout number.+){7}\n- and 13 more\nStop: link$/);
+    expect(fitsInText(text)).toBe(true);
+  });
+
+  test('the PDF has every row', () => {
+    expect(createReportDocument(report, 'letter').html.match(/Workout number/g)).toHaveLength(20);
+  });
+
+  test('markup in a title stays text', () => {
+    const mail = renderReportMail(createReport([record('workout', { title: '<img src=x>' })]), '', '');
+    expect(mail).toContain('&#60;img src=x&#62;');
+  });
+
+  test.each([
+    ['2027-03-11', 'Mar 11'],
+    ['2027-03-05', 'Mar 5 to 11'],
+    ['2027-02-10', 'Feb 10 to Mar 11'],
+    ['2026-08-01', 'Aug 1, 2026 to Mar 11'],
+  ])('a range from %s reads "%s"', (from, expected) => {
+    expect(formatRange({ from, to: TODAY })).toBe(expected);
+  });
 });

@@ -1,20 +1,30 @@
 import { fitsInText } from '../sms';
-import { moreLine, type Summary, type SummarySection } from './summary';
+import { listRows, type Report } from './report';
+import { joinFacts, type ReportRow } from './rows';
 
-function sectionText({ title, note, rows, more }: SummarySection): string {
-  return [
-    note ? `${title} (${note})` : title,
-    ...rows.map(({ title, value, detail }) => `- ${title}: ${value}${detail ? ` (${detail})` : ''}`),
-    ...(more > 0 ? [`- ${moreLine(more)}`] : []),
-  ].join('\n');
+export const EMPTY_REPORT_TEXT = 'Nothing to report on these days.';
+
+function formatRow({ label, value }: ReportRow): string {
+  return `- ${joinFacts(label, value)}`;
 }
 
-export function plainText({ title, lead, sections }: Summary, footer?: string): string {
-  return [`${title}\n${lead}`, ...sections.map(sectionText), footer].filter(Boolean).join('\n\n');
+export function formatSignature(signature: string): string {
+  return `From ${signature}`;
+}
+
+function listClosingLines({ question, signature }: Report): (string | undefined)[] {
+  return [question && `Question: ${question}`, signature && formatSignature(signature)];
+}
+
+/** The whole report. A phone's own composer takes any length, so it gets this too. */
+export function formatReportText(report: Report, footer?: string): string {
+  const sections = report.sections.map(({ title, rows }) => [title, ...rows.map(formatRow)].join('\n'));
+  const body = sections.join('\n\n') || EMPTY_REPORT_TEXT;
+  return [report.title, body, ...listClosingLines(report), footer].filter(Boolean).join('\n\n');
 }
 
 /** One curly quote or long dash would more than halve what a text holds. Letters are never changed. */
-function withPlainMarks(text: string): string {
+function normalizePunctuation(text: string): string {
   return text
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
@@ -22,21 +32,16 @@ function withPlainMarks(text: string): string {
     .replace(/[^\S\n]/g, ' ');
 }
 
-/** The most of a report that fits in a text. Whole lines give way, and the footer never does. */
-export function shortText(summary: Summary, footer?: string): string {
-  const withRows = (most: number): Summary => ({
-    ...summary,
-    sections: summary.sections
-      .map(({ title, rows, more }) => ({
-        title,
-        rows: rows.slice(0, most).map((row) => ({ ...row, detail: undefined })),
-        more: more + rows.slice(most).length,
-      }))
-      .filter(({ rows }) => rows.length > 0),
-  });
-  const totals = summary.figures.map(({ title, value }) => `${title}: ${value}`).join(', ');
-  const leadAlone = (lead: string): Summary => ({ ...summary, lead, sections: [] });
-  const write = (version: Summary): string => withPlainMarks(plainText(version, footer));
-  const versions = [summary, ...[5, 3, 2, 1].map(withRows), leadAlone(`${summary.lead}\n${totals}`)];
-  return versions.map(write).find(fitsInText) ?? write(leadAlone(totals));
+/** For the server's gateway, which sends four parts at most. The last rows give way, and `footer` never does. */
+export function formatReportSms(report: Report, footer: string): string {
+  const rowLines = listRows(report).map(formatRow);
+  const format = (rowCount: number, closingLines: (string | undefined)[]): string => {
+    const omittedCount = rowLines.length - rowCount;
+    const lines = [report.title, ...rowLines.slice(0, rowCount), omittedCount && `- and ${omittedCount} more`];
+    return normalizePunctuation([...lines, ...closingLines, footer].filter(Boolean).join('\n'));
+  };
+  const candidates = [listClosingLines(report), []].flatMap((closingLines) =>
+    rowLines.map((_, index) => format(rowLines.length - index, closingLines)),
+  );
+  return candidates.find(fitsInText) ?? format(0, []);
 }

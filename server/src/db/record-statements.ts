@@ -17,6 +17,8 @@ interface RecordStatements {
   tableName: string;
   /** `condition` may end in an `order by` clause. */
   selectWhere(condition: string): string;
+  /** The records have their id, `updatedAt` and `fields` alone. Their `stamps`, if listed, date only those fields. */
+  selectFieldsWhere(fields: readonly string[], condition: string): string;
   /** $2: ids. Every `record` is null if together they exceed READ_BYTE_LIMIT. */
   selectByIds: string;
   /** The records have their envelope and their owner's id, and no content. */
@@ -40,6 +42,11 @@ function formatOutput({ field, name, sqlType }: Column): string {
   return sqlType.startsWith('timestamp')
     ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`
     : `${name} as "${field}"`;
+}
+
+function formatStampsOutput(fields: readonly string[]): string {
+  const byField = fields.map((field) => `'${field}', stamps -> 'byField' -> '${field}'`);
+  return `jsonb_build_object('fields', stamps -> 'fields', 'byField', jsonb_build_object(${byField.join()})) as stamps`;
 }
 
 /** The `limit` forces one primary key lookup per id, whatever the table's statistics say. */
@@ -92,6 +99,11 @@ function buildStatements(type: RecordType): RecordStatements {
   return {
     tableName,
     selectWhere: (condition) => buildSelect(recordOutputs, condition),
+    selectFieldsWhere(fields, condition) {
+      const plainFields = ['id', 'updatedAt', 'deleted', ...fields.filter((field) => field !== 'stamps')];
+      const outputs = buildOutputs(({ field }) => plainFields.includes(field));
+      return buildSelect(fields.includes('stamps') ? `${outputs}, ${formatStampsOutput(fields)}` : outputs, condition);
+    },
     selectByIds: `
       select case when sum(json_bytes) over () <= ${READ_BYTE_LIMIT}
         then (select json_strip_nulls(to_json(r)) from (select ${recordOutputs}) r) end as record

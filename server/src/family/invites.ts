@@ -7,8 +7,7 @@ import type { FamilyTransaction } from '../db/family-transaction';
 import { invites } from '../db/tables/family';
 import { HttpError } from '../http/errors';
 import { hashSecret } from '../lib/hash';
-import { SendFailure } from '../messages/channels';
-import { waitForDelivery } from '../messages/delivery';
+import { toHttpError, waitForDelivery } from '../messages/delivery';
 import type { Outgoing } from '../messages/outgoing';
 import { createInviteCode } from './secrets';
 
@@ -66,12 +65,6 @@ export async function voidInvites({ db, familyId }: FamilyTransaction): Promise<
   await db.delete(invites).where(eq(invites.familyId, familyId));
 }
 
-function toHttpError(error: unknown): unknown {
-  if (!(error instanceof SendFailure)) return error;
-  if (error.cause instanceof HttpError) return error.cause;
-  return new HttpError(422, 'notSent', `${error.message} Share a code yourself instead.`);
-}
-
 /** Rejects only if no message can have arrived. Otherwise the code must stay valid. */
 export async function sendInvite(
   outgoing: Outgoing,
@@ -86,7 +79,8 @@ export async function sendInvite(
   ];
   const results = await Promise.allSettled(sendings.map((sending) => waitForDelivery(sending)));
   const failures = results.filter((result) => result.status === 'rejected');
-  if (failures[0] && failures.length === results.length) throw toHttpError(failures[0].reason);
+  if (failures[0] && failures.length === results.length)
+    throw toHttpError(failures[0].reason, 'Share a code yourself instead.');
   const isConfirmed = results.every((result) => result.status === 'fulfilled' && result.value);
   return isConfirmed ? {} : { isDeliveryUnconfirmed: true };
 }

@@ -13,11 +13,14 @@ export interface JobDefinition<Payload> {
   getKey?(payload: Payload): string;
   /** Slow jobs have workers of their own, so that they delay no other job. */
   isSlow?: boolean;
+  /** For a slow job that can wait minutes on another server, and so must not share workers even with other slow jobs. */
+  hasOwnWorkers?: boolean;
 }
 
 export interface JobHandler {
   name: string;
   isSlow?: boolean;
+  hasOwnWorkers?: boolean;
   /** A cron expression, in UTC. */
   schedule?: string;
   run(payload: unknown): Promise<void>;
@@ -42,10 +45,10 @@ export function defineFamilyJob(
 }
 
 export function handleJob<Payload>(
-  { name, isSlow, payloadSchema }: JobDefinition<Payload>,
+  { name, isSlow, hasOwnWorkers, payloadSchema }: JobDefinition<Payload>,
   run: (payload: Payload) => Promise<void>,
 ): JobHandler {
-  return { name, isSlow, run: (payload) => run(payloadSchema.parse(payload)) };
+  return { name, isSlow, hasOwnWorkers, run: (payload) => run(payloadSchema.parse(payload)) };
 }
 
 /** A recurring job that one process runs. A failed run is not retried, so the next one must catch up. */

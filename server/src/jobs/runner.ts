@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
+import { groupBy } from '@cleatbook/domain/lists';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions, runOnce } from 'graphile-worker';
 import { createPool, getConnectionConfig } from '../db/database';
@@ -60,7 +61,11 @@ export function createJobRunner(
   });
   const fastHandlers = handlers.filter(({ isSlow }) => !isSlow);
   const slowHandlers = handlers.filter(({ isSlow }) => isSlow);
-  const runnerOptions = [getOptions(fastHandlers, CONCURRENCY), getOptions(slowHandlers, SLOW_JOB_CONCURRENCY)];
+  const slowGroups = groupBy(slowHandlers, ({ name, hasOwnWorkers }) => (hasOwnWorkers ? name : undefined));
+  const runnerOptions = [
+    getOptions(fastHandlers, CONCURRENCY),
+    ...Array.from(slowGroups.values(), (group) => getOptions(group, SLOW_JOB_CONCURRENCY)),
+  ];
 
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { HttpError } from '../http/errors';
 import { SendFailure } from './channels';
 
 /** Below the app's request timeout. */
@@ -15,4 +16,11 @@ export async function waitForDelivery(sending: Promise<void>, timeoutMs = REQUES
     if (error instanceof SendFailure && error.kind === 'unconfirmed') return false;
     throw error;
   }
+}
+
+/** Converts a `SendFailure` to the reply of the request that waited on it. `advice` is a sentence to add. */
+export function toHttpError(error: unknown, advice?: string): unknown {
+  if (!(error instanceof SendFailure)) return error;
+  if (error.cause instanceof HttpError) return error.cause;
+  return new HttpError(422, 'notSent', advice ? `${error.message} ${advice}` : error.message);
 }

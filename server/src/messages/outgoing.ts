@@ -8,6 +8,7 @@ import { type Channel, type Channels, type Mail, SendFailure, type Text } from '
 /** Messages a day. Each purpose is counted apart, so that nobody's invites can use up a coach's reports. */
 const CAPS = {
   invite: { familyToAddress: 5, family: 20, address: 10, server: 2000 },
+  confirmation: { familyToAddress: 3, family: 6, address: 6, server: 2000 },
   report: { familyToAddress: 12, family: 200, address: 200, server: 200_000 },
 };
 

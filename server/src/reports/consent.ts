@@ -1,39 +1,43 @@
-import { randomBytes } from 'node:crypto';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { listAddresses } from '@cleatbook/domain/reports/recipients';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import type { FamilyTransaction } from '../db/family-transaction';
-import { readRecordSet } from '../db/read-records';
 import { reportConsents } from '../db/tables/reports';
 import { hashSecret } from '../lib/hash';
 import { normalizeMailbox } from '../messages/outgoing';
+import { createToken } from './link-pages';
+import { readSetup } from './read';
 
-/** 96 bits, in characters that no messaging app leaves off the end of a link. */
-const TOKEN_BYTES = 12;
-
-const hashOf = (address: string): string => hashSecret(normalizeMailbox(address));
-
-/** The same for every message from a family to an address, so that the link in an old one still works. */
-export async function stopToken(db: Database, familyId: string, address: string): Promise<string> {
-  const token = randomBytes(TOKEN_BYTES).toString('hex');
-  const [kept] = await db
-    .insert(reportConsents)
-    .values({ familyId, addressHash: hashOf(address), token })
-    .onConflictDoUpdate({ target: [reportConsents.familyId, reportConsents.addressHash], set: { familyId } })
-    .returning();
-  return kept?.token ?? token;
+function hashMailbox(address: string): string {
+  return hashSecret(normalizeMailbox(address));
 }
 
-/** Marks each contact with what its addresses have stopped, for the sender to obey and the parent to see. */
+export function listMailboxHashes(coach: ActiveRecord<'coachContact'>): string[] {
+  return listAddresses(coach).map(({ address }) => hashMailbox(address));
+}
+
+/** The same for every message from a family to an address, so that the link in an old one still works. */
+export async function getStopToken(db: Database, familyId: string, address: string): Promise<string> {
+  const token = createToken();
+  const [stored] = await db
+    .insert(reportConsents)
+    .values({ familyId, addressHash: hashMailbox(address), token })
+    .onConflictDoUpdate({ target: [reportConsents.familyId, reportConsents.addressHash], set: { familyId } })
+    .returning();
+  return stored?.token ?? token;
+}
+
+/** Marks each contact that has a stopped address, for the sender to obey and the parent to see. */
 export async function markStopped(write: FamilyTransaction): Promise<void> {
   const stops = await write.db
-    .select()
+    .select({ addressHash: reportConsents.addressHash })
     .from(reportConsents)
     .where(and(eq(reportConsents.familyId, write.familyId), reportConsents.isStopped));
-  const isStopped = (address: string | null | undefined): boolean =>
-    !!address && stops.some(({ addressHash }) => addressHash === hashOf(address));
-  const recordSet = await readRecordSet(write.client, write.familyId, ['athlete', 'coachContact']);
-  for (const coach of recordSet.list('coachContact')) {
-    const [emailStopped, phoneStopped] = [isStopped(coach.email), isStopped(coach.phone)];
+  const stoppedHashes = new Set(stops.map(({ addressHash }) => addressHash));
+  for (const coach of (await readSetup(write)).list('coachContact')) {
+    const isStopped = listMailboxHashes(coach).some((hash) => stoppedHashes.has(hash));
+    const [emailStopped, phoneStopped] = [isStopped && !!coach.email, isStopped && !!coach.phone];
     if (emailStopped !== !!coach.emailStopped || phoneStopped !== !!coach.phoneStopped)
       await write.setServerFields('coachContact', coach.id, { emailStopped, phoneStopped });
   }

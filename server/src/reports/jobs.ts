@@ -15,4 +15,6 @@ export const SEND_REPORT = defineJob({
   payloadSchema: z.object({ id: recordId }),
   maxAttempts: 3,
   getKey: ({ id }) => id,
+  isSlow: true,
+  hasOwnWorkers: true,
 });

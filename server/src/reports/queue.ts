@@ -1,25 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import type { RecordSet } from '@cleatbook/domain/records/record-set';
-import { recipientsOf } from '@cleatbook/domain/reports/recipients';
+import { type Day, daysBetween } from '@cleatbook/domain/days';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { listRecipients, type Recipient } from '@cleatbook/domain/reports/recipients';
+import type { SendRequest } from '@cleatbook/domain/reports/records';
+import { buildWeeklyReport } from '@cleatbook/domain/reports/weekly';
 import { and, lte, not, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { FamilyTransaction } from '../db/family-transaction';
-import { readRecordSet } from '../db/read-records';
 import { reportMessages, reportSchedules } from '../db/tables/reports';
+import { HttpError } from '../http/errors';
 import { enqueueJobs } from '../jobs/job';
+import { hashSecret } from '../lib/hash';
 import { SEND_REPORT, START_REPORT } from './jobs';
-import { almanacFor, latestSend, nextSend } from './timetable';
-
-/** The records that say who gets a report, and when. */
-export const SETUP_TYPES = ['family', 'athlete', 'coachContact', 'reportSchedule'] as const;
-
-const iso = (moment: number): string => new Date(moment).toISOString();
-
-export const zoneOf = (recordSet: RecordSet): string => recordSet.list('family')[0]?.timeZone ?? 'UTC';
-
-export function readSetup({ client, familyId }: FamilyTransaction): Promise<RecordSet> {
-  return readRecordSet(client, familyId, SETUP_TYPES);
-}
+import { readReportRecords, readSetup } from './read';
+import { getLatestSendTime, getLocalDay, getNextSendTime, getTimeZone } from './timetable';
 
 /**
  * The tables say what is due, by the server's own clock, and a job only points at a row. So a job may be lost or run
@@ -29,7 +23,7 @@ export async function queueDueJobs({ db, pool, now }: Context): Promise<void> {
   const schedules = await db
     .select({ familyId: reportSchedules.familyId, athleteId: reportSchedules.id })
     .from(reportSchedules)
-    .where(and(lte(reportSchedules.nextSendAt, iso(now())), not(reportSchedules.deleted)));
+    .where(and(lte(reportSchedules.nextSendAt, new Date(now()).toISOString()), not(reportSchedules.deleted)));
   await enqueueJobs(pool, START_REPORT, schedules);
   const messages = await db
     .select({ id: reportMessages.id })
@@ -38,22 +32,15 @@ export async function queueDueJobs({ db, pool, now }: Context): Promise<void> {
   await enqueueJobs(pool, SEND_REPORT, messages);
 }
 
-/** Queues one message to each recipient, in place of any that is still waiting. Answers how many recipients there are. */
-export async function queueReport(
-  write: FamilyTransaction,
-  athleteId: string,
-  now: number,
-  weekly?: { dueAt: number; previousAt: number },
-): Promise<number> {
-  const recordSet = await readSetup(write);
-  const recipients = recipientsOf(recordSet, athleteId);
-  const day = almanacFor(zoneOf(recordSet)).toDay(weekly?.dueAt ?? now);
-  for (const { coach, channel } of recipients) {
+/** Queues one message to each of `recipients`, in place of any that is still waiting. */
+async function queueMessages(write: FamilyTransaction, recipients: readonly Recipient[], day: Day): Promise<void> {
+  const { familyId, now } = write;
+  for (const { coach, channel, address } of recipients) {
     const id = randomUUID();
-    const message = { id, day, previousAt: weekly?.previousAt ?? null, dueAt: now, isSending: false, attempts: 0 };
+    const message = { id, day, addressHash: hashSecret(address), dueAt: now, isSending: false, attempts: 0 };
     await write.db
       .insert(reportMessages)
-      .values({ familyId: write.familyId, athleteId, coachId: coach.id, channel, ...message })
+      .values({ familyId, athleteId: coach.athleteId, coachId: coach.id, channel, ...message })
       .onConflictDoUpdate({
         target: [reportMessages.familyId, reportMessages.athleteId, reportMessages.coachId, reportMessages.channel],
         set: message,
@@ -61,16 +48,34 @@ export async function queueReport(
       });
     await enqueueJobs(write.client, SEND_REPORT, [{ id }]);
   }
+}
+
+/** Queues the report for each requested recipient to whom something is new, and returns their number. */
+export async function queueReportNow(
+  write: FamilyTransaction,
+  athlete: ActiveRecord<'athlete'>,
+  { day: requestedDay, coachIds }: SendRequest,
+): Promise<number> {
+  const today = getLocalDay(getTimeZone(await readSetup(write)), write.now);
+  const day = requestedDay ?? today;
+  if (Math.abs(daysBetween(today, day)) > 1)
+    throw new HttpError(400, 'invalid', `Day must be within a day of ${today}. Check the date on this phone.`);
+  const recordSet = await readReportRecords(write.client, { familyId: write.familyId, athleteId: athlete.id, day });
+  const recipients = listRecipients(recordSet, athlete.id)
+    .filter(({ coach }) => !coachIds || coachIds.includes(coach.id))
+    .filter((recipient) => buildWeeklyReport(recordSet, athlete, recipient, day).report);
+  await queueMessages(write, recipients, day);
   return recipients.length;
 }
 
 /** Queues the latest report that is due, if one is. Moving `nextSendAt` under the family's lock makes that happen once. */
-export async function startWeekly(write: FamilyTransaction, athleteId: string, now: number): Promise<void> {
+export async function queueWeeklyReport(write: FamilyTransaction, athleteId: string): Promise<void> {
   const recordSet = await readSetup(write);
   const schedule = recordSet.get('reportSchedule', athleteId);
-  if (!schedule?.nextSendAt || schedule.nextSendAt > iso(now)) return;
-  const slot = { ...schedule, timeZone: zoneOf(recordSet) };
-  const dueAt = latestSend(slot, now);
-  await queueReport(write, athleteId, now, { dueAt, previousAt: latestSend(slot, dueAt - 1) });
-  await write.setServerFields('reportSchedule', athleteId, { nextSendAt: iso(nextSend(slot, now)) });
+  if (!schedule?.nextSendAt || Date.parse(schedule.nextSendAt) > write.now) return;
+  const timetable = { ...schedule, timeZone: getTimeZone(recordSet) };
+  const day = getLocalDay(timetable.timeZone, getLatestSendTime(timetable, write.now));
+  await queueMessages(write, listRecipients(recordSet, athleteId), day);
+  const nextSendAt = new Date(getNextSendTime(timetable, write.now)).toISOString();
+  await write.setServerFields('reportSchedule', athleteId, { nextSendAt });
 }

@@ -1,29 +1,41 @@
-import { mailHtml } from '@cleatbook/domain/reports/page';
-import { lastDays, weekSince } from '@cleatbook/domain/reports/range';
-import { type Recipient, recipientsOf } from '@cleatbook/domain/reports/recipients';
-import { buildReport, REPORT_TYPES } from '@cleatbook/domain/reports/report';
-import type { Summary } from '@cleatbook/domain/reports/summary';
-import { plainText, shortText } from '@cleatbook/domain/reports/text';
+import { getReplyAddress, listRecipients, type Recipient } from '@cleatbook/domain/reports/recipients';
+import type { Coverage } from '@cleatbook/domain/reports/records';
+import type { Report } from '@cleatbook/domain/reports/report';
+import { renderReportMail } from '@cleatbook/domain/reports/report-html';
+import { formatReportSms, formatReportText } from '@cleatbook/domain/reports/text';
+import { buildWeeklyReport, type WeeklyReport } from '@cleatbook/domain/reports/weekly';
+import { millisecondsInMinute as MINUTE_MS } from 'date-fns/constants';
 import { and, eq, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { ReadLimitError } from '../db/errors';
-import { readRecordSet } from '../db/read-records';
+import type { FamilyTransaction } from '../db/family-transaction';
 import { reportMessages } from '../db/tables/reports';
 import { SendFailure } from '../messages/channels';
 import { createOutgoing, type MessageContext } from '../messages/outgoing';
-import { stopToken } from './consent';
-import { readSetup, zoneOf } from './queue';
-import { listFailures } from './status';
-import { almanacFor } from './timetable';
+import { getStopToken } from './consent';
+import { createLink } from './link-pages';
+import { readReportRecords, readSetup } from './read';
+import { updateFailures } from './status';
 
 type Message = typeof reportMessages.$inferSelect;
 
-const MINUTE = 60_000;
+interface PreparedReport extends WeeklyReport {
+  recipient: Recipient;
+  replyTo: string | undefined;
+}
+
+interface SendResult {
+  isDelivered?: boolean;
+  failure?: SendFailure;
+  /** What the recipient has, or may have, after the attempt. */
+  coverage?: Coverage;
+}
+
 const RETRY_MINUTES = [1, 5, 15, 60, 180, 360, 720];
 /** Well past the channels' own timeouts. */
-const LONGEST_SEND_MINUTES = 30;
+const SEND_TIMEOUT_MINUTES = 30;
 const REASON = 'A parent added you as a coach in Cleatbook, the app that sends this report.';
 
-/** Matches only while no other process has begun or settled an attempt since `message` was read. */
+/** Matches only while no other process has begun or finished an attempt since `message` was read. */
 function isUnchanged({ id, attempts, isSending }: Message): SQL | undefined {
   return and(
     eq(reportMessages.id, id),
@@ -33,79 +45,107 @@ function isUnchanged({ id, attempts, isSending }: Message): SQL | undefined {
   );
 }
 
-/** Makes what sends one queued message, if it is due, and records how that went. */
-export function createSender(context: MessageContext): (id: string) => Promise<void> {
-  const { db, pool, settings, now } = context;
+async function storeResult(write: FamilyTransaction, message: Message, result: SendResult): Promise<void> {
+  const { isDelivered, failure, coverage } = result;
+  const retryMinutes = failure?.kind === 'transient' && RETRY_MINUTES[message.attempts - 1];
+  const dueAt = retryMinutes ? write.now + retryMinutes * MINUTE_MS : null;
+  const updatedRows = await write.db
+    .update(reportMessages)
+    .set({ isSending: false, dueAt, error: failure?.message ?? null })
+    .where(isUnchanged(message))
+    .returning();
+  // No row is updated if the address was corrected meanwhile, and the new address has had nothing.
+  if (coverage && updatedRows.length > 0) {
+    const stored = (await write.get('coachContact', message.coachId))?.coverage;
+    await write.setServerFields('coachContact', message.coachId, {
+      coverage: { ...stored, [message.channel]: coverage },
+    });
+  }
+  if (isDelivered)
+    await write.setServerFields('reportSchedule', message.athleteId, { lastSentAt: new Date(write.now).toISOString() });
+  await updateFailures(write, await readSetup(write));
+}
+
+/** Returns undefined if `message` has lost its recipient, or if a newer weekly report is about to replace it. */
+async function prepareReport({ pool, now }: MessageContext, message: Message): Promise<PreparedReport | undefined> {
+  const recordSet = await readReportRecords(pool, message);
+  const athlete = recordSet.get('athlete', message.athleteId);
+  const schedule = recordSet.get('reportSchedule', message.athleteId);
+  const recipient = listRecipients(recordSet, message.athleteId).find(
+    ({ coach, channel }) => coach.id === message.coachId && channel === message.channel,
+  );
+  const isSuperseded = !!schedule?.nextSendAt && Date.parse(schedule.nextSendAt) <= now();
+  if (!athlete || !recipient || isSuperseded) return undefined;
+  return {
+    ...buildWeeklyReport(recordSet, athlete, recipient, message.day),
+    recipient,
+    replyTo: getReplyAddress(schedule),
+  };
+}
+
+/** Returns a function that sends one queued message, if it is due, and records the result. */
+export function createSender(context: MessageContext): (messageId: string) => Promise<void> {
+  const { db, settings, now } = context;
   const outgoing = createOutgoing(context, 'report');
 
-  async function post(familyId: string, { channel, address: to }: Recipient, report: Summary): Promise<void> {
-    if (!settings.PUBLIC_URL) throw new SendFailure('This server is not set up to send reports.', 'permanent');
-    const link = `${settings.PUBLIC_URL.replace(/\/$/, '')}/stop/${await stopToken(db, familyId, to)}`;
-    if (channel === 'phone') return outgoing.text(familyId, { to, text: shortText(report, `Stop: ${link}`) });
+  async function deliverReport(
+    familyId: string,
+    report: Report,
+    { recipient, replyTo }: PreparedReport,
+  ): Promise<void> {
+    const to = recipient.address;
+    const stopUrl = createLink(settings, '/stop', await getStopToken(db, familyId, to));
+    if (recipient.channel === 'phone')
+      return outgoing.text(familyId, { to, text: formatReportSms(report, `Stop: ${stopUrl}`) });
+    const footer = replyTo ? `A reply goes to the parent. ${REASON}` : REASON;
     return outgoing.mail(familyId, {
       to,
+      replyTo,
       subject: report.title,
-      text: plainText(report, `${REASON}\nStop these reports: ${link}`),
-      html: mailHtml(report, REASON, link),
-      unsubscribeUrl: link,
+      text: formatReportText(report, `${footer}\nStop these reports: ${stopUrl}`),
+      html: renderReportMail(report, footer, stopUrl),
+      unsubscribeUrl: stopUrl,
     });
   }
 
-  function asFailure(error: unknown): SendFailure {
+  function toFailure(error: unknown): SendFailure {
     if (error instanceof SendFailure) return error;
+    if (error instanceof ReadLimitError)
+      return new SendFailure('Your family has more stored than a report can cover.', 'permanent');
     context.log.error({ err: error }, 'A report was not sent');
     return new SendFailure('The server had a problem.', 'transient');
   }
 
-  function settle(message: Message, failure: SendFailure | undefined): Promise<void> {
-    const wait = failure?.kind === 'transient' && RETRY_MINUTES[message.attempts - 1];
-    return context.write(message.familyId, async (write) => {
-      await write.db
-        .update(reportMessages)
-        .set({ isSending: false, dueAt: wait ? now() + wait * MINUTE : null, error: failure?.message ?? null })
-        .where(isUnchanged(message));
-      if (!failure)
-        await write.setServerFields('reportSchedule', message.athleteId, { lastSentAt: new Date(now()).toISOString() });
-      await listFailures(write, await readSetup(write));
-    });
+  async function attemptSend(message: Message): Promise<SendResult> {
+    let prepared: PreparedReport | undefined;
+    try {
+      prepared = await prepareReport(context, message);
+      if (prepared?.report) await deliverReport(message.familyId, prepared.report, prepared);
+      return { isDelivered: !!prepared?.report, coverage: prepared?.coverage };
+    } catch (error) {
+      const failure = toFailure(error);
+      return { failure, coverage: failure.kind === 'unconfirmed' ? prepared?.coverage : prepared?.previousCoverage };
+    }
   }
 
-  return async (id) => {
+  return async (messageId) => {
     const [message] = await db
       .select()
       .from(reportMessages)
-      .where(and(eq(reportMessages.id, id), lte(reportMessages.dueAt, now())));
+      .where(and(eq(reportMessages.id, messageId), lte(reportMessages.dueAt, now())));
     if (!message) return;
-    // Its process died, before or after the message left. Sending it again could give the coach two.
-    if (message.isSending)
-      return settle(
-        message,
-        new SendFailure('The server stopped while sending, so it may not have arrived.', 'permanent'),
-      );
-
-    const { familyId, athleteId, day, previousAt } = message;
-    const recordSet = await readRecordSet(pool, familyId, [...REPORT_TYPES, 'coachContact', 'reportSchedule']).catch(
-      (error: unknown) => {
-        if (!(error instanceof ReadLimitError)) throw error;
-      },
-    );
-    if (!recordSet)
-      return settle(message, new SendFailure('Your family has more stored than a report can cover.', 'permanent'));
-    const athlete = recordSet.get('athlete', athleteId);
-    const recipient = recipientsOf(recordSet, athleteId).find(
-      ({ coach, channel }) => coach.id === message.coachId && channel === message.channel,
-    );
-    const nextSendAt = recordSet.get('reportSchedule', athleteId)?.nextSendAt;
-    const isOvertaken = !!nextSendAt && Date.parse(nextSendAt) <= now();
-    if (!athlete || !recipient || isOvertaken) return;
-
-    const range = previousAt ? weekSince(recordSet, athleteId, day, previousAt) : lastDays(7, day);
-    const report = buildReport(recordSet, athlete, range, almanacFor(zoneOf(recordSet)));
+    if (message.isSending) {
+      // Its process died, before or after the message left. Sending it again could give the coach two.
+      const failure = new SendFailure('The server stopped while sending, so it may not have arrived.', 'permanent');
+      return context.write(message.familyId, (write) => storeResult(write, message, { failure }));
+    }
     const [claimed] = await db
       .update(reportMessages)
-      .set({ isSending: true, attempts: message.attempts + 1, dueAt: now() + LONGEST_SEND_MINUTES * MINUTE })
+      .set({ isSending: true, attempts: message.attempts + 1, dueAt: now() + SEND_TIMEOUT_MINUTES * MINUTE_MS })
       .where(isUnchanged(message))
       .returning();
-    if (claimed) await settle(claimed, await post(familyId, recipient, report).then(() => undefined, asFailure));
+    if (!claimed) return;
+    const result = await attemptSend(claimed);
+    await context.write(claimed.familyId, (write) => storeResult(write, claimed, result));
   };
 }

@@ -1,50 +1,72 @@
+import { groupBy } from '@cleatbook/domain/lists';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
-import { recipientsOf } from '@cleatbook/domain/reports/recipients';
-import { and, eq, inArray } from 'drizzle-orm';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { listRecipients } from '@cleatbook/domain/reports/recipients';
+import { millisecondsInDay as DAY_MS } from 'date-fns/constants';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import type { FamilyTransaction } from '../db/family-transaction';
 import { reportMessages } from '../db/tables/reports';
-import { zoneOf } from './queue';
-import { nextSend } from './timetable';
+import { hashSecret } from '../lib/hash';
+import { getNextSendTime, getTimeZone } from './timetable';
 
-const CHANNEL_WORDS = { email: 'Email', phone: 'Text' };
+const CHANNEL_NAMES = { email: 'Email', phone: 'Text' };
+
+/** A schedule that is moved within a day of its weekly send does not send again in that day. */
+function getEarliestSendTime({ lastSentAt, nextSendAt }: ActiveRecord<'reportSchedule'>, now: number): number {
+  if (!lastSentAt || !nextSendAt) return now;
+  const wasWeeklySend = Date.parse(nextSendAt) - Date.parse(lastSentAt) > 6 * DAY_MS;
+  return wasWeeklySend ? Math.max(now, Date.parse(lastSentAt) + DAY_MS) : now;
+}
 
 /** Keeps each schedule's `nextSendAt` true to its settings and to the family's time zone. */
-export async function planSends(write: FamilyTransaction, recordSet: RecordSet, now: number): Promise<void> {
+export async function planSends(write: FamilyTransaction, recordSet: RecordSet): Promise<void> {
   for (const schedule of recordSet.list('reportSchedule')) {
     const { id, enabled, nextSendAt } = schedule;
-    const slot = { ...schedule, timeZone: zoneOf(recordSet) };
-    const planned = nextSendAt && Date.parse(nextSendAt);
+    const timetable = { ...schedule, timeZone: getTimeZone(recordSet) };
+    const plannedTime = nextSendAt && Date.parse(nextSendAt);
     // A time that still fits the settings stands even if it has passed: that report is yet to go.
-    if (enabled && !(planned && nextSend(slot, planned - 1) === planned)) {
-      await write.setServerFields('reportSchedule', id, { nextSendAt: new Date(nextSend(slot, now)).toISOString() });
-    } else if (!enabled && planned) {
+    const isPlanValid = plannedTime && getNextSendTime(timetable, plannedTime - 1) === plannedTime;
+    if (enabled && !isPlanValid) {
+      const sendTime = getNextSendTime(timetable, getEarliestSendTime(schedule, write.now));
+      await write.setServerFields('reportSchedule', id, { nextSendAt: new Date(sendTime).toISOString() });
+    } else if (!enabled && plannedTime) {
       await write.setServerFields('reportSchedule', id, { nextSendAt: null });
       await write.db
         .update(reportMessages)
-        .set({ dueAt: null, isSending: false })
-        .where(and(eq(reportMessages.familyId, write.familyId), eq(reportMessages.athleteId, id)));
+        .set({ dueAt: null })
+        .where(
+          and(
+            eq(reportMessages.familyId, write.familyId),
+            eq(reportMessages.athleteId, id),
+            not(reportMessages.isSending),
+          ),
+        );
     }
   }
 }
 
-/** Keeps each schedule's `lastError` at one line for every recipient whose last send failed, and forgets the others. */
-export async function listFailures(write: FamilyTransaction, recordSet: RecordSet): Promise<void> {
+/**
+ * Keeps each schedule's `lastError` at one line for every recipient whose last send failed. Deletes the messages to
+ * addresses that are no longer recipients.
+ */
+export async function updateFailures(write: FamilyTransaction, recordSet: RecordSet): Promise<void> {
   const messages = await write.db.select().from(reportMessages).where(eq(reportMessages.familyId, write.familyId));
-  const unwanted = new Set(messages.map(({ id }) => id));
+  const messagesByCoach = groupBy(messages, ({ coachId }) => coachId);
+  const obsoleteIds = new Set(messages.map(({ id }) => id));
   for (const schedule of recordSet.list('reportSchedule')) {
     const lines: string[] = [];
-    for (const { coach, channel } of recipientsOf(recordSet, schedule.id)) {
-      const message = messages.find(
-        (other) => other.athleteId === schedule.id && other.coachId === coach.id && other.channel === channel,
-      );
+    for (const { coach, channel, address } of listRecipients(recordSet, schedule.id)) {
+      const message = messagesByCoach
+        .get(coach.id)
+        ?.find(({ athleteId, addressHash }) => athleteId === schedule.id && addressHash === hashSecret(address));
       if (!message) continue;
-      unwanted.delete(message.id);
-      const outlook = message.dueAt ? ' Cleatbook will try again.' : '';
-      if (message.error) lines.push(`${CHANNEL_WORDS[channel]} to ${coach.name}: ${message.error}${outlook}`);
+      obsoleteIds.delete(message.id);
+      const retryNote = message.dueAt ? ' Cleatbook will try again.' : '';
+      if (message.error) lines.push(`${CHANNEL_NAMES[channel]} to ${coach.name}: ${message.error}${retryNote}`);
     }
     const lastError = lines.join('\n') || null;
     if (lastError !== (schedule.lastError ?? null))
       await write.setServerFields('reportSchedule', schedule.id, { lastError });
   }
-  if (unwanted.size > 0) await write.db.delete(reportMessages).where(inArray(reportMessages.id, [...unwanted]));
+  if (obsoleteIds.size > 0) await write.db.delete(reportMessages).where(inArray(reportMessages.id, [...obsoleteIds]));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { latestSend, nextSend } from './timetable';
+import { getLatestSendTime, getNextSendTime } from './timetable';
 
 const HOUR = 3_600_000;
 
@@ -11,20 +11,24 @@ test.each([
   ['the evening of a clock change', 'Europe/Copenhagen', 18, '2027-03-27T00:00Z', '2027-03-28T16:00Z'],
   ['a zone that is off the hour', 'Asia/Kathmandu', 0, '2027-03-08T00:00Z', '2027-03-13T18:15Z'],
 ])('Sundays: %s', (_, timeZone, hour, after, expected) => {
-  expect(new Date(nextSend({ weekday: 0, hour, timeZone }, Date.parse(after)))).toEqual(new Date(expected));
+  expect(new Date(getNextSendTime({ weekday: 0, hour, timeZone }, Date.parse(after)))).toEqual(new Date(expected));
 });
 
 test('every moment lies between two sends that are a week apart', () => {
-  const slots = fc.record({
+  const timetables = fc.record({
     weekday: fc.nat(6),
     hour: fc.nat(23),
     timeZone: fc.constantFrom('America/New_York', 'America/Santiago', 'Australia/Lord_Howe', 'America/Nuuk', 'UTC'),
   });
   fc.assert(
-    fc.property(slots, (slot) => {
-      for (let due = nextSend(slot, Date.UTC(2027, 0)); due < Date.UTC(2028, 0); due = nextSend(slot, due)) {
-        expect([nextSend(slot, due - 1), latestSend(slot, due)]).toEqual([due, due]);
-        expect(Math.abs(due - latestSend(slot, due - 1) - 168 * HOUR)).toBeLessThanOrEqual(HOUR);
+    fc.property(timetables, (timetable) => {
+      for (
+        let due = getNextSendTime(timetable, Date.UTC(2027, 0));
+        due < Date.UTC(2028, 0);
+        due = getNextSendTime(timetable, due)
+      ) {
+        expect([getNextSendTime(timetable, due - 1), getLatestSendTime(timetable, due)]).toEqual([due, due]);
+        expect(Math.abs(due - getLatestSendTime(timetable, due - 1) - 168 * HOUR)).toBeLessThanOrEqual(HOUR);
       }
     }),
     { examples: [[{ weekday: 6, hour: 23, timeZone: 'America/Nuuk' }]] },

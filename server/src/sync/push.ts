@@ -51,8 +51,8 @@ async function rejectParentOnlyChanges(write: FamilyTransaction, batch: Validate
     const { recordType, id } = change;
     const fields = getDefinition(recordType)?.parentOnlyFields ?? [];
     const [stored] = fields.length > 0 ? await write.read(recordType as RecordType, [id]) : [];
-    const merged = stored && mergeRecords(stored, normalizePush(change, stored, SERVER_AUTHOR, write.now));
-    if (fields.every((field) => isSame(merged?.[field], stored?.[field]))) result.accepted.push(change);
+    const merged = stored ? mergeRecords(stored, normalizePush(change, stored, SERVER_AUTHOR, write.now)) : change;
+    if (fields.every((field) => isSame(merged[field], stored?.[field]))) result.accepted.push(change);
     else result.rejected.push({ recordType, id, reason: 'Only a parent can change this.' });
   }
   return result;

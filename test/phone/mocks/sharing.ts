@@ -21,6 +21,17 @@ jest.doMock('expo-print', () => ({
   }),
 }));
 
+jest.doMock('expo-asset', () => {
+  const actual = jest.requireActual('expo-asset');
+  actual.Asset.loadAsync = async () => {
+    const { File, Paths } = require('expo-file-system');
+    const file = new File(Paths.cache, 'asset.ttf');
+    file.write('font');
+    return [{ localUri: file.uri }];
+  };
+  return actual;
+});
+
 jest.doMock('expo-clipboard', () => ({
   hasStringAsync: jest.fn(async () => clipboard.text !== ''),
   getStringAsync: jest.fn(async () => clipboard.text),

@@ -1,1 +1,1 @@
-export { PlayerProfileRoute as default } from '@/features/reports/player-profile-route';
+export { ProfileScreen as default } from '@/features/profile/profile-screen';

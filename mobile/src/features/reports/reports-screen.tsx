@@ -1,91 +1,122 @@
-import type { Day } from '@cleatbook/domain/days';
+import { roster } from '@cleatbook/domain/athletes/roster';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import type { Summary } from '@cleatbook/domain/reports/summary';
-import MailWarning from 'lucide-react-native/icons/mail-warning';
-import type { ReactNode } from 'react';
+import { listRows, type Report } from '@cleatbook/domain/reports/report';
+import { createReportDocument } from '@cleatbook/domain/reports/report-html';
+import { formatReportText } from '@cleatbook/domain/reports/text';
+import { getTeam, listTeams } from '@cleatbook/domain/teams/teams';
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { showFailure } from '@/components/overlay/toast';
 import { ScrollBody } from '@/components/page/body';
 import { RowGroup } from '@/components/page/card';
 import { Choices } from '@/components/page/chip';
 import { Notice } from '@/components/page/notice';
-import { Row, AddRow } from '@/components/page/row';
-import { Section } from '@/components/page/section';
-import { type CoachActions, CoachRow } from './coach-row';
-import { PreviewCard } from './preview-card';
-import { RangePicker, type Span } from './range-picker';
-import { type Weekly, WeeklySection } from './weekly-section';
+import { Row } from '@/components/page/row';
+import { useBusy } from '@/components/use-busy';
+import { open } from '@/features/app/navigation';
+import { useDashboard } from '@/features/dashboard/use-dashboard';
+import { useRecordSet } from '@/features/records/use-records';
+import { useServices } from '@/services/context';
+import { useToday } from '@/services/use-clock';
+import { CoachSection } from './coach-section';
+import { RangePicker } from './range-picker';
+import { buildPreview, DEFAULT_ROW_CHOICES, type ReportSpan } from './report-model';
+import { ReportPaper } from './report-paper';
+import { RowsPanel } from './rows-panel';
+import { usePaperSize } from './use-paper-size';
 
-interface Props extends CoachActions {
-  summary: ReactNode;
-  athletes: readonly ActiveRecord<'athlete'>[];
-  athleteId: string;
-  span: Span;
-  today: Day;
-  report: Summary;
-  coaches: readonly ActiveRecord<'coachContact'>[];
-  weekly: Weekly;
-  isParent: boolean;
-  onAthlete(id: string): void;
-  onSpan(span: Span): void;
-  onShare(): void;
-  onSharePdf(): void;
-  onAddCoach(): void;
-  onOpenProfile(): void;
+interface AthleteRoute {
+  setParams(params: { athleteId: string }): void;
 }
 
-export function ReportsScreen({
-  summary,
-  athletes,
-  athleteId,
-  span,
-  today,
-  report,
-  coaches,
-  weekly,
-  isParent,
-  ...on
-}: Props): ReactNode {
+function AthleteChoices({ athleteId }: { athleteId: string }): ReactNode {
+  const athletes = roster(useRecordSet());
+  const tab = useNavigation<AthleteRoute & { getParent(): AthleteRoute }>();
+  if (athletes.length < 2) return null;
+  const showAthlete = (id: string): void => {
+    for (const route of [tab, tab.getParent()]) route.setParams({ athleteId: id });
+  };
+  const options = athletes.map(({ id, name }) => ({ value: id, title: name }));
+  return <Choices isScrollable label="Athlete" options={options} value={athleteId} onChange={showAthlete} />;
+}
+
+function AthleteReports({ span, onSpanChange }: { span: ReportSpan; onSpanChange(span: ReportSpan): void }): ReactNode {
+  const { athlete, summary } = useDashboard();
+  const athleteId = athlete.id;
+  const { sharing, pdf } = useServices();
+  const recordSet = useRecordSet();
+  const today = useToday();
+  const [paperSize] = usePaperSize();
+  const [isPrinting, runPrint] = useBusy();
+  const [choices, setChoices] = useState(DEFAULT_ROW_CHOICES);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  // Until one is chosen, the team is the athlete's club. A choice with no `teamId` is all teams.
+  const [teamChoice, setTeamChoice] = useState<{ teamId: string | undefined }>();
+  const { teamId } = teamChoice ?? { teamId: getTeam(recordSet, { athleteId }, today).id };
+  const teams = listTeams(recordSet, athleteId);
+  const { report, fullReport } = buildPreview(recordSet, athlete, { span, today, teamId, choices });
+  const omittedCount = listRows(fullReport).length - listRows(report).length;
+  const lastError = recordSet.get('reportSchedule', athleteId)?.lastError;
+
+  const selectReport = (coach: ActiveRecord<'coachContact'>): Report => {
+    const coachTeamId = getTeam(recordSet, coach, today).id;
+    setTeamChoice({ teamId: coachTeamId });
+    return buildPreview(recordSet, athlete, { span, today, teamId: coachTeamId, choices }).report;
+  };
+  const shareText = (): void => void sharing.shareText(formatReportText(report), report.title).catch(showFailure);
+  const sharePdf = (): void => runPrint(() => pdf.share(createReportDocument(report, paperSize)));
+
   return (
-    <ScrollBody action={{ title: 'Share', onPress: on.onShare }}>
-      {summary}
-      {!!weekly.schedule?.lastError && (
-        <Notice icon={MailWarning} text="An auto-report did not go out. See why below." />
-      )}
-      {athletes.length > 1 && (
-        <Choices
-          isScrollable
-          label="Athlete"
-          options={athletes.map(({ id, name }) => ({ value: id, title: name }))}
-          value={athleteId}
-          onChange={on.onAthlete}
+    <>
+      <ScrollBody action={{ title: 'Share', onPress: shareText }}>
+        {summary}
+        {!!lastError && (
+          <Notice
+            isError
+            text={lastError}
+            action={{ title: 'Open', onPress: () => open('/weekly-report', { athleteId }) }}
+          />
+        )}
+        <AthleteChoices athleteId={athleteId} />
+        <RangePicker span={span} today={today} onChange={onSpanChange} />
+        {teams.length > 1 && (
+          <Choices
+            isScrollable
+            label="Team"
+            options={[
+              ...teams.map(({ id, name }) => ({ value: id, title: name })),
+              { value: undefined, title: 'All teams' },
+            ]}
+            value={teamId}
+            onChange={(value) => setTeamChoice({ teamId: value })}
+          />
+        )}
+        <ReportPaper report={report} />
+        <Row
+          title="Choose rows"
+          value={omittedCount > 0 ? `${omittedCount} left out` : undefined}
+          onPress={() => setIsPanelOpen(true)}
+        />
+        <CoachSection athleteId={athleteId} selectReport={selectReport} />
+        <RowGroup>
+          <Row title="Player profile" onPress={() => open('/player-profile', { athleteId })} />
+          <Row title="Share as PDF" isBusy={isPrinting} onPress={sharePdf} />
+        </RowGroup>
+      </ScrollBody>
+      {isPanelOpen && (
+        <RowsPanel
+          fullReport={fullReport}
+          choices={choices}
+          onChange={setChoices}
+          onClose={() => setIsPanelOpen(false)}
         />
       )}
-      <RangePicker span={span} today={today} onChange={on.onSpan} />
-      <PreviewCard summary={report} />
-      {(isParent || coaches.length > 0) && (
-        <Section title="Coaches">
-          <RowGroup>
-            {coaches.map((coach) => (
-              <CoachRow
-                key={coach.id}
-                coach={coach}
-                isParent={isParent}
-                onMail={on.onMail}
-                onText={on.onText}
-                onEditCoach={on.onEditCoach}
-                onDeleteCoach={on.onDeleteCoach}
-              />
-            ))}
-            {isParent && <AddRow title="Add coach" onPress={on.onAddCoach} />}
-          </RowGroup>
-        </Section>
-      )}
-      <WeeklySection {...weekly} today={today} isParent={isParent} />
-      <Section title="PDFs">
-        <RowGroup>
-          <Row title="This report" detail={report.dates} onPress={on.onSharePdf} />
-          <Row title="Player profile" detail="For tryouts and recruiting" onPress={on.onOpenProfile} />
-        </RowGroup>
-      </Section>
-    </ScrollBody>
+    </>
   );
+}
+
+export function ReportsScreen(): ReactNode {
+  const [span, setSpan] = useState<ReportSpan>(7);
+  // The key keeps one child's sharing choices from applying to a sibling.
+  return <AthleteReports key={useDashboard().athlete.id} span={span} onSpanChange={setSpan} />;
 }

@@ -1,33 +1,33 @@
 import { showPhone } from '@cleatbook/domain/contacts';
 import { type Day, toDay } from '@cleatbook/domain/days';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { hasStopped } from '@cleatbook/domain/reports/recipients';
 import type { ReportSettings } from '@cleatbook/domain/reports/records';
-import type { Almanac } from '@cleatbook/domain/reports/summary';
+import { getTeam } from '@cleatbook/domain/teams/teams';
 import { lightFormat } from 'date-fns/lightFormat';
-import { anyDayOn, clock, fullDate, longWeekday, monthDay, nearDate } from '@/components/format';
+import { anyDayOn, clock, longWeekday, nearDate } from '@/components/format';
 
-export const almanac: Almanac = { monthDay, fullDate, toDay };
-
-export function hourName(hour: number): string {
+export function formatHour(hour: number): string {
   return clock(`${String(hour).padStart(2, '0')}:00`);
 }
 
-/** "Every Sunday at 6:00 PM" */
-export function weeklyLine({ weekday, hour }: ReportSettings): string {
-  return `Every ${longWeekday(anyDayOn(weekday))} at ${hourName(hour)}`;
+/** "Sunday, 6:00 PM" or "Off". */
+export function formatTimetable(settings: ReportSettings | undefined): string {
+  return settings?.enabled ? `${longWeekday(anyDayOn(settings.weekday))}, ${formatHour(settings.hour)}` : 'Off';
 }
 
 /** "Tomorrow, 6:00 PM", by this phone's clock. */
-export function momentLine(instant: string, today: Day): string {
-  const moment = Date.parse(instant);
-  return `${nearDate(toDay(moment), today)}, ${clock(lightFormat(moment, 'HH:mm'))}`;
+export function formatSendTime(timestamp: string, today: Day): string {
+  const time = Date.parse(timestamp);
+  return `${nearDate(toDay(time), today)}, ${clock(lightFormat(time, 'HH:mm'))}`;
 }
 
-export function addressLine({ email, phone }: ActiveRecord<'coachContact'>): string {
-  return [email, phone && showPhone(phone)].filter(Boolean).join('\n') || 'No email or phone yet';
-}
-
-export function stoppedLine({ emailStopped, phoneStopped }: ActiveRecord<'coachContact'>): string | undefined {
-  if (!emailStopped && !phoneStopped) return undefined;
-  return `Stopped the weekly ${emailStopped && phoneStopped ? 'reports' : emailStopped ? 'emails' : 'texts'}`;
+/** Why the coach gets no weekly report, or else the coach's team or address. */
+export function describeCoach(recordSet: RecordSet, coach: ActiveRecord<'coachContact'>, today: Day): string {
+  if (hasStopped(coach)) return 'Stopped the weekly reports';
+  const address = coach.email ?? (coach.phone && showPhone(coach.phone));
+  if (!address) return 'No email or phone yet';
+  const team = getTeam(recordSet, coach, today);
+  return team.hasName ? team.name : address;
 }

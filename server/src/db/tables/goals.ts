@@ -12,7 +12,6 @@ export const goals = recordTable('goals', {
   targetValue: doublePrecision(),
   targetSetOn: date(),
   achievedOn: date(),
-  isTitleShared: boolean(),
   startDate: date(),
   targetDate: date(),
   status: text(),

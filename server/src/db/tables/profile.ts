@@ -1,4 +1,4 @@
-import { doublePrecision, integer, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, integer, text } from 'drizzle-orm/pg-core';
 import { recordTable } from '../record-table';
 
 export const playerProfiles = recordTable('player_profiles', {
@@ -11,10 +11,11 @@ export const playerProfiles = recordTable('player_profiles', {
   graduationYear: integer(),
   school: text(),
   gpa: doublePrecision(),
-  heightCm: doublePrecision(),
+  heightM: doublePrecision(),
   foot: text(),
   positions: text(),
   statement: text(),
+  isSeasonHidden: boolean(),
   referenceName: text(),
   referenceEmail: text(),
   referencePhone: text(),
@@ -22,4 +23,5 @@ export const playerProfiles = recordTable('player_profiles', {
   videoIds: text().array(),
   testIds: text().array(),
   eventIds: text().array(),
+  eventName: text(),
 });

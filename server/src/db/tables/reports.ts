@@ -1,5 +1,6 @@
 import type { ReportChannel } from '@cleatbook/domain/reports/recipients';
-import { bigint, boolean, date, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import type { Coverage } from '@cleatbook/domain/reports/records';
+import { bigint, boolean, date, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { dateTime, familyKey, recordTable } from '../record-table';
 
 export const coachContacts = recordTable('coach_contacts', {
@@ -10,6 +11,7 @@ export const coachContacts = recordTable('coach_contacts', {
   teamId: text(),
   emailStopped: boolean(),
   phoneStopped: boolean(),
+  coverage: jsonb().$type<Partial<Record<ReportChannel, Coverage>>>(),
 });
 
 export const reportSchedules = recordTable('report_schedules', {
@@ -18,6 +20,13 @@ export const reportSchedules = recordTable('report_schedules', {
   weekday: integer(),
   hour: integer(),
   recipientIds: text().array(),
+  signature: text(),
+  replyTo: text(),
+  question: text(),
+  sharesTimeOff: boolean(),
+  sharesOtherTeams: boolean(),
+  sharedGoalTitles: text().array(),
+  confirmedReplyTo: text(),
   nextSendAt: dateTime(),
   lastSentAt: dateTime(),
   lastError: text(),
@@ -34,7 +43,9 @@ export const reportMessages = pgTable(
     id: text().notNull().unique('report_messages_id'),
     /** The last day that the report covers. */
     day: date().notNull(),
-    /** When the week before's report was due. Null for Send Now. */
+    /** Of the address when the message was queued, so that a corrected address does not inherit its error. */
+    addressHash: text(),
+    /** Only release 1 uses it, and may still be running during an upgrade. */
     previousAt: bigint({ mode: 'number' }),
     /** When to try next or, while sending, when to give up on hearing back. Null once there is no more to do. */
     dueAt: bigint({ mode: 'number' }),
@@ -60,6 +71,22 @@ export const reportConsents = pgTable(
     /** Every message repeats it, so it is kept as it is. It opens no data. */
     token: text().notNull().unique('report_consents_token'),
     isStopped: boolean().notNull().default(false),
+    /** The coach's other address, if it was that one's link that stopped this one. */
+    stoppedByHash: text(),
+  },
+  (table) => [primaryKey({ columns: [table.familyId, table.addressHash] })],
+);
+
+/** An address that a parent asked to have as the Reply-To of a family's reports. */
+export const replyAddresses = pgTable(
+  'reply_addresses',
+  {
+    familyId: familyKey(),
+    addressHash: text().notNull(),
+    /** A second mail repeats it, so it is kept as it is. It opens no data. */
+    token: text().notNull().unique('reply_addresses_token'),
+    expiresAt: bigint({ mode: 'number' }).notNull(),
+    isConfirmed: boolean().notNull(),
   },
   (table) => [primaryKey({ columns: [table.familyId, table.addressHash] })],
 );

@@ -1,1 +1,1 @@
-export { AutoReportRoute as default } from '@/features/reports/auto-report-route';
+export { AutoReportScreen as default } from '@/features/reports/auto-report-screen';

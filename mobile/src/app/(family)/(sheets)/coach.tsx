@@ -1,1 +1,1 @@
-export { CoachRoute as default } from '@/features/reports/coach-route';
+export { CoachScreen as default } from '@/features/reports/coach-screen';

@@ -1,1 +1,1 @@
-export { ReportsRoute as default } from '@/features/reports/reports-route';
+export { ReportsScreen as default } from '@/features/reports/reports-screen';

@@ -1,0 +1,190 @@
+import { type Day, daysBetween, shiftDay } from '../days';
+import { formatDistance } from '../fitness/distance';
+import { formatOpponent, formatShootout, formatShortResult } from '../games/results';
+import { listReviews } from '../games/seasons';
+import { getTotals } from '../games/totals';
+import { compareText, groupBy, memoize } from '../lists';
+import { type ActiveRecord, getRecordKey } from '../records/registry';
+import { createTeamResolver } from '../teams/teams';
+import { listTimeOffDates } from '../time-off/time-off';
+import { listHomeWorkouts } from '../training/history';
+import { pluralize } from '../words';
+import { formatMonthDay, formatRange } from './range';
+import {
+  createLimitedRows,
+  getEarliestDay,
+  getFamilyUnit,
+  isNewEntry,
+  joinFacts,
+  type ReportRow,
+  type ReportScope,
+} from './rows';
+
+type Workout = ActiveRecord<'workout'>;
+type Review = ActiveRecord<'gameReview'>;
+
+const MAX_FOCUS_SKILLS = 3;
+const TIME_OFF_LOOKAHEAD_DAYS = 28;
+const SCHEDULE_TYPES = ['eventSeries', 'event', 'feedEvent'] as const;
+
+function getFirstDay(entries: readonly { date: Day }[]): Day | undefined {
+  return getEarliestDay(entries.map(({ date }) => date));
+}
+
+function sumMinutes(workouts: readonly Workout[]): number {
+  return workouts.reduce((total, { durationMin }) => total + durationMin, 0);
+}
+
+function createWorkoutRow(
+  { recordSet }: ReportScope,
+  key: string,
+  label: string,
+  workouts: readonly Workout[],
+): ReportRow {
+  // Summed in whole meters, so that the total does not depend on the order of `workouts`.
+  const meters = workouts.reduce((total, { distanceKm }) => total + Math.round((distanceKm ?? 0) * 1000), 0);
+  return {
+    key,
+    label: joinFacts(label, meters && formatDistance(meters / 1000, getFamilyUnit(recordSet))),
+    value: `${sumMinutes(workouts)} min`,
+    firstDay: getFirstDay(workouts),
+  };
+}
+
+export function createHomeRows(scope: ReportScope): ReportRow[] {
+  const { recordSet, athleteId, range } = scope;
+  const workouts = listHomeWorkouts(recordSet, athleteId, range.from, range.to).filter((workout) =>
+    isNewEntry(scope, workout, workout.date),
+  );
+  if (workouts.length === 0) return [];
+  const drillCount = workouts.filter(({ isSingleDrill }) => isSingleDrill).length;
+  const sessionCount = workouts.length - drillCount;
+  const label = joinFacts(
+    sessionCount && pluralize(sessionCount, 'home session'),
+    drillCount && pluralize(drillCount, 'drill'),
+  );
+  const homeRow = createWorkoutRow(scope, 'home', label, workouts);
+
+  const practicedIds = workouts.flatMap(({ skillIds }) => skillIds ?? []);
+  const skillNames = [...groupBy(practicedIds, (skillId) => skillId)]
+    .sort(([idA, usesA], [idB, usesB]) => usesB.length - usesA.length || compareText(idA, idB))
+    .flatMap(([skillId]) => recordSet.get('skill', skillId)?.name ?? [])
+    .slice(0, MAX_FOCUS_SKILLS);
+  return skillNames.length > 0 ? [homeRow, { key: 'focus', label: `Working on: ${skillNames.join(', ')}` }] : [homeRow];
+}
+
+const getTitles = memoize(
+  (records: readonly { title?: string | null }[]) => new Set(records.map(({ title }) => title)),
+);
+const filterLinked = memoize((workouts: readonly Workout[]) => workouts.filter(({ eventId }) => eventId));
+
+/** True also without a link: a title outlives its link, and the workout form suggests earlier titles. */
+function isFromSchedule({ recordSet, athleteId }: ReportScope, { eventId, title }: Workout): boolean {
+  if (eventId || getTitles(filterLinked(recordSet.list('workout', athleteId))).has(title)) return true;
+  return SCHEDULE_TYPES.some((type) => getTitles(recordSet.list(type, athleteId)).has(title));
+}
+
+/** Splits the new workouts, other than home sessions, by team. One that is no team's goes to every reader. */
+function partitionWorkouts(scope: ReportScope): { included: Workout[]; otherTeams: Workout[] } {
+  const { recordSet, athleteId, teamId } = scope;
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
+  const isOtherTeams = (workout: Workout): boolean =>
+    teamId !== undefined &&
+    resolveTeam(workout.teamId, workout.date).id !== teamId &&
+    (!!workout.teamId || isFromSchedule(scope, workout));
+  const workouts = recordSet
+    .list('workout', athleteId)
+    .filter((workout) => !workout.drillIds && isNewEntry(scope, workout, workout.date));
+  const groups = groupBy(workouts, isOtherTeams);
+  return { included: groups.get(false) ?? [], otherTeams: groups.get(true) ?? [] };
+}
+
+/** One row for each title, most minutes first. */
+export function createWorkoutRows(scope: ReportScope): ReportRow[] {
+  const getTitle = (workout: Workout): string => (isFromSchedule(scope, workout) ? 'Practice' : workout.title);
+  const groups = [...groupBy(partitionWorkouts(scope).included, getTitle)]
+    .map(([title, workouts]) => ({ title, workouts, minutes: sumMinutes(workouts) }))
+    .sort((a, b) => b.minutes - a.minutes || compareText(a.title, b.title));
+  return createLimitedRows(
+    scope,
+    groups,
+    ({ title, workouts }) =>
+      createWorkoutRow(
+        scope,
+        `workout/${title}`,
+        joinFacts(title, workouts.length > 1 && `${workouts.length} times`),
+        workouts,
+      ),
+    (remainingGroups) => {
+      const workouts = remainingGroups.flatMap((group) => group.workouts);
+      return createWorkoutRow(scope, 'more/workouts', `${workouts.length} other workouts`, workouts);
+    },
+  );
+}
+
+function formatGameTotals(reviews: readonly Review[]): string {
+  const { minutes, goals, assists, saves } = getTotals(reviews);
+  return joinFacts(
+    minutes !== undefined && `${minutes} min`,
+    goals && pluralize(goals, 'goal'),
+    assists && pluralize(assists, 'assist'),
+    saves && pluralize(saves, 'save'),
+  );
+}
+
+function listNewReviews(scope: ReportScope, teamId: string | undefined): Review[] {
+  return listReviews(scope.recordSet, scope.athleteId, { ...scope.range, teamId }).filter((review) =>
+    isNewEntry(scope, review, review.date),
+  );
+}
+
+/** Newest first. The games have their dates unless all are from the report's last seven days. */
+export function createGameRows(scope: ReportScope): ReportRow[] {
+  const reviews = listNewReviews(scope, scope.teamId);
+  const hasDates = daysBetween(getFirstDay(reviews) ?? scope.range.to, scope.range.to) >= 7;
+  return createLimitedRows(
+    scope,
+    reviews,
+    (review) => ({
+      key: getRecordKey(review),
+      label: joinFacts(
+        hasDates && formatMonthDay(review.date),
+        formatOpponent(review),
+        formatGameTotals([review]),
+        formatShootout(review),
+      ),
+      value: formatShortResult(review),
+      firstDay: review.date,
+    }),
+    (earlierReviews) => ({
+      key: 'more/games',
+      label: joinFacts(`${earlierReviews.length} earlier games`, formatGameTotals(earlierReviews)),
+      firstDay: getFirstDay(earlierReviews),
+    }),
+  );
+}
+
+function createTimeOffRows({ recordSet, athleteId, range }: ReportScope, firstDay: Day): ReportRow[] {
+  const lastDay = shiftDay(range.to, TIME_OFF_LOOKAHEAD_DAYS);
+  return listTimeOffDates(recordSet, athleteId, { from: firstDay, to: lastDay }).map((period) => ({
+    key: `timeOff/${period.from}`,
+    label: 'Time off',
+    // A period that was clipped at `lastDay` does not end there.
+    value: period.to === lastDay ? `from ${formatMonthDay(period.from)}` : formatRange(period),
+  }));
+}
+
+function createOtherTeamRows(scope: ReportScope): ReportRow[] {
+  const getGameMinutes = (teamId?: string): number => getTotals(listNewReviews(scope, teamId)).minutes ?? 0;
+  const minutes = sumMinutes(partitionWorkouts(scope).otherTeams) + getGameMinutes() - getGameMinutes(scope.teamId);
+  const hours = Math.round(minutes / 6) / 10;
+  return hours > 0 ? [{ key: 'otherTeams', label: 'With other teams', value: pluralize(hours, 'hour') }] : [];
+}
+
+/** Time off is listed from `firstDay` until four weeks after the report. */
+export function createAvailabilityRows(scope: ReportScope, firstDay: Day): ReportRow[] {
+  return [
+    ...(scope.sharesTimeOff ? createTimeOffRows(scope, firstDay) : []),
+    ...(scope.sharesOtherTeams ? createOtherTeamRows(scope) : []),
+  ];
+}

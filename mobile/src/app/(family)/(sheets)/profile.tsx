@@ -1,0 +1,1 @@
+export { ProfileFormScreen as default } from '@/features/profile/profile-form-screen';

@@ -1,0 +1,1 @@
+export { WeeklyReportScreen as default } from '@/features/reports/weekly-report-screen';
