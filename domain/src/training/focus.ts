@@ -1,7 +1,7 @@
 import { isKeeper } from '../athletes/position';
 import { type Day, shiftDay } from '../days';
 import { listReviews } from '../games/seasons';
-import { hasGoalStarted, isOpen, listGoalProgress } from '../goals/progress';
+import { getGoalProgress, hasGoalStarted, isOpen } from '../goals/progress';
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
@@ -12,6 +12,7 @@ import { getTestSkillId } from './session-test';
 
 type Athlete = ActiveRecord<'athlete'>;
 
+const MAX_OVERDUE_DAYS = 183;
 const RECENT_GAME_DAYS = 14;
 const RECENT_EVALUATION_DAYS = 365;
 const MAX_LOW_MARK = 3;
@@ -41,11 +42,13 @@ function getPositionBasics(athlete: Athlete): string[] {
   return POSITION_BASICS.find(([pattern]) => pattern.test(athlete.position ?? ''))?.[1] ?? DEFAULT_BASICS;
 }
 
+/** Returns the goals that are being worked on. One that is overdue by half a year has been forgotten. */
 export function listOpenGoals(recordSet: RecordSet, athleteId: string, day: Day): ActiveRecord<'goal'>[] {
-  return listGoalProgress(recordSet, athleteId, day)
-    .filter(isOpen)
-    .map(({ goal }) => goal)
-    .filter((goal) => hasGoalStarted(goal, day));
+  const minTargetDate = shiftDay(day, -MAX_OVERDUE_DAYS);
+  return recordSet
+    .list('goal', athleteId)
+    .filter((goal) => goal.targetDate >= minTargetDate && hasGoalStarted(goal, day))
+    .filter((goal) => isOpen(getGoalProgress(recordSet, goal, day)));
 }
 
 function listGoalFocuses(openGoals: readonly ActiveRecord<'goal'>[]): Focus[] {
