@@ -42,13 +42,14 @@ function getPositionBasics(athlete: Athlete): string[] {
   return POSITION_BASICS.find(([pattern]) => pattern.test(athlete.position ?? ''))?.[1] ?? DEFAULT_BASICS;
 }
 
-/** Returns the goals that are being worked on. One that is overdue by half a year has been forgotten. */
+/** Returns the goals that are being worked on, soonest first. One that is overdue by half a year has been forgotten. */
 export function listOpenGoals(recordSet: RecordSet, athleteId: string, day: Day): ActiveRecord<'goal'>[] {
   const minTargetDate = shiftDay(day, -MAX_OVERDUE_DAYS);
   return recordSet
     .list('goal', athleteId)
     .filter((goal) => goal.targetDate >= minTargetDate && hasGoalStarted(goal, day))
-    .filter((goal) => isOpen(getGoalProgress(recordSet, goal, day)));
+    .filter((goal) => isOpen(getGoalProgress(recordSet, goal, day)))
+    .sort((a, b) => compareText(a.targetDate, b.targetDate) || compareText(a.id, b.id));
 }
 
 function listGoalFocuses(openGoals: readonly ActiveRecord<'goal'>[]): Focus[] {
