@@ -48,7 +48,10 @@ describe('the choice of skills', () => {
   test.each([
     ['an abandoned goal', [record('goal', { skillId: 'turns', status: 'abandoned' })]],
     ['a goal that starts next month', [record('goal', { skillId: 'turns', startDate: '2027-04-01' })]],
-    ['a goal from two years ago', [record('goal', { skillId: 'turns', startDate: '2025-01-01', targetDate: '2025-03-01' })]],
+    [
+      'a goal from two years ago',
+      [record('goal', { skillId: 'turns', startDate: '2025-01-01', targetDate: '2025-03-01' })],
+    ],
     ['a review from last month', [record('gameReview', { date: '2027-02-06', skillIds: ['turns'] })]],
     ['a five-star rating', [createRating('turns', 5)]],
     ['a high mark', createEvaluation('winter', '2027-02-01', { turns: 4 })],
@@ -59,7 +62,9 @@ describe('the choice of skills', () => {
   });
 
   test('an overdue goal still counts', () => {
-    expect(getSources(record('goal', { skillId: 'turns', startDate: '2027-01-01', targetDate: '2027-02-01' }))[0]).toBe('goal');
+    expect(getSources(record('goal', { skillId: 'turns', startDate: '2027-01-01', targetDate: '2027-02-01' }))[0]).toBe(
+      'goal',
+    );
   });
 
   test('only the latest evaluation counts', () => {

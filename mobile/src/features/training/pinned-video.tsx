@@ -8,12 +8,14 @@ import { AddRow, Row } from '@/components/page/row';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
+import { useOpenVideo } from '@/features/videos/use-open-video';
 import { saveDrillSetting } from './training-actions';
 
 /** The video that is pinned to a drill for one athlete. It can be any of the family's videos. */
 export function PinnedVideo({ athleteId, drillId }: { athleteId: string; drillId: string }): ReactNode {
   const session = useSession();
   const recordSet = useRecordSet();
+  const openVideo = useOpenVideo();
   const [isChoosing, setIsChoosing] = useState(false);
   const videos = recordSet.list('video');
   const video = findPinnedVideo(recordSet, athleteId, drillId);
@@ -21,12 +23,7 @@ export function PinnedVideo({ athleteId, drillId }: { athleteId: string; drillId
   if (video) {
     return (
       <RowGroup>
-        <Row
-          title={video.title}
-          label={`Watch ${video.title}`}
-          accessory="play"
-          onPress={() => open('/clip', { id: video.id })}
-        />
+        <Row title={video.title} label={`Watch ${video.title}`} accessory="play" onPress={() => openVideo(video)} />
         <Row title="Unpin video" tone="muted" accessory="none" onPress={() => pinVideo(null)} />
       </RowGroup>
     );
