@@ -11,8 +11,9 @@ export type UploadStatus = z.infer<typeof uploadStatus>;
 
 const MAX_FILE_TITLE_LENGTH = 50;
 
-/** "Left-foot winner 2027-03-09.mp4". It has no character that a file system or a file URI gives a meaning to. */
+/** "Left-foot winner 2027-03-09.mp4". Android finds no media type for a name that has other ASCII punctuation. */
 export function getClipFileName({ title, date }: { title: string; date: string }): string {
-  const characters = [...title.replace(/[\\/:*?"<>|#%.[\]{}^`]/g, ' ')].slice(0, MAX_FILE_TITLE_LENGTH);
+  const words = title.replaceAll("'", '’').replace(/[!-,./:-@[-`{-~]/g, ' ');
+  const characters = [...words].slice(0, MAX_FILE_TITLE_LENGTH);
   return `${characters.join('')} ${date}.mp4`.replace(/\s+/g, ' ').trim();
 }

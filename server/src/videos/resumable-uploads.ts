@@ -70,9 +70,9 @@ export class ResumableUploads {
   private async finishUpload(upload: UploadRef): Promise<UploadStatus> {
     const { storage, log } = this.context;
     // Another process may have finished or rejected the upload while it was queued here.
-    const state = await this.readAcceptedState(upload);
     const clip = await this.clips.findClip(upload);
     if (clip) return { storageKey: clip.storageKey };
+    const state = await this.readAcceptedState(upload);
     if (state.receivedBytes < upload.totalBytes) return { receivedBytes: state.receivedBytes };
     try {
       const storageKey = await this.clips.addClip({ ...upload, piecePrefix: getUploadPrefix(upload) }, (path) =>

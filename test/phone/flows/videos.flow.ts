@@ -159,7 +159,7 @@ flow('the badge leads to the Retry of a failed upload', async () => {
   stubRoute(CHECK_ROUTE, () => ({ status: 500, body: { code: 'serverError', message: 'The server had a problem.' } }));
   await replaceMissingClip();
   expectVisible('Sync status: 1 to send');
-  await advanceTime(45_000);
+  for (const retryDelayMs of [2000, 10_000, 30_000]) await advanceTime(2 * retryDelayMs);
   await press('Sync status: Clip failed');
   await press('Retry Free kick');
   expect(listRequests(CHECK_ROUTE)).toHaveLength(5);

@@ -20,14 +20,14 @@ function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   }).finally(() => clearTimeout(timer));
 }
 
-/** Loads a clip in the system's player and decodes its first frame. Rejects if it does not load. */
+/** Loads a clip in the system's player and decodes its first frame, if it can. Rejects if it does not load. */
 export async function inspectClip(address: ClipAddress): Promise<ClipInfo & { frame: ClipFrame }> {
   const player = createVideoPlayer(address);
   try {
     // A tile must not download much of a clip that nobody plays.
     player.bufferOptions = { preferredForwardBufferDuration: 1, minBufferForPlayback: 0.1 };
     await waitUntilLoaded(player);
-    const [frame] = await player.generateThumbnailsAsync([0], FRAME_SIZE);
+    const [frame] = await player.generateThumbnailsAsync([0], FRAME_SIZE).catch(() => []);
     return { frame, durationSec: player.duration, size: player.videoTrack?.size };
   } finally {
     player.release();

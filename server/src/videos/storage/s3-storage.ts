@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import type { S3ClientConfig } from '@aws-sdk/client-s3';
 import pLimit from 'p-limit';
 import type { ObjectStorage, StoredObject } from './object-storage';
 
@@ -17,7 +17,7 @@ export interface S3Settings {
 
 /** Keeps each object in a bucket of an S3-compatible store. */
 export function createS3Storage({ endpoint, region, bucket, ...credentials }: S3Settings): ObjectStorage {
-  const client = new S3({
+  const config: S3ClientConfig = {
     // Without these four, the SDK would look for a cloud metadata service or go to Amazon.
     endpoint,
     region,
@@ -34,10 +34,13 @@ export function createS3Storage({ endpoint, region, bucket, ...credentials }: S3
       httpAgent: { maxSockets: Infinity },
       httpsAgent: { maxSockets: Infinity },
     },
-  });
+  };
+  // Loaded on demand, so that a server without a bucket does not spend 20 MB on it.
+  const loading = import('@aws-sdk/client-s3').then((sdk) => ({ sdk, client: new sdk.S3(config) }));
 
   return {
     async putFile(key, path) {
+      const { client } = await loading;
       const { size } = await stat(path);
       const body = createReadStream(path);
       await client
@@ -45,28 +48,32 @@ export function createS3Storage({ endpoint, region, bucket, ...credentials }: S3
         .finally(() => body.destroy());
     },
     async getSize(key) {
+      const { sdk, client } = await loading;
       try {
         return (await client.headObject({ Bucket: bucket, Key: key })).ContentLength;
       } catch (error) {
-        if (!(error instanceof NotFound)) throw error;
+        if (!(error instanceof sdk.NotFound)) throw error;
         // A missing bucket gives the same reply as a missing key, and must not make every clip count as lost.
         await client.headBucket({ Bucket: bucket });
         return undefined;
       }
     },
     async openStream(key, range) {
+      const { client } = await loading;
       const rangeHeader = range && `bytes=${range.start}-${range.end}`;
       return (await client.getObject({ Bucket: bucket, Key: key, Range: rangeHeader })).Body as Readable;
     },
     async listObjects(directory) {
+      const { sdk, client } = await loading;
       const objects: StoredObject[] = [];
-      for await (const page of paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${directory}/` })) {
+      for await (const page of sdk.paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${directory}/` })) {
         for (const { Key = '', Size = 0, LastModified } of page.Contents ?? [])
           objects.push({ key: Key, byteCount: Size, modifiedAt: Number(LastModified) });
       }
       return objects;
     },
     async removeObjects(keys) {
+      const { client } = await loading;
       // DeleteObjects requires a checksum, on whose algorithm compatible stores disagree.
       const enqueue = pLimit(CONCURRENT_DELETES);
       await Promise.all(keys.map((key) => enqueue(() => client.deleteObject({ Bucket: bucket, Key: key }))));

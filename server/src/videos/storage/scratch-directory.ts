@@ -28,10 +28,8 @@ export class ScratchDirectory {
 
   /** Removes the files that a killed process left. */
   async removeAbandoned(now: number): Promise<void> {
-    const storage = createDirectoryStorage(this.root);
-    const files = await storage.listObjects(DIRECTORY_NAME);
-    const abandoned = files.filter(({ modifiedAt }) => modifiedAt < now - ABANDONED_AFTER_MS);
-    await storage.removeObjects(abandoned.map(({ key }) => key));
+    for (const { key, modifiedAt } of await createDirectoryStorage(this.root).listObjects(DIRECTORY_NAME))
+      if (modifiedAt < now - ABANDONED_AFTER_MS) await rm(join(this.root, key), { force: true });
   }
 
   private async ensureDirectory(): Promise<string> {
