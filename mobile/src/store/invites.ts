@@ -5,9 +5,14 @@ import { parseResponse } from './api';
 import type { Session } from './session';
 import { KNOWN_INVITES } from './settings/access';
 
-export async function refreshInvites({ http, settings }: Session, signal?: AbortSignal): Promise<void> {
+export async function refreshInvites(session: Session, signal?: AbortSignal): Promise<void> {
+  const { http, settings } = session;
+  const knownInvites = settings.get(KNOWN_INVITES);
   const { invites } = parseResponse(inviteList, await http.get('/families/invites', { signal }));
-  settings.update(KNOWN_INVITES, (knownInvites) =>
+  // The reply may be older than a change that was made meanwhile, and would drop its code.
+  if (settings.get(KNOWN_INVITES) !== knownInvites) return refreshInvites(session, signal);
+  settings.set(
+    KNOWN_INVITES,
     invites.map((openInvite) => ({ ...openInvite, code: knownInvites.find(({ id }) => id === openInvite.id)?.code })),
   );
 }

@@ -18,6 +18,7 @@ import { eraseFamily, removeMember } from './access';
 import { type ApiError, createHttp, parseResponse } from './api';
 import { listUnsentRecords } from './backup';
 import { type KeptFamily, copyKeptFamily } from './kept-family';
+import { countUnsentClips } from './local-clip-store';
 import { LocalStore } from './local-store';
 import type { SliceOptions } from './run-sliced';
 import { openSession, type Session } from './session';
@@ -151,8 +152,9 @@ export class SessionManager {
     if (session !== state.session || state.phase === 'revoked') return;
     const { settings, recordStore } = session;
     const erase = isRevocationReason(code);
+    const hasUnsentWork = listUnsentRecords(recordStore.state.getState()).length + countUnsentClips(session) > 0;
     // With sync off, this phone may have the only copy of months of work.
-    if (erase && !settings.get(SYNC_ENABLED) && listUnsentRecords(recordStore.state.getState()).length > 0) {
+    if (erase && !settings.get(SYNC_ENABLED) && hasUnsentWork) {
       settings.set(REVOCATION_MESSAGE, message);
       this.state.setState({ phase: 'revoked', reason: message });
     } else {

@@ -17,6 +17,7 @@ import {
   relaunchApp,
   runOnSecondPhone,
   stubRoute,
+  writeOnServer,
 } from '../harness';
 import { disk } from '../mocks/storage';
 
@@ -110,6 +111,13 @@ flow('the copy before deleting has what another phone added while sync was off',
   const { records } = JSON.parse(await readSharedFile());
   expect(records.map(({ id }: { id: string }) => id)).toEqual(expect.arrayContaining(['game', 'unsent']));
   expect(listRequests('POST /sync/push')).toEqual([]);
+});
+
+flow('deleting the family offers to save a clip that arrived while sync was off', async () => {
+  await launchApp({ records: [record('athlete')], prepare: saveWithSyncOff });
+  await writeOnServer([record('video', { source: 'upload', url: null, storageKey: 'clip' })]);
+  await navigate('/delete-family');
+  expectVisible('Save all clips to photos');
 });
 
 flow('an export without a connection says what it may lack', async () => {

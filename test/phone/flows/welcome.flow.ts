@@ -90,7 +90,7 @@ flow('of the steps that were put off, only the recovery key returns the next day
   await createFamilyWithAthlete();
   for (const step of ['First assessment', 'Add club calendar', 'Save recovery key', 'Invite family'])
     await press(`Not now ${step}`);
-  expectVisible('Nothing planned');
+  expectAbsent(KEY_ROW);
   await relaunchApp({ now: '2027-03-11T08:00' });
   expectVisible(KEY_ROW);
   expectAbsent(/First assessment/, /Add club calendar/, /Invite family/);

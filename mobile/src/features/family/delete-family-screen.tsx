@@ -1,17 +1,29 @@
 import { isSameName } from '@cleatbook/domain/family/wording';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FieldGroup, FormSheet, TextField, useSheetForm } from '@/components/form';
+import { Icon } from '@/components/icon';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
+import { Notice } from '@/components/page/notice';
 import { Text } from '@/components/text';
 import { useSession, useSessionManager } from '@/features/app/context';
 import { goBack, stay } from '@/features/app/navigation';
 import { ExportRow } from '@/features/backup/export-row';
 import { useFamily, useIsParent } from '@/features/records/use-records';
+import { SaveClipsRow } from '@/features/videos/save-clips-row';
+import type { Session } from '@/store/session';
+import { useServerRefresh } from './use-server-refresh';
+
+/** With sync off, this phone would not know of other phones' clips. */
+function pullRecords({ sync }: Session): Promise<void> {
+  return sync.runCycle({ isPullOnly: true });
+}
 
 function DeleteFamilyForm({ familyName }: { familyName: string }): ReactNode {
   const sessionManager = useSessionManager();
   const session = useSession();
+  const pullStatus = useServerRefresh(pullRecords);
   const prompt = `Type “${familyName}” to show that you mean it.`;
   const form = useSheetForm(
     z.object({ name: z.string(prompt).refine((input) => isSameName(input, familyName), prompt) }),
@@ -23,8 +35,14 @@ function DeleteFamilyForm({ familyName }: { familyName: string }): ReactNode {
         Every athlete, rating, event, workout, goal, game and clip is erased from the server and from all your family’s
         phones. Weekly reports stop. This cannot be undone.
       </Text>
+      {pullStatus === 'failed' && <Notice text="Can’t reach the server, so this phone may lack what others added." />}
       <FieldGroup>
-        <ExportRow title="Export a copy first" detail="Everything but clips" />
+        <ExportRow
+          title="Export a copy first"
+          detail="Everything but clips"
+          end={<Icon glyph={Share} tone="muted" />}
+        />
+        <SaveClipsRow />
       </FieldGroup>
       <TextField form={form} name="name" label="Family name" hint={prompt} autoCorrect={false} autoComplete="off" />
     </FormSheet>

@@ -11,7 +11,18 @@ import { refreshDevices } from '@/store/access';
 import { KNOWN_DEVICES } from '@/store/settings/access';
 import { IS_RECOVERY_KEY_UNSAVED } from '@/store/settings/home';
 import { describeMember, sortMembers } from './members-model';
+import { useOpenInvites } from './use-open-invites';
 import { useServerRefresh } from './use-server-refresh';
+
+/** Shows the one open code, or how many invites are open. */
+function OpenInvitesRow(): ReactNode {
+  const { invites } = useOpenInvites();
+  const [invite] = invites;
+  if (!invite) return null;
+  const code = invites.length === 1 ? invite.code : undefined;
+  const title = code ? 'Invite code' : 'Open invites';
+  return <Row title={title} value={code ?? String(invites.length)} onPress={() => open('/invites')} />;
+}
 
 /** The first section of Settings: who is in the family, and what they share. */
 export function FamilySection(): ReactNode {
@@ -37,6 +48,7 @@ export function FamilySection(): ReactNode {
             onPress={() => open('/member', { id: member.id })}
           />
         ))}
+        {isParent && <OpenInvitesRow />}
         {isParent && <AddRow title="Invite someone" onPress={() => open('/invites')} />}
       </RowGroup>
       <RowGroup>

@@ -15,13 +15,12 @@ import { Section } from '@/components/page/section';
 import { useBusy } from '@/components/use-busy';
 import { useServices, useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
-import { useIsParent, useSetting } from '@/features/records/use-records';
+import { useIsParent } from '@/features/records/use-records';
 import { clockAt } from '@/features/settings/moment';
-import { useNow } from '@/services/use-clock';
-import { cancelInvite, createInvite, refreshInvites } from '@/store/invites';
-import { KNOWN_INVITES, type KnownInvite } from '@/store/settings/access';
+import { cancelInvite, createInvite } from '@/store/invites';
+import type { KnownInvite } from '@/store/settings/access';
 import { SecretPanel } from './secret-panel';
-import { useServerRefresh } from './use-server-refresh';
+import { useOpenInvites } from './use-open-invites';
 
 const ROLES: readonly Role[] = ['parent', 'athlete'];
 
@@ -47,15 +46,11 @@ function InviteCard({ invite: { id, role, expiresAt }, code }: { invite: KnownIn
 
 function InviteList(): ReactNode {
   const session = useSession();
-  const now = useNow();
-  const [knownInvites] = useSetting(KNOWN_INVITES);
   const [isBusy, run] = useBusy();
   /** The role that is being invited, or the id of the invite that is being canceled. */
   const [busyKey, setBusyKey] = useState<string>();
   const [selectedId, setSelectedId] = useState<string>();
-  const status = useServerRefresh(refreshInvites, isBusy);
-  // This phone's clock may be wrong, so it decides what has expired only while the server has not answered.
-  const invites = knownInvites.filter(({ expiresAt }) => status === 'current' || Date.parse(expiresAt) > now);
+  const { invites, isOutdated } = useOpenInvites();
   const ownInvites = invites.filter(({ code }) => code);
   const selected = ownInvites.find(({ id }) => id === selectedId) ?? ownInvites[0];
 
@@ -90,7 +85,7 @@ function InviteList(): ReactNode {
   };
   return (
     <ScrollBody>
-      {status === 'failed' && <Notice text="Can’t reach the server, so these invites may be out of date." />}
+      {isOutdated && <Notice text="Can’t reach the server, so these invites may be out of date." />}
       {!!selected?.code && <InviteCard invite={selected} code={selected.code} />}
       <Section title={invites.length > 0 ? 'Open invites' : 'New invite'}>
         <RowGroup>

@@ -7,15 +7,23 @@ import { useBusy } from '@/components/use-busy';
 import { useServices, useSession, useSessionManager } from '@/features/app/context';
 import { StoppedScreen } from '@/features/app/stopped-screen';
 import { shareExport } from '@/features/backup/export-actions';
+import { useClipExport } from '@/features/videos/use-clip-export';
 import { listUnsentRecords, selectUnsentWork } from '@/store/backup';
+import { listUnsentClips } from '@/store/local-clip-store';
+import { LOCAL_CLIPS } from '@/store/settings/videos';
 
 /** Replaces the app on a phone that is out of its family and has unsent work. The rest of its data is out of reach. */
 export function RevokedScreen({ reason }: { reason: string }): ReactNode {
   const sessionManager = useSessionManager();
   const services = useServices();
-  const storeState = useSession().recordStore.state.getState();
+  const { recordStore, settings } = useSession();
+  const storeState = recordStore.state.getState();
+  const { saveToPhotos, progressPanel } = useClipExport();
   const [isBusy, run] = useBusy();
-  const changeCount = listUnsentRecords(storeState).length;
+  const unsentVideos = listUnsentClips(storeState.recordSet, settings.get(LOCAL_CLIPS)).flatMap(
+    ({ videoId }) => storeState.recordSet.get('video', videoId) ?? [],
+  );
+  const changeCount = new Set([...listUnsentRecords(storeState), ...unsentVideos]).size;
   const erasePhone = async (): Promise<void> => {
     const title = `Erase ${pluralize(changeCount, 'unsent change')}?`;
     const isConfirmed = await confirm({
@@ -36,6 +44,13 @@ export function RevokedScreen({ reason }: { reason: string }): ReactNode {
         onPress: () => run(() => shareExport(services, selectUnsentWork(storeState))),
       }}
     >
+      {unsentVideos.length > 0 && (
+        <Button
+          title={`Save ${pluralize(unsentVideos.length, 'clip')} to photos`}
+          onPress={() => saveToPhotos(unsentVideos)}
+        />
+      )}
+      {progressPanel}
       <Button kind="danger" title="Clear this phone" onPress={() => void erasePhone()} />
     </StoppedScreen>
   );

@@ -6,20 +6,13 @@ import type { Session } from '@/store/session';
 
 type RefreshStatus = 'loading' | 'current' | 'failed';
 
-/**
- * Calls `refresh` on mount, each minute and when the members change. `isPaused` aborts it, so that an older reply cannot
- * overwrite a change that is being made.
- */
-export function useServerRefresh(
-  refresh: (session: Session, signal: AbortSignal) => Promise<unknown>,
-  isPaused = false,
-): RefreshStatus {
+/** Calls `refresh` on mount, each minute and when the members change. */
+export function useServerRefresh(refresh: (session: Session, signal: AbortSignal) => Promise<unknown>): RefreshStatus {
   const session = useSession();
   const members = useList('member');
   const now = useNow();
   const [status, setStatus] = useState<RefreshStatus>('loading');
   useEffect(() => {
-    if (isPaused) return undefined;
     const controller = new AbortController();
     refresh(session, controller.signal).then(
       () => setStatus('current'),
@@ -28,6 +21,6 @@ export function useServerRefresh(
       },
     );
     return () => controller.abort();
-  }, [refresh, isPaused, session, members, now]);
+  }, [refresh, session, members, now]);
   return status;
 }

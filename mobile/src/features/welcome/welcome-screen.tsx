@@ -46,7 +46,7 @@ export function WelcomeScreen(): ReactNode {
         )}
         {keptFamily && (
           <DisplayRow
-            isSelected
+            isBright
             title="Use this phone’s data"
             details={[{ text: `Start ${keptFamily.family.name} again`, value: 'Open' }]}
             onPress={() => open('/create', { from: 'phone' })}
