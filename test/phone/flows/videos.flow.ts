@@ -39,7 +39,7 @@ async function chooseClip() {
 
 async function replaceMissingClip() {
   await press(/^Free kick, Clip missing/);
-  await press('Choose');
+  await press('Choose the clip again');
   await chooseClip();
   await press('Save video');
   await press('Back');
@@ -70,7 +70,7 @@ flow('a new moment starts at the player’s time', async () => {
 
 flow('a moment seeks the player', async () => {
   await openVideos(storedClip, record('videoMoment', { videoId: 'kick', offsetSec: 6, text: 'Turn' }));
-  await press(/^Free kick, 0:08, .*1 note$/);
+  await press(/^Free kick, 0:08, .*1\snote$/);
   await press('Play from 0:06, Turn');
   expect(playback.player?.currentTime).toBe(6);
 });

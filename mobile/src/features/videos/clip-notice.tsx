@@ -7,7 +7,7 @@ import type { Clip } from './use-clips';
 import { formatClipStatus, STAGES } from './wording';
 
 /** Where a clip is on its way to the family. It renders nothing once the clip is there. */
-export function ClipNotice({ clip, onChoose }: { clip: Clip; onChoose?(): void }): ReactNode {
+export function ClipNotice({ clip }: { clip: Clip }): ReactNode {
   const { label, sentence } = STAGES[clip.stage];
   if (clip.percent !== undefined) {
     return (
@@ -20,6 +20,5 @@ export function ClipNotice({ clip, onChoose }: { clip: Clip; onChoose?(): void }
     );
   }
   const text = clip.failure ?? sentence;
-  const action = clip.stage === 'missing' && onChoose ? { title: 'Choose', onPress: onChoose } : clip.action;
-  return text ? <Notice isError={clip.stage === 'failed'} text={text} action={action} /> : null;
+  return text ? <Notice isError={clip.stage === 'failed'} text={text} action={clip.action} /> : null;
 }

@@ -7,7 +7,6 @@ import Play from 'lucide-react-native/icons/play';
 import Rewind from 'lucide-react-native/icons/rewind';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DisplayPanel } from '@/components/page/display-panel';
 import { Notice } from '@/components/page/notice';
 import { RoundButton } from '@/components/page/round-button';
 import { Segments } from '@/components/page/segments';
@@ -114,7 +113,7 @@ function PlayerView({ address, isRemote, errorNotice, seekRequest, ref }: Player
   const height = Math.min(((width - 2 * margin) * size.height) / size.width || maxHeight, maxHeight);
   return (
     <View style={layout.cards}>
-      <DisplayPanel style={{ height }}>
+      <View style={[styles.frame, { height }]}>
         <VideoView
           player={player}
           playsInline
@@ -125,7 +124,7 @@ function PlayerView({ address, isRemote, errorNotice, seekRequest, ref }: Player
         {isRemote && (!address || status === 'loading') && (
           <ActivityIndicator aria-label="Loading" color={color.text} style={styles.spinner} />
         )}
-      </DisplayPanel>
+      </View>
       <PlayerControls player={player} />
     </View>
   );
@@ -163,6 +162,7 @@ export function ClipPlayer({ source, ...playback }: PlaybackProps & { source: Cl
 }
 
 const styles = StyleSheet.create({
+  frame: { ...layout.surface, overflow: 'hidden', backgroundColor: color.displayOnPage },
   video: { width: '100%', height: '100%' },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   stacked: { alignItems: 'center', gap: space.tight },

@@ -32,7 +32,7 @@ export function MomentList({ videoId, selectedOffsetSec, onSelect, onAdd }: Prop
               </Text>
             }
             title={text}
-            accessory={offsetSec === selectedOffsetSec ? 'play' : 'none'}
+            tone={offsetSec === selectedOffsetSec ? 'orange' : 'text'}
             controls={
               <RoundButton
                 isBare

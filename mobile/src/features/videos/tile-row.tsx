@@ -5,6 +5,9 @@ import { useMetrics } from '@/theme/metrics';
 import { layout, space } from '@/theme/tokens';
 import { VideoTile } from './video-tile';
 
+const MEDIA_ASPECT_RATIO = 16 / 9;
+const MIN_MEDIA_HEIGHT = 104;
+
 interface Row {
   key: string;
   /** One for each column. The last row may have a gap. */
@@ -26,11 +29,14 @@ export function useTileRows(videos: readonly Video[]): Row[] {
 }
 
 export function TileRow({ row }: { row: Row }): ReactNode {
+  const { width, margin } = useMetrics();
+  const tileWidth = (width - 2 * margin + space.card) / row.cells.length - space.card;
+  const mediaHeight = Math.max(MIN_MEDIA_HEIGHT, Math.round(tileWidth / MEDIA_ASPECT_RATIO));
   return (
     <View style={styles.row}>
       {row.cells.map((video, column) => (
         <View key={column} style={layout.fill}>
-          {video && <VideoTile video={video} />}
+          {video && <VideoTile video={video} mediaHeight={mediaHeight} />}
         </View>
       ))}
     </View>

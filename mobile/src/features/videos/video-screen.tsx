@@ -22,7 +22,7 @@ import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { OtherVersionMark } from '@/components/page/other-version-mark';
 import { Page } from '@/components/page/page';
 import { RoundButton } from '@/components/page/round-button';
-import { Row } from '@/components/page/row';
+import { AddRow, Row } from '@/components/page/row';
 import { Toggle } from '@/components/page/toggle';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
@@ -116,7 +116,10 @@ function VideoPage({ video, initialOffsetSec }: { video: Video; initialOffsetSec
       <ScrollBody ref={scrollView} action={getMainAction()}>
         {!!url && <LinkPanel url={url} onPress={() => openVideo(video)} />}
         {!!clip?.source && <ClipPlayer ref={player} source={clip.source} seekRequest={seekRequest} />}
-        {clip && <ClipNotice clip={clip} onChoose={editVideo} />}
+        {clip && <ClipNotice clip={clip} />}
+        {(clip?.stage === 'missing' || clip?.stage === 'failed') && (
+          <AddRow title="Choose the clip again" onPress={editVideo} />
+        )}
         <MomentList videoId={id} selectedOffsetSec={seekRequest?.offsetSec} onSelect={playFrom} onAdd={addMoment} />
         <VideoFacts video={video} onEdit={editVideo} />
         <OtherVersionMark record={video} />

@@ -24,15 +24,18 @@ import { type Clip, useClip, useClipFrame } from './use-clips';
 import { useOpenVideo } from './use-open-video';
 import { formatCaption, formatKindAndDate, STAGES } from './wording';
 
-const MEDIA_HEIGHT = 104;
+interface Props {
+  video: Video;
+  mediaHeight: number;
+}
 
-function TileMedia({ video, clip }: { video: Video; clip: Clip | undefined }): ReactNode {
+function TileMedia({ video, mediaHeight, clip }: Props & { clip: Clip | undefined }): ReactNode {
   const frame = useClipFrame(clip?.source);
   const tone = clip?.stage === 'failed' ? 'red' : 'orange';
   // A frame can be any color, so whatever lies on one gets a dark background.
   const backdrop = !!frame && styles.backdrop;
   return (
-    <View style={styles.media}>
+    <View style={[styles.media, { minHeight: mediaHeight }]}>
       {frame ? <Image source={frame} alt="" recyclingKey={video.id} style={StyleSheet.absoluteFill} /> : <DotGrid />}
       <View style={styles.icons}>
         <View style={[styles.icon, backdrop]}>
@@ -55,14 +58,15 @@ function TileMedia({ video, clip }: { video: Video; clip: Clip | undefined }): R
 }
 
 /** Each tile follows its own upload, so that progress re-renders no other. */
-export const VideoTile = memo(function VideoTile({ video }: { video: Video }): ReactNode {
+export const VideoTile = memo(function VideoTile({ video, mediaHeight }: Props): ReactNode {
   const { id, title, gameId, highlight } = video;
   const today = useToday();
   const openVideo = useOpenVideo();
   const clip = useClip(video);
   const gameTitle = useRecordStore(({ recordSet }) => findGame(recordSet, gameId)?.title);
   const noteCount = useList('videoMoment', id).length;
-  const detail = details(gameTitle ?? formatKindAndDate(video, today), noteCount > 0 && pluralize(noteCount, 'note'));
+  const notesText = noteCount > 0 && pluralize(noteCount, 'note').replace(' ', '\u00A0');
+  const detail = details(gameTitle ?? formatKindAndDate(video, today), notesText);
   const marks = details(highlight && 'highlight', hasOtherVersions(video) && 'has another version');
   return (
     <View style={styles.tile}>
@@ -73,7 +77,7 @@ export const VideoTile = memo(function VideoTile({ video }: { video: Video }): R
         onPress={() => openVideo(video)}
         style={styles.target}
       >
-        <TileMedia video={video} clip={clip} />
+        <TileMedia video={video} mediaHeight={mediaHeight} clip={clip} />
         <View style={styles.texts}>
           <Text variant="strong" numberOfLines={2}>
             {title}
@@ -85,12 +89,21 @@ export const VideoTile = memo(function VideoTile({ video }: { video: Video }): R
         </View>
       </Press>
       {!clip && (
-        <Press label={`Details of ${title}`} onPress={() => open('/clip', { id })} style={styles.detailsButton}>
+        <Press
+          label={`Details of ${title}`}
+          onPress={() => open('/clip', { id })}
+          style={[styles.detailsButton, { top: mediaHeight - size.target }]}
+        >
           <Icon glyph={Ellipsis} tone="muted" />
         </Press>
       )}
       {clip?.action && (
         <View style={styles.action}>
+          {!!clip.failure && (
+            <Text variant="caption" tone="red">
+              {clip.failure}
+            </Text>
+          )}
           <IsOnCardContext value>
             <Button kind="accent" shape="pill" label={`${clip.action.title} ${title}`} {...clip.action} />
           </IsOnCardContext>
@@ -104,7 +117,6 @@ const styles = StyleSheet.create({
   tile: { ...layout.surface, flexGrow: 1, overflow: 'hidden' },
   target: { flexGrow: 1 },
   media: {
-    minHeight: MEDIA_HEIGHT,
     justifyContent: 'space-between',
     padding: space.tight,
     backgroundColor: color.displayOnPage,
@@ -118,11 +130,10 @@ const styles = StyleSheet.create({
   detailsButton: {
     ...layout.center,
     position: 'absolute',
-    top: MEDIA_HEIGHT - size.target,
     right: 3,
     width: size.target,
     height: size.target,
   },
   texts: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: space.card },
-  action: { padding: space.card, paddingTop: 0 },
+  action: { gap: space.tight, padding: space.card, paddingTop: 0 },
 });
