@@ -28,7 +28,7 @@ function getLabel(recordSet: RecordSet, type: string, values: FieldValues): stri
   return [getOwnLabel(type, values), ...parentLabels].find(Boolean);
 }
 
-function findAthleteId(recordSet: RecordSet, type: string, values: FieldValues | undefined): string | undefined {
+export function findAthleteId(recordSet: RecordSet, type: string, values: FieldValues | undefined): string | undefined {
   const [owner] = getParents(type);
   if (!owner || !values) return undefined;
   const ownerId = values[owner.field] as string;

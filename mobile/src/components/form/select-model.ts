@@ -1,3 +1,5 @@
+import { foldText } from '@cleatbook/domain/search/text';
+
 export interface SelectOption<Value> {
   value: Value;
   title: string;
@@ -6,22 +8,15 @@ export interface SelectOption<Value> {
   group?: string;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Returns the options that contain every word of `query`, ignoring case and accents. */
 export function filterOptions<Value>(
   options: readonly SelectOption<Value>[],
   query: string,
 ): readonly SelectOption<Value>[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = foldText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return options;
   return options.filter(({ title, detail, group }) => {
-    const text = normalizeText([title, detail, group].join(' '));
+    const text = foldText([title, detail, group].join(' '));
     return words.every((word) => text.includes(word));
   });
 }

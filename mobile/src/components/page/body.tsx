@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Children, type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import { Children, type ReactNode, type Ref, useEffect, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useMetrics } from '@/theme/metrics';
 import { layout, space } from '@/theme/tokens';
@@ -63,6 +63,9 @@ export interface ListFrameProps extends BodyProps {
   empty?: ReactNode;
   footer?: ReactNode;
   onEndReached?(): void;
+  /** The list scrolls to its top whenever this changes, as for a new search. */
+  scrollResetKey?: string;
+  keyboardDismissMode?: 'on-drag';
 }
 
 interface ListBodyProps<Item> extends ListFrameProps, Pick<FlashListProps<Item>, 'getItemType'> {
@@ -72,7 +75,6 @@ interface ListBodyProps<Item> extends ListFrameProps, Pick<FlashListProps<Item>,
   render(item: Item, index: number): ReactNode;
   /** The space under each item. */
   gap?: number;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** Calls `render` under the item's error boundary. */
@@ -85,13 +87,18 @@ const CONTENT_POSITION = { disabled: true };
 
 /** A virtualized list of free-standing items, such as tiles. Rows go in a `GroupedList`. */
 export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
-  const { items, getKey, render, gap, children, empty, footer, action, ...list } = props;
+  const { items, getKey, render, gap, children, empty, footer, action, scrollResetKey, ...list } = props;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   const padding = useBodyPadding(!!action);
   const itemStyle = { paddingBottom: gap ?? space.card };
   return (
     <BodyFrame action={action}>
       <FlashList
         {...list}
+        ref={listRef}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (

@@ -2,6 +2,7 @@ import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { details } from '@/components/format';
 import { triggerHaptic } from '@/components/haptics';
 import { Press } from '@/components/press';
 import { color, layout, size } from '@/theme/tokens';
@@ -67,10 +68,12 @@ export function Stars({ stars = 0, height = 16 }: { stars: number | undefined; h
 interface PickerProps {
   label: string;
   stars: number | undefined;
+  /** For one of many rows. Each star's accessibility label then includes `label`. */
+  isCompact?: boolean;
   onChange(stars: number): void;
 }
 
-export function StarPicker({ label, stars = 0, onChange }: PickerProps): ReactNode {
+export function StarPicker({ label, stars = 0, isCompact, onChange }: PickerProps): ReactNode {
   const selectLevel = (level: number): void => {
     triggerHaptic('selection');
     onChange(level);
@@ -81,12 +84,12 @@ export function StarPicker({ label, stars = 0, onChange }: PickerProps): ReactNo
         <Press
           key={level}
           role="radio"
-          label={pluralize(level, 'star')}
+          label={details(isCompact && label, pluralize(level, 'star'))}
           aria-checked={level === stars}
           onPress={() => selectLevel(level)}
-          style={styles.star}
+          style={isCompact ? styles.compactStar : styles.star}
         >
-          <Drawing filledCount={level <= stars ? 1 : 0} starCount={1} height={48} />
+          <Drawing filledCount={level <= stars ? 1 : 0} starCount={1} height={isCompact ? 28 : 48} />
         </Press>
       ))}
     </View>
@@ -96,5 +99,6 @@ export function StarPicker({ label, stars = 0, onChange }: PickerProps): ReactNo
 const styles = StyleSheet.create({
   drawing: { flexShrink: 0 },
   picker: { flexDirection: 'row', justifyContent: 'center' },
+  compactStar: { ...layout.center, width: size.target, height: size.target },
   star: { ...layout.center, flex: 1, maxWidth: size.action, height: size.action },
 });

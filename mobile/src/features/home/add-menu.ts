@@ -5,10 +5,10 @@ import type { HomeCommands, HomeHandler } from './home-row';
 type Pathname = Parameters<HomeCommands['open']>[0];
 
 /** Returns a handler that asks `question` to choose an athlete, then opens that athlete's form at `pathname`. */
-function createFormHandler(pathname: Pathname, question: string): HomeHandler {
+function createFormHandler(pathname: Pathname, question: string, params?: Record<string, string>): HomeHandler {
   return async ({ chooseAthlete, open }) => {
     const athleteId = await chooseAthlete(question);
-    if (athleteId) open(pathname, { athleteId });
+    if (athleteId) open(pathname, { athleteId, ...params });
   };
 }
 
@@ -25,6 +25,8 @@ const MENU_ITEMS = [
   { title: 'Test', value: createFormHandler('/test', 'Whose test?') },
   { title: 'Event', value: createFormHandler('/event', 'Whose event?') },
   { title: 'Video', value: createFormHandler('/video', 'Whose video?') },
+  { title: 'Note', value: createFormHandler('/note', 'Who is the note about?', { from: 'home' }) },
+  { title: 'Coach evaluation', value: createFormHandler('/evaluation', 'Whose evaluation?', { from: 'home' }) },
   { title: 'Kick off a game', value: kickOffGame },
   { title: 'Time off', value: createFormHandler('/time-off', 'Whose time off?') },
   { title: 'Athlete', value: addAthlete },

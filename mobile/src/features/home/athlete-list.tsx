@@ -29,12 +29,19 @@ function getCardWidth(listWidth: number, cardCount: number, isLargeType: boolean
   return listWidth * (listWidth < MIN_TWO_CARD_WIDTH ? CARD_FRACTION.narrow : CARD_FRACTION.regular);
 }
 
-export function AthleteList({ recordSet, today }: { recordSet: RecordSet; today: Day }): ReactNode {
+interface Props {
+  recordSet: RecordSet;
+  /** The athlete whose phone this is. Their card comes first. */
+  ownAthlete: ActiveRecord<'athlete'> | undefined;
+  today: Day;
+}
+
+export function AthleteList({ recordSet, ownAthlete, today }: Props): ReactNode {
   const { margin, gap, contentWidth } = useScoreboardLayout();
   const { isLargeType } = useMetrics();
   const syncStatus = useSyncStatus();
   const unsentClipCount = useUnsentClips().length;
-  const athletes = roster(recordSet);
+  const athletes = ownAthlete ? [...new Set([ownAthlete, ...roster(recordSet)])] : roster(recordSet);
   const cardWidth = getCardWidth(contentWidth, athletes.length, isLargeType);
   // The list reaches into the margins and gaps around it, so that it clips no card's shadow.
   return (

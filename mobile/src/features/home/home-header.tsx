@@ -1,9 +1,10 @@
 import { getActiveDays } from '@cleatbook/domain/athletes/roster';
 import { type Day, weekDays } from '@cleatbook/domain/days';
+import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { longWeekday } from '@/components/format';
-import { Key, KeySpacer } from '@/components/scoreboard/key';
+import { Key } from '@/components/scoreboard/key';
 import type { LightState } from '@/components/scoreboard/lights';
 import { LightsKey } from '@/components/scoreboard/lights-key';
 import { open } from '@/features/app/navigation';
@@ -37,7 +38,7 @@ export function HomeHeader({
         accessibilityLabel={getWeekLabel(activeDays)}
         onPress={() => open('/week')}
       />
-      <KeySpacer />
+      <Key icon={Search} accessibilityLabel="Search" onPress={() => open('/search')} />
     </>
   );
 }

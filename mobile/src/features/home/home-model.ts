@@ -1,8 +1,8 @@
-import { shortName } from '@cleatbook/domain/athletes/roster';
+import { roster, shortName } from '@cleatbook/domain/athletes/roster';
 import type { HomeContext, HomeRow, HomeRowSource } from './home-row';
 
 export interface VisibleRow extends HomeRow {
-  /** Absent for a row about the family, and where Home shows a single athlete. */
+  /** Absent for a row about the family, or about the only athlete that Home shows. */
   athleteName?: string;
 }
 
@@ -15,6 +15,12 @@ export interface HomeModel {
 /** The row that the user tapped, as it was then. */
 export type RowSelection = Pick<HomeRow, 'id' | 'urgency'>;
 
+/** Makes `source` cover every athlete, also on an athlete's own Home, where work begun for a sibling must not get lost. */
+export function includeSiblings(source: HomeRowSource): HomeRowSource {
+  return (context) =>
+    source({ ...context, athletes: roster(context.recordSet) }).map((row) => ({ ...row, isFamilyWide: true }));
+}
+
 export function buildHomeModel(sources: readonly HomeRowSource[], context: HomeContext): HomeModel {
   const { athletes, recordSet } = context;
   const rowsById = new Map<string, HomeRow>();
@@ -26,11 +32,11 @@ export function buildHomeModel(sources: readonly HomeRowSource[], context: HomeC
       isIncomplete = true;
     }
   }
-  const rows = [...rowsById.values()]
-    .filter(({ athleteId }) => !athleteId || athletes.some(({ id }) => id === athleteId))
-    .map((row) =>
-      row.athleteId && athletes.length > 1 ? { ...row, athleteName: shortName(recordSet, row.athleteId) } : row,
-    );
+  const rows = [...rowsById.values()].flatMap((row): VisibleRow[] => {
+    const isAthleteShown = athletes.some(({ id }) => id === row.athleteId);
+    if (!row.athleteId || (isAthleteShown && athletes.length === 1)) return [row];
+    return isAthleteShown || row.isFamilyWide ? [{ ...row, athleteName: shortName(recordSet, row.athleteId) }] : [];
+  });
   return { rows, isIncomplete };
 }
 

@@ -57,6 +57,8 @@ export interface HomeRow {
   id: string;
   /** The model puts this athlete's name before the title, and omits the row if Home does not show the athlete. */
   athleteId?: string;
+  /** Keeps the row on a sibling's own Home. */
+  isFamilyWide?: boolean;
   urgency: number;
   title: string;
   /** At the right of the title. */

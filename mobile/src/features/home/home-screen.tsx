@@ -13,7 +13,10 @@ import { HomeControls } from './home-controls';
 import { HomeHeader } from './home-header';
 import { buildHomeModel, getSelectedRow, type RowSelection } from './home-model';
 import { HomeRows } from './home-rows';
+import { findOwnAthlete } from './own-athlete';
+import { PlayerBanner } from './player-banner';
 import { ROW_SOURCES } from './row-sources';
+import { getPlayerAnswerRows, isAskingForPlayer } from './sources/player-question';
 import { useHomeCommands } from './use-home-commands';
 import { useHomeContext } from './use-home-context';
 
@@ -30,11 +33,13 @@ export function HomeScreen(): ReactNode {
   const { isBodyScrollable } = useScoreboardLayout();
   const runHandler = useHomeCommands(athletes);
   const [selection, setSelection] = useState<RowSelection>();
-  const { rows, isIncomplete } = buildHomeModel(ROW_SOURCES, context);
+  const ownAthlete = findOwnAthlete(recordSet, context.memberId);
+  const isAsking = isAskingForPlayer(context);
+  const { rows, isIncomplete } = buildHomeModel(isAsking ? [getPlayerAnswerRows] : ROW_SOURCES, context);
   const selectedRow = getSelectedRow(rows, selection);
   const hasAthletes = athletes.length > 0;
   const isEmpty = !hasAthletes || (rows.length === 0 && !isIncomplete);
-  const athleteList = hasAthletes && <AthleteList recordSet={recordSet} today={today} />;
+  const athleteList = hasAthletes && <AthleteList recordSet={recordSet} ownAthlete={ownAthlete} today={today} />;
   return (
     <Scoreboard
       header={<HomeHeader recordSet={recordSet} athletes={athletes} today={today} />}
@@ -50,6 +55,8 @@ export function HomeScreen(): ReactNode {
           value={clock(timeOfDay(now))}
         />
         <Banners />
+        {isAsking && <DisplayLine role="heading" variant="heading" text="Which player are you?" />}
+        {ownAthlete && <PlayerBanner recordSet={recordSet} athlete={ownAthlete} />}
         <HomeRows rows={rows} selectedId={selectedRow?.id} onSelect={setSelection} onRun={runHandler} />
         {isIncomplete && <DisplayLine tone="dim" text="Some rows can’t be shown" />}
         {isEmpty && <EmptyMessage hasAthletes={hasAthletes} />}

@@ -5,7 +5,9 @@ import { getKickOffRows, getOpenGameRows } from '@/features/sideline/home-rows';
 import { getTimeOffRows } from '@/features/time-off/home-rows';
 import { getHomeSessionRows, getRateAgainRows } from '@/features/training/home-rows';
 import { getClubChangeRows } from '@/features/week/home-rows';
+import { includeSiblings } from './home-model';
 import type { HomeRowSource } from './home-row';
+import { getChallengeRows } from './sources/challenge';
 import { getDraftRows } from './sources/drafts';
 import { getFirstRunRows } from './sources/first-run';
 import { getLostPhoneRows } from './sources/lost-phone';
@@ -16,18 +18,19 @@ import { getUnloggedEventRows } from './sources/unlogged-events';
 /** In display order: today, then what still waits, then what is to come. */
 export const ROW_SOURCES: readonly HomeRowSource[] = [
   getLostPhoneRows,
-  getCoveredEditRows,
+  includeSiblings(getCoveredEditRows),
   getClubChangeRows,
   getTodayEventRows,
   getTimeOffRows,
   getHomeSessionRows,
   getUnloggedEventRows,
   getKickOffRows,
-  getOpenGameRows,
-  getUnfinishedAssessmentRows,
-  getUnfinishedTestRows,
-  getDraftRows,
+  includeSiblings(getOpenGameRows),
+  includeSiblings(getUnfinishedAssessmentRows),
+  includeSiblings(getUnfinishedTestRows),
+  includeSiblings(getDraftRows),
   getRateAgainRows,
+  getChallengeRows,
   getNextEventRows,
   getFirstRunRows,
 ];

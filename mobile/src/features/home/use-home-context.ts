@@ -8,6 +8,7 @@ import { useIsParent, useRecordSet, useSettingReader } from '@/features/records/
 import { useHasSynced } from '@/features/sync/use-sync-status';
 import { useNow } from '@/services/use-clock';
 import type { HomeContext } from './home-row';
+import { findOwnAthlete } from './own-athlete';
 
 /** Subscribes to everything that a row source can read. */
 export function useHomeContext(): HomeContext {
@@ -15,9 +16,10 @@ export function useHomeContext(): HomeContext {
   const recordSet = useRecordSet();
   const timestamp = useNow();
   const today = toDay(timestamp);
+  const ownAthlete = findOwnAthlete(recordSet, memberId);
   return {
     recordSet,
-    athletes: roster(recordSet),
+    athletes: ownAthlete ? [ownAthlete] : roster(recordSet),
     familyId,
     memberId,
     isParent: useIsParent(),

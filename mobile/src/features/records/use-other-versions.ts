@@ -1,4 +1,4 @@
-import type { RecordType } from '@cleatbook/domain/records/registry';
+import type { RecordType, SyncRecord } from '@cleatbook/domain/records/registry';
 import { getOtherVersions, type TextVersion } from '@cleatbook/domain/sync/long-text';
 import { useState } from 'react';
 import type { OtherVersions } from '@/components/form/sheet-form';
@@ -10,19 +10,32 @@ export interface EditableVersions extends OtherVersions {
   dismissTaken(): void;
 }
 
+/** "Another version" for a form that edits several records. `getSource` says where the form's field `name` is stored. */
+export function useFieldVersions(
+  getSource: (name: string) => { record: SyncRecord | undefined; field: string },
+): EditableVersions {
+  const { records } = useSession();
+  const runUndoable = useUndoable();
+  const [takenVersions, setTakenVersions] = useState<{ name: string; version: TextVersion }[]>([]);
+  const isTaken = (name: string, { text }: TextVersion): boolean =>
+    takenVersions.some((taken) => taken.name === name && taken.version.text === text);
+  const dismissVersion = (name: string, version: TextVersion): void => {
+    const { record, field } = getSource(name);
+    if (record) records.dismissVersion(record.recordType as RecordType, record.id, field, version);
+  };
+  return {
+    list(name) {
+      const { record, field } = getSource(name);
+      return (record ? getOtherVersions(record, field) : []).filter((version) => !isTaken(name, version));
+    },
+    onTake: (name, version) => setTakenVersions([...takenVersions, { name, version }]),
+    onDismiss: (name, version) => runUndoable('Version dismissed', () => dismissVersion(name, version)),
+    dismissTaken: () => takenVersions.forEach(({ name, version }) => dismissVersion(name, version)),
+  };
+}
+
 /** "Another version" for one record's long texts. */
 export function useOtherVersions(type: RecordType, id = ''): EditableVersions {
-  const { records } = useSession();
   const record = useRecord(type, id);
-  const runUndoable = useUndoable();
-  const [takenVersions, setTakenVersions] = useState<{ field: string; version: TextVersion }[]>([]);
-  const isTaken = (field: string, { text }: TextVersion): boolean =>
-    takenVersions.some((taken) => taken.field === field && taken.version.text === text);
-  return {
-    list: (field) => (record ? getOtherVersions(record, field) : []).filter((version) => !isTaken(field, version)),
-    onTake: (field, version) => setTakenVersions([...takenVersions, { field, version }]),
-    onDismiss: (field, version) =>
-      runUndoable('Version dismissed', () => records.dismissVersion(type, id, field, version)),
-    dismissTaken: () => takenVersions.forEach(({ field, version }) => records.dismissVersion(type, id, field, version)),
-  };
+  return useFieldVersions((field) => ({ record, field }));
 }

@@ -9,6 +9,7 @@ import { APP_VERSION } from '@/features/app/about';
 import { useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
 import { FamilySection } from '@/features/family/family-section';
+import { PlayerSetting } from '@/features/home/player-setting';
 import { UnsentClips } from '@/features/videos/unsent-clips';
 import { AppSection } from './app-section';
 import { DataSection } from './data-section';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
           />
         )}
         <UnsentClips />
+        <PlayerSetting />
         <FamilySection />
         <AppSection />
         <DataSection />

@@ -1,4 +1,5 @@
 import type { Day } from '@cleatbook/domain/days';
+import type { CoachMark } from '@cleatbook/domain/evaluations/marks';
 import { getPeriodStart, type Period } from '@cleatbook/domain/periods';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { getRatingChange, type RatingChange } from '@cleatbook/domain/skills/changes';
@@ -10,7 +11,7 @@ import { View } from 'react-native';
 import type { ChartPoint } from '@/components/chart/chart-model';
 import { ChartPanel } from '@/components/chart/chart-panel';
 import { PeriodSegments } from '@/components/chart/period-segments';
-import { formatSince, shortDate } from '@/components/format';
+import { details, formatSince, shortDate } from '@/components/format';
 import { Change } from '@/components/page/change';
 import { LargeNumber } from '@/components/page/large-number';
 import { layout } from '@/theme/tokens';
@@ -21,23 +22,36 @@ function getChartPoints({ before, since, ratings }: RatingChange): ChartPoint[] 
   return points[0]?.day === since ? points : [{ day: since, value: before }, ...points];
 }
 
+function describeChart(points: readonly ChartPoint[], coachPoints: readonly ChartPoint[], today: Day): string {
+  const describePoint = ({ day, value }: ChartPoint): string =>
+    `${pluralize(value, 'star')} on ${shortDate(day, today)}`;
+  const endpoints = points.filter((_, index) => index === 0 || index === points.length - 1);
+  const coachPoint = coachPoints.at(-1);
+  const coachText = coachPoint && `coach’s mark ${describePoint(coachPoint)}`;
+  return `Rating chart: ${details(endpoints.map(describePoint).join(' to '), coachText)}`;
+}
+
 interface Props {
   skill: ActiveRecord<'skill'>;
   /** Newest first. */
   history: readonly Rating[];
+  /** Oldest first. */
+  coachMarks: readonly CoachMark[];
   goalStars: number | undefined;
   today: Day;
 }
 
 /** The skill's level as one large number, over its chart and the choice of range. */
-export function SkillChart({ skill, history, goalStars, today }: Props): ReactNode {
+export function SkillChart({ skill, history, coachMarks, goalStars, today }: Props): ReactNode {
   const [latest] = history;
   const isRatedThisSeason = !!latest && latest.ratedAt >= getPeriodStart('season', today);
   const [period, setPeriod] = useState<Period>(isRatedThisSeason ? 'season' : 'all');
-  const change = getRatingChange(history, { from: getPeriodStart(period, today), to: today });
+  const from = getPeriodStart(period, today);
+  const change = getRatingChange(history, { from, to: today });
   const points = change && change.ratings.length > 0 ? getChartPoints(change) : [];
-  const endpoints = points.filter((_, index) => index === 0 || index === points.length - 1);
-  const description = endpoints.map(({ day, value }) => `${pluralize(value, 'star')} on ${shortDate(day, today)}`);
+  const coachPoints = coachMarks
+    .map(({ mark, evaluation }) => ({ day: evaluation.date, value: mark.stars }))
+    .filter(({ day }) => day >= from);
   return (
     <View style={layout.cards}>
       {latest && (
@@ -55,8 +69,9 @@ export function SkillChart({ skill, history, goalStars, today }: Props): ReactNo
         </LargeNumber>
       )}
       <ChartPanel
-        accessibilityLabel={`Rating chart: ${description.join(' to ')}`}
+        accessibilityLabel={describeChart(points, coachPoints, today)}
         points={points}
+        secondSeries={{ label: 'Coach', points: coachPoints }}
         goal={goalStars ? { label: `Goal ${goalStars}`, value: goalStars } : undefined}
         extent={[1, MAX_STARS]}
         emptyText="Not rated in this range"

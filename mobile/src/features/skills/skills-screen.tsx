@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/page/card';
 import { open } from '@/features/app/navigation';
 import { LastAssessmentRow } from '@/features/assessment/last-assessment-row';
 import { useDashboard } from '@/features/dashboard/use-dashboard';
+import { NotesLinkRow } from '@/features/notes/notes-link-row';
 import { useRecordSet } from '@/features/records/use-records';
 import { layout } from '@/theme/tokens';
 import { CategoryCard } from './category-card';
@@ -37,18 +38,18 @@ export function SkillsScreen(): ReactNode {
     if (targetCategory) scrollToTarget();
   }, [targetCategory]);
 
+  const hasRatings = levels.some(({ rated }) => rated > 0);
   const isCollapsed = levels.map(({ category }) => !expanded.includes(category));
   return (
     <ScrollBody ref={scrollRef} action={{ title: 'Assess skills', onPress: () => open('/assess', { athleteId }) }}>
       <View ref={contentRef} collapsable={false}>
         <View style={layout.cards}>
           {summary}
-          {levels.some(({ rated }) => rated > 0) && (
-            <RowGroup>
-              <ProgressRow athleteId={athleteId} />
-              <LastAssessmentRow athleteId={athleteId} />
-            </RowGroup>
-          )}
+          <RowGroup>
+            {hasRatings && <ProgressRow athleteId={athleteId} />}
+            {hasRatings && <LastAssessmentRow athleteId={athleteId} />}
+            <NotesLinkRow athleteId={athleteId} />
+          </RowGroup>
         </View>
         {levels.map((level, index) => (
           <View

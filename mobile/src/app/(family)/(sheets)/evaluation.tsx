@@ -1,0 +1,1 @@
+export { EvaluationScreen as default } from '@/features/evaluations/evaluation-screen';

@@ -1,0 +1,1 @@
+export { NoteScreen as default } from '@/features/notes/note-screen';
