@@ -25,6 +25,7 @@ describe('the text fields of the registry', () => {
   const INTERNAL_FIELDS = [
     ...['sourceKey', 'revisedAt', 'start', 'end', 'venueStart', 'previousStart'].map((field) => `feedEvent.${field}`),
     'feedEventNote.cancellationKey',
+    'reportSchedule.sharedGoalTitles',
     'eventSeries.overrides',
     'eventSeries.replacedOverrides',
   ];

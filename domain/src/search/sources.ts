@@ -131,12 +131,14 @@ export const SEARCH_SOURCES: { [Type in RecordType]?: SearchSource<ActiveRecord<
   drill: { captions: { name: 'Drill', cue: 'Drill' }, getContext: ({ name }) => ({ names: [name] }) },
   fitnessTest: { captions: { name: 'Test' } },
   calendarFeed: { captions: { name: 'Club calendar', teamName: 'Club calendar' } },
+  reportSchedule: { captions: { question: 'Auto-report', signature: 'Auto-report' } },
   playerProfile: {
     captions: {
       statement: 'Player profile',
       school: 'Player profile',
       positions: 'Player profile',
       parentName: 'Player profile',
+      eventName: 'Player profile',
       referenceName: 'Player profile',
     },
   },

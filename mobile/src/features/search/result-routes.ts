@@ -1,6 +1,6 @@
 import { roster } from '@cleatbook/domain/athletes/roster';
 import { getOccurrenceId } from '@cleatbook/domain/calendars/copies';
-import { shiftDay } from '@cleatbook/domain/days';
+import { type Day, shiftDay } from '@cleatbook/domain/days';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord, RecordType } from '@cleatbook/domain/records/registry';
 import { findOccurrence, type Occurrence, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
@@ -56,6 +56,7 @@ export function getResultRoute(recordSet: RecordSet, entry: SearchEntry, viewer:
     case 'calendarFeed':
       return viewer.isParent ? formRoute : ['/calendars', { athleteId }];
     case 'coachContact':
+    case 'reportSchedule':
       return viewer.isParent ? formRoute : [`/athletes/${athleteId}/reports`];
     case 'video':
       return ['/clip', { id: record.id }];
