@@ -88,7 +88,7 @@ flow('a recovery key that was shown but not saved is replaced after a kill', asy
 
 flow('of the steps that were put off, only the recovery key returns the next day', async () => {
   await createFamilyWithAthlete();
-  for (const step of ['First assessment', 'Add club calendar', 'Save recovery key', 'Invite family'])
+  for (const step of ['First assessment', 'Add club calendar', 'Save recovery key', 'Invite family', 'At home'])
     await press(`Not now ${step}`);
   expectAbsent(KEY_ROW);
   await relaunchApp({ now: '2027-03-11T08:00' });

@@ -24,6 +24,7 @@ import { getRunStepTitle } from './wording';
 
 /** The height inside the safe area at which a diagram, a cue and the large clock fit without scrolling. */
 const MIN_FULL_LAYOUT_HEIGHT = 750;
+const MAX_FULL_LAYOUT_CUE_LENGTH = 110;
 const TICK_COUNT = 3;
 const MAX_LARGE_DIGITS = 3;
 
@@ -70,7 +71,7 @@ function DrillContent({ run }: { run: TrainingRun }): ReactNode {
     </>
   );
   // Where the display may scroll, the clock and the words come first, so that they are always in view.
-  if (isCompact || isShort) {
+  if (isCompact || isShort || cue.length > MAX_FULL_LAYOUT_CUE_LENGTH) {
     return (
       <>
         <Countdown run={run} variant="smallNumber" />
