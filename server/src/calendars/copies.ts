@@ -55,8 +55,9 @@ export function linkCopies(rows: readonly EventRow[], { feedId, newIds, referenc
  */
 export function markNewerCopy(row: EventRow, otherCopies: readonly EventRow[], now: number): void {
   const visible = selectVisibleCopy(otherCopies);
-  const hasSameSource = !!row.sourceKey && otherCopies.some((copy) => getUidDigest(copy) === getUidDigest(row));
-  if (!visible || !hasSameSource) return;
+  const hasSameUid = !!row.sourceKey && otherCopies.some((copy) => getUidDigest(copy) === getUidDigest(row));
+  // Copies with different starts are linked only if their calendars have one source.
+  if (!visible || (!hasSameUid && otherCopies.some(({ start }) => start === row.start))) return;
   const isOlder =
     row.revisedAt && visible.revisedAt && row.revisedAt !== visible.revisedAt
       ? row.revisedAt < visible.revisedAt

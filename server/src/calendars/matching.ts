@@ -94,6 +94,10 @@ function getWeekKey(event: KeyedEvent, clock: FamilyClock): string {
   return `${weekStart(clock.getDay(event))} ${clock.hasStarted(event)}`;
 }
 
+function createMovedGameRule(clock: FamilyClock): MatchRule {
+  return { getKey: (event) => !clock.hasStarted(event) && event.opponent && `${event.title} ${event.opponent}` };
+}
+
 /** Pairs the events of a calendar's new version with the stored events that they are. Both lists are in time order. */
 export function matchVersions<Stored extends KeyedEvent>(
   stored: readonly Stored[],
@@ -116,7 +120,7 @@ export function matchVersions<Stored extends KeyedEvent>(
     SAME_START_AND_OPPONENT,
     { getKey: ({ start, type }) => !hasStableUids && `${start} ${type ?? ''}`, isMatch: hasCompatibleOpponent },
     { getKey: (event) => `${clock.getDay(event)} ${event.title}`, isMatch: mayBeSame },
-    { getKey: (event) => !clock.hasStarted(event) && event.opponent && `${event.title} ${event.opponent}` },
+    createMovedGameRule(clock),
     { getKey: (event) => isInSeries(event) && `${getWeekKey(event, clock)} ${event.title}`, isMatch: mayBeSame },
   ]);
 }
@@ -138,6 +142,8 @@ export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
   clock: FamilyClock,
 ): Map<Own, Other> {
   const uidRules = sharesUids(others, own) ? createUidRules(own, clock) : [];
+  const identicalCount = applyRules(others, own, [SAME_START_AND_TITLE]).size;
+  const isSameSource = identicalCount >= Math.max(others.length, own.length) / 2;
   const isSameKind = (a: KeyedEvent, b: KeyedEvent): boolean =>
     a.start === b.start ||
     a.title === b.title ||
@@ -150,6 +156,7 @@ export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
       isMatch: (a, b) => hasCompatibleOpponent(a, b) && (!!(a.opponent ?? b.opponent) || hasCompatibleLocation(a, b)),
     },
     SAME_START_AND_OPPONENT,
+    ...(isSameSource && uidRules.length === 0 ? [createMovedGameRule(clock)] : []),
   ]);
 }
 

@@ -63,11 +63,14 @@ async function createCalendarFamily() {
 }
 
 describe('several calendars', () => {
-  test('a game that a newer file moved shows once, at its new time', async () => {
+  test.for([
+    ['stable', 'UID:'],
+    ['random', 'UID:other-'],
+  ] as const)('a game that a newer file with %s UIDs moved shows once, at its new time', async ([, uidPrefix]) => {
     const family = await createCalendarFamily();
     await family.addLink(SEASON);
     await family.addNotes();
-    await family.addFile(MOVED_SEASON);
+    await family.addFile(MOVED_SEASON.map((event) => event.replace('UID:', uidPrefix)));
     expect(await family.listNotes()).toEqual(['03-23T17 03-23', '03-25T17 03-25', '03-28T10 03-27', '04-03T10 04-03']);
   });
 

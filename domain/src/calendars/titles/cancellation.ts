@@ -2,7 +2,8 @@ import { getActivity, REPLACEMENT, splitClauses } from './activity';
 
 const CANCELLED = /\b(cancell?ed|postponed|ppd|(rained|snowed)[- ]out|rain[- ]?out|called off)\b/i;
 /** Before the word, these make it a possibility, a denial or history. */
-const QUALIFIER_BEFORE = /\b(was|were|previously|originally|if|unless|not|no longer|be|for|of|from)\b|n['’]t\b/i;
+const QUALIFIER_BEFORE =
+  /\b(was|were|previously|originally|if|unless|until|only|not|never|rarely|no longer|maybe|possibly|probably|likely|be|for|of|from)\b|n['’]t\b/i;
 const QUALIFIER_AFTER = /^\s*(only )?(if|unless|when|in case|in the event|from|date)\b/i;
 const MAKEUP = /\b(make[- ]?up|rescheduled|replay(ed)?|rearranged|new (date|time))\b/i;
 /** "Makeup TBD" and "rescheduled to March 20" point to another event than this one. */

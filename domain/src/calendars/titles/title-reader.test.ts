@@ -69,6 +69,7 @@ test.for([
   ['Makeup for the canceled game', 'game'],
   ['Makeup game (rained out 3/6)', 'game'],
   ['Practice - cancelled if it rains', 'practice'],
+  ['Practice (only cancelled for lightning)', 'practice'],
   ['Practice is NOT canceled', 'practice'],
   ['Practice (may be canceled)', 'practice'],
   ['Practice (game cancelled)', 'practice'],

@@ -2,7 +2,7 @@ import { getTeamScore, type TitleContext } from '@cleatbook/domain/calendars/tit
 import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
 import { type ReactNode, useMemo } from 'react';
 import { useController } from 'react-hook-form';
-import { FieldGroup, SelectField, type SheetForm, TextField } from '@/components/form';
+import { FieldGroup, MoreFields, SelectField, type SelectOption, type SheetForm, TextField } from '@/components/form';
 import { useReminderAccess } from '@/features/reminders/use-reminders';
 import { ReminderField } from '@/features/schedule/reminder-field';
 import { TeamField } from '@/features/teams/team-field';
@@ -14,46 +14,34 @@ interface Props {
   titleContext: TitleContext;
 }
 
-/** While the field is empty it shows the inferred team, which follows the calendar from season to season. */
-function TeamNameField({ form, titleContext }: Props): ReactNode {
-  const { teamName } = form.source.initial;
-  const { inferredName, options } = useMemo(() => {
-    const { candidateNames, teamNames } = titleContext;
-    const exactNames = candidateNames.filter((name) => teamNames.includes(name));
-    const name = exactNames.join(', ') || candidateNames.find((candidate) => getTeamScore(candidate, titleContext) > 0);
-    const names = new Set([
-      ...candidateNames.filter((candidate) => candidate !== name),
-      ...(teamName ? [teamName] : []),
-    ]);
-    return { inferredName: name, options: [...names].map((value) => ({ value, title: value })) };
-  }, [titleContext, teamName]);
-  if (options.length === 0) return null;
-  return (
-    <SelectField
-      form={form}
-      name="teamName"
-      label="Our team"
-      options={options}
-      emptyText={inferredName ?? 'Not known'}
-    />
-  );
+/** The inferred team's option has no value, so that it follows the calendar from season to season. */
+function listTeamOptions(context: TitleContext, storedName: string | null | undefined): SelectOption<string | null>[] {
+  const { candidateNames, teamNames } = context;
+  const inferredName =
+    candidateNames.filter((name) => teamNames.includes(name)).join(', ') ||
+    candidateNames.find((name) => getTeamScore(name, context) > 0);
+  const otherNames = new Set(candidateNames.filter((name) => name !== inferredName));
+  if (storedName) otherNames.add(storedName);
+  const options = [...otherNames].map((name) => ({ value: name, title: name }));
+  return inferredName && inferredName !== storedName ? [{ value: null, title: inferredName }, ...options] : options;
 }
 
 export function CalendarFields({ form, titleContext }: Props): ReactNode {
-  const { athleteId = '' } = form.source.initial;
+  const { athleteId = '', teamName } = form.source.initial;
+  const teamOptions = useMemo(() => listTeamOptions(titleContext, teamName), [titleContext, teamName]);
   const reminders = useReminderAccess();
   const teams = useTeams(athleteId);
   const { field } = useController({ control: form.control, name: 'reminderMinutes' });
-  const teamField = <TeamField form={form} name="teamId" athleteId={athleteId} />;
   return (
     <>
       <FieldGroup>
         <TextField form={form} name="name" label="Name" autoCapitalize="words" />
-        <TeamNameField form={form} titleContext={titleContext} />
-        {teams.length === 1 && teamField}
+        {teamOptions.length > 0 && <SelectField form={form} name="teamName" label="Our team" options={teamOptions} />}
       </FieldGroup>
-      {teams.length > 1 && teamField}
       <ReminderField minutes={field.value} onChange={field.onChange} access={reminders} />
+      <MoreFields isInitiallyOpen={teams.length > 1}>
+        <TeamField form={form} name="teamId" athleteId={athleteId} />
+      </MoreFields>
     </>
   );
 }
