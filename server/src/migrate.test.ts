@@ -9,14 +9,14 @@ import { deletionOf } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createDrizzle } from './db/database';
 import { migrate, MIGRATIONS_DIRECTORY } from './migrate';
 
 const readSample = (name: string) => readFile(new URL(`../../test/samples/${name}`, import.meta.url), 'utf8');
 
 /** The first migration alone, and the rows that release 1.0.1 wrote. */
-async function createFirstReleaseDatabase() {
+async function createFirstReleaseDatabase(extraSql = '') {
   const database = await createEmptyDatabase();
   const directory = await mkdtemp(join(tmpdir(), 'cleatbook-migrations-'));
   await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
@@ -26,6 +26,7 @@ async function createFirstReleaseDatabase() {
   const pool = new pg.Pool({ connectionString: database.url });
   await applyMigrations(createDrizzle(pool), { migrationsFolder: directory });
   await pool.query(await readSample('database-1.sql'));
+  await pool.query(extraSql);
   await Promise.all([pool.end(), rm(directory, { recursive: true })]);
   return database;
 }
@@ -51,6 +52,20 @@ test('every usable record of release 1.0.1 is pulled unchanged', () => {
       records.filter(({ id }) => !UNUSABLE_IDS.includes(id)).map((each) => [getRecordKey(each), each]),
     );
   expect(indexUsable(upgradedRecords)).toEqual(expect.objectContaining(indexUsable(sample.records)));
+});
+
+test.each([
+  [
+    `insert into public.report_consents (family_id, address_hash, token, is_stopped) select id, 'hash', id, true from public.spaces`,
+    { recordType: 'reportStop', id: 'hash', deleted: false },
+  ],
+  [`update public.families set time_zone = 'BST'`, { recordType: 'family', timeZone: 'Asia/Dhaka' }],
+])('after "%s", the upgrade stores %j', async (extraSql, expected) => {
+  const otherDatabase = await createFirstReleaseDatabase(extraSql);
+  await migrate(otherDatabase.url);
+  const otherServer = await startServer({ database: otherDatabase });
+  onTestFinished(() => otherServer.stop().then(() => otherDatabase.drop()));
+  expect(await clientFor(otherServer.url, sample.credentials).pullAll()).toContainEqual(expect.objectContaining(expected));
 });
 
 test('the upgrade counts what a family has stored', async () => {

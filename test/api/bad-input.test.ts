@@ -114,7 +114,7 @@ test('in a push with bad fields of every type, each record is stored whole or re
     prose: fc.record({ notes: fc.record({ at: junk, from: junk, others: junk }) }),
   });
   const records = RECORD_TYPES.flatMap((type) => [
-    withOneBadField(record(type), [
+    withOneBadField(record(type, { isRestored: true }), [
       'id',
       'updatedAt',
       'deleted',

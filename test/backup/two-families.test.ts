@@ -113,6 +113,11 @@ test('adding the calendar again keeps the id of its event', async () => {
   ]);
 });
 
+test.each(['start', 'sourceKey'])('a restored club event with an unusable %s is rejected', async (field) => {
+  const { rejected } = await newFamily.push(record('feedEvent', { isRestored: true, [field]: '\0' }));
+  expect(rejected).toHaveLength(1);
+});
+
 test('an athlete cannot push a restored club event', async () => {
   const athlete = await addMember(server, newFamily, 'athlete');
   const { rejected } = await athlete.push(record('feedEvent', { isRestored: true }));

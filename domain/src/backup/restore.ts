@@ -3,7 +3,6 @@ import type { RecordSet } from '../records/record-set';
 import {
   getDefinition,
   getParents,
-  isRecordType,
   RECORD_TYPES,
   type RecordType,
   type SyncRecord,

@@ -11,7 +11,7 @@ import {
   recordId,
   textField,
 } from '../records/fields';
-import { repairEventFields } from '../schedule/event-time';
+import { eventTime, repairEventFields } from '../schedule/event-time';
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
 export const calendarFeed = {
@@ -47,6 +47,10 @@ export const calendarFeed = {
   },
 } as const satisfies RecordDefinition;
 
+const asciiKey = z.string().regex(/^[ -~]{0,200}$/, 'A key has up to 200 printable ASCII characters.');
+/** An all-day event has dates. */
+const clubTime = z.union([eventTime, dateField('Date')], 'A time must look like 2027-03-16T17:00 or 2027-03-16.');
+
 /** One occurrence from a club's calendar. */
 export const feedEvent = {
   noun: 'club event',
@@ -55,19 +59,19 @@ export const feedEvent = {
     athleteId: recordId,
     feedId: recordId,
     /** How the club's calendar names it, hashed. A refresh recognizes a moved event by this. */
-    sourceKey: z.string().max(200).nullish(),
+    sourceKey: asciiKey.nullish(),
     /** The id of its occurrence, where that is the id of another calendar's copy. It outlives that copy. */
     occurrenceId: recordId.nullish(),
     /** Its LAST-MODIFIED or DTSTAMP when it was last written, which tells an older export from a newer one. */
-    revisedAt: z.string().max(40).nullish(),
+    revisedAt: asciiKey.nullish(),
     /** It has left the club's calendar, and is kept as cancelled. */
     isRemoved: z.boolean().nullish(),
     /** It came from an export, which is the only case in which a phone may push one. */
     isRestored: z.boolean().nullish(),
     type: eventType.nullish(),
     title: textField('Title'),
-    start: z.string(),
-    end: z.string(),
+    start: clubTime,
+    end: clubTime,
     allDay: booleanField('All day'),
     cancelled: booleanField('Cancelled'),
     location: optionalTextField('Location', LOCATION_LIMIT),
@@ -78,12 +82,12 @@ export const feedEvent = {
     /** How long before `start` the club wants the players there. */
     arrivalMinutes: integerField('Arrival', 1, 240).nullish(),
     /** The local time of `start` at the venue, such as `2027-03-14T08:00`, if the calendar names a zone. */
-    venueStart: z.string().nullish(),
+    venueStart: clubTime.nullish(),
     /** That zone's name for display, such as "Central time". Phones never resolve a zone by its name. */
     venueZone: optionalTextField('Time zone'),
     /** When a refresh last found the event moved, cancelled or reinstated. The next three are the values replaced. */
     changedAt: instant.nullish(),
-    previousStart: z.string().nullish(),
+    previousStart: clubTime.nullish(),
     previousLocation: optionalTextField('Location', LOCATION_LIMIT),
     wasCancelled: z.boolean().nullish(),
   }),
@@ -112,7 +116,7 @@ export const feedEventNote = {
     homeAway: homeAway.nullish(),
     cancelled: z.boolean().nullish(),
     /** The result of `getCancellationKey` when `cancelled` was set. The override lapses when that changes. */
-    cancellationKey: z.string().max(200).nullish(),
+    cancellationKey: optionalTextField('Cancellation key', 200),
     /** The event's title and date when the note was last saved, which name the note once the event is gone. */
     eventTitle: optionalTextField('Title'),
     eventDate: dateField('Date').nullish(),
