@@ -65,7 +65,9 @@ test.each([
   await migrate(otherDatabase.url);
   const otherServer = await startServer({ database: otherDatabase });
   onTestFinished(() => otherServer.stop().then(() => otherDatabase.drop()));
-  expect(await clientFor(otherServer.url, sample.credentials).pullAll()).toContainEqual(expect.objectContaining(expected));
+  expect(await clientFor(otherServer.url, sample.credentials).pullAll()).toContainEqual(
+    expect.objectContaining(expected),
+  );
 });
 
 test('the upgrade counts what a family has stored', async () => {

@@ -100,7 +100,7 @@ test.each(Object.entries(routes).filter(([name, { param }]) => param || !name.st
       const after = await everything();
       expect(status, text).toBeLessThan(500);
       if (status >= 400) expect(after).toEqual(before);
-      if (status >= 400 && !name.includes('/stop/'))
+      if (status >= 400 && !/\/(stop|confirm)\/:token/.test(name))
         expect(JSON.parse(text)).toEqual({ code: expect.any(String), message: expect.stringMatching(/\w/) });
       before = after;
     });

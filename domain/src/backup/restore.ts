@@ -1,12 +1,6 @@
 import { groupBy } from '../lists';
 import type { RecordSet } from '../records/record-set';
-import {
-  getDefinition,
-  getParents,
-  RECORD_TYPES,
-  type RecordType,
-  type SyncRecord,
-} from '../records/registry';
+import { getDefinition, getParents, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
 import { restoreRecord } from '../sync/deletion';
 import { applyEdit } from '../sync/edit';
 import { isSame } from '../sync/equality';

@@ -69,12 +69,10 @@ export const inviteRecipient = z.object({ email: emailAddress, phone: phoneNumbe
 export type InviteRecipient = z.infer<typeof inviteRecipient>;
 
 export const inviteRequest = z.object({ role, ...inviteRecipient.shape });
-export type InviteRequest = z.infer<typeof inviteRequest>;
 
 export const sendInviteRequest = z
   .object({ code, ...inviteRecipient.shape })
   .refine(({ email, phone }) => email ?? phone, 'An email or a phone number is required.');
-export type SendInviteRequest = z.infer<typeof sendInviteRequest>;
 
 export const issuedKey = z.object({ recoveryKey: z.string(), keyId: z.string().describe('Names the key to confirm.') });
 export type IssuedKey = z.infer<typeof issuedKey>;
