@@ -5,6 +5,7 @@ import { createSampleClubEvents, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID } from './c
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
 import { addFutsalTeam, addFutsalWeek } from './games';
+import { createSampleProfile, createSampleReportSchedule } from './reports';
 import { createSamplePracticeLogs, createSampleSegment } from './schedule';
 import { createSampleTimeOff } from './time-off';
 import { createSampleHomeSessions, SAMPLE_HOME } from './training';
@@ -164,12 +165,14 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
       id,
     );
     add('homePlan', today, { athleteId: id, available: SAMPLE_HOME }, id);
-    add('coachContact', today, {
+    const coachId = add('coachContact', today, {
       athleteId: id,
       name: 'Coach Rivera',
       email: 'rivera@example.com',
       phone: '+12025550143',
     });
+    add('reportSchedule', today, createSampleReportSchedule(id, coachId), id);
+    add('playerProfile', today, createSampleProfile(id, Number(today.slice(0, 4)) - age), id);
   }
   add('calendarFeed', today, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID);
   addFutsalTeam(add, today);

@@ -25,7 +25,7 @@ export function createLongestProfile(filler: string, share = 1) {
       record('event', {
         id,
         opponent: text(120),
-        location: text(120),
+        location: text(200),
         start: '2027-05-26T10:45',
         end: '2027-05-26T12:00',
       }),

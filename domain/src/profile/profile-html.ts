@@ -3,9 +3,9 @@ import { html, type Html } from '../reports/html';
 import { PAGE_COLOR, PAGE_FONT } from '../reports/page';
 import { createPrintDocument, getPrintableArea, type PaperSize, type PrintDocument } from '../reports/print';
 import type { Profile, ProfileFact, ProfileGame, ProfileVideo } from './profile';
-import { chooseFontSize, formatLink, getNameSize, PROFILE_LAYOUT, QR_CODE_SIZE } from './profile-layout';
+import { chooseFontSize, formatLink, getNameSize, getQrCodeSize, PROFILE_LAYOUT } from './profile-layout';
 
-/** The code of a longer link is too dense to scan at `QR_CODE_SIZE`. */
+/** The code of a longer link is too dense to scan at its printed size. */
 const MAX_QR_URL_LENGTH = 270;
 /** Keeps a print engine's rounding from starting a second page. */
 const PAGE_SLACK = 8;
@@ -24,9 +24,10 @@ function createStyleSheet(profile: Profile, paperSize: PaperSize): string {
     timeWidth,
   } = PROFILE_LAYOUT;
   const { ink, muted, panel, display, accent, accentText } = PAGE_COLOR;
+  const fontSize = chooseFontSize(profile, paperSize);
   return `
     main { display: flex; flex-direction: column; min-height: ${getPrintableArea(paperSize).height - PAGE_SLACK}px;
-      font-size: ${chooseFontSize(profile, paperSize)}px; line-height: ${lineHeight} }
+      font-size: ${fontSize}px; line-height: ${lineHeight} }
     h1, h2, p { margin: 0 }
     a { color: inherit; text-decoration: none }
     .gap { flex: 1 0 ${minBlockGap}em; max-height: 3em }
@@ -53,7 +54,7 @@ function createStyleSheet(profile: Profile, paperSize: PaperSize): string {
     .game b { flex: 0 0 ${timeWidth}em }
     .game span { flex: 1 }
     .video { align-items: center }
-    .video svg { flex: none }
+    .video svg { flex: none; width: ${getQrCodeSize(fontSize)}px; height: ${getQrCodeSize(fontSize)}px }
     .video small { word-break: break-all }
     .line:first-of-type { font-weight: 700 }`;
 }
@@ -63,13 +64,7 @@ function renderQrCode(url: string): Html | undefined {
   // Any mask is valid. Scoring all eight would block a phone for several times as long.
   const { data, size } = encode(url, { border: 2, maskPattern: 2, boostEcc: true });
   const path = data.map((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')).join('')).join('');
-  return html`<svg
-    role="img"
-    aria-label="QR code"
-    width="${QR_CODE_SIZE}"
-    height="${QR_CODE_SIZE}"
-    viewBox="0 0 ${size} ${size}"
-  >
+  return html`<svg role="img" aria-label="QR code" viewBox="0 0 ${size} ${size}">
     <path d="${path}" />
   </svg>`;
 }

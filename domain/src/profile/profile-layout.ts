@@ -14,11 +14,13 @@ export const PROFILE_LAYOUT = {
   figuresHeight: 5.6,
   timeWidth: 11.5,
 };
-/** In CSS pixels. It does not shrink with the type, so that a camera can always read it. */
-export const QR_CODE_SIZE = 76;
 
-const MAX_FONT_SIZE = 16;
-const MIN_FONT_SIZE = 7;
+const MAX_FONT_SIZE = 19;
+/** More figures than `MAX_LARGE_FIGURES` fit their strip only up to this size. */
+const MAX_CROWDED_FONT_SIZE = 15;
+const MAX_LARGE_FIGURES = 5;
+const MIN_QR_CODE_SIZE = 76;
+const MIN_FONT_SIZE = 6;
 const FONT_SIZE_STEP = 0.25;
 const MAX_PRINTED_URL_LENGTH = 100;
 const MONO_CHARACTER_WIDTH = 0.6;
@@ -49,6 +51,11 @@ function sum(values: readonly number[]): number {
 function estimateTextHeight(text: string, width: number, size = 1): number {
   const lineCount = (estimateWidth(text) * size) / width;
   return Math.ceil(lineCount > 1 ? lineCount / LINE_FILL : lineCount) * size * PROFILE_LAYOUT.lineHeight;
+}
+
+/** In CSS pixels. It has a minimum, so that a camera can read it on a page with small type. */
+export function getQrCodeSize(fontSize: number): number {
+  return Math.max(MIN_QR_CODE_SIZE, Math.round(5 * fontSize));
 }
 
 /** In ems. */
@@ -88,7 +95,9 @@ function estimateHeight(profile: Profile, pageWidth: number, fontSize: number): 
     estimateTextHeight(profile.name, nameWidth, getNameSize(profile.name)) +
     estimateTextHeight(profile.summary, nameWidth, summarySize) +
     estimateTextHeight(profile.club, nameWidth);
-  const videoHeights = profile.videos.map((video) => estimateVideoHeight(video, columnWidth, QR_CODE_SIZE / fontSize));
+  const videoHeights = profile.videos.map((video) =>
+    estimateVideoHeight(video, columnWidth, getQrCodeSize(fontSize) / fontSize),
+  );
   const factHeights = profile.facts.map((fact) => estimateFactHeight(fact, columnWidth));
   const teamHeights = profile.teams.map((team) => estimateFactHeight(team, width));
   const gameHeights = profile.games.map(({ title, location }) =>
@@ -115,7 +124,10 @@ function estimateHeight(profile: Profile, pageWidth: number, fontSize: number): 
  */
 export function chooseFontSize(profile: Profile, paperSize: PaperSize): number {
   const { width, height } = getPrintableArea(paperSize);
-  let [fitting, tooLarge] = [MIN_FONT_SIZE, MAX_FONT_SIZE + FONT_SIZE_STEP];
+  let [fitting, tooLarge] = [
+    MIN_FONT_SIZE,
+    profile.figures.length > MAX_LARGE_FIGURES ? MAX_CROWDED_FONT_SIZE : MAX_FONT_SIZE,
+  ];
   while (tooLarge - fitting > FONT_SIZE_STEP) {
     const middle = (fitting + tooLarge) / 2;
     if (estimateHeight(profile, width, middle) <= height) fitting = middle;

@@ -86,7 +86,7 @@ function isFromSchedule({ recordSet, athleteId }: ReportScope, { eventId, title 
 
 /** Splits the new workouts, other than home sessions, by team. One that is no team's goes to every reader. */
 function partitionWorkouts(scope: ReportScope): { included: Workout[]; otherTeams: Workout[] } {
-  const { recordSet, athleteId, teamId } = scope;
+  const { recordSet, athleteId, teamId, range } = scope;
   const resolveTeam = createTeamResolver(recordSet, athleteId);
   const isOtherTeams = (workout: Workout): boolean =>
     teamId !== undefined &&
@@ -94,6 +94,7 @@ function partitionWorkouts(scope: ReportScope): { included: Workout[]; otherTeam
     (!!workout.teamId || isFromSchedule(scope, workout));
   const workouts = recordSet
     .list('workout', athleteId)
+    .filter(({ date }) => date >= range.from)
     .filter((workout) => !workout.drillIds && isNewEntry(scope, workout, workout.date));
   const groups = groupBy(workouts, isOtherTeams);
   return { included: groups.get(false) ?? [], otherTeams: groups.get(true) ?? [] };

@@ -1,4 +1,4 @@
-import { type Day, shiftDay } from '../days';
+import { type Day, daysBetween, shiftDay } from '../days';
 import { findTest, getTestTitle } from '../fitness-tests/catalogue';
 import { getTestHistory, listPersonalBests, type PersonalBest } from '../fitness-tests/results';
 import { formatTestValue, getValueParts } from '../fitness-tests/units';
@@ -17,6 +17,8 @@ import { getEarliestDay, getFamilyUnit, isNewEntry, limitRows, type ReportRow, t
 
 /** More first ratings than this are an assessment, which gets one row. */
 const MAX_FIRST_RATING_ROWS = 3;
+/** A goal that is more overdue than this is listed only when it moves. */
+const MAX_OVERDUE_DAYS = 28;
 
 export function createPersonalBestRows(scope: ReportScope): ReportRow[] {
   const { recordSet, athleteId, range } = scope;
@@ -94,11 +96,12 @@ function getPreviousProgress(
   return hasGoalStarted(goal, previousDay) ? getGoalProgress(recordSet, goal, previousDay).progress : undefined;
 }
 
-function createOpenGoalRow(scope: ReportScope, goalProgress: GoalProgress): ReportRow {
+function createOpenGoalRow(scope: ReportScope, goalProgress: GoalProgress): ReportRow | undefined {
   const previousProgress = getPreviousProgress(scope, goalProgress);
   const before = formatProgress(previousProgress ?? 0);
   const after = formatProgress(goalProgress.progress);
   const hasMoved = before !== after;
+  if (!hasMoved && daysBetween(goalProgress.goal.targetDate, getLastDay(scope)) > MAX_OVERDUE_DAYS) return undefined;
   return {
     key: getRecordKey(goalProgress.goal),
     label: getGoalLabel(scope, goalProgress),
@@ -118,7 +121,7 @@ export function createGoalRows(scope: ReportScope): ReportRow[] {
   });
   const openRows = goals
     .filter(isOpen)
-    .map((goalProgress) => createOpenGoalRow(scope, goalProgress))
+    .flatMap((goalProgress) => createOpenGoalRow(scope, goalProgress) ?? [])
     .sort((a, b) => Number(!a.firstDay) - Number(!b.firstDay));
   return limitRows(scope, [...achievedRows, ...openRows], 'goals');
 }

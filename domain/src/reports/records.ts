@@ -19,6 +19,7 @@ const QUESTION_LIMIT = 200;
 
 /** What the weekly reports to one address have covered of the days `from` to `to`. */
 const coverage = dayRange.extend({
+  address: z.string(),
   entryKeys: z.array(z.string()),
   /** The id and the progress of each open goal. */
   goalProgress: z.array(z.tuple([z.string(), z.number()])).optional(),

@@ -119,6 +119,10 @@ describe('goals', () => {
     expect(listLines(records).at(-1)).toBe('Goal: Close control, 0%');
   });
 
+  test('a long overdue goal that has not moved is left out', () => {
+    expect(listLines([skillGoal({ targetDate: '2027-01-31' })])).toEqual([]);
+  });
+
   test('a goal with 11 days left is not late in a range that ends after its target date', () => {
     const range = { from: '2027-03-01', to: '2027-03-31' };
     expect(listLines([skillGoal({ targetDate: '2027-03-22' })], { range })).toEqual(['Goal: Close control, 0%']);

@@ -40,7 +40,7 @@ export function filterRows(report: Report, isIncluded: (row: ReportRow) => boole
 /** The report's dates begin on `firstDay`, or on the date of an earlier entry that it includes. */
 export function assembleReport(scope: ReportScope, athleteName: string, firstDay: Day): Report {
   const sections = [
-    { title: 'Personal bests', rows: createPersonalBestRows(scope) },
+    { title: 'Tests', rows: createPersonalBestRows(scope) },
     { title: 'At home', rows: createHomeRows(scope) },
     { title: 'Skills', rows: createSkillRows(scope) },
     { title: 'Workouts', rows: createWorkoutRows(scope) },

@@ -1,11 +1,12 @@
 import { type Day, daysBetween, shiftDay } from '../days';
 import { isOpen } from '../goals/progress';
+import { getOrCreate } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import { type ActiveRecord, getRecordKey } from '../records/registry';
 import { getTeam } from '../teams/teams';
 import { listStartedGoals } from './progress-rows';
 import { type DayRange, getLastDays, isWithin } from './range';
-import type { Recipient } from './recipients';
+import { listRecipients, type Recipient } from './recipients';
 import type { Coverage } from './records';
 import { assembleReport, listRows, type Report } from './report';
 import type { ReportScope } from './rows';
@@ -17,8 +18,8 @@ const MAX_LATE_DAYS = 28;
 export interface WeeklyReport {
   /** Undefined when nothing is new to the recipient. */
   report: Report | undefined;
-  /** The recipient's coverage once `report` has been sent. */
-  coverage: Coverage;
+  /** Returns the recipient's coverage once `report` has been sent. */
+  getNextCoverage(): Coverage;
   /** The coverage if sending fails. A first report has an empty one, so that the next report includes its days. */
   previousCoverage: Coverage;
 }
@@ -42,16 +43,28 @@ function listEntryKeys(scope: ReportScope, range: DayRange): string[] {
   return entries.map(getRecordKey).sort();
 }
 
-function createCoverage(scope: ReportScope, question: string | undefined): Coverage {
+function createCoverage(scope: ReportScope, address: string, question: string | undefined): Coverage {
   const { from, to } = scope.range;
   const range = getLastDays(Math.min(MAX_LATE_DAYS, daysBetween(from, to) + 1), to);
   const openGoals = listStartedGoals(scope).filter(isOpen);
   return {
     ...range,
+    address,
     entryKeys: listEntryKeys(scope, range),
     goalProgress: openGoals.map(({ goal, progress }) => [goal.id, progress]),
-    ...(question !== undefined && { question }),
+    question,
   };
+}
+
+function getPreviousCoverage({ coach, channel, address }: Recipient, day: Day): Coverage {
+  const createEmptyCoverage = (from: Day): Coverage => ({ address, from, to: shiftDay(from, -1), entryKeys: [] });
+  const stored = coach.coverage?.[channel];
+  if (!stored || Math.abs(daysBetween(stored.to, day)) > MAX_LATE_DAYS)
+    return createEmptyCoverage(getLastDays(7, day).from);
+  if (stored.address === address) return stored;
+  // A mail server also accepts mail to a mistyped address, so a corrected one gets the last report's week again.
+  const weekStart = getLastDays(7, stored.to).from;
+  return createEmptyCoverage(weekStart > stored.from ? weekStart : stored.from);
 }
 
 /**
@@ -62,37 +75,51 @@ function createCoverage(scope: ReportScope, question: string | undefined): Cover
 export function buildWeeklyReport(
   recordSet: RecordSet,
   athlete: ActiveRecord<'athlete'>,
-  { coach, channel }: Recipient,
+  recipient: Recipient,
   day: Day,
 ): WeeklyReport {
   const schedule = recordSet.get('reportSchedule', athlete.id);
-  const stored = coach.coverage?.[channel];
-  const previous = stored && Math.abs(daysBetween(stored.to, day)) <= MAX_LATE_DAYS ? stored : undefined;
-  const lastDay = previous && previous.to > day ? previous.to : day;
-  const newDays = getLastDays(previous ? Math.max(1, daysBetween(previous.to, lastDay)) : 7, lastDay);
-  const previousCoverage = previous ?? { from: newDays.from, to: shiftDay(newDays.from, -1), entryKeys: [] };
+  const previous = getPreviousCoverage(recipient, day);
+  const lastDay = previous.to > day ? previous.to : day;
   const scope: ReportScope = {
     recordSet,
     athleteId: athlete.id,
-    range: { from: previousCoverage.from, to: lastDay },
+    range: { from: previous.from, to: lastDay },
     today: lastDay,
-    teamId: getTeam(recordSet, coach, lastDay).id,
+    teamId: getTeam(recordSet, recipient.coach, lastDay).id,
     sharedGoalTitles: schedule?.sharedGoalTitles,
     sharesTimeOff: schedule?.sharesTimeOff,
     sharesOtherTeams: schedule?.sharesOtherTeams,
     maxRowCount: MAX_SECTION_ROWS,
-    reportedKeys: new Set(previous?.entryKeys),
-    reportedProgress: previous?.goalProgress && new Map(previous.goalProgress),
+    reportedKeys: new Set(previous.entryKeys),
+    reportedProgress: previous.goalProgress && new Map(previous.goalProgress),
   };
-  const report = assembleReport(scope, athlete.name, newDays.from);
-  if (!listRows(report).some(({ firstDay }) => firstDay))
-    return { report: undefined, coverage: createCoverage(scope, previous?.question), previousCoverage };
-
-  const question = schedule?.question ?? undefined;
+  const report = assembleReport(scope, athlete.name, previous.to < day ? shiftDay(previous.to, 1) : lastDay);
+  const hasNews = listRows(report).some(({ firstDay }) => firstDay);
+  const question = hasNews ? (schedule?.question ?? undefined) : previous.question;
   const signature = schedule?.signature ?? recordSet.get('member', schedule?.updatedBy)?.displayName;
+  const newQuestion = question === previous.question ? undefined : question;
   return {
-    report: { ...report, question: question === previous?.question ? undefined : question, signature },
-    coverage: createCoverage(scope, question),
-    previousCoverage,
+    report: hasNews ? { ...report, question: newQuestion, signature } : undefined,
+    getNextCoverage: () => createCoverage(scope, recipient.address, question),
+    previousCoverage: previous,
   };
+}
+
+/** Returns each recipient to whom something is new on `day`. Those with the same team and coverage share one report. */
+export function listPendingReports(
+  recordSet: RecordSet,
+  athlete: ActiveRecord<'athlete'>,
+  day: Day,
+): { recipient: Recipient; report: Report }[] {
+  const reports = new Map<string, Report | undefined>();
+  return listRecipients(recordSet, athlete.id).flatMap((recipient) => {
+    const cacheKey = JSON.stringify({
+      ...getPreviousCoverage(recipient, day),
+      address: undefined,
+      teamId: recipient.coach.teamId,
+    });
+    const report = getOrCreate(reports, cacheKey, () => buildWeeklyReport(recordSet, athlete, recipient, day).report);
+    return report ? { recipient, report } : [];
+  });
 }

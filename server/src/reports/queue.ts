@@ -3,7 +3,7 @@ import { type Day, daysBetween } from '@cleatbook/domain/days';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { listRecipients, type Recipient } from '@cleatbook/domain/reports/recipients';
 import type { SendRequest } from '@cleatbook/domain/reports/records';
-import { buildWeeklyReport } from '@cleatbook/domain/reports/weekly';
+import { listPendingReports } from '@cleatbook/domain/reports/weekly';
 import { and, lte, not, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { FamilyTransaction } from '../db/family-transaction';
@@ -61,9 +61,9 @@ export async function queueReportNow(
   if (Math.abs(daysBetween(today, day)) > 1)
     throw new HttpError(400, 'invalid', `Day must be within a day of ${today}. Check the date on this phone.`);
   const recordSet = await readReportRecords(write.client, { familyId: write.familyId, athleteId: athlete.id, day });
-  const recipients = listRecipients(recordSet, athlete.id)
-    .filter(({ coach }) => !coachIds || coachIds.includes(coach.id))
-    .filter((recipient) => buildWeeklyReport(recordSet, athlete, recipient, day).report);
+  const recipients = listPendingReports(recordSet, athlete, day)
+    .map(({ recipient }) => recipient)
+    .filter(({ coach }) => !coachIds || coachIds.includes(coach.id));
   await queueMessages(write, recipients, day);
   return recipients.length;
 }

@@ -121,10 +121,13 @@ export function createSender(context: MessageContext): (messageId: string) => Pr
     try {
       prepared = await prepareReport(context, message);
       if (prepared?.report) await deliverReport(message.familyId, prepared.report, prepared);
-      return { isDelivered: !!prepared?.report, coverage: prepared?.coverage };
+      return { isDelivered: !!prepared?.report, coverage: prepared?.getNextCoverage() };
     } catch (error) {
       const failure = toFailure(error);
-      return { failure, coverage: failure.kind === 'unconfirmed' ? prepared?.coverage : prepared?.previousCoverage };
+      return {
+        failure,
+        coverage: failure.kind === 'unconfirmed' ? prepared?.getNextCoverage() : prepared?.previousCoverage,
+      };
     }
   }
 

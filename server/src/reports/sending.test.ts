@@ -194,6 +194,15 @@ describe('a failure', () => {
     expect(listMailRecipients()).toEqual([CHEN, 'right@club.example']);
   });
 
+  test('that the mail server never reported is made good at the corrected address', async () => {
+    const { family, contacts, sendNow } = await createScheduledFamily({ coaches });
+    await runTick(SUNDAY);
+    setTime('2027-03-18T12:00Z');
+    await family.push({ ...contacts[0], email: 'right@club.example', updatedAt: SUNDAY });
+    await sendNow();
+    expect(listMailRecipients()).toEqual([CHEN, 'right@club.example', RIVERA]);
+  });
+
   test('that lasts is given up after eight tries', async () => {
     const { readSchedule } = await createScheduledFamily();
     smtp.refusals.set(RIVERA, 451);

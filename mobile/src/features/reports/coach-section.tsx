@@ -64,7 +64,6 @@ export function CoachSection({ athleteId, selectReport }: Props): ReactNode {
   const coaches = listCoaches(recordSet, athleteId);
   const schedule = recordSet.get('reportSchedule', athleteId);
   if (!isParent && coaches.length === 0) return null;
-  const autoReportPath = schedule || !isParent ? '/weekly-report' : '/auto-report';
   return (
     <Section title="Coaches">
       <RowGroup>
@@ -79,7 +78,7 @@ export function CoachSection({ athleteId, selectReport }: Props): ReactNode {
         <Row
           title="Auto-report"
           value={formatTimetable(schedule)}
-          onPress={() => open(autoReportPath, { athleteId })}
+          onPress={() => open('/weekly-report', { athleteId })}
         />
         {isParent && <AddRow title="Add coach" onPress={() => open('/coach', { athleteId })} />}
       </RowGroup>

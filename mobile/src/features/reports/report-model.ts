@@ -4,9 +4,8 @@ import { getPeriodStart } from '@cleatbook/domain/periods';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { type DayRange, getLastDays } from '@cleatbook/domain/reports/range';
-import { listRecipients } from '@cleatbook/domain/reports/recipients';
 import { buildReport, filterRows, type Report } from '@cleatbook/domain/reports/report';
-import { buildWeeklyReport } from '@cleatbook/domain/reports/weekly';
+import { listPendingReports } from '@cleatbook/domain/reports/weekly';
 
 /** A span that ends today, and so moves on at midnight, or two dates. */
 export type ReportSpan = 7 | 30 | 'season' | DayRange;
@@ -52,12 +51,9 @@ export function listWeeklyPreviews(
   athlete: ActiveRecord<'athlete'>,
   today: Day,
 ): WeeklyPreview[] {
-  const messages = listRecipients(recordSet, athlete.id).map((recipient) => ({
-    coach: recipient.coach,
-    report: buildWeeklyReport(recordSet, athlete, recipient, today).report,
-  }));
+  const messages = listPendingReports(recordSet, athlete, today);
   return [...groupBy(messages, ({ report }) => JSON.stringify(report)).values()].flatMap((group) => {
     const report = group[0]?.report;
-    return report ? { report, coaches: [...new Set(group.map(({ coach }) => coach))] } : [];
+    return report ? { report, coaches: [...new Set(group.map(({ recipient }) => recipient.coach))] } : [];
   });
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { showToast } from '@/components/overlay/toast';
 import { ScrollBody } from '@/components/page/body';
+import type { Action } from '@/components/page/button';
 import { RowGroup } from '@/components/page/card';
 import { EmptyState } from '@/components/page/empty-state';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
@@ -72,15 +73,16 @@ function WeeklyReport({ athlete }: { athlete: ActiveRecord<'athlete'> }): ReactN
     run(() => sendReportNow(session, athlete.id, request).then(() => showToast('The report is on its way')));
   };
   const sendTo = useDebouncedCallback(startSending, DOUBLE_TAP_MS, { leading: true, trailing: false });
-  const sendToAll = {
-    title: 'Send now',
-    isBusy: isSending,
-    onPress: () => sendTo(previews.flatMap(({ coaches }) => coaches)),
+  const getMainAction = (): Action | undefined => {
+    if (!hasRecipients)
+      return { title: 'Choose coaches', onPress: () => open('/auto-report', { athleteId: athlete.id }) };
+    if (previews.length === 0) return undefined;
+    return { title: 'Send now', isBusy: isSending, onPress: () => sendTo(previews.flatMap(({ coaches }) => coaches)) };
   };
 
   return (
     <Page title="Weekly report" subtitle={athlete.name} onBack={goBack}>
-      <ScrollBody action={isParent && previews.length > 0 ? sendToAll : undefined}>
+      <ScrollBody action={isParent ? getMainAction() : undefined}>
         {!!schedule?.lastError && <Notice isError text={schedule.lastError} />}
         {isParent && schedule && <ReplyNotice schedule={schedule} />}
         <ScheduleRows athleteId={athlete.id} />

@@ -18,7 +18,8 @@ const SECTIONS = {
   Where: 'On your family’s phones, and in your family’s space on the server.',
   'Phone backups':
     'Records and clips stay out of iCloud and Google backups. A new phone gets everything that has synced when it joins your family.',
-  'Who sees it': 'The people you invite. A coach gets only the reports you send, without notes, reflections or places.',
+  'Who sees it':
+    'The people you invite. A coach gets only the reports you send, without notes, reflections or places. A player profile shows a game’s time and field only if a parent picks that game.',
   'What never happens': 'There are no ads, no analytics and no tracking. The app talks only to its own server.',
   'Your choices': 'In Settings, you can export all your data, and a parent can delete it for good.',
 };
