@@ -129,7 +129,9 @@ export const RECORD_SCREENS: Screen[] = [
   { path: '/clip?id=clip', expectedName: 'Free kick' },
   { path: '/coach?id=coach', expectedName: 'Save coach' },
   { path: '/auto-report?athleteId=sam', expectedName: 'Save settings' },
-  { path: '/player-profile?athleteId=sam', expectedName: 'Player Profile' },
+  { path: '/weekly-report?athleteId=sam', expectedName: 'Weekly report' },
+  { path: '/player-profile?athleteId=sam', expectedName: 'Email profile' },
+  { path: '/profile?athleteId=sam', expectedName: 'Save profile' },
 ];
 
 export const SIGNED_IN_SCREENS: Screen[] = [

@@ -33,6 +33,7 @@ const FORMS: Partial<Record<RecordType, (record: Partial<Record<string, string>>
   video: ({ id }) => ['/video', { id }],
   coachContact: ({ id }) => ['/coach', { id }],
   reportSchedule: ({ athleteId }) => ['/auto-report', { athleteId }],
+  playerProfile: ({ athleteId }) => ['/profile', { athleteId }],
 };
 
 /** The route that edits a record. A series is edited from one of its dates. */
