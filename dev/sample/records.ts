@@ -5,6 +5,7 @@ import { createSampleClubEvents, SAMPLE_CALENDAR, SAMPLE_CALENDAR_ID } from './c
 import { Dice } from './dice';
 import { createSampleTestResults } from './fitness-tests';
 import { addFutsalTeam, addFutsalWeek } from './games';
+import { addNotesWeek } from './notes';
 import { createSampleProfile, createSampleReportSchedule } from './reports';
 import { createSamplePracticeLogs, createSampleSegment } from './schedule';
 import { createSampleTimeOff } from './time-off';
@@ -205,6 +206,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
       }
       for (const entry of createSampleTimeOff(athleteId, monday, weeksAgo)) add('timeOff', monday, entry);
       for (const workout of createSampleHomeSessions(athleteId, monday, today)) add('workout', monday, workout);
+      addNotesWeek(add, athleteId, monday, weeksAgo);
       if (weeksAgo % 4 === 1) addGoal(athleteId, monday);
       for (const result of createSampleTestResults({ id: athleteId, age }, { monday, weeksAgo, today }))
         add('testResult', result.date, result);

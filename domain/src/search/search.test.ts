@@ -11,7 +11,7 @@ const FIRST_TOUCH = record('skill', { id: 'first-touch', name: 'First touch' });
 
 const buildIndex = (recordSet: RecordSet) => runToCompletion(buildSearchIndex(recordSet));
 const findEntries = (recordSet: RecordSet, query: string, athleteId?: string) =>
-  searchEntries(buildIndex(recordSet), parseQuery(query), { athleteId });
+  searchEntries(buildIndex(recordSet), parseQuery(query), { athleteId }).best;
 const findIds = (records: SyncRecord[], query: string, athleteId?: string) =>
   findEntries(createRecordSet(...records), query, athleteId).map((entry) => entry.record.id);
 
@@ -74,6 +74,17 @@ test('results are newest first, after those without a date', () => {
     record('drill', { id: 'drill' }),
   ];
   expect(findIds(records, 'slalom')).toEqual(['drill', 'new', 'old']);
+});
+
+test('a phrase ranks above its words apart', () => {
+  const recordSet = createRecordSet(
+    record('note', { id: 'apart', text: 'A heavy touch in the first half' }),
+    record('note', { id: 'phrase', text: 'Soft first touch', date: '2026-04-18' }),
+  );
+  expect(searchEntries(buildIndex(recordSet), parseQuery('first touch'))).toMatchObject({
+    best: [{ record: { id: 'phrase' } }],
+    others: [{ record: { id: 'apart' } }],
+  });
 });
 
 test('the athlete filter leaves out only a sibling’s records', () => {

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import { getNoun } from '../records/registry';
 import { getSkillLevel, type SkillLevel } from '../skills/levels';
@@ -17,18 +18,32 @@ interface SearchOptions {
   limit?: number;
 }
 
-/** Returns the first `limit` entries that contain every one of `terms`. No terms match nothing. */
+export interface SearchResults {
+  /** The entries that have the terms as a phrase or, if none does, all that have them. */
+  best: SearchEntry[];
+  /** The rest, in which the terms are apart. */
+  others: SearchEntry[];
+}
+
+/** Returns up to `limit` entries that contain every one of `terms`. No terms match nothing. */
 export function searchEntries(
   index: SearchIndex,
   terms: readonly string[],
-  { athleteId, limit }: SearchOptions = {},
-): SearchEntry[] {
+  { athleteId, limit = Infinity }: SearchOptions = {},
+): SearchResults {
   const [firstTerm, ...otherTerms] = terms;
-  if (!firstTerm) return [];
-  return index
+  if (!firstTerm) return { best: [], others: [] };
+  const matches = index
     .filter(({ foldedText }) => foldedText.includes(firstTerm) && hasEveryTerm(foldedText, otherTerms))
-    .filter((entry) => !athleteId || !entry.athleteId || entry.athleteId === athleteId)
-    .slice(0, limit);
+    .filter((entry) => !athleteId || !entry.athleteId || entry.athleteId === athleteId);
+  const [phrase, hyphenatedPhrase] = [terms.join(' '), terms.join('-')];
+  const groups = groupBy(
+    matches,
+    ({ foldedText }) => foldedText.includes(phrase) || foldedText.includes(hyphenatedPhrase),
+  );
+  const best = (groups.get(true) ?? matches).slice(0, limit);
+  const others = groups.has(true) ? (groups.get(false) ?? []) : [];
+  return { best, others: others.slice(0, limit - best.length) };
 }
 
 /** Returns each athlete's skills whose name contains every one of `terms`. */

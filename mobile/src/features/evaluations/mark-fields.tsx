@@ -41,6 +41,7 @@ export function MarkFields({ form, skills }: { form: Form; skills: readonly Skil
             <Fragment key={category}>
               <Row
                 title={category}
+                tone={isExpanded ? 'orange' : 'text'}
                 label={`${category}, ${markCount} of ${categorySkills.length} marked`}
                 end={
                   <ValueChip value={`${markCount}/${categorySkills.length}`} tone={markCount ? 'orange' : 'muted'} />

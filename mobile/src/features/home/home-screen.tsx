@@ -39,14 +39,15 @@ export function HomeScreen(): ReactNode {
   const selectedRow = getSelectedRow(rows, selection);
   const hasAthletes = athletes.length > 0;
   const isEmpty = !hasAthletes || (rows.length === 0 && !isIncomplete);
+  // In a body that scrolls, a long display would push the athletes out of sight. An athlete's own day still comes first.
+  const isListFirst = isBodyScrollable && !isAsking && !ownAthlete;
   const athleteList = hasAthletes && <AthleteList recordSet={recordSet} ownAthlete={ownAthlete} today={today} />;
   return (
     <Scoreboard
       header={<HomeHeader recordSet={recordSet} athletes={athletes} today={today} />}
       controls={<HomeControls selectedRow={selectedRow} hasAthletes={hasAthletes} onRun={runHandler} />}
     >
-      {/* In a body that scrolls, a long display would push the athletes out of sight. */}
-      {isBodyScrollable && athleteList}
+      {isListFirst && athleteList}
       <Display>
         <DisplayLine
           role="heading"
@@ -61,7 +62,7 @@ export function HomeScreen(): ReactNode {
         {isIncomplete && <DisplayLine tone="dim" text="Some rows can’t be shown" />}
         {isEmpty && <EmptyMessage hasAthletes={hasAthletes} />}
       </Display>
-      {!isBodyScrollable && athleteList}
+      {!isListFirst && athleteList}
     </Scoreboard>
   );
 }

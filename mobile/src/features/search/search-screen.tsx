@@ -32,7 +32,7 @@ const MAX_SEGMENT_COUNT = 4;
 
 function NoResults({ hasQuery }: { hasQuery: boolean }): ReactNode {
   if (hasQuery) return <EmptyState icon={SearchX} title="Nothing found" hint="Try fewer or shorter words." />;
-  return <EmptyState icon={Search} title="Find what you wrote" hint="Notes, reviews, opponents, videos and more" />;
+  return <EmptyState icon={Search} title="Find what you wrote" hint="Notes, reviews, opponents and more" />;
 }
 
 export function SearchScreen(): ReactNode {
@@ -50,8 +50,9 @@ export function SearchScreen(): ReactNode {
   const athleteIds = athleteId ? [athleteId] : athletes.map(({ id }) => id);
   const terms = parseQuery(query);
   const skillMatches = searchSkills(recordSet, terms, athleteIds);
-  const entries = searchEntries(index ?? [], terms, { athleteId, limit });
-  const seasons = groupBy(entries, ({ day }) => day && getSeasonYear(day).name);
+  const { best, others } = searchEntries(index ?? [], terms, { athleteId, limit });
+  const seasons = groupBy(best, ({ day }) => day && getSeasonYear(day).name);
+  const seasonGroups = [...seasons].map(([title, items]) => ({ key: title ?? 'undated', title, items }));
   const isIndexing = !index && terms.length > 0;
 
   const options = [
@@ -68,13 +69,13 @@ export function SearchScreen(): ReactNode {
     if (route) open(...route);
   };
   const loadNextPage = (): void => {
-    if (entries.length === limit) setRequest({ ...request, limit: limit + PAGE_SIZE });
+    if (best.length + others.length === limit) setRequest({ ...request, limit: limit + PAGE_SIZE });
   };
   return (
     <Page title="Search" onBack={goBack}>
       <SearchBox query={query} onChange={(text) => setRequest({ query: text, athleteId, limit: PAGE_SIZE })} />
       <GroupedList<SearchEntry>
-        groups={[...seasons].map(([title, items]) => ({ key: title ?? 'undated', title, items }))}
+        groups={[...seasonGroups, { key: 'others', title: 'Other matches', items: others }]}
         getKey={({ record }) => getRecordKey(record)}
         renderRow={(entry) => (
           <ResultRow

@@ -1,4 +1,3 @@
-import { formatAge } from '@cleatbook/domain/athletes/age';
 import { shortName } from '@cleatbook/domain/athletes/roster';
 import { type HomeContext, type HomeRow, URGENCY } from '../home-row';
 import { findOwnAthlete } from '../own-athlete';
@@ -14,7 +13,7 @@ export function isAskingForPlayer(context: HomeContext): boolean {
 
 /** The answers to "Which player are you?". The athlete with the member's own name is selected. */
 export function getPlayerAnswerRows(context: HomeContext): HomeRow[] {
-  const { recordSet, memberId, athletes, today } = context;
+  const { recordSet, memberId, athletes } = context;
   const memberName = recordSet.get('member', memberId)?.displayName.toLowerCase();
   return athletes.map((athlete) => {
     const title = shortName(recordSet, athlete.id);
@@ -24,7 +23,7 @@ export function getPlayerAnswerRows(context: HomeContext): HomeRow[] {
       urgency: hasMemberName ? URGENCY.setup : URGENCY.suggested,
       title,
       value: athlete.jerseyNumber == null ? undefined : `#${athlete.jerseyNumber}`,
-      details: [{ facts: [athlete.position, `Age ${formatAge(athlete, today)}`] }],
+      details: [{ facts: [athlete.position, `Born ${athlete.birthYear}`] }],
       action: {
         title: 'That’s me',
         run: ({ session, runUndoable }) =>
