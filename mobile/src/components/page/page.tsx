@@ -31,6 +31,9 @@ export interface PageProps {
 
 function PageHeader({ title, subtitle, onBack, onClose, titleAction, end }: Omit<PageProps, 'children'>): ReactNode {
   const [endWidth, setEndWidth] = useState(0);
+  const sideWidth = Math.max(size.target, endWidth);
+  const sideStyle = [styles.side, { flexBasis: sideWidth }];
+  const titlesStyle = [styles.titles, { maxWidth: useMetrics().width - size.target - sideWidth - 2 * space.tight }];
   const titles = (
     <>
       <Text role="heading" variant="title" centered maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
@@ -45,18 +48,18 @@ function PageHeader({ title, subtitle, onBack, onClose, titleAction, end }: Omit
   );
   return (
     <View style={layout.inline}>
-      <View style={styles.side}>
+      <View style={[sideStyle, layout.shrink]}>
         {onBack && <RoundButton icon={ChevronLeft} label="Back" onPress={() => onBack()} />}
         {onClose && !onBack && <RoundButton icon={X} label="Close" onPress={() => onClose()} />}
       </View>
       {titleAction ? (
-        <Press {...titleAction} feedback="fade" style={styles.titles}>
+        <Press {...titleAction} feedback="fade" style={titlesStyle}>
           {titles}
         </Press>
       ) : (
-        <View style={styles.titles}>{titles}</View>
+        <View style={titlesStyle}>{titles}</View>
       )}
-      <View style={[styles.side, { minWidth: Math.max(size.target, endWidth) }]}>
+      <View style={sideStyle}>
         <View style={styles.end} onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}>
           {end}
           {onClose && onBack && <RoundButton icon={X} label="Close" onPress={() => onClose()} />}
@@ -84,9 +87,9 @@ export function Page({ children, ...header }: PageProps): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },
   head: { gap: space.tight, paddingBottom: space.card },
-  // Equal sides centre the title, until it is so long that it pushes them to their minimum widths.
-  side: { flex: 1, flexDirection: 'row', minWidth: size.target, minHeight: size.target },
+  // Equal sides centre the title, until it is so long that it shrinks the first to one button.
+  side: { flexGrow: 1, flexDirection: 'row', minHeight: size.target },
   // Absolute, so that the controls are measured at their natural width and not at the side's.
   end: { ...layout.inline, position: 'absolute', top: 0, bottom: 0, right: 0 },
-  titles: { flexShrink: 1, minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  titles: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
 });

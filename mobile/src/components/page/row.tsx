@@ -38,7 +38,7 @@ export function RowFrame({ onPress, controls, children, ...accessibility }: RowF
         </View>
       )}
       {!!controls && (
-        <View style={styles.controls}>
+        <View style={[styles.end, styles.controls]}>
           <IsOnCardContext value>{controls}</IsOnCardContext>
         </View>
       )}
@@ -122,7 +122,7 @@ export function Row(props: RowProps): ReactNode {
               {value}
             </Text>
           )}
-          {!!end && <View style={layout.inline}>{end}</View>}
+          {!!end && <View style={styles.end}>{end}</View>}
         </View>
         {getAccessory(props)}
       </View>
@@ -145,13 +145,9 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   besideControls: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingRight: 0 },
-  controls: {
-    ...layout.inline,
-    maxWidth: '100%',
-    paddingLeft: space.tight,
-    paddingRight: 14,
-    paddingVertical: space.tight,
-  },
+  // Yoga ignores the `flexBasis` of a line's only flexible child, so without `flexShrink` here nothing would wrap.
+  end: { ...layout.inline, flexShrink: 1 },
+  controls: { paddingLeft: space.tight, paddingRight: 14, paddingVertical: space.tight },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   start: { minWidth: 66 },
   // What does not fit beside the title's minimum width wraps under it.

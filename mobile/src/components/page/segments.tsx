@@ -47,7 +47,7 @@ export function Segments<Value>(props: Props<Value>): ReactNode {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.target, width]}
+            style={[styles.target, !isCompact && styles.growing, width]}
           >
             <Animated.View
               style={[
@@ -76,7 +76,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   wrapping: { flexWrap: 'wrap' },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: space.hair },
+  target: { flexShrink: 1, paddingVertical: space.hair },
+  // Not for a compact track: Yoga, unlike CSS, widens a parent to all available space when a child can grow.
+  growing: { flexGrow: 1 },
   segment: {
     ...layout.center,
     minHeight: 36,
