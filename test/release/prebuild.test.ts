@@ -112,7 +112,7 @@ describe('iOS', () => {
 
   test('has its own purpose string for each protected API that a library requests', () => {
     const purposes = all(file('Info.plist'), /<key>NS(\w+)UsageDescription<\/key><string>Cleatbook /g);
-    expect(purposes).toEqual(['Camera', 'FaceID', 'PhotoLibrary', 'PhotoLibraryAdd']);
+    expect(purposes).toEqual(['Camera', 'FaceID', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd']);
   });
 
   test('has no other purpose string in a release build', () => {
@@ -124,6 +124,12 @@ describe('iOS', () => {
 
   test('runs in the background only for processing', () => {
     expect(file('Info.plist')).toContain('<key>UIBackgroundModes</key><array><string>processing</string></array>');
+  });
+
+  test('permits the task that expo-background-task registers at launch', () => {
+    expect(file('Info.plist')).toContain(
+      '<key>BGTaskSchedulerPermittedIdentifiers</key><array><string>com.expo.modules.backgroundtask.processing<',
+    );
   });
 
   test('allows no arbitrary plain HTTP', () => {
