@@ -1,4 +1,3 @@
-import { useEffect, useId } from 'react';
 import { lifecycle } from '../harness/system';
 
 /** The screen stays on while this has a tag. */
@@ -8,11 +7,4 @@ lifecycle.on('kill', () => keepAwakeTags.clear());
 jest.doMock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async (tag = 'default') => void keepAwakeTags.add(tag)),
   deactivateKeepAwake: jest.fn(async (tag = 'default') => void keepAwakeTags.delete(tag)),
-  useKeepAwake() {
-    const tag = useId();
-    useEffect(() => {
-      keepAwakeTags.add(tag);
-      return () => void keepAwakeTags.delete(tag);
-    }, [tag]);
-  },
 }));

@@ -1,7 +1,4 @@
 import { Share } from 'react-native';
-import { createSystemState } from '../harness/system';
-
-export const clipboard = createSystemState(() => ({ text: '' }));
 
 jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 jest.doMock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -31,12 +28,3 @@ jest.doMock('expo-asset', () => {
   };
   return actual;
 });
-
-jest.doMock('expo-clipboard', () => ({
-  hasStringAsync: jest.fn(async () => clipboard.text !== ''),
-  getStringAsync: jest.fn(async () => clipboard.text),
-  setStringAsync: jest.fn(async (text) => {
-    clipboard.text = text;
-    return true;
-  }),
-}));

@@ -1,7 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { getTypeProps, type Variant } from '@/components/text';
 import { color, radius, space } from '@/theme/tokens';
+
+/** Android draws `selectionColor` opaque behind the text, where it would hide an orange number. iOS tints it. */
+const SELECTION_COLORS = Platform.select<TextInputProps>({
+  android: { selectionColor: color.inactive, cursorColor: color.orange, selectionHandleColor: color.orange },
+  default: { selectionColor: color.orange },
+});
 
 interface InputProps extends TextInputProps {
   label: string;
@@ -18,7 +24,7 @@ export function BareInput({ label, variant = 'body', isInvalid, style, ...props 
       aria-label={label}
       keyboardAppearance="dark"
       placeholderTextColor={isInvalid ? color.red : color.muted}
-      selectionColor={color.orange}
+      {...SELECTION_COLORS}
       {...typeProps}
       {...props}
       style={[typeProps.style, styles.text, !props.multiline && styles.singleLine, style, isInvalid && styles.invalid]}

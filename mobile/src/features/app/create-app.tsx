@@ -22,7 +22,7 @@ export function createApp(given: Services): ComponentType {
     ...given,
     sharing: appLock.excusing(given.sharing, 'shareText', 'shareFile', 'shareView', 'pickFile'),
     composers: appLock.excusing(given.composers, 'mail', 'text'),
-    pdf: appLock.excusing(given.pdf, 'share'),
+    pdf: appLock.excusing(given.pdf, 'share', 'mail'),
     clips: appLock.excusing(given.clips, 'pick', 'shareFile', 'requestPhotoAccess'),
     reminders: appLock.excusing(given.reminders, 'askPermission'),
   };

@@ -2,7 +2,7 @@ import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/page/chip';
 import { RoundButton } from '@/components/page/round-button';
 import { Segments } from '@/components/page/segments';
@@ -36,11 +36,15 @@ function RangeControl({ view, today, onChange }: Props): ReactNode {
       </View>
     );
   }
-  const shiftWeek = (days: number): void => onChange(createWeekView(shiftDay(view.from, days)));
+  const shiftWeek = (days: number): void => {
+    const monday = shiftDay(view.from, days);
+    onChange(createWeekView(monday));
+    AccessibilityInfo.announceForAccessibility(weekTitle(monday, today));
+  };
   return (
     <View style={styles.range}>
       <RoundButton icon={ChevronLeft} label="Previous week" onPress={() => shiftWeek(-7)} />
-      <Text role="heading" aria-live="polite" variant="strong" centered style={layout.fill}>
+      <Text role="heading" variant="strong" centered style={layout.fill}>
         {weekTitle(view.from, today)}
       </Text>
       <RoundButton icon={ChevronRight} label="Next week" onPress={() => shiftWeek(7)} />

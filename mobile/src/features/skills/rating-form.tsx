@@ -6,6 +6,7 @@ import { skillRating } from '@cleatbook/domain/skills/records';
 import { getStarMeaning } from '@cleatbook/domain/skills/star-meanings';
 import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { DateField, Field, FieldGroup, FormSheet, LongTextField, useField, useSheetForm } from '@/components/form';
 import { pastDate } from '@/components/format';
 import { Card } from '@/components/page/card';
@@ -31,6 +32,10 @@ export function RatingForm({ editor, skill, latestRating, today, onOpenHistory }
   });
   const form = useSheetForm(schema, editor);
   const { value: stars, setValue: setStars, error } = useField({ form, name: 'stars' });
+  const selectStars = (selectedStars: number): void => {
+    setStars(selectedStars);
+    AccessibilityInfo.announceForAccessibility(getStarMeaning(skill.category, selectedStars));
+  };
   const hint = getSkillHint(skill.id);
   const latestText =
     latestRating && `${pluralize(latestRating.stars, 'star')} ${pastDate(latestRating.ratedAt, today)}`;
@@ -38,8 +43,8 @@ export function RatingForm({ editor, skill, latestRating, today, onOpenHistory }
     <FormSheet form={form} title={skill.name} action="Save rating">
       <Field error={error}>
         <Card style={layout.lines}>
-          <StarPicker label="Stars" stars={stars} onChange={setStars} />
-          <Text aria-live="polite" variant="heading" centered>
+          <StarPicker label="Stars" stars={stars} onChange={selectStars} />
+          <Text variant="heading" centered>
             {stars ? getStarMeaning(skill.category, stars) : 'Tap a star'}
           </Text>
           {!!hint && (
