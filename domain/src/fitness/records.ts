@@ -42,6 +42,7 @@ export const workout = {
   }),
   parents: { athleteId: 'athlete' },
   links: { eventId: 'event', teamId: 'team', drillIds: 'drill', skillIds: 'skill' },
+  indexedFields: ['date', 'eventId'],
   longText: ['notes'],
   titleField: 'title',
 } as const satisfies RecordDefinition;

@@ -28,6 +28,8 @@ export interface RecordDefinition {
   parents?: Readonly<Record<string, string>>;
   /** Field to record type, for references that read as none when their record is gone. */
   links?: Readonly<Record<string, string>>;
+  /** Fields by which Home lists the records. Launch indexes them in steps, so that Home's first render need not. */
+  indexedFields?: readonly string[];
   /** The field whose value is also the record's id. */
   idField?: string;
   /** The text field that identifies a record in a list of mixed types. */

@@ -2,11 +2,18 @@ import { getOrCreate, groupBy } from '../lists';
 import { isRestorable } from '../sync/deletion';
 import type { Task } from '../tasks';
 import { createIndex, type RecordDiff, type RecordIndex, updateIndex } from './record-index';
-import { type ActiveRecord, getParents, type RecordRef, type RecordType, type SyncRecord } from './registry';
+import {
+  type ActiveRecord,
+  getDefinition,
+  getParents,
+  type RecordRef,
+  type RecordType,
+  type SyncRecord,
+} from './registry';
 
 type Table = ReadonlyMap<string, SyncRecord>;
 
-/** One record type's indexes, by field name. Each is built on first use. */
+/** One record type's indexes, by field name. Those by parent are built together, and any other on first use. */
 type IndexCache = Map<string, RecordIndex>;
 
 const NONE: readonly SyncRecord[] = [];
@@ -26,7 +33,7 @@ export class RecordSet {
     this.tables = tables;
   }
 
-  /** Builds a set with its owner indexes, one batch or index a step. Of two copies of a record, the later wins. */
+  /** Builds a set with the indexes that launch needs, in steps. Of two copies of a record, the later wins. */
   static *build(batches: Iterable<readonly SyncRecord[]>): Task<RecordSet> {
     const tables = new Map<string, Map<string, SyncRecord>>();
     const addRecord = (record: SyncRecord): void => {
@@ -40,11 +47,10 @@ export class RecordSet {
     }
     const recordSet = new RecordSet(tables);
     for (const type of tables.keys()) {
-      recordSet.listVisible(type);
-      yield;
-      const [owner] = getParents(type);
-      if (owner) recordSet.getIndex(type, owner.field);
-      yield;
+      for (const field of ['recordType', ...(getDefinition(type)?.indexedFields ?? [])]) {
+        recordSet.getIndex(type, field);
+        yield;
+      }
     }
     return recordSet;
   }
@@ -83,6 +89,7 @@ export class RecordSet {
   /** The deleted records that still have their content. The list keeps its identity until one of them changes. */
   listRestorable(): readonly SyncRecord[] {
     this.restorableRecords ??= [...this.tables.keys()]
+      .filter((type) => this.listVisible(type).length !== this.tables.get(type)?.size)
       .flatMap((type) => this.listStored(type).filter((record) => record.deleted))
       .filter(isRestorable);
     return this.restorableRecords;
@@ -149,24 +156,30 @@ export class RecordSet {
     return this.getIndex(type, 'recordType').get(type) ?? NONE;
   }
 
-  /** The bulk form of `getVisible`: it resolves each parent once, and not once for each of its children. */
-  private filterVisible(type: string, records: readonly SyncRecord[]): readonly SyncRecord[] {
-    if (getParents(type).length === 0) return records.filter((record) => !record.deleted);
-    let visibleRecords = records;
-    for (const { type: parentType, field } of getParents(type)) {
-      const parentIds = new Set<unknown>(this.listVisible(parentType).map((parent) => parent.id));
-      visibleRecords = visibleRecords.filter((record) => !record.deleted && parentIds.has(record[field]));
-    }
-    return visibleRecords;
+  /** Most tables hide no record. Their indexes by parent show that, which saves a pass over the records for each parent. */
+  private createIndexCache(type: string): IndexCache {
+    const createIndexes = (records: readonly SyncRecord[]): IndexCache =>
+      new Map<string, RecordIndex>([
+        ['recordType', new Map([[type, records]])],
+        ...getParents(type).map(({ field }) => [field, createIndex(records, field)] as const),
+      ]);
+    const activeRecords = this.listStored(type).filter((record) => !record.deleted);
+    const indexCache = createIndexes(activeRecords);
+    const hiddenRecords = new Set(
+      getParents(type).flatMap((parent) =>
+        [...(indexCache.get(parent.field) ?? [])].flatMap(([parentId, children]) =>
+          this.getVisible(parent.type, parentId as string) ? [] : children,
+        ),
+      ),
+    );
+    return hiddenRecords.size === 0
+      ? indexCache
+      : createIndexes(activeRecords.filter((record) => !hiddenRecords.has(record)));
   }
 
   /** The index on `recordType` has a single group, with every visible record. The other indexes are built from it. */
   private getIndex(type: string, field: string): RecordIndex {
-    const indexCache = getOrCreate(this.indexCaches, type, (): IndexCache => new Map());
-    return getOrCreate(indexCache, field, () =>
-      field === 'recordType'
-        ? new Map([[type, this.filterVisible(type, this.listStored(type))]])
-        : createIndex(this.listVisible(type), field),
-    );
+    const indexCache = getOrCreate(this.indexCaches, type, () => this.createIndexCache(type));
+    return getOrCreate(indexCache, field, () => createIndex(this.listVisible(type), field));
   }
 }

@@ -12,11 +12,8 @@ function getOrderTimestamp(rating: Rating): string {
 }
 
 function compareNewestFirst(a: Rating, b: Rating): number {
-  return (
-    compareText(b.ratedAt, a.ratedAt) ||
-    compareText(getOrderTimestamp(b), getOrderTimestamp(a)) ||
-    compareText(b.id, a.id)
-  );
+  if (a.ratedAt !== b.ratedAt) return a.ratedAt > b.ratedAt ? -1 : 1;
+  return compareText(getOrderTimestamp(b), getOrderTimestamp(a)) || compareText(b.id, a.id);
 }
 
 const groupByAthlete = memoize((ratings: readonly Rating[]) => groupBy(ratings, (rating) => rating.athleteId));

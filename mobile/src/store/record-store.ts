@@ -160,21 +160,16 @@ export class RecordStore {
 
   /** Takes the server's copies as of `cursor`. One that has an unsent change here is merged with it. */
   receive(records: readonly SyncRecord[], cursor = 0): void {
-    this.writeQueue.seen = Math.max(this.writeQueue.seen, cursor);
-    const changes = records.map((server): EntryChange => {
-      const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
-      const entry = pending ? { ...pending, record: mergeRecords(server, pending.record), server } : { record: server };
-      return { ref: server, entry };
-    });
-    this.apply(changes);
+    this.stageReceived(records, cursor);
+    this.publish();
   }
 
-  /** Takes a pulled page, and advances the checkpoint past it. */
-  receivePage({ records, cursor, after, seen = cursor }: PullReply): void {
-    this.transact(() => {
-      this.receive(records, seen);
-      this.updateCheckpoint({ cursor, after });
-    });
+  /** Takes a pulled page, and advances the checkpoint past it. Screens derive their content in a step of its own. */
+  *receivePage({ records, cursor, after, seen = cursor }: PullReply): Task {
+    this.stageReceived(records, seen);
+    this.updateCheckpoint({ cursor, after });
+    yield;
+    this.publish();
   }
 
   /**
@@ -255,7 +250,23 @@ export class RecordStore {
     return { ref, entry: { record, unsent: unsent + 1, server } };
   }
 
+  private stageReceived(records: readonly SyncRecord[], cursor: number): void {
+    this.writeQueue.seen = Math.max(this.writeQueue.seen, cursor);
+    const changes = records.map((server): EntryChange => {
+      const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
+      const entry = pending ? { ...pending, record: mergeRecords(server, pending.record), server } : { record: server };
+      return { ref: server, entry };
+    });
+    this.stage(changes);
+  }
+
   private apply(changes: readonly EntryChange[]): void {
+    this.stage(changes);
+    this.publish();
+  }
+
+  /** Changes the records and queues their write, without notifying subscribers. */
+  private stage(changes: readonly EntryChange[]): void {
     const records: SyncRecord[] = [];
     const removedRefs: RecordRef[] = [];
     for (const { ref, entry } of changes) {
@@ -265,7 +276,6 @@ export class RecordStore {
     }
     this.currentRecordSet = this.currentRecordSet.with(records, removedRefs);
     if (changes.length > 0) this.writeQueue.stageEntries(changes);
-    if (!this.transactionLog) this.publish();
   }
 
   private updatePending(key: string, entry: Entry | undefined): void {
@@ -276,7 +286,7 @@ export class RecordStore {
 
   private publish(): void {
     const { recordSet, queue } = this.state.getState();
-    if (recordSet === this.recordSet && !this.isQueueChanged) return;
+    if (this.transactionLog || (recordSet === this.recordSet && !this.isQueueChanged)) return;
     const nextQueue = this.isQueueChanged ? [...this.pendingEntries.values()] : queue;
     this.isQueueChanged = false;
     this.state.setState({ recordSet: this.recordSet, queue: nextQueue });

@@ -1,5 +1,6 @@
+import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { useSegments } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useSession } from '@/features/app/context';
 import { useRecordSet, useSetting } from '@/features/records/use-records';
 import { useHasSynced } from '@/features/sync/use-sync-status';
@@ -12,9 +13,11 @@ import { GoalTicket } from './goal-ticket';
 export function GoalCelebration(): ReactNode {
   const { settings } = useSession();
   // The first pull comes in pages, so a goal can arrive before the ratings that achieved it.
-  const hasSynced = useHasSynced();
+  const hasSynced = useDeferredValue(useHasSynced(), false);
+  // Deferred, so that the check delays neither the launch nor a save's own screen.
+  const recordSet = useDeferredValue(useRecordSet(), RecordSet.empty);
   const [state] = useSetting(CELEBRATED);
-  const { due, nextState } = getCelebrations(useRecordSet(), state, useToday());
+  const { due, nextState } = getCelebrations(recordSet, state, useToday());
   useEffect(() => {
     if (hasSynced) settings.set(CELEBRATED, nextState);
   }, [settings, hasSynced, nextState]);

@@ -60,7 +60,7 @@ async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0
     await resync(context);
     return false;
   }
-  recordStore.receivePage(page);
+  await runSliced(recordStore.receivePage(page));
   return page.more ? pullAll(context, 0, pushCursor) : true;
 }
 
