@@ -29,11 +29,11 @@ function inspectBlob<Result>(blob: Blob, read: (video: HTMLVideoElement) => Resu
   }).finally(() => URL.revokeObjectURL(video.src));
 }
 
-function drawFrame(video: HTMLVideoElement): string {
+function drawFrame(video: HTMLVideoElement): { uri: string; width: number; height: number } {
   const [width, height] = [FRAME_WIDTH, (FRAME_WIDTH * video.videoHeight) / video.videoWidth];
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   canvas.getContext('2d')?.drawImage(video, 0, 0, width, height);
-  return canvas.toDataURL('image/jpeg');
+  return { uri: canvas.toDataURL('image/jpeg'), width, height };
 }
 
 async function listNames(path: string): Promise<string[]> {

@@ -5,8 +5,8 @@ export interface ClipAddress {
 
 /** The name of a clip on this phone, or the address of one on the server. */
 export type ClipSource = string | ClipAddress;
-/** A source for expo-image: a native image, or a URI. */
-export type ClipFrame = object | string | undefined;
+/** A source for expo-image, with its size in pixels. */
+export type ClipFrame = { width: number; height: number } | undefined;
 /** `fraction` is from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 

@@ -22,7 +22,7 @@ function createPlayer(source: { uri: string } | null) {
     play: jest.fn(),
     pause: jest.fn(),
     release: jest.fn(),
-    generateThumbnailsAsync: async () => ['frame'],
+    generateThumbnailsAsync: async () => [{ width: 480, height: 270 }],
     addListener: () => ({ remove() {} }),
   };
 }

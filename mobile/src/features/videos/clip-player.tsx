@@ -16,11 +16,12 @@ import { useServices } from '@/services/context';
 import { LOCK_ENABLED } from '@/store/settings/lock';
 import { useMetrics } from '@/theme/metrics';
 import { color, layout, space } from '@/theme/tokens';
+import { useClipFrame } from './use-clips';
 
 const SKIP_SEC = 5;
 /** Of the window's height, for an upright clip. */
 const MAX_HEIGHT_RATIO = 0.55;
-const DEFAULT_SIZE = { width: 16, height: 9 };
+const DEFAULT_ASPECT_RATIO = 16 / 9;
 const SPEEDS = [
   { value: 0.25, title: '¼×', label: 'Quarter speed' },
   { value: 0.5, title: '½×', label: 'Half speed' },
@@ -41,6 +42,7 @@ interface PlayerViewProps extends PlaybackProps {
   /** Undefined while it is being resolved. */
   address: ClipAddress | undefined;
   isRemote: boolean;
+  aspectRatio: number;
   /** Replaces the player if the clip does not play. */
   errorNotice: ReactNode;
 }
@@ -57,7 +59,10 @@ function resumePlayback(player: VideoPlayer): void {
 }
 
 function setSpeed(player: VideoPlayer, speed: number): void {
+  const wasPlaying = player.playing;
   player.playbackRate = speed;
+  // On iOS, setting the rate starts a paused clip.
+  if (!wasPlaying) player.pause();
 }
 
 /** The system's controls seek and go full screen. These, within a thumb's reach, are for studying a move. */
@@ -88,11 +93,10 @@ function PlayerControls({ player }: { player: VideoPlayer }): ReactNode {
   );
 }
 
-function PlayerView({ address, isRemote, errorNotice, seekRequest, ref }: PlayerViewProps): ReactNode {
+function PlayerView({ address, isRemote, aspectRatio, errorNotice, seekRequest, ref }: PlayerViewProps): ReactNode {
   const player = useVideoPlayer(address ?? null, (created) => created.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const size = useEvent(player, 'videoTrackChange')?.videoTrack?.size ?? DEFAULT_SIZE;
-  const { width, margin } = useMetrics();
+  const { width } = useMetrics();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   // The system's full-screen player lies over the app, where the lock could not cover it.
   const [isLockEnabled] = useSetting(LOCK_ENABLED);
@@ -110,7 +114,7 @@ function PlayerView({ address, isRemote, errorNotice, seekRequest, ref }: Player
   }, [player, status, seekRequest]);
 
   if (status === 'error') return errorNotice;
-  const height = Math.min(((width - 2 * margin) * size.height) / size.width || maxHeight, maxHeight);
+  const height = Math.min(width / aspectRatio, maxHeight);
   return (
     <View style={layout.cards}>
       <View style={[styles.frame, { height }]}>
@@ -132,6 +136,9 @@ function PlayerView({ address, isRemote, errorNotice, seekRequest, ref }: Player
 
 export function ClipPlayer({ source, ...playback }: PlaybackProps & { source: ClipSource }): ReactNode {
   const { clips } = useServices();
+  // A frame has the clip's rotation applied, which the size of the player's track does not.
+  const frame = useClipFrame(source);
+  const aspectRatio = frame?.height ? frame.width / frame.height : DEFAULT_ASPECT_RATIO;
   const [attemptCount, setAttemptCount] = useState(0);
   const [{ address, hasFailed }, setResolved] = useState<{ address?: ClipAddress; hasFailed?: boolean }>({});
   useEffect(() => {
@@ -157,7 +164,14 @@ export function ClipPlayer({ source, ...playback }: PlaybackProps & { source: Cl
   );
   if (hasFailed) return errorNotice;
   return (
-    <PlayerView key={address?.uri} address={address} isRemote={isRemote} errorNotice={errorNotice} {...playback} />
+    <PlayerView
+      key={address?.uri}
+      address={address}
+      isRemote={isRemote}
+      aspectRatio={aspectRatio}
+      errorNotice={errorNotice}
+      {...playback}
+    />
   );
 }
 

@@ -29,8 +29,8 @@ export function useTileRows(videos: readonly Video[]): Row[] {
 }
 
 export function TileRow({ row }: { row: Row }): ReactNode {
-  const { width, margin } = useMetrics();
-  const tileWidth = (width - 2 * margin + space.card) / row.cells.length - space.card;
+  const { width } = useMetrics();
+  const tileWidth = (width + space.card) / row.cells.length - space.card;
   const mediaHeight = Math.max(MIN_MEDIA_HEIGHT, Math.round(tileWidth / MEDIA_ASPECT_RATIO));
   return (
     <View style={styles.row}>
