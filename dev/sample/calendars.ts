@@ -1,32 +1,37 @@
-import { type Day, shiftDay } from '@cleatbook/domain/days';
-import type { FieldsInput } from '@cleatbook/domain/records/registry';
+import { shiftDay } from '@cleatbook/domain/days';
+import type { SampleContext, SampleWeek } from './context';
 
+const TEAM = { athleteId: 'mia', teamId: 'mia.indoor' };
 const TEAM_NAME = 'Comets Indoor';
-const OPPONENTS = ['Westmere Lynx', 'Alder Pumas', 'Dunmore Foxes'];
+const CALENDAR_ID = 'indoor-league';
+const OPPONENTS = ['Westmere', 'Alder', 'Dunmore'];
 const INTERVAL_WEEKS = 2;
 
-export const SAMPLE_CALENDAR_ID = 'indoor-league';
-export const SAMPLE_CALENDAR: FieldsInput<'calendarFeed'> = { athleteId: 'mia', name: 'Indoor league' };
+export function addClubCalendar({ add, today }: SampleContext): void {
+  add('team', today, { athleteId: TEAM.athleteId, name: TEAM_NAME }, TEAM.teamId);
+  add('calendarFeed', today, { ...TEAM, name: 'Indoor league' }, CALENDAR_ID);
+}
 
-/** A game every other Sunday. A phone may push a club event only as a restored one. */
-export function createSampleClubEvents(monday: Day, weeksAgo: number): FieldsInput<'feedEvent'>[] {
-  if (weeksAgo % INTERVAL_WEEKS !== 0) return [];
-  const sunday = shiftDay(monday, 6);
-  const opponent = OPPONENTS.at((weeksAgo / INTERVAL_WEEKS) % OPPONENTS.length);
-  return [
-    {
-      athleteId: SAMPLE_CALENDAR.athleteId,
-      feedId: SAMPLE_CALENDAR_ID,
-      isRestored: true,
-      type: 'game',
-      title: `${TEAM_NAME} vs ${opponent}`,
-      start: `${sunday}T15:00`,
-      end: `${sunday}T15:50`,
-      opponent,
-      homeAway: 'home',
-      location: 'Eastside Sports Hall',
-      description: 'Flat shoes only. Arrive 20 minutes early.',
-      arrivalMinutes: 20,
-    },
-  ];
+/** Adds the second team's game of every other Sunday. A phone may push a club event only as a restored one. */
+export function addClubGame({ add, random, athlete, monday, weeksAgo, today }: SampleWeek): void {
+  if (athlete.id !== TEAM.athleteId || weeksAgo % INTERVAL_WEEKS !== 0) return;
+  const date = shiftDay(monday, 6);
+  const game = { opponent: OPPONENTS.at((weeksAgo / INTERVAL_WEEKS) % OPPONENTS.length), homeAway: 'home' as const };
+  const eventId = add('feedEvent', monday, {
+    ...game,
+    athleteId: athlete.id,
+    feedId: CALENDAR_ID,
+    isRestored: true,
+    type: 'game',
+    title: `${TEAM_NAME} vs ${game.opponent}`,
+    start: `${date}T15:00`,
+    end: `${date}T15:50`,
+    location: 'Eastside Sports Hall',
+    description: 'Flat shoes only. Arrive 20 minutes early.',
+    arrivalMinutes: 20,
+  });
+  if (date >= today) return;
+  const oppScore = random.between(0, 4);
+  const figures = { teamScore: random.between(1, 5), oppScore, goalsConceded: oppScore, saves: random.between(3, 9) };
+  add('gameReview', date, { ...TEAM, ...game, ...figures, eventId, date, minutesPlayed: 40 }, eventId);
 }

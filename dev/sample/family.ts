@@ -19,7 +19,7 @@ export async function createSampleFamily(
 ): Promise<SampleFamily> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const family = createdFamily.parse(
-    await post(`${url}/families`, { name: 'Sample Family', displayName: 'Alex', unit: 'km', timeZone }),
+    await post(`${url}/families`, { name: 'Okafor family', displayName: 'Alex', unit: 'km', timeZone }),
   );
   const records = sampleRecords({ ...options, authorMemberId: family.memberId });
   for (let start = 0; start < records.length; start += PUSH_RECORD_LIMIT) {

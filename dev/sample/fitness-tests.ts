@@ -1,33 +1,38 @@
-import { type Day, daysBetween, shiftDay } from '@cleatbook/domain/days';
-import type { FieldsInput } from '@cleatbook/domain/records/registry';
+import { shiftDay } from '@cleatbook/domain/days';
+import { isTeenager, type SampleAthlete } from './athletes';
+import type { SampleWeek } from './context';
 import { Dice } from './dice';
 
-/** `value` is a 14-year-old's result today, in stored units, and `noise` its spread in steps of `precision`. */
+/** `child` and `teen` are today's results in stored units, and `noise` is their spread in multiples of `step`. */
+const JUGGLING = { id: 'juggling', intervalWeeks: 2, child: 23, teen: 86, yearlyFactor: 5, step: 1, noise: 1 };
 const TESTS = [
-  { testId: 'juggling', intervalWeeks: 2, value: 19, yearlyFactor: 6, precision: 1, noise: 2 },
-  { testId: 'toe-taps', intervalWeeks: 4, value: 48, yearlyFactor: 1.4, precision: 1, noise: 3 },
-  { testId: 'wall-passes-left', intervalWeeks: 6, value: 17, yearlyFactor: 1.4, precision: 1, noise: 1 },
-  { testId: 'wall-passes-right', intervalWeeks: 6, value: 22, yearlyFactor: 1.2, precision: 1, noise: 2 },
-  { testId: 'sprint-20m', intervalWeeks: 7, value: 3.7, yearlyFactor: 0.93, precision: 0.1, noise: 1 },
-  { testId: 'standing-jump', intervalWeeks: 7, value: 1.74, yearlyFactor: 1.08, precision: 0.01, noise: 2 },
-  { testId: 'height', intervalWeeks: 13, value: 1.6, yearlyFactor: 1.035, precision: 0.005, noise: 0 },
+  JUGGLING,
+  { id: 'toe-taps', intervalWeeks: 4, child: 38, teen: 61, yearlyFactor: 1.4, step: 1, noise: 2 },
+  { id: 'wall-passes-left', intervalWeeks: 6, child: 12, teen: 21, yearlyFactor: 1.5, step: 1, noise: 1 },
+  { id: 'wall-passes-right', intervalWeeks: 6, child: 16, teen: 26, yearlyFactor: 1.2, step: 1, noise: 1 },
+  { id: 'sprint-20m', intervalWeeks: 7, child: 4.2, teen: 3.3, yearlyFactor: 0.92, step: 0.1, noise: 1 },
+  { id: 'standing-jump', intervalWeeks: 7, child: 1.36, teen: 1.98, yearlyFactor: 1.08, step: 0.01, noise: 2 },
+  { id: 'height', intervalWeeks: 13, child: 1.35, teen: 1.7, yearlyFactor: 1.025, step: 0.005, noise: 0 },
 ];
 /** Results level off before this, so that a very long sample stays believable. */
-const MAX_YEARS_BACK = 5;
+const MAX_YEARS_BACK = 4;
 
-/** Returns the results of one athlete in the week of `monday`, which lies `weeksAgo` weeks back. */
-export function createSampleTestResults(
-  { id: athleteId, age }: { id: string; age: number },
-  { monday, weeksAgo, today }: { monday: Day; weeksAgo: number; today: Day },
-): FieldsInput<'testResult'>[] {
+function getResult(test: typeof JUGGLING, athlete: SampleAthlete, weeksAgo: number): number {
+  const { id, yearlyFactor, step, noise } = test;
+  const currentValue = isTeenager(athlete) ? test.teen : test.child;
+  const trendValue = currentValue / yearlyFactor ** Math.min(MAX_YEARS_BACK, weeksAgo / 52);
+  const stepCount = Math.round(trendValue / step) + new Dice(`${athlete.id}/${id}/${weeksAgo}`).between(-noise, noise);
+  return Number((Math.max(1, stepCount) * step).toFixed(3));
+}
+
+export function getJugglingCount(athlete: SampleAthlete, weeksAgo: number): number {
+  return getResult(JUGGLING, athlete, weeksAgo);
+}
+
+export function addTestResults({ add, athlete, monday, weeksAgo }: SampleWeek): void {
   const date = shiftDay(monday, 6);
-  if (date >= today) return [];
-  const random = new Dice(`${athleteId}/${weeksAgo}`);
-  return TESTS.filter(({ intervalWeeks }) => (weeksAgo - 1) % intervalWeeks === 0).map((test) => {
-    const { testId, yearlyFactor, precision, noise } = test;
-    const yearsYounger = precision === 1 ? (14 - age) / 10 : 14 - age;
-    const yearsBack = Math.min(MAX_YEARS_BACK, daysBetween(date, today) / 365) + yearsYounger;
-    const stepCount = Math.round(test.value / yearlyFactor ** yearsBack / precision) + random.between(-noise, noise);
-    return { athleteId, testId, date, value: Number((Math.max(1, stepCount) * precision).toFixed(3)) };
-  });
+  for (const test of TESTS.filter(({ intervalWeeks }) => weeksAgo % intervalWeeks === 1)) {
+    const value = getResult(test, athlete, weeksAgo);
+    add('testResult', date, { athleteId: athlete.id, testId: test.id, date, value });
+  }
 }

@@ -1,29 +1,34 @@
-import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
-import type { FieldsInput } from '@cleatbook/domain/records/registry';
+import { shiftDay } from '@cleatbook/domain/days';
 import { findNextWeekday, formatRecurrenceId } from '@cleatbook/domain/schedule/recurrence';
+import type { SampleWeek } from './context';
+import { isAway } from './time-off';
 
-type Practice = FieldsInput<'eventSeries'>;
+const TERM_WEEKS = 16;
+const TITLE = 'Practice';
+const ATTENDANCE_PERCENT = 94;
 
-/** The workouts that log this week's practices before `today`. Each belongs under its `eventId`. */
-export function createSamplePracticeLogs(
-  seriesId: string,
-  { athleteId, title, weekdays }: Practice,
-  today: Day,
-): (FieldsInput<'workout'> & { eventId: string })[] {
-  return weekdays
-    .map((weekday) => findNextWeekday(weekStart(today), weekday))
-    .filter((date) => date < today)
-    .map((date) => ({ athleteId, title, date, durationMin: 60, eventId: formatRecurrenceId({ seriesId, date }) }));
+/** Adds the series of the term that ends with this week. The current term has no end, and moves in two weeks. */
+function addSeries({ add, athlete, monday, weeksAgo, today }: SampleWeek, seriesId: string): void {
+  const startDate = shiftDay(monday, -7 * (TERM_WEEKS - 1));
+  const series = { ...athlete.practice, athleteId: athlete.id, type: 'practice' as const, title: TITLE, startDate };
+  add('eventSeries', startDate, { ...series, endDate: weeksAgo > 0 ? shiftDay(monday, 6) : undefined }, seriesId);
+  if (weeksAgo > 0) return;
+  const changes = { location: 'Lincoln Turf', notes: 'Turf shoes' };
+  const segment = { seriesId, startDate: shiftDay(monday, 14), overrides: Object.keys(changes) };
+  add('eventSeries', today, { ...series, ...changes, ...segment });
 }
 
-/** An "all future" change that moves the practices indoors in two weeks. */
-export function createSampleSegment(seriesId: string, practice: Practice, today: Day): Practice {
-  const changes = { location: 'Lincoln gym', notes: 'Indoor shoes' };
-  return {
-    ...practice,
-    ...changes,
-    seriesId,
-    startDate: shiftDay(weekStart(today), 14),
-    overrides: Object.keys(changes),
-  };
+/** Adds each term's repeating practice, and a workout or an absence for each practice that is over. */
+export function addPractices(week: SampleWeek): void {
+  const { add, getId, random, athlete, monday, weeksAgo, today } = week;
+  const seriesId = getId('practice', athlete.id, Math.floor(weeksAgo / TERM_WEEKS));
+  if (weeksAgo % TERM_WEEKS === 0) addSeries(week, seriesId);
+  if (isAway(week)) return;
+  const dates = athlete.practice.weekdays.map((weekday) => findNextWeekday(monday, weekday));
+  for (const date of dates.filter((day) => day < today)) {
+    const practice = { athleteId: athlete.id, date, eventId: formatRecurrenceId({ seriesId, date }) };
+    const workout = { ...practice, title: TITLE, durationMin: athlete.practiceMinutes };
+    if (random.chance(ATTENDANCE_PERCENT)) add('workout', date, workout, practice.eventId);
+    else add('absence', date, practice, practice.eventId);
+  }
 }

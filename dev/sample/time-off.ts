@@ -1,10 +1,16 @@
-import { type Day, shiftDay } from '@cleatbook/domain/days';
-import type { FieldsInput } from '@cleatbook/domain/records/registry';
+import { shiftDay } from '@cleatbook/domain/days';
+import type { SampleWeek } from './context';
 
 const INTERVAL_WEEKS = 26;
 
-/** A family trip every half year, the latest of them two weeks ahead. */
-export function createSampleTimeOff(athleteId: string, monday: Day, weeksAgo: number): FieldsInput<'timeOff'>[] {
-  if ((weeksAgo + 2) % INTERVAL_WEEKS !== 0) return [];
-  return [{ athleteId, reason: 'away', startDate: monday, endDate: shiftDay(monday, 3), notes: 'Visiting Grandma' }];
+/** The family is away from Monday to Friday every half year, next in two weeks. */
+export function isAway({ weeksAgo }: SampleWeek): boolean {
+  return (weeksAgo + 2) % INTERVAL_WEEKS === 0;
+}
+
+export function addTimeOff(week: SampleWeek): void {
+  const { add, athlete, monday } = week;
+  if (!isAway(week)) return;
+  const dates = { startDate: monday, endDate: shiftDay(monday, 4) };
+  add('timeOff', monday, { ...dates, athleteId: athlete.id, reason: 'away', notes: 'Visiting Grandma' });
 }

@@ -1,37 +1,69 @@
-import { capitalized } from '@cleatbook/domain/words';
 import type { Dice } from './dice';
 
-const list = (text: string): string[] => text.split(', ');
+type Role = 'outfield' | 'keeper';
 
-export const TEAMS = list(
+const splitList = (text: string): string[] => text.split(', ');
+
+export const OPPONENTS = splitList(
   'Northside, Eastfield, Harbor City, Lakeview, Oak Ridge, Westbrook, Summit FC, Millford, Pine Valley',
 );
-export const GROUNDS = list('Riverside 3, Oak Park, Memorial Field, Harbor Dome, Lincoln Turf');
-export const TAGS = list('left foot, 1v1, set piece, assist, pressing, first touch');
-export const CLIPS = list(
-  'Free kick, Finishing drill, Wall passes, Counterattack, Cone dribbling, Winning goal, Juggling record',
+export const LOCATIONS = splitList('Memorial Field, Harbor Dome, Lincoln Turf, County Fields 6');
+export const ACTION_STEPS = splitList(
+  'Ask coach for a drill, Watch a pro do it, Five minutes after practice, Film ten tries, Try it in a scrimmage',
 );
-export const STEPS = list(
-  '20 reps after practice, Film ten tries, Ask coach for a drill, Try it in a scrimmage, Watch a pro do it',
-);
-export const WORKOUTS = [
-  { category: 'cardio', title: 'Easy Run' },
-  { category: 'cardio', title: 'Bike Ride' },
-  { category: 'speed', title: 'Hill Sprints' },
-  { category: 'strength', title: 'Core Circuit' },
-  { category: 'agility', title: 'Ladder Drills' },
-  { category: 'flexibility', title: 'Stretching' },
-] as const;
+export const WORKOUT_NOTES = ['Legs were heavy from Saturday.', 'Easier than last time.', 'With Jordan, in the rain.'];
+export const COACH_FEEDBACK = [
+  'Good energy from the first whistle. Keep talking.',
+  'Do not let one mistake take the next five minutes.',
+  'That was what we practiced on Thursday. Well done.',
+  'Be ready earlier, and the rest gets easier.',
+];
+export const REFLECTIONS: Record<Role, string[]> = {
+  outfield: [
+    'I had more time than I thought. Next game I will turn more.',
+    'Their number 6 was quick, but I worked her out.',
+    'Tired at the end, and stopped asking for the ball.',
+  ],
+  keeper: ['I liked my big dive.', 'I was nervous at first and then it was fun.', 'Next time I will shout louder.'],
+};
+export const IMPROVEMENTS: Record<Role, { skillId: string; text: string }[]> = {
+  outfield: [
+    { skillId: 'first-touch', text: 'The first touch went back into pressure a few times.' },
+    { skillId: 'weak-foot-passing', text: 'Shifted the ball to the right foot before most passes.' },
+    { skillId: 'scanning', text: 'Look around before the ball arrives, not after.' },
+    { skillId: 'close-control', text: 'Touches got long in the crowded middle.' },
+    { skillId: 'receiving-on-the-turn', text: 'Played backward when there was room to turn.' },
+  ],
+  keeper: [
+    { skillId: 'keeper-handling', text: 'Two easy balls bounced out of the hands.' },
+    { skillId: 'keeper-footwork', text: 'Take small side steps before diving.' },
+    { skillId: 'keeper-throwing', text: 'Look for the free teammate before rolling it out.' },
+    { skillId: 'first-touch', text: 'Back passes need a calmer first touch.' },
+  ],
+};
 
-const WHAT = list(
-  'kept the head up, took a heavy touch, found space early, won the ball back, rushed the pass, used the left foot, called for the ball, tracked the runner, stayed calm, lost the mark, turned away from pressure, switched the play, checked both shoulders, beat two defenders',
+const STRENGTHS: Record<Role, string[]> = {
+  outfield: splitList(
+    'Kept the head up, Found space early, Won the ball back, Used the left foot, Called for the ball, Tracked the runner, Switched the play, Beat two defenders',
+  ),
+  keeper: splitList(
+    'Came off the line fast, Held a hard shot, Called for the ball, Got up quickly, Found the free player, Stayed calm',
+  ),
+};
+const OCCASIONS = splitList(
+  'in the first half, after the break, under pressure, late in the game, on a wet field, from the first minute, more than last week, twice in a row',
 );
-const WHEN = list(
-  'in the first half, after the break, under pressure, on the wing, near the box, in the scrimmage, when tired, on a wet field, against older players, more than last week, twice in a row, at full speed',
+const SETTINGS = splitList(
+  'in the scrimmage, under pressure, when tired, against older players, at full speed, in small games, on a wet field',
 );
+const LOW_RATING_REMARKS = splitList('Still hard, Comes and goes, Gets rushed, Needs a reminder, Starting to try it');
+const HIGH_RATING_REMARKS = splitList('Holds up, Looks natural, Much steadier, Works most times, Clearly better');
 
-export function remark(dice: Dice): string {
-  return Array.from({ length: dice.between(1, 2) }, () => `${capitalized(dice.pick(WHAT))} ${dice.pick(WHEN)}.`).join(
-    ' ',
-  );
+export function createPraise(random: Dice, role: Role): string {
+  const strengths = new Set([random.pick(STRENGTHS[role]), random.pick(STRENGTHS[role])]);
+  return [...strengths].map((strength) => `${strength} ${random.pick(OCCASIONS)}.`).join(' ');
+}
+
+export function createRatingNote(random: Dice, stars: number): string {
+  return `${random.pick(stars < 3 ? LOW_RATING_REMARKS : HIGH_RATING_REMARKS)} ${random.pick(SETTINGS)}.`;
 }

@@ -1,0 +1,54 @@
+import { shiftDay } from '@cleatbook/domain/days';
+import type { SampleWeek } from './context';
+import { getJugglingCount } from './fitness-tests';
+import { getStars, listRatedSkills, RATING_INTERVAL_WEEKS } from './skills';
+import { ACTION_STEPS } from './words';
+
+const INTERVAL_WEEKS = 4;
+const DURATION_DAYS = 70;
+const STEP_INTERVAL_DAYS = 12;
+const JUGGLING_GOAL_WEEKS_AGO = 7;
+
+/** Aims at a skill that gains a star at its next rating. Without one, the goal goes by its steps. */
+function addSkillGoal({ add, random, athlete, monday, weeksAgo, today }: SampleWeek): void {
+  const skill = listRatedSkills(athlete, weeksAgo).find(
+    ({ id }) => getStars(athlete, id, weeksAgo - RATING_INTERVAL_WEEKS) > getStars(athlete, id, weeksAgo),
+  );
+  const currentLevel = skill ? getStars(athlete, skill.id, weeksAgo) : 2;
+  const goalId = add('goal', monday, {
+    athleteId: athlete.id,
+    skillId: skill?.id,
+    title: skill ? `Better ${skill.name.toLowerCase()}` : 'Talk more on defense',
+    currentLevel,
+    targetLevel: currentLevel + 1,
+    targetSetOn: monday,
+    startDate: monday,
+    targetDate: shiftDay(monday, DURATION_DAYS),
+  });
+  const firstIndex = random.between(0, 2);
+  for (const [order, text] of ACTION_STEPS.slice(firstIndex, firstIndex + 3).entries()) {
+    const doneOn = shiftDay(monday, STEP_INTERVAL_DAYS * (order + 1));
+    add('actionStep', monday, { goalId, text, order, ...(doneOn < today ? { done: true, doneOn } : { done: false }) });
+  }
+}
+
+function addJugglingGoal({ add, athlete, monday, weeksAgo }: SampleWeek): void {
+  const targetValue = 5 * Math.ceil(getJugglingCount(athlete, 0) / 5) + 5;
+  add('goal', monday, {
+    athleteId: athlete.id,
+    title: `${targetValue} juggles`,
+    testId: 'juggling',
+    baselineValue: getJugglingCount(athlete, weeksAgo + 2),
+    targetValue,
+    currentLevel: 1,
+    targetLevel: 2,
+    targetSetOn: monday,
+    startDate: monday,
+    targetDate: shiftDay(monday, 7 * (weeksAgo + 6)),
+  });
+}
+
+export function addGoals(week: SampleWeek): void {
+  if (week.weeksAgo % INTERVAL_WEEKS === 2) addSkillGoal(week);
+  if (week.weeksAgo === JUGGLING_GOAL_WEEKS_AGO) addJugglingGoal(week);
+}
