@@ -69,7 +69,7 @@ const models: Record<RecordType, TypeModel> = {
     { longText: ['strengths', 'improve', 'coachFeedback', 'reflection'] },
   ),
   gameLog: defineModel({ opponent: text }),
-  gameLogEntry: defineModel({ occurredAt: instant }, { parents: { logId: 'gameLog' } }),
+  gameLogEntry: defineModel({ occurredAt: instant }, { parents: { logId: 'gameLog' }, isErasedOnDelete: true }),
   video: defineModel({ title: text, highlight: boolean }, withNotes),
   videoMoment: defineModel({ text }, { parents: { videoId: 'video' } }),
   drillSetting: defineModel({ level: integer(1, 3) }),

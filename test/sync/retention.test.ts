@@ -1,3 +1,6 @@
+import { RecordSet } from '@cleatbook/domain/records/record-set';
+import { getDefinition, getParents, RECORD_TYPES } from '@cleatbook/domain/records/registry';
+import { createTombstone } from '@cleatbook/domain/sync/deletion';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { type Client, createFamily } from '../support/client';
 import { at, deletionOf, record } from '../support/records';
@@ -67,6 +70,50 @@ test('a deleted goal’s steps are erased with it', async () => {
   await family.push(goal, record('actionStep', { goalId: goal.id }), deletionOf(goal, at(1)));
   await runJobAfterDays(30, 'findExpiredRecords');
   expect(await readRows('action_steps')).toMatchObject([{ deleted: true, text: null }]);
+});
+
+test.for([
+  ['goal', 'actionStep', 'goalId', 'text'],
+  ['skill', 'skillRating', 'skillId', 'stars'],
+  ['video', 'videoMoment', 'videoId', 'text'],
+  ['gameLog', 'gameLogEntry', 'logId', 'kind'],
+  ['evaluation', 'evaluationMark', 'evaluationId', 'stars'],
+] as const)('an erased %s takes a late %s with it', async ([parentType, childType, parentField, contentField]) => {
+  const parent = record(parentType);
+  await family.push(parent, deletionOf(parent, at(1)));
+  await runJobAfterDays(30, 'findExpiredRecords');
+  await family.push(record(childType, { id: 'late', [parentField]: parent.id, updatedAt: at(2) }));
+  const child = await family.find(childType, 'late');
+  expect(child).toMatchObject({ deleted: true });
+  expect(child).not.toHaveProperty(contentField);
+});
+
+test('a late step survives when the same push revives its erased goal', async () => {
+  const goal = record('goal');
+  await family.push(goal, deletionOf(goal, at(1)));
+  await runJobAfterDays(30, 'findExpiredRecords');
+  await family.push(record('actionStep', { id: 'late', goalId: goal.id }), { ...goal, updatedAt: at(2) });
+  expect(await family.find('actionStep', 'late')).toMatchObject({ deleted: false });
+});
+
+test('deleting an athlete leaves no content in a record of any type beneath them', async () => {
+  const belongsToAthlete = (type: string): boolean =>
+    getParents(type).some((parent) => parent.type === 'athlete' || belongsToAthlete(parent.type));
+  const records = RECORD_TYPES.filter(belongsToAthlete).map((type) => {
+    const parentIds = getParents(type).map(({ field, type: parentType }) => [field, parentType]);
+    const fields = { ...Object.fromEntries(parentIds), athleteId: 'sam', updatedBy: family.memberId };
+    return record(type, getDefinition(type).idField ? fields : { ...fields, id: type });
+  });
+  await server.context.write(family.familyId, (write) => write.put(records));
+
+  await family.push(deletionOf(record('athlete'), at(1)));
+
+  const recordSet = RecordSet.empty.with(await family.pullAll());
+  for (const { recordType, id } of records) {
+    const stored = recordSet.stored(recordType, id)!;
+    const tombstone = { ...createTombstone(stored, stored.updatedAt), stamps: { erasedAt: stored.updatedAt } };
+    expect(stored).toEqual(tombstone);
+  }
 });
 
 test('a deleted coach contact is erased at once', async () => {

@@ -62,4 +62,5 @@ export const gameLogEntry = {
     occurredAt: instant,
   }),
   parents: { logId: 'gameLog' },
+  onDelete: 'erase',
 } as const satisfies RecordDefinition;

@@ -90,6 +90,15 @@ test.each<[string, Press[], number, boolean]>([
   expect(isLeftRunning(playGame(presses), toTime(minute))).toBe(expected);
 });
 
+test('a press during half time shows the minute of half time', () => {
+  const timeline = playGame([
+    [35.3, 'periodEnd'],
+    [40, 'off'],
+    [45, 'periodStart'],
+  ]);
+  expect(timeline.lines.map((line) => getLineMinute(timeline, line))).toEqual([0, 35, 35, 35]);
+});
+
 describe('corrections', () => {
   const timeline = playGame(HALVES);
   const now = toTime(300);

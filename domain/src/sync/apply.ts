@@ -17,20 +17,20 @@ function getIds(records: readonly SyncRecord[]): string[] {
   return records.map(({ id }) => id);
 }
 
-/** Those of `records` that a final delete covers, their own or an owner's. */
-async function findFinallyDeleted(
+/** Those of `records` that have an erased parent. An erasure cascades, so the direct parents are enough. */
+async function findOrphans(
   repository: RecordRepository,
   type: RecordType,
   records: readonly SyncRecord[],
 ): Promise<SyncRecord[]> {
-  const isDeleteFinal = getDefinition(type).onDelete === 'final';
-  const [owner] = getParents(type);
-  if (!owner) return records.filter(({ deleted }) => deleted && isDeleteFinal);
-
-  const ownerIds = new Set(records.flatMap((record) => (record[owner.field] as string | undefined) ?? []));
-  const owners = ownerIds.size > 0 ? await repository.read(owner.type, [...ownerIds]) : [];
-  const deletedOwnerIds = new Set<unknown>(getIds(await findFinallyDeleted(repository, owner.type, owners)));
-  return records.filter((record) => (record.deleted && isDeleteFinal) || deletedOwnerIds.has(record[owner.field]));
+  const orphans: SyncRecord[] = [];
+  for (const { type: parentType, field } of getParents(type)) {
+    const parentIds = new Set(records.flatMap((record) => (record[field] as string | undefined) ?? []));
+    const parents = parentIds.size > 0 ? await repository.read(parentType, [...parentIds]) : [];
+    const erasedIds = new Set<unknown>(getIds(parents.filter(isErased)));
+    orphans.push(...records.filter((record) => erasedIds.has(record[field])));
+  }
+  return orphans;
 }
 
 /** Erases every record that has one of `erasedRecords` among its parents, and so could never be visible again. */
@@ -85,8 +85,8 @@ export async function applyChanges(
       merged.set(change.id, mergeRecords(current, normalizePush(change, current, memberId, now)));
     }
 
-    const finallyDeleted = await findFinallyDeleted(repository, type, [...merged.values()]);
-    for (const record of finallyDeleted) merged.set(record.id, eraseRecord(record));
+    const orphans = await findOrphans(repository, type, [...merged.values()]);
+    for (const record of orphans) merged.set(record.id, eraseRecord(record));
     const changed = [...merged.values()].filter((record) => hasChanged(record, stored.get(record.id)));
     await repository.put(changed.map((record) => ({ ...record, updatedBy: memberId })));
     await eraseDescendants(repository, type, changed.filter(isErased), memberId);

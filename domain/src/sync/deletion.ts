@@ -10,7 +10,7 @@ import {
   setGroup,
   splitRecord,
 } from './record-parts';
-import { type Deletion, SEEN_EDIT_LIMIT } from './stamps';
+import { type Deletion, listTimestamps, SEEN_EDIT_LIMIT } from './stamps';
 import { getNextTimestamp } from './timestamps';
 
 export { createTombstone } from './record-parts';
@@ -18,9 +18,15 @@ export { createTombstone } from './record-parts';
 /** How long a deleted record keeps its content. */
 export const RETENTION_DAYS = 30;
 const DAY_MS = 86_400_000;
+const MAX_CHILD_EDITS = SEEN_EDIT_LIMIT / 2;
+
+interface DatedEdit {
+  id: string;
+  at: string;
+}
 
 /** One entry for each field's value and each version of a long text. */
-function listEdits(content: RecordContent): { id: string; at: string }[] {
+function listEdits(content: RecordContent): DatedEdit[] {
   const plainEdits = Object.keys({ ...content.values, ...content.timestamps }).map((field) => ({
     field,
     at: getGroupTimestamp(content, [field]),
@@ -32,10 +38,24 @@ function listEdits(content: RecordContent): { id: string; at: string }[] {
   return [...plainEdits, ...textEdits].map((edit) => ({ id: hash(toCanonicalText(edit)), at: edit.at }));
 }
 
-/** The deleted form of a stored record, with its content, or a tombstone for an id that was never stored. */
-export function deleteRecord(record: SyncRecord | RecordRef, now: number, memberId: string): SyncRecord {
+/** One entry for each of the latest saves of `children`. */
+function listChildEdits(children: readonly SyncRecord[]): DatedEdit[] {
+  const timestamps = [...new Set(children.flatMap(listTimestamps))].sort().slice(-MAX_CHILD_EDITS);
+  return timestamps.map((at) => ({ id: hash(at), at }));
+}
+
+/**
+ * The deleted form of a stored record, with its content, or a tombstone for an id that was never stored. `children` are
+ * the records that the delete hides.
+ */
+export function deleteRecord(
+  record: SyncRecord | RecordRef,
+  now: number,
+  memberId: string,
+  children: readonly SyncRecord[] = [],
+): SyncRecord {
   const parts = 'updatedAt' in record ? splitRecord(record) : undefined;
-  const seen = parts?.content && listEdits(parts.content).map(({ id }) => id);
+  const seen = parts?.content && [...listEdits(parts.content), ...listChildEdits(children)].map(({ id }) => id);
   return joinRecord(record, {
     ...parts,
     updatedAt: getNextTimestamp(now, parts?.updatedAt),
@@ -82,4 +102,10 @@ export function coversUnseenEdit(record: SyncRecord, editedAt: string | undefine
   if (!editedAt || !isRestorable(record)) return false;
   const { seen = [] } = getDeletion(record);
   return listEdits(getContent(record)).some(({ id, at }) => at === editedAt && !seen.includes(id));
+}
+
+/** The timestamps of the saves of `children` that the deleter of their parent, `record`, had not seen. */
+export function listUnseenChildEdits(record: SyncRecord, children: readonly SyncRecord[]): string[] {
+  const seenIds = new Set(getDeletion(record).seen);
+  return listChildEdits(children).flatMap(({ id, at }) => (seenIds.has(id) ? [] : at));
 }

@@ -1,9 +1,11 @@
+import { getOrCreate, groupBy } from '@cleatbook/domain/lists';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getParents, getRecordKey, type SyncRecord } from '@cleatbook/domain/records/registry';
-import { coversUnseenEdit, getDeletion, isRestorable } from '@cleatbook/domain/sync/deletion';
+import { coversUnseenEdit, getDeletion, isRestorable, listUnseenChildEdits } from '@cleatbook/domain/sync/deletion';
 import { listTimestamps } from '@cleatbook/domain/sync/stamps';
 import type { Device } from '@/services/device';
 import { deleteDraft, getDraftValues } from './drafts';
-import { listAncestors } from './records';
+import { listAncestors, listChildren } from './records';
 import type { Session } from './session';
 import { COVERING_DELETIONS, OWN_EDIT_TIMES } from './settings/deletions';
 import { DRAFTS } from './settings/drafts';
@@ -16,20 +18,29 @@ export function isPermanentlyDeleted({ recordStore, settings }: Session, recordT
   return !entry.unsent || (!settings.get(SYNC_ENABLED) && recordStore.isOutgoing(entry));
 }
 
-/** Records that another member deleted without having seen this phone's edit of them, or its unsent edit of a child. */
+function groupChildren(recordSet: RecordSet, parents: readonly SyncRecord[]): Map<SyncRecord, SyncRecord[]> {
+  const childrenByParent = new Map<SyncRecord, SyncRecord[]>();
+  for (const [type, records] of groupBy(parents, ({ recordType }) => recordType))
+    for (const child of listChildren(recordSet, type, records))
+      for (const parent of listAncestors(recordSet, child)) getOrCreate(childrenByParent, parent, () => []).push(child);
+  return childrenByParent;
+}
+
+/** Records that another member deleted without having seen this phone's edit of them or of a child. */
 function findCoveringDeletions({ recordStore, settings, memberId }: Session): SyncRecord[] {
   const { recordSet, queue } = recordStore.state.getState();
   const deletedByOthers = recordSet.listRestorable().filter((record) => getDeletion(record).by !== memberId);
   if (deletedByOthers.length === 0) return [];
   const ownEditTimes = new Set(settings.get(OWN_EDIT_TIMES));
+  const isOwnEdit = (timestamp: string): boolean => ownEditTimes.has(Date.parse(timestamp));
   const unsentEdits = queue.filter(({ record, isResend }) => !isResend && !record.deleted);
   const ancestorsOfUnsentEdits = new Set(unsentEdits.flatMap(({ record }) => listAncestors(recordSet, record)));
+  const childrenByParent = groupChildren(recordSet, deletedByOthers);
   return deletedByOthers.filter(
     (record) =>
       ancestorsOfUnsentEdits.has(record) ||
-      listTimestamps(record).some(
-        (timestamp) => ownEditTimes.has(Date.parse(timestamp)) && coversUnseenEdit(record, timestamp),
-      ),
+      listTimestamps(record).some((timestamp) => isOwnEdit(timestamp) && coversUnseenEdit(record, timestamp)) ||
+      listUnseenChildEdits(record, childrenByParent.get(record) ?? []).some(isOwnEdit),
   );
 }
 

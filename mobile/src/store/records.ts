@@ -1,5 +1,13 @@
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
-import { type FieldsInput, getParents, type RecordType, type SyncRecord } from '@cleatbook/domain/records/registry';
+import {
+  type FieldsInput,
+  getDefinition,
+  getParents,
+  RECORD_TYPES,
+  type RecordRef,
+  type RecordType,
+  type SyncRecord,
+} from '@cleatbook/domain/records/registry';
 import { deleteRecord, eraseRecord, isRestorable, restoreRecord } from '@cleatbook/domain/sync/deletion';
 import { applyEdit, dismissVersion, type Edit, getEditTimestamp } from '@cleatbook/domain/sync/edit';
 import { isSame } from '@cleatbook/domain/sync/equality';
@@ -45,6 +53,18 @@ export function listAncestors(recordSet: RecordSet, record: SyncRecord): SyncRec
   });
 }
 
+/** The records that are hidden while one of `parents`, all of `type`, is in Recently deleted. */
+export function listChildren(recordSet: RecordSet, type: string, parents: readonly RecordRef[]): SyncRecord[] {
+  if (getDefinition(type)?.onDelete) return [];
+  const parentIds = new Set<unknown>(parents.map(({ id }) => id));
+  return RECORD_TYPES.flatMap((childType) => {
+    const field = getParents(childType).find((parent) => parent.type === type)?.field;
+    return field
+      ? recordSet.listStored(childType).filter((child) => !child.deleted && parentIds.has(child[field]))
+      : [];
+  });
+}
+
 export function createRecords({ recordStore, settings }: LocalStore, memberId: string, now: () => number): Records {
   const getStored = (type: string, id: string): SyncRecord | undefined => recordStore.recordSet.stored(type, id);
   const putIfChanged = (record: SyncRecord): void => {
@@ -67,7 +87,10 @@ export function createRecords({ recordStore, settings }: LocalStore, memberId: s
     },
     remove(recordType, id) {
       const stored = getStored(recordType, id);
-      if (!stored?.deleted) recordStore.put([deleteRecord(stored ?? { recordType, id }, now(), memberId)]);
+      if (stored?.deleted) return;
+      const record = stored ?? { recordType, id };
+      const children = listChildren(recordStore.recordSet, recordType, [record]);
+      recordStore.put([deleteRecord(record, now(), memberId, children)]);
     },
     restore(recordType, id) {
       const stored = getStored(recordType, id);

@@ -20,12 +20,11 @@ import { validateBatch, type ValidatedBatch } from './validate-batch';
 /** Past the quota an edit may still add this many characters, so that turning off a report, for example, always works. */
 const MAX_GROWTH_OVER_QUOTA = 1000;
 
-/** What `applyChanges` reads first: each record and its owner. */
+/** What `applyChanges` reads: each record and its parents. */
 function listReferences(records: readonly SyncRecord[]): RecordRef[] {
   return records.flatMap((record) => {
-    const [owner] = getParents(record.recordType);
-    const ownerId = owner && record[owner.field];
-    return owner && typeof ownerId === 'string' ? [record, { recordType: owner.type, id: ownerId }] : [record];
+    const parents = getParents(record.recordType).filter(({ field }) => typeof record[field] === 'string');
+    return [record, ...parents.map(({ type, field }) => ({ recordType: type, id: record[field] as string }))];
   });
 }
 

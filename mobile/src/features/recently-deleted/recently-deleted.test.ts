@@ -77,6 +77,13 @@ describe('the list', () => {
     expect(listItems(parent)).toEqual([]);
   });
 
+  test('omits an undone sideline press', () => {
+    parent.records.save('gameLog', 'log', VALID_FIELDS.gameLog);
+    parent.records.save('gameLogEntry', 'press', VALID_FIELDS.gameLogEntry);
+    parent.records.remove('gameLogEntry', 'press');
+    expect(listItems(parent)).toEqual([]);
+  });
+
   test('omits the records of a deleted athlete', async () => {
     await deleteGame();
     parent.records.remove('athlete', 'sam');
@@ -151,5 +158,25 @@ describe('a delete that covers an edit', () => {
     parent.records.remove('goal', 'goal');
     await syncAll();
     expect(listNotices(athlete)).toMatchObject([{ title: 'Goal: Finish with my left' }]);
+  });
+});
+
+describe('a goal’s delete after a synced tick of its step', () => {
+  beforeEach(async () => {
+    athlete.records.save('actionStep', 'step', { done: true });
+    await athlete.sync();
+  });
+
+  test('is reported if the deleter had not seen the tick', async () => {
+    parent.records.remove('goal', 'goal');
+    await syncAll();
+    expect(listNotices(athlete)).toMatchObject([{ title: 'Goal: Finish with my left' }]);
+  });
+
+  test('is not reported if the deleter had seen the tick', async () => {
+    await parent.sync();
+    parent.records.remove('goal', 'goal');
+    await syncAll();
+    expect(listNotices(athlete)).toEqual([]);
   });
 });
