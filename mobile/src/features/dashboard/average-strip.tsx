@@ -1,6 +1,7 @@
 import { type CategoryLevel, formatAverage } from '@cleatbook/domain/skills/levels';
 import type { SkillCategory } from '@cleatbook/domain/skills/records';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
@@ -27,7 +28,7 @@ interface Props {
 }
 
 /** The eight category averages on one line, or on two when the reader has enlarged text. */
-export function AverageStrip({ levels, onOpenCategory }: Props): ReactNode {
+export const AverageStrip = memo(function AverageStrip({ levels, onOpenCategory }: Props): ReactNode {
   const { isNarrow } = useMetrics();
   const hasTwoLines = useWindowDimensions().fontScale > 1;
   return (
@@ -55,7 +56,7 @@ export function AverageStrip({ levels, onOpenCategory }: Props): ReactNode {
       ))}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: space.tight },

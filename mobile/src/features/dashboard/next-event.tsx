@@ -1,19 +1,16 @@
-import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
-import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
+import { nextOccurrence, type Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { timeOfDay, type WallTime, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { clock, details, nearDate } from '@/components/format';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
+import { open } from '@/features/app/navigation';
+import { useRecordSet } from '@/features/records/use-records';
 import { eventHeading } from '@/features/schedule/wording';
+import { useClockModel } from '@/services/use-clock';
 import { useMetrics } from '@/theme/metrics';
 import { layout, size, space } from '@/theme/tokens';
-
-interface Props {
-  next: Occurrence | undefined;
-  now: WallTime;
-  onPress(): void;
-}
 
 function formatStart({ day, start, allDay }: Occurrence, now: WallTime): string {
   const today = now.slice(0, 10);
@@ -22,12 +19,18 @@ function formatStart({ day, start, allDay }: Occurrence, now: WallTime): string 
   return start <= now ? 'Now' : `${date}, ${clock(timeOfDay(start))}`;
 }
 
-export function NextEvent({ next, now, onPress }: Props): ReactNode {
+export function NextEvent({ athleteId }: { athleteId: string }): ReactNode {
   const { isLargeType } = useMetrics();
+  const recordSet = useRecordSet();
+  const { next, time } = useClockModel((now) => {
+    const occurrence = nextOccurrence(recordSet, athleteId, wallTimeOf(now));
+    return { next: occurrence, time: occurrence && formatStart(occurrence, wallTimeOf(now)) };
+  });
   const title = next ? eventHeading(next) : 'Nothing scheduled';
-  const time = next && formatStart(next, now);
+  const day = next?.day;
+  const openSchedule = (): void => open(`/athletes/${athleteId}/schedule`, { day });
   return (
-    <Press label={`Next event: ${details(title, time)}`} feedback="fade" onPress={() => onPress()} style={styles.line}>
+    <Press label={`Next event: ${details(title, time)}`} feedback="fade" onPress={openSchedule} style={styles.line}>
       <Text
         variant="monoCaps"
         tone="orangeDim"

@@ -8,18 +8,22 @@ import { OtherVersionMark } from '@/components/page/other-version-mark';
 import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { ValueChip } from '@/components/page/value-chip';
+import { useSession } from '@/features/app/context';
+import { open } from '@/features/app/navigation';
+import { useUndoable } from '@/features/records/use-records';
 import { FACES } from './feeling-field';
+import { deleteReview } from './review-actions';
 import { formatReviewCounts } from './wording';
 
 interface Props {
   review: ActiveRecord<'gameReview'>;
   /** Given where the list mixes teams, for a game that is not the current club's. */
   teamName?: string;
-  onOpen(id: string): void;
-  onDelete(id: string): void;
 }
 
-export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNode {
+export function GameRow({ review, teamName }: Props): ReactNode {
+  const session = useSession();
+  const runUndoable = useUndoable();
   const { id, rating } = review;
   const title = formatOpponent(review);
   const shortResult = formatShortResult(review);
@@ -34,7 +38,11 @@ export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNod
     hasOtherVersions(review) && 'Has another version',
   );
   return (
-    <SwipeToDelete id={id} label={`Delete the game ${title}`} onDelete={() => onDelete(id)}>
+    <SwipeToDelete
+      id={id}
+      label={`Delete the game ${title}`}
+      onDelete={() => runUndoable('Review deleted', () => deleteReview(session, id))}
+    >
       <Row
         title={title}
         detail={details(facts, rating != null && `rated ${rating}`)}
@@ -42,7 +50,7 @@ export function GameRow({ review, teamName, onOpen, onDelete }: Props): ReactNod
           shortResult ? <ValueChip value={shortResult} /> : face && <Icon glyph={face.glyph} size={26} tone="muted" />
         }
         label={accessibilityLabel}
-        onPress={() => onOpen(id)}
+        onPress={() => open('/review', { id })}
       >
         <OtherVersionMark record={review} />
       </Row>

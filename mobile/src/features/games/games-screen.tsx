@@ -12,16 +12,14 @@ import { EmptyState } from '@/components/page/empty-state';
 import { Figures } from '@/components/page/figures';
 import { GroupedList } from '@/components/page/grouped-list';
 import { Row } from '@/components/page/row';
-import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
 import { useDashboard } from '@/features/dashboard/use-dashboard';
-import { useIsParent, useRecordSet, useUndoable } from '@/features/records/use-records';
+import { useIsParent, useRecordSet } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
 import { GameRow } from './game-row';
 import { GamesFilters } from './games-filters';
 import { buildGamesModel, type GamesFilter, type GamesModel, getFigures } from './games-model';
 import { PendingGames } from './pending-games';
-import { deleteReview } from './review-actions';
 import { formatGameChoice } from './wording';
 
 const MAX_OFFERED_GAMES = 5;
@@ -47,9 +45,7 @@ function SeasonRows({ athleteId, model }: { athleteId: string; model: GamesModel
 
 export function GamesScreen(): ReactNode {
   const { athlete, summary } = useDashboard();
-  const session = useSession();
   const recordSet = useRecordSet();
-  const runUndoable = useUndoable();
   const today = useToday();
   const [filter, setFilter] = useState<GamesFilter>({});
   const athleteId = athlete.id;
@@ -83,14 +79,7 @@ export function GamesScreen(): ReactNode {
     <GroupedList
       groups={groups}
       getKey={(review) => review.id}
-      renderRow={(review) => (
-        <GameRow
-          review={review}
-          teamName={getOtherTeamName(review.teamId, review.date)}
-          onOpen={(id) => open('/review', { id })}
-          onDelete={(id) => runUndoable('Review deleted', () => deleteReview(session, id))}
-        />
-      )}
+      renderRow={(review) => <GameRow review={review} teamName={getOtherTeamName(review.teamId, review.date)} />}
       empty={<EmptyState icon={Trophy} title={hasGames ? 'No games in this season' : 'No games yet'} />}
       footer={(hasGames || teams.length > 1) && <SeasonRows athleteId={athleteId} model={model} />}
       action={{ title: 'Review game', onPress: () => void chooseGameToReview() }}

@@ -1,4 +1,4 @@
-import { type Day, toDay } from '@cleatbook/domain/days';
+import type { Day } from '@cleatbook/domain/days';
 import { canKickOff, listPendingGames } from '@cleatbook/domain/games/pending';
 import { formatOpponent } from '@cleatbook/domain/games/results';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
@@ -16,7 +16,7 @@ import { open } from '@/features/app/navigation';
 import { useRecordSet, useSettingReader, useUndoable } from '@/features/records/use-records';
 import { summarizeOpenGame } from '@/features/sideline/open-game-model';
 import { chooseGameToKickOff } from '@/features/sideline/open-sideline';
-import { useNow } from '@/services/use-clock';
+import { useClockModel, useToday } from '@/services/use-clock';
 import { resolveDuplicates } from './review-questions';
 import { formatGameTime } from './wording';
 
@@ -47,29 +47,32 @@ export function PendingGames({ athleteId, teamId, from, duplicatePairs }: Props)
   const recordSet = useRecordSet();
   const getSetting = useSettingReader();
   const runUndoable = useUndoable();
-  const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const today = toDay(now);
+  const today = useToday();
 
-  const openRows = listOpenGames(recordSet, athleteId, from).map((openGame): PendingRow => {
-    const { id, title } = openGame.game;
-    const { score, status, actionTitle } = summarizeOpenGame(recordSet, openGame, getSetting, now);
-    return {
-      key: id,
-      title,
-      detail: details(score, status),
-      actionTitle,
-      onPress: () => open('/sideline', { athleteId, gameId: id }),
-    };
-  });
-  const games = listPendingGames(recordSet, athleteId, today)
-    .filter((game) => !teamId || getTeam(recordSet, game, game.date).id === teamId)
-    .map((game) => ({
-      key: game.id,
-      title: game.title,
-      detail: formatGameTime(game, today),
-      isOver: !canKickOff(game.event, wallTimeOf(now)),
-    }));
+  const openRows = useClockModel((now) =>
+    listOpenGames(recordSet, athleteId, from).map((openGame): PendingRow => {
+      const { id, title } = openGame.game;
+      const { score, status, actionTitle } = summarizeOpenGame(recordSet, openGame, getSetting, now);
+      return {
+        key: id,
+        title,
+        detail: details(score, status),
+        actionTitle,
+        onPress: () => open('/sideline', { athleteId, gameId: id }),
+      };
+    }),
+  );
+  const games = useClockModel((now) =>
+    listPendingGames(recordSet, athleteId, today)
+      .filter((game) => !teamId || getTeam(recordSet, game, game.date).id === teamId)
+      .map((game) => ({
+        key: game.id,
+        title: game.title,
+        detail: formatGameTime(game, today),
+        isOver: !canKickOff(game.event, wallTimeOf(now)),
+      })),
+  );
   const kickOffRows = games
     .filter(({ isOver }) => !isOver)
     .map((row) => ({

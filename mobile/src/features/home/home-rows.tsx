@@ -1,4 +1,4 @@
-import { isSame } from '@cleatbook/domain/sync/equality';
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DisplayButton } from '@/components/scoreboard/display-button';
@@ -17,11 +17,7 @@ interface RowViewProps {
   onGesture(rowId: string, gesture: RowGesture): void;
 }
 
-function areRowPropsEqual(a: RowViewProps, b: RowViewProps): boolean {
-  return a.isSelected === b.isSelected && a.onGesture === b.onGesture && isSame(a.content, b.content);
-}
-
-/** The model is rebuilt each minute and after each save, so a row re-renders only when its content differs by value. */
+/** The model is rebuilt after each save, so a row re-renders only when its content differs by value. */
 const HomeRowView = memo(function HomeRowView({ content, isSelected, onGesture }: RowViewProps): ReactNode {
   const viewRef = useScrollIntoView(isSelected);
   const { id, shortcut } = content;
@@ -42,7 +38,7 @@ const HomeRowView = memo(function HomeRowView({ content, isSelected, onGesture }
       {shortcut && !isSelected && <DisplayButton {...shortcut} onPress={() => onGesture(id, 'shortcut')} />}
     </View>
   );
-}, areRowPropsEqual);
+}, isEqual);
 
 interface Props {
   rows: readonly VisibleRow[];

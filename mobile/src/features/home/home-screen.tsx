@@ -1,4 +1,5 @@
-import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
+import type { Day } from '@cleatbook/domain/days';
+import { timeOfDay, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { type ReactNode, useState } from 'react';
 import { clock, weekdayDate } from '@/components/format';
 import { Display } from '@/components/scoreboard/display';
@@ -8,6 +9,7 @@ import { Scoreboard } from '@/components/scoreboard/scoreboard';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useFamily } from '@/features/records/use-records';
 import { Banners } from '@/features/sync/banners';
+import { useClockModel, useNow } from '@/services/use-clock';
 import { AthleteList } from './athlete-list';
 import { HomeControls } from './home-controls';
 import { HomeHeader } from './home-header';
@@ -27,15 +29,22 @@ function EmptyMessage({ hasAthletes }: { hasAthletes: boolean }): ReactNode {
   return <PitchMessage title="Getting your data" detail="Needs a connection the first time" />;
 }
 
+function ClockLine({ today }: { today: Day }): ReactNode {
+  const time = clock(timeOfDay(wallTimeOf(useNow())));
+  return <DisplayLine role="heading" tone="dim" text={weekdayDate(today).replace(',', '')} value={time} />;
+}
+
 export function HomeScreen(): ReactNode {
   const context = useHomeContext();
-  const { recordSet, athletes, today, now } = context;
+  const { recordSet, athletes, today } = context;
   const { isBodyScrollable } = useScoreboardLayout();
   const runHandler = useHomeCommands(athletes);
   const [selection, setSelection] = useState<RowSelection>();
   const ownAthlete = findOwnAthlete(recordSet, context.memberId);
   const isAsking = isAskingForPlayer(context);
-  const { rows, isIncomplete } = buildHomeModel(isAsking ? [getPlayerAnswerRows] : ROW_SOURCES, context);
+  const { rows, isIncomplete } = useClockModel((now) =>
+    buildHomeModel(isAsking ? [getPlayerAnswerRows] : ROW_SOURCES, { ...context, now: wallTimeOf(now) }),
+  );
   const selectedRow = getSelectedRow(rows, selection);
   const hasAthletes = athletes.length > 0;
   const isEmpty = !hasAthletes || (rows.length === 0 && !isIncomplete);
@@ -49,12 +58,7 @@ export function HomeScreen(): ReactNode {
     >
       {isListFirst && athleteList}
       <Display>
-        <DisplayLine
-          role="heading"
-          tone="dim"
-          text={weekdayDate(today).replace(',', '')}
-          value={clock(timeOfDay(now))}
-        />
+        <ClockLine today={today} />
         <Banners />
         {isAsking && <DisplayLine role="heading" variant="heading" text="Which player are you?" />}
         {ownAthlete && <PlayerBanner recordSet={recordSet} athlete={ownAthlete} />}

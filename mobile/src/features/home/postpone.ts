@@ -3,7 +3,7 @@ import { LAST_DAY } from '@cleatbook/domain/schedule/occurrences';
 import { POSTPONED_ROWS } from '@/store/settings/home';
 import type { HomeAction, HomeContext } from './home-row';
 
-export function isPostponed({ getSetting, today }: HomeContext, rowId: string): boolean {
+export function isPostponed({ getSetting, today }: Pick<HomeContext, 'getSetting' | 'today'>, rowId: string): boolean {
   return (getSetting(POSTPONED_ROWS)[rowId] ?? today) > today;
 }
 

@@ -1,21 +1,18 @@
 import { roster } from '@cleatbook/domain/athletes/roster';
-import { toDay } from '@cleatbook/domain/days';
-import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { clock, nearDate } from '@/components/format';
 import { useSession } from '@/features/app/context';
 import { useDrafts } from '@/features/records/use-drafts';
 import { useIsParent, useRecordSet, useSettingReader } from '@/features/records/use-records';
 import { useHasSynced } from '@/features/sync/use-sync-status';
-import { useNow } from '@/services/use-clock';
+import { useToday } from '@/services/use-clock';
 import type { HomeContext } from './home-row';
 import { findOwnAthlete } from './own-athlete';
 
-/** Subscribes to everything that a row source can read. */
-export function useHomeContext(): HomeContext {
+/** Subscribes to everything that a row source can read, except the time of day. */
+export function useHomeContext(): Omit<HomeContext, 'now'> {
   const { familyId, memberId } = useSession();
   const recordSet = useRecordSet();
-  const timestamp = useNow();
-  const today = toDay(timestamp);
+  const today = useToday();
   const ownAthlete = findOwnAthlete(recordSet, memberId);
   return {
     recordSet,
@@ -25,7 +22,6 @@ export function useHomeContext(): HomeContext {
     isParent: useIsParent(),
     hasSynced: useHasSynced(),
     today,
-    now: wallTimeOf(timestamp),
     drafts: useDrafts(),
     getSetting: useSettingReader(),
     formatTime: clock,

@@ -1,12 +1,12 @@
 import { type Day, daysBetween } from '@cleatbook/domain/days';
-import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
-import { createAgendaItem } from '@cleatbook/domain/today/agenda';
+import type { AgendaItem } from '@cleatbook/domain/today/agenda';
 import { capitalized } from '@cleatbook/domain/words';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clock, details, monthDay, shortWeekday, weekdayDate } from '@/components/format';
 import { Icon } from '@/components/icon';
@@ -18,19 +18,17 @@ import { Text } from '@/components/text';
 import { open } from '@/features/app/navigation';
 import { useMetrics } from '@/theme/metrics';
 import { space } from '@/theme/tokens';
-import { hasOtherNotes } from './schedule-model';
-import { openOccurrence } from './use-schedule';
+import { openOccurrence, useDeleteOccurrence } from './use-schedule';
 import { dayOfMonth, eventHeading, eventTimes } from './wording';
 
 interface Props {
-  recordSet: RecordSet;
-  occurrence: Occurrence;
+  item: AgendaItem;
+  hasOtherVersion: boolean;
   /** The day that the row stands for, which is not the first of a tournament that began earlier. */
   day: Day;
   now: WallTime;
   /** False where the week strip already shows the dates. */
   showsDate: boolean;
-  onDelete(occurrence: Occurrence): void;
 }
 
 function formatTitle(occurrence: Occurrence): string {
@@ -43,18 +41,18 @@ function formatStart({ day: firstDay, start, allDay }: Occurrence, day: Day): st
   return allDay ? 'All day' : clock(timeOfDay(start));
 }
 
-export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDelete }: Props): ReactNode {
+export const ScheduleRow = memo(function ScheduleRow({ item, hasOtherVersion, day, now, showsDate }: Props): ReactNode {
+  const { event: occurrence, log, excuse, offer } = item;
+  const deleteOccurrence = useDeleteOccurrence();
   const { id, title, cancelled, lastDay, homeAway, location, notes, reminderMinutes, source } = occurrence;
   const { isLargeType, isNarrow } = useMetrics();
   const isToday = now.startsWith(day);
-  const { log, excuse, offer } = createAgendaItem(recordSet, occurrence, now, day);
   const isDone = !!log;
   const status = cancelled ? 'Canceled' : excuse;
   const isReviewDue = offer === 'gameReview';
   // A narrow row has no room for the button. The event's own page has it.
   const isReviewOffered = isReviewDue && !isNarrow;
   const hasReminder = !!reminderMinutes && !status && occurrence.start > now;
-  const hasOtherVersion = hasOtherNotes(recordSet, occurrence);
   const venue = details(homeAway && capitalized(homeAway), location);
   const heading = eventHeading(occurrence);
   const formatDay = showsDate ? weekdayDate : shortWeekday;
@@ -73,7 +71,7 @@ export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDele
   const tone = status ? 'muted' : 'text';
   const openAccessory = isReviewOffered ? 'none' : 'chevron';
   return (
-    <SwipeToDelete id={id} label={`Delete ${title}`} onDelete={() => onDelete(occurrence)}>
+    <SwipeToDelete id={id} label={`Delete ${title}`} onDelete={() => void deleteOccurrence(occurrence)}>
       <Row
         label={`${heading} ${accessibleDetails}`}
         title={formatTitle(occurrence)}
@@ -119,7 +117,7 @@ export function ScheduleRow({ recordSet, occurrence, day, now, showsDate, onDele
       </Row>
     </SwipeToDelete>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   // Wide enough for "10:00 AM", so that the titles line up.

@@ -1,6 +1,7 @@
 import { type Day, weekStart } from '@cleatbook/domain/days';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import { createAgendaItem } from '@cleatbook/domain/today/agenda';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useMemo } from 'react';
 import { Button } from '@/components/page/button';
@@ -21,13 +22,13 @@ import {
   getListedDay,
   getSchedule,
   groupByWeek,
+  hasOtherNotes,
   LIST_PAGE_SIZE,
   roundDownToStart,
   type ScheduleView,
   summarizeWeek,
 } from './schedule-model';
 import { ScheduleRow } from './schedule-row';
-import { useDeleteOccurrence } from './use-schedule';
 import { useScheduleView } from './use-schedule-view';
 import { WeekStrip } from './week-strip';
 import { weekTitle } from './wording';
@@ -51,7 +52,6 @@ export function ScheduleScreen(): ReactNode {
   const athleteId = athlete.id;
   const recordSet = useRecordSet();
   const today = useToday();
-  const deleteOccurrence = useDeleteOccurrence();
   const [view, setView] = useScheduleView(today);
   const { occurrences, hasMore, lacksRepeats } = useMemo(
     () => getSchedule(recordSet, athleteId, view, today),
@@ -68,12 +68,11 @@ export function ScheduleScreen(): ReactNode {
       getKey={(occurrence) => occurrence.id}
       renderRow={(occurrence) => (
         <ScheduleRow
-          recordSet={recordSet}
-          occurrence={occurrence}
+          item={createAgendaItem(recordSet, occurrence, now, getListedDay(occurrence, view))}
+          hasOtherVersion={hasOtherNotes(recordSet, occurrence)}
           day={getListedDay(occurrence, view)}
           now={now}
           showsDate={view.mode === 'list'}
-          onDelete={(deleted) => void deleteOccurrence(deleted)}
         />
       )}
       empty={!lacksRepeats && <EmptyState title={getEmptyTitle(view)} />}

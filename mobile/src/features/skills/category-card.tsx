@@ -1,6 +1,7 @@
 import { type CategoryLevel, formatAverage, type SkillLevel } from '@cleatbook/domain/skills/levels';
 import { pluralize } from '@cleatbook/domain/words';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { details } from '@/components/format';
 import { Change } from '@/components/page/change';
@@ -11,7 +12,12 @@ import { open } from '@/features/app/navigation';
 import { IsOnCardContext } from '@/components/page/card';
 import { color, radius, space } from '@/theme/tokens';
 
-function SkillRow({ athleteId, skill, stars, change }: SkillLevel & { athleteId: string }): ReactNode {
+const SkillRow = memo(function SkillRow({
+  athleteId,
+  skill,
+  stars,
+  change,
+}: SkillLevel & { athleteId: string }): ReactNode {
   const trend = change !== 0 && `trending ${change > 0 ? 'up' : 'down'}`;
   return (
     <Row
@@ -26,7 +32,7 @@ function SkillRow({ athleteId, skill, stars, change }: SkillLevel & { athleteId:
       onPress={() => open('/rating', { athleteId, skillId: skill.id })}
     />
   );
-}
+}, isEqual);
 
 interface Props {
   athleteId: string;
@@ -35,10 +41,17 @@ interface Props {
   /** Collapsed neighbours share one card, so only its first and last category have rounded corners. */
   startsCard: boolean;
   endsCard: boolean;
-  onToggle(): void;
+  onToggle(category: CategoryLevel['category']): void;
 }
 
-export function CategoryCard({ athleteId, level, isExpanded, startsCard, endsCard, onToggle }: Props): ReactNode {
+export const CategoryCard = memo(function CategoryCard({
+  athleteId,
+  level,
+  isExpanded,
+  startsCard,
+  endsCard,
+  onToggle,
+}: Props): ReactNode {
   const { category, skills, rated, average } = level;
   return (
     <View style={[styles.card, startsCard && styles.start, endsCard && styles.end]}>
@@ -49,7 +62,7 @@ export function CategoryCard({ athleteId, level, isExpanded, startsCard, endsCar
             label={`${category}, ${rated} of ${skills.length} rated`}
             end={<ValueChip value={formatAverage(average)} tone={rated > 0 ? 'orange' : 'muted'} />}
             isExpanded={isExpanded}
-            onPress={onToggle}
+            onPress={() => onToggle(category)}
           />
           {isExpanded && skills.map((skill) => <SkillRow key={skill.skill.id} athleteId={athleteId} {...skill} />)}
           {isExpanded && (
@@ -63,7 +76,7 @@ export function CategoryCard({ athleteId, level, isExpanded, startsCard, endsCar
       </View>
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { backgroundColor: color.card, overflow: 'hidden' },

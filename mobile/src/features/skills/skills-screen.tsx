@@ -38,6 +38,7 @@ export function SkillsScreen(): ReactNode {
     if (targetCategory) scrollToTarget();
   }, [targetCategory]);
 
+  const toggleCategory = (category: SkillCategory): void => setExpanded((previous) => toggleValue(previous, category));
   const hasRatings = levels.some(({ rated }) => rated > 0);
   const isCollapsed = levels.map(({ category }) => !expanded.includes(category));
   return (
@@ -63,7 +64,7 @@ export function SkillsScreen(): ReactNode {
               isExpanded={!isCollapsed[index]}
               startsCard={!isCollapsed[index] || !isCollapsed[index - 1]}
               endsCard={!isCollapsed[index] || !isCollapsed[index + 1]}
-              onToggle={() => setExpanded(toggleValue(expanded, level.category))}
+              onToggle={toggleCategory}
             />
           </View>
         ))}

@@ -22,17 +22,16 @@ import { chooseAthlete } from '@/features/home/use-home-commands';
 import { useRecordSet } from '@/features/records/use-records';
 import { dayOfMonth, weekTitle } from '@/features/schedule/wording';
 import { formatTimeOff } from '@/features/time-off/wording';
-import { useNow } from '@/services/use-clock';
+import { useClockModel, useToday } from '@/services/use-clock';
 import { WeekEventRow } from './week-event-row';
 
 const EVERYONE = '';
 
 export function WeekScreen(): ReactNode {
   const recordSet = useRecordSet();
-  const now = wallTimeOf(useNow());
+  const today = useToday();
   const [weekOffset, setWeekOffset] = useState(0);
   const [selectedId, setSelectedId] = useState(EVERYONE);
-  const today = now.slice(0, 10);
   const monday = shiftDay(weekStart(today), 7 * weekOffset);
   const sunday = shiftDay(monday, 6);
   const selectedAthlete = recordSet.get('athlete', selectedId);
@@ -42,7 +41,8 @@ export function WeekScreen(): ReactNode {
   const isPastHorizon =
     daysBetween(today, sunday) >= HORIZON_DAYS &&
     athletes.some(({ id }) => recordSet.list('eventSeries', id).length > 0);
-  const groups = getWeekItems(recordSet, monday, now).map(({ day, items }) => ({
+  const days = useClockModel((now) => getWeekItems(recordSet, monday, wallTimeOf(now)));
+  const groups = days.map(({ day, items }) => ({
     key: day,
     title: day === today ? 'Today' : `${shortWeekday(day)} ${dayOfMonth(day)}`,
     isCurrent: day === today,

@@ -5,7 +5,7 @@ import { createPostponeAction, isPostponed } from '../postpone';
 
 export const PLAYER_QUESTION_ID = 'which-player';
 
-export function isAskingForPlayer(context: HomeContext): boolean {
+export function isAskingForPlayer(context: Omit<HomeContext, 'now'>): boolean {
   const { recordSet, memberId, hasSynced, athletes } = context;
   const isUnanswered = recordSet.get('member', memberId)?.role === 'athlete' && !findOwnAthlete(recordSet, memberId);
   return isUnanswered && hasSynced && athletes.length > 0 && !isPostponed(context, PLAYER_QUESTION_ID);
