@@ -30,7 +30,13 @@ test('taps: coach: a report is in the mail composer, addressed to the coach, in 
   expect(await effort()).toEqual({ taps: 3, typed: 0 });
 });
 
-test('a profile prints on one page whatever it holds', async ({ page }) => {
+test('a profile prints on one page whatever it holds', async ({ family, openPhone }) => {
+  const phone = await openPhone({ as: family, path: '/player-profile?athleteId=sam', time });
+  await phone.tap('Share as PDF');
+  const [page] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap('Open to Print')]);
+  await expect(page.getByRole('main')).toContainText('Born 2013');
+  const fontRules = (await page.locator('style').last().textContent())!;
+
   const profiles = [
     createProfile(),
     ...[0.15, 0.4, 1].map((share) => createLongestProfile('Lakeside Soccer Club summer showcase ', share)),
@@ -40,6 +46,8 @@ test('a profile prints on one page whatever it holds', async ({ page }) => {
   for (const [index, profile] of profiles.entries()) {
     for (const paperSize of ['letter', 'a4'] as const) {
       await page.setContent(createProfileDocument(profile, paperSize).html);
+      await page.addStyleTag({ content: fontRules });
+      await page.evaluate('Promise.all([...document.fonts].map((font) => font.load()))');
       const file = await page.pdf({ preferCSSPageSize: true });
       expect(file.toString('latin1').match(/\/Type \/Page\b/g), `profile ${index} on ${paperSize}`).toHaveLength(1);
     }

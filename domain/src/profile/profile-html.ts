@@ -51,11 +51,10 @@ function createStyleSheet(profile: Profile, paperSize: PaperSize): string {
     .fact { justify-content: space-between }
     .fact span { min-width: 3.6em; color: ${muted} }
     .fact b { min-width: 5em; text-align: right }
-    .game b { flex: 0 0 ${timeWidth}em }
+    .game b { flex: 0 0 ${timeWidth}em; white-space: nowrap }
     .game span { flex: 1 }
     .video { align-items: center }
     .video svg { flex: none; width: ${getQrCodeSize(fontSize)}px; height: ${getQrCodeSize(fontSize)}px }
-    .video small { word-break: break-all }
     .line:first-of-type { font-weight: 700 }`;
 }
 

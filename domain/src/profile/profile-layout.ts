@@ -12,10 +12,10 @@ export const PROFILE_LAYOUT = {
   summarySize: 1.2,
   labelSize: 0.75,
   figuresHeight: 5.6,
-  timeWidth: 11.5,
+  timeWidth: 12,
 };
 
-const MAX_FONT_SIZE = 19;
+const MAX_FONT_SIZE = 17.5;
 /** More figures than `MAX_LARGE_FIGURES` fit their strip only up to this size. */
 const MAX_CROWDED_FONT_SIZE = 15;
 const MAX_LARGE_FIGURES = 5;
