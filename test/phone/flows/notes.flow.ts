@@ -175,6 +175,12 @@ flow('an athlete’s phone opens on the player that they chose', async () => {
   expectAbsent(/U14 practice/, 'Which player are you?');
 });
 
+flow('an athlete’s phone offers only their own home session', async () => {
+  await launchApp({ records: [SAM, MIA], role: 'athlete', member: { athleteId: 'mia' } });
+  expectVisible(/^At home, /);
+  expectAbsent(/^Sam: At home/);
+});
+
 flow('an athlete changes their player in Settings', async () => {
   await launchApp({ records: SIBLING_RECORDS, role: 'athlete', member: { athleteId: 'mia' } });
   await press('Settings');

@@ -3,23 +3,37 @@ import { groupBy } from '@cleatbook/domain/lists';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { FieldGroup, FieldRow, LongTextField, type SheetForm, toggleValue, useField } from '@/components/form';
 import { Row } from '@/components/page/row';
 import { StarPicker } from '@/components/page/stars';
 import { ValueChip } from '@/components/page/value-chip';
+import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
+import { space } from '@/theme/tokens';
 
 type Form = SheetForm<EvaluationValues>;
 type Skill = ActiveRecord<'skill'>;
 
+const MIN_NAME_WIDTH = 84;
+const CHARACTER_WIDTH = 8.5;
+
 function MarkRow({ form, skill }: { form: Form; skill: Skill }): ReactNode {
   const { value, setValue, clearValue, error } = useField({ form, name: getStarsField(skill.id) });
+  const { isLargeType } = useMetrics();
   const toggleStars = (stars: number): void => (stars === value ? clearValue() : setValue(stars));
+  // Native text breaks inside a word that is wider than its box, so the stars wrap under such a name instead.
+  const longestWordLength = Math.max(...skill.name.split(/[ -]/).map((word) => word.length));
+  const flexBasis = isLargeType ? '100%' : Math.max(MIN_NAME_WIDTH, longestWordLength * CHARACTER_WIDTH);
   return (
-    <FieldRow
-      label={skill.name}
-      error={error}
-      end={<StarPicker isCompact label={skill.name} stars={value ?? undefined} onChange={toggleStars} />}
-    />
+    <FieldRow error={error}>
+      <View style={styles.line}>
+        <Text variant="label" style={[styles.name, { flexBasis }]}>
+          {skill.name}
+        </Text>
+        <StarPicker isCompact label={skill.name} stars={value ?? undefined} onChange={toggleStars} />
+      </View>
+    </FieldRow>
   );
 }
 
@@ -63,3 +77,14 @@ export function MarkFields({ form, skills }: { form: Form; skills: readonly Skil
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginHorizontal: -space.tight,
+    paddingVertical: 6,
+  },
+  name: { flexGrow: 1, flexShrink: 1, marginLeft: space.tight, paddingVertical: space.hair },
+});
