@@ -30,6 +30,8 @@ export function addClubGame({ add, random, athlete, monday, weeksAgo, today }: S
     description: 'Flat shoes only. Arrive 20 minutes early.',
     arrivalMinutes: 20,
   });
+  if (weeksAgo === 0)
+    add('feedEventNote', monday, { athleteId: athlete.id, notes: 'Our turn to bring oranges' }, eventId);
   if (date >= today) return;
   const oppScore = random.between(0, 4);
   const figures = { teamScore: random.between(1, 5), oppScore, goalsConceded: oppScore, saves: random.between(3, 9) };

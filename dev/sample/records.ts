@@ -3,6 +3,7 @@ import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { ATHLETES, CLUB_NAME, isTeenager, type SampleAthlete } from './athletes';
 import { addClubCalendar, addClubGame } from './calendars';
 import type { SampleContext } from './context';
+import { addCustomizations } from './customizations';
 import { Dice } from './dice';
 import { addTestResults } from './fitness-tests';
 import { addFutsalGame, addFutsalTeam } from './futsal';
@@ -77,6 +78,7 @@ export function sampleRecords({ seed, today, count, authorMemberId }: SampleOpti
   addClubCalendar(context);
   addFutsalTeam(context);
   addOwnDrill(context);
+  addCustomizations(context);
   for (let weeksAgo = -FUTURE_WEEK_COUNT; records.length < count; weeksAgo++) {
     const monday = shiftDay(weekStart(today), -7 * weeksAgo);
     for (const athlete of ATHLETES)
