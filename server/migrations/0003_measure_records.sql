@@ -32,3 +32,7 @@ UPDATE spaces SET needs_repair = true WHERE id IN (
     unnest(ARRAY[start, "end"]) AS event_time
   WHERE event_time !~ '^(199|2[01]\d)\d-' OR event_time ~ '\.\d{10}'
 );
+--> statement-breakpoint
+UPDATE spaces SET needs_repair = true WHERE id IN (
+  SELECT family_id FROM workouts WHERE event_id = workouts.id AND category = 'cardio' AND intensity = 5
+);

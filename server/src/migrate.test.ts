@@ -46,6 +46,14 @@ afterAll(async () => {
 const family = clientFor(server.url, sample.credentials);
 const upgradedRecords = await family.pullAll();
 
+async function pullAfterUpgrade(extraSql: string) {
+  const otherDatabase = await createFirstReleaseDatabase(extraSql);
+  await migrate(otherDatabase.url);
+  const otherServer = await startServer({ database: otherDatabase });
+  onTestFinished(() => otherServer.stop().then(() => otherDatabase.drop()));
+  return clientFor(otherServer.url, sample.credentials).pullAll();
+}
+
 test('every usable record of release 1.0.1 is pulled unchanged', () => {
   const indexUsable = (records: any[]) =>
     Object.fromEntries(
@@ -61,13 +69,15 @@ test.each([
   ],
   [`update public.families set time_zone = 'BST'`, { recordType: 'family', timeZone: 'Asia/Dhaka' }],
 ])('after "%s", the upgrade stores %j', async (extraSql, expected) => {
-  const otherDatabase = await createFirstReleaseDatabase(extraSql);
-  await migrate(otherDatabase.url);
-  const otherServer = await startServer({ database: otherDatabase });
-  onTestFinished(() => otherServer.stop().then(() => otherDatabase.drop()));
-  expect(await clientFor(otherServer.url, sample.credentials).pullAll()).toContainEqual(
-    expect.objectContaining(expected),
-  );
+  expect(await pullAfterUpgrade(extraSql)).toContainEqual(expect.objectContaining(expected));
+});
+
+test('the upgrade removes the invented intensity of a one-tap log', async () => {
+  const records = await pullAfterUpgrade(`
+    truncate public.events, public.feed_events;
+    delete from public.workouts where id <> 'run';
+    update public.workouts set event_id = id, updated_at = 'epoch'`);
+  expect(records.find(({ id }) => id === 'run')).not.toHaveProperty('intensity');
 });
 
 test('the upgrade counts what a family has stored', async () => {

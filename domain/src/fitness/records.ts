@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { RecordDefinition } from '../records/definition';
+import type { FieldValues, RecordDefinition } from '../records/definition';
 import {
   arrayField,
   dateField,
@@ -11,10 +11,19 @@ import {
   textField,
 } from '../records/fields';
 import { skillIds } from '../skills/records';
+import { getFieldsTimestamp, type Stamps } from '../sync/stamps';
+import { PREFILLED_AT } from '../sync/timestamps';
 
 export const DURATION_LIMIT = 600;
 export const DISTANCE_LIMIT_KM = 1000;
 const MAX_SESSION_DRILLS = 20;
+
+/** Release 1.0's one-tap log stored "cardio, intensity 5". Its timestamp shows that nobody has edited a field since. */
+function repairOneTapLog(values: FieldValues): FieldValues | undefined {
+  if (values.eventId !== values.id || values.category !== 'cardio' || values.intensity !== 5) return undefined;
+  const isUnedited = getFieldsTimestamp(values as { updatedAt: string; stamps?: Stamps }) === PREFILLED_AT;
+  return isUnedited ? { category: null, intensity: null } : undefined;
+}
 
 export const workout = {
   noun: 'workout',
@@ -45,4 +54,5 @@ export const workout = {
   indexedFields: ['date', 'eventId'],
   longText: ['notes'],
   titleField: 'title',
+  repair: repairOneTapLog,
 } as const satisfies RecordDefinition;

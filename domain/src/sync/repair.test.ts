@@ -1,7 +1,7 @@
 import { at, deletionOf, record } from '@cleatbook/test/support/records';
 import { expect, test } from 'vitest';
 import { repairRecords } from './repair';
-import { getMaxTimestamp, getNextTimestamp } from './timestamps';
+import { getMaxTimestamp, getNextTimestamp, PREFILLED_AT } from './timestamps';
 import { validatePush } from './validate-push';
 
 const NOW = Date.parse(at(100));
@@ -72,4 +72,18 @@ test.each<[string, (items: unknown[]) => object]>([
   expect(getRejections([createRecord(createUnreadableArray(1e6))])).toMatchObject([
     { reason: expect.stringContaining('up to') },
   ]);
+});
+
+const ONE_TAP_LOG = record('workout', { id: 'practice', eventId: 'practice', updatedAt: PREFILLED_AT });
+
+test.each([
+  ['untouched', {}],
+  ['with notes added', { notes: 'Wet pitch', updatedAt: at(1), stamps: { fields: PREFILLED_AT } }],
+])('a one-tap log of release 1.0, %s, loses its invented effort', (_case, fields) => {
+  expect(repairRecords([{ ...ONE_TAP_LOG, ...fields }], NOW)).toMatchObject([{ category: null, intensity: null }]);
+});
+
+test('a one-tap log whose fields were edited keeps its effort', () => {
+  const edited = { ...ONE_TAP_LOG, updatedAt: at(1) };
+  expect(repairRecords([edited], NOW)[0]).toBe(edited);
 });
