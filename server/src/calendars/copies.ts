@@ -1,9 +1,9 @@
 import { getChangeFields } from '@cleatbook/domain/calendars/change-fields';
 import { getOccurrenceId, selectVisibleCopy } from '@cleatbook/domain/calendars/copies';
-import { compareText, groupBy } from '@cleatbook/domain/lists';
+import { compareText, getOrCreate, groupBy } from '@cleatbook/domain/lists';
 import type { Fields } from '@cleatbook/domain/records/registry';
 import type { FamilyClock } from './clock';
-import { getUidDigest, isStillCopy, matchCopies } from './matching';
+import { getUidDigest, isSameSchedule, isStillCopy, matchCopies } from './matching';
 
 /** A club event's fields as they will be stored. The functions here change them in place. */
 export type EventRow = Fields<'feedEvent'> & { id: string };
@@ -14,9 +14,17 @@ function setOccurrenceId(row: EventRow, occurrenceId: string): void {
 
 /** Gives each copy that has become another event than the rest of its group an occurrence of its own. */
 export function unlinkDivergedCopies(rows: readonly EventRow[]): void {
+  const rowsByFeed = groupBy(rows, (row) => row.feedId);
+  const sameScheduleCache = new Map<string, boolean>();
+  const isMovedCopy = (a: EventRow, b: EventRow): boolean =>
+    a.title === b.title &&
+    !a.opponent &&
+    getOrCreate(sameScheduleCache, `${a.feedId} ${b.feedId}`, () =>
+      isSameSchedule(rowsByFeed.get(a.feedId) ?? [], rowsByFeed.get(b.feedId) ?? []),
+    );
   for (const [occurrenceId, copies] of groupBy(rows, getOccurrenceId)) {
     const original = copies.find(({ id }) => id === occurrenceId) ?? copies[0];
-    for (const copy of copies) if (original && !isStillCopy(original, copy)) setOccurrenceId(copy, copy.id);
+    for (const copy of copies) if (original && !isStillCopy(original, copy) && !isMovedCopy(original, copy)) setOccurrenceId(copy, copy.id);
   }
 }
 

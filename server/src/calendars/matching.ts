@@ -13,6 +13,8 @@ interface MatchRule {
 /** Bounds the work for a calendar in which thousands of events share one key. */
 const MAX_CANDIDATES = 16;
 const MIN_SHIFTED_KEYS = 3;
+const MIN_IDENTICAL_COUNT = 2;
+const MIN_IDENTICAL_SHARE = 0.75;
 
 export const getStartAndTitle = ({ start, title }: KeyedEvent): string => `${start} ${title}`;
 export const getUidDigest = ({ sourceKey }: KeyedEvent): string => sourceKey?.split('.')[0] ?? '';
@@ -34,6 +36,10 @@ function hasCompatibleLocation(a: KeyedEvent, b: KeyedEvent): boolean {
 
 const UNCHANGED: MatchRule = { getKey: (event) => event.sourceKey && `${event.sourceKey} ${getStartAndTitle(event)}` };
 const SAME_START_AND_TITLE: MatchRule = { getKey: getStartAndTitle, isMatch: hasCompatibleOpponent };
+const IDENTICAL: MatchRule = {
+  getKey: getStartAndTitle,
+  isMatch: (a, b) => hasCompatibleOpponent(a, b) && (!!(a.opponent ?? b.opponent) || hasCompatibleLocation(a, b)),
+};
 const SAME_START_AND_OPPONENT: MatchRule = {
   getKey: ({ start, opponent }) => opponent && start,
   isMatch: hasSameOpponent,
@@ -98,6 +104,16 @@ function createMovedGameRule(clock: FamilyClock): MatchRule {
   return { getKey: (event) => !clock.hasStarted(event) && event.opponent && `${event.title} ${event.opponent}` };
 }
 
+/** Matches a coming practice whose time only one calendar has to one with its title on that day, or else in that week. */
+function createMovedPracticeRules(a: readonly KeyedEvent[], b: readonly KeyedEvent[], clock: FamilyClock): MatchRule[] {
+  const unmoved = new Set([...applyRules(a, b, [SAME_START_AND_TITLE])].flat());
+  const mayHaveMoved = (event: KeyedEvent): boolean => event.type !== 'game' && !unmoved.has(event) && !clock.hasStarted(event);
+  return [
+    { getKey: (event) => mayHaveMoved(event) && `${clock.getDay(event)} ${event.title}` },
+    { getKey: (event) => mayHaveMoved(event) && `${getWeekKey(event, clock)} ${event.title}` },
+  ];
+}
+
 /** Pairs the events of a calendar's new version with the stored events that they are. Both lists are in time order. */
 export function matchVersions<Stored extends KeyedEvent>(
   stored: readonly Stored[],
@@ -135,6 +151,17 @@ function sharesUids(stored: readonly KeyedEvent[], incoming: readonly KeyedEvent
   return applyRules(stored, incoming, [UNCHANGED, sameUidAndTitle]).size > 0 && !hasPositionalUids(stored, incoming);
 }
 
+function isMostlyIdentical(a: readonly KeyedEvent[], b: readonly KeyedEvent[]): boolean {
+  const minCount = Math.max(MIN_IDENTICAL_COUNT, MIN_IDENTICAL_SHARE * Math.max(a.length, b.length));
+  return applyRules(a, b, [IDENTICAL]).size >= minCount;
+}
+
+/** Whether two calendars are one team's schedule. Two teams can share some practices or a game, but not most. */
+export function isSameSchedule(a: readonly KeyedEvent[], b: readonly KeyedEvent[]): boolean {
+  const hasOpponent = ({ opponent }: KeyedEvent): boolean => !!opponent;
+  return isMostlyIdentical(a, b) || isMostlyIdentical(a.filter(hasOpponent), b.filter(hasOpponent));
+}
+
 /** Pairs the events that two calendars both have. It is stricter than `matchVersions`: a wrong pair hides an event. */
 export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
   others: readonly Other[],
@@ -151,12 +178,10 @@ export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
   return applyRules(others, own, [
     UNCHANGED,
     ...uidRules.map((rule) => ({ ...rule, isMatch: isSameKind })),
-    {
-      getKey: getStartAndTitle,
-      isMatch: (a, b) => hasCompatibleOpponent(a, b) && (!!(a.opponent ?? b.opponent) || hasCompatibleLocation(a, b)),
-    },
+    IDENTICAL,
     SAME_START_AND_OPPONENT,
     ...(isSameSource && uidRules.length === 0 ? [createMovedGameRule(clock)] : []),
+    ...(uidRules.length === 0 && isSameSchedule(others, own) ? createMovedPracticeRules(others, own, clock) : []),
   ]);
 }
 

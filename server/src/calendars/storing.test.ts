@@ -2,9 +2,11 @@ import { listOrphanedNotes } from '@cleatbook/domain/calendars/club-occurrences'
 import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { LAST_DAY, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { listClubChanges } from '@cleatbook/domain/today/club-changes';
+import { getClubChangeRows } from '@cleatbook/mobile/src/features/week/home-rows';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { MOCK_FEEDS_ONLY, serveFeed, vcalendar, vevent } from '../../../test/support/calendars';
 import { createFamily } from '../../../test/support/client';
+import { createHomeContext } from '../../../test/support/home';
 import { deletionOf, record } from '../../../test/support/records';
 import { startServer, type TestServer } from '../../../test/support/server';
 import { createDigest } from './reader';
@@ -72,6 +74,55 @@ describe('several calendars', () => {
     await family.addNotes();
     await family.addFile(MOVED_SEASON.map((event) => event.replace('UID:', uidPrefix)));
     expect(await family.listNotes()).toEqual(['03-23T17 03-23', '03-25T17 03-25', '03-28T10 03-27', '04-03T10 04-03']);
+  });
+
+  describe('with a link and a file that share no UIDs', () => {
+    const changeUids = (events: string[]) => events.map((event) => event.replace('UID:', 'UID:other-'));
+    const MOVED_PRACTICE = [TUESDAY.replace('0323', '0324'), THURSDAY, FALCONS, EAGLES];
+
+    async function movePracticeInLink() {
+      const family = await createCalendarFamily();
+      await family.addFile(changeUids(SEASON));
+      const link = await family.addLink(SEASON, { replaceId: null });
+      await link.refreshWith(MOVED_PRACTICE);
+      return { family, link };
+    }
+
+    test('a practice that the newer file moved shows once, at its new time', async () => {
+      const family = await createCalendarFamily();
+      await family.addLink(SEASON);
+      await family.addFile(changeUids(MOVED_PRACTICE));
+      expect(await family.listDays()).toEqual(['03-24', '03-25', '03-27', '04-03']);
+    });
+
+    test('a practice that the link moves later shows once, at its new time', async () => {
+      const { family } = await movePracticeInLink();
+      expect(await family.listDays()).toEqual(['03-24', '03-25', '03-27', '04-03']);
+    });
+
+    test('the refresh after a move writes nothing', async () => {
+      const { family, link } = await movePracticeInLink();
+      const { cursor } = await family.pull();
+      await link.refreshWith(MOVED_PRACTICE);
+      expect((await family.pull()).cursor).toBe(cursor);
+    });
+
+    test('Home has one row for the move', async () => {
+      const { family } = await movePracticeInLink();
+      const rows = getClubChangeRows(createHomeContext(await family.pullAll(), { now: '2027-03-22T12:00' }));
+      expect(rows.map(({ details }) => details.flatMap(({ facts }) => facts).filter(Boolean))).toEqual([
+        ['Moved by the club', 'Now 2027-03-24 17:00', 'Was 2027-03-23 17:00'],
+      ]);
+    });
+  });
+
+  test('two teams that share one weekly practice keep their own other ones', async () => {
+    const family = await createCalendarFamily();
+    const createPractices = (team: string, days: string[]) =>
+      days.map((day) => vevent(team + day, `:2027${day}T170000`, 'Practice'));
+    await family.addLink(createPractices('blue', ['0316', '0317', '0323', '0324']));
+    await family.addLink(createPractices('white', ['0316', '0318', '0323', '0325']));
+    expect(await family.listDays()).toEqual(['03-16', '03-17', '03-18', '03-23', '03-24', '03-25']);
   });
 
   test('a link’s later change wins over a file', async () => {
