@@ -194,6 +194,7 @@ export async function defineStorageContract(environment: Record<string, string>)
 
     describe.each([
       ['erasing the video', eraseVideo],
+      ['deleting the athlete', () => family.push(deletionOf(record('athlete'), at(1)))],
       ['deleting the family', deleteFamily],
     ])('%s', (_name, erase) => {
       test('removes the clip', async () => {

@@ -94,6 +94,16 @@ describe('a goal on a test', () => {
     expect(getProgress('2027-04-01', testGoal, ...results)).toMatchObject({ progress: 0.5, value: 30 });
   });
 
+  test('goes by its steps once the test is deleted', () => {
+    const records = [{ ...testGoal, testId: 'deleted' }, createResult(30, '2027-03-20', { testId: 'deleted' })];
+    expect(getProgress('2027-04-01', ...records)).toMatchObject({ measure: 'steps', progress: 0 });
+  });
+
+  test('stays achieved once the test is deleted', () => {
+    const records = [{ ...testGoal, testId: 'deleted' }, createResult(50, '2027-03-20', { testId: 'deleted' })];
+    expect(getProgress('2027-04-01', ...records).status).toBe('achieved');
+  });
+
   test('is clamped at 0', () => {
     expect(getProgress('2027-04-01', testGoal, createResult(4, '2027-03-20')).progress).toBe(0);
   });

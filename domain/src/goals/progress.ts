@@ -1,4 +1,5 @@
 import type { Day } from '../days';
+import { findTest } from '../fitness-tests/catalogue';
 import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
@@ -11,7 +12,7 @@ type Step = ActiveRecord<'actionStep'>;
 export type GoalStatus = Goal['status'];
 
 interface Measurement {
-  /** What moves the goal. Without its skill, a goal goes by its steps. */
+  /** What moves the goal. Without its skill or test, a goal goes by its steps. */
   measure: 'skill' | 'test' | 'steps';
   /** The skill's stars, the best result since the start, or the number of steps done. */
   value: number | undefined;
@@ -105,7 +106,10 @@ function measureTest(goal: Goal, results: readonly ActiveRecord<'testResult'>[],
 function measureGoal(recordSet: RecordSet, goal: Goal, day: Day): Measurement {
   const skill = recordSet.get('skill', goal.skillId);
   if (skill) return measureSkill(goal, getRatingHistory(recordSet, goal.athleteId, skill.id), day);
-  if (goal.testId) return measureTest(goal, recordSet.listBy('testResult', 'testId', goal.testId), day);
+  if (goal.testId) {
+    const testMeasurement = measureTest(goal, recordSet.listBy('testResult', 'testId', goal.testId), day);
+    if (testMeasurement.achievedOn || findTest(recordSet, goal.testId)) return testMeasurement;
+  }
   const measurement = measureSteps(getSteps(recordSet, goal.id), day);
   const { achievedOn } = goal;
   return achievedOn && achievedOn <= day ? { ...measurement, progress: 1, achievedOn } : measurement;

@@ -86,11 +86,11 @@ function isFromSchedule({ recordSet, athleteId }: ReportScope, { eventId, title 
 
 /** Splits the new workouts, other than home sessions, by team. One that is no team's goes to every reader. */
 function partitionWorkouts(scope: ReportScope): { included: Workout[]; otherTeams: Workout[] } {
-  const { recordSet, athleteId, teamId, range } = scope;
+  const { recordSet, athleteId, teamIds, range } = scope;
   const resolveTeam = createTeamResolver(recordSet, athleteId);
   const isOtherTeams = (workout: Workout): boolean =>
-    teamId !== undefined &&
-    resolveTeam(workout.teamId, workout.date).id !== teamId &&
+    teamIds !== undefined &&
+    !teamIds.includes(resolveTeam(workout.teamId, workout.date).id) &&
     (!!workout.teamId || isFromSchedule(scope, workout));
   const workouts = recordSet
     .list('workout', athleteId)
@@ -133,15 +133,17 @@ function formatGameTotals(reviews: readonly Review[]): string {
   );
 }
 
-function listNewReviews(scope: ReportScope, teamId: string | undefined): Review[] {
-  return listReviews(scope.recordSet, scope.athleteId, { ...scope.range, teamId }).filter((review) =>
-    isNewEntry(scope, review, review.date),
-  );
+function partitionReviews(scope: ReportScope): { included: Review[]; otherTeams: Review[] } {
+  const { recordSet, athleteId, teamIds, range } = scope;
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
+  const reviews = listReviews(recordSet, athleteId, range).filter((review) => isNewEntry(scope, review, review.date));
+  const groups = groupBy(reviews, ({ teamId, date }) => teamIds?.includes(resolveTeam(teamId, date).id) ?? true);
+  return { included: groups.get(true) ?? [], otherTeams: groups.get(false) ?? [] };
 }
 
 /** Newest first. The games have their dates unless all are from the report's last seven days. */
 export function createGameRows(scope: ReportScope): ReportRow[] {
-  const reviews = listNewReviews(scope, scope.teamId);
+  const reviews = partitionReviews(scope).included;
   const hasDates = daysBetween(getFirstDay(reviews) ?? scope.range.to, scope.range.to) >= 7;
   return createLimitedRows(
     scope,
@@ -176,8 +178,8 @@ function createTimeOffRows({ recordSet, athleteId, range }: ReportScope, firstDa
 }
 
 function createOtherTeamRows(scope: ReportScope): ReportRow[] {
-  const getGameMinutes = (teamId?: string): number => getTotals(listNewReviews(scope, teamId)).minutes ?? 0;
-  const minutes = sumMinutes(partitionWorkouts(scope).otherTeams) + getGameMinutes() - getGameMinutes(scope.teamId);
+  const gameMinutes = getTotals(partitionReviews(scope).otherTeams).minutes ?? 0;
+  const minutes = sumMinutes(partitionWorkouts(scope).otherTeams) + gameMinutes;
   const hours = Math.round(minutes / 6) / 10;
   return hours > 0 ? [{ key: 'otherTeams', label: 'With other teams', value: pluralize(hours, 'hour') }] : [];
 }

@@ -1,6 +1,7 @@
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
+import { getCoachTeam } from '../teams/teams';
 
 type Coach = ActiveRecord<'coachContact'>;
 
@@ -34,13 +35,25 @@ export function isReachable(coach: Coach): boolean {
   return listAddresses(coach).length > 0 && !hasStopped(coach);
 }
 
-/** Where an athlete's weekly report goes: each address once, and none of a coach who has stopped it. */
-export function listRecipients(recordSet: RecordSet, athleteId: string): Recipient[] {
+function listScheduledAddresses(recordSet: RecordSet, athleteId: string): Recipient[] {
   return (recordSet.get('reportSchedule', athleteId)?.recipientIds ?? [])
     .flatMap((id) => recordSet.get('coachContact', id) ?? [])
     .filter((coach) => coach.athleteId === athleteId && !hasStopped(coach))
-    .flatMap(listAddresses)
-    .filter((recipient, _, all) => recipient === all.find(({ address }) => address === recipient.address));
+    .flatMap(listAddresses);
+}
+
+/** Where an athlete's weekly report goes: each address once, and none of a coach who has stopped it. */
+export function listRecipients(recordSet: RecordSet, athleteId: string): Recipient[] {
+  return listScheduledAddresses(recordSet, athleteId).filter(
+    (recipient, _, all) => recipient === all.find(({ address }) => address === recipient.address),
+  );
+}
+
+/** A coach of several teams has a contact for each, and gets one report that covers them all. */
+export function listRecipientTeamIds(recordSet: RecordSet, { coach, address }: Recipient): string[] {
+  return listScheduledAddresses(recordSet, coach.athleteId)
+    .filter((other) => other.address === address)
+    .map((other) => getCoachTeam(recordSet, other.coach).id);
 }
 
 /** Returns the parent's address once its owner has confirmed it. */

@@ -56,6 +56,7 @@ export function assembleReport(scope: ReportScope, athleteName: string, firstDay
 
 /** Builds the report of a date range, which a family member shares from the phone. */
 export function buildReport(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, options: ReportOptions): Report {
-  const scope = { ...options, recordSet, athleteId: athlete.id, maxRowCount: MAX_SECTION_ROWS };
+  const teamIds = options.teamId === undefined ? undefined : [options.teamId];
+  const scope = { ...options, recordSet, athleteId: athlete.id, teamIds, maxRowCount: MAX_SECTION_ROWS };
   return assembleReport(scope, athlete.name, options.range.from);
 }

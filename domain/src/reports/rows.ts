@@ -25,9 +25,11 @@ export interface ReportOptions {
   sharesOtherTeams?: boolean | null;
 }
 
-export interface ReportScope extends ReportOptions {
+export interface ReportScope extends Omit<ReportOptions, 'teamId'> {
   recordSet: RecordSet;
   athleteId: string;
+  /** Limits games and practices to these teams'. */
+  teamIds: readonly string[] | undefined;
   /** In each section. */
   maxRowCount: number;
   /** The record keys of the entries in `range` that the reader already has. */

@@ -3,10 +3,9 @@ import { isOpen } from '../goals/progress';
 import { getOrCreate } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import { type ActiveRecord, getRecordKey } from '../records/registry';
-import { getTeam } from '../teams/teams';
 import { listStartedGoals } from './progress-rows';
 import { type DayRange, getLastDays, isWithin } from './range';
-import { listRecipients, type Recipient } from './recipients';
+import { listRecipients, listRecipientTeamIds, type Recipient } from './recipients';
 import type { Coverage } from './records';
 import { assembleReport, listRows, type Report } from './report';
 import type { ReportScope } from './rows';
@@ -86,7 +85,7 @@ export function buildWeeklyReport(
     athleteId: athlete.id,
     range: { from: previous.from, to: lastDay },
     today: lastDay,
-    teamId: getTeam(recordSet, recipient.coach, lastDay).id,
+    teamIds: listRecipientTeamIds(recordSet, recipient),
     sharedGoalTitles: schedule?.sharedGoalTitles,
     sharesTimeOff: schedule?.sharesTimeOff,
     sharesOtherTeams: schedule?.sharesOtherTeams,
@@ -117,7 +116,7 @@ export function listPendingReports(
     const cacheKey = JSON.stringify({
       ...getPreviousCoverage(recipient, day),
       address: undefined,
-      teamId: recipient.coach.teamId,
+      teamIds: listRecipientTeamIds(recordSet, recipient),
     });
     const report = getOrCreate(reports, cacheKey, () => buildWeeklyReport(recordSet, athlete, recipient, day).report);
     return report ? { recipient, report } : [];

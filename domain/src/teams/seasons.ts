@@ -3,7 +3,7 @@ import { getSeasonYear, listReviews } from '../games/seasons';
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { createTeamResolver, getTeam, type Team } from './teams';
+import { createTeamResolver, getCoachTeam, type Team } from './teams';
 
 const MAX_SEASON_DAYS = 365;
 
@@ -46,10 +46,10 @@ export function proposeSeasonStart(recordSet: RecordSet, athleteId: string, team
 /** The team's coaches who get the weekly report. */
 export function listTeamRecipients(
   recordSet: RecordSet,
-  { athleteId, team, to }: TeamSeason,
+  { athleteId, team }: TeamSeason,
 ): ActiveRecord<'coachContact'>[] {
   const schedule = recordSet.get('reportSchedule', athleteId);
   return (schedule?.enabled ? schedule.recipientIds : [])
     .flatMap((id) => recordSet.get('coachContact', id) ?? [])
-    .filter((coach) => getTeam(recordSet, coach, to).id === team.id);
+    .filter((coach) => getCoachTeam(recordSet, coach).id === team.id);
 }

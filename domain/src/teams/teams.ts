@@ -1,10 +1,12 @@
 import hash from '@emotion/hash';
 import type { Day } from '../days';
 import { normalizeName } from '../games/names';
-import { compareText } from '../lists';
+import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
+import type { Fields } from '../records/registry';
 
 const UNNAMED_TEAM = 'Main team';
+const ERASED_TEAM = 'Deleted team';
 
 export interface Team {
   id: string;
@@ -23,14 +25,27 @@ function getFirstTeam(recordSet: RecordSet, athleteId: string): Team {
   return { id: athleteId, name: name ?? UNNAMED_TEAM, hasName: !!name, clubSince: record?.clubSince };
 }
 
-/** The athlete's teams: clubs first, latest first, then the others by name. There is always at least one. */
+/** An offline phone or a restore can give a deleted team a record, which must not fall to the club. */
+function getDeletedTeam(recordSet: RecordSet, id: string): Team {
+  const name = recordSet.stored('team', id)?.name as string | undefined;
+  return { id, name: name ?? ERASED_TEAM, hasName: true };
+}
+
+const listTeamIds = memoize((records: readonly { teamId?: string | null }[]) => [
+  ...new Set(records.flatMap(({ teamId }) => teamId ?? [])),
+]);
+
+/** The athlete's teams: clubs, latest first, then the others by name, then deleted ones with games. Never empty. */
 export function listTeams(recordSet: RecordSet, athleteId: string): Team[] {
   const addedTeams = recordSet
     .list('team', athleteId)
     .filter(({ id }) => id !== athleteId)
     .sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id))
     .map(({ id, name, clubSince }) => ({ id, name, hasName: true, clubSince }));
-  return [getFirstTeam(recordSet, athleteId), ...addedTeams].sort((a, b) =>
+  const deletedTeams = listTeamIds(recordSet.list('gameReview', athleteId))
+    .filter((id) => id !== athleteId && addedTeams.every((team) => team.id !== id))
+    .map((id) => getDeletedTeam(recordSet, id));
+  return [getFirstTeam(recordSet, athleteId), ...addedTeams, ...deletedTeams].sort((a, b) =>
     compareText(b.clubSince ?? '', a.clubSince ?? ''),
   );
 }
@@ -40,13 +55,21 @@ export function createTeamResolver(recordSet: RecordSet, athleteId: string): Tea
   const teams = listTeams(recordSet, athleteId);
   const teamsById = new Map<unknown, Team>(teams.map((team) => [team.id, team]));
   const firstTeam = getFirstTeam(recordSet, athleteId);
-  return (teamId, day) =>
-    teamsById.get(teamId) ?? teams.find(({ clubSince }) => !!clubSince && clubSince <= day) ?? firstTeam;
+  return (teamId, day) => {
+    if (teamId) return teamsById.get(teamId) ?? getDeletedTeam(recordSet, teamId);
+    return teams.find(({ clubSince }) => !!clubSince && clubSince <= day) ?? firstTeam;
+  };
 }
 
 /** The team that `record` names. A record that names none belongs to the athlete's club as of `day`. */
 export function getTeam(recordSet: RecordSet, record: { athleteId: string; teamId?: string | null }, day: Day): Team {
   return createTeamResolver(recordSet, record.athleteId)(record.teamId, day);
+}
+
+/** A coach who names no team is the first team's, so a former coach never gets the games of a new club. */
+export function getCoachTeam(recordSet: RecordSet, { athleteId, teamId }: Fields<'coachContact'>): Team {
+  const id = teamId ?? athleteId;
+  return listTeams(recordSet, athleteId).find((team) => team.id === id) ?? getDeletedTeam(recordSet, id);
 }
 
 /** The id derives from `name`, so two offline phones that add the same team make one record. */

@@ -24,7 +24,8 @@ export function unlinkDivergedCopies(rows: readonly EventRow[]): void {
     );
   for (const [occurrenceId, copies] of groupBy(rows, getOccurrenceId)) {
     const original = copies.find(({ id }) => id === occurrenceId) ?? copies[0];
-    for (const copy of copies) if (original && !isStillCopy(original, copy) && !isMovedCopy(original, copy)) setOccurrenceId(copy, copy.id);
+    for (const copy of copies)
+      if (original && !isStillCopy(original, copy) && !isMovedCopy(original, copy)) setOccurrenceId(copy, copy.id);
   }
 }
 

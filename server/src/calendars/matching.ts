@@ -107,7 +107,8 @@ function createMovedGameRule(clock: FamilyClock): MatchRule {
 /** Matches a coming practice whose time only one calendar has to one with its title on that day, or else in that week. */
 function createMovedPracticeRules(a: readonly KeyedEvent[], b: readonly KeyedEvent[], clock: FamilyClock): MatchRule[] {
   const unmoved = new Set([...applyRules(a, b, [SAME_START_AND_TITLE])].flat());
-  const mayHaveMoved = (event: KeyedEvent): boolean => event.type !== 'game' && !unmoved.has(event) && !clock.hasStarted(event);
+  const mayHaveMoved = (event: KeyedEvent): boolean =>
+    event.type !== 'game' && !unmoved.has(event) && !clock.hasStarted(event);
   return [
     { getKey: (event) => mayHaveMoved(event) && `${clock.getDay(event)} ${event.title}` },
     { getKey: (event) => mayHaveMoved(event) && `${getWeekKey(event, clock)} ${event.title}` },

@@ -107,6 +107,24 @@ test('a futsal game goes to the futsal coach alone', async () => {
   expect(mailsWithGame.map(({ recipients }) => recipients)).toEqual([[CHEN]]);
 });
 
+test('a coach of two teams gets one mail with the games of both', async () => {
+  const { family } = await createScheduledFamily({ coaches: [{ email: CHEN }, { email: CHEN, teamId: 'futsal' }] });
+  const futsalGame = record('gameReview', { teamId: 'futsal', opponent: 'Hall Stars', date: '2027-03-11' });
+  await family.push(record('team', { id: 'futsal' }), record('gameReview'), futsalGame);
+  await runTick(SUNDAY);
+  expect(listMailTexts()).toEqual([expect.stringMatching(/Hall Stars.*Northside/s)]);
+});
+
+test.for([
+  ['a deleted team', [record('gameReview', { teamId: 'futsal' })]],
+  ['a new club', [record('team', { clubSince: '2027-03-01' }), record('gameReview')]],
+] as const)('the game of %s does not go to the first club’s coach', async ([, records]) => {
+  const { family } = await createScheduledFamily();
+  await family.push(record('workout'), ...records);
+  await runTick(SUNDAY);
+  expect(listMailTexts()).toEqual([expect.not.stringContaining('Northside')]);
+});
+
 test('Send now can be limited to one coach', async () => {
   const { contacts, sendNow } = await createScheduledFamily({ coaches: [{}, { email: CHEN }] });
   await sendNow({ coachIds: [contacts[1]!.id] });

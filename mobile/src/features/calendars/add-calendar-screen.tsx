@@ -11,7 +11,7 @@ import { useIsParent, useRecord } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
 import { UserFacingError } from '@/services/user-facing-error';
 import { addCalendar, previewCalendar, readCalendarFile } from '@/store/calendars';
-import { chooseReplaceId } from './calendar-actions';
+import { chooseReplaceId } from './replace-question';
 import { CalendarReview } from './calendar-review';
 import { CalendarSourceForm } from './calendar-source-form';
 import { formatOutcome } from './wording';

@@ -1,22 +1,29 @@
-import type { CalendarOverlap } from '@cleatbook/domain/calendars/calls';
+import { getClubOccurrence, getFeedSettings } from '@cleatbook/domain/calendars/club-occurrences';
 import { findClubEvent } from '@cleatbook/domain/calendars/copies';
 import { getNoteChanges } from '@cleatbook/domain/calendars/overrides';
-import { ask } from '@/components/overlay/dialog';
+import { getTeam } from '@cleatbook/domain/teams/teams';
+import { findEventLog } from '@cleatbook/domain/today/logging';
+import type { Records } from '@/store/records';
 import type { Session } from '@/store/session';
-import { formatReplacement } from './wording';
 
-/** Resolves with the id of the calendar to replace, `null` to replace none, or `undefined` if the user cancels. */
-export async function chooseReplaceId(
-  overlap: CalendarOverlap | undefined,
-  isLink: boolean,
-): Promise<string | null | undefined> {
-  if (!overlap) return null;
-  if (overlap.isSameLink) return overlap.id;
-  const isLoss = overlap.removedCount > 0 || (overlap.hasLink && !isLink);
-  return ask<string | null>({ title: `Replace ${overlap.name}?`, message: formatReplacement(overlap, isLink) }, [
-    { value: null, title: 'Keep both' },
-    { value: overlap.id, title: 'Replace', kind: isLoss ? 'danger' : 'neutral' },
-  ]);
+export function hideClubEvent(records: Records, { id, athleteId }: { id: string; athleteId: string }): void {
+  records.save('feedEventNote', id, { hidden: true }, { defaults: { athleteId } });
+}
+
+/** Runs `write`. If that changes the calendar's team, the workouts and reviews that had its former team follow. */
+export function saveCalendar({ records, recordStore }: Session, feedId: string, write: () => unknown): void {
+  const before = recordStore.recordSet;
+  records.transact(() => {
+    write();
+    const after = recordStore.recordSet;
+    if (before.get('calendarFeed', feedId)?.teamId === after.get('calendarFeed', feedId)?.teamId) return;
+    for (const event of before.listBy('feedEvent', 'feedId', feedId)) {
+      const occurrence = getClubOccurrence(before, event);
+      const log = findEventLog(before, occurrence);
+      if (log && getTeam(before, log, log.date).id === getTeam(before, occurrence, log.date).id)
+        records.save(log.recordType, log.id, { teamId: getFeedSettings(after, event).teamId ?? null });
+    }
+  });
 }
 
 /** Deleting a calendar erases its events, so each note first takes its event's title and date. */

@@ -11,7 +11,7 @@ import { useSession } from '@/features/app/context';
 import { type Editor, useEditor } from '@/features/records/use-editor';
 import { useIsParent, useUndoable } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
-import { deleteCalendar } from './calendar-actions';
+import { deleteCalendar, saveCalendar } from './calendar-actions';
 import { CalendarFields } from './calendar-fields';
 
 /** Bounds the time to open the form. A season's games are enough to list the teams. */
@@ -42,6 +42,7 @@ function CalendarForm({ editor }: { editor: Editor<'calendarFeed'> }): ReactNode
   };
   const form = useSheetForm(calendarFeed.fields, {
     ...editor,
+    onSave: (values, changes) => saveCalendar(session, editor.id, () => editor.onSave(values, changes)),
     remove: { title: 'Delete calendar', run: confirmDelete },
   });
   return (

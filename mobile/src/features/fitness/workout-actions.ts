@@ -2,6 +2,7 @@ import { getEventChoice } from '@cleatbook/domain/fitness/events';
 import { workout } from '@cleatbook/domain/fitness/records';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { Fields } from '@cleatbook/domain/records/registry';
+import { pickFields } from '@cleatbook/domain/sync/record-parts';
 import type { Records } from '@/store/records';
 
 type Values = Fields<'workout'>;
@@ -30,9 +31,10 @@ export function saveWorkout(context: SaveContext, formValues: Values, formChange
     records.save('workout', event.id, changes, { defaults: { ...EMPTY_VALUES, ...values } });
   } else if (stored?.eventId === editor.id && values.eventId !== editor.id) {
     // Its id would keep it linked to the event that it leaves.
+    const enteredValues = pickFields(values, Object.keys(EMPTY_VALUES));
     records.transact(() => {
       records.remove('workout', editor.id);
-      records.save('workout', event?.id ?? createId(), { ...EMPTY_VALUES, ...values });
+      records.save('workout', event?.id ?? createId(), enteredValues, { defaults: EMPTY_VALUES });
     });
   } else {
     editor.onSave(values, changes);

@@ -1,5 +1,6 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
 import { type Day, daysBetween } from '@cleatbook/domain/days';
+import { findTest } from '@cleatbook/domain/fitness-tests/catalogue';
 import { describeRecord } from '@cleatbook/domain/records/description';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { resolveDeletedDate } from '@cleatbook/domain/schedule/deleted-dates';
@@ -21,9 +22,14 @@ export function describeItem(recordSet: RecordSet, item: DeletedItem, memberId: 
   const { title, athleteId } = describeRecord(recordSet, record.recordType, record);
   const date = record.date ?? record.ratedAt ?? record.start ?? record.startDate;
   const dateText = typeof date === 'string' && shortDate(date.slice(0, 10), today);
+  const testName = record.recordType === 'testResult' && findTest(recordSet, record.testId as string)?.name;
   return {
     title: isSeriesEnding ? `All future: ${record.title as string}` : title,
-    detail: details(athleteId && shortName(recordSet, athleteId), isSeriesEnding ? `from ${dateText}` : dateText),
+    detail: details(
+      athleteId && shortName(recordSet, athleteId),
+      testName,
+      isSeriesEnding ? `from ${dateText}` : dateText,
+    ),
     deleterName: getDeleterName(recordSet, deletedBy, memberId),
   };
 }

@@ -19,7 +19,6 @@ interface Props {
 export function RecipientsField({ form, athleteId }: Props): ReactNode {
   const { device } = useServices();
   const recordSet = useRecordSet();
-  const today = useToday();
   const { value = [], setValue, error } = useField({ form, name: 'recipientIds' });
   const recipientIds = value.filter((id) => recordSet.get('coachContact', id));
 
@@ -42,7 +41,7 @@ export function RecipientsField({ form, athleteId }: Props): ReactNode {
           <Toggle
             key={coach.id}
             title={coach.name}
-            detail={describeCoach(recordSet, coach, today)}
+            detail={describeCoach(recordSet, coach)}
             isOn={recipientIds.includes(coach.id)}
             onChange={() => setValue(toggleValue(recipientIds, coach.id))}
           />

@@ -14,7 +14,6 @@ import { useBusy } from '@/components/use-busy';
 import { open } from '@/features/app/navigation';
 import { useIsParent, useRecordSet, useRemove } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
-import { useToday } from '@/services/use-clock';
 import { describeCoach, formatTimetable } from './wording';
 
 type Coach = ActiveRecord<'coachContact'>;
@@ -59,7 +58,6 @@ function CoachRow({
 
 export function CoachSection({ athleteId, selectReport }: Props): ReactNode {
   const recordSet = useRecordSet();
-  const today = useToday();
   const isParent = useIsParent();
   const coaches = listCoaches(recordSet, athleteId);
   const schedule = recordSet.get('reportSchedule', athleteId);
@@ -68,12 +66,7 @@ export function CoachSection({ athleteId, selectReport }: Props): ReactNode {
     <Section title="Coaches">
       <RowGroup>
         {coaches.map((coach) => (
-          <CoachRow
-            key={coach.id}
-            coach={coach}
-            detail={describeCoach(recordSet, coach, today)}
-            selectReport={selectReport}
-          />
+          <CoachRow key={coach.id} coach={coach} detail={describeCoach(recordSet, coach)} selectReport={selectReport} />
         ))}
         <Row
           title="Auto-report"

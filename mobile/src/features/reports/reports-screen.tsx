@@ -3,7 +3,7 @@ import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { listRows, type Report } from '@cleatbook/domain/reports/report';
 import { createReportDocument } from '@cleatbook/domain/reports/report-html';
 import { formatReportText } from '@cleatbook/domain/reports/text';
-import { getTeam, listTeams } from '@cleatbook/domain/teams/teams';
+import { getCoachTeam, getTeam, listTeams } from '@cleatbook/domain/teams/teams';
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { showFailure } from '@/components/overlay/toast';
@@ -59,7 +59,7 @@ function AthleteReports({ span, onSpanChange }: { span: ReportSpan; onSpanChange
   const lastError = recordSet.get('reportSchedule', athleteId)?.lastError;
 
   const selectReport = (coach: ActiveRecord<'coachContact'>): Report => {
-    const coachTeamId = getTeam(recordSet, coach, today).id;
+    const coachTeamId = getCoachTeam(recordSet, coach).id;
     setTeamChoice({ teamId: coachTeamId });
     return buildPreview(recordSet, athlete, { span, today, teamId: coachTeamId, choices }).report;
   };

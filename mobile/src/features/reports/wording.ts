@@ -4,7 +4,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { hasStopped } from '@cleatbook/domain/reports/recipients';
 import type { ReportSettings } from '@cleatbook/domain/reports/records';
-import { getTeam } from '@cleatbook/domain/teams/teams';
+import { getCoachTeam } from '@cleatbook/domain/teams/teams';
 import { lightFormat } from 'date-fns/lightFormat';
 import { anyDayOn, clock, longWeekday, nearDate } from '@/components/format';
 
@@ -24,10 +24,10 @@ export function formatSendTime(timestamp: string, today: Day): string {
 }
 
 /** Why the coach gets no weekly report, or else the coach's team or address. */
-export function describeCoach(recordSet: RecordSet, coach: ActiveRecord<'coachContact'>, today: Day): string {
+export function describeCoach(recordSet: RecordSet, coach: ActiveRecord<'coachContact'>): string {
   if (hasStopped(coach)) return 'Stopped the weekly reports';
   const address = coach.email ?? (coach.phone && showPhone(coach.phone));
   if (!address) return 'No email or phone yet';
-  const team = getTeam(recordSet, coach, today);
+  const team = getCoachTeam(recordSet, coach);
   return team.hasName ? team.name : address;
 }

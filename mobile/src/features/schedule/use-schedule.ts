@@ -8,6 +8,7 @@ import { applyWrites } from '@/store/schedule';
 import { ask } from '@/components/overlay/dialog';
 import { useServices, useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
+import { hideClubEvent } from '@/features/calendars/calendar-actions';
 import { useUndoable } from '@/features/records/use-records';
 
 type OccurrenceRef = Pick<Occurrence, 'id' | 'athleteId'>;
@@ -47,7 +48,7 @@ export function useDeleteOccurrence(): (occurrence: OccurrenceRef) => Promise<bo
   const undoable = useUndoable();
   return async ({ id, athleteId }) => {
     if (findClubEvent(recordStore.recordSet, id)) {
-      undoable('Event hidden', () => records.save('feedEventNote', id, { athleteId, hidden: true }));
+      undoable('Event hidden', () => hideClubEvent(records, { id, athleteId }));
       return true;
     }
     const opened = openEvent(recordStore.recordSet, athleteId, id);

@@ -33,11 +33,17 @@ function SeasonEffects({ season, gameCount }: { season: TeamSeason; gameCount: n
   const { athleteId, team, to } = season;
   const repeatCount = planTeamRepeatsEnd(recordSet, { athleteId, teamId: team.id, lastDay: to }, device.newId).length;
   const coaches = listTeamRecipients(recordSet, season);
+  const calendars = recordSet
+    .list('calendarFeed', athleteId)
+    .filter((feed) => getTeam(recordSet, feed, to).id === team.id);
   return (
     <FieldGroup title="This will" footer="Games, reviews and past events all stay.">
       {repeatCount > 0 && <Row title="End repeats after today" detail={pluralize(repeatCount, 'repeating event')} />}
       {coaches.length > 0 && (
         <Row title="Stop the weekly report" detail={details(...coaches.map(({ name }) => name))} />
+      )}
+      {calendars.length > 0 && (
+        <Row title="Keep the club’s events" detail={details(...calendars.map(({ name }) => name))} />
       )}
       <Row title="Print a season ticket" detail={pluralize(gameCount, 'game')} />
       <Row title="Offer a new assessment" />

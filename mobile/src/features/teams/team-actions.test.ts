@@ -2,7 +2,7 @@ import { getSeasonYear, listTeamTotals } from '@cleatbook/domain/games/seasons';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { proposeSeasonStart } from '@cleatbook/domain/teams/seasons';
-import { getTeam } from '@cleatbook/domain/teams/teams';
+import { getCoachTeam } from '@cleatbook/domain/teams/teams';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record } from '@cleatbook/test/support/records';
 import { describe, expect, test } from 'vitest';
@@ -34,9 +34,16 @@ test('two phones that add the same team give it one id', async () => {
   expect(addTeam(first.session, 'sam', 'School FC')).toBe(addTeam(second.session, 'sam', 'school'));
 });
 
-test('a team with a game cannot be deleted', async () => {
-  const { recordSet } = await startPhone(record('gameReview', { teamId: 'futsal' }));
+test.for(['gameReview', 'gameLog', 'workout'] as const)('a team with a %s cannot be deleted', async (type) => {
+  const { recordSet } = await startPhone(record(type, { teamId: 'futsal' }));
   expect(canDeleteTeam(recordSet, 'sam', FUTSAL)).toBe(false);
+});
+
+test('a game that arrives for a deleted team stays out of the club’s totals', async () => {
+  const phone = await startPhone(record('gameReview'));
+  phone.records.remove('team', 'futsal');
+  phone.session.recordStore.receive([record('gameReview', { teamId: 'futsal' })]);
+  expect(countGamesByTeam(phone)).toEqual({ Lakeside: 1, Futsal: 1 });
 });
 
 describe('joining a new club', () => {
@@ -60,10 +67,10 @@ describe('joining a new club', () => {
     expect(countGamesByTeam(phone)).toEqual({ Harbor: 2, Millford: 1 });
   });
 
-  test('leaves the former club its coach', async () => {
-    const phone = await startPhone(record('coachContact', { id: 'coach' }));
+  test.for(['parent', 'athlete'])('on the %s’s phone leaves the former club its coach', async (role) => {
+    const phone = await startPhone(record('member', { id: 'member', role }), record('coachContact', { id: 'coach' }));
     changeClub(phone, 'Harbor', TODAY);
-    expect(getTeam(phone.recordSet, phone.recordSet.get('coachContact', 'coach')!, TODAY).name).toBe('Lakeside');
+    expect(getCoachTeam(phone.recordSet, phone.recordSet.get('coachContact', 'coach')!).name).toBe('Lakeside');
   });
 });
 

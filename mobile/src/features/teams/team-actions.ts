@@ -7,7 +7,15 @@ import { createTeamId, createTeamResolver, getTeam, listTeams, type Team } from 
 import { applyWrites } from '@/store/schedule';
 import type { Session } from '@/store/session';
 
-const TYPES_WITH_TEAM = ['coachContact', 'calendarFeed', 'eventSeries', 'event', 'season'] as const;
+const TYPES_WITH_TEAM = [
+  'coachContact',
+  'calendarFeed',
+  'eventSeries',
+  'event',
+  'season',
+  'workout',
+  'gameLog',
+] as const;
 
 /** Returns the id of the athlete's team called `name`, which is created if there is none. */
 export function addTeam({ records, recordStore: { recordSet } }: Session, athleteId: string, name: string): string {
@@ -29,7 +37,7 @@ export function countTeamGames(recordSet: RecordSet, athleteId: string, teamId: 
     .filter((review) => resolveTeam(review.teamId, review.date).id === teamId).length;
 }
 
-/** What names a deleted team would fall to the club, so only a team that nothing names can be deleted. */
+/** Only a team that no record names can be deleted. */
 export function canDeleteTeam(recordSet: RecordSet, athleteId: string, { id }: Team): boolean {
   const isInUse = TYPES_WITH_TEAM.some((type) => recordSet.listBy(type, 'teamId', id).length > 0);
   return id !== athleteId && !isInUse && countTeamGames(recordSet, athleteId, id) === 0;
@@ -51,9 +59,8 @@ export function joinClub(session: Session, athleteId: string, name: string, toda
       const teamId = resolveTeam(review.teamId, review.date).id;
       if (resolveNewTeam(review.teamId, review.date).id !== teamId) records.save('gameReview', review.id, { teamId });
     }
-    for (const type of isParent ? (['coachContact', 'calendarFeed'] as const) : [])
-      for (const { id, teamId } of recordSet.list(type, athleteId))
-        if (!teamId) records.save(type, id, { teamId: formerClub.id });
+    for (const { id, teamId } of recordSet.list('calendarFeed', athleteId))
+      if (isParent && !teamId) records.save('calendarFeed', id, { teamId: formerClub.id });
   });
 }
 
