@@ -17,16 +17,23 @@ function getIds(records: readonly SyncRecord[]): string[] {
   return records.map(({ id }) => id);
 }
 
-/** Those of `records` that have an erased parent. An erasure cascades, so the direct parents are enough. */
+/**
+ * Those of `records` that have an erased parent. An erasure cascades, so the direct parents are enough. A parent in
+ * `mergedByType` is not read again, which would wait for its write.
+ */
 async function findOrphans(
   repository: RecordRepository,
   type: RecordType,
   records: readonly SyncRecord[],
+  mergedByType: ReadonlyMap<RecordType, ReadonlyMap<string, SyncRecord>>,
 ): Promise<SyncRecord[]> {
   const orphans: SyncRecord[] = [];
   for (const { type: parentType, field } of getParents(type)) {
     const parentIds = new Set(records.flatMap((record) => (record[field] as string | undefined) ?? []));
-    const parents = parentIds.size > 0 ? await repository.read(parentType, [...parentIds]) : [];
+    const mergedParents = mergedByType.get(parentType) ?? new Map<string, SyncRecord>();
+    const otherIds = [...parentIds].filter((id) => !mergedParents.has(id));
+    const otherParents = otherIds.length > 0 ? await repository.read(parentType, otherIds) : [];
+    const parents = [...mergedParents.values(), ...otherParents];
     const erasedIds = new Set<unknown>(getIds(parents.filter(isErased)));
     orphans.push(...records.filter((record) => erasedIds.has(record[field])));
   }
@@ -75,6 +82,7 @@ export async function applyChanges(
   now: number,
 ): Promise<void> {
   const changesByType = groupBy(changes, (change) => change.recordType);
+  const mergedByType = new Map<RecordType, ReadonlyMap<string, SyncRecord>>();
   for (const type of RECORD_TYPES) {
     const batch = changesByType.get(type);
     if (!batch) continue;
@@ -85,8 +93,9 @@ export async function applyChanges(
       merged.set(change.id, mergeRecords(current, normalizePush(change, current, memberId, now)));
     }
 
-    const orphans = await findOrphans(repository, type, [...merged.values()]);
+    const orphans = await findOrphans(repository, type, [...merged.values()], mergedByType);
     for (const record of orphans) merged.set(record.id, eraseRecord(record));
+    mergedByType.set(type, merged);
     const changed = [...merged.values()].filter((record) => hasChanged(record, stored.get(record.id)));
     await repository.put(changed.map((record) => ({ ...record, updatedBy: memberId })));
     await eraseDescendants(repository, type, changed.filter(isErased), memberId);
