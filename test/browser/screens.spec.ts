@@ -1,5 +1,7 @@
 import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import axe, { type AxeResults } from 'axe-core';
+import { build } from 'esbuild';
 import type { BrowserPhone } from '../support/browser-phone';
 import { at, deletionOf, record } from '../support/records';
 import {
@@ -94,6 +96,20 @@ test('no signed-out screen has a serious accessibility violation', async ({ open
 
 test('no signed-in screen has a serious accessibility violation', async ({ signedInPhone }) => {
   await expectAccessible(signedInPhone, [...SIGNED_IN_SCREENS, ...EMPTY_TAB_SCREENS]);
+});
+
+test('Yoga, which lays out the phone app, agrees with CSS on every signed-in screen', async ({ signedInPhone }) => {
+  const { page } = signedInPhone;
+  const entryPoints = [fileURLToPath(new URL('../support/yoga/compare.ts', import.meta.url))];
+  const { outputFiles } = await build({ entryPoints, bundle: true, format: 'esm', write: false });
+  await page.addScriptTag({ content: outputFiles[0].text, type: 'module' });
+  await page.waitForFunction('!!window.listYogaDifferences');
+  await page.setViewportSize({ width: 402, height: 874 });
+  for (const screen of SIGNED_IN_SCREENS) {
+    await navigateTo(signedInPhone, screen.path);
+    await expectScreen(signedInPhone, screen);
+    expect.soft(await page.evaluate('listYogaDifferences()'), screen.path).toEqual([]);
+  }
 });
 
 test('Back leads to Welcome from every signed-out screen that was opened by a link', async ({ openPhone }) => {

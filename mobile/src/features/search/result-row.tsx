@@ -59,6 +59,6 @@ export function ResultRow({ entry, terms, athleteName, today, onPress }: Props):
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.card },
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  caption: { flexGrow: 1, flexBasis: '55%' },
   match: { fontFamily: font.extraBold },
 });
