@@ -11,7 +11,7 @@ import { useOpenLink } from '@/features/videos/use-open-link';
 
 const SECTIONS = {
   'What is stored':
-    'What your family types or adds: names, birth years, ratings, schedules, notes, clips and coach contacts.',
+    'What your family types or adds: names, birth years, ratings, test results, schedules, notes, clips, player profiles and coach contacts. Also each phone’s kind, and when it last synced.',
   Health:
     'Time off can say that a child is hurt or ill. The reason and its notes stay in your family. A report shows only the dates.',
   Maps: 'When you tap a place, its name goes to your phone’s maps app.',
