@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { record } from '../../support/records';
 import {
   advanceTime,
@@ -18,7 +19,7 @@ const NEW_REVIEW_PATH = '/review?athleteId=sam';
 const SAM = record('athlete', { club: 'Lakeside' });
 const GAME = record('event', { id: 'game', opponent: 'Eagles' });
 
-flow('a child saves a reflection without any number', async () => {
+flow.main('a child saves a reflection without any number', async () => {
   await launchApp({ records: [SAM, GAME], path: GAMES_PATH, role: 'athlete' });
   await press(/^Review vs Eagles/);
   await press('Great');
@@ -135,4 +136,11 @@ flow('End season leads through its ticket to an assessment', async () => {
   await press('Done');
   await press('Start assessment');
   expectVisible('Assess skills');
+});
+
+flow('a refused team name is announced', async () => {
+  await launchApp({ records: [SAM], path: '/teams?athleteId=sam' });
+  await press('Add team');
+  await press('Save team');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/is required/));
 });

@@ -6,7 +6,7 @@ import { showToast } from '@/components/overlay/toast';
 import { ScrollBody } from '@/components/page/body';
 import { EmptyState } from '@/components/page/empty-state';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
-import { RefusalNotice } from '@/components/page/refusal-notice';
+import { ErrorNotice } from '@/components/page/error-notice';
 import { Page } from '@/components/page/page';
 import { ProgressBar } from '@/components/page/progress-bar';
 import { Row } from '@/components/page/row';
@@ -36,7 +36,7 @@ export function RestoreScreen(): ReactNode {
     <Page title="Restore" onClose={goBack}>
       <ScrollBody action={{ ...action, isBusy }}>
         {progress > 0 && <ProgressBar label={source ? 'Restoring' : 'Reading'} share={progress} tone="orange" />}
-        {errorMessage !== undefined && <RefusalNotice text={`${errorMessage} Nothing was changed.`} />}
+        {errorMessage !== undefined && <ErrorNotice text={`${errorMessage} Nothing was changed.`} />}
         {source ? (
           <>
             <Row title={source.title} detail={source.detail} />

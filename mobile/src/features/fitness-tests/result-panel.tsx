@@ -9,7 +9,7 @@ import { triggerHaptic } from '@/components/haptics';
 import { Panel } from '@/components/overlay/panel';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { Button } from '@/components/page/button';
-import { RefusalNotice } from '@/components/page/refusal-notice';
+import { ErrorNotice } from '@/components/page/error-notice';
 import { Text } from '@/components/text';
 import { useUnit } from '@/features/fitness/use-unit';
 import { layout } from '@/theme/tokens';
@@ -68,7 +68,7 @@ export function ResultPanel({ athleteName, test, history, initialValue, onSave, 
           onSubmitEditing={saveValue}
         />
       </View>
-      {errorMessage !== undefined && <RefusalNotice text={errorMessage} />}
+      {errorMessage !== undefined && <ErrorNotice text={errorMessage} />}
       <Button kind="main" title="Save result" onPress={saveValue} />
       <Button title="Back" onPress={closePanel} />
     </Panel>

@@ -5,7 +5,7 @@ import { Input } from '@/components/form';
 import { Panel } from '@/components/overlay/panel';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { Button } from '@/components/page/button';
-import { RefusalNotice } from '@/components/page/refusal-notice';
+import { ErrorNotice } from '@/components/page/error-notice';
 
 interface Props {
   title: string;
@@ -43,7 +43,7 @@ export function TeamNamePanel({ title, initialName = '', onSave, onClose }: Prop
         onChangeText={setInput}
         onSubmitEditing={saveName}
       />
-      {errorMessage !== undefined && <RefusalNotice text={errorMessage} />}
+      {errorMessage !== undefined && <ErrorNotice text={errorMessage} />}
       <Button kind="main" title="Save team" onPress={saveName} />
       <Button title="Cancel" onPress={closePanel} />
     </Panel>
