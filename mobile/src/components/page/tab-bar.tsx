@@ -7,6 +7,9 @@ import { Text } from '@/components/text';
 import { useMetrics } from '@/theme/metrics';
 import { color, size, space } from '@/theme/tokens';
 
+/** Below this content width, equal tabs would truncate "Schedule", so each is sized by its title. */
+const MIN_EVEN_WIDTH = 370;
+
 export interface Tab {
   name: string;
   title: string;
@@ -27,7 +30,7 @@ interface TabButtonProps extends Tab, Pick<Props, 'onSelect'> {
 
 /** Seven titles do not fit under large type. As in the system's tab bar, a long press then shows one enlarged. */
 function TabButton({ name, title, icon, isActive, onSelect }: TabButtonProps): ReactNode {
-  const { isNarrow, isLargeType } = useMetrics();
+  const { width, isNarrow, isLargeType } = useMetrics();
   const tone = isActive ? 'orange' : 'muted';
   const selectTab = (): void => {
     triggerHaptic('selection');
@@ -41,7 +44,7 @@ function TabButton({ name, title, icon, isActive, onSelect }: TabButtonProps): R
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       onPress={selectTab}
-      style={[styles.tab, !isNarrow && styles.even]}
+      style={[styles.tab, width >= MIN_EVEN_WIDTH && styles.even]}
     >
       <Icon glyph={icon} size={isLargeType ? 28 : 24} tone={tone} />
       {!isLargeType && (
