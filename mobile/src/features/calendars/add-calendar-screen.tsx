@@ -11,9 +11,10 @@ import { useIsParent, useRecord } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
 import { UserFacingError } from '@/services/user-facing-error';
 import { addCalendar, previewCalendar, readCalendarFile } from '@/store/calendars';
-import { chooseReplaceId } from './replace-question';
+import { saveCalendar } from './calendar-actions';
 import { CalendarReview } from './calendar-review';
 import { CalendarSourceForm } from './calendar-source-form';
+import { chooseReplaceId } from './replace-question';
 import { formatOutcome } from './wording';
 
 interface Review {
@@ -35,16 +36,16 @@ export function AddCalendarScreen(): ReactNode {
 
   if (review) {
     const { source, preview, replaceId, initial } = review;
-    const saveCalendar = async (fields: Review['initial'], changes: Partial<Review['initial']>): Promise<void> => {
+    const submitCalendar = async (fields: Review['initial'], changes: Partial<Review['initial']>): Promise<void> => {
       const outcome = await addCalendar(session, { ...fields, ...source, replaceId });
       // The server leaves a replaced calendar's settings alone.
       if (session.recordStore.recordSet.get('calendarFeed', replaceId))
-        session.records.save('calendarFeed', outcome.id, changes);
+        saveCalendar(session, outcome.id, () => session.records.save('calendarFeed', outcome.id, changes));
       showToast(formatOutcome(outcome));
     };
     return (
       <CalendarReview
-        source={{ initial, athleteName, onSave: saveCalendar, onClose: goBack }}
+        source={{ initial, athleteName, onSave: submitCalendar, onClose: goBack }}
         preview={preview}
         action={replaceId ? 'Update calendar' : 'Add to schedule'}
       />
