@@ -62,7 +62,7 @@ export function getMaxFontScale(fontSize: number): number {
 /** The characters in Doto's font file that names and titles use. */
 const DOT_MATRIX_TEXT = /^[\n -~\u00A0¡°¿-ćĊ-ēĖ-ěĞ-ģĦħĪīĮ-ıĶķĹ-ľŁ-ňŐ-ŕŘ-śŞ-šŤťŪūŮ-žȘ-ț–—‘’“”…−]*$/;
 
-/** Doto has Latin letters only, and its point and colon read badly inside a decimal or a time. */
+/** Doto has Latin letters only, and its point and colon read badly inside a decimal, a time or a host name. */
 export function canUseDotMatrix(text: string): boolean {
-  return DOT_MATRIX_TEXT.test(text) && !/\d[.:]\d/.test(text);
+  return DOT_MATRIX_TEXT.test(text) && !/\w[.:]\w/.test(text);
 }

@@ -46,7 +46,7 @@ export function LabelLine({ label, children }: { label: string; children: ReactN
   const { isLargeType } = useMetrics();
   return (
     <View style={styles.line}>
-      <Text variant="strong" style={[styles.label, !isLargeType && styles.wrappingLabel]}>
+      <Text variant="strong" numberOfLines={3} style={[styles.label, !isLargeType && styles.wrappingLabel]}>
         {label}
       </Text>
       {!!children && <View style={styles.end}>{children}</View>}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { Button } from '@/components/page/button';
+import { RowGroup } from '@/components/page/card';
+import { Row } from '@/components/page/row';
 import { Text } from '@/components/text';
 import { Panel } from './panel';
 import { blockDoubleTap } from './touch-blocker';
@@ -47,6 +49,11 @@ export function cancelDialogs(): void {
   for (const dialog of dialogs) dialog.resolve(undefined);
 }
 
+/** A menu is a list of equal choices, drawn as rows. Any other dialog has buttons. */
+function isMenu({ message, answers }: PendingDialog): boolean {
+  return !message && answers.length > 1 && answers.every(({ kind }) => kind !== 'main');
+}
+
 export function DialogQueue(): ReactNode {
   const dialog = useDialogs((state) => state.dialogs[0]);
   if (!dialog) return null;
@@ -56,8 +63,21 @@ export function DialogQueue(): ReactNode {
     dialog.resolve(value);
   };
   // Urgent, because an open panel may be waiting for the answer.
+  const panelProps = { isUrgent: true, title: dialog.title, onClose: () => closeDialog() };
+  const cancelButton = <Button title={dialog.cancel ?? 'Cancel'} onPress={panelProps.onClose} />;
+  if (isMenu(dialog)) {
+    return (
+      <Panel key={dialog.title} {...panelProps} footer={cancelButton}>
+        <RowGroup>
+          {dialog.answers.map(({ value, title, kind }, index) => (
+            <Row key={index} title={title} tone={kind === 'danger' ? 'red' : 'text'} accessory="none" onPress={() => closeDialog(value)} />
+          ))}
+        </RowGroup>
+      </Panel>
+    );
+  }
   return (
-    <Panel key={dialog.title} isUrgent title={dialog.title} onClose={() => closeDialog()}>
+    <Panel key={dialog.title} {...panelProps}>
       {!!dialog.message && (
         <Text tone="muted" centered>
           {dialog.message}
@@ -66,7 +86,7 @@ export function DialogQueue(): ReactNode {
       {dialog.answers.map(({ value, title, kind }, index) => (
         <Button key={index} title={title} kind={kind} onPress={() => closeDialog(value)} />
       ))}
-      <Button title={dialog.cancel ?? 'Cancel'} onPress={() => closeDialog()} />
+      {cancelButton}
     </Panel>
   );
 }

@@ -7,6 +7,7 @@ import { Text } from '@/components/text';
 import { sentenceFor } from '@/services/user-facing-error';
 import { useMetrics } from '@/theme/metrics';
 import { color, layout, radius, size, space } from '@/theme/tokens';
+import { useOverlayStore } from './overlay-store';
 
 export const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar with a page's main action above it, and the scoreboard's large key. */
@@ -36,7 +37,8 @@ export function showFailure(error: unknown): void {
 
 export function Toast(): ReactNode {
   const { toast } = useToast();
-  const { bottom } = useSafeAreaInsets();
+  const isOverlayOpen = useOverlayStore(({ stack }) => stack.length > 0);
+  const { top, bottom } = useSafeAreaInsets();
   const { margin } = useMetrics();
   useEffect(() => {
     if (!toast) return undefined;
@@ -49,8 +51,10 @@ export function Toast(): ReactNode {
     hideToast();
     action?.onPress();
   };
+  // At the bottom it would cover an open panel's inputs and buttons.
+  const position = isOverlayOpen ? { top: top + space.tight } : { bottom: bottom + BOTTOM_OFFSET };
   return (
-    <View role="status" style={[styles.toast, { left: margin, right: margin, bottom: bottom + BOTTOM_OFFSET }]}>
+    <View role="status" style={[styles.toast, position, { left: margin, right: margin }]}>
       <View style={styles.message}>
         <Text variant="strong">{message}</Text>
       </View>

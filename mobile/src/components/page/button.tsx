@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Glyph, Icon } from '@/components/icon';
 import { Press } from '@/components/press';
@@ -21,11 +21,15 @@ interface Props extends Action {
   label?: string;
 }
 
+/** Limits how far the titles of the buttons inside it grow with the system's text size. */
+export const ButtonTextPropsContext = createContext<{ maxFontSizeMultiplier?: number }>({});
+
 const TONES = { main: 'page', neutral: 'controlText', accent: 'orange', danger: 'red', quiet: 'muted' } as const;
 const VARIANTS = { large: 'title', regular: 'strong', pill: 'label' } as const;
 
 export function Button({ title, onPress, isBusy, kind = 'neutral', shape = 'regular', icon, label }: Props): ReactNode {
   const isOnCard = useContext(IsOnCardContext);
+  const textProps = useContext(ButtonTextPropsContext);
   const tone = TONES[kind];
   return (
     <Press
@@ -45,7 +49,7 @@ export function Button({ title, onPress, isBusy, kind = 'neutral', shape = 'regu
       ) : (
         icon && <Icon glyph={icon} tone={tone} size={shape === 'pill' ? 16 : 20} />
       )}
-      <Text variant={VARIANTS[shape]} tone={tone} centered style={layout.shrink}>
+      <Text {...textProps} variant={VARIANTS[shape]} tone={tone} centered style={layout.shrink}>
         {title}
       </Text>
     </Press>

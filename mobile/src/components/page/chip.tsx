@@ -24,6 +24,7 @@ interface ChipProps {
 
 export function Chip(props: ChipProps): ReactNode {
   const { title, onPress, role = 'button', isOn = false, isCompact, icon, endIcon, label } = props;
+  const { width: maxWidth } = useMetrics();
   const tone = isOn ? 'page' : props.tone;
   const handlePress = (): void => {
     triggerHaptic('selection');
@@ -35,7 +36,7 @@ export function Chip(props: ChipProps): ReactNode {
       label={label}
       aria-checked={role === 'button' ? undefined : isOn}
       onPress={handlePress}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.chip, isCompact && styles.compact, isOn && styles.on]}>
         {icon && <Icon glyph={icon} size={15} tone={tone} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
 import { layout, space } from '@/theme/tokens';
 
 interface Props {
@@ -8,7 +9,7 @@ interface Props {
   unit?: string;
   /** A line above the number. */
   caption?: string;
-  /** Short lines across from the number. */
+  /** Short lines across from the number, or below it under large type. */
   facts?: readonly string[];
   /** Under the number: a `Change`. */
   children?: ReactNode;
@@ -16,6 +17,7 @@ interface Props {
 
 /** The one large number of a page. */
 export function LargeNumber({ value, unit, caption, facts, children }: Props): ReactNode {
+  const { isLargeType } = useMetrics();
   return (
     <View style={styles.container}>
       {!!caption && (
@@ -23,14 +25,14 @@ export function LargeNumber({ value, unit, caption, facts, children }: Props): R
           {caption}
         </Text>
       )}
-      <View style={styles.line}>
-        <Text variant="hero" tabular>
+      <View style={!isLargeType && styles.line}>
+        <Text variant="hero" tabular style={layout.shrink}>
           {value}
           {!!unit && <Text variant="heading"> {unit}</Text>}
         </Text>
-        <View style={styles.facts}>
+        <View style={!isLargeType && !!facts && styles.facts}>
           {facts?.map((fact) => (
-            <Text key={fact} variant="detail" tone="muted">
+            <Text key={fact} variant="detail" tone="muted" style={!isLargeType && styles.fact}>
               {fact}
             </Text>
           ))}
@@ -44,5 +46,6 @@ export function LargeNumber({ value, unit, caption, facts, children }: Props): R
 const styles = StyleSheet.create({
   container: { paddingHorizontal: space.tight },
   line: { ...layout.spread, alignItems: 'flex-end' },
-  facts: { flexShrink: 1, alignItems: 'flex-end', paddingBottom: space.tight },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 64, paddingBottom: space.tight },
+  fact: { textAlign: 'right' },
 });

@@ -7,10 +7,11 @@ import { Press } from '@/components/press';
 import { Text } from '@/components/text';
 import { useMetrics } from '@/theme/metrics';
 import { color, layout, size, space } from '@/theme/tokens';
+import { ButtonTextPropsContext } from './button';
 import { RoundButton } from './round-button';
 
 /** The header is pinned, so its text grows less than the page's, as a system navigation bar's does. */
-const MAX_FONT_SCALE = 1.4;
+const HEADER_TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
 
 /** What every page pins under its title, such as the offline banner. */
 export const PageBanners = createContext<ReactNode>(null);
@@ -36,11 +37,11 @@ function PageHeader({ title, subtitle, onBack, onClose, titleAction, end }: Omit
   const titlesStyle = [styles.titles, { maxWidth: useMetrics().width - size.target - sideWidth - 2 * space.tight }];
   const titles = (
     <>
-      <Text role="heading" variant="title" centered maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
+      <Text role="heading" variant="title" centered {...HEADER_TEXT_PROPS} numberOfLines={2}>
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="detail" tone="muted" centered maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
+        <Text variant="detail" tone="muted" centered {...HEADER_TEXT_PROPS} numberOfLines={1}>
           {subtitle}
         </Text>
       )}
@@ -61,7 +62,7 @@ function PageHeader({ title, subtitle, onBack, onClose, titleAction, end }: Omit
       )}
       <View style={sideStyle}>
         <View style={styles.end} onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}>
-          {end}
+          <ButtonTextPropsContext value={HEADER_TEXT_PROPS}>{end}</ButtonTextPropsContext>
           {onClose && onBack && <RoundButton icon={X} label="Close" onPress={() => onClose()} />}
         </View>
       </View>

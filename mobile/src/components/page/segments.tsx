@@ -4,6 +4,7 @@ import Animated, { type CSSTransitionProperties } from 'react-native-reanimated'
 import { triggerHaptic } from '@/components/haptics';
 import { Press } from '@/components/press';
 import { Text } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
 import { duration } from '@/theme/motion';
 import { color, layout, radius, size, space } from '@/theme/tokens';
 import { IsOnCardContext } from './card';
@@ -24,12 +25,19 @@ const TRANSITION: CSSTransitionProperties = {
 /** The percentage of the width that segments share equally. The rest lets a long title grow before the line wraps. */
 const EQUAL_WIDTH_PERCENT = 80;
 
+/** Under large type, titles with more characters than this in total are spread evenly over two lines. */
+const LARGE_TYPE_LINE_LENGTH = 20;
+
 /** A few short options, of which one is selected. */
 export function Segments<Value>(props: Props<Value>): ReactNode {
   const { label, options, value: selectedValue, onChange, isCompact, columnCount } = props;
+  const { isLargeType } = useMetrics();
+  const titlesLength = options.map(({ title }) => title).join('').length;
+  const hasTwoLines = isLargeType && options.length > 3 && titlesLength > LARGE_TYPE_LINE_LENGTH;
+  const countPerLine = hasTwoLines ? Math.ceil(options.length / 2) : options.length;
   const width: ViewStyle = columnCount
     ? { width: `${Math.floor(100 / columnCount) - 1}%` }
-    : { minWidth: isCompact ? size.row : `${EQUAL_WIDTH_PERCENT / options.length}%` };
+    : { minWidth: isCompact ? size.row : `${EQUAL_WIDTH_PERCENT / countPerLine}%` };
   const isOnCard = useContext(IsOnCardContext);
   const trackColor = { backgroundColor: isOnCard && !isCompact ? color.controlOnCard : color.card };
   const selectValue = (value: Value): void => {

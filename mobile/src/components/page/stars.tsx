@@ -20,16 +20,16 @@ function getStarPath(index: number): string {
 
 const OUTLINES = LEVELS.map((_, index) => getStarPath(index));
 
-/** Two paths draw a whole row, which keeps a long list of ratings cheap. */
-function Drawing({
-  filledCount,
-  starCount,
-  height,
-}: {
+interface DrawingProps {
   filledCount: number;
   starCount: number;
   height: number;
-}): ReactNode {
+  /** Outlines the empty stars, so that a control has a contrast of at least 3. */
+  isOutlined?: boolean;
+}
+
+/** Two paths draw a whole row, which keeps a long list of ratings cheap. */
+function Drawing({ filledCount, starCount, height, isOutlined }: DrawingProps): ReactNode {
   return (
     <Svg
       aria-hidden
@@ -51,8 +51,8 @@ function Drawing({
         <Path
           d={OUTLINES.slice(filledCount, starCount).join('')}
           fill={color.inactive}
-          stroke={color.inactive}
-          strokeWidth={1.8}
+          stroke={isOutlined ? color.faint : color.inactive}
+          strokeWidth={isOutlined ? 1 : 1.8}
           strokeLinejoin="round"
         />
       )}
@@ -89,7 +89,7 @@ export function StarPicker({ label, stars = 0, isCompact, onChange }: PickerProp
           onPress={() => selectLevel(level)}
           style={isCompact ? styles.compactStar : styles.star}
         >
-          <Drawing filledCount={level <= stars ? 1 : 0} starCount={1} height={isCompact ? 28 : 48} />
+          <Drawing isOutlined filledCount={level <= stars ? 1 : 0} starCount={1} height={isCompact ? 28 : 48} />
         </Press>
       ))}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { triggerHaptic } from '@/components/haptics';
+import { useMetrics } from '@/theme/metrics';
 import { scoreboardColor, scoreboardRadius } from '@/theme/scoreboard';
 import { color, size } from '@/theme/tokens';
 import { DisplayLine, type DisplayTone, type DisplayVariant } from './display-text';
@@ -46,6 +47,7 @@ export function DisplayRow({
   children,
   ...props
 }: Props): ReactNode {
+  const { isNarrow } = useMetrics();
   const tone = getRowTone(isDone, isBright);
   const rowStyle = [styles.row, !isSelected && styles.tinted, isDone && styles.filled, style];
   const content = (
@@ -57,7 +59,7 @@ export function DisplayRow({
           tone={tone}
           text={title}
           value={value}
-          valueVariant={valueVariant}
+          valueVariant={valueVariant ?? (isNarrow ? 'detail' : 'title')}
           numberOfLines={3}
         />
       )}

@@ -11,7 +11,7 @@ import { ScrollArea } from './scroll-area';
 import { useScoreboardLayout } from './use-scoreboard-layout';
 
 interface Props {
-  /** The row of keys at the top. */
+  /** The keys that stay pinned to the top. */
   header?: ReactNode;
   /** The `Display`, and what lies under it. */
   children: ReactNode;
@@ -39,24 +39,19 @@ export function Scoreboard({ header, children, controls }: Props): ReactNode {
   const { margin, gap, isBodyScrollable } = useScoreboardLayout();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const bodyStyle = { paddingHorizontal: margin, paddingTop: Math.max(gap - insets.top, 0), paddingBottom: gap, gap };
-  const body = (
-    <>
-      {header && <View style={[styles.header, { gap: margin }]}>{header}</View>}
-      {children}
-    </>
-  );
+  const bodyStyle = { paddingHorizontal: margin, paddingBottom: gap, gap };
   return (
-    <View style={[layout.fill, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, gap) }]}>
+    <View style={[layout.fill, { paddingTop: Math.max(insets.top, gap), paddingBottom: Math.max(insets.bottom, gap) }]}>
       {isFocused && <StatusBar style="dark" />}
       <BodyBackground />
       <View style={styles.column}>
+        {header && <View style={[styles.header, bodyStyle, { gap: margin }]}>{header}</View>}
         {isBodyScrollable ? (
           <ScrollArea style={styles.scrollArea} contentContainerStyle={bodyStyle}>
-            {body}
+            {children}
           </ScrollArea>
         ) : (
-          <View style={[layout.fill, bodyStyle]}>{body}</View>
+          <View style={[layout.fill, bodyStyle]}>{children}</View>
         )}
         <View style={{ paddingHorizontal: margin, gap }}>{controls}</View>
       </View>

@@ -9,7 +9,7 @@ const MIN_FIXED_BODY_HEIGHT = 620;
 interface ScoreboardLayout extends ScoreboardSizes {
   /** The keys and gaps are smaller. */
   isCompact: boolean;
-  /** The body scrolls above the pinned controls. Otherwise only the display's content scrolls. */
+  /** The body scrolls between the pinned header and controls. Otherwise only the display's content scrolls. */
   isBodyScrollable: boolean;
   /** The width between the margins. */
   contentWidth: number;

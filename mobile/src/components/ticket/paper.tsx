@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type TextProps, View, type ViewProps } from 'react-native';
 import { Gradient } from '@/components/gradient';
 import { Text, type Variant } from '@/components/text';
+import { useMetrics } from '@/theme/metrics';
 import { paperGradient, ticketColor, ticketSize, ticketType } from '@/theme/ticket';
 import { layout, space } from '@/theme/tokens';
 
@@ -50,9 +51,10 @@ export interface PaperLineProps {
 }
 
 export function PaperLine({ label, value, isHighlighted, isUppercase }: PaperLineProps): ReactNode {
+  const { isLargeType } = useMetrics();
   return (
     <View accessible style={styles.line}>
-      <PaperText variant={isUppercase ? 'monoCaps' : 'mono'} style={styles.label}>
+      <PaperText variant={isUppercase ? 'monoCaps' : 'mono'} style={[styles.label, !isLargeType && styles.wrappingLabel]}>
         {label}
       </PaperText>
       {!!value && (
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
   header: { gap: 9, marginBottom: space.tight },
   doubleRule: { height: 3, borderTopWidth: 1, borderBottomWidth: 1, borderColor: ticketColor.ink },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.card, marginBottom: 1 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  label: { flexGrow: 1, flexShrink: 1 },
+  wrappingLabel: { flexBasis: '45%' },
   value: { flexShrink: 1, textAlign: 'right' },
 });
