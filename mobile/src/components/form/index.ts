@@ -9,6 +9,7 @@ export { MoreFields } from './more-fields';
 export { NumberField } from './number-field';
 export { NumberInput } from './number-input';
 export { ScaleField } from './scale-field';
+export { SearchBox } from './search-box';
 export { MultiSelectField, SelectField } from './select-field';
 export { type SelectOption, toggleValue } from './select-model';
 export { type FormSource, type Outcome, type SheetForm, useSheetForm } from './sheet-form';

@@ -32,7 +32,7 @@ export function BareInput({ label, variant = 'body', isInvalid, style, ...props 
   );
 }
 
-/** A text box outside a form's rows, such as a search box. */
+/** A text box outside a form's rows. */
 export function Input({ style, ...props }: InputProps): ReactNode {
   return <BareInput {...props} style={[styles.box, style]} />;
 }

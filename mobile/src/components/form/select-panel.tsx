@@ -8,7 +8,7 @@ import { Button } from '@/components/page/button';
 import { Row } from '@/components/page/row';
 import { Text } from '@/components/text';
 import { FieldGroup } from './field-group';
-import { Input } from './input';
+import { SearchBox } from './search-box';
 import { filterOptions, type SelectOption } from './select-model';
 
 const MIN_SEARCHABLE_COUNT = 9;
@@ -59,14 +59,7 @@ export function SelectPanel<Value>({
     if (!isMultiple) closePanel();
   };
   const searchBox = (options.length >= MIN_SEARCHABLE_COUNT || !!createOption) && (
-    <Input
-      label="Search"
-      placeholder="Search"
-      inputMode="search"
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      onChangeText={setQuery}
-    />
+    <SearchBox label="Search" query={query} onChange={setQuery} />
   );
   const footer = isMultiple ? (
     <Button kind="main" title="Done" onPress={closePanel} />

@@ -70,7 +70,13 @@ export function DialogQueue(): ReactNode {
       <Panel key={dialog.title} {...panelProps} footer={cancelButton}>
         <RowGroup>
           {dialog.answers.map(({ value, title, kind }, index) => (
-            <Row key={index} title={title} tone={kind === 'danger' ? 'red' : 'text'} accessory="none" onPress={() => closeDialog(value)} />
+            <Row
+              key={index}
+              title={title}
+              tone={kind === 'danger' ? 'red' : 'text'}
+              accessory="none"
+              onPress={() => closeDialog(value)}
+            />
           ))}
         </RowGroup>
       </Panel>

@@ -54,7 +54,10 @@ export function PaperLine({ label, value, isHighlighted, isUppercase }: PaperLin
   const { isLargeType } = useMetrics();
   return (
     <View accessible style={styles.line}>
-      <PaperText variant={isUppercase ? 'monoCaps' : 'mono'} style={[styles.label, !isLargeType && styles.wrappingLabel]}>
+      <PaperText
+        variant={isUppercase ? 'monoCaps' : 'mono'}
+        style={[styles.label, !isLargeType && styles.wrappingLabel]}
+      >
         {label}
       </PaperText>
       {!!value && (

@@ -39,7 +39,7 @@ export function CalendarFields({ form, titleContext }: Props): ReactNode {
         {teamOptions.length > 0 && <SelectField form={form} name="teamName" label="Our team" options={teamOptions} />}
       </FieldGroup>
       <ReminderField minutes={field.value} onChange={field.onChange} access={reminders} />
-      <MoreFields isInitiallyOpen={teams.length > 1}>
+      <MoreFields summary="Team" isInitiallyOpen={teams.length > 1}>
         <TeamField form={form} name="teamId" athleteId={athleteId} />
       </MoreFields>
     </>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FieldGroup, FormSheet, TextField, useSheetForm } from '@/components/form';
 import { Icon } from '@/components/icon';
+import { Card } from '@/components/page/card';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { Notice } from '@/components/page/notice';
 import { Text } from '@/components/text';
@@ -31,10 +32,12 @@ function DeleteFamilyForm({ familyName }: { familyName: string }): ReactNode {
   );
   return (
     <FormSheet form={form} title="Delete all data" action="Delete forever" actionKind="danger">
-      <Text centered>
-        Every athlete, rating, event, workout, goal, game and clip is erased from the server and from all your family’s
-        phones. Weekly reports stop. This cannot be undone.
-      </Text>
+      <Card>
+        <Text>
+          Every athlete, rating, event, workout, goal, game and clip is erased from the server and from all your
+          family’s phones. Weekly reports stop. This cannot be undone.
+        </Text>
+      </Card>
       {pullStatus === 'failed' && <Notice text="Can’t reach the server, so this phone may lack what others added." />}
       <FieldGroup>
         <ExportRow

@@ -80,7 +80,13 @@ export function GamesScreen(): ReactNode {
       groups={groups}
       getKey={(review) => review.id}
       renderRow={(review) => <GameRow review={review} teamName={getOtherTeamName(review.teamId, review.date)} />}
-      empty={<EmptyState icon={Trophy} title={hasGames ? 'No games in this season' : 'No games yet'} />}
+      empty={
+        <EmptyState
+          icon={Trophy}
+          title={hasGames ? 'No games in this season' : 'No games yet'}
+          hint="Keep the score at the field, or review a game afterward."
+        />
+      }
       footer={(hasGames || teams.length > 1) && <SeasonRows athleteId={athleteId} model={model} />}
       action={{ title: 'Review game', onPress: () => void chooseGameToReview() }}
     >

@@ -31,7 +31,7 @@ function NoteForm({ editor, athleteId }: { editor: Editor<'note'>; athleteId: st
   const skills = new Set([...getVisibleSkills(recordSet, athleteId), ...initialSkills]);
   const skillOptions = [...skills].map(({ id, name, category }) => ({ value: id, title: name, group: category }));
   return (
-    <FormSheet form={form} title={editor.isNew ? 'New note' : 'Note'} action="Save note">
+    <FormSheet form={form} title={editor.isNew ? 'New note' : 'Edit note'} action="Save note">
       <LongTextField
         form={form}
         name="text"

@@ -1,3 +1,4 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
 import { buildProfile, formatProfileMail } from '@cleatbook/domain/profile/profile';
 import { createProfileDocument } from '@cleatbook/domain/profile/profile-html';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
@@ -45,7 +46,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Page
       title="Player profile"
-      subtitle={athlete.name}
+      subtitle={shortName(recordSet, athlete.id)}
       onBack={goBack}
       end={<Button shape="pill" kind="neutral" title="Edit" onPress={editProfile} />}
     >

@@ -27,7 +27,7 @@ function CoachForm({ editor, athleteId }: { editor: Editor<'coachContact'>; athl
         <TextField form={form} name="email" label="Email" {...EMAIL_INPUT} />
         <TextField form={form} name="phone" label="Phone" {...PHONE_INPUT} />
       </FieldGroup>
-      <MoreFields isInitiallyOpen={teams.length > 1}>
+      <MoreFields summary="Team" isInitiallyOpen={teams.length > 1}>
         <TeamField form={form} name="teamId" athleteId={athleteId} />
       </MoreFields>
     </FormSheet>

@@ -1,3 +1,4 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { getReplyAddress, listRecipients } from '@cleatbook/domain/reports/recipients';
 import { useLocalSearchParams } from 'expo-router';
@@ -81,7 +82,7 @@ function WeeklyReport({ athlete }: { athlete: ActiveRecord<'athlete'> }): ReactN
   };
 
   return (
-    <Page title="Weekly report" subtitle={athlete.name} onBack={goBack}>
+    <Page title="Weekly report" subtitle={shortName(recordSet, athlete.id)} onBack={goBack}>
       <ScrollBody action={isParent ? getMainAction() : undefined}>
         {!!schedule?.lastError && <Notice isError text={schedule.lastError} />}
         {isParent && schedule && <ReplyNotice schedule={schedule} />}
@@ -97,7 +98,9 @@ function WeeklyReport({ athlete }: { athlete: ActiveRecord<'athlete'> }): ReactN
             </Section>
           );
         })}
-        {!hasRecipients && <EmptyState icon={Send} title="No coach gets it now" />}
+        {!hasRecipients && (
+          <EmptyState icon={Send} title="No coach gets it now" hint="Choose who gets an email about each week." />
+        )}
         {hasRecipients && previews.length === 0 && (
           <EmptyState
             icon={Send}

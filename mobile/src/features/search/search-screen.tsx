@@ -9,30 +9,30 @@ import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { Choices } from '@/components/page/chip';
+import { Keyboard, View } from 'react-native';
+import { SearchBox } from '@/components/form';
 import { EmptyState } from '@/components/page/empty-state';
 import { GroupedList } from '@/components/page/grouped-list';
 import { Page } from '@/components/page/page';
 import { ProgressBar } from '@/components/page/progress-bar';
-import { Segments } from '@/components/page/segments';
 import { useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
+import { AthleteFilter } from '@/features/athletes/athlete-filter';
 import { findOwnAthlete } from '@/features/home/own-athlete';
 import { useIsParent, useRecordSet } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
+import { useMetrics } from '@/theme/metrics';
+import { space } from '@/theme/tokens';
 import { getResultRoute } from './result-routes';
 import { ResultRow } from './result-row';
-import { SearchBox } from './search-box';
 import { SkillResults } from './skill-results';
 import { useSearchIndex } from './use-search-index';
 
 const PAGE_SIZE = 50;
-const MAX_SEGMENT_COUNT = 4;
 
 function NoResults({ hasQuery }: { hasQuery: boolean }): ReactNode {
   if (hasQuery) return <EmptyState icon={SearchX} title="Nothing found" hint="Try fewer or shorter words." />;
-  return <EmptyState icon={Search} title="Find what you wrote" hint="Notes, reviews, opponents and more" />;
+  return <EmptyState icon={Search} title="Find what you wrote" hint="Notes, reviews, opponents and more." />;
 }
 
 export function SearchScreen(): ReactNode {
@@ -41,6 +41,7 @@ export function SearchScreen(): ReactNode {
   const recordSet = useRecordSet();
   const isParent = useIsParent();
   const today = useToday();
+  const { margin } = useMetrics();
   const { index, progress } = useSearchIndex(recordSet);
   const [request, setRequest] = useState({ query: '', athleteId: params.athleteId, limit: PAGE_SIZE });
   const { query, limit } = request;
@@ -55,11 +56,6 @@ export function SearchScreen(): ReactNode {
   const seasonGroups = [...seasons].map(([title, items]) => ({ key: title ?? 'undated', title, items }));
   const isIndexing = !index && terms.length > 0;
 
-  const options = [
-    { value: undefined, title: 'Everyone' },
-    ...athletes.map(({ id }) => ({ value: id, title: shortName(recordSet, id) })),
-  ];
-  const AthleteFilter = options.length > MAX_SEGMENT_COUNT ? Choices : Segments;
   const getAthleteName = (id: string | undefined): string | undefined =>
     id && athleteIds.length > 1 ? shortName(recordSet, id) : undefined;
   const openEntry = (entry: SearchEntry): void => {
@@ -73,7 +69,15 @@ export function SearchScreen(): ReactNode {
   };
   return (
     <Page title="Search" onBack={goBack}>
-      <SearchBox query={query} onChange={(text) => setRequest({ query: text, athleteId, limit: PAGE_SIZE })} />
+      <View style={{ paddingHorizontal: margin, paddingBottom: space.card }}>
+        <SearchBox
+          label="Search words"
+          placeholder="Word or name"
+          autoFocus
+          query={query}
+          onChange={(text) => setRequest({ query: text, athleteId, limit: PAGE_SIZE })}
+        />
+      </View>
       <GroupedList<SearchEntry>
         groups={[...seasonGroups, { key: 'others', title: 'Other matches', items: others }]}
         getKey={({ record }) => getRecordKey(record)}
@@ -91,14 +95,11 @@ export function SearchScreen(): ReactNode {
         keyboardDismissMode="on-drag"
         onEndReached={loadNextPage}
       >
-        {athletes.length > 1 && (
-          <AthleteFilter<string | undefined>
-            label="Athlete"
-            options={options}
-            value={athleteId}
-            onChange={(id) => setRequest({ query, athleteId: id, limit: PAGE_SIZE })}
-          />
-        )}
+        <AthleteFilter
+          label="Athlete"
+          value={athleteId}
+          onChange={(id) => setRequest({ query, athleteId: id, limit: PAGE_SIZE })}
+        />
         {skillMatches.length > 0 && <SkillResults matches={skillMatches} getAthleteName={getAthleteName} />}
         {isIndexing && <ProgressBar label="Searching" share={progress} />}
       </GroupedList>

@@ -4,12 +4,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { details } from '@/components/format';
 import { Press } from '@/components/press';
-import { DisplayLine } from '@/components/scoreboard/display-text';
-import { size } from '@/theme/tokens';
+import { DisplayText } from '@/components/scoreboard/display-text';
+import { layout, size, space } from '@/theme/tokens';
 import type { SidelineModel } from './sideline-model';
 import { formatLine } from './wording';
 
 const SCORING_KINDS: readonly EntryKind[] = ['goal', 'assist', 'teamGoal', 'opponentGoal', 'fullTime'];
+const LOG_TEXT_PROPS = { variant: 'log', tone: 'dim', maxFontSizeMultiplier: 1.4 } as const;
+/** The font is monospaced, so minutes padded to one length align the titles. */
+const MINUTE_LENGTH = 3;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface Props {
   model: SidelineModel;
@@ -23,7 +27,15 @@ export function LogLines({ model: { log, timeline, names, canCorrect }, onCorrec
     const title = formatLine(line, log.periodCount, names);
     const score = SCORING_KINDS.includes(line.entry.kind) ? `${line.teamScore}–${line.oppScore}` : undefined;
     const label = details(`Minute ${minute}`, title, score);
-    const content = <DisplayLine variant="log" tone="dim" text={`${minute}'`.padEnd(5) + title} value={score} />;
+    const content = (
+      <View style={styles.columns}>
+        <DisplayText {...LOG_TEXT_PROPS}>{`${minute}'`.padEnd(MINUTE_LENGTH, NO_BREAK_SPACE)}</DisplayText>
+        <DisplayText {...LOG_TEXT_PROPS} style={layout.fill}>
+          {title}
+        </DisplayText>
+        {score && <DisplayText {...LOG_TEXT_PROPS}>{score}</DisplayText>}
+      </View>
+    );
     return canCorrect ? (
       <Press key={line.entry.id} label={label} feedback="fade" onPress={() => onCorrect(line)} style={styles.line}>
         {content}
@@ -37,4 +49,7 @@ export function LogLines({ model: { log, timeline, names, canCorrect }, onCorrec
   return <View>{[...timeline.lines].reverse().map(renderLine)}</View>;
 }
 
-const styles = StyleSheet.create({ line: { minHeight: size.target, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  line: { minHeight: size.target, justifyContent: 'center' },
+  columns: { flexDirection: 'row', gap: space.card, marginHorizontal: space.tight },
+});

@@ -31,7 +31,7 @@ function SkillForm({ editor, athleteId }: { editor: Editor<'skill'>; athleteId: 
       subtitle="For every athlete"
       action="Save skill"
     >
-      <TextField form={form} name="name" label="Name" autoFocus={editor.isNew} />
+      <TextField form={form} name="name" label="Name" placeholder="What do you call it?" autoFocus={editor.isNew} />
       <ChoiceField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
     </FormSheet>
   );

@@ -57,7 +57,7 @@ export function RejectedScreen(): ReactNode {
         items={queue.filter((entry) => entry.rejected)}
         getKey={({ record }) => getRecordKey(record)}
         render={(entry) => <RejectedChange {...entry} />}
-        empty={<EmptyState icon={CloudCheck} title="Nothing to fix" />}
+        empty={<EmptyState icon={CloudCheck} title="Nothing to fix" hint="A change that can’t sync waits here." />}
       />
     </Page>
   );

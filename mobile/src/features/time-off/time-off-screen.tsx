@@ -17,7 +17,7 @@ function TimeOffForm({ editor }: { editor: Editor<'timeOff'> }): ReactNode {
         <DateField form={form} name="endDate" label="Last day" emptyText="Not known" />
       </FieldGroup>
       <FieldGroup footer="Only your family sees the reason and the notes.">
-        <LongTextField form={form} name="notes" label="Notes" />
+        <LongTextField form={form} name="notes" label="Notes" placeholder="Optional" />
       </FieldGroup>
     </FormSheet>
   );

@@ -6,7 +6,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Input } from '@/components/form';
+import { SearchBox } from '@/components/form';
 import { filterOptions } from '@/components/form/select-model';
 import { details } from '@/components/format';
 import { EmptyState } from '@/components/page/empty-state';
@@ -69,17 +69,10 @@ export function DrillListScreen(): ReactNode {
             onPress={() => open('/drill', { athleteId, id: drill.id })}
           />
         )}
-        empty={<EmptyState icon={Search} title="No drill matches" hint="Try another word, or add your own" />}
+        empty={<EmptyState icon={Search} title="No drill matches" hint="Try another word, or add your own." />}
         action={{ title: 'Add drill', onPress: () => open('/own-drill', { skillId }) }}
       >
-        <Input
-          label="Search drills"
-          placeholder="Search"
-          inputMode="search"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          onChangeText={setQuery}
-        />
+        <SearchBox label="Search drills" query={query} onChange={setQuery} />
         <Segments label="Show" options={SCOPE_OPTIONS} value={isSuitableOnly} onChange={setIsSuitableOnly} />
       </GroupedList>
     </Page>

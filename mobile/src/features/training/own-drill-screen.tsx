@@ -36,8 +36,8 @@ function OwnDrillForm({ editor }: { editor: Editor<'drill'> }): ReactNode {
       action="Save drill"
     >
       <FieldGroup>
-        <TextField form={form} name="name" label="Name" autoFocus={editor.isNew} />
-        <LongTextField form={form} name="cue" label="What to do" />
+        <TextField form={form} name="name" label="Name" placeholder="What do you call it?" autoFocus={editor.isNew} />
+        <LongTextField form={form} name="cue" label="What to do" placeholder="One or two sentences" />
       </FieldGroup>
       <MultiSelectField form={form} name="skillIds" label="Skills" addTitle="Add skill" options={skillOptions} />
       <MultiChoiceField form={form} name="needs" label="Needs" options={NEED_OPTIONS} />

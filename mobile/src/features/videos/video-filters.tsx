@@ -2,7 +2,7 @@ import type { VideoFilter } from '@cleatbook/domain/videos/library';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Input, toggleValue } from '@/components/form';
+import { SearchBox, toggleValue } from '@/components/form';
 import { Chip, ChipRow } from '@/components/page/chip';
 import { layout } from '@/theme/tokens';
 
@@ -23,16 +23,7 @@ export function VideoFilters({ filter, tags, videoCount, onChange }: Props): Rea
   return (
     <View style={layout.cards}>
       {(videoCount >= MIN_VIDEOS_FOR_SEARCH || tags.length > MAX_TAG_CHIPS || search !== '') && (
-        <Input
-          label="Search videos"
-          placeholder="Search videos"
-          inputMode="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="always"
-          value={search}
-          onChangeText={(text) => updateFilter({ search: text })}
-        />
+        <SearchBox label="Search videos" query={search} onChange={(text) => updateFilter({ search: text })} />
       )}
       <ChipRow isScrollable label="Filters">
         <Chip

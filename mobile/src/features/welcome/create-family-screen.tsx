@@ -43,8 +43,22 @@ function CreateFamilyForm({ keptFamily }: { keptFamily?: KeptFamily }): ReactNod
   return (
     <FormSheet form={form} title="New family" subtitle={subtitle} action="Create family">
       <FieldGroup footer={keptFamily && KEPT_FAMILY_FOOTER}>
-        <TextField form={form} name="name" label="Family name" autoCapitalize="words" autoComplete="family-name" />
-        <TextField form={form} name="displayName" label="Your name" autoCapitalize="words" autoComplete="given-name" />
+        <TextField
+          form={form}
+          name="name"
+          label="Family name"
+          placeholder="Last name or nickname"
+          autoCapitalize="words"
+          autoComplete="family-name"
+        />
+        <TextField
+          form={form}
+          name="displayName"
+          label="Your name"
+          placeholder="First name"
+          autoCapitalize="words"
+          autoComplete="given-name"
+        />
       </FieldGroup>
       <SegmentField form={form} name="unit" label="Distances" options={UNIT_OPTIONS} />
       {progress > 0 && <ProgressBar label="Moving your data" share={progress} tone="orange" />}

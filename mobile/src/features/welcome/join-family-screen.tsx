@@ -21,7 +21,14 @@ function JoinFamilyForm({ initialCode }: { initialCode: string }): ReactNode {
       <Field label="Invite code" hint="A parent makes one for you in Settings." error={error}>
         <CodeInput code={value} onChange={setValue} />
       </Field>
-      <TextField form={form} name="displayName" label="Your name" autoCapitalize="words" autoComplete="given-name" />
+      <TextField
+        form={form}
+        name="displayName"
+        label="Your name"
+        placeholder="First name"
+        autoCapitalize="words"
+        autoComplete="given-name"
+      />
     </FormSheet>
   );
 }

@@ -1,31 +1,36 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
-import { BareInput } from '@/components/form';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { RoundButton } from '@/components/page/round-button';
-import { useMetrics } from '@/theme/metrics';
 import { color, layout, radius, space } from '@/theme/tokens';
+import { BareInput } from './input';
 
-export function SearchBox({ query, onChange }: { query: string; onChange(query: string): void }): ReactNode {
-  const { margin } = useMetrics();
+interface Props extends Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
+  /** Also the default placeholder. */
+  label: string;
+  query: string;
+  onChange(query: string): void;
+}
+
+export function SearchBox({ label, query, onChange, ...inputProps }: Props): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const clearQuery = (): void => {
     onChange('');
     inputRef.current?.focus();
   };
   return (
-    <View style={[styles.box, { marginHorizontal: margin }]}>
+    <View style={styles.box}>
       <Icon glyph={Search} tone="muted" />
       <BareInput
         ref={inputRef}
-        label="Search words"
-        placeholder="Word or name"
+        label={label}
+        placeholder={label}
+        {...inputProps}
         variant="strong"
         inputMode="search"
         returnKeyType="search"
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         value={query}
@@ -40,7 +45,6 @@ export function SearchBox({ query, onChange }: { query: string; onChange(query: 
 const styles = StyleSheet.create({
   box: {
     ...layout.inline,
-    marginBottom: space.card,
     paddingLeft: space.row,
     paddingRight: space.hair,
     borderRadius: radius.card,
