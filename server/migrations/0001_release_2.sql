@@ -402,6 +402,7 @@ ALTER TABLE "members" ADD COLUMN "role_changed_at" timestamp(3) with time zone;-
 ALTER TABLE "members" ADD COLUMN "revoked_device_ids" text[];--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "team_id" text;--> statement-breakpoint
+ALTER TABLE "coach_contacts" ADD COLUMN "is_unticked" boolean;--> statement-breakpoint
 ALTER TABLE "coach_contacts" ADD COLUMN "coverage" jsonb;--> statement-breakpoint
 ALTER TABLE "report_consents" ADD COLUMN "stopped_by_hash" text;--> statement-breakpoint
 ALTER TABLE "report_messages" ADD COLUMN "address_hash" text;--> statement-breakpoint

@@ -35,10 +35,16 @@ export function isReachable(coach: Coach): boolean {
   return listAddresses(coach).length > 0 && !hasStopped(coach);
 }
 
-function listScheduledAddresses(recordSet: RecordSet, athleteId: string): Recipient[] {
+/** The coaches whom a parent has chosen for the weekly report. */
+export function listTickedCoaches(recordSet: RecordSet, athleteId: string): Coach[] {
   return (recordSet.get('reportSchedule', athleteId)?.recipientIds ?? [])
     .flatMap((id) => recordSet.get('coachContact', id) ?? [])
-    .filter((coach) => coach.athleteId === athleteId && !hasStopped(coach))
+    .filter((coach) => coach.athleteId === athleteId && !coach.isUnticked);
+}
+
+function listScheduledAddresses(recordSet: RecordSet, athleteId: string): Recipient[] {
+  return listTickedCoaches(recordSet, athleteId)
+    .filter((coach) => !hasStopped(coach))
     .flatMap(listAddresses);
 }
 

@@ -37,6 +37,8 @@ export const coachContact = {
     email: emailAddress,
     phone: phoneNumber,
     teamId: recordId.nullish(),
+    /** A parent took the coach off the weekly report. It holds if a concurrent edit of `recipientIds` still lists them. */
+    isUnticked: z.boolean().nullish(),
   }),
   serverFields: z.object({
     emailStopped: z.boolean(),

@@ -6,7 +6,7 @@ export type FieldList = { [Type in RecordType]?: readonly (keyof ActiveRecord<Ty
 export const SETUP_FIELDS = {
   family: ['timeZone'],
   athlete: [],
-  coachContact: ['athleteId', 'name', 'email', 'phone', 'emailStopped', 'phoneStopped'],
+  coachContact: ['athleteId', 'name', 'email', 'phone', 'isUnticked', 'emailStopped', 'phoneStopped'],
   reportSchedule: [
     'athleteId',
     'enabled',

@@ -3,6 +3,7 @@ import { getSeasonYear, listReviews } from '../games/seasons';
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
+import { listTickedCoaches } from '../reports/recipients';
 import { createTeamResolver, getCoachTeam, type Team } from './teams';
 
 const MAX_SEASON_DAYS = 365;
@@ -48,8 +49,6 @@ export function listTeamRecipients(
   recordSet: RecordSet,
   { athleteId, team }: TeamSeason,
 ): ActiveRecord<'coachContact'>[] {
-  const schedule = recordSet.get('reportSchedule', athleteId);
-  return (schedule?.enabled ? schedule.recipientIds : [])
-    .flatMap((id) => recordSet.get('coachContact', id) ?? [])
-    .filter((coach) => getCoachTeam(recordSet, coach).id === team.id);
+  if (!recordSet.get('reportSchedule', athleteId)?.enabled) return [];
+  return listTickedCoaches(recordSet, athleteId).filter((coach) => getCoachTeam(recordSet, coach).id === team.id);
 }

@@ -125,6 +125,19 @@ test.for([
   expect(listMailTexts()).toEqual([expect.not.stringContaining('Northside')]);
 });
 
+test('an unticked coach gets no report although a newer list has them', async () => {
+  const { family, contacts } = await createScheduledFamily();
+  await family.push({ ...contacts[0]!, isUnticked: true, updatedAt: '2027-03-09T12:00:00.000Z' });
+  await runTick(SUNDAY);
+  expect(listMailTexts()).toEqual([]);
+});
+
+test('a PUT without stamps ticks an unticked coach again', async () => {
+  await createScheduledFamily({ coaches: [{ isUnticked: true }] });
+  await runTick(SUNDAY);
+  expect(listMailTexts()).toHaveLength(1);
+});
+
 test('Send now can be limited to one coach', async () => {
   const { contacts, sendNow } = await createScheduledFamily({ coaches: [{}, { email: CHEN }] });
   await sendNow({ coachIds: [contacts[1]!.id] });

@@ -3,7 +3,7 @@ import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { confirmationReply, reportSettings, sendReply, sendRequest } from '@cleatbook/domain/reports/records';
 import { SETUP_FIELDS } from '@cleatbook/domain/reports/report-fields';
 import { pushReply } from '@cleatbook/domain/sync/protocol';
-import { stamps } from '@cleatbook/domain/sync/stamps';
+import { getFieldTimestamp, stamps } from '@cleatbook/domain/sync/stamps';
 import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
 import { z } from 'zod';
 import type { ServerModule } from '../context';
@@ -42,6 +42,14 @@ function registerScheduleRoutes(api: Api, context: MessageContext): void {
     return schedule;
   }
 
+  /** For a client that knows only `recipientIds`: ticks again each listed coach who was unticked before `updatedAt`. */
+  async function createTicks(familyId: string, coachIds: string[], updatedAt: string): Promise<SyncRecord[]> {
+    const coaches = await readRecords(context.pool, familyId, 'coachContact', coachIds);
+    return coaches
+      .filter((coach) => coach.isUnticked && getFieldTimestamp(coach, 'isUnticked') < updatedAt)
+      .map((coach) => ({ ...coach, isUnticked: false, updatedAt, stamps: { byField: { isUnticked: updatedAt } } }));
+  }
+
   api.put(
     '/report-schedules/:athleteId',
     {
@@ -53,7 +61,9 @@ function registerScheduleRoutes(api: Api, context: MessageContext): void {
       const updatedAt = body.updatedAt ?? getNextTimestamp(context.now(), stored?.updatedAt);
       // An optional setting that the body omits keeps its value, since a client of release 1 knows none of them.
       const settings = { ...reportSettings.partial().parse(stored ?? {}), ...body };
+      const ticks = body.stamps ? [] : await createTicks(caller.familyId, body.recipientIds, updatedAt);
       return applyPush(context, caller, [
+        ...ticks,
         { ...settings, recordType: 'reportSchedule', id: athleteId, athleteId, updatedAt },
       ]);
     },

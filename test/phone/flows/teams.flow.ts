@@ -1,5 +1,16 @@
 import { record } from '../../support/records';
-import { expectVisible, fill, flow, getElement, launchApp, navigate, press, readStoredRecords } from '../harness';
+import {
+  advanceTime,
+  expectVisible,
+  fill,
+  flow,
+  getElement,
+  launchApp,
+  navigate,
+  press,
+  readStoredRecords,
+  runOnSecondPhone,
+} from '../harness';
 
 const SAM = record('athlete', { club: 'Lakeside' });
 const FUTSAL = record('team', { id: 'futsal', name: 'Futsal' });
@@ -53,4 +64,31 @@ flow('a coach who is added after a change of club is the new club’s', async ()
 flow('a coach from before a change of club shows the former club', async () => {
   await launchApp({ records: [...AFTER_CLUB_CHANGE, record('coachContact', { id: 'kim' })], path: '/coach?id=kim' });
   expect(getElement('Lakeside', { role: 'radio' })).toBeChecked();
+});
+
+flow('a form that was left open does not tick a coach whom another phone unticked', async () => {
+  const coaches = ['Kim', 'Chen'].map((name) => record('coachContact', { id: name, name }));
+  const schedule = record('reportSchedule', { recipientIds: ['Kim'] });
+  await launchApp({ records: [SAM, ...coaches, schedule], path: '/auto-report?athleteId=sam' });
+  await runOnSecondPhone(({ records }) => {
+    records.save('reportSchedule', 'sam', { recipientIds: [] });
+    records.save('coachContact', 'Kim', { isUnticked: true });
+  });
+  await press('Chen', { role: 'switch' });
+  await press('Save settings');
+  await advanceTime(6000);
+  await navigate('/auto-report?athleteId=sam');
+  expect(getElement('Kim', { role: 'switch' })).not.toBeChecked();
+  expect(getElement('Chen', { role: 'switch' })).toBeChecked();
+});
+
+flow('ticking an unticked coach clears the mark', async () => {
+  const records = [SAM, record('coachContact', { id: 'kim', isUnticked: true })];
+  await launchApp({
+    records: [...records, record('reportSchedule', { recipientIds: ['kim'] })],
+    path: '/auto-report?athleteId=sam',
+  });
+  await press('Coach Rivera', { role: 'switch' });
+  await press('Save settings');
+  expect(await readStoredRecords('coachContact')).toMatchObject([{ isUnticked: false }]);
 });

@@ -10,6 +10,18 @@ function getSchedulePath(athleteId: string): string {
   return `/report-schedules/${encodeURIComponent(athleteId)}`;
 }
 
+/** Stores each tick and untick on its coach, because `recipientIds` merges as one value. */
+export function saveTicks(
+  { records, recordStore }: Session,
+  previousIds: readonly string[],
+  nextIds: readonly string[],
+): void {
+  for (const { id } of recordStore.recordSet.list('coachContact')) {
+    const isTicked = nextIds.includes(id);
+    if (isTicked !== previousIds.includes(id)) records.save('coachContact', id, { isUnticked: !isTicked });
+  }
+}
+
 /** Sends settings that are saved and queued already, with the same stamps. So if this fails, the push brings them. */
 export async function putSchedule({ http, recordStore, settings, sync }: Session, athleteId: string): Promise<void> {
   const schedule = recordStore.recordSet.get('reportSchedule', athleteId);

@@ -1,7 +1,7 @@
-import { isReachable, listCoaches } from '@cleatbook/domain/reports/recipients';
+import { isReachable, listCoaches, listTickedCoaches } from '@cleatbook/domain/reports/recipients';
 import { reportSchedule } from '@cleatbook/domain/reports/records';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   Field,
   FieldGroup,
@@ -18,7 +18,7 @@ import { WeekdayChips } from '@/components/page/weekday-chips';
 import { useSession } from '@/features/app/context';
 import { type Editor, useEditor } from '@/features/records/use-editor';
 import { useFamily, useRecord, useRecordSet } from '@/features/records/use-records';
-import { putSchedule } from './auto-report-actions';
+import { putSchedule, saveTicks } from './auto-report-actions';
 import { GoalTitlesField, RecipientsField } from './auto-report-fields';
 import { EMAIL_INPUT, NAME_INPUT } from './contact-inputs';
 import { sendConfirmationLink } from './reply-notice';
@@ -80,18 +80,23 @@ export function AutoReportScreen(): ReactNode {
   const recipientIds = listCoaches(session.recordStore.recordSet, athleteId)
     .filter(isReachable)
     .map(({ id }) => id);
+  const [tickedIds] = useState(() => listTickedCoaches(session.recordStore.recordSet, athleteId).map(({ id }) => id));
   const defaults = { athleteId, enabled: true, ...SUNDAY_EVENING, recipientIds, signature: member?.displayName };
   const editor = useEditor('reportSchedule', { noun: 'Auto-report', derivedId: athleteId, defaults });
   if (!editor || !family || member?.role !== 'parent') return <NotFoundScreen />;
 
+  const initial = editor.isNew ? editor.initial : { ...editor.initial, recipientIds: tickedIds };
   const onSave: typeof editor.onSave = (values, changes) => {
-    void editor.onSave(values, changes);
+    session.records.transact(() => {
+      void editor.onSave(values, changes);
+      saveTicks(session, tickedIds, values.recipientIds);
+    });
     void putSchedule(session, athleteId);
     if (changes.replyTo) sendConfirmationLink(session, athleteId).catch(showFailure);
   };
   return (
     <AutoReportForm
-      editor={{ ...editor, onSave, remove: undefined }}
+      editor={{ ...editor, initial, onSave, remove: undefined }}
       athleteId={athleteId}
       timeZone={family.timeZone}
       parentName={member.displayName}

@@ -1,5 +1,6 @@
 import { getSeasonYear, listTeamTotals } from '@cleatbook/domain/games/seasons';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
+import { listTickedCoaches } from '@cleatbook/domain/reports/recipients';
 import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { proposeSeasonStart } from '@cleatbook/domain/teams/seasons';
 import { getCoachTeam } from '@cleatbook/domain/teams/teams';
@@ -102,6 +103,12 @@ describe('ending a season', () => {
       record('reportSchedule', { enabled: true, recipientIds: ['club', 'futsal'] }),
     );
     expect(recordSet.get('reportSchedule', 'sam')).toMatchObject({ enabled: true, recipientIds: ['club'] });
+  });
+
+  test('keeps its coach off the report if an offline phone’s list wins', async () => {
+    const schedule = record('reportSchedule', { enabled: true, recipientIds: ['club', 'futsal'] });
+    const recordSet = (await endFutsalSeason(schedule)).with([schedule]);
+    expect(listTickedCoaches(recordSet, 'sam')).toMatchObject([{ id: 'club' }]);
   });
 
   test('turns off a weekly report that has no other coach', async () => {

@@ -1,6 +1,7 @@
 import type { Day } from '@cleatbook/domain/days';
 import { isSameName } from '@cleatbook/domain/games/names';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { listTickedCoaches } from '@cleatbook/domain/reports/recipients';
 import { planTeamRepeatsEnd } from '@cleatbook/domain/schedule/team-repeats';
 import { listTeamRecipients, type TeamSeason } from '@cleatbook/domain/teams/seasons';
 import { createTeamId, createTeamResolver, getTeam, listTeams, type Team } from '@cleatbook/domain/teams/teams';
@@ -72,12 +73,13 @@ export function endSeason(
 ): void {
   const { athleteId, team, from, to } = season;
   const coachIds = listTeamRecipients(recordSet, season).map(({ id }) => id);
-  const recipientIds = (recordSet.get('reportSchedule', athleteId)?.recipientIds ?? []).filter(
-    (id) => !coachIds.includes(id) && recordSet.get('coachContact', id),
-  );
+  const recipientIds = listTickedCoaches(recordSet, athleteId)
+    .map(({ id }) => id)
+    .filter((id) => !coachIds.includes(id));
   records.transact(() => {
     records.save('season', `${team.id}.${to}`, { athleteId, teamId: team.id, startDate: from, endDate: to });
     applyWrites(records, planTeamRepeatsEnd(recordSet, { athleteId, teamId: team.id, lastDay: to }, createId));
+    for (const id of coachIds) records.save('coachContact', id, { isUnticked: true });
     if (coachIds.length > 0)
       records.save('reportSchedule', athleteId, { recipientIds, enabled: recipientIds.length > 0 });
   });

@@ -9,6 +9,7 @@ export const coachContacts = recordTable('coach_contacts', {
   email: text(),
   phone: text(),
   teamId: text(),
+  isUnticked: boolean(),
   emailStopped: boolean(),
   phoneStopped: boolean(),
   coverage: jsonb().$type<Partial<Record<ReportChannel, Coverage>>>(),
