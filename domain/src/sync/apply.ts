@@ -1,5 +1,5 @@
 import { groupBy } from '../lists';
-import { getDefinition, getParents, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
+import { getParents, RECORD_TYPES, type RecordType, type SyncRecord } from '../records/registry';
 import { eraseRecord, isErased } from './deletion';
 import { isSame } from './equality';
 import { mergeRecords } from './merge';
