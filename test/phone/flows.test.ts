@@ -4,6 +4,8 @@ import { join } from 'node:path';
 
 // React captures a stack trace for every element, and Jest raises their depth to 100.
 Error.stackTraceLimit = 10;
+// The preset wraps `Date.now` in a mock, which would record each of the scheduler's calls.
+performance.now = Date.now;
 
 const FLOWS_DIRECTORY = join(__dirname, 'flows');
 const allSubjects = readdirSync(FLOWS_DIRECTORY).map((name) => name.replace(/\.flow\.tsx?$/, ''));

@@ -22,4 +22,10 @@ const createProject = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  // A worker that has run one platform's flows is replaced, since Jest does not release their module registry.
+  workerIdleMemoryLimit: '1GB',
+};

@@ -10,15 +10,18 @@ const TOOLS = ['esbuild', 'babel-preset-expo', 'babel-plugin-react-compiler'];
 const TOOL_VERSIONS = TOOLS.map((name) => require(`${name}/package.json`).version).join();
 const OWN_SOURCE = readFileSync(module.filename, 'utf8');
 
+/** Babel instantiates a preset's plugins anew for each options object, so a transformer is created once. */
+const babelTransformers = {};
+
 function transformWithBabel(source, path, options, supportsReactCompiler) {
   const { platform } = options.transformerConfig;
-  return require('babel-jest')
-    .createTransformer({
-      // Worklets are mocked, so their slow Babel plugin is not needed.
-      presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
-      caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform, supportsReactCompiler },
-    })
-    .process(source, path, options);
+  const key = `${platform}:${supportsReactCompiler}`;
+  babelTransformers[key] ??= require('babel-jest').createTransformer({
+    // Worklets are mocked, so their slow Babel plugin is not needed.
+    presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform, supportsReactCompiler },
+  });
+  return babelTransformers[key].process(source, path, options);
 }
 
 function transformWithEsbuild(source, path, { transformerConfig }) {
@@ -48,7 +51,9 @@ module.exports = {
       : transformWithEsbuild(source, path, options);
   },
   getCacheKey(source, path, { transformerConfig, instrument }) {
-    const inputs = [OWN_SOURCE, TOOL_VERSIONS, transformerConfig.platform, instrument, relative(ROOT, path), source];
+    // Outside a production build only `EXPO_OS` is inlined, so both platforms share the output of every other file.
+    const platform = source.includes('EXPO_OS') ? transformerConfig.platform : '';
+    const inputs = [OWN_SOURCE, TOOL_VERSIONS, platform, instrument, relative(ROOT, path), source];
     return createHash('md5').update(inputs.join('\0')).digest('hex');
   },
 };

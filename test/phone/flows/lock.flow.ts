@@ -4,11 +4,15 @@ import {
   bringToForeground,
   expectAbsent,
   expectVisible,
+  fill,
   flow,
+  getInput,
   killApp,
   launchApp,
+  navigate,
   press,
   reinstallApp,
+  relaunchApp,
   sendToBackground,
   startApp,
 } from '../harness';
@@ -31,6 +35,28 @@ flow.main('a locked app shows nothing until its owner unlocks it', async () => {
   security.isOwner = true;
   await press('Unlock');
   expectVisible('Settings');
+});
+
+flow('a half-filled form returns with its dialog after the lock', async () => {
+  await launchWithLock();
+  await navigate('/name');
+  await fill('Your name', 'Alexandra');
+  await press('Close');
+  await sendToBackground();
+  expectAbsent('Your name', 'Keep editing');
+  await bringToForeground();
+  await press('Keep editing');
+  expect(getInput('Your name')).toHaveDisplayValue('Alexandra');
+});
+
+flow('the lock holds at launch', async () => {
+  await launchWithLock();
+  security.isOwner = false;
+  await relaunchApp();
+  expectAbsent(/Sam/);
+  security.isOwner = true;
+  await press('Unlock');
+  expectVisible(/^Sam/);
 });
 
 flow.bothPlatforms('the app switcher hides the app only while the lock is on', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
-import type { ReactTestInstance } from 'react-test-renderer';
+import type { ReactTestInstance, ReactTestRendererNode } from 'react-test-renderer';
 import { setAppState } from '../mocks/app-state';
 import { confirmPicker } from '../mocks/date-time-picker';
 import { type NetworkType, setNetworkType } from '../mocks/network';
@@ -23,14 +23,19 @@ function receivesTouches(element: ReactTestInstance | null): boolean {
   return (pointerEvents ?? StyleSheet.flatten(style)?.pointerEvents) !== 'none' && receivesTouches(element.parent);
 }
 
-const isTouchBlockerMounted = () => screen.UNSAFE_queryAllByProps({ testID: 'touch-blocker' }).length > 0;
+/** Searches the host tree, which is several times smaller than the one that Testing Library's queries walk. */
+function containsTouchBlocker(node: ReactTestRendererNode | ReactTestRendererNode[] | null): boolean {
+  if (!node || typeof node === 'string') return false;
+  if (Array.isArray(node)) return node.some(containsTouchBlocker);
+  return node.props.testID === 'touch-blocker' || containsTouchBlocker(node.children);
+}
 
 /** Throws if the control is disabled. Unlike `userEvent.press`, it lets no time pass before the release. */
 export async function press(name: Name, { settleMs = SETTLE_MS, ...query }: ActionOptions = {}) {
   const element = getPressable(name, query);
   const { value, onResponderGrant } = element.props;
   expect(element).toBeEnabled();
-  if (!receivesTouches(element) || isTouchBlockerMounted()) return advanceTime(settleMs);
+  if (!receivesTouches(element) || containsTouchBlocker(screen.toJSON())) return advanceTime(settleMs);
   if (element.type === 'RCTSwitch') return perform(() => fireEvent(element, 'valueChange', !value), settleMs);
   if (!onResponderGrant) return perform(() => fireEvent.press(element), settleMs);
   fireEvent(element, 'responderGrant', createTouchEvent());
