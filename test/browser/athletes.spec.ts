@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures';
 
 test('acceptance 1: a new family adds Sam and sees eight categories with no stars', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ time: '2027-03-12T17:00Z' });
   await phone.tap('Create family');
   await phone.fill({ 'Family name': 'Okafor', 'Your name': 'Alex' });
   await phone.tap('Create family');

@@ -1,1 +1,6 @@
-export { buildPreview as default } from '../support/preview';
+import { buildPreview } from '../support/preview';
+
+/** Minifying would only lengthen a cold run. */
+export default function buildUnminifiedPreview() {
+  return buildPreview(['--no-minify']);
+}

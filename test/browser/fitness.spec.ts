@@ -52,7 +52,7 @@ test('a workout keeps its week in every time zone', async ({ family, openPhone }
 
 test('a list of 400 workouts mounts only the rows near the viewport', async ({ family, openPhone }) => {
   await family.push(...Array.from({ length: 400 }, () => record('workout')));
-  const phone = await openPhone({ as: family, path });
+  const phone = await openPhone({ as: family, path, time: '2027-03-12T17:00Z' });
   const rows = phone.button(/^Easy Run/);
   await expect(rows.nth(4)).toBeVisible();
   expect(await rows.count()).toBeLessThan(30);

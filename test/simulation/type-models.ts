@@ -7,6 +7,7 @@ export interface TypeModel {
   /** Plain fields that users change, no two of them from one field group. */
   fields: Record<string, ValueGenerator>;
   longText: string[];
+  maxTextLength: number;
   /** Field to record type. The first is the owner. */
   parents: Record<string, string>;
   writer: 'member' | 'parent' | 'server';
@@ -15,7 +16,7 @@ export interface TypeModel {
 }
 
 function defineModel(fields: TypeModel['fields'], options: Partial<TypeModel> = {}): TypeModel {
-  return { fields, longText: [], parents: { athleteId: 'athlete' }, writer: 'member', ...options };
+  return { fields, longText: [], maxTextLength: 2000, parents: { athleteId: 'athlete' }, writer: 'member', ...options };
 }
 
 const text: ValueGenerator = (seed) => `Text ${seed}`;
@@ -78,7 +79,7 @@ const models: Record<RecordType, TypeModel> = {
     { hour: integer(0, 23), weekday: integer(0, 6) },
     { ...parentOnly, idField: 'athleteId' },
   ),
-  playerProfile: defineModel({ school: text }, { longText: ['statement'], idField: 'athleteId' }),
+  playerProfile: defineModel({ school: text }, { longText: ['statement'], maxTextLength: 450, idField: 'athleteId' }),
 };
 
 export const MODELED_TYPES = Object.keys(models) as RecordType[];

@@ -116,9 +116,11 @@ export class SimulatedUser {
   /** At most one plain field and one long text. */
   private pickInput(ref: Ref) {
     const { random } = this;
-    const { fields, longText } = getModel(ref);
+    const { fields, longText, maxTextLength } = getModel(ref);
     const textField = random.chance(60) ? (random.pick(longText) as string | undefined) : undefined;
-    const text = random.chance(10) ? '' : `text ${random.id().slice(0, 8)}`.padEnd(random.chance(30) ? 2000 : 0, '.');
+    const text = random.chance(10)
+      ? ''
+      : `text ${random.id().slice(0, 8)}`.padEnd(random.chance(30) ? maxTextLength : 0, '.');
     const plainField =
       !textField || random.chance(30) ? (random.pick(Object.keys(fields)) as string | undefined) : undefined;
     const values = plainField ? { [plainField]: fields[plainField]!(random.between(0, 999)) } : {};

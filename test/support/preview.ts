@@ -8,10 +8,14 @@ import send from '@fastify/send';
 const root = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
 
 /** Makes a production build of the browser preview. With KEEP_BUILD=1, the last build is reused. */
-export async function buildPreview(): Promise<void> {
+export async function buildPreview(exportOptions: string[] = []): Promise<void> {
   if (process.env.KEEP_BUILD) return;
   const [code] = await once(
-    runExpo(['export', '--platform', 'web'], { NODE_ENV: 'production' }, ['ignore', 'ignore', 'inherit']),
+    runExpo(['export', '--platform', 'web', ...exportOptions], { NODE_ENV: 'production' }, [
+      'ignore',
+      'ignore',
+      'inherit',
+    ]),
     'exit',
   );
   if (code !== 0) throw new Error('The browser preview did not build.');

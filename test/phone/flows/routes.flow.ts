@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { LONG_TEXT_RECORDS, RECORD_SCREENS, type Screen, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from '../../support/screens';
+import {
+  LONG_TEXT_RECORDS,
+  RECORD_SCREENS,
+  type Screen,
+  SIGNED_IN_SCREENS,
+  SIGNED_OUT_SCREENS,
+} from '../../support/screens';
 import { flow, isVisible, launchApp, navigate, perform, press, relaunchApp, runOnSecondPhone } from '../harness';
 import { linking } from '../mocks/links';
 
