@@ -12,7 +12,7 @@ export { ScaleField } from './scale-field';
 export { SearchBox } from './search-box';
 export { MultiSelectField, SelectField } from './select-field';
 export { type SelectOption, toggleValue } from './select-model';
-export { type FormSource, type Outcome, type SheetForm, useSheetForm } from './sheet-form';
+export { type FormSource, type SheetForm, useSheetForm } from './sheet-form';
 export { StepperField } from './stepper-field';
 export { TextField } from './text-field';
 export { ToggleField } from './toggle-field';

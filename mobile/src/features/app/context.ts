@@ -3,8 +3,6 @@ import { useProvided } from '@/services/context';
 import type { Session } from '@/store/session';
 import type { SessionManager } from '@/store/session-manager';
 
-export { ServicesContext, useProvided, useServices } from '@/services/context';
-
 export const SessionManagerContext = createContext<SessionManager | undefined>(undefined);
 export const SessionContext = createContext<Session | undefined>(undefined);
 

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useToday } from '@/features/app/use-clock';
-import { useServices, useSession } from '@/features/app/context';
+import { useSession } from '@/features/app/context';
 import { useEditor } from '@/features/records/use-editor';
 import { goHome } from '@/features/app/navigation';
 import { useIsParent } from '@/features/records/use-records';
 import { prepareClubChange } from '@/features/teams/club-change';
+import { useServices } from '@/services/context';
+import { useToday } from '@/services/use-clock';
 import { AthleteForm } from './athlete-form';
 import { confirm } from '@/components/overlay/dialog';
 import { NotFoundScreen } from '@/components/page/not-found-screen';

@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { ProgressBar } from '@/components/page/progress-bar';
 import { Row, type RowProps } from '@/components/page/row';
 import { useBusy } from '@/components/use-busy';
-import { useServices, useSession } from '@/features/app/context';
+import { useSession } from '@/features/app/context';
+import { useServices } from '@/services/context';
 import { exportFamily } from './export-actions';
 
 export function ExportRow(props: Pick<RowProps, 'title' | 'detail' | 'end'>): ReactNode {

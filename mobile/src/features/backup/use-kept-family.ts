@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '@/features/app/context';
+import { useServices } from '@/services/context';
 import type { Lock } from '@/services/lock';
 import { findKeptFamily, type KeptFamily } from '@/store/kept-family';
 import { LOCK_ENABLED } from '@/store/settings/lock';

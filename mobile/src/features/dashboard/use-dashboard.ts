@@ -1,7 +1,7 @@
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { createContext, type ReactNode } from 'react';
-import { useProvided } from '@/features/app/context';
 import { useRecord } from '@/features/records/use-records';
+import { useProvided } from '@/services/context';
 
 export interface Dashboard {
   athlete: ActiveRecord<'athlete'>;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useServices } from '@/features/app/context';
 import { openOccurrence } from '@/features/schedule/use-schedule';
+import { useServices } from '@/services/context';
 import { parseReminderId } from '@/store/reminders';
 
 /** Opens the event of a tapped reminder. It needs the router, so unlike the reminder worker it lives in React. */

@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
+import { useServices } from '@/services/context';
 import type { ReminderPermission } from '@/services/reminders';
 import { permissionStore } from '@/store/reminders-permission';
 import { showFailure } from '@/components/overlay/toast';
-import { useServices, useSession } from '@/features/app/context';
+import { useSession } from '@/features/app/context';
 import { HAS_ASKED } from '@/store/settings/reminders';
 
 export interface ReminderAccess {

@@ -5,11 +5,12 @@ import { Row } from '@/components/page/row';
 import { Section } from '@/components/page/section';
 import { Segments } from '@/components/page/segments';
 import { Toggle } from '@/components/page/toggle';
-import { useProvided, useSession } from '@/features/app/context';
+import { useSession } from '@/features/app/context';
 import { AppLockContext } from '@/features/lock/lock-gate';
 import { useFamily, useSetting } from '@/features/records/use-records';
 import { ReminderSettings } from '@/features/reminders/reminder-settings';
 import { SyncSettings } from '@/features/sync/sync-settings';
+import { useProvided } from '@/services/context';
 import { LOCK_ENABLED } from '@/store/settings/lock';
 
 const UNITS = [

@@ -1,5 +1,5 @@
 import { showToast } from '@/components/overlay/toast';
-import { useServices } from '@/features/app/context';
+import { useServices } from '@/services/context';
 
 export function useOpenLink(): (url: string) => void {
   const { links } = useServices();

@@ -5,10 +5,11 @@ import { type ReactNode, useState } from 'react';
 import { FieldGroup, FormSheet, SegmentField, TextField, useSheetForm } from '@/components/form';
 import { Page } from '@/components/page/page';
 import { ProgressBar } from '@/components/page/progress-bar';
-import { useServices, useSessionManager } from '@/features/app/context';
+import { useSessionManager } from '@/features/app/context';
 import { goBack, stay } from '@/features/app/navigation';
 import { phoneZone } from '@/features/app/phone-zone';
 import { unlockKeptFamily, useKeptFamily } from '@/features/backup/use-kept-family';
+import { useServices } from '@/services/context';
 import type { KeptFamily } from '@/store/kept-family';
 
 const MILE_REGIONS = ['US', 'GB'];

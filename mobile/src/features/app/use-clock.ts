@@ -1,1 +1,0 @@
-export { useNow, useToday } from '@/services/use-clock';
