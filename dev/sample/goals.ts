@@ -5,7 +5,9 @@ import { getStars, listRatedSkills, RATING_INTERVAL_WEEKS } from './skills';
 import { ACTION_STEPS } from './words';
 
 const INTERVAL_WEEKS = 4;
-const DURATION_DAYS = 70;
+const DURATION_DAYS = 98;
+/** The goal of this week aims two stars up, so it stands at half today. */
+const HALFWAY_GOAL_WEEKS_AGO = 8;
 const STEP_INTERVAL_DAYS = 12;
 const JUGGLING_GOAL_WEEKS_AGO = 7;
 
@@ -20,7 +22,7 @@ function addSkillGoal({ add, random, athlete, monday, weeksAgo, today }: SampleW
     skillId: skill?.id,
     title: skill ? `Better ${skill.name.toLowerCase()}` : 'Talk more on defense',
     currentLevel,
-    targetLevel: currentLevel + 1,
+    targetLevel: Math.min(5, currentLevel + (weeksAgo === HALFWAY_GOAL_WEEKS_AGO ? 2 : 1)),
     targetSetOn: monday,
     startDate: monday,
     targetDate: shiftDay(monday, DURATION_DAYS),
@@ -49,6 +51,6 @@ function addJugglingGoal({ add, athlete, monday, weeksAgo }: SampleWeek): void {
 }
 
 export function addGoals(week: SampleWeek): void {
-  if (week.weeksAgo % INTERVAL_WEEKS === 2) addSkillGoal(week);
+  if (week.weeksAgo > 0 && week.weeksAgo % INTERVAL_WEEKS === 0) addSkillGoal(week);
   if (week.weeksAgo === JUGGLING_GOAL_WEEKS_AGO) addJugglingGoal(week);
 }

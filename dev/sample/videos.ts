@@ -1,7 +1,7 @@
 import { isKeeper } from '@cleatbook/domain/athletes/position';
 import { shiftDay } from '@cleatbook/domain/days';
 import type { SampleContext, SampleWeek } from './context';
-import { getGameId, getOpponent } from './games';
+import { getGameId } from './games';
 
 const HIGHLIGHT_INTERVAL_WEEKS = 4;
 const TRAINING_VIDEOS = [
@@ -42,9 +42,9 @@ export function addVideo(week: SampleWeek): void {
   }
 
   const { title, tags, moments } = random.pick(GAME_VIDEOS[isKeeper(athlete) ? 'keeper' : 'outfield']);
-  const game = { gameId: getGameId(week, athlete.id, weeksAgo), title: `${title} vs ${getOpponent(week)}` };
+  const gameId = getGameId(week, athlete.id, weeksAgo);
   const highlight = weeksAgo % HIGHLIGHT_INTERVAL_WEEKS === 1;
-  add('video', date, { ...link, ...game, kind: 'game', tags, highlight }, videoId);
+  add('video', date, { ...link, kind: 'game', gameId, title, tags, highlight }, videoId);
   for (const [index, text] of moments.entries())
     add('videoMoment', date, { videoId, text, offsetSec: 60 * index + random.between(5, 55) });
 }

@@ -113,6 +113,13 @@ test('a skill is found with its level', () => {
   expect(searchSkills(recordSet, parseQuery('TOUCH'), ['sam'])).toMatchObject([{ skill: FIRST_TOUCH, stars: 4 }]);
 });
 
+test('a rated skill comes before an unrated one', () => {
+  const rating = record('skillRating', { athleteId: 'mia', skillId: 'first-touch' });
+  const recordSet = createRecordSet(FIRST_TOUCH, record('athlete', { id: 'mia' }), rating);
+  const matches = searchSkills(recordSet, parseQuery('touch'), ['sam', 'mia']);
+  expect(matches.map(({ athleteId }) => athleteId)).toEqual(['mia', 'sam']);
+});
+
 test('a result quotes the field that matched', () => {
   const review = record('gameReview', { coachFeedback: 'First to the ball', reflection: 'My first touch bounced' });
   const [entry] = findEntries(createRecordSet(review), 'first touch');

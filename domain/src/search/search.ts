@@ -53,11 +53,13 @@ export function searchSkills(
   athleteIds: readonly string[],
 ): SkillMatch[] {
   if (terms.length === 0) return [];
-  return athleteIds.flatMap((athleteId) =>
+  const matches = athleteIds.flatMap((athleteId) =>
     [...getVisibleSkills(recordSet, athleteId), ...getHiddenSkills(recordSet, athleteId)]
       .filter(({ name }) => hasEveryTerm(foldText(name), terms))
       .map((skill) => ({ athleteId, ...getSkillLevel(recordSet, athleteId, skill) })),
   );
+  // Rated skills come first, since only they have a history to open.
+  return [...matches.filter(({ stars }) => stars), ...matches.filter(({ stars }) => !stars)];
 }
 
 /** Returns the first of the passages that contain the most `terms`. The whole phrase counts as one more. */

@@ -136,3 +136,11 @@ flow('a new minute re-renders no row or card', async () => {
   expectVisible(/^(6|18):01/);
   expect([renderCounts.DisplayRow, renderCounts.SyncBadge]).toEqual([undefined, undefined]);
 });
+
+flow('a week of unlogged practices waits behind one row', async () => {
+  const practices = record('eventSeries', { weekdays: [0, 1, 2, 4, 5, 6], startDate: '2027-03-01' });
+  await launchApp({ records: [record('athlete'), practices] });
+  expectAbsent(/^Practice, .*Mar 4/);
+  await press(/^\d+ more to do$/i);
+  expectVisible(/^Practice, .*Mar 4/);
+});

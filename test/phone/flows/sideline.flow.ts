@@ -4,6 +4,7 @@ import {
   countRenders,
   expectAbsent,
   expectVisible,
+  fill,
   flow,
   getInput,
   launchApp,
@@ -39,6 +40,14 @@ flow('a new game can be played in quarters from the bench', async () => {
   await launchApp({ records: [SAM], path: '/athletes/sam/games' });
   for (const name of ['Kick off a game', 'Quarters', 'Bench', 'Kick off', 'Break', '2nd quarter']) await press(name);
   expectVisible('Sam, Bench, 0 min');
+});
+
+flow('a second team can be added at kick-off', async () => {
+  await launchApp({ records: [SAM], path: '/athletes/sam/games' });
+  for (const name of ['Kick off a game', 'Teams', 'For another team']) await press(name);
+  await fill('Team name', 'School');
+  for (const name of ['Save team', 'Save details', 'Kick off']) await press(name);
+  expectVisible('School 0');
 });
 
 flow('a keeper’s save is one press', async () => {

@@ -39,6 +39,22 @@ flow.main('the Week key shows every child’s events with their overlap', async 
   expectVisible(/Sam, practice, Overlaps with Mia until 17:30$/);
 });
 
+flow('late in a busy week, the earlier days are one tap away', async () => {
+  const records = [...family, record('eventSeries', { weekdays: [1, 2], title: 'Gym' }), createGame()];
+  await launchApp({ records, path: '/week', now: '2027-03-13T08:00' });
+  expectVisible(/Sam vs Millford/);
+  expectAbsent(/Mia, practice/);
+  await press(/^Earlier this week/);
+  expectVisible(/Mia, practice/);
+});
+
+flow('a tap on the selected game of today opens its details', async () => {
+  await launchApp({ records: [record('athlete'), record('event', { opponent: 'Millford' })], now: '2027-03-10T06:00' });
+  await press(/^vs Millford, /);
+  expectVisible('Edit event');
+  expectAbsent('Save event');
+});
+
 flow('the week can show one child', async () => {
   await launchApp({ records: family, path: '/week' });
   await press('Mia', { role: 'radio' });

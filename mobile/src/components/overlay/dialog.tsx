@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
+import type { Glyph } from '@/components/icon';
 import { Button } from '@/components/page/button';
 import { RowGroup } from '@/components/page/card';
 import { Row } from '@/components/page/row';
 import { Text } from '@/components/text';
+import { MenuTiles } from './menu-tiles';
 import { Panel } from './panel';
 import { blockDoubleTap } from './touch-blocker';
 
@@ -11,6 +13,8 @@ interface Answer<Value> {
   value: Value;
   title: string;
   kind?: 'main' | 'neutral' | 'danger';
+  /** Answers with icons are drawn as tiles. */
+  icon?: Glyph;
 }
 
 export interface Question {
@@ -89,7 +93,7 @@ export function DialogQueue(): ReactNode {
           {dialog.message}
         </Text>
       )}
-      {dialog.answers.map(({ value, title, kind }, index) => (
+      {dialog.answers.some(({ icon }) => icon) ? <MenuTiles items={dialog.answers} onSelect={closeDialog} /> : dialog.answers.map(({ value, title, kind }, index) => (
         <Button key={index} title={title} kind={kind} onPress={() => closeDialog(value)} />
       ))}
       {cancelButton}

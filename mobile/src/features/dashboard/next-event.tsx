@@ -1,4 +1,5 @@
 import { nextOccurrence, type Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay, type WallTime, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,6 @@ import { Press } from '@/components/press';
 import { Text } from '@/components/text';
 import { open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
-import { eventHeading } from '@/features/schedule/wording';
 import { useClockModel } from '@/services/use-clock';
 import { useMetrics } from '@/theme/metrics';
 import { layout, size, space } from '@/theme/tokens';
@@ -26,7 +26,7 @@ export function NextEvent({ athleteId }: { athleteId: string }): ReactNode {
     const occurrence = nextOccurrence(recordSet, athleteId, wallTimeOf(now));
     return { next: occurrence, time: occurrence && formatStart(occurrence, wallTimeOf(now)) };
   });
-  const title = next ? eventHeading(next) : 'Nothing scheduled';
+  const title = next ? formatShortTitle(recordSet, next) : 'Nothing scheduled';
   const day = next?.day;
   const openSchedule = (): void => open(`/athletes/${athleteId}/schedule`, { day });
   return (

@@ -45,7 +45,7 @@ export function GameRow({ review, teamName }: Props): ReactNode {
     >
       <Row
         title={title}
-        detail={details(facts, rating != null && `rated ${rating}`)}
+        detail={details(facts, rating != null && `rated\u00A0${rating}`)}
         end={
           shortResult ? <ValueChip value={shortResult} /> : face && <Icon glyph={face.glyph} size={26} tone="muted" />
         }

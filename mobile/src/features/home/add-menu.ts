@@ -1,3 +1,12 @@
+import Activity from 'lucide-react-native/icons/activity';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { ask } from '@/components/overlay/dialog';
 import { chooseGameToKickOff } from '@/features/sideline/open-sideline';
 import type { HomeCommands, HomeHandler } from './home-row';
@@ -21,15 +30,15 @@ const kickOffGame: HomeHandler = async ({ chooseAthlete, session, today }) => {
 };
 
 const MENU_ITEMS = [
-  { title: 'Workout', value: addWorkout },
-  { title: 'Test', value: createFormHandler('/test', 'Whose test?') },
-  { title: 'Event', value: createFormHandler('/event', 'Whose event?') },
-  { title: 'Video', value: createFormHandler('/video', 'Whose video?') },
-  { title: 'Note', value: createFormHandler('/note', 'Who is the note about?', { from: 'home' }) },
-  { title: 'Coach evaluation', value: createFormHandler('/evaluation', 'Whose evaluation?', { from: 'home' }) },
-  { title: 'Kick off a game', value: kickOffGame },
-  { title: 'Time off', value: createFormHandler('/time-off', 'Whose time off?') },
-  { title: 'Athlete', value: addAthlete },
+  { title: 'Kick off a game', icon: Trophy, value: kickOffGame },
+  { title: 'Workout', icon: Activity, value: addWorkout },
+  { title: 'Test', icon: Timer, value: createFormHandler('/test', 'Whose test?') },
+  { title: 'Note', icon: NotebookPen, value: createFormHandler('/note', 'Who is the note about?', { from: 'home' }) },
+  { title: 'Video', icon: Clapperboard, value: createFormHandler('/video', 'Whose video?') },
+  { title: 'Coach evaluation', icon: ClipboardList, value: createFormHandler('/evaluation', 'Whose evaluation?', { from: 'home' }) },
+  { title: 'Event', icon: CalendarDays, value: createFormHandler('/event', 'Whose event?') },
+  { title: 'Time off', icon: CalendarOff, value: createFormHandler('/time-off', 'Whose time off?') },
+  { title: 'Athlete', icon: UserPlus, value: addAthlete },
 ];
 
 export async function showAddMenu(commands: HomeCommands): Promise<void> {

@@ -34,7 +34,7 @@ export const AthleteCard = memo(function AthleteCard({
   const age = formatAge(athlete, today);
   const hasAge = getAge(athlete, today) > 0;
   const ageText = hasAge ? `Age ${age}` : `Born ${birthYear}`;
-  const shortAgeText = hasAge ? age : ageText;
+  const shortAgeText = hasAge ? age.replace(' or ', '/') : ageText;
   return (
     <PressableKey
       aria-label={[name, ageText, position, lastActivity, getSyncLabel(syncStatus, unsentClipCount)]

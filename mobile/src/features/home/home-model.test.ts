@@ -3,7 +3,7 @@ import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { record } from '@cleatbook/test/support/records';
 import { describe, expect, test } from 'vitest';
 import { createHomeContext } from '@cleatbook/test/support/home';
-import { buildHomeModel, getSelectedRow } from './home-model';
+import { buildHomeModel, collapseRows, getSelectedRow } from './home-model';
 import { type HomeRow, URGENCY } from './home-row';
 import { getRowContent } from './row-content';
 import { ROW_SOURCES } from './row-sources';
@@ -29,7 +29,7 @@ const createEvent = (id: string, day: string, hour: number, fields: object = {})
   });
 const getRows = (...args: Parameters<typeof createHomeContext>) =>
   buildHomeModel(ROW_SOURCES, createHomeContext(...args)).rows;
-const getIds = (rows: HomeRow[]) => rows.map(({ id }) => id);
+const getIds = (rows: readonly HomeRow[]) => rows.map(({ id }) => id);
 const getEventLabels = (records: SyncRecord[]) =>
   getRows(records)
     .filter(({ id }) => id.startsWith('event:'))
@@ -77,6 +77,27 @@ describe('getSelectedRow', () => {
   });
 });
 
+describe('collapseRows', () => {
+  const rows = [
+    createRow('today'),
+    ...['log 1', 'log 2', 'log 3'].map((id) => createRow(id, { collapseGroup: 'workout' })),
+    ...['setup 1', 'setup 2'].map((id) => createRow(id, { collapseGroup: 'setup' })),
+    createRow('session'),
+  ];
+
+  test('the last collapsible rows are omitted first', () => {
+    expect(getIds(collapseRows(rows, 5))).toEqual(['today', 'log 1', 'log 2', 'setup 1', 'session']);
+  });
+
+  test('the first row of each group stays', () => {
+    expect(getIds(collapseRows(rows, 1))).toEqual(['today', 'log 1', 'setup 1', 'session']);
+  });
+
+  test('a single excess row stays', () => {
+    expect(collapseRows(rows, 6)).toEqual(rows);
+  });
+});
+
 describe('event rows', () => {
   const game = createEvent('Game', '03-06', 10, { type: 'game', opponent: 'Northside', location: 'Oak Park' });
 
@@ -93,6 +114,15 @@ describe('event rows', () => {
     [19, 'Review'],
   ])('at 18:00, with a practice at %i:00 and a game to review, the key says %s', (hour, expectedTitle) => {
     expect(getSelectedRow(getRows([game, createEvent('Practice', '03-10', hour)]))?.action.title).toBe(expectedTitle);
+  });
+
+  test('a game later today is selected before an earlier practice', () => {
+    const records = [createEvent('Practice', '03-09', 17), createEvent('Cup', '03-10', 21, { type: 'game' })];
+    expect(getSelectedRow(getRows(records))?.id).toBe('event:Cup');
+  });
+
+  test('a practice within two hours is selected before a home session', () => {
+    expect(getSelectedRow(getRows([createEvent('Practice', '03-10', 19)]))?.id).toBe('event:Practice');
   });
 
   test('a logged event shows the minutes of its workout', () => {
@@ -121,11 +151,11 @@ describe('first run', () => {
 
   test('a parent is offered four setup steps', () => {
     expect(getIds(getRows([], { settings }))).toEqual([
-      'home-session:sam',
       'first-assessment:sam',
       'club-calendar',
       'recovery-key',
       'invite',
+      'home-session:sam',
     ]);
   });
 
@@ -138,7 +168,7 @@ describe('first run', () => {
   });
 
   test('an athlete’s only setup step is the assessment', () => {
-    expect(getIds(getRows([], { settings, isParent: false }))).toEqual(['home-session:sam', 'first-assessment:sam']);
+    expect(getIds(getRows([], { settings, isParent: false }))).toEqual(['first-assessment:sam', 'home-session:sam']);
   });
 
   test.each([

@@ -40,6 +40,19 @@ export function buildHomeModel(sources: readonly HomeRowSource[], context: HomeC
   return { rows, isIncomplete };
 }
 
+/**
+ * Returns `rows` without those that exceed `maxRowCount`, omitting from the end the rows that follow the first of their
+ * `collapseGroup`. A single row is never omitted, since the "more" row would take its position.
+ */
+export function collapseRows(rows: readonly VisibleRow[], maxRowCount: number): readonly VisibleRow[] {
+  const excessCount = Math.max(0, rows.length - maxRowCount);
+  const omittedRows = rows
+    .filter((row) => row.collapseGroup && row !== rows.find(({ collapseGroup }) => collapseGroup === row.collapseGroup))
+    .reverse()
+    .slice(0, excessCount);
+  return omittedRows.length > 1 ? rows.filter((row) => !omittedRows.includes(row)) : rows;
+}
+
 /** Returns the tapped row until it is gone or its urgency changes, as when it is logged. Then the most urgent row. */
 export function getSelectedRow(rows: readonly VisibleRow[], selection?: RowSelection): VisibleRow | undefined {
   const maxUrgency = Math.max(...rows.map(({ urgency }) => urgency));

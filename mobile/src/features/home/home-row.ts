@@ -18,14 +18,20 @@ export const URGENCY = {
   dueToday: 70,
   /** Was started and left, such as a draft. */
   unfinished: 60,
+  /** A game later today. */
+  gameDay: 55,
   /** Waits from an earlier day. */
   overdue: 50,
+  /** An event that it is nearly time to leave for. */
+  startsSoon: 45,
   /** A step of the first run. */
   setup: 40,
   /** Could be done at any time. */
   suggested: 30,
   /** Has not begun. */
   upcoming: 20,
+  /** Can be left to a parent. */
+  optional: 10,
   /** Needs no action: done, over or canceled. */
   none: 0,
 } as const;
@@ -60,6 +66,8 @@ export interface HomeRow {
   /** Keeps the row on a sibling's own Home. */
   isFamilyWide?: boolean;
   urgency: number;
+  /** On a full display, only the first row of each group is sure to show. A row without a group always shows. */
+  collapseGroup?: 'workout' | 'gameReview' | 'setup';
   title: string;
   /** At the right of the title. */
   value?: string;

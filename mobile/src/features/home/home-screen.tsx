@@ -3,7 +3,8 @@ import { timeOfDay, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { type ReactNode, useState } from 'react';
 import { clock, weekdayDate } from '@/components/format';
 import { Display } from '@/components/scoreboard/display';
-import { DisplayLine } from '@/components/scoreboard/display-text';
+import { DisplayRow } from '@/components/scoreboard/display-row';
+import { DisplayLine, DisplayText } from '@/components/scoreboard/display-text';
 import { PitchMessage } from '@/components/scoreboard/pitch-message';
 import { Scoreboard } from '@/components/scoreboard/scoreboard';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
@@ -13,7 +14,7 @@ import { useClockModel, useNow } from '@/services/use-clock';
 import { AthleteList } from './athlete-list';
 import { HomeControls } from './home-controls';
 import { HomeHeader } from './home-header';
-import { buildHomeModel, getSelectedRow, type RowSelection } from './home-model';
+import { buildHomeModel, collapseRows, getSelectedRow, type RowSelection } from './home-model';
 import { HomeRows } from './home-rows';
 import { findOwnAthlete } from './own-athlete';
 import { PlayerBanner } from './player-banner';
@@ -21,6 +22,9 @@ import { ROW_SOURCES } from './row-sources';
 import { getPlayerAnswerRows, isAskingForPlayer } from './sources/player-question';
 import { useHomeCommands } from './use-home-commands';
 import { useHomeContext } from './use-home-context';
+
+/** What a phone's display holds without scrolling. An athlete's own Home also has their bests. */
+const MAX_ROW_COUNT = { family: 5, athlete: 3 };
 
 function EmptyMessage({ hasAthletes }: { hasAthletes: boolean }): ReactNode {
   const family = useFamily();
@@ -40,12 +44,16 @@ export function HomeScreen(): ReactNode {
   const { isBodyScrollable } = useScoreboardLayout();
   const runHandler = useHomeCommands(athletes);
   const [selection, setSelection] = useState<RowSelection>();
+  const [isExpanded, setIsExpanded] = useState(false);
   const ownAthlete = findOwnAthlete(recordSet, context.memberId);
   const isAsking = isAskingForPlayer(context);
   const { rows, isIncomplete } = useClockModel((now) =>
     buildHomeModel(isAsking ? [getPlayerAnswerRows] : ROW_SOURCES, { ...context, now: wallTimeOf(now) }),
   );
-  const selectedRow = getSelectedRow(rows, selection);
+  const collapsedRows = collapseRows(rows, ownAthlete ? MAX_ROW_COUNT.athlete : MAX_ROW_COUNT.family);
+  const omittedCount = rows.length - collapsedRows.length;
+  const visibleRows = isExpanded ? rows : collapsedRows;
+  const selectedRow = getSelectedRow(visibleRows, selection);
   const hasAthletes = athletes.length > 0;
   const isEmpty = !hasAthletes || (rows.length === 0 && !isIncomplete);
   // In a body that scrolls, a long display would push the athletes out of sight. An athlete's own day still comes first.
@@ -62,7 +70,12 @@ export function HomeScreen(): ReactNode {
         <Banners />
         {isAsking && <DisplayLine role="heading" variant="heading" text="Which player are you?" />}
         {ownAthlete && <PlayerBanner recordSet={recordSet} athlete={ownAthlete} />}
-        <HomeRows rows={rows} selectedId={selectedRow?.id} onSelect={setSelection} onRun={runHandler} />
+        <HomeRows rows={visibleRows} selectedId={selectedRow?.id} onSelect={setSelection} onRun={runHandler} />
+        {omittedCount > 0 && (
+          <DisplayRow aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+            <DisplayText centered tone="dim">{isExpanded ? 'Show fewer' : `${omittedCount} more to do`}</DisplayText>
+          </DisplayRow>
+        )}
         {isIncomplete && <DisplayLine tone="dim" text="Some rows can’t be shown" />}
         {isEmpty && <EmptyMessage hasAthletes={hasAthletes} />}
       </Display>

@@ -2,7 +2,7 @@ import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { expect, test } from 'vitest';
 import { createHomeContext } from '@cleatbook/test/support/home';
 import { record } from '@cleatbook/test/support/records';
-import { buildHomeModel } from './home-model';
+import { buildHomeModel, getSelectedRow } from './home-model';
 import { ROW_SOURCES } from './row-sources';
 import { getChallengeRows } from './sources/challenge';
 import { isAskingForPlayer } from './sources/player-question';
@@ -26,6 +26,12 @@ test('a draft about a sibling stays on an athlete’s own Home, under the siblin
   const drafts = [{ key: 'draft', title: 'Note', athleteId: 'mia', open() {}, discard() {} }];
   const { rows } = buildHomeModel(ROW_SOURCES, { ...context, athletes, drafts });
   expect(rows.filter(({ athleteId }) => athleteId === 'mia')).toMatchObject([{ athleteName: 'Mia', title: 'Draft' }]);
+});
+
+test('an athlete’s own Home selects the home session before an earlier practice', () => {
+  const practice = record('event', { type: 'practice', start: '2027-03-09T17:00', end: '2027-03-09T18:00' });
+  const context = createOwnContext(practice, record('skill', { id: 'close-control' }), record('skillRating'));
+  expect(getSelectedRow(buildHomeModel(ROW_SOURCES, context).rows)?.id).toBe('home-session:sam');
 });
 
 test('the challenge is the ball test that was tried longest ago', () => {

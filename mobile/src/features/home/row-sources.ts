@@ -15,22 +15,22 @@ import { getNextEventRows } from './sources/next-events';
 import { getTodayEventRows } from './sources/today-events';
 import { getUnloggedEventRows } from './sources/unlogged-events';
 
-/** In display order: today, then what still waits, then what is to come. */
+/** In display order: the day's events, then what still waits, then what could be done. */
 export const ROW_SOURCES: readonly HomeRowSource[] = [
   getLostPhoneRows,
   includeSiblings(getCoveredEditRows),
   getClubChangeRows,
   getTodayEventRows,
+  getNextEventRows,
   getTimeOffRows,
-  getHomeSessionRows,
   getUnloggedEventRows,
   getKickOffRows,
   includeSiblings(getOpenGameRows),
   includeSiblings(getUnfinishedAssessmentRows),
   includeSiblings(getUnfinishedTestRows),
   includeSiblings(getDraftRows),
+  getFirstRunRows,
+  getHomeSessionRows,
   getRateAgainRows,
   getChallengeRows,
-  getNextEventRows,
-  getFirstRunRows,
 ];

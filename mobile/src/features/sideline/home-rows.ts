@@ -25,10 +25,10 @@ export function getKickOffRows(context: HomeContext): HomeRow[] {
       const isImminent = !allDay && getMinutesUntilStart(item.event, now) <= IMMINENT_MINUTES;
       return {
         ...createEventRow(item, context),
-        urgency: isImminent ? URGENCY.imminent : URGENCY.upcoming,
+        urgency: isImminent ? URGENCY.imminent : URGENCY.gameDay,
         action: { title: 'Kick off', run: ({ open }) => open('/sideline', { athleteId, gameId: id }) },
         hasShortcut: true,
-        open: ({ open }) => open('/event', { athleteId, id }),
+        open: ({ open }) => open('/event-details', { athleteId, id }),
       };
     });
 }

@@ -4,9 +4,9 @@ import { getTeam } from '@cleatbook/domain/teams/teams';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ChoiceField, FieldGroup, SegmentField, TextField, ToggleField } from '@/components/form';
+import { FieldGroup, SegmentField, TextField, ToggleField } from '@/components/form';
 import { useRecordSet } from '@/features/records/use-records';
-import { useTeams } from '@/features/teams/use-teams';
+import { TeamField } from '@/features/teams/team-field';
 import { FormPanel } from './form-panel';
 import type { GameSetup } from './sideline-actions';
 import { PERIOD_OPTIONS } from './wording';
@@ -23,7 +23,6 @@ interface Props {
 
 export function SetupPanel({ game, athleteName, setup, onSave, onClose }: Props): ReactNode {
   const { athleteId, date, review } = game;
-  const teamOptions = useTeams(athleteId).map(({ id, name }) => ({ value: id, title: name }));
   const teamId = getTeam(useRecordSet(), { athleteId, teamId: setup.teamId }, date).id;
   const form = useForm({ resolver: zodResolver(SCHEMA), defaultValues: { ...setup, teamId } });
   const submitForm = form.handleSubmit((values) => {
@@ -43,9 +42,7 @@ export function SetupPanel({ game, athleteName, setup, onSave, onClose }: Props)
             autoCorrect={false}
           />
         )}
-        {!review && teamOptions.length > 1 && (
-          <ChoiceField form={form} name="teamId" label="Team" options={teamOptions} />
-        )}
+        {!review && <TeamField form={form} name="teamId" athleteId={athleteId} day={date} />}
         <SegmentField isLabelHidden form={form} name="periodCount" label="Periods" options={PERIOD_OPTIONS} />
         <ToggleField form={form} name="isStarter" label={`${athleteName} on at kick-off`} />
       </FieldGroup>

@@ -1,3 +1,4 @@
+import { formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import { type ClubChange, listClubChanges } from '@cleatbook/domain/today/club-changes';
 import { type HomeContext, type HomeRow, URGENCY } from '@/features/home/home-row';
@@ -10,7 +11,7 @@ export const CHANGE_TITLES: Record<ClubChange['kind'], string> = {
   moved: 'Moved by the club',
 };
 
-function createChangeRow(change: ClubChange, { formatDay, formatTime }: HomeContext): HomeRow {
+function createChangeRow(change: ClubChange, { recordSet, formatDay, formatTime }: HomeContext): HomeRow {
   const { key, event, kind, previousTime, previousLocation } = change;
   const { id, athleteId } = event;
   const formatStart = ({ start, allDay }: { start: string; allDay: boolean }): string =>
@@ -19,7 +20,7 @@ function createChangeRow(change: ClubChange, { formatDay, formatTime }: HomeCont
     id: `club-change:${id}`,
     athleteId,
     urgency: URGENCY.dueToday,
-    title: event.opponent ? `vs ${event.opponent}` : event.title,
+    title: formatShortTitle(recordSet, event),
     details: [
       { facts: [CHANGE_TITLES[kind]] },
       { facts: [previousTime ? `Now ${formatStart(event)}` : formatStart(event)] },

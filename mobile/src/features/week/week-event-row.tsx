@@ -1,7 +1,7 @@
-import { shortName } from '@cleatbook/domain/athletes/roster';
 import { findClubEvent } from '@cleatbook/domain/calendars/copies';
 import type { Day } from '@cleatbook/domain/days';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import { formatShortLocation } from '@cleatbook/domain/schedule/short-text';
 import type { AgendaItem } from '@cleatbook/domain/today/agenda';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,8 +22,8 @@ export function WeekEventRow({ item: { event, log, excuse, overlap }, day, recor
   const status = event.cancelled ? cancellation : excuse;
   const isPending = !status && !log;
   const time = formatStartTime(event, day);
-  const title = formatEventName(shortName(recordSet, event.athleteId), event);
-  const detail = status ?? details(isPending && day === event.day && formatArrival(event), event.location);
+  const title = formatEventName(recordSet, event);
+  const detail = status ?? details(isPending && day === event.day && formatArrival(event), formatShortLocation(event));
   const venueTime = isPending && day === event.day && formatVenueTime(event);
   const overlapText = isPending && overlap && formatOverlap(event, overlap);
   return (

@@ -4,6 +4,7 @@ import { HORIZON_DAYS } from '@cleatbook/domain/schedule/series';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { listTimeOff } from '@cleatbook/domain/time-off/time-off';
 import { getWeekItems } from '@cleatbook/domain/today/agenda';
+import { pluralize } from '@cleatbook/domain/words';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -26,12 +27,15 @@ import { useClockModel, useToday } from '@/services/use-clock';
 import { WeekEventRow } from './week-event-row';
 
 const EVERYONE = '';
+/** More events than this before today would push today off the screen. */
+const MAX_EARLIER_COUNT = 3;
 
 export function WeekScreen(): ReactNode {
   const recordSet = useRecordSet();
   const today = useToday();
   const [weekOffset, setWeekOffset] = useState(0);
   const [selectedId, setSelectedId] = useState(EVERYONE);
+  const [isEarlierExpanded, setIsEarlierExpanded] = useState(false);
   const monday = shiftDay(weekStart(today), 7 * weekOffset);
   const sunday = shiftDay(monday, 6);
   const selectedAthlete = recordSet.get('athlete', selectedId);
@@ -50,6 +54,9 @@ export function WeekScreen(): ReactNode {
       .filter(({ event }) => !selectedAthlete || event.athleteId === selectedId)
       .map((item) => ({ item, day })),
   }));
+  const remainingGroups = groups.filter(({ key, items }) => key >= today && items.length > 0);
+  const earlierCount = groups.flatMap(({ key, items }) => (key < today ? items : [])).length;
+  const isEarlierCollapsed = !isEarlierExpanded && earlierCount > MAX_EARLIER_COUNT && remainingGroups.length > 0;
   const addEvent = async (): Promise<void> => {
     const athleteId = await chooseAthlete('Whose event?', athletes);
     if (athleteId) open('/event', { athleteId, day: weekOffset === 0 ? today : monday });
@@ -68,7 +75,7 @@ export function WeekScreen(): ReactNode {
     >
       <GroupedList
         key={monday}
-        groups={groups}
+        groups={isEarlierCollapsed ? remainingGroups : groups}
         getKey={({ item }) => item.event.id}
         renderRow={({ item, day }) => <WeekEventRow item={item} day={day} recordSet={recordSet} />}
         empty={<EmptyState icon={CalendarDays} title="Nothing planned" />}
@@ -98,6 +105,9 @@ export function WeekScreen(): ReactNode {
               />
             ))}
           </RowGroup>
+        )}
+        {isEarlierCollapsed && (
+          <Row title="Earlier this week" value={pluralize(earlierCount, 'event')} tone="muted" isExpanded={false} onPress={() => setIsEarlierExpanded(true)} />
         )}
       </GroupedList>
     </Page>

@@ -1,5 +1,8 @@
+import { shortName } from '@cleatbook/domain/athletes/roster';
 import type { Day } from '@cleatbook/domain/days';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
 import type { ClubChange } from '@cleatbook/domain/today/club-changes';
 import { getArrivalTime, type Overlap } from '@cleatbook/domain/today/overlaps';
@@ -11,9 +14,11 @@ function formatTime(time: WallTime): string {
 }
 
 /** Returns "Sam vs Millford" or "Sam, practice". */
-export function formatEventName(athleteName: string, { title, type, opponent }: Occurrence): string {
-  if (opponent) return `${athleteName} vs ${opponent}`;
-  return `${athleteName}, ${title.toLowerCase() === type ? type : title}`;
+export function formatEventName(recordSet: RecordSet, event: Occurrence): string {
+  const athleteName = shortName(recordSet, event.athleteId);
+  const title = formatShortTitle(recordSet, event);
+  if (event.opponent) return `${athleteName} ${title}`;
+  return `${athleteName}, ${title.toLowerCase() === event.type ? event.type : title}`;
 }
 
 /** The time column of `event` on `day`, which may be a later day of a tournament. */

@@ -1,4 +1,6 @@
+import { getMinutesUntilStart } from '@cleatbook/domain/games/pending';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { formatShortLocation, formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import { type AgendaItem, isOn } from '@cleatbook/domain/today/agenda';
 import { type Log, getEventMinutes, getWorkoutDefaults } from '@cleatbook/domain/today/logging';
@@ -6,6 +8,8 @@ import { getArrivalTime } from '@cleatbook/domain/today/overlaps';
 import { pluralize } from '@cleatbook/domain/words';
 import { createAbsenceAction } from '@/features/time-off/home-rows';
 import { type HomeCommands, type HomeContext, type HomeHandler, type HomeRow, URGENCY } from '../home-row';
+
+const STARTS_SOON_MINUTES = 120;
 
 export function logWorkout(
   { session, runUndoable }: Pick<HomeCommands, 'session' | 'runUndoable'>,
@@ -28,11 +32,16 @@ function getTimeFacts(event: Occurrence, { today, formatDay, formatTime }: HomeC
   return [isOn(event, today) ? `Since ${formatDay(event.day)}` : formatDay(event.day)];
 }
 
+function getUpcomingUrgency(event: Occurrence, { now }: HomeContext): number {
+  const isSoon = !event.allDay && getMinutesUntilStart(event, now) <= STARTS_SOON_MINUTES;
+  return isSoon ? URGENCY.startsSoon : URGENCY.upcoming;
+}
+
 /** Returns an event's row. A source that offers something else for the event can spread it and keep its id. */
 export function createEventRow({ event, overlap, log, excuse, offer }: AgendaItem, context: HomeContext): HomeRow {
   const { id, athleteId } = event;
   const timeFacts = getTimeFacts(event, context);
-  const identity = { id: `event:${id}`, athleteId, title: event.opponent ? `vs ${event.opponent}` : event.title };
+  const identity = { id: `event:${id}`, athleteId, title: formatShortTitle(context.recordSet, event) };
   if (log) {
     return {
       ...identity,
@@ -53,10 +62,10 @@ export function createEventRow({ event, overlap, log, excuse, offer }: AgendaIte
   const arrival = isUpcoming && !!event.arrivalMinutes && context.formatTime(timeOfDay(getArrivalTime(event)));
   const row: HomeRow = {
     ...identity,
-    urgency: isUpcoming ? URGENCY.upcoming : URGENCY.none,
+    urgency: isUpcoming ? getUpcomingUrgency(event, context) : URGENCY.none,
     value: offer === 'workout' ? `${getEventMinutes(event)} min` : undefined,
     details: [
-      { facts: [...timeFacts, !isOver && event.location], value: status },
+      { facts: [...timeFacts, !isOver && formatShortLocation(event)], value: status },
       { facts: [arrival && `Arrive ${arrival}`, overlap && `Overlaps with ${overlap.names.join(' and ')}`] },
     ],
     action: { title: 'Open', run: openEvent },

@@ -11,6 +11,7 @@ function getAssessmentSteps({ athletes, recordSet }: HomeContext): SetupStep[] {
     .map(({ id: athleteId }) => ({
       id: `first-assessment:${athleteId}`,
       athleteId,
+      collapseGroup: 'setup',
       title: 'First assessment',
       details: [{ facts: ['8 skills'], value: '1 min' }],
       action: { title: 'Start', run: ({ open }) => open('/assess', { athleteId, set: 'starter' }) },
@@ -27,6 +28,7 @@ function getCalendarSteps({ recordSet }: HomeContext): SetupStep[] {
   return [
     {
       id: 'club-calendar',
+      collapseGroup: 'setup',
       title: 'Add club calendar',
       details: [{ facts: ['Link or file'] }],
       action: { title: 'Open', run: addCalendar },
@@ -56,6 +58,7 @@ function getInviteSteps({ recordSet }: HomeContext): SetupStep[] {
   return [
     {
       id: 'invite',
+      collapseGroup: 'setup',
       title: 'Invite family',
       details: [{ facts: ['Parent or athlete'] }],
       action: { title: 'Open', run: ({ open }) => open('/invites') },
