@@ -9,7 +9,9 @@ const STREET_ADDRESS_SUFFIX = /[,\n]\s*\d+\w?\s[\s\S]*$/;
 export function formatShortTitle(recordSet: RecordSet, { title, opponent, source }: Occurrence): string {
   if (opponent) return `vs ${opponent}`;
   const feed = source.kind === 'feed' ? recordSet.get('calendarFeed', source.feedId) : undefined;
-  const prefix = [feed?.name, feed?.teamName].find((name) => name && title.toLowerCase().startsWith(name.toLowerCase()));
+  const prefix = [feed?.name, feed?.teamName].find(
+    (name) => name && title.toLowerCase().startsWith(name.toLowerCase()),
+  );
   const remainder = title.slice(prefix?.length);
   return SEPARATOR_PREFIX.test(remainder) ? remainder.replace(SEPARATOR_PREFIX, '') : title;
 }

@@ -61,11 +61,12 @@ export function getWeekItems(recordSet: RecordSet, monday: Day, now: WallTime): 
   return weekDays(monday).map((day) => ({ day, items: createDayItems(recordSet, events, day, now) }));
 }
 
-/** Returns the events of the first day after today on which any starts. */
-export function getNextDayItems(recordSet: RecordSet, now: WallTime): AgendaItem[] {
+/** Returns the events of the first day after today on which an event of one of `athletes` starts. */
+export function getNextDayItems(recordSet: RecordSet, now: WallTime, athletes = roster(recordSet)): AgendaItem[] {
   for (const { from, to } of generateFutureRanges(shiftDay(now.slice(0, 10), 1), SEARCH_GROWTH_RATE)) {
     const events = listFamilyEvents(recordSet, from, to, now).filter(({ day }) => day >= from);
-    if (events[0]) return createDayItems(recordSet, events, events[0].day, now);
+    const firstEvent = events.find(({ athleteId }) => athletes.some(({ id }) => id === athleteId));
+    if (firstEvent) return createDayItems(recordSet, events, firstEvent.day, now);
   }
   return [];
 }

@@ -40,7 +40,7 @@ flow.main('the Week key shows every child’s events with their overlap', async 
 });
 
 flow('late in a busy week, the earlier days are one tap away', async () => {
-  const records = [...family, record('eventSeries', { weekdays: [1, 2], title: 'Gym' }), createGame()];
+  const records = [...family, record('eventSeries', { weekdays: [1, 2], startDate: '2027-03-01' }), createGame()];
   await launchApp({ records, path: '/week', now: '2027-03-13T08:00' });
   expectVisible(/Sam vs Millford/);
   expectAbsent(/Mia, practice/);
@@ -53,6 +53,12 @@ flow('a tap on the selected game of today opens its details', async () => {
   await press(/^vs Millford, /);
   expectVisible('Edit event');
   expectAbsent('Save event');
+});
+
+flow('today’s game can be kicked off from its details', async () => {
+  await launchApp({ records: [...family, createGame()], path: GAME_PATH, now: '2027-03-13T09:55' });
+  await press('Kick off');
+  expectVisible('Quarters');
 });
 
 flow('the week can show one child', async () => {

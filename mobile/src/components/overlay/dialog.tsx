@@ -69,6 +69,13 @@ export function DialogQueue(): ReactNode {
   // Urgent, because an open panel may be waiting for the answer.
   const panelProps = { isUrgent: true, title: dialog.title, onClose: () => closeDialog() };
   const cancelButton = <Button title={dialog.cancel ?? 'Cancel'} onPress={panelProps.onClose} />;
+  if (dialog.answers.some(({ icon }) => icon)) {
+    return (
+      <Panel key={dialog.title} {...panelProps} footer={cancelButton}>
+        <MenuTiles items={dialog.answers} onSelect={closeDialog} />
+      </Panel>
+    );
+  }
   if (isMenu(dialog)) {
     return (
       <Panel key={dialog.title} {...panelProps} footer={cancelButton}>
@@ -93,7 +100,7 @@ export function DialogQueue(): ReactNode {
           {dialog.message}
         </Text>
       )}
-      {dialog.answers.some(({ icon }) => icon) ? <MenuTiles items={dialog.answers} onSelect={closeDialog} /> : dialog.answers.map(({ value, title, kind }, index) => (
+      {dialog.answers.map(({ value, title, kind }, index) => (
         <Button key={index} title={title} kind={kind} onPress={() => closeDialog(value)} />
       ))}
       {cancelButton}

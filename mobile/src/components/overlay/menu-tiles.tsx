@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     gap: space.tight,
     paddingTop: space.row,
     paddingBottom: space.tight,
-    paddingHorizontal: space.hair,
+    paddingHorizontal: space.tight,
   },
   row: { ...layout.surface, ...layout.row, width: '100%', minHeight: size.row, padding: space.inset },
 });

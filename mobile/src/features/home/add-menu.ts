@@ -35,7 +35,11 @@ const MENU_ITEMS = [
   { title: 'Test', icon: Timer, value: createFormHandler('/test', 'Whose test?') },
   { title: 'Note', icon: NotebookPen, value: createFormHandler('/note', 'Who is the note about?', { from: 'home' }) },
   { title: 'Video', icon: Clapperboard, value: createFormHandler('/video', 'Whose video?') },
-  { title: 'Coach evaluation', icon: ClipboardList, value: createFormHandler('/evaluation', 'Whose evaluation?', { from: 'home' }) },
+  {
+    title: 'Coach evaluation',
+    icon: ClipboardList,
+    value: createFormHandler('/evaluation', 'Whose evaluation?', { from: 'home' }),
+  },
   { title: 'Event', icon: CalendarDays, value: createFormHandler('/event', 'Whose event?') },
   { title: 'Time off', icon: CalendarOff, value: createFormHandler('/time-off', 'Whose time off?') },
   { title: 'Athlete', icon: UserPlus, value: addAthlete },

@@ -159,6 +159,17 @@ describe('first run', () => {
     ]);
   });
 
+  test('after a week, only the recovery key comes before the home session', () => {
+    const rows = getRows([record('athlete', { createdAt: '2027-03-01T12:00:00.000Z' })], { settings });
+    expect(getIds(rows)).toEqual([
+      'recovery-key',
+      'home-session:sam',
+      'first-assessment:sam',
+      'club-calendar',
+      'invite',
+    ]);
+  });
+
   test('nothing is offered before an athlete exists', () => {
     expect(getRows([], { settings, athletes: [] })).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { roster, shortName } from '@cleatbook/domain/athletes/roster';
-import type { HomeContext, HomeRow, HomeRowSource } from './home-row';
+import { type HomeContext, type HomeRow, type HomeRowSource, URGENCY } from './home-row';
 
 export interface VisibleRow extends HomeRow {
   /** Absent for a row about the family, or about the only athlete that Home shows. */
@@ -37,7 +37,8 @@ export function buildHomeModel(sources: readonly HomeRowSource[], context: HomeC
     if (!row.athleteId || (isAthleteShown && athletes.length === 1)) return [row];
     return isAthleteShown || row.isFamilyWide ? [{ ...row, athleteName: shortName(recordSet, row.athleteId) }] : [];
   });
-  return { rows, isIncomplete };
+  const isOptional = ({ urgency }: HomeRow): boolean => urgency === URGENCY.optional;
+  return { rows: [...rows.filter((row) => !isOptional(row)), ...rows.filter(isOptional)], isIncomplete };
 }
 
 /**

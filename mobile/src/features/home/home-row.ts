@@ -16,10 +16,10 @@ export const URGENCY = {
   imminent: 80,
   /** Has begun today, and can be logged or reviewed. */
   dueToday: 70,
+  /** A game later today. */
+  gameDay: 65,
   /** Was started and left, such as a draft. */
   unfinished: 60,
-  /** A game later today. */
-  gameDay: 55,
   /** Waits from an earlier day. */
   overdue: 50,
   /** An event that it is nearly time to leave for. */
@@ -30,7 +30,7 @@ export const URGENCY = {
   suggested: 30,
   /** Has not begun. */
   upcoming: 20,
-  /** Can be left to a parent. */
+  /** Can wait. These rows are listed last. */
   optional: 10,
   /** Needs no action: done, over or canceled. */
   none: 0,

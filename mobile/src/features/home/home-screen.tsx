@@ -73,7 +73,9 @@ export function HomeScreen(): ReactNode {
         <HomeRows rows={visibleRows} selectedId={selectedRow?.id} onSelect={setSelection} onRun={runHandler} />
         {omittedCount > 0 && (
           <DisplayRow aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-            <DisplayText centered tone="dim">{isExpanded ? 'Show fewer' : `${omittedCount} more to do`}</DisplayText>
+            <DisplayText centered tone="dim">
+              {isExpanded ? 'Show fewer' : `${omittedCount} more to do`}
+            </DisplayText>
           </DisplayRow>
         )}
         {isIncomplete && <DisplayLine tone="dim" text="Some rows can’t be shown" />}

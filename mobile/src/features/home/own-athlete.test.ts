@@ -34,6 +34,16 @@ test('an athlete’s own Home selects the home session before an earlier practic
   expect(getSelectedRow(buildHomeModel(ROW_SOURCES, context).rows)?.id).toBe('home-session:sam');
 });
 
+test('a sibling’s events do not hide an athlete’s own next event', () => {
+  const context = createOwnContext(
+    record('athlete', { id: 'mia', name: 'Mia' }),
+    record('eventSeries', { athleteId: 'mia', weekdays: [3, 4], startDate: '2027-03-10' }),
+    record('event', { id: 'game', start: '2027-03-13T10:00', end: '2027-03-13T11:00' }),
+  );
+  const athletes = context.athletes.filter(({ id }) => id === 'sam');
+  expect(buildHomeModel(ROW_SOURCES, { ...context, athletes }).rows[0]?.id).toBe('event:game');
+});
+
 test('the challenge is the ball test that was tried longest ago', () => {
   const context = createOwnContext(
     record('testResult', { testId: 'sprint-20m', date: '2027-01-01' }),

@@ -71,7 +71,7 @@ export function CoachSection({ athleteId, selectReport }: Props): ReactNode {
         <Row
           title="Auto-report"
           value={formatTimetable(schedule)}
-          onPress={() => open('/weekly-report', { athleteId })}
+          onPress={() => open(isParent && !schedule ? '/auto-report' : '/weekly-report', { athleteId })}
         />
         {isParent && <AddRow title="Add coach" onPress={() => open('/coach', { athleteId })} />}
       </RowGroup>

@@ -92,16 +92,16 @@ function AthleteReports({ span, onSpanChange }: { span: ReportSpan; onSpanChange
           />
         )}
         <ReportPaper report={report} />
-        <Row
-          title="Choose rows"
-          value={omittedCount > 0 ? `${omittedCount} left out` : undefined}
-          onPress={() => setIsPanelOpen(true)}
-        />
-        <CoachSection athleteId={athleteId} selectReport={selectReport} />
         <RowGroup>
-          <Row title="Player profile" onPress={() => open('/player-profile', { athleteId })} />
+          <Row
+            title="Choose rows"
+            value={omittedCount > 0 ? `${omittedCount} left out` : undefined}
+            onPress={() => setIsPanelOpen(true)}
+          />
           <Row title="Share as PDF" isBusy={isPrinting} onPress={sharePdf} />
         </RowGroup>
+        <CoachSection athleteId={athleteId} selectReport={selectReport} />
+        <Row title="Player profile" onPress={() => open('/player-profile', { athleteId })} />
       </ScrollBody>
       {isPanelOpen && (
         <RowsPanel

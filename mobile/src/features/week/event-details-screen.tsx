@@ -1,8 +1,10 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
+import { canKickOff } from '@cleatbook/domain/games/pending';
 import { findOccurrence } from '@cleatbook/domain/schedule/occurrences';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { getTeam } from '@cleatbook/domain/teams/teams';
 import { createAgendaItem } from '@cleatbook/domain/today/agenda';
+import { getLogType } from '@cleatbook/domain/today/logging';
 import { capitalized } from '@cleatbook/domain/words';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -41,7 +43,7 @@ export function EventDetailsScreen(): ReactNode {
   );
   if (!event) return <NotFoundScreen />;
 
-  const { log, offer } = createAgendaItem(recordSet, event, now);
+  const { log, offer, excuse } = createAgendaItem(recordSet, event, now);
   const team = getTeam(recordSet, event, event.day);
   const handleLog = (): void => {
     blockDoubleTap();
@@ -52,6 +54,8 @@ export function EventDetailsScreen(): ReactNode {
       return { title: 'Open workout', onPress: () => open('/workout', { id: log.id }) };
     if (log) return { title: 'Open review', onPress: () => open('/review', { id: log.id }) };
     if (offer === 'workout') return { title: 'Log workout', onPress: handleLog };
+    if (getLogType(event) === 'gameReview' && !excuse && canKickOff(event, now))
+      return { title: 'Kick off', onPress: () => open('/sideline', { athleteId, gameId: id }) };
     return offer && { title: 'Review game', onPress: () => open('/review', { id }) };
   };
   return (

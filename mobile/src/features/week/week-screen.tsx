@@ -107,7 +107,13 @@ export function WeekScreen(): ReactNode {
           </RowGroup>
         )}
         {isEarlierCollapsed && (
-          <Row title="Earlier this week" value={pluralize(earlierCount, 'event')} tone="muted" isExpanded={false} onPress={() => setIsEarlierExpanded(true)} />
+          <Row
+            title="Earlier this week"
+            value={pluralize(earlierCount, 'event')}
+            tone="muted"
+            isExpanded={false}
+            onPress={() => setIsEarlierExpanded(true)}
+          />
         )}
       </GroupedList>
     </Page>

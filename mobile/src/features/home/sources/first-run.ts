@@ -3,7 +3,10 @@ import { IS_RECOVERY_KEY_UNSAVED } from '@/store/settings/home';
 import { type HomeCommands, type HomeContext, type HomeRow, URGENCY } from '../home-row';
 import { createPostponeAction, isPostponed } from '../postpone';
 
-type SetupStep = Omit<HomeRow, 'urgency'>;
+type SetupStep = Omit<HomeRow, 'urgency'> & { urgency?: number };
+
+/** For this many days after an athlete was added, the setup steps come before a home session. */
+const SETUP_DAYS = 7;
 
 function getAssessmentSteps({ athletes, recordSet }: HomeContext): SetupStep[] {
   return athletes
@@ -45,6 +48,7 @@ function getRecoveryKeySteps(context: HomeContext): SetupStep[] {
   return [
     {
       id,
+      urgency: URGENCY.setup,
       title: 'Save recovery key',
       details: [{ facts: [isKeyRevoked ? 'The old key stopped working' : 'For a lost phone'] }],
       action: { title: 'Open', run: ({ open }) => open('/recovery-key') },
@@ -70,8 +74,11 @@ function getInviteSteps({ recordSet }: HomeContext): SetupStep[] {
 export function getFirstRunRows(context: HomeContext): HomeRow[] {
   if (!context.hasSynced || context.athletes.length === 0) return [];
   const parentSteps = context.isParent ? [getCalendarSteps, getRecoveryKeySteps, getInviteSteps] : [];
+  const cutoffDay = shiftDay(context.today, -SETUP_DAYS);
+  const isSetupOver = context.athletes.every(({ createdAt }) => !!createdAt && createdAt < cutoffDay);
+  const urgency = isSetupOver ? URGENCY.optional : URGENCY.setup;
   return [getAssessmentSteps, ...parentSteps]
     .flatMap((getSteps) => getSteps(context))
     .filter(({ id }) => !isPostponed(context, id))
-    .map((step) => ({ urgency: URGENCY.setup, sideAction: createPostponeAction(context, step.id), ...step }));
+    .map((step) => ({ urgency, sideAction: createPostponeAction(context, step.id), ...step }));
 }
