@@ -5,6 +5,6 @@ test.each(['Sam', 'Zoë’s game', 'Łukasz', '2026–27', 'St. Mary'])('Doto sh
   expect(canUseDotMatrix(text)).toBe(true);
 });
 
-test.each(['Саша', '美咲', 'Nguyễn', '3.5', '5:00 PM'])('"%s" needs the fallback font', (text) => {
+test.each(['Саша', '美咲', 'Nguyễn', '3.5', '5:00 PM', 'video.example'])('"%s" needs the fallback font', (text) => {
   expect(canUseDotMatrix(text)).toBe(false);
 });
