@@ -46,6 +46,6 @@ export function LargeNumber({ value, unit, caption, facts, children }: Props): R
 const styles = StyleSheet.create({
   container: { paddingHorizontal: space.tight },
   line: { ...layout.spread, alignItems: 'flex-end' },
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 64, paddingBottom: space.tight },
+  facts: { flexGrow: 1, flexBasis: 64, paddingBottom: space.tight },
   fact: { textAlign: 'right' },
 });

@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.tight,
     paddingVertical: 6,
   },
-  name: { flexGrow: 1, flexShrink: 1, marginLeft: space.tight, paddingVertical: space.hair },
+  // With `flexShrink`, Yoga would ignore the `flexBasis` of the line's only flexible child.
+  name: { flexGrow: 1, maxWidth: '100%', paddingLeft: space.tight, paddingVertical: space.hair },
 });
