@@ -1,3 +1,4 @@
+import { getZoneCity } from '@cleatbook/domain/family/time-zones';
 import { isReachable, listCoaches, listTickedCoaches } from '@cleatbook/domain/reports/recipients';
 import { reportSchedule } from '@cleatbook/domain/reports/records';
 import { useLocalSearchParams } from 'expo-router';
@@ -45,7 +46,7 @@ function AutoReportForm({ editor, athleteId, timeZone, parentName }: Props): Rea
   const { value: weekday = SUNDAY_EVENING.weekday, setValue: setWeekday } = useField({ form, name: 'weekday' });
   return (
     <FormSheet form={form} title="Auto-report" action="Save settings">
-      <FieldGroup footer={`In your family’s time zone, ${timeZone.replaceAll('_', ' ')}.`}>
+      <FieldGroup footer={`In your family’s time zone, ${getZoneCity(timeZone)}.`}>
         <ToggleField form={form} name="enabled" label="Send every week" />
         <Field label="Day">
           <WeekdayChips label="Day" role="radio" selected={[weekday]} onPress={setWeekday} />

@@ -3,6 +3,7 @@ import { EMPTY_REPORT_TEXT, formatSignature } from '@cleatbook/domain/reports/te
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Paper, PaperHeader, PaperLine, PaperText } from '@/components/ticket/paper';
+import { ticketType } from '@/theme/ticket';
 import { space } from '@/theme/tokens';
 
 /** A report of up to this many rows reads faster without its headings. */
@@ -12,7 +13,7 @@ export function PaperSection({ title, children }: { title?: string; children: Re
   return (
     <View style={styles.section}>
       {!!title && (
-        <PaperText role="heading" variant="monoCaps" tone="mutedInk">
+        <PaperText role="heading" variant={ticketType.label} tone="mutedInk">
           {title}
         </PaperText>
       )}
@@ -55,4 +56,4 @@ export function ReportPaper({ report }: { report: Report }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: space.tight } });
+const styles = StyleSheet.create({ section: { marginTop: space.card } });

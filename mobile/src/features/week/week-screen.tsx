@@ -17,8 +17,8 @@ import { Notice } from '@/components/page/notice';
 import { Page } from '@/components/page/page';
 import { RoundButton } from '@/components/page/round-button';
 import { Row } from '@/components/page/row';
-import { Segments } from '@/components/page/segments';
 import { goBack, open } from '@/features/app/navigation';
+import { AthleteFilter } from '@/features/athletes/athlete-filter';
 import { chooseAthlete } from '@/features/home/use-home-commands';
 import { useRecordSet } from '@/features/records/use-records';
 import { dayOfMonth, weekTitle } from '@/features/schedule/wording';
@@ -34,13 +34,13 @@ export function WeekScreen(): ReactNode {
   const recordSet = useRecordSet();
   const today = useToday();
   const [weekOffset, setWeekOffset] = useState(0);
-  const [selectedId, setSelectedId] = useState(EVERYONE);
+  const [selectedId, setSelectedId] = useState<string>();
   const [isEarlierExpanded, setIsEarlierExpanded] = useState(false);
   const monday = shiftDay(weekStart(today), 7 * weekOffset);
   const sunday = shiftDay(monday, 6);
   const selectedAthlete = recordSet.get('athlete', selectedId);
   const athletes = selectedAthlete ? [selectedAthlete] : roster(recordSet);
-  const athleteOptions = roster(recordSet).map(({ id }) => ({ value: id, title: shortName(recordSet, id) }));
+  const athleteNames = roster(recordSet).map(({ id }) => shortName(recordSet, id));
   const timeOffEntries = athletes.flatMap(({ id }) => listTimeOff(recordSet, id, monday, sunday));
   const isPastHorizon =
     daysBetween(today, sunday) >= HORIZON_DAYS &&
@@ -64,7 +64,7 @@ export function WeekScreen(): ReactNode {
   return (
     <Page
       title={weekTitle(monday, today)}
-      subtitle={athleteOptions.length === 1 ? athleteOptions[0]?.title : undefined}
+      subtitle={athleteNames.length === 1 ? athleteNames[0] : undefined}
       onBack={goBack}
       end={
         <>
@@ -78,21 +78,20 @@ export function WeekScreen(): ReactNode {
         groups={isEarlierCollapsed ? remainingGroups : groups}
         getKey={({ item }) => item.event.id}
         renderRow={({ item, day }) => <WeekEventRow item={item} day={day} recordSet={recordSet} />}
-        empty={<EmptyState icon={CalendarDays} title="Nothing planned" />}
+        empty={
+          <EmptyState
+            icon={CalendarDays}
+            title="Nothing planned"
+            hint="Every practice and game of the week shows here."
+          />
+        }
         action={
           athletes.length > 0
             ? { title: 'Add event', onPress: () => void addEvent() }
             : { title: 'Add athlete', onPress: () => open('/athlete') }
         }
       >
-        {athleteOptions.length > 1 && (
-          <Segments
-            label="Whose week"
-            options={[{ value: EVERYONE, title: 'Everyone' }, ...athleteOptions]}
-            value={selectedAthlete?.id ?? EVERYONE}
-            onChange={setSelectedId}
-          />
-        )}
+        <AthleteFilter label="Whose week" value={selectedAthlete?.id} onChange={setSelectedId} />
         {isPastHorizon && <Notice text="Repeats show 12 weeks ahead." />}
         {timeOffEntries.length > 0 && (
           <RowGroup>
