@@ -26,7 +26,6 @@ import { formatTimeOff } from '@/features/time-off/wording';
 import { useClockModel, useToday } from '@/services/use-clock';
 import { WeekEventRow } from './week-event-row';
 
-const EVERYONE = '';
 /** More events than this before today would push today off the screen. */
 const MAX_EARLIER_COUNT = 3;
 
