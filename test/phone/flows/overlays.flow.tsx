@@ -4,7 +4,7 @@ import { Panel } from '@cleatbook/mobile/src/components/overlay/panel';
 import { showToast, TOAST_DURATION_MS } from '@cleatbook/mobile/src/components/overlay/toast';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { advanceTime, expectAbsent, expectVisible, flow, perform, press, pressBack } from '../harness';
 
 function TestPanel({ title, children }: { title: string; children?: ReactNode }) {
@@ -107,4 +107,11 @@ flow('a toast expires without running its action', async () => {
   await advanceTime(TOAST_DURATION_MS);
   expectAbsent('Deleted');
   expect(onPress).not.toHaveBeenCalled();
+});
+
+flow('a toast moves to the top while a panel is open', async () => {
+  await renderAsync(<TestApp>{firstPanel}</TestApp>);
+  await perform(() => showToast('Note deleted'));
+  const [toast] = screen.UNSAFE_getAllByProps({ role: 'status' });
+  expect(StyleSheet.flatten(toast!.props.style)).toHaveProperty('top');
 });

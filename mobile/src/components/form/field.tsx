@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     columnGap: space.tight,
     minHeight: size.row,
   },
-  label: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
+  label: { flexGrow: 1, flexShrink: 1, marginVertical: space.tight },
   wrappingLabel: { flexBasis: 84 },
   end: { ...layout.inline, flexShrink: 1, gap: 6, marginLeft: 'auto', paddingVertical: 6, marginRight: -space.tight },
   content: { gap: space.tight, paddingBottom: space.card },

@@ -25,7 +25,10 @@ export function RowFrame({ onPress, controls, children, ...accessibility }: RowF
   const isOnCard = useContext(IsOnCardContext);
   const { isLargeType } = useMetrics();
   const { label } = accessibility;
-  const style = [styles.target, !!controls && [styles.besideControls, isLargeType && styles.wide]];
+  const style = [
+    styles.target,
+    !!controls && [styles.besideControls, isLargeType && [styles.wide, styles.aboveControls]],
+  ];
   return (
     <View style={[!isOnCard && layout.surface, !!controls && styles.wrapping]}>
       {onPress ? (
@@ -145,6 +148,7 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   besideControls: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingRight: 0 },
+  aboveControls: { paddingRight: space.card },
   // Yoga ignores the `flexBasis` of a line's only flexible child, so without `flexShrink` here nothing would wrap.
   end: { ...layout.inline, flexShrink: 1 },
   controls: { paddingLeft: space.tight, paddingRight: 14, paddingVertical: space.tight },

@@ -21,7 +21,7 @@ export function ScoreDisplay({ names, teamScore, oppScore, children }: Props): R
   return (
     <View style={styles.container}>
       <View style={styles.names}>
-        <DisplayText variant="title" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.team}>
+        <DisplayText variant="title" numberOfLines={2} maxFontSizeMultiplier={1} style={layout.fill}>
           {team}
         </DisplayText>
         <DisplayText variant="title" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.opponent}>
@@ -48,7 +48,6 @@ export function ClockText({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   container: { marginHorizontal: space.tight },
   names: { flexDirection: 'row', gap: space.card },
-  team: { maxWidth: '50%' },
   opponent: { ...layout.fill, textAlign: 'right' },
   scores: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
