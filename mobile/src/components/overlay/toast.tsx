@@ -10,8 +10,8 @@ import { color, layout, radius, size, space } from '@/theme/tokens';
 import { useOverlayStore } from './overlay-store';
 
 export const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar with a page's main action above it, and the scoreboard's large key. */
-const BOTTOM_OFFSET = 180;
+/** Clears the tab bar with a page's main action above it. */
+const MIN_BOTTOM_OFFSET = 156;
 
 interface ToastAction {
   title: string;
@@ -19,6 +19,21 @@ interface ToastAction {
 }
 
 const useToast = create<{ toast?: { message: string; action?: ToastAction } }>(() => ({}));
+
+const useClearance = create(() => ({ height: 0 }));
+
+function setClearance(height: number): void {
+  useClearance.setState({ height });
+}
+
+/** Keeps the toast at least `height` points above the screen's bottom edge while `isActive` is true. */
+export function useToastClearance(height: number, isActive: boolean): void {
+  useEffect(() => {
+    if (!isActive) return undefined;
+    setClearance(height);
+    return () => setClearance(0);
+  }, [height, isActive]);
+}
 
 function hideToast(): void {
   useToast.setState({ toast: undefined });
@@ -37,6 +52,7 @@ export function showFailure(error: unknown): void {
 
 export function Toast(): ReactNode {
   const { toast } = useToast();
+  const clearance = useClearance(({ height }) => height);
   const isOverlayOpen = useOverlayStore(({ stack }) => stack.length > 0);
   const { top, bottom } = useSafeAreaInsets();
   const { margin } = useMetrics();
@@ -52,7 +68,9 @@ export function Toast(): ReactNode {
     action?.onPress();
   };
   // At the bottom it would cover an open panel's inputs and buttons.
-  const position = isOverlayOpen ? { top: top + space.tight } : { bottom: bottom + BOTTOM_OFFSET };
+  const position = isOverlayOpen
+    ? { top: top + space.tight }
+    : { bottom: Math.max(bottom + MIN_BOTTOM_OFFSET, clearance) };
   return (
     <View role="status" style={[styles.toast, position, { left: margin, right: margin }]}>
       <View style={styles.message}>

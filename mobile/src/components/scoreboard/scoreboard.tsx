@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Line, Svg } from 'react-native-svg';
 import { Gradient } from '@/components/gradient';
+import { useToastClearance } from '@/components/overlay/toast';
 import { SCOREBOARD_MAX_WIDTH, scoreboardColor, scoreboardGradient, scoreboardShadow } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
 import { ScrollArea } from './scroll-area';
@@ -39,9 +40,12 @@ export function Scoreboard({ header, children, controls }: Props): ReactNode {
   const { margin, gap, isBodyScrollable } = useScoreboardLayout();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const paddingBottom = Math.max(insets.bottom, gap);
+  useToastClearance(paddingBottom + controlsHeight + space.tight, isFocused);
   const bodyStyle = { paddingHorizontal: margin, paddingBottom: gap, gap };
   return (
-    <View style={[layout.fill, { paddingTop: Math.max(insets.top, gap), paddingBottom: Math.max(insets.bottom, gap) }]}>
+    <View style={[layout.fill, { paddingTop: Math.max(insets.top, gap), paddingBottom }]}>
       {isFocused && <StatusBar style="dark" />}
       <BodyBackground />
       <View style={styles.column}>
@@ -53,7 +57,12 @@ export function Scoreboard({ header, children, controls }: Props): ReactNode {
         ) : (
           <View style={[layout.fill, bodyStyle]}>{children}</View>
         )}
-        <View style={{ paddingHorizontal: margin, gap }}>{controls}</View>
+        <View
+          style={{ paddingHorizontal: margin, gap }}
+          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+        >
+          {controls}
+        </View>
       </View>
     </View>
   );
