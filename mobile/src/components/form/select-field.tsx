@@ -21,7 +21,7 @@ interface SelectProps<Values extends FieldValues, Output, Value>
 export function SelectField<Values extends FieldValues, Output, Value>(
   props: SelectProps<Values, Output, Value>,
 ): ReactNode {
-  const { label, hint, options, createOption, noMatchText, emptyText } = props;
+  const { label, hint, options, noMatchText, emptyText } = props;
   const { value, setValue, clearValue, error } = useField(props);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => (option.value ?? undefined) === value);
@@ -46,7 +46,6 @@ export function SelectField<Values extends FieldValues, Output, Value>(
         <SelectPanel
           title={label}
           options={options}
-          createOption={createOption}
           noMatchText={noMatchText}
           selection={[selectedOption?.value]}
           onSelect={setValue}

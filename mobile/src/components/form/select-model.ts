@@ -6,6 +6,8 @@ export interface SelectOption<Value> {
   detail?: string;
   /** Options with the same `group` are listed under it as a heading. */
   group?: string;
+  /** Text that a search matches, but that is not shown. */
+  keywords?: string;
 }
 
 /** Returns the options that contain every word of `query`, ignoring case and accents. */
@@ -15,8 +17,8 @@ export function filterOptions<Value>(
 ): readonly SelectOption<Value>[] {
   const words = foldText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return options;
-  return options.filter(({ title, detail, group }) => {
-    const text = foldText([title, detail, group].join(' '));
+  return options.filter(({ title, detail, group, keywords }) => {
+    const text = foldText([title, detail, group, keywords].join(' '));
     return words.every((word) => text.includes(word));
   });
 }

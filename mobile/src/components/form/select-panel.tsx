@@ -16,8 +16,6 @@ const PAGE_SIZE = 50;
 
 export interface SelectSource<Value> {
   options: readonly SelectOption<Value>[];
-  /** Offers a value that `options` lacks, when nothing matches `query`. */
-  createOption?(query: string): SelectOption<Value> | undefined;
   noMatchText?: string;
 }
 
@@ -34,7 +32,6 @@ interface Props<Value> extends SelectSource<Value> {
 export function SelectPanel<Value>({
   title,
   options,
-  createOption,
   noMatchText = 'Nothing matches. Try another word.',
   selection,
   isMultiple,
@@ -44,8 +41,7 @@ export function SelectPanel<Value>({
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const matches = filterOptions(options, query);
-  const createdOption = matches.length === 0 && query.trim() !== '' ? createOption?.(query.trim()) : undefined;
-  const visibleOptions = createdOption ? [createdOption] : matches.slice(0, visibleCount);
+  const visibleOptions = matches.slice(0, visibleCount);
   const groups = groupBy(visibleOptions, ({ group }) => group ?? '');
 
   const closePanel = (): void => {
@@ -58,7 +54,7 @@ export function SelectPanel<Value>({
     onSelect(value);
     if (!isMultiple) closePanel();
   };
-  const searchBox = (options.length >= MIN_SEARCHABLE_COUNT || !!createOption) && (
+  const searchBox = options.length >= MIN_SEARCHABLE_COUNT && (
     <SearchBox label="Search" query={query} onChange={setQuery} />
   );
   const footer = isMultiple ? (

@@ -23,7 +23,7 @@ export function listTimeZoneOptions(...preferredZones: string[]): SelectOption<s
     const { countryName, abbreviation, dstAbbreviation, mainCities = [] } = zonesByName.get(name) ?? {};
     const otherCities = mainCities.filter((city) => !city.includes(title));
     const detail = [countryName, abbreviation, dstAbbreviation, ...otherCities].filter(Boolean).join(', ');
-    return { value: name, title, detail };
+    return { value: name, title, detail, keywords: name };
   };
   const firstNames = new Set([...preferredZones, ...COMMON_ZONES]);
   const otherOptions = [...zonesByName.keys()].filter((name) => !firstNames.has(name)).map(createOption);
