@@ -437,6 +437,7 @@ ALTER TABLE "action_steps" ADD COLUMN "done_on" date;--> statement-breakpoint
 ALTER TABLE "athletes" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "athletes" ADD COLUMN "birth_month" integer;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "game_reviews" ADD COLUMN "former_id" text;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "is_unscheduled" boolean;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "game_reviews" ADD COLUMN "team_id" text;--> statement-breakpoint
@@ -452,10 +453,12 @@ ALTER TABLE "goals" ADD COLUMN "baseline_value" double precision;--> statement-b
 ALTER TABLE "goals" ADD COLUMN "target_value" double precision;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "target_set_on" date;--> statement-breakpoint
 ALTER TABLE "goals" ADD COLUMN "achieved_on" date;--> statement-breakpoint
+ALTER TABLE "goals" ADD COLUMN "is_title_withheld" boolean;--> statement-breakpoint
 ALTER TABLE "skill_ratings" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "skill_ratings" ADD COLUMN "created_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "skills" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "json_bytes" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "workouts" ADD COLUMN "former_id" text;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "is_unscheduled" boolean;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "team_id" text;--> statement-breakpoint
 ALTER TABLE "workouts" ADD COLUMN "drill_ids" text[];--> statement-breakpoint

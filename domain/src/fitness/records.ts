@@ -35,6 +35,8 @@ export const workout = {
     isUnscheduled: z.boolean().nullish(),
     category: enumField('Category', ['cardio', 'strength', 'agility', 'flexibility', 'speed']).nullish(),
     title: textField('Title'),
+    /** The id of the deleted record that this one replaced, by which a report knows that it is not new. */
+    formerId: recordId.nullish(),
     date: dateField('Date'),
     durationMin: integerField('Duration', 1, DURATION_LIMIT),
     intensity: integerField('Intensity', 1, 10).nullish(),
@@ -50,7 +52,7 @@ export const workout = {
     isSingleDrill: z.boolean().nullish(),
   }),
   parents: { athleteId: 'athlete' },
-  links: { eventId: 'event', teamId: 'team', drillIds: 'drill', skillIds: 'skill' },
+  links: { formerId: 'workout', eventId: 'event', teamId: 'team', drillIds: 'drill', skillIds: 'skill' },
   indexedFields: ['date', 'eventId'],
   longText: ['notes'],
   titleField: 'title',

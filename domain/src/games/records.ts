@@ -26,6 +26,8 @@ export const gameReview = {
     isUnscheduled: z.boolean().nullish(),
     /** Orders the games of one day that are not on the schedule. */
     createdAt: instant.nullish(),
+    /** The id of the deleted record that this one replaced, by which a report knows that it is not new. */
+    formerId: recordId.nullish(),
     date: dateField('Date'),
     opponent: optionalTextField('Opponent'),
     homeAway: enumField('Home or away', ['home', 'away', 'neutral']).nullish(),
@@ -49,7 +51,7 @@ export const gameReview = {
     reflection: longTextField('Athlete reflection'),
   }),
   parents: { athleteId: 'athlete' },
-  links: { eventId: 'event', teamId: 'team', skillIds: 'skill' },
+  links: { formerId: 'gameReview', eventId: 'event', teamId: 'team', skillIds: 'skill' },
   longText: ['strengths', 'improve', 'coachFeedback', 'reflection'],
   titleField: 'opponent',
 } as const satisfies RecordDefinition;

@@ -20,6 +20,8 @@ export const goal = {
       targetSetOn: dateField('Date set').nullish(),
       /** Written when the goal's skill is deleted, since the ratings that achieved the goal go with the skill. */
       achievedOn: dateField('Date achieved').nullish(),
+      /** A parent stopped sharing the title. It holds if a concurrent edit of `sharedGoalTitles` still lists it. */
+      isTitleWithheld: z.boolean().nullish(),
       startDate: dateField('Start date'),
       targetDate: dateField('Target date'),
       /** Achieved and overdue are derived, so both are stored as active. */

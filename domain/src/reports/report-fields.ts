@@ -47,6 +47,7 @@ export const REPORT_FIELDS = {
   testResult: ['athleteId', 'testId', 'date', 'value', 'createdAt'],
   workout: [
     'athleteId',
+    'formerId',
     'eventId',
     'teamId',
     'title',
@@ -59,6 +60,7 @@ export const REPORT_FIELDS = {
   ],
   gameReview: [
     'athleteId',
+    'formerId',
     'teamId',
     'date',
     'opponent',
@@ -76,6 +78,7 @@ export const REPORT_FIELDS = {
     'athleteId',
     'title',
     'skillId',
+    'isTitleWithheld',
     'currentLevel',
     'targetLevel',
     'testId',

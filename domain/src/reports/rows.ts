@@ -38,8 +38,15 @@ export interface ReportScope extends Omit<ReportOptions, 'teamId'> {
   reportedProgress?: ReadonlyMap<string, number>;
 }
 
-export function isNewEntry({ range, reportedKeys }: ReportScope, entry: RecordRef, date: Day): boolean {
-  return isWithin(range, date) && !reportedKeys?.has(getRecordKey(entry));
+export function isNewEntry(
+  { range, reportedKeys }: ReportScope,
+  { recordType, id, formerId }: RecordRef & { formerId?: string | null },
+  date: Day,
+): boolean {
+  const isReported = [id, formerId ?? id].some((entryId) =>
+    reportedKeys?.has(getRecordKey({ recordType, id: entryId })),
+  );
+  return isWithin(range, date) && !isReported;
 }
 
 export function getFamilyUnit(recordSet: RecordSet): Unit {

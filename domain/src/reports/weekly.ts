@@ -28,6 +28,12 @@ export function getWeeklyWindow(day: Day): DayRange {
   return { from: shiftDay(day, -2 * MAX_LATE_DAYS), to: shiftDay(day, MAX_LATE_DAYS) };
 }
 
+export function listSharedGoalTitles(recordSet: RecordSet, athleteId: string): string[] {
+  const withheldGoals = recordSet.list('goal', athleteId).filter(({ isTitleWithheld }) => isTitleWithheld);
+  const titles = recordSet.get('reportSchedule', athleteId)?.sharedGoalTitles ?? [];
+  return titles.filter((title) => !withheldGoals.some((goal) => goal.title === title));
+}
+
 function listEntryKeys(scope: ReportScope, range: DayRange): string[] {
   const { recordSet, athleteId } = scope;
   const entries = [
@@ -86,7 +92,7 @@ export function buildWeeklyReport(
     range: { from: previous.from, to: lastDay },
     today: lastDay,
     teamIds: listRecipientTeamIds(recordSet, recipient),
-    sharedGoalTitles: schedule?.sharedGoalTitles,
+    sharedGoalTitles: listSharedGoalTitles(recordSet, athlete.id),
     sharesTimeOff: schedule?.sharesTimeOff,
     sharesOtherTeams: schedule?.sharesOtherTeams,
     maxRowCount: MAX_SECTION_ROWS,

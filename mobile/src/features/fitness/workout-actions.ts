@@ -31,7 +31,7 @@ export function saveWorkout(context: SaveContext, formValues: Values, formChange
     records.save('workout', event.id, changes, { defaults: { ...EMPTY_VALUES, ...values } });
   } else if (stored?.eventId === editor.id && values.eventId !== editor.id) {
     // Its id would keep it linked to the event that it leaves.
-    const enteredValues = pickFields(values, Object.keys(EMPTY_VALUES));
+    const enteredValues = pickFields({ ...values, formerId: editor.id }, Object.keys(EMPTY_VALUES));
     records.transact(() => {
       records.remove('workout', editor.id);
       records.save('workout', event?.id ?? createId(), enteredValues, { defaults: EMPTY_VALUES });

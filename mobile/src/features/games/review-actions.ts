@@ -35,7 +35,7 @@ export function mergeReviews(
       // A save that has not seen the stored text keeps that text as another version.
       records.save('gameReview', target.id, { [field]: text }, { seen: undefined });
     }
-    records.save('gameReview', target.id, { ...values, eventId }, { seen: target });
+    records.save('gameReview', target.id, { ...values, eventId, formerId: source.id }, { seen: target });
     for (const type of ['video', 'gameLog'] as const)
       for (const { id } of recordSet.listBy(type, 'gameId', source.id)) records.save(type, id, { gameId: target.id });
     records.remove('gameReview', source.id);

@@ -22,6 +22,19 @@ export function saveTicks(
   }
 }
 
+/** Stores each change on the goals with that title, because `sharedGoalTitles` merges as one value. */
+export function saveGoalSharing(
+  { records, recordStore }: Session,
+  athleteId: string,
+  previousTitles: readonly string[],
+  nextTitles: readonly string[],
+): void {
+  for (const { id, title } of recordStore.recordSet.list('goal', athleteId)) {
+    const isShared = nextTitles.includes(title);
+    if (isShared !== previousTitles.includes(title)) records.save('goal', id, { isTitleWithheld: !isShared });
+  }
+}
+
 /** Sends settings that are saved and queued already, with the same stamps. So if this fails, the push brings them. */
 export async function putSchedule({ http, recordStore, settings, sync }: Session, athleteId: string): Promise<void> {
   const schedule = recordStore.recordSet.get('reportSchedule', athleteId);

@@ -1,6 +1,7 @@
 import { getZoneCity } from '@cleatbook/domain/family/time-zones';
 import { isReachable, listCoaches, listTickedCoaches } from '@cleatbook/domain/reports/recipients';
 import { reportSchedule } from '@cleatbook/domain/reports/records';
+import { listSharedGoalTitles } from '@cleatbook/domain/reports/weekly';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import {
@@ -19,7 +20,7 @@ import { WeekdayChips } from '@/components/page/weekday-chips';
 import { useSession } from '@/features/app/context';
 import { type Editor, useEditor } from '@/features/records/use-editor';
 import { useFamily, useRecord, useRecordSet } from '@/features/records/use-records';
-import { putSchedule, saveTicks } from './auto-report-actions';
+import { putSchedule, saveGoalSharing, saveTicks } from './auto-report-actions';
 import { GoalTitlesField, RecipientsField } from './auto-report-fields';
 import { EMAIL_INPUT, NAME_INPUT } from './contact-inputs';
 import { sendConfirmationLink } from './reply-notice';
@@ -82,15 +83,17 @@ export function AutoReportScreen(): ReactNode {
     .filter(isReachable)
     .map(({ id }) => id);
   const [tickedIds] = useState(() => listTickedCoaches(session.recordStore.recordSet, athleteId).map(({ id }) => id));
+  const [sharedGoalTitles] = useState(() => listSharedGoalTitles(session.recordStore.recordSet, athleteId));
   const defaults = { athleteId, enabled: true, ...SUNDAY_EVENING, recipientIds, signature: member?.displayName };
   const editor = useEditor('reportSchedule', { noun: 'Auto-report', derivedId: athleteId, defaults });
   if (!editor || !family || member?.role !== 'parent') return <NotFoundScreen />;
 
-  const initial = editor.isNew ? editor.initial : { ...editor.initial, recipientIds: tickedIds };
+  const initial = editor.isNew ? editor.initial : { ...editor.initial, recipientIds: tickedIds, sharedGoalTitles };
   const onSave: typeof editor.onSave = (values, changes) => {
     session.records.transact(() => {
       void editor.onSave(values, changes);
       saveTicks(session, tickedIds, values.recipientIds);
+      saveGoalSharing(session, athleteId, sharedGoalTitles, values.sharedGoalTitles ?? []);
     });
     void putSchedule(session, athleteId);
     if (changes.replyTo) sendConfirmationLink(session, athleteId).catch(showFailure);

@@ -4,6 +4,7 @@ import { dateTime, recordTable } from '../record-table';
 export const workouts = recordTable('workouts', {
   athleteId: text(),
   eventId: text(),
+  formerId: text(),
   isUnscheduled: boolean(),
   category: text(),
   title: text(),

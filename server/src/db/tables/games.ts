@@ -4,6 +4,7 @@ import { dateTime, recordTable } from '../record-table';
 export const gameReviews = recordTable('game_reviews', {
   athleteId: text(),
   eventId: text(),
+  formerId: text(),
   date: date(),
   opponent: text(),
   homeAway: text(),

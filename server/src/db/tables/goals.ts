@@ -12,6 +12,7 @@ export const goals = recordTable('goals', {
   targetValue: doublePrecision(),
   targetSetOn: date(),
   achievedOn: date(),
+  isTitleWithheld: boolean(),
   startDate: date(),
   targetDate: date(),
   status: text(),
