@@ -85,8 +85,11 @@ try {
     });
     await prepareScreen(phone);
     await advanceTime(phone, TOAST_SKIP_MS);
+    // A running clock could be caught between two digits.
+    await phone.page.clock.setFixedTime(Date.now() + clockOffsetMs);
     await phone.page.waitForTimeout(ANIMATION_WAIT_MS);
-    await phone.page.screenshot({ path: fileURLToPath(new URL(`../docs/screenshots/${name}.png`, import.meta.url)) });
+    const path = fileURLToPath(new URL(`../docs/screenshots/${name}.png`, import.meta.url));
+    await phone.page.screenshot({ path, animations: 'disabled' });
     await phone.page.context().close();
   }
 } finally {
