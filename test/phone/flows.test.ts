@@ -7,6 +7,13 @@ Error.stackTraceLimit = 10;
 // The preset wraps `Date.now` in a mock, which would record each of the scheduler's calls.
 performance.now = Date.now;
 
+// Each export of React Native is a getter that calls `require`, which Jest would resolve on every read.
+const reactNative = require('react-native');
+for (const [name, { get, configurable }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value: unknown;
+  if (get && configurable) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 const FLOWS_DIRECTORY = join(__dirname, 'flows');
 const allSubjects = readdirSync(FLOWS_DIRECTORY).map((name) => name.replace(/\.flow\.tsx?$/, ''));
 
