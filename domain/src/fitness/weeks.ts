@@ -24,10 +24,13 @@ const MAX_RECENT_WORKOUT_COUNT = 4;
 function sortNewestFirst<Item extends Log>(logs: readonly Item[]): Item[] {
   const logsByDate = groupBy(logs, ({ date }) => date);
   const compareWithinDay = (a: Log, b: Log): number => compareText(b.updatedAt, a.updatedAt) || compareText(b.id, a.id);
-  return [...logsByDate.keys()]
-    .sort()
-    .reverse()
-    .flatMap((date) => logsByDate.get(date)?.sort(compareWithinDay) ?? []);
+  const sortedLogs: Item[] = [];
+  for (const date of [...logsByDate.keys()].sort().reverse()) {
+    const dayLogs = logsByDate.get(date) ?? [];
+    if (dayLogs.length > 1) dayLogs.sort(compareWithinDay);
+    sortedLogs.push(...dayLogs);
+  }
+  return sortedLogs;
 }
 
 const sortWorkouts = memoize(sortNewestFirst<Workout>);
