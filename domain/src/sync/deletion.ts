@@ -10,7 +10,7 @@ import {
   setGroup,
   splitRecord,
 } from './record-parts';
-import { type Deletion, listTimestamps, SEEN_EDIT_LIMIT } from './stamps';
+import { type Deletion, getContentTimestamp, listTimestamps, SEEN_EDIT_LIMIT } from './stamps';
 import { getNextTimestamp } from './timestamps';
 
 export { createTombstone } from './record-parts';
@@ -77,6 +77,11 @@ export function restoreRecord(record: SyncRecord, now: number): SyncRecord {
   const content = getContent(record);
   if (isMarkedDeleted) setGroup(content, [deletionField], {}, updatedAt);
   return joinRecord(record, { ...splitRecord(record), content, updatedAt, deleted: false });
+}
+
+/** The active record as of the last edit of a restorable one. Merged with the delete, it stays deleted. */
+export function omitDeletion(record: SyncRecord): SyncRecord {
+  return joinRecord(record, { ...splitRecord(record), updatedAt: getContentTimestamp(record.stamps), deleted: false });
 }
 
 /** A tombstone that no copy can refill, unless that copy was edited after `record.updatedAt`. */

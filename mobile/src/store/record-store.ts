@@ -1,6 +1,6 @@
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getRecordKey, type RecordRef, type SyncRecord } from '@cleatbook/domain/records/registry';
-import { createTombstone, isExpired } from '@cleatbook/domain/sync/deletion';
+import { createTombstone, isErased, isExpired } from '@cleatbook/domain/sync/deletion';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import { type PullReply, PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
@@ -38,6 +38,7 @@ type CanWrite = (record: SyncRecord) => boolean;
 
 /** Whether the unsent change adds nothing to the server's copy. Merging that copy with itself normalizes it. */
 function isSuperseded({ record, server }: Entry): boolean {
+  if (record.deleted && server && isErased(server)) return true;
   return !!server && isSame(record, mergeRecords(server, server));
 }
 

@@ -1,7 +1,7 @@
 import { getOtherVersions } from '@cleatbook/domain/sync/long-text';
 import { addMember, createFamily, inviteCode } from '@cleatbook/test/support/client';
 import { TestPhone } from '@cleatbook/test/support/phone';
-import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
+import { at, deletionOf, record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
@@ -148,6 +148,25 @@ test('an athlete’s edit of a profile that a parent deleted leaves nothing to r
   athlete.session.recordStore.receive(await family.pullAll());
   await athlete.sync();
   expect(athlete.queue).toEqual([]);
+});
+
+test('an athlete’s later edit of a deleted profile leaves nothing to repair', async () => {
+  await family.push(deletionOf(record('athlete'), at(1)));
+  athlete.records.save('athlete', 'sam', { club: 'Riverside' });
+  athlete.session.recordStore.receive(await family.pullAll());
+  await athlete.sync();
+  expect(athlete.queue).toEqual([]);
+});
+
+test('an athlete’s edit merges into a skill that a parent deleted', async () => {
+  await family.push(record('skill', { id: 'own' }));
+  await syncAll();
+  athlete.records.save('skill', 'own', { name: 'Scissors' });
+  const edited = athlete.recordSet.stored('skill', 'own')!;
+  await family.push(deletionOf(edited, edited.updatedAt));
+  athlete.session.recordStore.receive(await family.pullAll());
+  await syncAll();
+  expect(parent.recordSet.stored('skill', 'own')).toMatchObject({ deleted: true, name: 'Scissors' });
 });
 
 test('an athlete who rejoins has nothing to fix in the records that only a parent may write', async () => {

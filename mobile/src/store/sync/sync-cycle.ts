@@ -2,6 +2,7 @@ import { getAccessSnapshot } from '@cleatbook/domain/family/access-snapshot';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { getDefinition, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { getDeletion, isRestorable, omitDeletion } from '@cleatbook/domain/sync/deletion';
 import { getPermissionError } from '@cleatbook/domain/sync/permission';
 import type { PushReply } from '@cleatbook/domain/sync/protocol';
 import type { SyncApi } from '../api';
@@ -64,12 +65,25 @@ async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0
   return page.more ? pullAll(context, 0, pushCursor) : true;
 }
 
-function pushBatch({ api, recordStore, pushLimit, signal }: SyncContext): Promise<PushResult> {
+function getRole({ recordStore, credentials }: SyncContext): Role {
+  return recordStore.recordSet.get('member', credentials.memberId)?.role ?? 'athlete';
+}
+
+/** An edit that has merged with a delete that this member may not make is pushed as the edit alone. */
+function toPushedRecord(context: SyncContext, { record, isResend }: Entry): SyncRecord {
+  const isCoveredEdit = !isResend && isRestorable(record) && getDeletion(record).by !== context.credentials.memberId;
+  if (!isCoveredEdit) return record;
+  const canWrite = createWriteCheck(context, getRole(context));
+  return canWrite(record) ? record : omitDeletion(record);
+}
+
+function pushBatch(context: SyncContext): Promise<PushResult> {
+  const { api, recordStore, pushLimit, signal } = context;
   return pushLimit.run(
     async (maxBytes) => {
       const batch = recordStore.getOutgoingBatch(maxBytes);
       // Stamps, even empty ones, tell the server that a blank field was never written, not that it was cleared.
-      const records = batch.map(({ record }) => ({ stamps: {}, ...record }));
+      const records = batch.map((entry) => ({ stamps: {}, ...toPushedRecord(context, entry) }));
       return { ...(await api.push(records, signal)), batch };
     },
     ({ batch }) => batch.length < recordStore.state.getState().queue.length,
@@ -88,10 +102,7 @@ export async function runSyncCycle(context: SyncContext, waitSeconds: number): P
     const push = recordStore.hasOutgoing() ? await pushBatch(context) : undefined;
     const isPulled = await pullAll(context, push ? 0 : wait, push?.cursor);
     if (!isPulled) continue;
-    if (push) {
-      const role = recordStore.recordSet.get('member', credentials.memberId)?.role ?? 'athlete';
-      await recordStore.acknowledge(push.batch, push.rejected, createWriteCheck(context, role));
-    }
+    if (push) await recordStore.acknowledge(push.batch, push.rejected, createWriteCheck(context, getRole(context)));
     if (!recordStore.hasOutgoing()) return;
   }
 }
