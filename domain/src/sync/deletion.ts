@@ -1,6 +1,6 @@
 import hash from '@emotion/hash';
 import { getDefinition, type RecordRef, type SyncRecord } from '../records/registry';
-import { toCanonicalText } from './equality';
+import { isSame, toCanonicalText } from './equality';
 import {
   getContent,
   getGroupTimestamp,
@@ -77,6 +77,12 @@ export function restoreRecord(record: SyncRecord, now: number): SyncRecord {
   const content = getContent(record);
   if (isMarkedDeleted) setGroup(content, [deletionField], {}, updatedAt);
   return joinRecord(record, { ...splitRecord(record), content, updatedAt, deleted: false });
+}
+
+/** Whether `record` has the delete that `serverCopy` already has, over an edit that `serverCopy` lacks. */
+export function hasCoveredEdit(record: SyncRecord, serverCopy: SyncRecord | undefined): boolean {
+  if (!serverCopy?.deleted || !isRestorable(record) || record.updatedAt !== serverCopy.updatedAt) return false;
+  return !isSame(splitRecord(record).content, splitRecord(serverCopy).content);
 }
 
 /** The active record as of the last edit of a restorable one. Merged with the delete, it stays deleted. */

@@ -1,6 +1,6 @@
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getRecordKey, type RecordRef, type SyncRecord } from '@cleatbook/domain/records/registry';
-import { createTombstone, isErased, isExpired } from '@cleatbook/domain/sync/deletion';
+import { createTombstone, hasCoveredEdit, isErased, isExpired } from '@cleatbook/domain/sync/deletion';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import { type PullReply, PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
@@ -40,6 +40,13 @@ type CanWrite = (record: SyncRecord) => boolean;
 function isSuperseded({ record, server }: Entry): boolean {
   if (record.deleted && server && isErased(server)) return true;
   return !!server && isSame(record, mergeRecords(server, server));
+}
+
+/** An edit that the server's delete has just covered is queued again, because a push of it may have been refused. */
+function mergeServerCopy(pending: Entry, server: SyncRecord): Entry {
+  const entry = { ...pending, record: mergeRecords(server, pending.record), server };
+  const isNewlyCovered = hasCoveredEdit(entry.record, server) && !hasCoveredEdit(pending.record, pending.server);
+  return isNewlyCovered ? { ...entry, unsent: (pending.unsent ?? 0) + 1, rejected: undefined } : entry;
 }
 
 /** The one owner of this phone's records, of their sync state and of the pull's checkpoint. */
@@ -255,7 +262,7 @@ export class RecordStore {
     this.writeQueue.seen = Math.max(this.writeQueue.seen, cursor);
     const changes = records.map((server): EntryChange => {
       const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
-      const entry = pending ? { ...pending, record: mergeRecords(server, pending.record), server } : { record: server };
+      const entry = pending ? mergeServerCopy(pending, server) : { record: server };
       return { ref: server, entry };
     });
     this.stage(changes);

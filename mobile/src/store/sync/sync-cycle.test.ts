@@ -169,6 +169,16 @@ test('an athlete’s edit merges into a skill that a parent deleted', async () =
   expect(parent.recordSet.stored('skill', 'own')).toMatchObject({ deleted: true, name: 'Scissors' });
 });
 
+test('a parent’s unsent delete of a skill is pushed after they rejoin', async () => {
+  await family.push(record('skill', { id: 'own' }));
+  await parent.sync();
+  parent.records.remove('skill', 'own');
+  await parent.app.signOut({ erase: false });
+  await parent.app.joinFamily({ code: await inviteCode(server, family, 'parent'), displayName: 'Alex' });
+  await syncAll();
+  expect(athlete.recordSet.stored('skill', 'own')).toMatchObject({ deleted: true });
+});
+
 test('an athlete who rejoins has nothing to fix in the records that only a parent may write', async () => {
   await family.push(record('coachContact'));
   await athlete.sync();

@@ -2,7 +2,7 @@ import { getAccessSnapshot } from '@cleatbook/domain/family/access-snapshot';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { getDefinition, type SyncRecord } from '@cleatbook/domain/records/registry';
-import { getDeletion, isRestorable, omitDeletion } from '@cleatbook/domain/sync/deletion';
+import { hasCoveredEdit, omitDeletion } from '@cleatbook/domain/sync/deletion';
 import { getPermissionError } from '@cleatbook/domain/sync/permission';
 import type { PushReply } from '@cleatbook/domain/sync/protocol';
 import type { SyncApi } from '../api';
@@ -70,9 +70,8 @@ function getRole({ recordStore, credentials }: SyncContext): Role {
 }
 
 /** An edit that has merged with a delete that this member may not make is pushed as the edit alone. */
-function toPushedRecord(context: SyncContext, { record, isResend }: Entry): SyncRecord {
-  const isCoveredEdit = !isResend && isRestorable(record) && getDeletion(record).by !== context.credentials.memberId;
-  if (!isCoveredEdit) return record;
+function toPushedRecord(context: SyncContext, { record, server }: Entry): SyncRecord {
+  if (!hasCoveredEdit(record, server)) return record;
   const canWrite = createWriteCheck(context, getRole(context));
   return canWrite(record) ? record : omitDeletion(record);
 }
