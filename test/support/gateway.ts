@@ -5,7 +5,7 @@ import { isGsm7 } from '@cleatbook/domain/sms';
 import type { Text } from '@cleatbook/server/messages/channels';
 
 /** The gateway stores a text to this number and never answers. */
-export const UNACKNOWLEDGED_NUMBER = '+12015550199';
+export const UNACKNOWLEDGED_NUMBER = '+12025550199';
 
 export interface TestGateway {
   url: string;
