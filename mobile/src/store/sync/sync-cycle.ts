@@ -92,7 +92,7 @@ function pushBatch(context: SyncContext): Promise<PushResult> {
 
 /** Pushes all that is queued and pulls all that is new. With nothing to push, the server may hold the pull `waitSeconds`. */
 export async function runSyncCycle(context: SyncContext, waitSeconds: number): Promise<void> {
-  const { recordStore, credentials } = context;
+  const { recordStore } = context;
   await resyncIfRejoined(context);
   // A pull can name only two cursors, so the one that the records rely on is verified before a push adds a third.
   if (recordStore.checkpoint.seen > recordStore.checkpoint.cursor) await pullAll(context, 0);
