@@ -1,8 +1,10 @@
 import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
+import type { Uptime } from '@cleatbook/mobile/src/services/device';
 import type { Compressor } from '@cleatbook/mobile/src/services/phone/clips';
 import { phoneServices } from '@cleatbook/mobile/src/services/phone/services';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
+import { uptimeStandIn } from './uptime';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
 const serverUrl = `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`;
@@ -13,4 +15,9 @@ function loadCompressor(): Compressor {
   return (require('@cleatbook/mobile/src/services/phone/compressor') as { compressor: Compressor }).compressor;
 }
 
-export const App = createApp(phoneServices(serverUrl, loadCompressor()));
+function loadUptime(): Uptime {
+  if (isRunningInExpoGo()) return uptimeStandIn;
+  return (require('@cleatbook/mobile/src/services/phone/uptime') as { uptime: Uptime }).uptime;
+}
+
+export const App = createApp(phoneServices(serverUrl, loadCompressor(), loadUptime()));

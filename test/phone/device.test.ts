@@ -1,9 +1,12 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { device } from '@cleatbook/mobile/src/services/phone/device';
+import { createDevice } from '@cleatbook/mobile/src/services/phone/device';
 import { setNetworkType } from './mocks/network';
+import { uptime } from './mocks/uptime';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+
+const device = createDevice(uptime);
 
 test('a record id comes from expo-crypto', () => {
   expect(device.newId()).toBe('native-uuid');

@@ -42,6 +42,8 @@ export class TestPhone {
   credentials: Credentials | undefined;
   /** How far this phone's clock is ahead, in milliseconds. */
   clockError = 0;
+  /** When the phone started, by its own clock. */
+  bootTime = 0;
   isInForeground = true;
   isOnMobileData = false;
   now = (): number => Date.now();
@@ -97,6 +99,12 @@ export class TestPhone {
     return this.session.sync.runCycle();
   }
 
+  /** Sets the clock with no time passing, so the uptime stays. */
+  setClockForward(changeMs: number): void {
+    this.clockError += changeMs;
+    this.bootTime += changeMs;
+  }
+
   /** Kills the app, so that nothing more reaches storage, and starts it again. */
   async restart(): Promise<void> {
     const remainingStorage = new MemoryStorage(this.storage.items);
@@ -125,6 +133,7 @@ export class TestPhone {
       },
       device: {
         now: () => this.now() + this.clockError,
+        getUptimeMs: () => this.device.now() - this.bootTime,
         newId: randomUUID,
         isInForeground: () => this.isInForeground,
         isOnMobileData: async () => this.isOnMobileData,

@@ -1,7 +1,8 @@
 import { beeper } from '@cleatbook/mobile/src/services/phone/beeper';
-import { device } from '@cleatbook/mobile/src/services/phone/device';
+import { createDevice } from '@cleatbook/mobile/src/services/phone/device';
 import { wakeLock } from '@cleatbook/mobile/src/services/phone/wake-lock';
 import type { Services } from '@cleatbook/mobile/src/services/services';
+import { uptimeStandIn } from '../uptime';
 import { backgroundTask } from './background-task';
 import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
@@ -24,7 +25,7 @@ export const browserServices: Services = {
   serverUrl: findServer(),
   storage,
   tokenStore,
-  device,
+  device: createDevice(uptimeStandIn),
   sharing,
   pdf,
   beeper,

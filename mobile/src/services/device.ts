@@ -1,4 +1,9 @@
-export interface Device {
+export interface Uptime {
+  /** The time since the phone started, sleep included. Setting the phone's clock does not change it. */
+  getUptimeMs(): number;
+}
+
+export interface Device extends Uptime {
   now(): number;
   newId(): string;
   /** False when the system launched the app for a background task. */

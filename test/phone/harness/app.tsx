@@ -14,6 +14,7 @@ import { setAppState } from '../mocks/app-state';
 import { setDisplay } from '../mocks/display';
 import { network } from '../mocks/network';
 import { disk } from '../mocks/storage';
+import { uptime } from '../mocks/uptime';
 import { navigate } from './actions';
 import { APP_SERVER_URL, serverEvents, transport } from './network';
 import { createSystemState, lifecycle } from './system';
@@ -62,7 +63,7 @@ async function installFamily(credentials: Credentials, prepare: LaunchOptions['p
 
 /** Starts the app on whatever the phone has stored. */
 export async function startApp() {
-  const App = createApp(phoneServices(APP_SERVER_URL, compressor));
+  const App = createApp(phoneServices(APP_SERVER_URL, compressor, uptime));
   await renderAsync(<App />);
   await advanceTime(SETTLE_MS);
 }
@@ -112,7 +113,7 @@ export async function relaunchApp({ now, path }: Pick<LaunchOptions, 'now' | 'pa
 export async function relaunchInBackground() {
   await killApp();
   setAppState('background');
-  createApp(phoneServices(APP_SERVER_URL, compressor));
+  createApp(phoneServices(APP_SERVER_URL, compressor, uptime));
 }
 
 export async function reinstallApp() {

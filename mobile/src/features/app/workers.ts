@@ -9,6 +9,7 @@ import { startMembershipChecks } from '@/store/access';
 import { startDeletionWorker } from '@/store/deletion-worker';
 import { startReminderWorker } from '@/store/reminders';
 import type { Session } from '@/store/session';
+import { startSteadyClock } from '@/store/steady-clock';
 
 /**
  * Starts the work that lasts as long as the sign-in. It runs outside React, so it continues behind the crash screen.
@@ -16,6 +17,7 @@ import type { Session } from '@/store/session';
  */
 export function startWorkers(session: Session, services: Services): void {
   const { reminders, device, sharing } = services;
+  startSteadyClock(session, device);
   startClockWorker({ session, device });
   session.sync.start();
   startMembershipChecks(session, device, getDeviceKind());

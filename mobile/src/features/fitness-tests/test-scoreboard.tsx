@@ -16,6 +16,7 @@ import { useUnit } from '@/features/fitness/use-unit';
 import { useRecordSet, useSetting } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
 import { useToday } from '@/services/use-clock';
+import { getSteadyTime } from '@/store/steady-clock';
 import { useKeepAwake } from '@/services/use-keep-awake';
 import { TEST_ENTRIES, type TestEntry } from '@/store/settings/fitness-tests';
 import { EntryDisplay } from './entry-display';
@@ -81,7 +82,7 @@ export function TestScoreboard({ athleteId, test, roundPosition, headerKey, onUn
   );
   const stopTimer = (): void => {
     if (test.countdownSec) return setEntry(clearEntry(entry));
-    const stoppedEntry = stopStopwatch(test, entry, device.now());
+    const stoppedEntry = stopStopwatch(test, entry, getSteadyTime(context.session, device));
     if (stoppedEntry.tries === entry.tries) showToast('That time can’t be right. Try again.');
     setEntry(stoppedEntry);
   };
@@ -106,7 +107,7 @@ export function TestScoreboard({ athleteId, test, roundPosition, headerKey, onUn
     <EntryKeys
       test={test}
       entry={entry}
-      onStart={() => runOnce(() => setEntry(startEntryTimer(entry, device.now())))}
+      onStart={() => runOnce(() => setEntry(startEntryTimer(entry, getSteadyTime(context.session, device))))}
       onStop={() => runOnce(stopTimer)}
       onStep={(step) => setEntry(stepEntry(test, entry, { step, unit, lastValue: history.last?.value }))}
       onType={() => setIsTyping(true)}

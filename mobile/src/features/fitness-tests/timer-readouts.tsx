@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { triggerHaptic } from '@/components/haptics';
 import type { Beep } from '@/services/beeper';
 import { useServices } from '@/services/context';
-import { useElapsedMs, useTimerAlarm } from '@/services/use-timer';
+import { useElapsedMs, useTimerAlarm } from '@/features/app/use-timer';
 import { LEAD_IN_SEC } from './entry-model';
 import { Readout } from './readout';
 

@@ -2,6 +2,7 @@ import { shiftDay, toDay } from '@cleatbook/domain/days';
 import { getTimeline } from '@cleatbook/domain/sideline/logs';
 import { MAX_CLOCK_OFFSET_SEC } from '@cleatbook/domain/sideline/records';
 import { CLOCK_OFFSET_SEC } from '@/store/settings/sideline';
+import { getSteadyTime } from '@/store/steady-clock';
 import { isOwnLog } from './scorer';
 import type { SidelineContext } from './sideline-actions';
 
@@ -22,7 +23,7 @@ function saveOffset({ session, device }: SidelineContext, clockOffsetSec: number
 }
 
 /**
- * Measures this phone's clock against the `Date` header of the server's responses, and publishes the offset in the logs
+ * Measures the steady clock against the `Date` header of the server's responses, and publishes the offset in the logs
  * that it keeps. Two phones whose clocks differ then show the same game clock.
  */
 export function startClockWorker(context: SidelineContext): void {
@@ -30,12 +31,12 @@ export function startClockWorker(context: SidelineContext): void {
   const { request, response } = session.http.interceptors;
   const startTimes = new WeakMap<object, number>();
   const requestInterceptorId = request.use((config) => {
-    startTimes.set(config, device.now());
+    startTimes.set(config, getSteadyTime(session, device));
     return config;
   });
   const responseInterceptorId = response.use((reply) => {
     const serverTime = Date.parse(String(reply.headers.date));
-    const endTime = device.now();
+    const endTime = getSteadyTime(session, device);
     const startTime = startTimes.get(reply.config) ?? endTime;
     // The header was written at some time during the request, which is long if the app was suspended meanwhile.
     const expectedTime = serverTime - session.settings.get(CLOCK_OFFSET_SEC) * 1000;

@@ -2,6 +2,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getTimeline, listCurrentLogs, type OpenGame } from '@cleatbook/domain/sideline/logs';
 import { isLeftRunning, MINUTE_MS } from '@cleatbook/domain/sideline/timeline';
 import type { SettingReader } from '@/store/local-settings';
+import { toSteadyTime } from '@/store/steady-clock';
 import { getScorerSkewMs, isOwnLog } from './scorer';
 import { formatPhase } from './wording';
 
@@ -26,7 +27,7 @@ export function summarizeOpenGame(
   const ownLog = listCurrentLogs(recordSet, openGame.game).find((log) => isOwnLog(settings, log));
   const log = ownLog ?? openGame.log;
   const timeline = getTimeline(recordSet, log);
-  const time = now + getScorerSkewMs(settings, log);
+  const time = toSteadyTime(getSetting, now) + getScorerSkewMs(settings, log);
   const score = `${timeline.teamScore}–${timeline.oppScore}`;
   if (timeline.phase === 'finished' && !openGame.needsChoice)
     return { isLive: false, score, status: 'Full time', actionTitle: 'Open' };

@@ -5,6 +5,7 @@ import { startMemoryServer } from '@cleatbook/test/support/memory-server';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record } from '@cleatbook/test/support/records';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { startSteadyClock } from '@/store/steady-clock';
 import { startClockWorker } from './clock-worker';
 import {
   addEntry,
@@ -36,6 +37,11 @@ function advanceMinutes(minutes: number) {
 
 const getGame = (phone: TestPhone) => findGame(phone.recordSet, 'game')!;
 const getModel = (phone: TestPhone) => buildSidelineModel(phone.recordSet, phone.session, getGame(phone))!;
+
+function readClockMinutes(phone: TestPhone) {
+  const { log, timeline } = getModel(phone);
+  return Math.round(getClockMs(timeline, getScorerTime(phone, log)) / MINUTE_MS);
+}
 
 function pressKeys(phone: TestPhone, ...kinds: EntryKind[]) {
   for (const kind of kinds) addEntry(phone, getModel(phone).log, kind);
@@ -187,11 +193,6 @@ test('two offline logs of a game that is not on the schedule make one review', a
 });
 
 describe('phones whose clocks differ by hours', () => {
-  const readClockMinutes = (phone: TestPhone) => {
-    const { log, timeline } = getModel(phone);
-    return Math.round(getClockMs(timeline, getScorerTime(phone, log)) / MINUTE_MS);
-  };
-
   beforeEach(async () => {
     first.clockError = -60 * MINUTE_MS;
     second.clockError = 180 * MINUTE_MS;
@@ -209,5 +210,29 @@ describe('phones whose clocks differ by hours', () => {
   test('keep the game clock through a take-over', () => {
     takeOver(second, getModel(second).log);
     expect(readClockMinutes(second)).toBe(12);
+  });
+});
+
+describe.each([60, -60])('a change of %i minutes to the scorer’s clock during a period', (changeMinutes) => {
+  beforeEach(() => {
+    startSteadyClock(first.session, first.device);
+    startClockWorker(first);
+    kickOff(first, getGame(first), SETUP);
+  });
+
+  test('does not change the minutes played', () => {
+    advanceMinutes(10);
+    first.setClockForward(changeMinutes * MINUTE_MS);
+    advanceMinutes(15);
+    pressKeys(first, 'fullTime');
+    expect(getGame(first).review?.minutesPlayed).toBe(25);
+  });
+
+  test('does not change the game clock on either phone', async () => {
+    first.setClockForward(changeMinutes * MINUTE_MS);
+    await first.sync();
+    await syncAll();
+    advanceMinutes(12);
+    expect([first, second].map(readClockMinutes)).toEqual([12, 12]);
   });
 });

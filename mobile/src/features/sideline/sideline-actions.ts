@@ -16,6 +16,7 @@ import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
 import type { Device } from '@/services/device';
 import type { Session } from '@/store/session';
 import { CLOCK_OFFSET_SEC, SCORER_ID } from '@/store/settings/sideline';
+import { getSteadyTime } from '@/store/steady-clock';
 import { getScorerSkewMs } from './scorer';
 
 export interface SidelineContext {
@@ -26,9 +27,9 @@ export interface SidelineContext {
 export type GameSetup = Pick<Fields<'gameLog'>, 'opponent' | 'teamId' | 'periodCount' | 'isStarter'>;
 type ReviewValues = Partial<Fields<'gameReview'>>;
 
-/** What the clock of the phone that keeps `log` reads now. */
+/** What the steady clock of the phone that keeps `log` reads now. */
 export function getScorerTime({ session, device }: SidelineContext, log: GameLog): number {
-  return device.now() + getScorerSkewMs(session.settings, log);
+  return getSteadyTime(session, device) + getScorerSkewMs(session.settings, log);
 }
 
 function createLog({ session, device }: SidelineContext, fields: Fields<'gameLog'>): string {
@@ -81,10 +82,11 @@ function editLog(session: Session, log: GameLog, write: () => void): void {
 }
 
 export function kickOff(context: SidelineContext, game: Game, setup: GameSetup): void {
-  const now = context.device.now();
-  context.session.records.transact(() => {
-    const logId = createLog(context, { ...setup, athleteId: game.athleteId, gameId: game.id, date: toDay(now) });
-    createEntry(context, logId, 'periodStart', now);
+  const { session, device } = context;
+  const date = toDay(device.now());
+  session.records.transact(() => {
+    const logId = createLog(context, { ...setup, athleteId: game.athleteId, gameId: game.id, date });
+    createEntry(context, logId, 'periodStart', getSteadyTime(session, device));
   });
 }
 

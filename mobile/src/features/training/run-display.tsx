@@ -15,7 +15,7 @@ import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layo
 import { useUnit } from '@/features/fitness/use-unit';
 import { useRecordSet } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
-import { useElapsedMs } from '@/services/use-timer';
+import { useElapsedMs } from '@/features/app/use-timer';
 import { diagramSize } from '@/theme/diagram';
 import { displayType } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';

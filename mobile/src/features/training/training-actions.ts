@@ -13,6 +13,7 @@ import {
 import type { Device } from '@/services/device';
 import type { Session } from '@/store/session';
 import { TRAINING_RUNS } from '@/store/settings/training';
+import { getSteadyTime } from '@/store/steady-clock';
 
 type Athlete = ActiveRecord<'athlete'>;
 
@@ -68,8 +69,8 @@ export function startRun(session: Session, device: Device, athlete: Athlete, dri
   const [firstStep, secondStep] = findRun(session.settings.get(TRAINING_RUNS), athlete.id)?.steps ?? [];
   const isInProgress = secondStep ? !drill : !!drill && firstStep?.id === drill.id;
   if (isInProgress) return;
-  const now = device.now();
-  const day = toDay(now);
+  const now = getSteadyTime(session, device);
+  const day = toDay(device.now());
   const { recordSet } = session.recordStore;
   const focus = skillId ? { source: 'basics' as const, skillId } : undefined;
   const steps: SessionStep[] = drill
@@ -82,9 +83,10 @@ export function startRun(session: Session, device: Device, athlete: Athlete, dri
 /** Saves the runs that were left unfinished on an earlier day, at launch and on each return to the foreground. */
 export function startTrainingWorker(session: Session, device: Device): void {
   const endAbandonedRuns = (): void => {
-    const now = device.now();
+    const now = getSteadyTime(session, device);
+    const today = toDay(device.now());
     for (const { athleteId, day, updatedAt } of session.settings.get(TRAINING_RUNS)) {
-      if (day !== toDay(now) && now - updatedAt > ABANDONED_RUN_MS) endRun(session, athleteId, 'stopped', now);
+      if (day !== today && now - updatedAt > ABANDONED_RUN_MS) endRun(session, athleteId, 'stopped', now);
     }
   };
   endAbandonedRuns();

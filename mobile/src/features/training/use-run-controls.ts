@@ -19,9 +19,10 @@ import { ask } from '@/components/overlay/dialog';
 import { blockDoubleTap } from '@/components/overlay/touch-blocker';
 import { useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
+import { useTimerAlarm } from '@/features/app/use-timer';
 import type { Beep } from '@/services/beeper';
 import { useServices } from '@/services/context';
-import { useTimerAlarm } from '@/services/use-timer';
+import { getSteadyTime } from '@/store/steady-clock';
 import { endRun, type RunOutcome, setDrillLevel, updateRun } from './training-actions';
 
 export interface RunControls {
@@ -47,8 +48,9 @@ export function useRunControls(run: TrainingRun, onEnd: (outcome: RunOutcome | u
   const { athleteId } = run;
   const step = getCurrentStep(run);
 
+  const getTime = (): number => getSteadyTime(session, device);
   const changeRun = (getNextRun: (current: TrainingRun, now: number) => TrainingRun): void =>
-    updateRun(session, athleteId, device.now(), getNextRun);
+    updateRun(session, athleteId, getTime(), getNextRun);
   const signalChange = (beep: Beep, announcement: string): void => {
     beeper.play(beep);
     triggerHaptic('success');
@@ -57,7 +59,7 @@ export function useRunControls(run: TrainingRun, onEnd: (outcome: RunOutcome | u
   const showSummary = (ending: 'finished' | 'stopped'): void => {
     blockDoubleTap();
     signalChange('end', 'Done');
-    onEnd(endRun(session, athleteId, ending, device.now()));
+    onEnd(endRun(session, athleteId, ending, getTime()));
   };
   const showStep = (index: number): void => {
     signalChange('end', `Next: ${run.steps[index]?.name}`);
@@ -80,7 +82,7 @@ export function useRunControls(run: TrainingRun, onEnd: (outcome: RunOutcome | u
     addSeconds: (seconds) => changeRun((current, now) => adjustTime(current, 1000 * seconds, now)),
     setLevel: (level) => setDrillLevel(session, athleteId, step.id, level),
     async stop() {
-      const workout = getRunWorkout(run, 'stopped', device.now());
+      const workout = getRunWorkout(run, 'stopped', getTime());
       if (!workout) return goBack();
       controls.pause();
       const answer = await ask({ title: 'Stop here?', cancel: 'Keep going' }, [
@@ -102,7 +104,8 @@ export function useRunControls(run: TrainingRun, onEnd: (outcome: RunOutcome | u
 
   const handleReturnFromTest = useEffectEvent(() => {
     if (step.kind !== 'test' || run.timer.startedAt === null) return;
-    const openedAt = new Date(run.timer.startedAt).toISOString();
+    const elapsedMs = getTime() - run.timer.startedAt;
+    const openedAt = new Date(device.now() - elapsedMs).toISOString();
     const hasResult = session.recordStore.recordSet
       .listBy('testResult', 'testId', step.id)
       .some((result) => result.athleteId === athleteId && (result.createdAt ?? '') >= openedAt);
@@ -111,8 +114,8 @@ export function useRunControls(run: TrainingRun, onEnd: (outcome: RunOutcome | u
   });
   /** Leaving keeps a run that has something to save, and discards any other. */
   const handleLeave = useEffectEvent(() => {
-    if (getRunWorkout(run, 'stopped', device.now())) controls.pause();
-    else endRun(session, athleteId, 'stopped', device.now());
+    if (getRunWorkout(run, 'stopped', getTime())) controls.pause();
+    else endRun(session, athleteId, 'stopped', getTime());
   });
   useEffect(() => {
     // The app may have been killed on the test's screen.

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Uptime } from '@/services/device';
 import type { Services } from '@/services/services';
 import { backgroundTask } from './background-task';
 import { beeper } from './beeper';
 import { wakeLock } from './wake-lock';
-import { device } from './device';
+import { createDevice } from './device';
 import { dateTimePicker } from './date-time-picker';
 import { reminders } from './reminders';
 import { lock } from './lock';
@@ -14,13 +15,13 @@ import { pdf } from './pdf';
 import { sharing } from './sharing';
 import { tokenStore } from './token-store';
 
-/** The compressor is handed in because Expo Go cannot load it. */
-export function phoneServices(serverUrl: string, compressor: Compressor): Services {
+/** `compressor` and `uptime` are handed in because Expo Go cannot load them. */
+export function phoneServices(serverUrl: string, compressor: Compressor, uptime: Uptime): Services {
   return {
     serverUrl,
     storage: AsyncStorage,
     tokenStore,
-    device,
+    device: createDevice(uptime),
     sharing,
     pdf,
     beeper,

@@ -1,6 +1,8 @@
 import { getElapsedMs, type Timer } from '@cleatbook/domain/timer';
 import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { useServices } from './context';
+import { useServices } from '@/services/context';
+import { getSteadyTime } from '@/store/steady-clock';
+import { useSession } from './context';
 
 /** An alarm that fires later than this was due while the app was suspended or not running. */
 const MAX_ALARM_DELAY_MS = 2000;
@@ -8,9 +10,10 @@ const MAX_ALARM_DELAY_MS = 2000;
 /** Returns the elapsed time, rounded down to `stepMs`. The caller renders again at each step, so keep it small. */
 export function useElapsedMs({ startedAt, elapsedMs }: Timer, stepMs = 1000): number {
   const { device } = useServices();
+  const session = useSession();
   const readElapsedMs = useCallback(
-    () => getElapsedMs({ startedAt, elapsedMs }, device.now()),
-    [device, startedAt, elapsedMs],
+    () => getElapsedMs({ startedAt, elapsedMs }, getSteadyTime(session, device)),
+    [session, device, startedAt, elapsedMs],
   );
   const subscribe = useCallback(
     (onStep: () => void) => {
@@ -43,6 +46,7 @@ export function useTimerAlarm(
   onAlarm: (alarm: { isLate: boolean }) => void,
 ): void {
   const { device } = useServices();
+  const session = useSession();
   const fireAlarm = useEffectEvent(onAlarm);
   useEffect(() => {
     if (startedAt === null || alarmMs === undefined) return undefined;
@@ -50,7 +54,7 @@ export function useTimerAlarm(
     const checkAlarm = (): void => {
       clearTimeout(timeout);
       if (!device.isInForeground()) return;
-      const remainingMs = alarmMs - getElapsedMs({ startedAt, elapsedMs }, device.now());
+      const remainingMs = alarmMs - getElapsedMs({ startedAt, elapsedMs }, getSteadyTime(session, device));
       if (remainingMs > 0) {
         timeout = setTimeout(checkAlarm, remainingMs);
         return;
@@ -64,5 +68,5 @@ export function useTimerAlarm(
       clearTimeout(timeout);
       unsubscribe();
     };
-  }, [device, startedAt, elapsedMs, alarmMs]);
+  }, [session, device, startedAt, elapsedMs, alarmMs]);
 }

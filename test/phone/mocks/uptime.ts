@@ -1,0 +1,2 @@
+/** The fake clock advances it, as does `jest.setSystemTime`. */
+export const uptime = { getUptimeMs: () => Date.now() };
