@@ -1,12 +1,26 @@
-import { lifecycle } from '../harness/system';
+import { createSystemState, lifecycle } from '../harness/system';
 
-/** The screen stays on while this has a tag. */
 export const keepAwakeTags = new Set<string>();
 lifecycle.on('kill', () => keepAwakeTags.clear());
+
+/** Android's window belongs to the activity, and the tags outlive it. */
+export const appWindow = createSystemState(() => ({ isDestroyed: false, isKeptAwake: false }));
+
+function assertWindow() {
+  if (appWindow.isDestroyed) throw new Error('The current activity is no longer available.');
+}
 
 jest.doMock('expo-keep-awake', () => ({
   // Expo's development wrapper around the root component calls this hook.
   useKeepAwake() {},
-  activateKeepAwakeAsync: jest.fn(async (tag = 'default') => void keepAwakeTags.add(tag)),
-  deactivateKeepAwake: jest.fn(async (tag = 'default') => void keepAwakeTags.delete(tag)),
+  async activateKeepAwakeAsync(tag = 'default') {
+    assertWindow();
+    if (keepAwakeTags.size === 0) appWindow.isKeptAwake = true;
+    keepAwakeTags.add(tag);
+  },
+  async deactivateKeepAwake(tag = 'default') {
+    assertWindow();
+    keepAwakeTags.delete(tag);
+    if (keepAwakeTags.size === 0) appWindow.isKeptAwake = false;
+  },
 }));
