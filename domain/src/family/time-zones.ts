@@ -4,7 +4,9 @@ const AREAS = ['Europe', 'America', 'Australia', 'Asia', 'Africa', 'Pacific', 'A
 const AMBIGUOUS_ABBREVIATION = /^(?!UTC|GMT|CET|EET|WET)[a-z]{3}$/i;
 
 /** The runtime's name for the zone, or the empty string if it knows none. */
-function resolveTimeZone(timeZone: string): string {
+function resolveTimeZone(name: string): string {
+  // Hermes on iOS knows this zone only by its former name.
+  const timeZone = name === 'Asia/Kolkata' ? 'Asia/Calcutta' : name;
   try {
     return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
   } catch {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { FieldGroup, FormSheet, SelectField, TextField, useSheetForm } from '@/components/form';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { useSession } from '@/features/app/context';
-import { phoneZone } from '@/features/app/phone-zone';
+import { getPhoneTimeZone } from '@/features/app/phone-zone';
 import { type Editor, useEditor } from '@/features/records/use-editor';
 import { useIsParent } from '@/features/records/use-records';
 import { listTimeZoneOptions } from './time-zone-options';
@@ -11,7 +11,7 @@ import { listTimeZoneOptions } from './time-zone-options';
 function FamilyForm({ editor }: { editor: Editor<'family'> }): ReactNode {
   const form = useSheetForm(family.fields, editor);
   const isParent = useIsParent();
-  const [timeZoneOptions] = useState(() => listTimeZoneOptions(form.getValues('timeZone'), phoneZone()));
+  const [timeZoneOptions] = useState(() => listTimeZoneOptions(form.getValues('timeZone'), getPhoneTimeZone()));
   return (
     <FormSheet form={form} title="Your family" action="Save family">
       <FieldGroup footer={isParent ? 'Weekly reports go out by this clock.' : undefined}>

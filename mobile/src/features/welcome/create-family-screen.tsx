@@ -7,7 +7,7 @@ import { Page } from '@/components/page/page';
 import { ProgressBar } from '@/components/page/progress-bar';
 import { useSessionManager } from '@/features/app/context';
 import { goBack, stay } from '@/features/app/navigation';
-import { phoneZone } from '@/features/app/phone-zone';
+import { getPhoneTimeZone } from '@/features/app/phone-zone';
 import { unlockKeptFamily, useKeptFamily } from '@/features/backup/use-kept-family';
 import { useServices } from '@/services/context';
 import type { KeptFamily } from '@/store/kept-family';
@@ -26,7 +26,7 @@ function getInitialValues(keptFamily: KeptFamily | undefined): Partial<NewFamily
     const { name, unit, timeZone } = keptFamily.family;
     return { name, unit, timeZone, displayName: keptFamily.displayName };
   }
-  return { unit: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'mi' : 'km', timeZone: phoneZone() };
+  return { unit: MILE_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'mi' : 'km', timeZone: getPhoneTimeZone() };
 }
 
 function CreateFamilyForm({ keptFamily }: { keptFamily?: KeptFamily }): ReactNode {
