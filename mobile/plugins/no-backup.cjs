@@ -1,12 +1,6 @@
 const { join } = require('node:path');
-const {
-  AndroidConfig,
-  CodeGenerator,
-  withAndroidManifest,
-  withAppDelegate,
-  withDangerousMod,
-  XML,
-} = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withDangerousMod, withPlugins, XML } = require('expo/config-plugins');
+const { withLaunchStatements } = require('./launch-statements.cjs');
 
 const RULES = 'no_backup';
 const NOTHING = {
@@ -19,18 +13,6 @@ const EXCLUDE_DOCUMENTS = `    if var documents = FileManager.default.urls(for: 
       values.isExcludedFromBackup = true
       try? documents.setResourceValues(values)
     }`;
-
-function excludeDocuments(appDelegate) {
-  appDelegate.modResults.contents = CodeGenerator.mergeContents({
-    src: appDelegate.modResults.contents,
-    newSrc: EXCLUDE_DOCUMENTS,
-    anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
-    offset: 0,
-    tag: 'no-backup',
-    comment: '//',
-  }).contents;
-  return appDelegate;
-}
 
 async function writeRules(project) {
   await XML.writeXMLAsync({
@@ -54,4 +36,7 @@ function nameRules(manifest) {
  * copy to another phone.
  */
 module.exports = (config) =>
-  withAndroidManifest(withDangerousMod(withAppDelegate(config, excludeDocuments), ['android', writeRules]), nameRules);
+  withPlugins(withLaunchStatements(config, 'no-backup', EXCLUDE_DOCUMENTS), [
+    [withDangerousMod, ['android', writeRules]],
+    [withAndroidManifest, nameRules],
+  ]);

@@ -110,6 +110,20 @@ describe('iOS', () => {
     expect(file('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
   });
 
+  test('starts JavaScript in a release launch that connects no scene', () => {
+    expect(file('AppDelegate.swift')).toMatch(
+      /let factory = .*#if !DEBUG\s+DispatchQueue\.main\.async \{\s+factory\.rootViewFactory\.initializeReactHost\(/s,
+    );
+  });
+
+  test('passes initializeReactHost the arguments that React Native declares', () => {
+    const header = readFileSync(join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h'), 'utf8');
+    const declaration = /initializeReactHostWith([^;]+)/.exec(header)![1]!;
+    const call = /initializeReactHost\((.+?)#endif/s.exec(file('AppDelegate.swift'))![1]!;
+    const listLabels = (text: string) => text.toLowerCase().match(/\w+:/g);
+    expect(listLabels(call)).toEqual(listLabels(declaration));
+  });
+
   test('has its own purpose string for each protected API that a library requests', () => {
     const purposes = all(file('Info.plist'), /<key>NS(\w+)UsageDescription<\/key><string>Cleatbook /g);
     expect(purposes).toEqual(['Camera', 'FaceID', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd']);

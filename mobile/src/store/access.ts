@@ -56,14 +56,17 @@ export async function revokeDevice(session: Session, deviceId: string): Promise<
 /**
  * Asks the server whether this phone is still in its family, and sends no record. A 401 ends the session, as on any
  * request. While sync is off nothing else would notice one, so the check repeats on foreground and on reconnecting.
+ * It never runs in the background.
  */
 export function startMembershipChecks(session: Session, device: Device, kind: DeviceKind): void {
-  // Any other failure is left to the next check.
-  const checkMembership = (): void => void session.http.put('/devices/current', { kind }).catch(() => undefined);
-  const checkIfSyncIsOff = (isActive: boolean): void => {
-    if (isActive && !session.settings.get(SYNC_ENABLED)) checkMembership();
+  let hasChecked = false;
+  const checkIfDue = (): void => {
+    if (!device.isInForeground() || (hasChecked && session.settings.get(SYNC_ENABLED))) return;
+    hasChecked = true;
+    // Any other failure is left to the next check.
+    session.http.put('/devices/current', { kind }).catch(() => undefined);
   };
-  session.onClose(device.onForeground(checkIfSyncIsOff));
-  session.onClose(device.onConnection(checkIfSyncIsOff));
-  checkMembership();
+  session.onClose(device.onForeground(checkIfDue));
+  session.onClose(device.onConnection((isConnected) => isConnected && checkIfDue()));
+  checkIfDue();
 }

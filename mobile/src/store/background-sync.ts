@@ -1,4 +1,5 @@
 import type { BackgroundTask } from '@/services/background-task';
+import { clearTimeZoneCache } from '@/services/time-zone-cache';
 import { refreshReminders } from './reminders';
 import type { Session } from './session';
 import type { SessionManager } from './session-manager';
@@ -23,6 +24,7 @@ function waitUntilLoaded({ state }: SessionManager): Promise<void> {
 
 /** The body of the background task. The system may suspend the app as soon as the promise settles. */
 export async function runBackgroundSync(sessionManager: SessionManager): Promise<void> {
+  clearTimeZoneCache();
   try {
     await sessionManager.syncInBackground();
   } finally {

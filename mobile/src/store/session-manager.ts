@@ -60,7 +60,7 @@ export class SessionManager {
 
   /** The entry point for a background task: waits for the launch, runs one sync cycle if sync is on, and stores it. */
   async syncInBackground(): Promise<Session | undefined> {
-    await this.loading;
+    await this.reloadIfUnreadable();
     const { session } = this.state.getState();
     if (session?.settings.get(SYNC_ENABLED)) await session.sync.runCycle().finally(() => session.localStore.flush());
     return session;
@@ -71,6 +71,12 @@ export class SessionManager {
     this.state.setState({ phase: 'loading' }, true);
     this.loading = this.open(() => this.services.tokenStore.read());
     await this.loading;
+  }
+
+  /** iOS can launch the app before the phone's first unlock, when neither the keychain nor a file can be read. */
+  async reloadIfUnreadable(): Promise<void> {
+    await this.loading;
+    await (this.state.getState().phase === 'unreadable' ? this.load() : this.loading);
   }
 
   /** With `keptFamily`, the new family starts with its data. */

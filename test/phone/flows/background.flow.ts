@@ -7,6 +7,7 @@ import { record } from '../../support/records';
 import {
   bringToForeground,
   expectAbsent,
+  expectVisible,
   flow,
   goOffline,
   launchApp,
@@ -20,6 +21,7 @@ import {
 } from '../harness';
 import { security } from '../mocks/lock';
 import { notifications } from '../mocks/notifications';
+import { keychain } from '../mocks/storage';
 
 const runBackgroundTask = () => perform(triggerTaskWorkerForTestingAsync);
 const deleteGameElsewhere = () => runOnSecondPhone((phone) => phone.records.remove('event', 'game'));
@@ -50,8 +52,11 @@ flow('the background task works in a launch that mounts no screen', async () => 
 
 flow('the background task sends nothing while sync is off', async () => {
   await launchAndLeave((phone) => phone.session.settings.set(SYNC_ENABLED, false));
+  const checkCount = listRequests('PUT /devices/current').length;
+  await relaunchInBackground();
   await runBackgroundTask();
   expect(listRequests('GET /sync/pull')).toEqual([]);
+  expect(listRequests('PUT /devices/current')).toHaveLength(checkCount);
 });
 
 flow('the background task sets missing reminders although the sync fails', async () => {
@@ -77,6 +82,40 @@ flow('a background launch of a locked app asks for no face or passcode', async (
   await relaunchInBackground();
   await runBackgroundTask();
   expect(authenticateAsync).not.toHaveBeenCalled();
+});
+
+flow('a locked app that opens after a background launch is locked', async () => {
+  await launchAndLeave((phone) => phone.session.settings.set(LOCK_ENABLED, true));
+  const { openApp } = await relaunchInBackground();
+  await runBackgroundTask();
+  security.isOwner = false;
+  await openApp();
+  expectVisible('Unlock');
+  expectAbsent('Settings');
+});
+
+async function relaunchBeforeFirstUnlock() {
+  keychain.isLocked = true;
+  const backgroundApp = await relaunchInBackground();
+  await runBackgroundTask();
+  keychain.isLocked = false;
+  return backgroundApp;
+}
+
+flow.ios('an app that iOS launched before the first unlock opens its data', async () => {
+  await launchAndLeave();
+  const { openApp } = await relaunchBeforeFirstUnlock();
+  await openApp();
+  expectVisible('Settings');
+});
+
+flow.ios('an app that iOS launched before the first unlock syncs in its next background task', async () => {
+  await launchAndLeave();
+  await deleteGameElsewhere();
+  await relaunchBeforeFirstUnlock();
+  expect(notifications.alarms.size).toBe(1);
+  await runBackgroundTask();
+  expect(notifications.alarms.size).toBe(0);
 });
 
 flow('a phone that was removed stops its reminders and its task', async () => {

@@ -109,11 +109,20 @@ export async function relaunchApp({ now, path }: Pick<LaunchOptions, 'now' | 'pa
   if (path) await navigate(path);
 }
 
-/** Kills the app and starts it as the system does for a background task: the entry point runs, and nothing mounts. */
+/**
+ * Kills the app and starts it as the system does for a background task: the entry point runs, and nothing mounts.
+ * `openApp` then mounts it in that same process.
+ */
 export async function relaunchInBackground() {
   await killApp();
   setAppState('background');
-  createApp(phoneServices(APP_SERVER_URL, compressor, uptime));
+  const App = createApp(phoneServices(APP_SERVER_URL, compressor, uptime));
+  return {
+    async openApp() {
+      await renderAsync(<App />);
+      await perform(() => setAppState('active'));
+    },
+  };
 }
 
 export async function reinstallApp() {

@@ -16,8 +16,13 @@ export const disk = {
   },
 };
 
-/** On iOS it outlives an uninstall. */
-const keychain = createSystemState(() => ({ items: new Map<string, string>() }));
+/** On iOS it outlives an uninstall, and is locked from a restart until the phone's first unlock. */
+export const keychain = createSystemState(() => ({ items: new Map<string, string>(), isLocked: false }));
+
+function readKeychainItem(key: string) {
+  if (keychain.isLocked) throw new Error('User interaction is not allowed.');
+  return keychain.items.get(key) ?? null;
+}
 
 function eraseAppData() {
   storage = undefined;
@@ -38,8 +43,8 @@ jest.doMock('@react-native-async-storage/async-storage', () => ({
 
 jest.doMock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
-  getItemAsync: jest.fn(async (key) => keychain.items.get(key) ?? null),
+  getItemAsync: jest.fn(async (key) => readKeychainItem(key)),
   setItemAsync: jest.fn(async (key, value) => void keychain.items.set(key, value)),
   deleteItemAsync: jest.fn(async (key) => void keychain.items.delete(key)),
-  getItem: jest.fn((key) => keychain.items.get(key) ?? null),
+  getItem: jest.fn(readKeychainItem),
 }));

@@ -5,6 +5,7 @@ import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { ServicesContext } from '@/services/context';
 import { SessionManagerContext } from './context';
 import type { Services } from '@/services/services';
+import { clearTimeZoneCache } from '@/services/time-zone-cache';
 import { AppLock } from '@/store/app-lock';
 import { runBackgroundSync } from '@/store/background-sync';
 import { SessionManager } from '@/store/session-manager';
@@ -16,7 +17,10 @@ import { startWorkers } from './workers';
 /** The whole app, on the services that an entry point hands in. Call it at the top level: it defines the background task. */
 export function createApp(given: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
+  // First, so that every other listener reads the current time zone.
+  given.device.onForeground(clearTimeZoneCache);
   const sessionManager = new SessionManager(given);
+  given.device.onForeground((isInForeground) => isInForeground && void sessionManager.reloadIfUnreadable());
   const appLock = new AppLock(sessionManager, given);
   // On Android a picker, a composer or a share sheet sends the app to the background.
   const services: Services = {
