@@ -11,6 +11,7 @@ import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createDrizzle } from './db/database';
+import { hashSecret } from './lib/hash';
 import { migrate, MIGRATIONS_DIRECTORY } from './migrate';
 
 const readSample = (name: string) => readFile(new URL(`../../test/samples/${name}`, import.meta.url), 'utf8');
@@ -46,13 +47,15 @@ afterAll(async () => {
 const family = clientFor(server.url, sample.credentials);
 const upgradedRecords = await family.pullAll();
 
-async function pullAfterUpgrade(extraSql: string) {
+async function connectAfterUpgrade(extraSql: string) {
   const otherDatabase = await createFirstReleaseDatabase(extraSql);
   await migrate(otherDatabase.url);
   const otherServer = await startServer({ database: otherDatabase });
   onTestFinished(() => otherServer.stop().then(() => otherDatabase.drop()));
-  return clientFor(otherServer.url, sample.credentials).pullAll();
+  return clientFor(otherServer.url, sample.credentials);
 }
+
+const pullAfterUpgrade = async (extraSql: string) => (await connectAfterUpgrade(extraSql)).pullAll();
 
 test('every usable record of release 1.0.1 is pulled unchanged', () => {
   const indexUsable = (records: any[]) =>
@@ -70,6 +73,18 @@ test.each([
   [`update public.families set time_zone = 'BST'`, { recordType: 'family', timeZone: 'Asia/Dhaka' }],
 ])('after "%s", the upgrade stores %j', async (extraSql, expected) => {
   expect(await pullAfterUpgrade(extraSql)).toContainEqual(expect.objectContaining(expected));
+});
+
+test('a stop of release 1.0.1 covers the texts after its email is removed from the contact', async () => {
+  const client = await connectAfterUpgrade(`
+    update public.coach_contacts set email = 'rivera+u14@club.example', phone = '+12015550123';
+    insert into public.report_consents (family_id, address_hash, token, is_stopped)
+    select id, '${hashSecret('rivera@club.example')}', id, true from public.spaces`);
+  const coach = (await client.find('coachContact', 'coach'))!;
+  await client.push({ ...coach, email: null, updatedAt: getNextTimestamp(Date.now(), coach.updatedAt) });
+  const { email, phoneStopped } = (await client.find('coachContact', 'coach'))!;
+  expect({ email, phoneStopped }).toEqual({ phoneStopped: true });
+  expect(await client.find('reportStop', hashSecret('+12015550123'))).toMatchObject({ deleted: false });
 });
 
 test('the upgrade removes the invented intensity of a one-tap log', async () => {

@@ -141,6 +141,11 @@ function partitionReviews(scope: ReportScope): { included: Review[]; otherTeams:
   return { included: groups.get(true) ?? [], otherTeams: groups.get(false) ?? [] };
 }
 
+/** The new workouts and games that the reader does not get, because they are another team's. */
+export function listOtherTeamEntries(scope: ReportScope): (Workout | Review)[] {
+  return [...partitionWorkouts(scope).otherTeams, ...partitionReviews(scope).otherTeams];
+}
+
 /** Newest first. The games have their dates unless all are from the report's last seven days. */
 export function createGameRows(scope: ReportScope): ReportRow[] {
   const reviews = partitionReviews(scope).included;

@@ -67,12 +67,14 @@ export function createSkillRows(scope: ReportScope): ReportRow[] {
   return [...limitRows(scope, changeRows, 'skills'), assessmentRow];
 }
 
-function getLastDay({ range, today }: ReportScope): Day {
+function getLastDay({ range, today }: Pick<ReportScope, 'range' | 'today'>): Day {
   return range.to < today ? range.to : today;
 }
 
 /** Returns the goals that had begun by the report's last day, as they stood then. */
-export function listStartedGoals(scope: ReportScope): GoalProgress[] {
+export function listStartedGoals(
+  scope: Pick<ReportScope, 'recordSet' | 'athleteId' | 'range' | 'today'>,
+): GoalProgress[] {
   const lastDay = getLastDay(scope);
   return listGoalProgress(scope.recordSet, scope.athleteId, lastDay).filter(
     ({ goal, status }) => status !== 'abandoned' && hasGoalStarted(goal, lastDay),
@@ -86,18 +88,19 @@ function getGoalLabel({ recordSet, sharedGoalTitles }: ReportScope, { goal, skil
   return name ? `Goal: ${name}` : 'Personal goal';
 }
 
-/** Undefined for a goal that had not begun when the range did. */
+/** Undefined for a goal that had not begun before `firstDay`. */
 function getPreviousProgress(
-  { recordSet, range, reportedProgress }: ReportScope,
+  { recordSet, reportedProgress }: ReportScope,
   { goal }: GoalProgress,
+  firstDay: Day,
 ): number | undefined {
   if (reportedProgress) return reportedProgress.get(goal.id);
-  const previousDay = shiftDay(range.from, -1);
+  const previousDay = shiftDay(firstDay, -1);
   return hasGoalStarted(goal, previousDay) ? getGoalProgress(recordSet, goal, previousDay).progress : undefined;
 }
 
-function createOpenGoalRow(scope: ReportScope, goalProgress: GoalProgress): ReportRow | undefined {
-  const previousProgress = getPreviousProgress(scope, goalProgress);
+function createOpenGoalRow(scope: ReportScope, goalProgress: GoalProgress, firstDay: Day): ReportRow | undefined {
+  const previousProgress = getPreviousProgress(scope, goalProgress, firstDay);
   const before = formatProgress(previousProgress ?? 0);
   const after = formatProgress(goalProgress.progress);
   const hasMoved = before !== after;
@@ -110,8 +113,8 @@ function createOpenGoalRow(scope: ReportScope, goalProgress: GoalProgress): Repo
   };
 }
 
-/** Goals that were achieved in the range, then those that moved, then the other open ones. */
-export function createGoalRows(scope: ReportScope): ReportRow[] {
+/** Goals that were achieved in the range, then those that moved since `firstDay`, then the other open ones. */
+export function createGoalRows(scope: ReportScope, firstDay: Day): ReportRow[] {
   const goals = listStartedGoals(scope);
   const achievedRows = goals.flatMap((goalProgress) => {
     const { goal, achievedOn } = goalProgress;
@@ -121,7 +124,7 @@ export function createGoalRows(scope: ReportScope): ReportRow[] {
   });
   const openRows = goals
     .filter(isOpen)
-    .flatMap((goalProgress) => createOpenGoalRow(scope, goalProgress) ?? [])
+    .flatMap((goalProgress) => createOpenGoalRow(scope, goalProgress, firstDay) ?? [])
     .sort((a, b) => Number(!a.firstDay) - Number(!b.firstDay));
   return limitRows(scope, [...achievedRows, ...openRows], 'goals');
 }

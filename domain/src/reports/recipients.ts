@@ -55,11 +55,16 @@ export function listRecipients(recordSet: RecordSet, athleteId: string): Recipie
   );
 }
 
-/** A coach of several teams has a contact for each, and gets one report that covers them all. */
-export function listRecipientTeamIds(recordSet: RecordSet, { coach, address }: Recipient): string[] {
+/** The ticked contacts that have the address of `recipient`. A coach of several teams has one for each. */
+export function listAddressContacts(recordSet: RecordSet, { coach, address }: Recipient): Coach[] {
   return listScheduledAddresses(recordSet, coach.athleteId)
     .filter((other) => other.address === address)
-    .map((other) => getCoachTeam(recordSet, other.coach).id);
+    .map((other) => other.coach);
+}
+
+/** A coach of several teams gets one report that covers them all. */
+export function listRecipientTeamIds(recordSet: RecordSet, recipient: Recipient): string[] {
+  return listAddressContacts(recordSet, recipient).map((coach) => getCoachTeam(recordSet, coach).id);
 }
 
 /** Returns the parent's address once its owner has confirmed it. */

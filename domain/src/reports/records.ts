@@ -20,7 +20,16 @@ const QUESTION_LIMIT = 200;
 /** What the weekly reports to one address have covered of the days `from` to `to`. */
 const coverage = dayRange.extend({
   address: z.string(),
+  /** The record keys of the entries in the last report. */
   entryKeys: z.array(z.string()),
+  /** The hashed record keys of the entries that were covered before it. A hash is a fifth of a key's size. */
+  earlierHashes: z.array(z.string()).optional(),
+  /** The hashed record keys of other teams' entries, which were not sent. */
+  otherTeamHashes: z.array(z.string()).optional(),
+  /** The teams that the last report covered. */
+  teamIds: z.array(z.string()).optional(),
+  /** The day of a later report that could not be sent. */
+  failedOn: dateField('Failed on').optional(),
   /** The id and the progress of each open goal. */
   goalProgress: z.array(z.tuple([z.string(), z.number()])).optional(),
   /** The last question that was sent. */

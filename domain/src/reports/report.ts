@@ -45,7 +45,7 @@ export function assembleReport(scope: ReportScope, athleteName: string, firstDay
     { title: 'Skills', rows: createSkillRows(scope) },
     { title: 'Workouts', rows: createWorkoutRows(scope) },
     { title: 'Games', rows: createGameRows(scope) },
-    { title: 'Goals', rows: createGoalRows(scope) },
+    { title: 'Goals', rows: createGoalRows(scope, firstDay) },
     { title: 'Availability', rows: createAvailabilityRows(scope, firstDay) },
   ].filter(({ rows }) => rows.length > 0);
   const from = getEarliestDay([firstDay, ...listRows({ sections }).map((row) => row.firstDay)]) ?? firstDay;

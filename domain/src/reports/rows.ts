@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import type { Unit } from '../fitness/distance';
 import type { RecordSet } from '../records/record-set';
-import { getRecordKey, type RecordRef } from '../records/registry';
+import type { RecordRef } from '../records/registry';
 import { type DayRange, isWithin } from './range';
 
 export interface ReportRow {
@@ -12,6 +12,12 @@ export interface ReportRow {
   isHighlighted?: boolean;
   /** The date of the row's earliest entry. A row with no news, such as a goal that has not moved, has none. */
   firstDay?: Day;
+}
+
+/** A workout, game review, rating, test result or achieved goal. */
+export interface ReportEntry extends RecordRef {
+  formerId?: string | null;
+  teamId?: string | null;
 }
 
 export interface ReportOptions {
@@ -32,21 +38,14 @@ export interface ReportScope extends Omit<ReportOptions, 'teamId'> {
   teamIds: readonly string[] | undefined;
   /** In each section. */
   maxRowCount: number;
-  /** The record keys of the entries in `range` that the reader already has. */
-  reportedKeys?: ReadonlySet<string>;
+  /** Whether an earlier report has accounted for an entry in `range`. */
+  isReported?: (entry: ReportEntry, date: Day) => boolean;
   /** The progress that the reader last saw, by goal id. */
   reportedProgress?: ReadonlyMap<string, number>;
 }
 
-export function isNewEntry(
-  { range, reportedKeys }: ReportScope,
-  { recordType, id, formerId }: RecordRef & { formerId?: string | null },
-  date: Day,
-): boolean {
-  const isReported = [id, formerId ?? id].some((entryId) =>
-    reportedKeys?.has(getRecordKey({ recordType, id: entryId })),
-  );
-  return isWithin(range, date) && !isReported;
+export function isNewEntry({ range, isReported }: ReportScope, entry: ReportEntry, date: Day): boolean {
+  return isWithin(range, date) && !isReported?.(entry, date);
 }
 
 export function getFamilyUnit(recordSet: RecordSet): Unit {

@@ -1,6 +1,49 @@
 import { createRecordSet, record } from '@cleatbook/test/support/records';
-import { expect, test } from 'vitest';
-import { listPendingReports } from './weekly';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { shiftDay } from '../days';
+import type { SyncRecord } from '../records/registry';
+import { listRecipients } from './recipients';
+import { listRows } from './report';
+import { joinFacts } from './rows';
+import { buildWeeklyReport, listPendingReports } from './weekly';
+
+/** The Sunday of a week. Week 0 has the date that `record` gives an entry. */
+const getSunday = (week: number) => shiftDay('2027-03-14', 7 * week);
+
+/** A family whose club coach and futsal coach get a report each Sunday. */
+function createFamily(...records: SyncRecord[]) {
+  let week = 0;
+  let recordSet = createRecordSet(
+    record('team', { id: 'futsal' }),
+    record('coachContact', { id: 'club' }),
+    record('coachContact', { id: 'futsal', teamId: 'futsal', email: 'chen@club.example' }),
+    record('reportSchedule', { recipientIds: ['club', 'futsal', 'added'] }),
+    ...records,
+  );
+  const add = (...added: SyncRecord[]) => {
+    recordSet = recordSet.with(added);
+  };
+  const update = (type: string, id: string, changes: object) => add({ ...recordSet.stored(type, id)!, ...changes });
+
+  /** Returns each coach's lines. */
+  function sendReports({ isRefused = false } = {}) {
+    const day = getSunday(week++);
+    const lines: Record<string, string[]> = {};
+    for (const recipient of listRecipients(recordSet, 'sam')) {
+      const weekly = buildWeeklyReport(recordSet, recordSet.get('athlete', 'sam')!, recipient, day);
+      const email = isRefused ? weekly.rollbackCoverage : weekly.getNextCoverage();
+      update('coachContact', recipient.coach.id, { coverage: { email } });
+      if (weekly.report)
+        lines[recipient.coach.id] = listRows(weekly.report).map((row) => joinFacts(row.label, row.value));
+    }
+    return lines;
+  }
+  const passWeeks = (count: number, options = {}) => Array.from({ length: count }, () => sendReports(options));
+  return { add, update, sendReports, passWeeks };
+}
+
+const GAME_LINE = expect.stringContaining('vs Northside');
 
 function countPendingReports(entry) {
   const email = { address: 'rivera@club.example', from: '2027-03-08', to: '2027-03-14' };
@@ -19,4 +62,116 @@ test.each(['gameReview', 'workout'] as const)('a late %s is reported', (type) =>
 
 test.each(['gameReview', 'workout'] as const)('a %s that replaced a reported one is not reported again', (type) => {
   expect(countPendingReports(record(type, { formerId: 'reported' }))).toBe(0);
+});
+
+test('a game that is reviewed a year late is in one report', () => {
+  const family = createFamily();
+  family.passWeeks(52);
+  family.add(record('gameReview'));
+  expect(family.passWeeks(2)).toEqual([{ club: [GAME_LINE] }, {}]);
+});
+
+test('a game is reported after six weeks of refused reports', () => {
+  const family = createFamily(record('gameReview'));
+  family.passWeeks(6, { isRefused: true });
+  expect(family.sendReports()).toEqual({ club: [GAME_LINE] });
+});
+
+test('a corrected address gets the late entry of the last report', () => {
+  const family = createFamily(record('workout'));
+  family.passWeeks(6);
+  family.add(record('gameReview'));
+  family.sendReports();
+  family.update('coachContact', 'club', { email: 'right@club.example' });
+  expect(family.sendReports()).toEqual({ club: [GAME_LINE] });
+});
+
+test('a game that is deleted and restored weeks later is not reported again', () => {
+  const family = createFamily(record('gameReview', { id: 'game' }));
+  family.sendReports();
+  family.update('gameReview', 'game', { deleted: true });
+  family.passWeeks(2);
+  family.update('gameReview', 'game', { deleted: false });
+  expect(family.sendReports()).toEqual({});
+});
+
+test('a goal that was reopened is reported when it is achieved again', () => {
+  const family = createFamily(
+    record('goal', { id: 'goal' }),
+    record('actionStep', { done: true, doneOn: getSunday(0) }),
+  );
+  family.sendReports();
+  family.add(record('actionStep', { id: 'second' }));
+  family.sendReports();
+  family.update('actionStep', 'second', { done: true, doneOn: getSunday(2) });
+  expect(family.passWeeks(2).map(({ club }) => club)).toEqual([['Personal goal, Achieved'], undefined]);
+});
+
+test('an hour with another team is counted once', () => {
+  const workouts = [0, 1].map((week) => record('workout', { date: getSunday(week) }));
+  const family = createFamily(record('gameReview', { teamId: 'futsal' }), ...workouts);
+  family.update('reportSchedule', 'sam', { sharesOtherTeams: true });
+  expect(family.passWeeks(2).map(({ club }) => club!.slice(1))).toEqual([['With other teams, 1 hour'], []]);
+});
+
+describe('history', () => {
+  const createGames = (firstWeek: number, count: number, fields = {}) =>
+    Array.from({ length: count }, (_, index) =>
+      record('gameReview', { ...fields, date: getSunday(firstWeek + index) }),
+    );
+
+  test('from before a coach’s first report is not reported', () => {
+    const family = createFamily();
+    family.sendReports();
+    family.add(...createGames(-100, 100));
+    expect(family.sendReports()).toEqual({});
+  });
+
+  test('is not reported to a coach who was just added', () => {
+    const family = createFamily(...createGames(0, 6));
+    family.passWeeks(5);
+    family.add(record('coachContact', { id: 'added', email: 'kim@club.example' }));
+    expect(family.passWeeks(2).map(({ added }) => added)).toEqual([[GAME_LINE], undefined]);
+  });
+
+  test('of a team is not reported to a coach who has just moved to it', () => {
+    const family = createFamily(...createGames(0, 6, { teamId: 'futsal' }));
+    family.passWeeks(5);
+    family.update('coachContact', 'club', { teamId: 'futsal' });
+    expect(family.passWeeks(2).map(({ club }) => club)).toEqual([[GAME_LINE], undefined]);
+  });
+
+  test('that is imported in bulk is not reported', () => {
+    const family = createFamily();
+    family.passWeeks(60);
+    family.add(...createGames(0, 40));
+    expect(family.passWeeks(2)).toEqual([{}, {}]);
+  });
+});
+
+test('a coach gets each game of their team once, whenever it is reviewed or moved', () => {
+  const week = fc.nat(12);
+  const game = fc.record({
+    playedWeek: week,
+    teamIds: fc.array(fc.constantFrom('sam', 'futsal'), { minLength: 1, maxLength: 3 }),
+    delay: week,
+  });
+  const property = fc.property(fc.array(game, { maxLength: 6 }), (games) => {
+    const family = createFamily();
+    const reports = Array.from({ length: 28 }, (_, currentWeek) => {
+      for (const [index, { playedWeek, teamIds, delay }] of games.entries()) {
+        const teamId = teamIds[currentWeek - playedWeek - delay];
+        const fields = { id: `game-${index}`, opponent: `Team ${index}`, date: getSunday(playedWeek), teamId };
+        if (teamId) family.add(record('gameReview', fields));
+      }
+      return family.sendReports();
+    });
+    for (const [coachId, teamId] of Object.entries({ club: 'sam', futsal: 'futsal' } as const)) {
+      const opponents = reports.flatMap((lines) => lines[coachId]?.join().match(/Team \d/g) ?? []);
+      expect(opponents.sort()).toEqual(
+        games.flatMap(({ teamIds }, index) => (teamIds.includes(teamId) ? `Team ${index}` : [])),
+      );
+    }
+  });
+  fc.assert(property, { numRuns: 20, seed: 22 });
 });

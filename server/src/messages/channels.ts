@@ -1,6 +1,8 @@
 export interface Mail {
   to: string;
   replyTo?: string;
+  /** With angle brackets. Mail systems can discard a second copy that has the same one. */
+  messageId?: string;
   subject: string;
   text: string;
   html?: string;

@@ -204,8 +204,10 @@ test('the server’s report equals the phone’s preview, week after week', asyn
     },
   });
   const weeks = fc.array(loggedEntries, { minLength: 3, maxLength: 3 });
-  const property = fc.asyncProperty(weeks, sharingChoices, async (weeklyEntries, choices) => {
-    setTime('2027-03-01T12:00Z');
+  // After earlier reports, entries that are two months old count as late.
+  const earlierDays = fc.constantFrom([], ['2027-01-10', '2027-02-07']);
+  const property = fc.asyncProperty(weeks, sharingChoices, earlierDays, async (weeklyEntries, choices, days) => {
+    setTime('2027-01-04T12:00Z');
     await server.context.pool.query('delete from spaces; delete from rate_limits');
     const family = await createFamily(server, { unit: 'mi' });
     await family.push(
@@ -217,6 +219,7 @@ test('the server’s report equals the phone’s preview, week after week', asyn
         question: 'Any advice?',
       }),
     );
+    for (const day of days) await runTick(`${day}T23:30Z`, [sender]);
     for (const [index, entries] of weeklyEntries.entries()) {
       const day = shiftDay(REPORT_DAY, 7 * (index - 1));
       expect((await family.push(...entries)).rejected).toEqual([]);

@@ -4,7 +4,7 @@ import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { listRecipients, type Recipient } from '@cleatbook/domain/reports/recipients';
 import type { SendRequest } from '@cleatbook/domain/reports/records';
 import { listPendingReports } from '@cleatbook/domain/reports/weekly';
-import { and, lte, not, or } from 'drizzle-orm';
+import { and, eq, lte, not } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { FamilyTransaction } from '../db/family-transaction';
 import { reportMessages, reportSchedules } from '../db/tables/reports';
@@ -14,6 +14,8 @@ import { hashSecret } from '../lib/hash';
 import { SEND_REPORT, START_REPORT } from './jobs';
 import { readReportRecords, readSetup } from './read';
 import { getLatestSendTime, getLocalDay, getNextSendTime, getTimeZone } from './timetable';
+
+type MessageTarget = Pick<typeof reportMessages.$inferSelect, 'athleteId' | 'coachId' | 'channel' | 'addressHash'>;
 
 /**
  * The tables say what is due, by the server's own clock, and a job only points at a row. So a job may be lost or run
@@ -32,21 +34,33 @@ export async function queueDueJobs({ db, pool, now }: Context): Promise<void> {
   await enqueueJobs(pool, SEND_REPORT, messages);
 }
 
-/** Queues one message to each of `recipients`, in place of any that is still waiting. */
-async function queueMessages(write: FamilyTransaction, recipients: readonly Recipient[], day: Day): Promise<void> {
+/**
+ * Queues the report of `day` for `target`, in place of any that is still waiting. One that has been claimed may have
+ * reached the coach, so it is finished first.
+ */
+export async function queueMessage(write: FamilyTransaction, target: MessageTarget, day: Day): Promise<void> {
   const { familyId, now } = write;
+  const { athleteId, coachId, channel, addressHash } = target;
+  const isTarget = and(
+    eq(reportMessages.familyId, familyId),
+    eq(reportMessages.athleteId, athleteId),
+    eq(reportMessages.coachId, coachId),
+    eq(reportMessages.channel, channel),
+  );
+  const [stored] = await write.db.select().from(reportMessages).where(isTarget);
+  const message =
+    stored && (stored.isSending || stored.claim)
+      ? { ...stored, nextDay: day, dueAt: stored.isSending ? stored.dueAt : now }
+      : { id: randomUUID(), day, nextDay: null, addressHash, dueAt: now, isSending: false, attempts: 0 };
+  if (stored) await write.db.update(reportMessages).set(message).where(isTarget);
+  else await write.db.insert(reportMessages).values({ ...message, familyId, athleteId, coachId, channel });
+  await enqueueJobs(write.client, SEND_REPORT, [{ id: message.id }]);
+}
+
+async function queueMessages(write: FamilyTransaction, recipients: readonly Recipient[], day: Day): Promise<void> {
   for (const { coach, channel, address } of recipients) {
-    const id = randomUUID();
-    const message = { id, day, addressHash: hashSecret(address), dueAt: now, isSending: false, attempts: 0 };
-    await write.db
-      .insert(reportMessages)
-      .values({ familyId, athleteId: coach.athleteId, coachId: coach.id, channel, ...message })
-      .onConflictDoUpdate({
-        target: [reportMessages.familyId, reportMessages.athleteId, reportMessages.coachId, reportMessages.channel],
-        set: message,
-        setWhere: or(not(reportMessages.isSending), lte(reportMessages.dueAt, now)),
-      });
-    await enqueueJobs(write.client, SEND_REPORT, [{ id }]);
+    const target = { athleteId: coach.athleteId, coachId: coach.id, channel, addressHash: hashSecret(address) };
+    await queueMessage(write, target, day);
   }
 }
 

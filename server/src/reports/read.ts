@@ -1,7 +1,7 @@
 import type { Day } from '@cleatbook/domain/days';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
 import { type FieldList, REPORT_FIELDS, type ReportType, SETUP_FIELDS } from '@cleatbook/domain/reports/report-fields';
-import { getWeeklyWindow } from '@cleatbook/domain/reports/weekly';
+import { getWeeklyWindow } from '@cleatbook/domain/reports/coverage';
 import type { Queryable } from '../db/database';
 import type { FamilyTransaction } from '../db/family-transaction';
 import { queryRecords } from '../db/read-records';
@@ -11,7 +11,7 @@ import { recordStatements } from '../db/record-statements';
 const RECORD_LIMIT = 25_000;
 const BYTE_LIMIT = 8 * 1024 ** 2;
 
-/** $1: the family's id, $2: the athlete's id, $3 and $4: the first and the last day that can matter. */
+/** $1: the family's id, $2: the athlete's id, $3 and $4: the first and the last day of the weekly window. */
 const IS_ATHLETES = 'athlete_id = $2';
 
 function selectColumn(column: string, type: ReportType, condition = 'true'): string {
@@ -24,7 +24,11 @@ function isAmong(column: string, ...selects: string[]): string {
   return `${IS_ATHLETES} and (${column} in (${selects.join(' union ')})) is true`;
 }
 
-const IS_RECENT = 'date between $3 and $4';
+const IS_RECIPIENT = isAmong('id', selectColumn('unnest(recipient_ids)', 'reportSchedule'));
+const COVERAGE_START = `min(least(coverage #>> '{email,from}', coverage #>> '{phone,from}'))::date`;
+/** A late entry can have any date since a recipient's first report. */
+const FIRST_DAY = `least($3::date, (${selectColumn(COVERAGE_START, 'coachContact', IS_RECIPIENT)}))`;
+const IS_RECENT = `date between ${FIRST_DAY} and $4`;
 const HAS_RECENT_TITLE = isAmong('title', selectColumn('title', 'workout', IS_RECENT));
 
 /** One record for each title of a recent workout is enough to tell that the title is on the schedule. */
@@ -36,7 +40,7 @@ const REPORT_CONDITIONS: Record<ReportType, string> = {
   family: 'true',
   athlete: 'id = $2',
   reportSchedule: 'id = $2',
-  coachContact: isAmong('id', selectColumn('unnest(recipient_ids)', 'reportSchedule')),
+  coachContact: IS_RECIPIENT,
   member: `id in (${selectColumn('updated_by', 'reportSchedule')})`,
   team: IS_ATHLETES,
   skill: 'true',
@@ -44,7 +48,7 @@ const REPORT_CONDITIONS: Record<ReportType, string> = {
   skillRating: isAmong(
     'skill_id',
     selectColumn('skill_id', 'goal'),
-    selectColumn('skill_id', 'skillRating', 'rated_at between $3 and $4'),
+    selectColumn('skill_id', 'skillRating', `rated_at between ${FIRST_DAY} and $4`),
   ),
   fitnessTest: 'true',
   testResult: isAmong('test_id', selectColumn('test_id', 'goal'), selectColumn('test_id', 'testResult', IS_RECENT)),
@@ -52,7 +56,7 @@ const REPORT_CONDITIONS: Record<ReportType, string> = {
   gameReview: `${IS_ATHLETES} and ${IS_RECENT}`,
   goal: IS_ATHLETES,
   actionStep: `(goal_id in (${selectColumn('id', 'goal')})) is true`,
-  timeOff: `${IS_ATHLETES} and coalesce(end_date, $3) >= $3`,
+  timeOff: `${IS_ATHLETES} and coalesce(end_date, $4) >= ${FIRST_DAY}`,
   eventSeries: isTitleSample('eventSeries'),
   event: isTitleSample('event'),
   calendarFeed: IS_ATHLETES,

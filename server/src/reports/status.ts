@@ -18,6 +18,16 @@ function getEarliestSendTime({ lastSentAt, nextSendAt }: ActiveRecord<'reportSch
   return wasWeeklySend ? Math.max(now, Date.parse(lastSentAt) + DAY_MS) : now;
 }
 
+/** Ends the waiting messages of one athlete. A send in progress finishes, and is not resumed if it is interrupted. */
+async function cancelMessages({ db, familyId }: FamilyTransaction, athleteId: string): Promise<void> {
+  const isAthletes = and(eq(reportMessages.familyId, familyId), eq(reportMessages.athleteId, athleteId));
+  await db.update(reportMessages).set({ claim: null, nextDay: null }).where(isAthletes);
+  await db
+    .update(reportMessages)
+    .set({ dueAt: null })
+    .where(and(isAthletes, not(reportMessages.isSending)));
+}
+
 /** Keeps each schedule's `nextSendAt` true to its settings and to the family's time zone. */
 export async function planSends(write: FamilyTransaction, recordSet: RecordSet): Promise<void> {
   for (const schedule of recordSet.list('reportSchedule')) {
@@ -31,16 +41,7 @@ export async function planSends(write: FamilyTransaction, recordSet: RecordSet):
       await write.setServerFields('reportSchedule', id, { nextSendAt: new Date(sendTime).toISOString() });
     } else if (!enabled && plannedTime) {
       await write.setServerFields('reportSchedule', id, { nextSendAt: null });
-      await write.db
-        .update(reportMessages)
-        .set({ dueAt: null })
-        .where(
-          and(
-            eq(reportMessages.familyId, write.familyId),
-            eq(reportMessages.athleteId, id),
-            not(reportMessages.isSending),
-          ),
-        );
+      await cancelMessages(write, id);
     }
   }
 }

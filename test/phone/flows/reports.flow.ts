@@ -4,6 +4,8 @@ import { sendSMSAsync } from 'expo-sms';
 import { Share } from 'react-native';
 import { record } from '../../support/records';
 import {
+  advanceTime,
+  countRenders,
   expectAbsent,
   expectVisible,
   fill,
@@ -159,4 +161,9 @@ flow('a game that a parent picks is printed with its field', async () => {
     width: 595,
     html: expect.stringContaining('Alder Park, Field 4'),
   });
+});
+
+flow('a clock tick does not render the profile', async () => {
+  await launchApp({ records, path: profilePath });
+  expect(await countRenders(() => advanceTime(60_000))).not.toHaveProperty('ProfileScreen');
 });

@@ -2,9 +2,10 @@ import { getTestTitle } from '@cleatbook/domain/fitness-tests/catalogue';
 import { formatTestValue } from '@cleatbook/domain/fitness-tests/units';
 import { getScheduledGame } from '@cleatbook/domain/games/games';
 import { listComingGames, listTestBests, listVideoLinks } from '@cleatbook/domain/profile/choices';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { Fields, FieldsInput } from '@cleatbook/domain/records/registry';
 import { timeOfDay, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import {
   FieldGroup,
   MultiSelectField,
@@ -16,7 +17,7 @@ import {
 import { clock, details, fullDate, monthDay } from '@/components/format';
 import { useUnit } from '@/features/fitness/use-unit';
 import { useRecordSet } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
+import { useClockModel } from '@/services/use-clock';
 
 interface Props {
   form: SheetForm<FieldsInput<'playerProfile'>, Fields<'playerProfile'>>;
@@ -68,13 +69,19 @@ export function TestsField({ form, athleteId }: Props): ReactNode {
   );
 }
 
-export function GameFields({ form, athleteId }: Props): ReactNode {
-  const recordSet = useRecordSet();
-  const options = listComingGames(recordSet, athleteId, wallTimeOf(useNow())).map((event) => ({
+function listGameOptions(recordSet: RecordSet, athleteId: string, now: number): SelectOption<string>[] {
+  return listComingGames(recordSet, athleteId, wallTimeOf(now)).map((event) => ({
     value: event.id,
     title: details(monthDay(event.day), getScheduledGame(recordSet, event).title),
     detail: details(!event.allDay && clock(timeOfDay(event.start)), event.location),
   }));
+}
+
+export function GameFields({ form, athleteId }: Props): ReactNode {
+  const recordSet = useRecordSet();
+  const options = useClockModel(
+    useCallback((now: number) => listGameOptions(recordSet, athleteId, now), [recordSet, athleteId]),
+  );
   if (options.length === 0) return null;
   return (
     <FieldGroup title="Come and watch" footer="Anyone with the profile sees the time and field of these games.">

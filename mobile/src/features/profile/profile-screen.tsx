@@ -3,7 +3,7 @@ import { buildProfile, formatProfileMail } from '@cleatbook/domain/profile/profi
 import { createProfileDocument } from '@cleatbook/domain/profile/profile-html';
 import { wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { ScrollBody } from '@/components/page/body';
 import { Button } from '@/components/page/button';
 import { RowGroup } from '@/components/page/card';
@@ -17,7 +17,7 @@ import { goBack, open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
 import { usePaperSize } from '@/features/reports/use-paper-size';
 import { useServices } from '@/services/context';
-import { useNow } from '@/services/use-clock';
+import { useClockModel } from '@/services/use-clock';
 import { ProfilePaper } from './profile-paper';
 
 const PAPER_OPTIONS = [
@@ -29,13 +29,14 @@ export function ProfileScreen(): ReactNode {
   const { athleteId } = useLocalSearchParams<{ athleteId: string }>();
   const { pdf } = useServices();
   const recordSet = useRecordSet();
-  const now = useNow();
   const [paperSize, setPaperSize] = usePaperSize();
   const [isBusy, run] = useBusy();
   const athlete = recordSet.get('athlete', athleteId);
-  if (!athlete) return <NotFoundScreen />;
+  const profile = useClockModel(
+    useCallback((now: number) => athlete && buildProfile(recordSet, athlete, wallTimeOf(now)), [recordSet, athlete]),
+  );
+  if (!profile) return <NotFoundScreen />;
 
-  const profile = buildProfile(recordSet, athlete, wallTimeOf(now));
   const editProfile = (): void => open('/profile', { athleteId });
   const shareProfile = (): Promise<void> => pdf.share(createProfileDocument(profile, paperSize));
   const mailProfile = (): Promise<void> =>
@@ -46,7 +47,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Page
       title="Player profile"
-      subtitle={shortName(recordSet, athlete.id)}
+      subtitle={shortName(recordSet, athleteId)}
       onBack={goBack}
       end={<Button shape="pill" kind="neutral" title="Edit" onPress={editProfile} />}
     >

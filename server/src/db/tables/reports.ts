@@ -1,5 +1,6 @@
 import type { ReportChannel } from '@cleatbook/domain/reports/recipients';
 import type { Coverage } from '@cleatbook/domain/reports/records';
+import type { Report } from '@cleatbook/domain/reports/report';
 import { bigint, boolean, date, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { dateTime, familyKey, recordTable } from '../record-table';
 
@@ -33,6 +34,12 @@ export const reportSchedules = recordTable('report_schedules', {
   lastError: text(),
 });
 
+export interface ReportClaim {
+  report: Report;
+  /** The recipient's coverage if `report` turns out not to have been sent. */
+  rollbackCoverage: Coverage;
+}
+
 /** The latest message to each coach on each channel. A newer report takes over the row, under a new id. */
 export const reportMessages = pgTable(
   'report_messages',
@@ -53,6 +60,10 @@ export const reportMessages = pgTable(
     isSending: boolean().notNull(),
     attempts: integer().notNull(),
     error: text(),
+    /** The report that is being sent, or whose send was interrupted. The recipient's coverage includes it already. */
+    claim: jsonb().$type<ReportClaim>(),
+    /** The `day` of a newer report, which waits until `claim` is settled. */
+    nextDay: date(),
   },
   (table) => [
     primaryKey({
