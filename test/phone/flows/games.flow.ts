@@ -138,9 +138,14 @@ flow('End season leads through its ticket to an assessment', async () => {
   expectVisible('Assess skills');
 });
 
-flow('a refused team name is announced', async () => {
+flow('a refused team name is announced at every save', async () => {
   await launchApp({ records: [SAM], path: '/teams?athleteId=sam' });
   await press('Add team');
   await press('Save team');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/is required/));
+  await press('Save team');
+  const announcement = [expect.stringMatching(/is required/)];
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.slice(-2)).toEqual([
+    announcement,
+    announcement,
+  ]);
 });

@@ -20,7 +20,7 @@ import { useRestore } from './use-restore';
 export function RestoreScreen(): ReactNode {
   const navigation = useNavigation();
   const keptFamily = useKeptFamily(useSession().familyId);
-  const { source, errorMessage, isBusy, progress, chooseFile, chooseKeptFamily, restore } = useRestore();
+  const { source, fileError, isBusy, progress, chooseFile, chooseKeptFamily, restore } = useRestore();
   if (!useIsParent()) return <NotFoundScreen />;
 
   const handleRestored = (): void => {
@@ -36,7 +36,7 @@ export function RestoreScreen(): ReactNode {
     <Page title="Restore" onClose={goBack}>
       <ScrollBody action={{ ...action, isBusy }}>
         {progress > 0 && <ProgressBar label={source ? 'Restoring' : 'Reading'} share={progress} tone="orange" />}
-        {errorMessage !== undefined && <ErrorNotice text={`${errorMessage} Nothing was changed.`} />}
+        {fileError && <ErrorNotice error={fileError} />}
         {source ? (
           <>
             <Row title={source.title} detail={source.detail} />

@@ -22,7 +22,7 @@ interface RestoreSource {
 interface RestoreState {
   source: RestoreSource | undefined;
   /** Why the chosen file cannot be used. */
-  errorMessage: string | undefined;
+  fileError: { message: string } | undefined;
   isBusy: boolean;
   /** From 0 to 1, and 0 while nothing is being read or restored. */
   progress: number;
@@ -35,13 +35,13 @@ export function useRestore(): RestoreState {
   const { sharing, device, lock } = useServices();
   const { localStore, recordStore } = useSession();
   const [source, setSource] = useState<RestoreSource>();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [fileError, setFileError] = useState<{ message: string }>();
   const [progress, setProgress] = useState(0);
   const [isBusy, run] = useBusy();
   const options = { onProgress: setProgress };
 
   const runStep = (step: () => Promise<void>): void => {
-    setErrorMessage(undefined);
+    setFileError(undefined);
     run(() => step().finally(() => setProgress(0)));
   };
   const readAndPlan = async (reading: Task<Backup>): Promise<[Backup, RestorePlan]> => {
@@ -62,8 +62,10 @@ export function useRestore(): RestoreState {
       restore: () => runSliced(restoreBackup(recordStore, backup), options),
     });
   };
-  const showFileError = (error: unknown): void =>
-    setErrorMessage(error instanceof ExportFileError ? error.message : 'This phone could not open that file.');
+  const showFileError = (error: unknown): void => {
+    const reason = error instanceof ExportFileError ? error.message : 'This phone could not open that file.';
+    setFileError({ message: `${reason} Nothing was changed.` });
+  };
   const readKeptFamily = async (keptFamily: KeptFamily): Promise<void> => {
     if (!(await unlockKeptFamily(keptFamily, lock))) return;
     const [, plan] = await readAndPlan(createBackup(keptFamily.localStore.recordStore.recordSet, device.now()));
@@ -76,7 +78,7 @@ export function useRestore(): RestoreState {
 
   return {
     source,
-    errorMessage,
+    fileError,
     isBusy,
     progress,
     chooseFile: () => runStep(() => readFile().catch(showFileError)),

@@ -31,7 +31,7 @@ export function ResultPanel({ athleteName, test, history, initialValue, onSave, 
   const unit = useUnit();
   const [value, setValue] = useState<NumberValue>(initialValue);
   const [error, setError] = useState<ZodError>();
-  const errorMessage = error?.issues[0]?.message;
+  const firstIssue = error?.issues[0];
   const changeValue = (nextValue: NumberValue): void => {
     setValue(nextValue);
     setError(undefined);
@@ -68,7 +68,7 @@ export function ResultPanel({ athleteName, test, history, initialValue, onSave, 
           onSubmitEditing={saveValue}
         />
       </View>
-      {errorMessage !== undefined && <ErrorNotice text={errorMessage} />}
+      {firstIssue && <ErrorNotice error={firstIssue} />}
       <Button kind="main" title="Save result" onPress={saveValue} />
       <Button title="Back" onPress={closePanel} />
     </Panel>

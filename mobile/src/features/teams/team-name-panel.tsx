@@ -17,7 +17,7 @@ interface Props {
 
 export function TeamNamePanel({ title, initialName = '', onSave, onClose }: Props): ReactNode {
   const [input, setInput] = useState(initialName);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [error, setError] = useState<{ message: string }>();
   const closePanel = (): void => {
     Keyboard.dismiss();
     blockDoubleTap();
@@ -25,7 +25,7 @@ export function TeamNamePanel({ title, initialName = '', onSave, onClose }: Prop
   };
   const saveName = (): void => {
     const result = team.fields.shape.name.safeParse(input);
-    setErrorMessage(result.error?.issues[0]?.message);
+    setError(result.error?.issues[0]);
     if (!result.success) return;
     onSave(result.data);
     closePanel();
@@ -43,7 +43,7 @@ export function TeamNamePanel({ title, initialName = '', onSave, onClose }: Prop
         onChangeText={setInput}
         onSubmitEditing={saveName}
       />
-      {errorMessage !== undefined && <ErrorNotice text={errorMessage} />}
+      {error && <ErrorNotice error={error} />}
       <Button kind="main" title="Save team" onPress={saveName} />
       <Button title="Cancel" onPress={closePanel} />
     </Panel>
