@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import { size, space } from './tokens';
+import { useWindowSize } from './window-size';
 
 export interface Metrics {
   /** The page's side margin. On a tablet it grows to keep a readable column. */
@@ -11,7 +11,7 @@ export interface Metrics {
 }
 
 export function useMetrics(): Metrics {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const margin = Math.max(space.inset, (width - size.column) / 2);
   return { margin, width: width - 2 * margin, isNarrow: width < 375, isLargeType: fontScale > 1.2 };
 }

@@ -1,9 +1,11 @@
 import { RowGroup } from '@cleatbook/mobile/src/components/page/card';
 import { GroupedList } from '@cleatbook/mobile/src/components/page/grouped-list';
 import { Row } from '@cleatbook/mobile/src/components/page/row';
-import { renderAsync, screen } from '@testing-library/react-native';
+import { useWindowSize } from '@cleatbook/mobile/src/theme/window-size';
+import { renderAsync, renderHookAsync, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { record } from '../../support/records';
-import { expectAbsent, expectVisible, flow, launchApp, press, runOnSecondPhone } from '../harness';
+import { expectAbsent, expectVisible, flow, launchApp, perform, press, runOnSecondPhone } from '../harness';
 import { ignoreLoggedErrors } from '../harness/logged-errors';
 import { motion } from '../mocks/animation';
 
@@ -67,4 +69,11 @@ flow('with Reduce Motion every screen fades', async () => {
   await launchApp({ records: [record('athlete')], path: '/athletes/sam/fitness' });
   await press('Add workout');
   expect(listStackAnimations()).toEqual(['fade']);
+});
+
+flow.ios('the window size follows a resize that React Native does not report', async () => {
+  await launchApp();
+  const layout = { width: 700, height: 600 };
+  await perform(() => screen.UNSAFE_getByType(GestureHandlerRootView).props.onLayout({ nativeEvent: { layout } }));
+  expect((await renderHookAsync(useWindowSize)).result.current).toMatchObject(layout);
 });

@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Line, Svg } from 'react-native-svg';
 import { Gradient } from '@/components/gradient';
 import { useToastClearance } from '@/components/overlay/toast';
 import { SCOREBOARD_MAX_WIDTH, scoreboardColor, scoreboardGradient, scoreboardShadow } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
+import { useWindowSize } from '@/theme/window-size';
 import { ScrollArea } from './scroll-area';
 import { useScoreboardLayout } from './use-scoreboard-layout';
 
@@ -22,7 +23,7 @@ interface Props {
 
 /** Brushed metal: the dashes of a line as thick as the window are its vertical grain. */
 function BodyBackground(): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindowSize();
   const line = { x1: 0, x2: width, y1: height / 2, y2: height / 2, strokeWidth: height };
   return (
     <View aria-hidden style={styles.background}>

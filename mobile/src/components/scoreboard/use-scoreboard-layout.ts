@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useMetrics } from '@/theme/metrics';
 import { compactSizes, regularSizes, SCOREBOARD_MAX_WIDTH, type ScoreboardSizes } from '@/theme/scoreboard';
+import { useWindowSize } from '@/theme/window-size';
 
 const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 700;
@@ -16,7 +16,7 @@ interface ScoreboardLayout extends ScoreboardSizes {
 }
 
 export function useScoreboardLayout(): ScoreboardLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindowSize();
   const { isLargeType } = useMetrics();
   const isCompact = isLargeType || width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
   const sizes = isCompact ? compactSizes : regularSizes;

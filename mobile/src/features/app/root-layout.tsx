@@ -14,6 +14,7 @@ import { AppStack } from './app-stack';
 import { cancelDialogs } from '@/components/overlay/dialog';
 import { OverlayHost } from '@/components/overlay/overlay-host';
 import { color } from '@/theme/tokens';
+import { storeRootSize } from '@/theme/window-size';
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.page } };
 
@@ -28,7 +29,7 @@ export function RootLayout(): ReactNode {
   useEffect(() => (session ? cancelDialogs : undefined), [session]);
   useFatalErrors();
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onLayout={storeRootSize}>
       <KeyboardProvider>
         <ThemeProvider value={THEME}>
           <StatusBar style="light" />

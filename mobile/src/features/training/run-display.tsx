@@ -6,7 +6,7 @@ import { formatClock } from '@cleatbook/domain/timer';
 import { findDrill, isWarmUp } from '@cleatbook/domain/training/library';
 import { getCurrentStep, isRunPaused, type TrainingRun } from '@cleatbook/domain/training/run';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Display, DisplayFill } from '@/components/scoreboard/display';
 import { DisplayLine, DisplayText, joinDisplayParts } from '@/components/scoreboard/display-text';
@@ -19,6 +19,7 @@ import { useElapsedMs } from '@/features/app/use-timer';
 import { diagramSize } from '@/theme/diagram';
 import { displayType } from '@/theme/scoreboard';
 import { layout, space } from '@/theme/tokens';
+import { useWindowSize } from '@/theme/window-size';
 import { DrillDiagram } from './drill-diagram';
 import { getRunStepTitle } from './wording';
 
@@ -59,7 +60,7 @@ function Countdown({ run, variant }: { run: TrainingRun; variant: 'number' | 'sm
 function DrillContent({ run }: { run: TrainingRun }): ReactNode {
   const { isCompact } = useScoreboardLayout();
   const { top, bottom } = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height - top - bottom < MIN_FULL_LAYOUT_HEIGHT;
+  const isShort = useWindowSize().height - top - bottom < MIN_FULL_LAYOUT_HEIGHT;
   const { id, cue, level = 0 } = getCurrentStep(run);
   const drill = findDrill(useRecordSet(), id);
   const levelText = drill?.levels?.[level - 1];

@@ -6,7 +6,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Rewind from 'lucide-react-native/icons/rewind';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/page/notice';
 import { RoundButton } from '@/components/page/round-button';
 import { Segments } from '@/components/page/segments';
@@ -16,6 +16,7 @@ import { useServices } from '@/services/context';
 import { LOCK_ENABLED } from '@/store/settings/lock';
 import { useMetrics } from '@/theme/metrics';
 import { color, layout, space } from '@/theme/tokens';
+import { useWindowSize } from '@/theme/window-size';
 import { useClipFrame } from './use-clips';
 
 const SKIP_SEC = 5;
@@ -97,7 +98,7 @@ function PlayerView({ address, isRemote, aspectRatio, errorNotice, seekRequest, 
   const player = useVideoPlayer(address ?? null, (created) => created.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const { width } = useMetrics();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const maxHeight = useWindowSize().height * MAX_HEIGHT_RATIO;
   // The system's full-screen player lies over the app, where the lock could not cover it.
   const [isLockEnabled] = useSetting(LOCK_ENABLED);
   const isFocused = useIsFocused();
