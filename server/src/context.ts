@@ -17,6 +17,8 @@ export interface Context {
   db: Database;
   devices: DeviceLoader;
   log: FastifyBaseLogger;
+  /** Aborts `limits.shutdownTimeoutMs` after the server began to close. */
+  shutdownSignal: AbortSignal;
   /** The only way to change a family's records: one transaction under the family's lock. */
   write: FamilyWriter;
 }
@@ -24,6 +26,8 @@ export interface Context {
 /** One subject's routes, jobs and rules. */
 export interface ServerModule {
   registerRoutes(api: Api): void | Promise<void>;
+  /** Finishes before the server takes a request or runs a job. */
+  initialize?(): Promise<void>;
   afterWrite?: AfterWriteHook;
   jobs?: JobHandler[];
 }

@@ -8,6 +8,8 @@ export const DEFAULT_LIMITS = {
   idleTransactionTimeoutMs: 20_000,
   /** Both the interval and the timeout of the check on the LISTEN connection. */
   listenHeartbeatMs: 10_000,
+  /** How long a shutdown waits for a request, a mail server or a text gateway. */
+  shutdownTimeoutMs: 20_000,
 
   bodyIdleTimeoutMs: 30_000,
   bodyTimeoutMs: 5 * 60_000,

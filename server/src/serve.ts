@@ -2,13 +2,11 @@ import { migrate } from './migrate';
 import { buildServer, type Server, type ServerOptions } from './server';
 import { SetupError } from './settings';
 
-/** A call that takes longer is an upload, which its phone starts again by itself. */
-const GRACE_MS = 20_000;
-
 /** Closing waits for every connection, and one whose call has just been answered would otherwise idle on. */
-async function shutDown({ http }: Server): Promise<void> {
+async function shutDown({ http, context }: Server): Promise<void> {
   setInterval(() => http.server.closeIdleConnections(), 100).unref();
-  setTimeout(() => http.server.closeAllConnections(), GRACE_MS).unref();
+  // A call that takes this long is an upload, which its phone resumes by itself.
+  context.shutdownSignal.addEventListener('abort', () => http.server.closeAllConnections());
   await http.close();
 }
 

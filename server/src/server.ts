@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import type { FastifyInstance } from 'fastify';
 import { createDrizzle, createRequestPool } from './db/database';
 import { createFamilyWriter } from './db/family-writer';
@@ -8,8 +9,10 @@ import { createJobRunner, type JobRunner } from './jobs/runner';
 import { DEFAULT_LIMITS, type Limits } from './limits';
 import { MODULE_FACTORIES, type ServerContext } from './modules';
 
+type BuiltContext = 'limits' | 'pool' | 'db' | 'devices' | 'log' | 'shutdownSignal' | 'write';
+
 /** What an entry point hands in: the parts of the context that `buildServer` does not create. */
-export interface ServerOptions extends Omit<ServerContext, 'limits' | 'pool' | 'db' | 'devices' | 'log' | 'write'> {
+export interface ServerOptions extends Omit<ServerContext, BuiltContext> {
   limits?: Partial<Limits>;
   logTo: LogStream;
   /** Adds the entry point's own plugins ahead of the routes. */
@@ -21,6 +24,14 @@ export interface Server {
   http: Api;
   context: ServerContext;
   jobs: JobRunner;
+}
+
+function createShutdownSignal(http: Api, timeoutMs: number): AbortSignal {
+  const controller = new AbortController();
+  // Each message in progress has a listener.
+  setMaxListeners(Infinity, controller.signal);
+  http.addHook('preClose', async () => void setTimeout(() => controller.abort(), timeoutMs).unref());
+  return controller.signal;
 }
 
 /** Builds the server on a migrated database. The entry point listens and starts the jobs. */
@@ -39,6 +50,7 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
     db: createDrizzle(pool),
     devices: createDeviceLoader(pool),
     log,
+    shutdownSignal: createShutdownSignal(http, limits.shutdownTimeoutMs),
     write: createFamilyWriter({ pool, now, limits }, async (write, records) => {
       for (const serverModule of modules) await serverModule.afterWrite?.(write, records);
     }),
@@ -55,5 +67,6 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
   });
   for (const serverModule of modules)
     await http.register(async (scope) => serverModule.registerRoutes(scope.withTypeProvider()));
+  for (const serverModule of modules) await serverModule.initialize?.();
   return { http, context, jobs };
 }

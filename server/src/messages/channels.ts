@@ -17,8 +17,8 @@ export interface Text {
 }
 
 export interface Channel<Message> {
-  /** Rejects with a `SendFailure`. */
-  send(message: Message): Promise<void>;
+  /** Rejects with a `SendFailure`. Aborting `signal` closes the connection, and fails as a lost one does. */
+  send(message: Message, signal?: AbortSignal): Promise<void>;
 }
 
 /** A channel that the operator has not set up is absent. */

@@ -13,9 +13,9 @@ function describeRejection(status: number, body: string): string {
 }
 
 /** The request is written as soon as the socket connects, so a later failure leaves the outcome unknown. */
-async function sendRequest(url: URL, replyTimeoutMs: number): Promise<http.IncomingMessage> {
+async function sendRequest(url: URL, replyTimeoutMs: number, signal?: AbortSignal): Promise<http.IncomingMessage> {
   const isSecure = url.protocol === 'https:';
-  const request = (isSecure ? https : http).get(url, { agent: false, timeout: CONNECT_TIMEOUT_MS });
+  const request = (isSecure ? https : http).get(url, { agent: false, timeout: CONNECT_TIMEOUT_MS, signal });
   let isTransmitted = false;
   request.once('socket', (socket) => {
     socket.once(isSecure ? 'secureConnect' : 'connect', () => {
@@ -39,11 +39,11 @@ async function sendRequest(url: URL, replyTimeoutMs: number): Promise<http.Incom
 /** Kannel's `sendsms`. `gatewayUrl` carries the login, the sender and any other parameter that the gateway needs. */
 export function createKannelChannel(gatewayUrl: string, replyTimeoutMs = REPLY_TIMEOUT_MS): Channel<Text> {
   return {
-    async send({ to, text }) {
+    async send({ to, text }, signal) {
       const url = new URL(gatewayUrl);
       for (const [name, value] of Object.entries({ to, text, charset: 'UTF-8', coding: isGsm7(text) ? '0' : '2' }))
         url.searchParams.set(name, value);
-      const response = await sendRequest(url, replyTimeoutMs);
+      const response = await sendRequest(url, replyTimeoutMs, signal);
       const body = await readText(response).catch(() => '');
       const status = response.statusCode ?? 0;
       if (status === 202) return;

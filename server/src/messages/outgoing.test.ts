@@ -20,9 +20,9 @@ const ENVIRONMENT = {
   SMS_COUNTRIES: 'us, dk',
 };
 
-function outgoingWith(environment = {}) {
+function outgoingWith(environment = {}, { context } = server) {
   const settings = readSettings({ ...ENVIRONMENT, ...environment });
-  return createOutgoing({ ...server.context, settings, channels: createChannels(settings) }, 'report');
+  return createOutgoing({ ...context, settings, channels: createChannels(settings) }, 'report');
 }
 const mailTo = (to: string) => ({ to, subject: 'Zoë\r\nBcc: x@example.com', text: '★ 4', html: '<b>★ 4</b>' });
 const TEXT = { to: '+12015550123', text: 'Zoë: 4★ & 100% +1' };
@@ -80,6 +80,27 @@ test('a timeout after a mail was transmitted is unconfirmed', async () => {
 test('a timeout after a text was transmitted is unconfirmed', async () => {
   const channel = createKannelChannel(gateway.url, 100);
   await expect(channel.send({ ...TEXT, to: UNACKNOWLEDGED_NUMBER })).rejects.toMatchObject({ kind: 'unconfirmed' });
+});
+
+test('a shutdown stops waiting for a silent mail server or gateway', async () => {
+  const stoppingServer = await startServer({ database: server.database, limits: { shutdownTimeoutMs: 0 } });
+  const outgoing = outgoingWith({}, stoppingServer);
+  const countReceived = () => smtp.received.length + gateway.received.length;
+  const expectedCount = countReceived() + 2;
+  const results = Promise.allSettled([
+    outgoing.mail('d', mailTo(UNACKNOWLEDGED_ADDRESS)),
+    outgoing.text('d', { ...TEXT, to: UNACKNOWLEDGED_NUMBER }),
+  ]);
+  await expect.poll(countReceived).toBe(expectedCount);
+  await stoppingServer.stop();
+  expect(await results).toMatchObject([{ reason: { kind: 'unconfirmed' } }, { reason: { kind: 'unconfirmed' } }]);
+});
+
+test('a message that was aborted before it was transmitted can be retried', async () => {
+  const { mail, sms } = createChannels(readSettings(ENVIRONMENT));
+  const signal = AbortSignal.abort();
+  const results = await Promise.allSettled([mail!.send(mailTo('pat@example.com'), signal), sms!.send(TEXT, signal)]);
+  expect(results).toMatchObject([{ reason: { kind: 'transient' } }, { reason: { kind: 'transient' } }]);
 });
 
 test('an outage uses up no cap, and a tag or a capital does not get round one', async () => {

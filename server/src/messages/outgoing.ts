@@ -29,7 +29,7 @@ export function normalizeMailbox(address: string): string {
 
 /** The one way out of the server. Anyone can make a family, so these rules are what keeps it from relaying spam. */
 export function createOutgoing(
-  { pool, channels, settings, log }: MessageContext,
+  { pool, channels, settings, log, shutdownSignal }: MessageContext,
   purpose: keyof typeof CAPS,
 ): Outgoing {
   const cap = (scope: keyof (typeof CAPS)['invite'], whose: string): RateLimiter =>
@@ -58,7 +58,7 @@ export function createOutgoing(
     ];
     try {
       for (const [limit, key] of counts) await limit.consume(key);
-      await channel.send(message);
+      await channel.send(message, shutdownSignal);
     } catch (error) {
       if (error instanceof HttpError) throw new SendFailure(error.message, 'permanent', { cause: error });
       log.warn({ err: error, purpose }, 'A message was not sent');

@@ -49,7 +49,7 @@ export function createSmtpChannel(url: string, from: string, replyTimeoutMs = RE
     disableUrlAccess: true,
   };
   return {
-    async send({ to, replyTo, unsubscribeUrl, ...content }) {
+    async send({ to, replyTo, unsubscribeUrl, ...content }, signal) {
       const headers = {
         'Auto-Submitted': 'auto-generated',
         ...(unsubscribeUrl && {
@@ -70,7 +70,7 @@ export function createSmtpChannel(url: string, from: string, replyTimeoutMs = RE
         );
         done();
       });
-      await transport.sendMail({ ...content, ...addresses, headers }).catch((error: SmtpError) => {
+      await transport.sendMail({ ...content, ...addresses, headers, signal }).catch((error: SmtpError) => {
         throw toSendFailure(error, isTransmitted);
       });
     },
