@@ -2,7 +2,7 @@ import { getAuthorName } from '@cleatbook/domain/family/authors';
 import { removeMember } from '@cleatbook/mobile/src/store/access';
 import { findKeptFamily } from '@cleatbook/mobile/src/store/kept-family';
 import { SYNC_ENABLED } from '@cleatbook/mobile/src/store/settings/sync';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { prepareFamilyBackups } from '../simulation/database-backup';
 import { addMember, call, type Client, clientFor, createFamily } from '../support/client';
 import { TestPhone } from '../support/phone';
@@ -173,4 +173,34 @@ test('a family that the server has lost starts again from a phone’s data', asy
   expect(recordSet.list('workout')).toMatchObject([{ id: 'unsent' }]);
   expect(getAuthorName(recordSet, recordSet.list('skillRating')[0]?.authorMemberId)).toBe('Alex');
   expect([...phone.storage.items.keys()].join()).not.toContain(family.familyId);
+});
+
+describe('before any parent’s phone syncs', () => {
+  /** Backs the family up, runs `change`, restores the backup, and starts a server on the same clip storage. */
+  async function loseChangeAndRestart({ familyId }: Client, change: () => Promise<unknown>) {
+    const { pool, settings } = server.context;
+    const restoreBackup = await createBackup(familyId);
+    const { rows } = await pool.query('select array(select token_hash from revoked_tokens) as hashes');
+    await change();
+    await server.jobs.runDue();
+    await restoreBackup();
+    await pool.query('delete from revoked_tokens where token_hash <> all($1)', [rows[0].hashes]);
+    const restarted = await startServer({ database: server.database, environment: { CLIP_DIR: settings.CLIP_DIR } });
+    await restarted.stop();
+  }
+
+  test('a removed parent is out again', async () => {
+    const family = await createFamily(server);
+    const removed = await addMember(server, family, 'parent');
+    await loseChangeAndRestart(family, () => family.call('DELETE', `/members/${removed.memberId}`));
+    const access = [await getPullCode(family), await getPullCode(removed), await getKeyStatus(family.recoveryKey)];
+    expect(access).toEqual(['ok', 'removed', 404]);
+  });
+
+  test('a deleted family is erased again', async () => {
+    const family = await createFamilyWithCoach();
+    await loseChangeAndRestart(family, () => family.call('DELETE', `/families/${family.familyId}`));
+    const athletes = await server.context.pool.query('select from athletes where family_id = $1', [family.familyId]);
+    expect([await getPullCode(family), athletes.rowCount]).toEqual(['familyDeleted', 0]);
+  });
 });

@@ -8,7 +8,9 @@ import type { Database } from '../db/database';
 import type { FamilyTransaction } from '../db/family-transaction';
 import { devices, revokedTokens } from '../db/tables/family';
 import type { DeviceOwner } from '../http/device-loader';
+import { enqueueJobs } from '../jobs/job';
 import { hashSecret } from '../lib/hash';
+import { LOG_REVOCATION } from './jobs';
 import { voidSignInSecrets } from './recovery-key';
 import { createToken } from './secrets';
 
@@ -21,6 +23,13 @@ export async function addDevice(
   await db.insert(devices).values({ tokenHash: hashSecret(token), id, familyId, memberId });
   await write.setServerFields('member', memberId, { deviceIds: [...deviceIds, id] });
   return { familyId, memberId, token };
+}
+
+export async function markDeviceUnconfirmed(db: Database, token: string): Promise<void> {
+  await db
+    .update(devices)
+    .set({ isUnconfirmed: true })
+    .where(eq(devices.tokenHash, hashSecret(token)));
 }
 
 export async function listDevices(db: Database, { familyId, deviceId }: DeviceOwner): Promise<FamilyDevice[]> {
@@ -47,7 +56,7 @@ export async function setDeviceKind(
 
 /** Revokes the family's phones that match `condition`, or all of them. Returns their members' ids. */
 export async function revokeTokens(
-  { db, familyId }: FamilyTransaction,
+  { db, client, familyId }: FamilyTransaction,
   reason: RevocationReason,
   condition?: SQL,
 ): Promise<string[]> {
@@ -60,6 +69,11 @@ export async function revokeTokens(
       .insert(revokedTokens)
       .values(revoked.map(({ tokenHash }) => ({ tokenHash, reason })))
       .onConflictDoNothing();
+  await enqueueJobs(
+    client,
+    LOG_REVOCATION,
+    revoked.map(({ tokenHash }) => ({ familyId, tokenHash, reason })),
+  );
   return revoked.map(({ memberId }) => memberId);
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Client, clientFor, createFamily } from '@cleatbook/test/support/client';
+import { type Client, clientFor, createFamily, inviteCode } from '@cleatbook/test/support/client';
 import { VALID_FIELDS } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -94,4 +94,24 @@ test('the stored reply reveals no secret', async () => {
     .map((part: string) => Buffer.from(part, 'base64url').toString());
   for (const secret of [key, body.token, body.inviteCode, body.recoveryKey])
     expect(JSON.stringify([rows, decodedParts])).not.toContain(secret);
+});
+
+describe('after a second parent’s join', () => {
+  async function joinAsParent() {
+    const family = await createFamily(server);
+    const request = { code: await inviteCode(server, family, 'parent'), displayName: 'Jo' };
+    const { body: credentials } = await post('/families/join', request, randomUUID());
+    return { credentials, leaveFamily: () => family.call('DELETE', `/members/${family.memberId}`) };
+  }
+
+  test('the first cannot leave while the new token is unused', async () => {
+    const { leaveFamily } = await joinAsParent();
+    expect(await leaveFamily()).toMatchObject({ status: 409, body: { code: 'lastParent' } });
+  });
+
+  test('the first can leave once the new token has been used', async () => {
+    const { credentials, leaveFamily } = await joinAsParent();
+    await clientFor(server.url, credentials).call('GET', '/devices');
+    expect((await leaveFamily()).status).toBe(200);
+  });
 });

@@ -8,6 +8,7 @@ import type { FamilyTransaction } from '../db/family-transaction';
 import { idempotentReplies } from '../db/tables/family';
 import { createRevocationError } from '../http/errors';
 import { hashSecret } from '../lib/hash';
+import { markDeviceUnconfirmed } from './devices';
 
 const REPLAY_WINDOW_MS = 10 * 60_000;
 const CIPHER = 'aes-256-gcm';
@@ -82,6 +83,7 @@ function createReplyStore({ requestHash, encryptionKey }: RequestKeys): ReplySto
       encryptedReply: encryptReply(reply, encryptionKey),
       expiresAt: new Date(now + REPLAY_WINDOW_MS).toISOString(),
     });
+    await markDeviceUnconfirmed(db, reply.token);
     return reply;
   };
 }

@@ -23,10 +23,14 @@ export async function addMember(write: FamilyTransaction, displayName: string, r
   return addDevice(write, { id });
 }
 
-/** A parent without a phone does not count, since the key that would sign them in is about to be voided. */
+/** A parent without a confirmed phone does not count, since the key that would sign them in is about to be voided. */
 async function endParentAccess(write: FamilyTransaction): Promise<void> {
   const parentIds = (await write.listBy('member', 'role', 'parent')).map(({ id }) => id);
-  const isParentDevice = and(eq(devices.familyId, write.familyId), inArray(devices.memberId, parentIds));
+  const isParentDevice = and(
+    eq(devices.familyId, write.familyId),
+    inArray(devices.memberId, parentIds),
+    eq(devices.isUnconfirmed, false),
+  );
   if ((await write.db.$count(devices, isParentDevice)) === 0) throw new HttpError(409, 'lastParent', LAST_PARENT);
   await voidSignInSecrets(write);
 }

@@ -13,15 +13,18 @@ import { rateLimits } from '../db/tables/core';
 import { idempotentReplies, invites } from '../db/tables/family';
 import type { Api } from '../http/api';
 import { getClientAddress, createRateLimiter } from '../http/rate-limit';
-import { scheduleJob } from '../jobs/job';
+import { enqueueJobs, handleJob, scheduleJob } from '../jobs/job';
 import type { MessageContext } from '../messages/outgoing';
+import { createClipContext } from '../videos/clip-store';
 import { registerDeviceRoutes } from './device-routes';
 import { createFamily, joinFamily, listParents, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
 import { idempotencyHeaders as headers, runIdempotently } from './idempotency';
 import { registerInviteRoutes } from './invite-routes';
+import { LOG_REVOCATION, REAPPLY_REVOCATIONS } from './jobs';
 import { registerMemberRoutes } from './member-routes';
 import { enforcePushedStops } from './report-stops';
+import { logRevocation, reapplyLoggedRevocations } from './revocation-log';
 
 const config = { access: 'public' } as const;
 
@@ -88,7 +91,8 @@ function registerSignInRoutes(api: Api, context: Context): void {
 }
 
 export function createFamilyModule(context: MessageContext): ServerModule {
-  const { db } = context;
+  const { db, pool, log } = context;
+  const clipContext = createClipContext(context);
   return {
     registerRoutes(api) {
       registerSignInRoutes(api, context);
@@ -96,8 +100,16 @@ export function createFamilyModule(context: MessageContext): ServerModule {
       registerMemberRoutes(api, context);
       registerDeviceRoutes(api, context);
     },
+    // Records must go on syncing while the storage is down, so a failure is left to a job.
+    initialize: () =>
+      reapplyLoggedRevocations(clipContext).catch((err: unknown) => {
+        log.error({ err }, 'Could not reapply the revocation log');
+        return enqueueJobs(pool, REAPPLY_REVOCATIONS, [{}]);
+      }),
     afterWrite: enforcePushedStops,
     jobs: [
+      handleJob(LOG_REVOCATION, (revocation) => logRevocation(clipContext, revocation)),
+      handleJob(REAPPLY_REVOCATIONS, () => reapplyLoggedRevocations(clipContext)),
       scheduleJob('forgetExpired', '17 * * * *', async () => {
         const now = new Date(context.now()).toISOString();
         await db.delete(invites).where(lt(invites.expiresAt, now));

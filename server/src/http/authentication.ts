@@ -34,6 +34,8 @@ export async function authenticateRequest(
     const checkedAt = performance.now();
     const tokenHash = hashSecret(token);
     const caller = await devices.load(tokenHash);
+    if (caller?.isUnconfirmed)
+      await pool.query('update devices set is_unconfirmed = false where token_hash = $1', [tokenHash]);
     if (caller) return { ...caller, checkedAt };
     const [revoked] = (
       await pool.query<{ reason: RevocationReason }>('select reason from revoked_tokens where token_hash = $1', [

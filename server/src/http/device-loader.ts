@@ -6,6 +6,7 @@ export interface DeviceOwner extends Author {
   deviceId: string;
   /** In milliseconds since the epoch. Null until the phone's first pull. */
   lastSyncedAt: number | null;
+  isUnconfirmed: boolean;
   /** The family's cursor, read along with the token so that an idle pull needs no other query. */
   cursor: number;
 }
@@ -21,7 +22,7 @@ const SELECT_DEVICE_OWNERS = {
   name: 'devices.selectOwners',
   text: `select owner.* from unnest((select $1::text[])) as requested (token_hash), lateral (
            select d.token_hash as "tokenHash", d.family_id as "familyId", d.member_id as "memberId", m.role, s.cursor::float8,
-             d.id as "deviceId", d.last_synced_at::float8 as "lastSyncedAt"
+             d.id as "deviceId", d.last_synced_at::float8 as "lastSyncedAt", d.is_unconfirmed as "isUnconfirmed"
            from devices d
            join members m on m.family_id = d.family_id and m.id = d.member_id and not m.deleted
            join spaces s on s.id = d.family_id

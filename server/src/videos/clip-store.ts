@@ -11,8 +11,9 @@ import { createClipError, createQuotaError } from './errors';
 import { getClipKey, getPieceDirectory, getStorageKey, type VideoRef } from './keys';
 import { remuxClip } from './remux';
 import type { RemuxedClip } from './remux-worker';
+import { createStorage } from './storage/create-storage';
 import type { ObjectStorage } from './storage/object-storage';
-import type { ScratchDirectory } from './storage/scratch-directory';
+import { ScratchDirectory } from './storage/scratch-directory';
 
 const GIGABYTE = 1024 ** 3;
 /** Each holds a database connection for its lock. */
@@ -23,6 +24,11 @@ const MAX_PIECE_COUNT = 20_000;
 export interface ClipContext extends Context {
   storage: ObjectStorage;
   scratch: ScratchDirectory;
+}
+
+export function createClipContext(context: Context): ClipContext {
+  const { settings } = context;
+  return { ...context, storage: createStorage(settings), scratch: new ScratchDirectory(settings.CLIP_DIR) };
 }
 
 interface IncomingClip extends VideoRef {

@@ -12,14 +12,12 @@ import type { Api } from '../http/api';
 import { handleError } from '../http/errors';
 import { enqueueJobs, handleJob, scheduleJob } from '../jobs/job';
 import { eraseFamilyClips, reconcileClips, sweepClips } from './cleanup';
-import { type ClipContext, ClipStore } from './clip-store';
+import { type ClipContext, ClipStore, createClipContext } from './clip-store';
 import { createClipError, isDiskFull } from './errors';
 import { ERASE_FAMILY_CLIPS, RECONCILE_CLIPS } from './jobs';
 import { getClipKey } from './keys';
 import { receiveFile, withStallTimeout } from './receive';
 import { ResumableUploads } from './resumable-uploads';
-import { createStorage } from './storage/create-storage';
-import { ScratchDirectory } from './storage/scratch-directory';
 import { streamClip } from './stream';
 
 /** The most that a multipart body adds round its file. */
@@ -149,9 +147,8 @@ function needsReconciling({ recordType, source, storageKey }: SyncRecord): boole
 }
 
 export function createVideoModule(serverContext: Context): ServerModule {
-  const { settings, log } = serverContext;
-  const scratch = new ScratchDirectory(settings.CLIP_DIR);
-  const context: ClipContext = { ...serverContext, storage: createStorage(settings), scratch };
+  const { log } = serverContext;
+  const context = createClipContext(serverContext);
   const clips = new ClipStore(context);
   return {
     async registerRoutes(api) {

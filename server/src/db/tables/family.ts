@@ -35,6 +35,8 @@ export const devices = pgTable(
     memberId: text().notNull(),
     kind: text(),
     lastSyncedAt: bigint({ mode: 'number' }),
+    /** From a sign-in with an `Idempotency-Key` until the token's first use: the reply may have been lost. */
+    isUnconfirmed: boolean().notNull().default(false),
   },
   (table) => [index('devices_member').on(table.familyId, table.memberId)],
 );

@@ -1,0 +1,71 @@
+import { writeFile } from 'node:fs/promises';
+import { isRevocationReason, type RevocationReason } from '@cleatbook/domain/errors';
+import { groupBy } from '@cleatbook/domain/lists';
+import { inArray } from 'drizzle-orm';
+import type { Context } from '../context';
+import { FamilyNotFoundError } from '../db/errors';
+import type { FamilyTransaction } from '../db/family-transaction';
+import { devices, revokedTokens } from '../db/tables/family';
+import type { ClipContext } from '../videos/clip-store';
+import { revokeDevice } from './devices';
+import { voidInvites } from './invites';
+import { eraseFamily } from './members';
+
+// Each revocation is also an empty object in the clips' storage, which a database restore does not roll back.
+
+const DIRECTORY = 'revocations';
+
+interface Revocation {
+  familyId: string;
+  tokenHash: string;
+  reason: RevocationReason;
+}
+
+export function logRevocation({ storage, scratch }: ClipContext, revocation: Revocation): Promise<void> {
+  const { familyId, tokenHash, reason } = revocation;
+  return scratch.withFile(async (path) => {
+    await writeFile(path, '');
+    await storage.putFile(`${DIRECTORY}/${familyId}.${tokenHash}.${reason}`, path);
+  });
+}
+
+function parseKey(key: string): Revocation[] {
+  const [familyId = '', tokenHash = '', reason = ''] = key.slice(DIRECTORY.length + 1).split('.');
+  return isRevocationReason(reason) ? [{ familyId, tokenHash, reason }] : [];
+}
+
+async function listLostRevocations({ storage, pool }: ClipContext): Promise<Revocation[]> {
+  const logged = (await storage.listObjects(DIRECTORY)).flatMap(({ key }) => parseKey(key));
+  const { rows } = await pool.query<{ hash: string }>(
+    'select unnest($1::text[]) as hash except select token_hash from revoked_tokens',
+    [logged.map(({ tokenHash }) => tokenHash)],
+  );
+  const lostHashes = new Set(rows.map(({ hash }) => hash));
+  return logged.filter(({ tokenHash }) => lostHashes.has(tokenHash));
+}
+
+async function revokeAgain(write: FamilyTransaction, revocations: readonly Revocation[]): Promise<void> {
+  if (revocations.some(({ reason }) => reason === 'familyDeleted')) return eraseFamily(write);
+  const tokenHashes = revocations.map(({ tokenHash }) => tokenHash);
+  const restoredDevices = await write.db.select().from(devices).where(inArray(devices.tokenHash, tokenHashes));
+  for (const { id } of restoredDevices) await revokeDevice(write, id);
+  // The code that a removed phone joined with may be open again.
+  await voidInvites(write);
+}
+
+async function reapplyToFamily(context: Context, familyId: string, revocations: Revocation[]): Promise<void> {
+  try {
+    await context.write(familyId, (write) => revokeAgain(write, revocations));
+  } catch (error) {
+    if (!(error instanceof FamilyNotFoundError)) throw error;
+  }
+  // A phone that joined after the backup has no row to revoke, and must still learn to erase itself.
+  await context.db.insert(revokedTokens).values(revocations).onConflictDoNothing();
+}
+
+/** Repeats the logged revocations that the database lacks, which it does only after a restore. */
+export async function reapplyLoggedRevocations(context: ClipContext): Promise<void> {
+  const lostRevocations = await listLostRevocations(context);
+  for (const [familyId, revocations] of groupBy(lostRevocations, (revocation) => revocation.familyId))
+    await reapplyToFamily(context, familyId, revocations);
+}
