@@ -49,7 +49,7 @@ export const clubEvent = feedEvent.fields.pick({
 });
 export type ClubEvent = z.infer<typeof clubEvent>;
 
-/** The athlete's calendar that has most in common with a previewed one. */
+/** The athlete's calendar that a previewed one is most likely a copy of. */
 const calendarOverlap = z.object({
   id: z.string(),
   name: z.string(),
@@ -58,6 +58,9 @@ const calendarOverlap = z.object({
   sharedCount: z.number(),
   /** How many of its future events a replacement would remove. */
   removedCount: z.number(),
+  /** How many of its future events would move, and how many would be hidden, if the two are one schedule. */
+  movedCount: z.number(),
+  supersededCount: z.number(),
 });
 export type CalendarOverlap = z.infer<typeof calendarOverlap>;
 

@@ -5,12 +5,13 @@ import type { ActiveRecord } from '../records/registry';
 import { listEventsNearRange } from '../schedule/month-index';
 import { createOccurrence, earlierFirst, type Occurrence } from '../schedule/occurrence';
 import type { ClubEvent } from './calls';
-import { findClubEvent, getOccurrenceId, listCopies } from './copies';
+import { findClubEvent, getOccurrenceId, isSuperseded, listCopies } from './copies';
 import { applyOverrides } from './overrides';
 
 type FeedEvent = ActiveRecord<'feedEvent'>;
 type Note = ActiveRecord<'feedEventNote'>;
-type FeedSettings = Pick<ActiveRecord<'calendarFeed'>, 'reminderMinutes' | 'teamId'>;
+type Feed = ActiveRecord<'calendarFeed'>;
+type FeedSettings = Pick<Feed, 'reminderMinutes' | 'teamId'>;
 
 const getSharedIds = memoize((events: readonly FeedEvent[]) => {
   const ids = new Set<string>();
@@ -29,13 +30,18 @@ function createClubOccurrence(event: FeedEvent, feed: FeedSettings | undefined, 
   return occurrence;
 }
 
+/** A calendar that names no team stays with the club that the athlete has left since it was added. */
+export function getFeedTeamId(recordSet: RecordSet, { id, athleteId, teamId }: Feed): string | undefined {
+  return teamId ?? recordSet.list('team', athleteId).find(({ feedIds }) => feedIds?.includes(id))?.id;
+}
+
 /** Each setting comes from the first calendar that has both the event and a value. */
 export function getFeedSettings(recordSet: RecordSet, event: FeedEvent): FeedSettings {
   const copies = [...listCopies(recordSet, getOccurrenceId(event)), event];
   const feeds = copies.flatMap(({ feedId }) => recordSet.get('calendarFeed', feedId) ?? []);
   return {
     reminderMinutes: feeds.find((feed) => feed.reminderMinutes)?.reminderMinutes,
-    teamId: feeds.find((feed) => feed.teamId)?.teamId,
+    teamId: feeds.map((feed) => getFeedTeamId(recordSet, feed)).find(Boolean),
   };
 }
 
@@ -54,12 +60,17 @@ export function previewClubEvent(event: ClubEvent): Occurrence {
 export function listClubOccurrences(recordSet: RecordSet, athleteId: string, from: Day, to: Day): Occurrence[] {
   const events = recordSet.list('feedEvent', athleteId);
   const sharedIds = getSharedIds(events);
-  const feeds = new Map(recordSet.list('calendarFeed', athleteId).map((feed) => [feed.id, feed]));
+  const feeds = new Map(
+    recordSet
+      .list('calendarFeed', athleteId)
+      .map((feed) => [feed.id, { ...feed, teamId: getFeedTeamId(recordSet, feed) }]),
+  );
+  const hasFeed = (feedId: string): boolean => feeds.has(feedId);
   const occurrences: Occurrence[] = [];
   listEventsNearRange(events, from, to).forEach((event) => {
     const id = getOccurrenceId(event);
     const note = recordSet.get('feedEventNote', id);
-    if (note?.hidden) return;
+    if (note?.hidden || isSuperseded(event, hasFeed)) return;
     if (!sharedIds.has(id)) occurrences.push(createClubOccurrence(event, feeds.get(event.feedId), note));
     else if (findClubEvent(recordSet, id) === event) occurrences.push(getClubOccurrence(recordSet, event));
   });

@@ -10,7 +10,14 @@ export function getOccurrenceId({ id, occurrenceId }: Pick<Copy, 'id' | 'occurre
   return occurrenceId ?? id;
 }
 
-/** The copy to show: the one that its club changed last, or else the one whose calendar was added first. */
+export function isSuperseded(
+  { supersedingFeedIds }: Pick<FeedEvent, 'supersedingFeedIds'>,
+  hasFeed: (feedId: string) => boolean,
+): boolean {
+  return !!supersedingFeedIds?.some(hasFeed);
+}
+
+/** Of `copies` that are not superseded: the one that its club changed last, or else the one whose calendar was added first. */
 export function selectVisibleCopy<Event extends Copy>(copies: readonly Event[]): Event | undefined {
   if (copies.length < 2) return copies[0];
   return [...copies].sort(
@@ -28,5 +35,7 @@ export function listCopies(recordSet: RecordSet, occurrenceId: string): FeedEven
 
 /** The visible copy of an occurrence. Its record id can differ from `occurrenceId`. */
 export function findClubEvent(recordSet: RecordSet, occurrenceId: string | undefined): FeedEvent | undefined {
-  return occurrenceId ? selectVisibleCopy(listCopies(recordSet, occurrenceId)) : undefined;
+  if (!occurrenceId) return undefined;
+  const hasFeed = (feedId: string): boolean => !!recordSet.get('calendarFeed', feedId);
+  return selectVisibleCopy(listCopies(recordSet, occurrenceId).filter((copy) => !isSuperseded(copy, hasFeed)));
 }

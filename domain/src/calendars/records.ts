@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordDefinition } from '../records/definition';
 import {
+  arrayField,
   booleanField,
   dateField,
   enumField,
@@ -14,6 +15,9 @@ import {
 import { eventTime, repairEventFields } from '../schedule/event-time';
 import { eventType, homeAway, LOCATION_LIMIT, reminderMinutes } from '../schedule/records';
 
+/** The most calendars that one athlete can have. */
+export const FEED_LIMIT = 10;
+
 export const calendarFeed = {
   noun: 'club calendar',
   plural: 'club calendars',
@@ -24,6 +28,10 @@ export const calendarFeed = {
     teamId: recordId.nullish(),
     /** What the titles call our team, where a parent has corrected the inferred name. */
     teamName: optionalTextField('Our team'),
+    /** A parent's answer: an earlier calendar of the same schedule. It goes on joining its copies once it is deleted. */
+    copyOfId: recordId.nullish(),
+    /** The other answer: it is a copy of no earlier calendar. With neither field set, no parent has answered. */
+    isSeparate: z.boolean().nullish(),
   }),
   serverFields: z.object({
     refreshedAt: instant.nullable(),
@@ -32,11 +40,14 @@ export const calendarFeed = {
     hasLink: z.boolean().nullable(),
     /** The `teamName` with which the stored titles were read. */
     appliedTeamName: z.string().nullable(),
+    /** The result of `getScheduleAnswer` with which its events were linked to their copies. */
+    appliedAnswer: z.string().nullable(),
     /** How many entries the last update could not read, if any. */
     unreadableCount: z.number().int().nullable(),
   }),
   parents: { athleteId: 'athlete' },
-  links: { teamId: 'team' },
+  links: { teamId: 'team', copyOfId: 'calendarFeed' },
+  fieldGroups: [['copyOfId', 'isSeparate']],
   writer: 'parent',
   titleField: 'name',
   onDelete: 'erase',
@@ -62,6 +73,8 @@ export const feedEvent = {
     sourceKey: asciiKey.nullish(),
     /** The id of its occurrence, where that is the id of another calendar's copy. It outlives that copy. */
     occurrenceId: recordId.nullish(),
+    /** The calendars that have a later version of it, or have left it out. It is hidden while one of them exists. */
+    supersedingFeedIds: arrayField('Calendars', recordId, FEED_LIMIT).nullish(),
     /** Its LAST-MODIFIED or DTSTAMP when it was last written, which tells an older export from a newer one. */
     revisedAt: asciiKey.nullish(),
     /** It has left the club's calendar, and is kept as cancelled. */
@@ -92,7 +105,7 @@ export const feedEvent = {
     wasCancelled: z.boolean().nullish(),
   }),
   parents: { athleteId: 'athlete', feedId: 'calendarFeed' },
-  links: { occurrenceId: 'feedEvent' },
+  links: { occurrenceId: 'feedEvent', supersedingFeedIds: 'calendarFeed' },
   writer: 'server',
   titleField: 'title',
   fieldGroups: [['start', 'end', 'allDay']],

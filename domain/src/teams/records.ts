@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { FEED_LIMIT } from '../calendars/records';
 import type { RecordDefinition } from '../records/definition';
-import { dateField, recordId, textField } from '../records/fields';
+import { arrayField, dateField, recordId, textField } from '../records/fields';
 
 /** An athlete's first team has the athlete's id, and needs no record while its name is the athlete's club. */
 export const team = {
@@ -11,8 +12,11 @@ export const team = {
     name: textField('Team name'),
     /** The day on which this team became the athlete's club. */
     clubSince: dateField('Club since').nullish(),
+    /** The calendars that named no team when the athlete left this club. A child's phone cannot write to them. */
+    feedIds: arrayField('Calendars', recordId, FEED_LIMIT).nullish(),
   }),
   parents: { athleteId: 'athlete' },
+  links: { feedIds: 'calendarFeed' },
   titleField: 'name',
 } as const satisfies RecordDefinition;
 

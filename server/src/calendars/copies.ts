@@ -1,78 +1,75 @@
-import { getChangeFields } from '@cleatbook/domain/calendars/change-fields';
-import { getOccurrenceId, selectVisibleCopy } from '@cleatbook/domain/calendars/copies';
-import { compareText, getOrCreate, groupBy } from '@cleatbook/domain/lists';
+import { getOccurrenceId } from '@cleatbook/domain/calendars/copies';
+import { compareText, groupBy } from '@cleatbook/domain/lists';
 import type { Fields } from '@cleatbook/domain/records/registry';
-import type { FamilyClock } from './clock';
-import { getUidDigest, isSameSchedule, isStillCopy, matchCopies } from './matching';
 
 /** A club event's fields as they will be stored. The functions here change them in place. */
 export type EventRow = Fields<'feedEvent'> & { id: string };
+
+export interface References {
+  /** The occurrence ids that the family's records refer to. None of them is ever replaced. */
+  ids: ReadonlySet<string>;
+  /** Those of hidden events. */
+  hiddenIds: ReadonlySet<string>;
+}
 
 function setOccurrenceId(row: EventRow, occurrenceId: string): void {
   row.occurrenceId = occurrenceId === row.id ? undefined : occurrenceId;
 }
 
-/** Gives each copy that has become another event than the rest of its group an occurrence of its own. */
-export function unlinkDivergedCopies(rows: readonly EventRow[]): void {
-  const rowsByFeed = groupBy(rows, (row) => row.feedId);
-  const sameScheduleCache = new Map<string, boolean>();
-  const isMovedCopy = (a: EventRow, b: EventRow): boolean =>
-    a.title === b.title &&
-    !a.opponent &&
-    getOrCreate(sameScheduleCache, `${a.feedId} ${b.feedId}`, () =>
-      isSameSchedule(rowsByFeed.get(a.feedId) ?? [], rowsByFeed.get(b.feedId) ?? []),
-    );
+export function removeSupersedingFeed(row: EventRow, feedId: string): void {
+  const feedIds = row.supersedingFeedIds?.filter((id) => id !== feedId);
+  row.supersedingFeedIds = feedIds?.length ? feedIds : undefined;
+}
+
+/** Gives each copy that is no longer the same event as the rest of its group an occurrence of its own. */
+export function unlinkCopies(rows: readonly EventRow[], isSameEvent: (a: EventRow, b: EventRow) => boolean): void {
   for (const [occurrenceId, copies] of groupBy(rows, getOccurrenceId)) {
-    const original = copies.find(({ id }) => id === occurrenceId) ?? copies[0];
-    for (const copy of copies)
-      if (original && !isStillCopy(original, copy) && !isMovedCopy(original, copy)) setOccurrenceId(copy, copy.id);
-  }
-}
-
-interface LinkOptions {
-  feedId: string;
-  /** The ids of the rows that are not stored yet. */
-  newIds: ReadonlySet<string>;
-  /** The occurrence ids that the family's records refer to. None of them is ever replaced. */
-  referencedIds: ReadonlySet<string>;
-  clock: FamilyClock;
-}
-
-/** Gives each event of the calendar `feedId` the same occurrence id as its copies in the other calendars. */
-export function linkCopies(rows: readonly EventRow[], { feedId, newIds, referencedIds, clock }: LinkOptions): void {
-  const rowsByFeed = groupBy(rows, (row) => row.feedId);
-  const groups = groupBy(rows, getOccurrenceId);
-  const ownRows = rowsByFeed.get(feedId) ?? [];
-  rowsByFeed.delete(feedId);
-  for (const [, otherRows] of [...rowsByFeed].sort(([a], [b]) => compareText(a, b))) {
-    for (const [own, other] of matchCopies(otherRows, ownRows, clock)) {
-      const isOwnOlder = !newIds.has(own.id) && own.feedId < other.feedId;
-      const ids = (isOwnOlder ? [own, other] : [other, own]).map(getOccurrenceId);
-      const copies = ids.flatMap((id) => groups.get(id) ?? []);
-      const [keptId = ids[0], secondReferencedId] = ids.filter((id) => referencedIds.has(id));
-      const hasOneCopyPerFeed = new Set(copies.map((copy) => copy.feedId)).size === copies.length;
-      if (!keptId || secondReferencedId || !hasOneCopyPerFeed) continue;
-      for (const copy of copies) setOccurrenceId(copy, keptId);
-      groups.set(keptId, copies);
+    copies.sort(
+      (a, b) => Number(b.id === occurrenceId) - Number(a.id === occurrenceId) || compareText(a.feedId, b.feedId),
+    );
+    const linkedCopies = copies.slice(0, 1);
+    for (const copy of copies.slice(1)) {
+      if (linkedCopies.some((other) => isSameEvent(other, copy))) {
+        linkedCopies.push(copy);
+        continue;
+      }
+      setOccurrenceId(copy, copy.id);
+      for (const other of copies) {
+        removeSupersedingFeed(other, copy.feedId);
+        removeSupersedingFeed(copy, other.feedId);
+      }
     }
   }
 }
 
-/**
- * Treats a new copy from the same source as a later version of the visible one, so that it shows if it differs. One
- * that has what the club has since changed is from an older export, and stays behind.
- */
-export function markNewerCopy(row: EventRow, otherCopies: readonly EventRow[], now: number): void {
-  const visible = selectVisibleCopy(otherCopies);
-  const hasSameUid = !!row.sourceKey && otherCopies.some((copy) => getUidDigest(copy) === getUidDigest(row));
-  // Copies with different starts are linked only if their calendars have one source.
-  if (!visible || (!hasSameUid && otherCopies.some(({ start }) => start === row.start))) return;
-  const isOlder =
-    row.revisedAt && visible.revisedAt && row.revisedAt !== visible.revisedAt
-      ? row.revisedAt < visible.revisedAt
-      : row.start === visible.previousStart ||
-        (row.start === visible.start &&
-          (visible.cancelled || (!!row.location && row.location === visible.previousLocation)));
-  const changeFields = getChangeFields(visible, row, now);
-  if (!isOlder && changeFields.changedAt !== visible.changedAt) Object.assign(row, changeFields);
+/** The rows of `own` that share an occurrence id with one of `others`, each with that one. */
+export function getLinkedPairs(others: readonly EventRow[], own: readonly EventRow[]): Map<EventRow, EventRow> {
+  const othersById = new Map(others.map((row) => [getOccurrenceId(row), row]));
+  const pairs = new Map<EventRow, EventRow>();
+  for (const row of own) {
+    const other = othersById.get(getOccurrenceId(row));
+    if (other) pairs.set(row, other);
+  }
+  return pairs;
+}
+
+/** Gives both rows of each pair, and their copies among `rows`, one occurrence id, unless the family would lose by it. */
+export function linkCopies(
+  rows: readonly EventRow[],
+  pairs: ReadonlyMap<EventRow, EventRow>,
+  { references, isNew }: { references: References; isNew(row: EventRow): boolean },
+): void {
+  const groups = groupBy(rows, getOccurrenceId);
+  for (const [own, other] of pairs) {
+    const isOwnOlder = !isNew(own) && own.feedId < other.feedId;
+    const ids = (isOwnOlder ? [own, other] : [other, own]).map(getOccurrenceId);
+    const copies = ids.flatMap((id) => groups.get(id) ?? []);
+    const [keptId = ids[0], secondReferencedId] = ids.filter((id) => references.ids.has(id));
+    const hasOneCopyPerFeed = new Set(copies.map((copy) => copy.feedId)).size === copies.length;
+    // A family that saw both and hid one still wants the other.
+    const hasHiddenDuplicate = !isNew(own) && ids.some((id) => references.hiddenIds.has(id));
+    if (!keptId || secondReferencedId || !hasOneCopyPerFeed || hasHiddenDuplicate) continue;
+    for (const copy of copies) setOccurrenceId(copy, keptId);
+    groups.set(keptId, copies);
+  }
 }

@@ -1,9 +1,9 @@
 import { CALENDAR_TOO_LARGE, EMPTY_CALENDAR } from '@cleatbook/domain/calendars/calls';
+import { FEED_LIMIT } from '@cleatbook/domain/calendars/records';
 import { OVER_QUOTA_MESSAGE } from '../db/quota';
 import { HttpError } from '../http/errors';
 
 export const OCCURRENCE_LIMIT = 10_000;
-export const FEED_LIMIT = 10;
 
 const USE_FILE = 'You can also download the calendar and add it as a file.';
 

@@ -11,7 +11,7 @@ import { createFamilyClock } from './clock';
 import { createCalendarError, createCalendarNotFoundError } from './errors';
 import { createFeedFetcher, type FeedPolicy } from './fetching';
 import type { ReadOptions } from './reader';
-import { type DatedReading, storeReading } from './storing';
+import { applyScheduleAnswers, type DatedReading, storeReading } from './storing';
 
 const DAYS_BACK = 365;
 const DAYS_AHEAD = 730;
@@ -84,6 +84,7 @@ export function createFeeds(context: CalendarContext): Feeds {
         if (!feed) throw createCalendarNotFoundError();
         if (!reading) throw createCalendarError('noLink');
         await write.setServerFields('calendarFeed', feedId, { appliedTeamName: link.teamName });
+        await applyScheduleAnswers(write, feed.athleteId);
         return storeReading(write, feed, reading, { limits: context.limits, isRefresh: true });
       });
     } catch (error) {

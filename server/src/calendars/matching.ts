@@ -18,6 +18,8 @@ const MIN_IDENTICAL_SHARE = 0.75;
 
 export const getStartAndTitle = ({ start, title }: KeyedEvent): string => `${start} ${title}`;
 export const getUidDigest = ({ sourceKey }: KeyedEvent): string => sourceKey?.split('.')[0] ?? '';
+export const hasSameUid = (a: KeyedEvent, b: KeyedEvent): boolean =>
+  !!a.sourceKey && getUidDigest(a) === getUidDigest(b);
 const isInSeries = ({ sourceKey }: KeyedEvent): boolean => !!sourceKey && !sourceKey.endsWith('.0');
 
 function hasSameOpponent(a: KeyedEvent, b: KeyedEvent): boolean {
@@ -96,23 +98,12 @@ function createUidRules(incoming: readonly KeyedEvent[], clock: FamilyClock): Ma
 }
 
 /** Differs between past and future, so that a logged practice never becomes one that is still to come. */
-function getWeekKey(event: KeyedEvent, clock: FamilyClock): string {
+export function getWeekKey(event: KeyedEvent, clock: FamilyClock): string {
   return `${weekStart(clock.getDay(event))} ${clock.hasStarted(event)}`;
 }
 
 function createMovedGameRule(clock: FamilyClock): MatchRule {
   return { getKey: (event) => !clock.hasStarted(event) && event.opponent && `${event.title} ${event.opponent}` };
-}
-
-/** Matches a coming practice whose time only one calendar has to one with its title on that day, or else in that week. */
-function createMovedPracticeRules(a: readonly KeyedEvent[], b: readonly KeyedEvent[], clock: FamilyClock): MatchRule[] {
-  const unmoved = new Set([...applyRules(a, b, [SAME_START_AND_TITLE])].flat());
-  const mayHaveMoved = (event: KeyedEvent): boolean =>
-    event.type !== 'game' && !unmoved.has(event) && !clock.hasStarted(event);
-  return [
-    { getKey: (event) => mayHaveMoved(event) && `${clock.getDay(event)} ${event.title}` },
-    { getKey: (event) => mayHaveMoved(event) && `${getWeekKey(event, clock)} ${event.title}` },
-  ];
 }
 
 /** Pairs the events of a calendar's new version with the stored events that they are. Both lists are in time order. */
@@ -143,7 +134,7 @@ export function matchVersions<Stored extends KeyedEvent>(
 }
 
 /** Whether two calendars are exports of one source, so that a UID means the same in both. "1" alone proves nothing. */
-function sharesUids(stored: readonly KeyedEvent[], incoming: readonly KeyedEvent[]): boolean {
+export function sharesUids(stored: readonly KeyedEvent[], incoming: readonly KeyedEvent[]): boolean {
   const sameUidAndTitle: MatchRule = {
     getKey: (event) =>
       event.sourceKey && (!!event.opponent || isInSeries(event)) && `${getUidDigest(event)} ${event.title}`,
@@ -152,15 +143,10 @@ function sharesUids(stored: readonly KeyedEvent[], incoming: readonly KeyedEvent
   return applyRules(stored, incoming, [UNCHANGED, sameUidAndTitle]).size > 0 && !hasPositionalUids(stored, incoming);
 }
 
-function isMostlyIdentical(a: readonly KeyedEvent[], b: readonly KeyedEvent[]): boolean {
+/** Two teams can share some of their practices, but not most. */
+export function isMostlyIdentical(a: readonly KeyedEvent[], b: readonly KeyedEvent[]): boolean {
   const minCount = Math.max(MIN_IDENTICAL_COUNT, MIN_IDENTICAL_SHARE * Math.max(a.length, b.length));
   return applyRules(a, b, [IDENTICAL]).size >= minCount;
-}
-
-/** Whether two calendars are one team's schedule. Two teams can share some practices or a game, but not most. */
-export function isSameSchedule(a: readonly KeyedEvent[], b: readonly KeyedEvent[]): boolean {
-  const hasOpponent = ({ opponent }: KeyedEvent): boolean => !!opponent;
-  return isMostlyIdentical(a, b) || isMostlyIdentical(a.filter(hasOpponent), b.filter(hasOpponent));
 }
 
 /** Pairs the events that two calendars both have. It is stricter than `matchVersions`: a wrong pair hides an event. */
@@ -170,8 +156,6 @@ export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
   clock: FamilyClock,
 ): Map<Own, Other> {
   const uidRules = sharesUids(others, own) ? createUidRules(own, clock) : [];
-  const identicalCount = applyRules(others, own, [SAME_START_AND_TITLE]).size;
-  const isSameSource = identicalCount >= Math.max(others.length, own.length) / 2;
   const isSameKind = (a: KeyedEvent, b: KeyedEvent): boolean =>
     a.start === b.start ||
     a.title === b.title ||
@@ -181,13 +165,10 @@ export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
     ...uidRules.map((rule) => ({ ...rule, isMatch: isSameKind })),
     IDENTICAL,
     SAME_START_AND_OPPONENT,
-    ...(isSameSource && uidRules.length === 0 ? [createMovedGameRule(clock)] : []),
-    ...(uidRules.length === 0 && isSameSchedule(others, own) ? createMovedPracticeRules(others, own, clock) : []),
   ]);
 }
 
 /** Whether two copies that were paired earlier are still one event, now that one of them may have changed. */
 export function isStillCopy(a: KeyedEvent, b: KeyedEvent): boolean {
-  const hasSameUid = !!a.sourceKey && getUidDigest(a) === getUidDigest(b);
-  return hasSameUid || hasSameOpponent(a, b) || (a.start === b.start && hasCompatibleOpponent(a, b));
+  return hasSameUid(a, b) || hasSameOpponent(a, b) || (a.start === b.start && hasCompatibleOpponent(a, b));
 }

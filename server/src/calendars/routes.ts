@@ -17,7 +17,7 @@ import { decodeCalendar } from './decoding';
 import { type CalendarContext, createFeeds } from './feeds';
 import { resolveFeedUrl } from './google-links';
 import { createRefreshJobs } from './jobs';
-import { applyTeamName } from './storing';
+import { applyScheduleAnswers, applyTeamName } from './storing';
 
 const previewQuery = z
   .object({ from: dateField('From').optional(), to: dateField('To').optional(), athleteId: recordId.optional() })
@@ -118,8 +118,12 @@ export function createCalendarModule(context: CalendarContext): ServerModule {
     async afterWrite(write, records) {
       const versions = records.filter(({ recordType }) => recordType === 'calendarFeed');
       for (const feed of new Map(versions.map((version) => [version.id, version])).values()) {
-        if (feed.deleted) await deleteFeedLinks(write, [feed.id]);
-        else await applyTeamName(write, feed as ActiveRecord<'calendarFeed'>);
+        if (feed.deleted) {
+          await deleteFeedLinks(write, [feed.id]);
+          continue;
+        }
+        await applyTeamName(write, feed as ActiveRecord<'calendarFeed'>);
+        await applyScheduleAnswers(write, feed.athleteId as string);
       }
     },
     jobs: createRefreshJobs(context, feeds),

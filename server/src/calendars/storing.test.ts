@@ -1,18 +1,14 @@
 import { listOrphanedNotes } from '@cleatbook/domain/calendars/club-occurrences';
-import { RecordSet } from '@cleatbook/domain/records/record-set';
-import { LAST_DAY, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { listClubChanges } from '@cleatbook/domain/today/club-changes';
 import { getClubChangeRows } from '@cleatbook/mobile/src/features/week/home-rows';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { MOCK_FEEDS_ONLY, serveFeed, vcalendar, vevent } from '../../../test/support/calendars';
-import { createFamily } from '../../../test/support/client';
+import { createCalendarFamily, LATER, startCalendarServer, TODAY } from '../../../test/support/calendar-family';
+import { serveFeed, vcalendar, vevent } from '../../../test/support/calendars';
 import { createHomeContext } from '../../../test/support/home';
-import { deletionOf, record } from '../../../test/support/records';
-import { startServer, type TestServer } from '../../../test/support/server';
+import { record } from '../../../test/support/records';
+import type { TestServer } from '../../../test/support/server';
 import { createDigest } from './reader';
 
-const TODAY = '2027-03-10';
-const LATER = '2027-03-10T15:01:00.000Z';
 const TUESDAY = vevent('tuesday', ':20270323T170000', 'Practice');
 const THURSDAY = vevent('thursday', ':20270325T170000', 'Practice');
 const FALCONS = vevent('falcons', ':20270327T100000', 'Comets vs Falcons');
@@ -27,49 +23,16 @@ const LEAGUE = [
 
 let server: TestServer;
 beforeAll(async () => {
-  server = await startServer({ now: () => Date.parse(`${TODAY}T15:00Z`), feedPolicy: MOCK_FEEDS_ONLY });
+  server = await startCalendarServer();
 });
 afterAll(() => server.stop());
-
-async function createCalendarFamily() {
-  const family = await createFamily(server);
-  await family.push(record('athlete'));
-  const addCalendar = async (fields: object) =>
-    (await family.call('POST', '/calendars', { athleteId: 'sam', name: 'Comets', ...fields })).body;
-  const pullRecordSet = async () => RecordSet.empty.with(await family.pullAll());
-  const listEvents = async () => occurrencesBetween(await pullRecordSet(), 'sam', '2027-01-01', LAST_DAY, TODAY);
-  return {
-    ...family,
-    pullRecordSet,
-    listEvents,
-    listDays: async () => (await listEvents()).map(({ day }) => day.slice(5)),
-    listNotes: async () => (await listEvents()).map(({ start, notes }) => `${start.slice(5, 13)} ${notes}`),
-    /** Puts each event's current date in its note. */
-    async addNotes() {
-      const events = await listEvents();
-      await family.push(...events.map(({ id, day }) => record('feedEventNote', { id, notes: day.slice(5) })));
-    },
-    deleteCalendar: (id: string) => family.push(deletionOf(record('calendarFeed', { id }), LATER)),
-    addFile: (events: string[], fields = {}) => addCalendar({ text: vcalendar(...events), ...fields }),
-    async addLink(events: string[], fields = {}) {
-      const feed = await serveFeed(vcalendar(...events));
-      onTestFinished(feed.stop);
-      const { id } = await addCalendar({ url: feed.url, ...fields });
-      const refreshWith = (nextEvents: string[]) => {
-        feed.reply = vcalendar(...nextEvents);
-        return family.call('POST', `/calendars/${id}/refresh`);
-      };
-      return { id, refreshWith };
-    },
-  };
-}
 
 describe('several calendars', () => {
   test.for([
     ['stable', 'UID:'],
     ['random', 'UID:other-'],
   ] as const)('a game that a newer file with %s UIDs moved shows once, at its new time', async ([, uidPrefix]) => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.addLink(SEASON);
     await family.addNotes();
     await family.addFile(MOVED_SEASON.map((event) => event.replace('UID:', uidPrefix)));
@@ -81,7 +44,7 @@ describe('several calendars', () => {
     const MOVED_PRACTICE = [TUESDAY.replace('0323', '0324'), THURSDAY, FALCONS, EAGLES];
 
     async function movePracticeInLink() {
-      const family = await createCalendarFamily();
+      const family = await createCalendarFamily(server);
       await family.addFile(changeUids(SEASON));
       const link = await family.addLink(SEASON, { replaceId: null });
       await link.refreshWith(MOVED_PRACTICE);
@@ -89,7 +52,7 @@ describe('several calendars', () => {
     }
 
     test('a practice that the newer file moved shows once, at its new time', async () => {
-      const family = await createCalendarFamily();
+      const family = await createCalendarFamily(server);
       await family.addLink(SEASON);
       await family.addFile(changeUids(MOVED_PRACTICE));
       expect(await family.listDays()).toEqual(['03-24', '03-25', '03-27', '04-03']);
@@ -117,7 +80,7 @@ describe('several calendars', () => {
   });
 
   test('two teams that share one weekly practice keep their own other ones', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const createPractices = (team: string, days: string[]) =>
       days.map((day) => vevent(team + day, `:2027${day}T170000`, 'Practice'));
     await family.addLink(createPractices('blue', ['0316', '0317', '0323', '0324']));
@@ -126,7 +89,7 @@ describe('several calendars', () => {
   });
 
   test('a link’s later change wins over a file', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink(SEASON);
     await family.addFile(MOVED_SEASON);
     await link.refreshWith(SEASON.map((event) => event.replace('0327', '0329')));
@@ -134,14 +97,14 @@ describe('several calendars', () => {
   });
 
   test('an older file moves nothing', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.addLink([FALCONS.replace('END:', 'LAST-MODIFIED:20270301T000000Z\r\nEND:')]);
     await family.addFile([FALCONS.replace('0327', '0328').replace('END:', 'LAST-MODIFIED:20270201T000000Z\r\nEND:')]);
     expect(await family.listDays()).toEqual(['03-27']);
   });
 
   test('a file does not keep a game on that its link has dropped', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink(SEASON);
     await family.addFile(SEASON);
     await link.refreshWith([TUESDAY, THURSDAY, FALCONS]);
@@ -149,14 +112,14 @@ describe('several calendars', () => {
   });
 
   test('a league link that shares two games leaves the team’s practices', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.addFile(SEASON);
     await family.addLink(LEAGUE);
     expect(await family.listDays()).toEqual(['03-23', '03-25', '03-27', '04-03', '04-10']);
   });
 
   test('a refresh of overlapping calendars with no change writes nothing', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const [team, league] = [await family.addLink(SEASON), await family.addLink(LEAGUE)];
     const { cursor } = await family.pull();
     await team.refreshWith(SEASON);
@@ -165,7 +128,7 @@ describe('several calendars', () => {
   });
 
   test('deleting a calendar keeps the games that another has, with their notes', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const team = await family.addLink(SEASON);
     await family.addNotes();
     const league = await family.addLink(LEAGUE);
@@ -175,14 +138,14 @@ describe('several calendars', () => {
   });
 
   test('two teams’ practices at one hour in different places both show', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.addLink([vevent('a', ':20270323T170000', 'Practice', 'LOCATION:Oak Park')]);
     await family.addLink([vevent('b', ':20270323T170000', 'Practice', 'LOCATION:School gym')]);
     expect(await family.listDays()).toEqual(['03-23', '03-23']);
   });
 
   test('practices that only looked alike part when one moves', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.addLink([TUESDAY]);
     const second = await family.addLink([vevent('b', ':20270323T170000', 'Practice')]);
     await second.refreshWith([vevent('b', ':20270324T170000', 'Practice')]);
@@ -190,7 +153,7 @@ describe('several calendars', () => {
   });
 
   test('a game that release 1.0 stored twice becomes the one that has a review', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink(MOVED_SEASON);
     const times = { start: '2027-03-28T10:00', end: '2027-03-28T10:00' };
     const copy = { ...times, id: 'club-copy', title: 'Comets vs Falcons', sourceKey: `${createDigest('falcons')}.0` };
@@ -206,7 +169,7 @@ describe('several calendars', () => {
 
 describe('replacing a calendar', () => {
   test('a preview says what a replacement would remove', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const { id } = await family.addFile(SEASON);
     const league = await serveFeed(vcalendar(...LEAGUE));
     onTestFinished(league.stop);
@@ -215,7 +178,7 @@ describe('replacing a calendar', () => {
   });
 
   test('a newer file keeps the calendar’s settings', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.addFile(SEASON, { name: 'Spring', reminderMinutes: 60 });
     await family.addFile(MOVED_SEASON);
     const feeds = (await family.pullRecordSet()).list('calendarFeed');
@@ -223,13 +186,13 @@ describe('replacing a calendar', () => {
   });
 
   test('`replaceId` removes the events that the new calendar lacks', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const { id } = await family.addFile(SEASON);
     expect(await family.addFile(LEAGUE, { replaceId: id })).toEqual({ id, added: 1, changed: 2, removed: 2 });
   });
 
   test('`replaceId` cannot name a sibling’s calendar', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     await family.push(record('athlete', { id: 'mia' }));
     const { id } = await family.addFile(SEASON, { athleteId: 'mia' });
     expect(await family.addFile(LEAGUE, { replaceId: id })).toMatchObject({ code: 'notFound' });
@@ -238,7 +201,7 @@ describe('replacing a calendar', () => {
 
 describe('notes', () => {
   test('follow a practice that moves into another’s old slot', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink(SEASON);
     await family.addNotes();
     await link.refreshWith([TUESDAY.replace('0323', '0325'), THURSDAY.replace('0325', '0326'), FALCONS, EAGLES]);
@@ -250,7 +213,7 @@ describe('notes', () => {
     ['weekday', 'series', '0324T17', ['03-24T17 03-23', '03-31T17 03-30']],
     ['weekday and UID', 'next', '0324T18', ['03-24T18 03-23', '03-31T18 03-30']],
   ] as const)('follow a series to another %s', async ([, uid, start, expected]) => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink([vevent('series', ':20270323T170000', 'Practice', 'RRULE:FREQ=WEEKLY;COUNT=2')]);
     await family.addNotes();
     await link.refreshWith([vevent(uid, `:2027${start}0000`, 'Practice', 'RRULE:FREQ=WEEKLY;COUNT=2')]);
@@ -261,7 +224,7 @@ describe('notes', () => {
     ['title', 'Comets vs Falcons'],
     ['description', 'Game\r\nDESCRIPTION:Comets vs Falcons'],
   ] as const)('of a hidden game do not pass to a new one with another %s', async ([, title]) => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink([TUESDAY, vevent('falcons', ':20270327T100000', title)]);
     const [, game] = await family.listEvents();
     await family.push(record('feedEventNote', { id: game?.id, hidden: true, notes: 'Away that weekend' }));
@@ -270,7 +233,7 @@ describe('notes', () => {
   });
 
   test('keep their event on the schedule as cancelled when it leaves the feed', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink([TUESDAY, EAGLES]);
     await family.addNotes();
     await link.refreshWith([TUESDAY]);
@@ -278,7 +241,7 @@ describe('notes', () => {
   });
 
   test('are listed after their calendar is deleted', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const { id } = await family.addFile([EAGLES]);
     await family.addNotes();
     await family.deleteCalendar(id);
@@ -286,7 +249,7 @@ describe('notes', () => {
   });
 
   test('return when a deleted calendar is added again', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const { id } = await family.addFile([EAGLES]);
     await family.addNotes();
     await family.deleteCalendar(id);
@@ -297,7 +260,7 @@ describe('notes', () => {
 
 describe('a game of the next week that leaves the feed', () => {
   async function removeSaturdayGame() {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink([FALCONS.replace('0327', '0313'), TUESDAY]);
     await link.refreshWith([TUESDAY]);
     return { family, link };
@@ -326,14 +289,14 @@ describe('a game of the next week that leaves the feed', () => {
 
 describe('a corrected team name', () => {
   test('holds through a refresh', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const link = await family.addLink([FALCONS], { teamName: 'Falcons' });
     await link.refreshWith([FALCONS.replace('0327', '0328')]);
     expect(await family.listEvents()).toMatchObject([{ day: '2027-03-28', opponent: 'Comets', homeAway: 'away' }]);
   });
 
   test('applies to a file’s stored events', async () => {
-    const family = await createCalendarFamily();
+    const family = await createCalendarFamily(server);
     const { id } = await family.addFile([FALCONS]);
     await family.push(record('calendarFeed', { id, teamName: 'Falcons', updatedAt: LATER }));
     expect(await family.listEvents()).toMatchObject([{ opponent: 'Comets', homeAway: 'away' }]);

@@ -1,25 +1,25 @@
 import type { CalendarOutcome } from '@cleatbook/domain/calendars/calls';
+import { getScheduleAnswer } from '@cleatbook/domain/calendars/schedules';
 import { createTitleContext, readTitle } from '@cleatbook/domain/calendars/titles/title-reader';
 import { compareText } from '@cleatbook/domain/lists';
-import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { createTombstone } from '@cleatbook/domain/sync/deletion';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import { getPlainFields } from '@cleatbook/domain/sync/record-parts';
 import { type FamilyTransaction, SERVER_AUTHOR } from '../db/family-transaction';
 import { isOverQuota } from '../db/quota';
 import type { Limits } from '../limits';
-import type { FamilyClock } from './clock';
-import type { EventRow } from './copies';
+import { createFamilyClock, type FamilyClock } from './clock';
+import type { EventRow, References } from './copies';
 import { createCalendarError } from './errors';
 import type { Reading } from './reader';
+import { reconcileAnswer } from './reconciliation';
+import type { Feed } from './relations';
 import { formatIso } from './times';
 import { planUpdate } from './update-plan';
 
 export interface DatedReading extends Reading {
   clock: FamilyClock;
 }
-
-type Feed = ActiveRecord<'calendarFeed'>;
 
 /** Each table and column in which a family's record can hold an occurrence id. */
 const REFERENCE_COLUMNS = [
@@ -34,10 +34,13 @@ const SELECT_REFERENCED_IDS = REFERENCE_COLUMNS.map(
   ([table, column]) =>
     `select ${column} as id from ${table} where family_id = $1 and athlete_id = $2 and not deleted and ${column} like '%club-%'`,
 ).join(' union ');
+const SELECT_HIDDEN_IDS =
+  'select id from feed_event_notes where family_id = $1 and athlete_id = $2 and not deleted and hidden';
 
-async function readReferencedIds(write: FamilyTransaction, athleteId: string): Promise<Set<string>> {
+async function readReferences(write: FamilyTransaction, athleteId: string): Promise<References> {
   const { rows } = await write.client.query<{ id: string }>(SELECT_REFERENCED_IDS, [write.familyId, athleteId]);
-  return new Set(rows.map(({ id }) => id));
+  const hiddenNotes = await write.client.query<{ id: string }>(SELECT_HIDDEN_IDS, [write.familyId, athleteId]);
+  return { ids: new Set(rows.map(({ id }) => id)), hiddenIds: new Set(hiddenNotes.rows.map(({ id }) => id)) };
 }
 
 /** The club events whose `field` equals `value`, in time order. */
@@ -75,10 +78,9 @@ export async function storeReading(
 ): Promise<CalendarOutcome> {
   const { clock } = reading;
   const storedRows = await readEventRows(write, 'athleteId', athleteId);
-  const referencedIds = await readReferencedIds(write, athleteId);
+  const references = await readReferences(write, athleteId);
   const feeds = await write.listBy('calendarFeed', 'athleteId', athleteId);
-  const liveFeedIds = new Set(feeds.filter((feed) => feed.hasLink && !feed.lastError).map(({ id }) => id));
-  const plan = planUpdate({ athleteId, feedId, reading, clock, storedRows, referencedIds, liveFeedIds, isRefresh });
+  const plan = planUpdate({ athleteId, feedId, reading, clock, storedRows, feeds, references, isRefresh });
 
   const growth = plan.insertedCount - plan.deletedIds.length;
   if (growth > 0 && storedRows.length + growth > limits.clubEventsPerAthlete)
@@ -112,4 +114,24 @@ export async function applyTeamName(write: FamilyTransaction, feed: Feed): Promi
   });
   await write.create('feedEvent', changedRows);
   await write.setServerFields('calendarFeed', id, { appliedTeamName: teamName });
+}
+
+/**
+ * Links the stored events again for each of the athlete's calendars whose answer has changed. That includes, once, a
+ * calendar that an earlier release stored.
+ */
+export async function applyScheduleAnswers(write: FamilyTransaction, athleteId: string): Promise<void> {
+  const feeds = (await write.listBy('calendarFeed', 'athleteId', athleteId)).sort((a, b) => compareText(a.id, b.id));
+  for (const feed of feeds.slice(1)) {
+    const appliedAnswer = getScheduleAnswer(feed);
+    if (appliedAnswer === feed.appliedAnswer) continue;
+    const clock = createFamilyClock(write.now, (await write.get('family', write.familyId))?.timeZone ?? 'UTC');
+    const storedRows = await readEventRows(write, 'athleteId', athleteId);
+    const references = await readReferences(write, athleteId);
+    const rows = storedRows.map((row) => ({ ...row }));
+    reconcileAnswer(rows, { feedId: feed.id, feeds, storedRows, references, clock });
+    const changedRows = rows.filter((row, index) => !isSame(row, storedRows[index]));
+    await write.create('feedEvent', changedRows);
+    await write.setServerFields('calendarFeed', feed.id, { appliedAnswer });
+  }
 }

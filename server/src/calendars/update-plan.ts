@@ -1,12 +1,16 @@
 import { getChangeFields } from '@cleatbook/domain/calendars/change-fields';
-import { getOccurrenceId } from '@cleatbook/domain/calendars/copies';
+import { getOccurrenceId, isSuperseded } from '@cleatbook/domain/calendars/copies';
+import { getStatedRelation } from '@cleatbook/domain/calendars/schedules';
 import { shiftDay } from '@cleatbook/domain/days';
 import { compareText, groupBy } from '@cleatbook/domain/lists';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import type { FamilyClock } from './clock';
-import { type EventRow, linkCopies, markNewerCopy, unlinkDivergedCopies } from './copies';
+import type { EventRow, References } from './copies';
 import { getStartAndTitle, getUidDigest, matchVersions } from './matching';
+import { matchReplacement } from './moves';
 import { createDigest, type KeyedEvent, type Reading } from './reader';
+import { reconcileReading } from './reconciliation';
+import type { Feed } from './relations';
 
 /** An event that leaves its feed this soon before it starts is kept as cancelled, so that Home can say so. */
 const NOTICE_DAYS = 8;
@@ -18,10 +22,9 @@ export interface UpdateInput {
   clock: FamilyClock;
   /** The events of all the athlete's calendars, in time order. */
   storedRows: readonly EventRow[];
-  /** The occurrence ids that the family's records refer to. */
-  referencedIds: ReadonlySet<string>;
-  /** The calendars whose links work. */
-  liveFeedIds: ReadonlySet<string>;
+  /** All the athlete's calendars. */
+  feeds: readonly Feed[];
+  references: References;
   /** False when a parent replaces the calendar, in which case a missing event is not the club's doing. */
   isRefresh: boolean;
 }
@@ -48,21 +51,27 @@ function createIdGenerator({ athleteId, storedRows }: UpdateInput): (event: Keye
 }
 
 function updateRow(stored: EventRow, event: KeyedEvent, { reading, clock }: UpdateInput): EventRow {
-  const { id, athleteId, feedId, occurrenceId, isRestored, type, opponent, homeAway } = stored;
+  const { id, athleteId, feedId, occurrenceId, supersedingFeedIds, isRestored, type, opponent, homeAway } = stored;
   // Late in a season a feed may have too few games left to tell which team is ours.
   const isTeamUnknown = reading.titleContext.candidateNames.length <= 2 && !event.opponent;
   const keepsSides = isTeamUnknown && opponent && event.title === stored.title && event.title.includes(opponent);
   const sides = keepsSides ? { type, opponent, homeAway } : {};
   const changeFields = getChangeFields(stored, event, clock.now);
-  return { ...event, ...sides, ...changeFields, id, athleteId, feedId, occurrenceId, isRestored };
+  return { ...event, ...sides, ...changeFields, id, athleteId, feedId, occurrenceId, supersedingFeedIds, isRestored };
 }
 
 /** Whether an event that has left its calendar stays on the schedule as cancelled. */
 function isKeptAsCancelled(row: EventRow, otherCopies: readonly EventRow[], input: UpdateInput): boolean {
-  const { clock, isRefresh, liveFeedIds, referencedIds } = input;
-  // A copy from a file never updates, so it would go on showing an event that the club has removed.
-  if (otherCopies.length > 0) return isRefresh && !otherCopies.some((copy) => liveFeedIds.has(copy.feedId));
-  if (referencedIds.has(getOccurrenceId(row))) return true;
+  const { clock, isRefresh, feeds, references } = input;
+  const hasFeed = (feedId: string): boolean => feeds.some(({ id }) => id === feedId);
+  const isOffScheduleAlready = isSuperseded(row, hasFeed) && otherCopies.every(({ start }) => start !== row.start);
+  if (isOffScheduleAlready) return false;
+  // Only another schedule's working link is a second source. A file would go on showing a removed event forever.
+  const isSecondSource = ({ feedId }: EventRow): boolean =>
+    feeds.some(({ id, hasLink, lastError }) => id === feedId && hasLink && !lastError) &&
+    getStatedRelation(feeds, row.feedId, feedId) !== 'same';
+  if (otherCopies.length > 0) return isRefresh && !otherCopies.some(isSecondSource);
+  if (references.ids.has(getOccurrenceId(row))) return true;
   return isRefresh && clock.getDay(row) <= shiftDay(clock.today, NOTICE_DAYS);
 }
 
@@ -72,13 +81,13 @@ function hasSameContent(a: EventRow, b: EventRow): boolean {
 
 /** Works out the writes that bring one calendar into line with a reading. There are none if nothing differs. */
 export function planUpdate(input: UpdateInput): UpdatePlan {
-  const { athleteId, feedId, reading, clock, storedRows, referencedIds } = input;
+  const { athleteId, feedId, reading, clock, storedRows, isRefresh } = input;
   const storedById = new Map(storedRows.map((row) => [row.id, row]));
   const storedCopies = groupBy(storedRows, getOccurrenceId);
   const listOtherCopies = (row: EventRow): EventRow[] =>
     storedCopies.get(getOccurrenceId(row))?.filter((copy) => copy.feedId !== feedId) ?? [];
   const ownRows = storedRows.filter((row) => row.feedId === feedId);
-  const pairs = matchVersions(ownRows, reading.events, clock);
+  const pairs = (isRefresh ? matchVersions : matchReplacement)(ownRows, reading.events, clock);
 
   const nextById = new Map(storedRows.map((row) => [row.id, { ...row }]));
   const createId = createIdGenerator(input);
@@ -101,14 +110,11 @@ export function planUpdate(input: UpdateInput): UpdatePlan {
   }
 
   const rows = [...nextById.values()].sort((a, b) => compareText(a.start, b.start));
-  const newRows = rows.filter(({ id }) => !storedById.has(id));
-  unlinkDivergedCopies(rows);
-  linkCopies(rows, { feedId, newIds: new Set(newRows.map(({ id }) => id)), referencedIds, clock });
-  for (const row of newRows) markNewerCopy(row, listOtherCopies(row), clock.now);
+  const { omittedCount } = reconcileReading(rows, input);
 
   const writtenRows: EventRow[] = [];
   const rekeyedRows: EventRow[] = [];
-  const counts = { added: 0, changed: 0, removed: missingRows.length };
+  const counts = { added: 0, changed: 0, removed: missingRows.length + omittedCount };
   for (const row of rows) {
     const stored = storedById.get(row.id);
     if (stored && hasSameContent(row, stored)) {
@@ -121,5 +127,5 @@ export function planUpdate(input: UpdateInput): UpdatePlan {
     else if (!row.occurrenceId) counts.added++;
   }
   const deletedIds = missingRows.map(({ id }) => id).filter((id) => !nextById.has(id));
-  return { writtenRows, rekeyedRows, deletedIds, insertedCount: newRows.length, counts };
+  return { writtenRows, rekeyedRows, deletedIds, insertedCount: reading.events.length - pairs.size, counts };
 }

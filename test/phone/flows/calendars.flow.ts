@@ -27,7 +27,16 @@ const PREVIEW = {
   unreadable: 0,
   titleContext: { teamNames: ['Otters'], candidateNames: ['Otters', 'Herons'], hasDashMatchups: false },
 };
-const OVERLAP = { id: 'feed', name: 'Spring', hasLink: false, isSameLink: false, sharedCount: 1, removedCount: 12 };
+const OVERLAP = {
+  id: 'feed',
+  name: 'Spring',
+  hasLink: false,
+  isSameLink: false,
+  sharedCount: 1,
+  removedCount: 12,
+  movedCount: 1,
+  supersededCount: 2,
+};
 
 async function findEvents(overlap?: object) {
   await launchApp({ records: RECORDS, path: CALENDARS_PATH });
@@ -49,17 +58,41 @@ flow.main('a parent corrects our team in the review', async () => {
   expect(listAddedCalendars()).toMatchObject([{ url: 'https://club.example/team.ics', teamName: 'Herons' }]);
 });
 
-flow('keeping both calendars replaces none', async () => {
+flow('a different calendar replaces none', async () => {
   await findEvents(OVERLAP);
-  expectVisible(/Replacing it removes its 12 other upcoming events/);
-  await press('Keep both');
+  expectVisible(/Removes 12 upcoming events/);
+  await press(/^Different calendar/);
   await press('Add to schedule');
-  expect(listAddedCalendars()).toMatchObject([{ name: 'My Team Events', replaceId: null }]);
+  expect(listAddedCalendars()).toMatchObject([{ name: 'My Team Events', replaceId: null, isSeparate: true }]);
+});
+
+flow('a copy of a schedule starts with its reminder', async () => {
+  await findEvents(OVERLAP);
+  await press(/^Same schedule.*moves 1 event and hides 2 events/);
+  await press('Add to schedule');
+  expect(listAddedCalendars()).toMatchObject([{ copyOfId: 'feed', reminderMinutes: 60, replaceId: null }]);
+});
+
+flow('an answer about stored calendars can be changed', async () => {
+  await launchApp({
+    records: [...RECORDS, record('calendarFeed', { id: 'file', name: 'Spring' })],
+    path: CALENDARS_PATH,
+  });
+  await press('Is this the same schedule as Spring?');
+  await press(/^Different calendar/);
+  expectAbsent('Is this the same schedule as Spring?');
+  await navigate('/calendar?id=file');
+  await press(/^Same schedule as/);
+  await press(/^Spring/);
+  await press('Save calendar');
+  expect(await readStoredRecords('calendarFeed')).toContainEqual(
+    expect.objectContaining({ copyOfId: 'feed', isSeparate: false }),
+  );
 });
 
 flow('a replacement keeps the calendar’s settings', async () => {
   await findEvents(OVERLAP);
-  await press('Replace');
+  await press(/^Replace/);
   await press('Update calendar');
   expect(listAddedCalendars()).toMatchObject([{ name: 'Spring', reminderMinutes: 60, replaceId: 'feed' }]);
 });

@@ -12,6 +12,8 @@ import { blockDoubleTap } from './touch-blocker';
 interface Answer<Value> {
   value: Value;
   title: string;
+  /** What choosing it does. Only a menu shows it. */
+  detail?: string;
   kind?: 'main' | 'neutral' | 'danger';
   /** Answers with icons are drawn as tiles. */
   icon?: Glyph;
@@ -80,10 +82,11 @@ export function DialogQueue(): ReactNode {
     return (
       <Panel key={dialog.title} {...panelProps} footer={cancelButton}>
         <RowGroup>
-          {dialog.answers.map(({ value, title, kind }, index) => (
+          {dialog.answers.map(({ value, title, detail, kind }, index) => (
             <Row
               key={index}
               title={title}
+              detail={detail}
               tone={kind === 'danger' ? 'red' : 'text'}
               accessory="none"
               onPress={() => closeDialog(value)}

@@ -11,10 +11,10 @@ import { useIsParent, useRecord } from '@/features/records/use-records';
 import { useServices } from '@/services/context';
 import { UserFacingError } from '@/services/user-facing-error';
 import { addCalendar, previewCalendar, readCalendarFile } from '@/store/calendars';
-import { saveCalendar } from './calendar-actions';
+import { getAnswerFields, saveCalendar } from './calendar-actions';
 import { CalendarReview } from './calendar-review';
 import { CalendarSourceForm } from './calendar-source-form';
-import { chooseReplaceId } from './replace-question';
+import { askAboutImport } from './schedule-question';
 import { formatOutcome } from './wording';
 
 interface Review {
@@ -40,7 +40,7 @@ export function AddCalendarScreen(): ReactNode {
       const outcome = await addCalendar(session, { ...fields, ...source, replaceId });
       // The server leaves a replaced calendar's settings alone.
       if (session.recordStore.recordSet.get('calendarFeed', replaceId))
-        saveCalendar(session, outcome.id, () => session.records.save('calendarFeed', outcome.id, changes));
+        await saveCalendar(session, outcome.id, changes);
       showToast(formatOutcome(outcome));
     };
     return (
@@ -55,11 +55,15 @@ export function AddCalendarScreen(): ReactNode {
   const startReview = async (source: CalendarSource): Promise<boolean> => {
     const preview = await previewCalendar(session, athleteId, source);
     if (preview.events.length + preview.unreadable === 0) throw new UserFacingError(EMPTY_CALENDAR);
-    const replaceId = await chooseReplaceId(preview.overlap, 'url' in source);
-    if (replaceId === undefined) return false;
-    const replacedFeed = session.recordStore.recordSet.get('calendarFeed', replaceId);
+    const { overlap } = preview;
+    const answer = overlap && (await askAboutImport(overlap, 'url' in source));
+    if (overlap && !answer) return false;
+    const { recordSet } = session.recordStore;
+    const replaceId = overlap && answer === 'replace' ? overlap.id : null;
     const name = preview.name ?? preview.titleContext.teamNames[0] ?? athlete.club ?? 'Club calendar';
-    setReview({ source, preview, replaceId, initial: replacedFeed ?? { athleteId, name } });
+    const answerFields = overlap && !replaceId && getAnswerFields(recordSet, answer === 'same' ? overlap.id : null);
+    const initial = recordSet.get('calendarFeed', replaceId) ?? { athleteId, name, ...answerFields };
+    setReview({ source, preview, replaceId, initial });
     return true;
   };
   const pickFile = async (): Promise<void> => {

@@ -22,7 +22,7 @@ describe('giving a calendar a team', () => {
   async function getReviewTeamId(reviewFields: object) {
     const teams = [record('team', { id: 'futsal' }), record('team', { id: 'school' })];
     const phone = await startPhone(...teams, record('gameReview', { id: 'review', ...reviewFields }));
-    saveCalendar(phone.session, 'feed', () => phone.records.save('calendarFeed', 'feed', { teamId: 'futsal' }));
+    await saveCalendar(phone.session, 'feed', { teamId: 'futsal' });
     return phone.recordSet.get('gameReview', 'review')?.teamId;
   }
 
@@ -32,6 +32,18 @@ describe('giving a calendar a team', () => {
 
   test('leaves a review that the family gave another team', async () => {
     expect(await getReviewTeamId({ eventId: 'cup', teamId: 'school' })).toBe('school');
+  });
+
+  test('saves many logs in small transactions, with the calendar last', async () => {
+    const ids = Array.from({ length: 40 }, (_, index) => `practice-${index}`);
+    const phone = await startPhone(
+      ...ids.flatMap((id) => [record('feedEvent', { id }), record('workout', { id, eventId: id })]),
+    );
+    const queueLengths = [0];
+    phone.session.recordStore.state.subscribe(({ queue }) => queueLengths.push(queue.length));
+    await saveCalendar(phone.session, 'feed', { teamId: 'futsal' });
+    const transactionSizes = queueLengths.slice(1).map((length, index) => length - queueLengths[index]!);
+    expect(transactionSizes).toEqual([...Array(10).fill(4), 1]);
   });
 
   test('leaves the review of another game', async () => {

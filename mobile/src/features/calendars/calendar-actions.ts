@@ -1,36 +1,63 @@
-import { getClubOccurrence, getFeedSettings } from '@cleatbook/domain/calendars/club-occurrences';
-import { findClubEvent } from '@cleatbook/domain/calendars/copies';
+import { getFeedTeamId } from '@cleatbook/domain/calendars/club-occurrences';
+import { findClubEvent, getOccurrenceId } from '@cleatbook/domain/calendars/copies';
 import { getNoteChanges } from '@cleatbook/domain/calendars/overrides';
-import { getTeam } from '@cleatbook/domain/teams/teams';
-import { findEventLog } from '@cleatbook/domain/today/logging';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import type { Fields } from '@cleatbook/domain/records/registry';
+import { moveLogs } from '@/features/teams/log-moves';
 import type { Records } from '@/store/records';
 import type { Session } from '@/store/session';
+
+type FeedChanges = Partial<Fields<'calendarFeed'>>;
 
 export function hideClubEvent(records: Records, { id, athleteId }: { id: string; athleteId: string }): void {
   records.save('feedEventNote', id, { hidden: true }, { defaults: { athleteId } });
 }
 
-/** Runs `write`. If that changes the calendar's team, the workouts and reviews that had its former team follow. */
-export function saveCalendar({ records, recordStore }: Session, feedId: string, write: () => unknown): void {
+/**
+ * The fields that make a calendar a copy of `originalId`, or with `null` a separate one. A copy takes the original's
+ * reminder and team where its own `settings` have none.
+ */
+export function getAnswerFields(
+  recordSet: RecordSet,
+  originalId: string | null,
+  settings: FeedChanges = {},
+): FeedChanges {
+  const original = recordSet.get('calendarFeed', originalId);
+  const inheritedSettings = original && {
+    reminderMinutes: settings.reminderMinutes ?? original.reminderMinutes,
+    teamId: settings.teamId ?? getFeedTeamId(recordSet, original),
+  };
+  return { copyOfId: originalId, isSeparate: !originalId, ...inheritedSettings };
+}
+
+/**
+ * Runs `write`, which saves `changes`. With a new team, the logs of the calendar's events move first, so that saving
+ * again completes a save that was interrupted.
+ */
+export async function saveCalendar(
+  { records, recordStore }: Session,
+  feedId: string,
+  changes: FeedChanges,
+  write: () => unknown = () => records.save('calendarFeed', feedId, changes),
+): Promise<void> {
   const before = recordStore.recordSet;
-  records.transact(() => {
-    write();
-    const after = recordStore.recordSet;
-    if (before.get('calendarFeed', feedId)?.teamId === after.get('calendarFeed', feedId)?.teamId) return;
-    for (const event of before.listBy('feedEvent', 'feedId', feedId)) {
-      const occurrence = getClubOccurrence(before, event);
-      const log = findEventLog(before, occurrence);
-      if (log && getTeam(before, log, log.date).id === getTeam(before, occurrence, log.date).id)
-        records.save(log.recordType, log.id, { teamId: getFeedSettings(after, event).teamId ?? null });
-    }
-  });
+  const feed = before.get('calendarFeed', feedId);
+  if (feed && changes.teamId !== undefined && changes.teamId !== feed.teamId) {
+    const after = before.with([{ ...feed, teamId: changes.teamId }]);
+    const eventIds = before.listBy('feedEvent', 'feedId', feedId).map(getOccurrenceId);
+    await moveLogs(records, { before, after, athleteId: feed.athleteId, eventIds });
+  }
+  write();
 }
 
 /** Deleting a calendar erases its events, so each note first takes its event's title and date. */
 export function deleteCalendar({ records, recordStore: { recordSet } }: Session, feedId: string): void {
-  for (const { id, notes } of recordSet.list('feedEventNote')) {
+  for (const { id, notes, eventTitle, eventDate } of recordSet.list('feedEventNote')) {
     const event = notes ? findClubEvent(recordSet, id) : undefined;
-    if (event?.feedId === feedId) records.save('feedEventNote', id, getNoteChanges(event, {}));
+    if (event?.feedId !== feedId) continue;
+    const changes = getNoteChanges(event, {});
+    if (changes.eventTitle !== eventTitle || changes.eventDate !== eventDate)
+      records.save('feedEventNote', id, changes);
   }
   records.remove('calendarFeed', feedId);
 }

@@ -12,6 +12,8 @@ interface Props {
   form: SheetForm<FieldsInput<'calendarFeed'>, Fields<'calendarFeed'>>;
   /** As inferred, without a parent's correction. */
   titleContext: TitleContext;
+  /** More rows for the first group. */
+  children?: ReactNode;
 }
 
 /** The inferred team's option has no value, so that it follows the calendar from season to season. */
@@ -26,7 +28,7 @@ function listTeamOptions(context: TitleContext, storedName: string | null | unde
   return inferredName && inferredName !== storedName ? [{ value: null, title: inferredName }, ...options] : options;
 }
 
-export function CalendarFields({ form, titleContext }: Props): ReactNode {
+export function CalendarFields({ form, titleContext, children }: Props): ReactNode {
   const { athleteId = '', teamName } = form.source.initial;
   const teamOptions = useMemo(() => listTeamOptions(titleContext, teamName), [titleContext, teamName]);
   const reminders = useReminderAccess();
@@ -37,6 +39,7 @@ export function CalendarFields({ form, titleContext }: Props): ReactNode {
       <FieldGroup>
         <TextField form={form} name="name" label="Name" autoCapitalize="words" />
         {teamOptions.length > 0 && <SelectField form={form} name="teamName" label="Our team" options={teamOptions} />}
+        {children}
       </FieldGroup>
       <ReminderField minutes={field.value} onChange={field.onChange} access={reminders} />
       <MoreFields summary="Team" isInitiallyOpen={teams.length > 1}>

@@ -1,5 +1,6 @@
 import { shortName } from '@cleatbook/domain/athletes/roster';
 import { listHiddenOccurrences, listOrphanedNotes } from '@cleatbook/domain/calendars/club-occurrences';
+import { findPossibleOriginal } from '@cleatbook/domain/calendars/schedules';
 import { compareText } from '@cleatbook/domain/lists';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrence';
@@ -24,9 +25,37 @@ import { useIsParent, useRecordSet } from '@/features/records/use-records';
 import { eventHeading } from '@/features/schedule/wording';
 import { useToday } from '@/services/use-clock';
 import { refreshCalendar } from '@/store/calendars';
-import { formatEventDate, formatLastUpdate, formatOutcome, formatUnreadableCount } from './wording';
+import { getAnswerFields, saveCalendar } from './calendar-actions';
+import { askAboutStoredCalendar } from './schedule-question';
+import {
+  formatEventDate,
+  formatLastUpdate,
+  formatOutcome,
+  formatScheduleQuestion,
+  formatUnreadableCount,
+} from './wording';
 
 type Note = ActiveRecord<'feedEventNote'>;
+
+/** The question that a calendar from an earlier release was never asked. */
+function ScheduleQuestionRow({ feed }: { feed: ActiveRecord<'calendarFeed'> }): ReactNode {
+  const session = useSession();
+  const recordSet = useRecordSet();
+  const original = findPossibleOriginal(recordSet, feed);
+  if (!original) return null;
+  const saveAnswer = async (): Promise<void> => {
+    const answer = await askAboutStoredCalendar(original.name);
+    if (answer)
+      await saveCalendar(session, feed.id, getAnswerFields(recordSet, answer === 'same' ? original.id : null, feed));
+  };
+  return (
+    <Row
+      title={formatScheduleQuestion(original.name)}
+      tone="orange"
+      onPress={() => void saveAnswer().catch(showFailure)}
+    />
+  );
+}
 
 function CalendarCard({ feed }: { feed: ActiveRecord<'calendarFeed'> }): ReactNode {
   const { id, name, lastError, hasLink, unreadableCount } = feed;
@@ -49,6 +78,7 @@ function CalendarCard({ feed }: { feed: ActiveRecord<'calendarFeed'> }): ReactNo
       />
       {!!lastError && <Notice isError text={lastError} />}
       {!!unreadableCount && <Notice text={formatUnreadableCount(unreadableCount)} />}
+      {isParent && <ScheduleQuestionRow feed={feed} />}
       {isParent && !!hasLink && (
         <Row title="Refresh" tone="orange" label={`Refresh ${name}`} isBusy={isBusy} onPress={handleRefresh} />
       )}

@@ -1,18 +1,21 @@
+import { getFeedTeamId } from '@cleatbook/domain/calendars/club-occurrences';
 import { calendarFeed } from '@cleatbook/domain/calendars/records';
+import { listEarlierFeeds } from '@cleatbook/domain/calendars/schedules';
 import { createTitleContext, type TitleContext } from '@cleatbook/domain/calendars/titles/title-reader';
 import { type Day, shiftDay } from '@cleatbook/domain/days';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { FormSheet, useSheetForm } from '@/components/form';
+import { FormSheet, SelectField, useSheetForm } from '@/components/form';
 import { confirm } from '@/components/overlay/dialog';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { useSession } from '@/features/app/context';
 import { type Editor, useEditor } from '@/features/records/use-editor';
 import { useIsParent, useUndoable } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
-import { deleteCalendar, saveCalendar } from './calendar-actions';
+import { deleteCalendar, getAnswerFields, saveCalendar } from './calendar-actions';
 import { CalendarFields } from './calendar-fields';
+import { formatLastUpdate } from './wording';
 
 /** Bounds the time to open the form. A season's games are enough to list the teams. */
 const MAX_SAMPLE_SIZE = 80;
@@ -34,7 +37,15 @@ function CalendarForm({ editor }: { editor: Editor<'calendarFeed'> }): ReactNode
   const session = useSession();
   const today = useToday();
   const runUndoable = useUndoable();
-  const [titleContext] = useState(() => inferTitleContext(session.recordStore.recordSet, editor.id, today));
+  const { recordSet } = session.recordStore;
+  const feed = recordSet.get('calendarFeed', editor.id);
+  const [titleContext] = useState(() => inferTitleContext(recordSet, editor.id, today));
+  const [initial] = useState(() => ({ ...editor.initial, teamId: feed && getFeedTeamId(recordSet, feed) }));
+  const originalOptions = (feed ? listEarlierFeeds(recordSet, feed) : []).map((original) => ({
+    value: original.id,
+    title: original.name,
+    detail: formatLastUpdate(original, today),
+  }));
   const confirmDelete = async (): Promise<boolean> => {
     if (!(await confirm(DELETE_QUESTION))) return false;
     runUndoable('Calendar deleted', () => deleteCalendar(session, editor.id));
@@ -42,12 +53,27 @@ function CalendarForm({ editor }: { editor: Editor<'calendarFeed'> }): ReactNode
   };
   const form = useSheetForm(calendarFeed.fields, {
     ...editor,
-    onSave: (values, changes) => saveCalendar(session, editor.id, () => editor.onSave(values, changes)),
+    initial,
+    onSave(values, input) {
+      const answerFields = 'copyOfId' in input && getAnswerFields(recordSet, input.copyOfId ?? null, values);
+      const changes = { ...answerFields, ...input };
+      return saveCalendar(session, editor.id, changes, () => editor.onSave({ ...values, ...changes }, changes));
+    },
     remove: { title: 'Delete calendar', run: confirmDelete },
   });
   return (
     <FormSheet form={form} title="Edit calendar" action="Save calendar">
-      <CalendarFields form={form} titleContext={titleContext} />
+      <CalendarFields form={form} titleContext={titleContext}>
+        {originalOptions.length > 0 && (
+          <SelectField
+            form={form}
+            name="copyOfId"
+            label="Same schedule as"
+            options={originalOptions}
+            emptyText="No other"
+          />
+        )}
+      </CalendarFields>
     </FormSheet>
   );
 }

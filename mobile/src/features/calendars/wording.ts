@@ -27,14 +27,27 @@ export function formatUnreadableCount(count: number): string {
   return `The dates of ${pluralize(count, 'event')} can’t be read. Check with the club.`;
 }
 
-/** Names what replacing a calendar would take away. */
-export function formatReplacement({ sharedCount, removedCount, hasLink }: CalendarOverlap, isLink: boolean): string {
-  const losses = [
-    removedCount > 0 && `removes its ${pluralize(removedCount, 'other upcoming event')}`,
-    hasLink && !isLink && 'stops its hourly updates',
+export function formatScheduleQuestion(originalName: string): string {
+  return `Is this the same schedule as ${originalName}?`;
+}
+
+export function formatSameSchedule({ movedCount, supersededCount }: CalendarOverlap): string {
+  const effects = [
+    movedCount > 0 && `moves ${pluralize(movedCount, 'event')}`,
+    supersededCount > 0 && `hides ${pluralize(supersededCount, 'event')} that it leaves out`,
   ].filter(Boolean);
-  const effect = losses.join(' and ') || 'keeps its settings and your notes';
-  return `It already has ${sharedCount} of these events. Replacing it ${effect}. If you keep both, each event shows once.`;
+  return effects.length > 0
+    ? `Keeps both. This one ${effects.join(' and ')}.`
+    : 'Keeps both, and shows each event once';
+}
+
+/** Names what replacing a calendar would take away. */
+export function formatReplacement({ removedCount, hasLink }: CalendarOverlap, isLink: boolean): string {
+  const losses = [
+    removedCount > 0 && `removes ${pluralize(removedCount, 'upcoming event')}`,
+    hasLink && !isLink && 'stops the hourly updates',
+  ].filter(Boolean);
+  return capitalized(losses.join(' and ') || 'keeps only this one, with your settings and notes');
 }
 
 export function formatEventDate(event: Occurrence, today: Day): string {

@@ -8,13 +8,14 @@ import type { TextVersion } from '@cleatbook/domain/sync/long-text';
 import { useState } from 'react';
 import { useServices } from '@/services/context';
 import { applyWrites } from '@/store/schedule';
-import type { FormSource } from '@/components/form/sheet-form';
+import type { FormSource, Outcome } from '@/components/form/sheet-form';
 import { ask } from '@/components/overlay/dialog';
 import { useSession } from '@/features/app/context';
 import { useDraft } from '@/features/records/use-draft';
 import { type EditableVersions, useOtherVersions } from '@/features/records/use-other-versions';
 import { useCloseSheet } from '@/features/app/navigation';
 import { useRecordSet, useUndoable } from '@/features/records/use-records';
+import { saveTeamChange } from './event-actions';
 import { openEventEditor } from './event-editor-model';
 import { describeFutureChange } from './scope-wording';
 import { askScope, savedDay, useDeleteOccurrence, useWriteContext } from './use-schedule';
@@ -54,7 +55,8 @@ function useNoteVersions(opened: OpenedEvent | undefined): EditableVersions {
 /** Joins the event form to a new event on `day`, a single event, or one date of a series. */
 export function useEventEditor(athleteId: string, id: string | undefined, day: Day): EventEditor | undefined {
   const { device } = useServices();
-  const { records, recordStore } = useSession();
+  const session = useSession();
+  const { records, recordStore } = session;
   const remove = useDeleteOccurrence();
   const getWriteContext = useWriteContext();
   const closeSheet = useCloseSheet();
@@ -64,12 +66,16 @@ export function useEventEditor(athleteId: string, id: string | undefined, day: D
   const versions = useNoteVersions(opened);
   if (!opened) return undefined;
 
-  const commit = (values: EventValues, writes: Write[] | undefined): boolean => {
+  const commit = (values: EventValues, writes: Write[] | undefined): Outcome => {
     if (!writes) return false;
+    const finishSave = (): void => {
+      versions.dismissTaken();
+      savedDay.setState({ day: values.date });
+    };
+    if ((values.teamId ?? null) !== (opened.initial.teamId ?? null))
+      return saveTeamChange(session, opened, writes, getWriteContext().today).then(finishSave);
     applyWrites(records, writes);
-    versions.dismissTaken();
-    savedDay.setState({ day: values.date });
-    return true;
+    return finishSave();
   };
   const askForSeriesWrites = async (values: EventValues): Promise<Write[] | undefined> => {
     if (!openEvent(recordStore.recordSet, athleteId, opened.id)) {

@@ -25,7 +25,7 @@ import { useIsParent, useRecord, useRecordSet } from '@/features/records/use-rec
 import { useServices } from '@/services/context';
 import { useToday } from '@/services/use-clock';
 import { SeasonTicket } from './season-ticket';
-import { endSeason } from './team-actions';
+import { endSeason, listTeamCalendars } from './team-actions';
 
 function SeasonEffects({ season, gameCount }: { season: TeamSeason; gameCount: number }): ReactNode {
   const recordSet = useRecordSet();
@@ -33,9 +33,7 @@ function SeasonEffects({ season, gameCount }: { season: TeamSeason; gameCount: n
   const { athleteId, team, to } = season;
   const repeatCount = planTeamRepeatsEnd(recordSet, { athleteId, teamId: team.id, lastDay: to }, device.newId).length;
   const coaches = listTeamRecipients(recordSet, season);
-  const calendars = recordSet
-    .list('calendarFeed', athleteId)
-    .filter((feed) => getTeam(recordSet, feed, to).id === team.id);
+  const calendars = listTeamCalendars(recordSet, athleteId, team.id, to);
   return (
     <FieldGroup title="This will" footer="Games, reviews and past events all stay.">
       {repeatCount > 0 && <Row title="End repeats after today" detail={pluralize(repeatCount, 'repeating event')} />}

@@ -1,9 +1,9 @@
 import { getSeasonYear, listTeamTotals } from '@cleatbook/domain/games/seasons';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { listTickedCoaches } from '@cleatbook/domain/reports/recipients';
-import { occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
+import { findOccurrence, occurrencesBetween } from '@cleatbook/domain/schedule/occurrences';
 import { proposeSeasonStart } from '@cleatbook/domain/teams/seasons';
-import { getCoachTeam } from '@cleatbook/domain/teams/teams';
+import { getCoachTeam, getTeam } from '@cleatbook/domain/teams/teams';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record } from '@cleatbook/test/support/records';
 import { describe, expect, test } from 'vitest';
@@ -72,6 +72,17 @@ describe('joining a new club', () => {
     const phone = await startPhone(record('member', { id: 'member', role }), record('coachContact', { id: 'coach' }));
     changeClub(phone, 'Harbor', TODAY);
     expect(getCoachTeam(phone.recordSet, phone.recordSet.get('coachContact', 'coach')!).name).toBe('Lakeside');
+  });
+
+  test.for(['parent', 'athlete'])('on the %s’s phone leaves each former club its calendar', async (role) => {
+    const createCalendar = (id: string) => [record('calendarFeed', { id }), record('feedEvent', { id, feedId: id })];
+    const phone = await startPhone(record('member', { id: 'member', role }), ...createCalendar('first'));
+    changeClub(phone, 'Harbor', '2026-09-01');
+    phone.session.recordStore.receive(createCalendar('second'));
+    changeClub(phone, 'Millford', '2026-11-01');
+    const getTeamName = (id: string) =>
+      getTeam(phone.recordSet, findOccurrence(phone.recordSet, 'sam', id)!, TODAY).name;
+    expect(['first', 'second'].map(getTeamName)).toEqual(['Lakeside', 'Harbor']);
   });
 });
 

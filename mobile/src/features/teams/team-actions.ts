@@ -1,6 +1,8 @@
+import { getFeedTeamId } from '@cleatbook/domain/calendars/club-occurrences';
 import type { Day } from '@cleatbook/domain/days';
 import { isSameName } from '@cleatbook/domain/games/names';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
+import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import { listTickedCoaches } from '@cleatbook/domain/reports/recipients';
 import { planTeamRepeatsEnd } from '@cleatbook/domain/schedule/team-repeats';
 import { listTeamRecipients, type TeamSeason } from '@cleatbook/domain/teams/seasons';
@@ -8,15 +10,7 @@ import { createTeamId, createTeamResolver, getTeam, listTeams, type Team } from 
 import { applyWrites } from '@/store/schedule';
 import type { Session } from '@/store/session';
 
-const TYPES_WITH_TEAM = [
-  'coachContact',
-  'calendarFeed',
-  'eventSeries',
-  'event',
-  'season',
-  'workout',
-  'gameLog',
-] as const;
+const TYPES_WITH_TEAM = ['coachContact', 'eventSeries', 'event', 'season', 'workout', 'gameLog'] as const;
 
 /** Returns the id of the athlete's team called `name`, which is created if there is none. */
 export function addTeam({ records, recordStore: { recordSet } }: Session, athleteId: string, name: string): string {
@@ -38,21 +32,36 @@ export function countTeamGames(recordSet: RecordSet, athleteId: string, teamId: 
     .filter((review) => resolveTeam(review.teamId, review.date).id === teamId).length;
 }
 
+export function listTeamCalendars(
+  recordSet: RecordSet,
+  athleteId: string,
+  teamId: string,
+  day: Day,
+): ActiveRecord<'calendarFeed'>[] {
+  const resolveTeam = createTeamResolver(recordSet, athleteId);
+  return recordSet
+    .list('calendarFeed', athleteId)
+    .filter((feed) => resolveTeam(getFeedTeamId(recordSet, feed), day).id === teamId);
+}
+
 /** Only a team that no record names can be deleted. */
 export function canDeleteTeam(recordSet: RecordSet, athleteId: string, { id }: Team): boolean {
   const isInUse = TYPES_WITH_TEAM.some((type) => recordSet.listBy(type, 'teamId', id).length > 0);
-  return id !== athleteId && !isInUse && countTeamGames(recordSet, athleteId, id) === 0;
+  const hasCalendar = recordSet.list('calendarFeed', athleteId).some((feed) => getFeedTeamId(recordSet, feed) === id);
+  return id !== athleteId && !isInUse && !hasCalendar && countTeamGames(recordSet, athleteId, id) === 0;
 }
 
 /** Makes `name` the athlete's club from `today` on. Call it before the athlete is saved with the new club. */
 export function joinClub(session: Session, athleteId: string, name: string, today: Day): void {
-  const { records, memberId } = session;
+  const { records } = session;
   const { recordSet } = session.recordStore;
   const resolveTeam = createTeamResolver(recordSet, athleteId);
   const formerClub = getTeam(recordSet, { athleteId }, today);
-  const isParent = recordSet.get('member', memberId)?.role === 'parent';
+  const feedIds = listTeamCalendars(recordSet, athleteId, formerClub.id, today).flatMap(({ id, teamId }) =>
+    teamId ? [] : id,
+  );
   records.transact(() => {
-    renameTeam(session, athleteId, formerClub.id, formerClub.name);
+    records.save('team', formerClub.id, { name: formerClub.name, feedIds }, { defaults: { athleteId } });
     records.save('team', addTeam(session, athleteId, name), { clubSince: today });
     // Today's games, and those of an earlier spell at the same club, would otherwise change teams.
     const resolveNewTeam = createTeamResolver(session.recordStore.recordSet, athleteId);
@@ -60,8 +69,6 @@ export function joinClub(session: Session, athleteId: string, name: string, toda
       const teamId = resolveTeam(review.teamId, review.date).id;
       if (resolveNewTeam(review.teamId, review.date).id !== teamId) records.save('gameReview', review.id, { teamId });
     }
-    for (const { id, teamId } of recordSet.list('calendarFeed', athleteId))
-      if (isParent && !teamId) records.save('calendarFeed', id, { teamId: formerClub.id });
   });
 }
 

@@ -15,6 +15,7 @@ export const teams = recordTable('teams', {
   athleteId: text(),
   name: text(),
   clubSince: date(),
+  feedIds: text().array(),
 });
 
 export const seasons = recordTable('seasons', {

@@ -6,11 +6,14 @@ export const calendarFeeds = recordTable('calendar_feeds', {
   name: text(),
   teamId: text(),
   teamName: text(),
+  copyOfId: text(),
+  isSeparate: boolean(),
   reminderMinutes: integer(),
   refreshedAt: dateTime(),
   lastError: text(),
   hasLink: boolean(),
   appliedTeamName: text(),
+  appliedAnswer: text(),
   unreadableCount: integer(),
 });
 
@@ -26,6 +29,7 @@ export const feedEvents = recordTable('feed_events', {
   feedId: text(),
   sourceKey: text(),
   occurrenceId: text(),
+  supersedingFeedIds: text().array(),
   revisedAt: text(),
   isRemoved: boolean(),
   isRestored: boolean(),
