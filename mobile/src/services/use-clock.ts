@@ -1,6 +1,7 @@
 import { type Day, toDay } from '@cleatbook/domain/days';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useServices } from './context';
+import type { Device } from './device';
 
 const MINUTE = 60_000;
 
@@ -8,37 +9,32 @@ function roundDownToMinute(now: number): number {
   return now - (now % MINUTE);
 }
 
+/** Calls `onTick` now, at the start of each minute and on returning to the app. Returns a function that unsubscribes. */
+export function subscribeToMinutes(device: Device, onTick: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE - (device.now() % MINUTE));
+    onTick();
+  };
+  tick();
+  const unsubscribe = device.onForeground((isInForeground) => isInForeground && tick());
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
 /** Calls `read` each minute, and renders again only when its result changes. */
 export function useClock<Reading>(read: (now: number) => Reading): Reading {
   const { device } = useServices();
-  const subscribe = useCallback(
-    (onTick: () => void) => {
-      let timer: ReturnType<typeof setTimeout>;
-      const tick = (): void => {
-        clearTimeout(timer);
-        timer = setTimeout(tick, MINUTE - (device.now() % MINUTE));
-        onTick();
-      };
-      tick();
-      const unsubscribe = device.onForeground(tick);
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    },
-    [device],
-  );
+  const subscribe = useCallback((onTick: () => void) => subscribeToMinutes(device, onTick), [device]);
   return useSyncExternalStore(subscribe, () => read(device.now()));
 }
 
 /** Renders again at midnight. */
 export function useToday(): Day {
   return useClock(toDay);
-}
-
-/** The start of the current minute. */
-export function useNow(): number {
-  return useClock(roundDownToMinute);
 }
 
 function createModelReader<Model>(buildModel: (now: number) => Model): (now: number) => Model {

@@ -1,5 +1,6 @@
 import { invite, inviteList, type InviteRecipient, sentInvite } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
+import { isSame } from '@cleatbook/domain/sync/equality';
 import { z } from 'zod';
 import { parseResponse } from './api';
 import type { Session } from './session';
@@ -11,10 +12,11 @@ export async function refreshInvites(session: Session, signal?: AbortSignal): Pr
   const { invites } = parseResponse(inviteList, await http.get('/families/invites', { signal }));
   // The reply may be older than a change that was made meanwhile, and would drop its code.
   if (settings.get(KNOWN_INVITES) !== knownInvites) return refreshInvites(session, signal);
-  settings.set(
-    KNOWN_INVITES,
-    invites.map((openInvite) => ({ ...openInvite, code: knownInvites.find(({ id }) => id === openInvite.id)?.code })),
-  );
+  const nextInvites = invites.map((openInvite) => ({
+    ...openInvite,
+    code: knownInvites.find(({ id }) => id === openInvite.id)?.code,
+  }));
+  if (!isSame(nextInvites, knownInvites)) settings.set(KNOWN_INVITES, nextInvites);
 }
 
 export async function createInvite({ http, settings }: Session, role: Role): Promise<void> {

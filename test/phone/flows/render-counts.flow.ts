@@ -1,5 +1,14 @@
 import { record } from '../../support/records';
-import { advanceTime, countRenders, expectVisible, flow, launchApp, press, runOnSecondPhone } from '../harness';
+import {
+  advanceTime,
+  countRenders,
+  expectVisible,
+  flow,
+  launchApp,
+  navigate,
+  press,
+  runOnSecondPhone,
+} from '../harness';
 
 /** Three of each kind, so that every list has rows that a save leaves unchanged. */
 const RECORDS = [
@@ -52,14 +61,26 @@ flow('a rating re-renders only its skill’s row with its category', async () =>
   expect(renderCounts.Row).toBe(2);
 });
 
-for (const path of [...LISTS.map((list) => list.path), '/athletes/sam/skills']) {
-  flow(`a new minute on ${path} re-renders only the clock`, async () => {
-    await launchApp({ records: RECORDS, path });
+const TIME_DEPENDENT_PATHS = [
+  ...LISTS.map((list) => list.path),
+  '/athletes/sam/skills',
+  '/event-details?athleteId=sam&id=event-0',
+  '/player-profile?athleteId=sam',
+  '/recently-deleted',
+  '/settings',
+  '/member',
+  '/invites',
+];
+
+flow('a new minute re-renders only the clock', async () => {
+  await launchApp({ records: RECORDS });
+  for (const path of TIME_DEPENDENT_PATHS) {
+    await navigate(path);
     const renderCounts = await countRenders(() => advanceTime(60_000));
     const names = Object.keys(renderCounts).filter((name) => !/^(Text|View)/.test(name));
-    expect(names).toEqual(['ClockLine', 'DisplayLine', 'DisplayText']);
-  });
-}
+    expect({ path, names }).toEqual({ path, names: ['ClockLine', 'DisplayLine', 'DisplayText'] });
+  }
+});
 
 flow('Home offers to log an event in the minute in which it starts', async () => {
   await launchApp({ records: RECORDS, now: '2027-03-10T09:59' });

@@ -129,3 +129,17 @@ flow('a server that answers 502 shows as the reason in Settings', async () => {
   await press('Settings');
   expectVisible('The server has a problem (error 502). Cleatbook keeps trying.');
 });
+
+flow('a first sync shows how much has arrived until it ends', async () => {
+  await launchApp();
+  stubRoute('GET /sync/pull', async ({ params }) => {
+    if (params.since === 0) return { body: { records: WITH_REVIEW, cursor: 1, more: true } };
+    await new Promise((resolve) => setTimeout(resolve, 5000));
+    return { body: { records: [], cursor: 1, more: false } };
+  });
+  disk.storage.items.clear();
+  await relaunchApp();
+  expectVisible('Getting your data: 2 items so far');
+  await advanceTime(5000);
+  expectAbsent(/Getting your data/);
+});

@@ -6,11 +6,11 @@ import { Section } from '@/components/page/section';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
 import { useFamily, useIsParent, useList, useSetting } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
+import { useTimedSetting } from '@/features/records/use-timed-setting';
 import { refreshDevices } from '@/store/access';
 import { KNOWN_DEVICES } from '@/store/settings/access';
 import { IS_RECOVERY_KEY_UNSAVED } from '@/store/settings/home';
-import { describeMember, sortMembers } from './members-model';
+import { describeMember, type Member, sortMembers } from './members-model';
 import { useOpenInvites } from './use-open-invites';
 import { useServerRefresh } from './use-server-refresh';
 
@@ -24,14 +24,17 @@ function OpenInvitesRow(): ReactNode {
   return <Row title={title} value={code ?? String(invites.length)} onPress={() => open('/invites')} />;
 }
 
+function MemberRow({ member }: { member: Member }): ReactNode {
+  const isSelf = member.id === useSession().memberId;
+  const detail = useTimedSetting(KNOWN_DEVICES, (devices, now) => describeMember(member, devices, isSelf, now));
+  return <Row title={member.displayName} detail={detail} onPress={() => open('/member', { id: member.id })} />;
+}
+
 /** The first section of Settings: who is in the family, and what they share. */
 export function FamilySection(): ReactNode {
-  const { memberId } = useSession();
   const family = useFamily();
   const members = useList('member');
   const isParent = useIsParent();
-  const now = useNow();
-  const [devices] = useSetting(KNOWN_DEVICES);
   const [isKeyUnsaved] = useSetting(IS_RECOVERY_KEY_UNSAVED);
   useServerRefresh(refreshDevices);
   if (!family) return null;
@@ -41,12 +44,7 @@ export function FamilySection(): ReactNode {
     <Section title="Family">
       <RowGroup>
         {sortMembers(members).map((member) => (
-          <Row
-            key={member.id}
-            title={member.displayName}
-            detail={describeMember(member, devices, member.id === memberId, now)}
-            onPress={() => open('/member', { id: member.id })}
-          />
+          <MemberRow key={member.id} member={member} />
         ))}
         {isParent && <OpenInvitesRow />}
         {isParent && <AddRow title="Invite someone" onPress={() => open('/invites')} />}

@@ -14,7 +14,7 @@ import { useBusy } from '@/components/use-busy';
 import { useSession } from '@/features/app/context';
 import { goBack, open } from '@/features/app/navigation';
 import { useIsParent, useRecord, useSetting } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
+import { useClock } from '@/services/use-clock';
 import { refreshDevices } from '@/store/access';
 import { KNOWN_DEVICES } from '@/store/settings/access';
 import { confirmDeviceRemoval, confirmMemberRemoval, confirmRoleChange } from './member-actions';
@@ -26,7 +26,7 @@ function DeviceRow({ member, device }: { member: Member; device: FamilyDevice })
   const canRemove = useIsParent() && !device.isCurrent;
   const [isBusy, run] = useBusy();
   const name = getDeviceName(device) ?? 'Phone';
-  const lastSync = formatLastSync(device, useNow());
+  const lastSync = useClock((now) => formatLastSync(device, now));
   const removeButton = canRemove && (
     <Button
       kind="danger"

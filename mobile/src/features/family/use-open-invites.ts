@@ -1,5 +1,5 @@
 import { useSetting } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
+import { useClockModel } from '@/services/use-clock';
 import { refreshInvites } from '@/store/invites';
 import { KNOWN_INVITES, type KnownInvite } from '@/store/settings/access';
 import { useServerRefresh } from './use-server-refresh';
@@ -8,8 +8,9 @@ import { useServerRefresh } from './use-server-refresh';
 export function useOpenInvites(): { invites: KnownInvite[]; isOutdated: boolean } {
   const [knownInvites] = useSetting(KNOWN_INVITES);
   const status = useServerRefresh(refreshInvites);
-  const now = useNow();
   // This phone's clock may be wrong, so it decides what has expired only while the server has not answered.
-  const invites = knownInvites.filter(({ expiresAt }) => status === 'current' || Date.parse(expiresAt) > now);
+  const invites = useClockModel((now) =>
+    knownInvites.filter(({ expiresAt }) => status === 'current' || Date.parse(expiresAt) > now),
+  );
   return { invites, isOutdated: status === 'failed' };
 }

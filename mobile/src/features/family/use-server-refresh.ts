@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useSession } from '@/features/app/context';
 import { useList } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
+import { useServices } from '@/services/context';
+import { subscribeToMinutes } from '@/services/use-clock';
 import type { Session } from '@/store/session';
 
 type RefreshStatus = 'loading' | 'current' | 'failed';
@@ -10,17 +12,26 @@ type RefreshStatus = 'loading' | 'current' | 'failed';
 export function useServerRefresh(refresh: (session: Session, signal: AbortSignal) => Promise<unknown>): RefreshStatus {
   const session = useSession();
   const members = useList('member');
-  const now = useNow();
-  const [status, setStatus] = useState<RefreshStatus>('loading');
+  const { device } = useServices();
+  // Unlike React state, a store never renders again for an unchanged value.
+  const [statusStore] = useState(() => createStore<RefreshStatus>(() => 'loading'));
   useEffect(() => {
-    const controller = new AbortController();
-    refresh(session, controller.signal).then(
-      () => setStatus('current'),
-      () => {
-        if (!controller.signal.aborted) setStatus('failed');
-      },
-    );
-    return () => controller.abort();
-  }, [refresh, session, members, now]);
-  return status;
+    let controller: AbortController | undefined;
+    const unsubscribe = subscribeToMinutes(device, () => {
+      controller?.abort();
+      controller = new AbortController();
+      const { signal } = controller;
+      refresh(session, signal).then(
+        () => statusStore.setState('current'),
+        () => {
+          if (!signal.aborted) statusStore.setState('failed');
+        },
+      );
+    });
+    return () => {
+      unsubscribe();
+      controller?.abort();
+    };
+  }, [refresh, session, members, device, statusStore]);
+  return useStore(statusStore);
 }

@@ -10,7 +10,7 @@ import { Scoreboard } from '@/components/scoreboard/scoreboard';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useFamily } from '@/features/records/use-records';
 import { Banners } from '@/features/sync/banners';
-import { useClockModel, useNow } from '@/services/use-clock';
+import { useClock, useClockModel } from '@/services/use-clock';
 import { AthleteList } from './athlete-list';
 import { HomeControls } from './home-controls';
 import { HomeHeader } from './home-header';
@@ -34,7 +34,7 @@ function EmptyMessage({ hasAthletes }: { hasAthletes: boolean }): ReactNode {
 }
 
 function ClockLine({ today }: { today: Day }): ReactNode {
-  const time = clock(timeOfDay(wallTimeOf(useNow())));
+  const time = useClock((now) => clock(timeOfDay(wallTimeOf(now))));
   return <DisplayLine role="heading" tone="dim" text={weekdayDate(today).replace(',', '')} value={time} />;
 }
 

@@ -47,10 +47,14 @@ function listSeriesDeletions(recordSet: RecordSet): DeletedItem[] {
   ];
 }
 
+export function isWithinRetention({ deletedAt }: DeletedItem, now: number): boolean {
+  return now - deletedAt < RETENTION_DAYS * DAY_MS;
+}
+
 /** What can be restored, most recently deleted first. */
 export function listDeletedItems(recordSet: RecordSet, now: number): DeletedItem[] {
   return [...listDeletedRecords(recordSet), ...listSeriesDeletions(recordSet)]
-    .filter(({ deletedAt }) => now - deletedAt < RETENTION_DAYS * DAY_MS)
+    .filter((item) => isWithinRetention(item, now))
     .sort((a, b) => b.deletedAt - a.deletedAt || compareText(a.record.id, b.record.id));
 }
 

@@ -3,6 +3,7 @@ import { groupBy } from '@cleatbook/domain/lists';
 import { getRecordKey } from '@cleatbook/domain/records/registry';
 import { RETENTION_DAYS } from '@cleatbook/domain/sync/deletion';
 import { pluralize } from '@cleatbook/domain/words';
+import { parseISO } from 'date-fns/parseISO';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { nearDate } from '@/components/format';
@@ -20,8 +21,14 @@ import { useSession } from '@/features/app/context';
 import { goBack } from '@/features/app/navigation';
 import { EnteredValues } from '@/features/records/entered-values';
 import { useIsParent, useRecordSet, useUndoable } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
-import { type DeletedItem, eraseItems, listDeletedItems, restoreItem } from './recently-deleted-model';
+import { useClock, useToday } from '@/services/use-clock';
+import {
+  type DeletedItem,
+  eraseItems,
+  isWithinRetention,
+  listDeletedItems,
+  restoreItem,
+} from './recently-deleted-model';
 import { describeItem, formatTimeLeft } from './wording';
 
 export function RecentlyDeletedScreen(): ReactNode {
@@ -29,10 +36,11 @@ export function RecentlyDeletedScreen(): ReactNode {
   const recordSet = useRecordSet();
   const isParent = useIsParent();
   const runUndoable = useUndoable();
-  const now = useNow();
   const [openKey, setOpenKey] = useState<string>();
-  const today = toDay(now);
-  const items = listDeletedItems(recordSet, now);
+  const today = useToday();
+  const itemsAtMidnight = listDeletedItems(recordSet, parseISO(today).getTime());
+  const itemCount = useClock((now) => itemsAtMidnight.filter((item) => isWithinRetention(item, now)).length);
+  const items = itemsAtMidnight.slice(0, itemCount);
   const erasableItems = isParent ? items.filter((item) => !item.isSeriesEnding) : [];
   const openItem = items.find(({ record }) => getRecordKey(record) === openKey);
 

@@ -7,11 +7,12 @@ import { Row } from '@/components/page/row';
 import { Toggle } from '@/components/page/toggle';
 import { useSession } from '@/features/app/context';
 import { useSetting } from '@/features/records/use-records';
+import { useTimedSetting } from '@/features/records/use-timed-setting';
 import { clockAt } from '@/features/settings/moment';
-import { useNow } from '@/services/use-clock';
 import { LAST_SYNC_AT, SYNC_ENABLED } from '@/store/settings/sync';
 
-const JUST_NOW_MS = 60_000;
+/** The time is stored once a minute, so it can be a minute old while sync is running. */
+const JUST_NOW_MS = 120_000;
 
 function describeLastSync(lastSyncAt: number | undefined, now: number): string {
   if (!lastSyncAt) return 'Not synced yet';
@@ -25,12 +26,8 @@ export function SyncSettings(): ReactNode {
   const failureReason = useStore(sync.state, (state) => state.failureReason);
   const unsentCount = useStore(recordStore.state, (state) => state.queue.length);
   const [isOn, setIsOn] = useSetting(SYNC_ENABLED);
-  const [lastSyncAt] = useSetting(LAST_SYNC_AT);
-  const now = useNow();
-  const detail = details(
-    describeLastSync(lastSyncAt, now),
-    unsentCount > 0 && `${pluralize(unsentCount, 'change')} waiting`,
-  );
+  const lastSync = useTimedSetting(LAST_SYNC_AT, describeLastSync);
+  const detail = details(lastSync, unsentCount > 0 && `${pluralize(unsentCount, 'change')} waiting`);
   return (
     <>
       <Toggle title="Cloud sync" detail={detail} isOn={isOn} onChange={setIsOn} />

@@ -9,7 +9,7 @@ import { Toggle } from '@/components/page/toggle';
 import { useSession } from '@/features/app/context';
 import { open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
-import { useNow } from '@/services/use-clock';
+import { useClock, useToday } from '@/services/use-clock';
 import { setAbsent } from './time-off-actions';
 import { formatTimeOff } from './wording';
 
@@ -17,18 +17,15 @@ import { formatTimeOff } from './wording';
 export function AbsenceToggle({ event }: { event: Occurrence }): ReactNode {
   const session = useSession();
   const recordSet = useRecordSet();
-  const now = wallTimeOf(useNow());
+  const today = useToday();
+  const title = useClock((time) => getAbsenceLabel(event, wallTimeOf(time)));
   if (event.cancelled || event.type === 'rest' || findEventLog(recordSet, event)) return null;
   const [entry] = listTimeOff(recordSet, event.athleteId, event.day, event.day);
   if (entry) {
-    const detail = formatTimeOff(entry, now.slice(0, 10));
+    const detail = formatTimeOff(entry, today);
     return <Row title="Time off" detail={detail} onPress={() => open('/time-off', { id: entry.id })} />;
   }
   return (
-    <Toggle
-      title={getAbsenceLabel(event, now)}
-      isOn={isAbsent(recordSet, event)}
-      onChange={(isOn) => setAbsent(session, event, isOn)}
-    />
+    <Toggle title={title} isOn={isAbsent(recordSet, event)} onChange={(isOn) => setAbsent(session, event, isOn)} />
   );
 }

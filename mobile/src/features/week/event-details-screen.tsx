@@ -23,7 +23,7 @@ import { logWorkout } from '@/features/home/sources/event-row';
 import { useRecordSet, useUndoable } from '@/features/records/use-records';
 import { eventHeading, eventTimes } from '@/features/schedule/wording';
 import { AbsenceToggle } from '@/features/time-off/absence-toggle';
-import { useNow } from '@/services/use-clock';
+import { useClockModel, useToday } from '@/services/use-clock';
 import { EventFacts } from './event-facts';
 
 export function EventDetailsScreen(): ReactNode {
@@ -31,8 +31,12 @@ export function EventDetailsScreen(): ReactNode {
   const session = useSession();
   const recordSet = useRecordSet();
   const runUndoable = useUndoable();
-  const now = wallTimeOf(useNow());
+  const today = useToday();
   const event = findOccurrence(recordSet, athleteId, id);
+  const status = useClockModel((time) => {
+    const now = wallTimeOf(time);
+    return event && { ...createAgendaItem(recordSet, event, now), isKickOffOpen: canKickOff(event, now) };
+  });
   const [wasFound] = useState(!!event);
   const isDeleted = wasFound && !event;
   // Deleting the event in its form returns here.
@@ -41,9 +45,9 @@ export function EventDetailsScreen(): ReactNode {
       if (isDeleted) goBack();
     }, [isDeleted]),
   );
-  if (!event) return <NotFoundScreen />;
+  if (!event || !status) return <NotFoundScreen />;
 
-  const { log, offer, excuse } = createAgendaItem(recordSet, event, now);
+  const { log, offer, excuse, isKickOffOpen } = status;
   const team = getTeam(recordSet, event, event.day);
   const handleLog = (): void => {
     blockDoubleTap();
@@ -54,7 +58,7 @@ export function EventDetailsScreen(): ReactNode {
       return { title: 'Open workout', onPress: () => open('/workout', { id: log.id }) };
     if (log) return { title: 'Open review', onPress: () => open('/review', { id: log.id }) };
     if (offer === 'workout') return { title: 'Log workout', onPress: handleLog };
-    if (getLogType(event) === 'gameReview' && !excuse && canKickOff(event, now))
+    if (getLogType(event) === 'gameReview' && !excuse && isKickOffOpen)
       return { title: 'Kick off', onPress: () => open('/sideline', { athleteId, gameId: id }) };
     return offer && { title: 'Review game', onPress: () => open('/review', { id }) };
   };
@@ -70,7 +74,7 @@ export function EventDetailsScreen(): ReactNode {
           <Row
             title={eventTimes(event)}
             detail={details(
-              nearDate(event.day, now.slice(0, 10)),
+              nearDate(event.day, today),
               event.cancelled && 'Canceled',
               event.homeAway && capitalized(event.homeAway),
               team.hasName && team.name,
