@@ -2,10 +2,11 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-// React captures a stack trace for every element, and Jest raises their depth to 100.
+// React captures the stack traces of up to 10,000 elements per second of this clock, which a flow's fake timers do not
+// replace. Stopping it saves that work. A run of chosen `FLOWS` keeps the traces, which name a warning's component.
+performance.now = process.env.FLOWS ? Date.now : () => 0;
+// Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
-// The preset wraps `Date.now` in a mock, which would record each of the scheduler's calls.
-performance.now = Date.now;
 
 // Each export of React Native is a getter that calls `require`, which Jest would resolve on every read.
 const reactNative = require('react-native');

@@ -15,6 +15,8 @@ const createProject = (platform) => ({
     'react-native-gesture-handler/jestSetup',
     ...readdirSync(MOCKS_DIRECTORY).map((name) => join(MOCKS_DIRECTORY, name)),
   ],
+  // Reading a global is slow in Jest's sandbox, and React's development build reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/src/$1' },
   transform: { '\\.m?[jt]sx?$': [join(module.path, 'transformer.cjs'), { platform }] },
   transformIgnorePatterns: [

@@ -1,6 +1,6 @@
 const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
-const { extname, relative, resolve } = require('node:path');
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const { dirname, extname, join, relative, resolve } = require('node:path');
 const { transformSync } = require('esbuild');
 
 const ROOT = resolve(module.path, '../..');
@@ -42,18 +42,33 @@ function transformWithEsbuild(source, path, { transformerConfig }) {
  * Babel takes most of a cold run, so it transforms only what esbuild cannot: Flow syntax, `jest.mock` calls to hoist,
  * and the app's components and hooks, which React Compiler rewrites as in a release build.
  */
-module.exports = {
-  process(source, path, options) {
-    const isReactSource = path.includes('/mobile/src/') && (path.endsWith('.tsx') || /\buse[A-Z]/.test(source));
-    const needsBabel = isReactSource || FLOW_PACKAGES.test(path) || /@flow|jest\.mock\(/.test(source);
-    return needsBabel
-      ? transformWithBabel(source, path, options, isReactSource)
-      : transformWithEsbuild(source, path, options);
-  },
-  getCacheKey(source, path, { transformerConfig, instrument }) {
-    // Outside a production build only `EXPO_OS` is inlined, so both platforms share the output of every other file.
-    const platform = source.includes('EXPO_OS') ? transformerConfig.platform : '';
-    const inputs = [OWN_SOURCE, TOOL_VERSIONS, platform, instrument, relative(ROOT, path), source];
-    return createHash('md5').update(inputs.join('\0')).digest('hex');
-  },
-};
+function transformFile(source, path, options) {
+  const isReactSource = path.includes('/mobile/src/') && (path.endsWith('.tsx') || /\buse[A-Z]/.test(source));
+  const needsBabel = isReactSource || FLOW_PACKAGES.test(path) || /@flow|jest\.mock\(/.test(source);
+  const { code, map } = needsBabel
+    ? transformWithBabel(source, path, options, isReactSource)
+    : transformWithEsbuild(source, path, options);
+  return { code, map };
+}
+
+function getCacheKey(source, path, { transformerConfig, instrument }) {
+  // Outside a production build only `EXPO_OS` is inlined, so both platforms share the output of every other file.
+  const platform = source.includes('EXPO_OS') ? transformerConfig.platform : '';
+  const inputs = [OWN_SOURCE, TOOL_VERSIONS, platform, instrument, relative(ROOT, path), source];
+  return createHash('md5').update(inputs.join('\0')).digest('hex');
+}
+
+/** Jest keeps a separate cache for each project, so the second platform would transform every file again. */
+function transformWithSharedCache(source, path, options) {
+  const cachePath = join(options.config.cacheDirectory, 'cleatbook-transforms', getCacheKey(source, path, options));
+  if (existsSync(cachePath)) return JSON.parse(readFileSync(cachePath, 'utf8'));
+  const result = transformFile(source, path, options);
+  // The rename is atomic, so another worker never reads a partial entry.
+  const temporaryPath = `${cachePath}.${process.pid}`;
+  mkdirSync(dirname(cachePath), { recursive: true });
+  writeFileSync(temporaryPath, JSON.stringify(result));
+  renameSync(temporaryPath, cachePath);
+  return result;
+}
+
+module.exports = { process: transformWithSharedCache, getCacheKey };

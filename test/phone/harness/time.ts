@@ -7,17 +7,6 @@ export const SETTLE_MS = 1000;
 /** React runs effects only between steps, and an effect may set the next timer. */
 const STEP_COUNT = 5;
 
-/** React captures a stack trace for every element that it renders. A run of chosen `FLOWS` keeps their depth. */
-async function actWithShortStackTraces(callback: () => Promise<void>) {
-  const { stackTraceLimit } = Error;
-  if (!process.env.FLOWS) Error.stackTraceLimit = 1;
-  try {
-    await act(callback);
-  } finally {
-    Error.stackTraceLimit = stackTraceLimit;
-  }
-}
-
 async function waitForRequests() {
   do {
     await Promise.allSettled(pendingRequests);
@@ -29,7 +18,7 @@ async function waitForRequests() {
 export async function advanceTime(durationMs: number) {
   const end = Date.now() + durationMs;
   for (let stepsLeft = STEP_COUNT; stepsLeft > 0; stepsLeft--) {
-    await actWithShortStackTraces(async () => {
+    await act(async () => {
       jest.advanceTimersByTime(Math.round((end - Date.now()) / stepsLeft));
       await waitForRequests();
     });
@@ -38,7 +27,7 @@ export async function advanceTime(durationMs: number) {
 
 /** Runs `action`, such as a mock's native event, and lets the app react to it. */
 export async function perform(action: () => unknown, settleMs = SETTLE_MS) {
-  await actWithShortStackTraces(async () => {
+  await act(async () => {
     await action();
     await waitForRequests();
   });
@@ -51,7 +40,7 @@ export async function runToCompletion<Result>(work: Promise<Result>): Promise<Re
   void Promise.allSettled([work]).then(() => {
     isPending = false;
   });
-  await actWithShortStackTraces(async () => {
+  await act(async () => {
     await waitForRequests();
     while (isPending) {
       jest.advanceTimersByTime(1);
