@@ -58,7 +58,7 @@ const getLatestCache = memoize((_records: readonly ActivityRecord[]) => new Map<
 
 export function getLastActivity(recordSet: RecordSet, athleteId: string, today: Day): Activity | undefined {
   const latestOfEachType = ACTIVITY_TYPES.flatMap((type) => {
-    const records = recordSet.list(type, athleteId) as readonly ActivityRecord[];
+    const records = recordSet.listRecent(type, athleteId, today) as readonly ActivityRecord[];
     return getOrCreate(getLatestCache(records), today, () => findLatest(records, today)) ?? [];
   });
   const latest = findLatest(latestOfEachType, today);

@@ -27,5 +27,6 @@ export const evaluationMark = {
     notes: longTextField('Comment'),
   }),
   parents: { evaluationId: 'evaluation', skillId: 'skill' },
+  historyField: 'updatedAt',
   longText: ['notes'],
 } as const satisfies RecordDefinition;

@@ -54,6 +54,7 @@ export const workout = {
   parents: { athleteId: 'athlete' },
   links: { formerId: 'workout', eventId: 'event', teamId: 'team', drillIds: 'drill', skillIds: 'skill' },
   indexedFields: ['date', 'eventId'],
+  historyField: 'date',
   longText: ['notes'],
   titleField: 'title',
   repair: repairOneTapLog,

@@ -52,6 +52,8 @@ export const gameReview = {
   }),
   parents: { athleteId: 'athlete' },
   links: { formerId: 'gameReview', eventId: 'event', teamId: 'team', skillIds: 'skill' },
+  indexedFields: ['date', 'eventId'],
+  historyField: 'date',
   longText: ['strengths', 'improve', 'coachFeedback', 'reflection'],
   titleField: 'opponent',
 } as const satisfies RecordDefinition;

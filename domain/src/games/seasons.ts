@@ -54,7 +54,7 @@ export function getLatestSeasonYear(recordSet: RecordSet, athleteId: string, day
 export function listReviews(recordSet: RecordSet, athleteId: string, { from, to, teamId }: ReviewFilter): Review[] {
   const resolveTeam = createTeamResolver(recordSet, athleteId);
   return recordSet
-    .list('gameReview', athleteId)
+    .listRecent('gameReview', athleteId, from)
     .filter(({ date }) => date >= from && date <= to)
     .filter((review) => teamId === undefined || resolveTeam(review.teamId, review.date).id === teamId)
     .sort((a, b) => compareText(b.date, a.date) || compareText(b.id, a.id));

@@ -3,7 +3,7 @@ import { findTest } from '../fitness-tests/catalogue';
 import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { getDailyRatings, getRatingHistory, getStarsOnDay, type Rating } from '../skills/ratings';
+import { getDailyRatings, getRecentRatings, getStarsOnDay, type Rating } from '../skills/ratings';
 import { getFieldTimestamp } from '../sync/stamps';
 
 type Goal = ActiveRecord<'goal'>;
@@ -105,7 +105,10 @@ function measureTest(goal: Goal, results: readonly ActiveRecord<'testResult'>[],
 
 function measureGoal(recordSet: RecordSet, goal: Goal, day: Day): Measurement {
   const skill = recordSet.get('skill', goal.skillId);
-  if (skill) return measureSkill(goal, getRatingHistory(recordSet, goal.athleteId, skill.id), day);
+  if (skill) {
+    const [from = day] = [goal.startDate, goal.targetSetOn ?? day, day].sort();
+    return measureSkill(goal, getRecentRatings(recordSet, goal.athleteId, skill.id, from), day);
+  }
   if (goal.testId) {
     const testMeasurement = measureTest(goal, recordSet.listBy('testResult', 'testId', goal.testId), day);
     if (testMeasurement.achievedOn || findTest(recordSet, goal.testId)) return testMeasurement;

@@ -52,6 +52,7 @@ export const actionStep = {
     order: integerField('Order', 0, 1_000_000),
   }),
   parents: { goalId: 'goal' },
+  historyField: 'updatedAt',
   titleField: 'text',
   fieldGroups: [['done', 'doneOn']],
 } as const satisfies RecordDefinition;

@@ -15,6 +15,7 @@ export const note = {
     authorMemberId: recordId.nullish(),
   }),
   parents: { athleteId: 'athlete' },
+  historyField: 'date',
   links: { skillIds: 'skill', authorMemberId: 'member' },
   longText: ['text'],
   titleField: 'text',

@@ -30,6 +30,12 @@ export interface RecordDefinition {
   links?: Readonly<Record<string, string>>;
   /** Fields by which Home lists the records. Launch indexes them in steps, so that Home's first render need not. */
   indexedFields?: readonly string[];
+  /**
+   * The date field of a type whose records accumulate, and of which Home reads only the recent ones. Launch leaves the
+   * older ones unparsed, so Home must read the type by id, by an indexed field or with `listRecent`. The phone's
+   * store summarizes records by this field, so changing it needs a migration.
+   */
+  historyField?: string;
   /** The field whose value is also the record's id. */
   idField?: string;
   /** The text field that identifies a record in a list of mixed types. */

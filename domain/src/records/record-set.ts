@@ -1,6 +1,8 @@
+import type { Day } from '../days';
 import { getOrCreate, groupBy } from '../lists';
 import { isRestorable } from '../sync/deletion';
 import type { Task } from '../tasks';
+import { type DeferredGroup, selectGroupsByValue, selectRecentGroups, sortNewestFirst } from './deferred-group';
 import { createIndex, type RecordDiff, type RecordIndex, updateIndex } from './record-index';
 import {
   type ActiveRecord,
@@ -11,30 +13,45 @@ import {
   type SyncRecord,
 } from './registry';
 
+type Field<Type extends RecordType> = keyof ActiveRecord<Type> & string;
 type Table = ReadonlyMap<string, SyncRecord>;
 
 /** One record type's indexes, by field name. Those by parent are built together, and any other on first use. */
 type IndexCache = Map<string, RecordIndex>;
 
 const NONE: readonly SyncRecord[] = [];
+/** Each step copies the tables and indexes that it adds to, so smaller steps cost more in total. */
+const GROUPS_PER_STEP = 10;
+
+function getOwnerField<Type extends RecordType>(type: Type): Field<Type> {
+  return getParents(type)[0]?.field as Field<Type>;
+}
 
 /**
  * An immutable view of one family's records. A record is visible only while its parents are. A list keeps its
  * identity until one of its records changes, or a record of a parent's type is added or removed.
+ *
+ * A set can have deferred groups. Each query first loads those that it could match, so they never affect its result.
  */
 export class RecordSet {
-  static readonly empty = new RecordSet(new Map());
+  static readonly empty = new RecordSet(new Map(), new Map());
 
-  private readonly tables: ReadonlyMap<string, Table>;
-  private readonly indexCaches = new Map<string, IndexCache>();
+  private tables: ReadonlyMap<string, Table>;
+  /** By record type, newest first. A type that is fully loaded has no entry. */
+  private readonly deferredGroups: Map<string, readonly DeferredGroup[]>;
+  private indexCaches = new Map<string, IndexCache>();
   private restorableRecords: readonly SyncRecord[] | undefined;
 
-  private constructor(tables: ReadonlyMap<string, Table>) {
+  private constructor(tables: ReadonlyMap<string, Table>, deferredGroups: Map<string, readonly DeferredGroup[]>) {
     this.tables = tables;
+    this.deferredGroups = deferredGroups;
   }
 
   /** Builds a set with the indexes that launch needs, in steps. Of two copies of a record, the later wins. */
-  static *build(batches: Iterable<readonly SyncRecord[]>): Task<RecordSet> {
+  static *build(
+    batches: Iterable<readonly SyncRecord[]>,
+    deferredGroups: readonly DeferredGroup[] = [],
+  ): Task<RecordSet> {
     const tables = new Map<string, Map<string, SyncRecord>>();
     const addRecord = (record: SyncRecord): void => {
       const table = tables.get(record.recordType);
@@ -45,7 +62,10 @@ export class RecordSet {
       batch.forEach(addRecord);
       yield;
     }
-    const recordSet = new RecordSet(tables);
+    const recordSet = new RecordSet(
+      tables,
+      groupBy(sortNewestFirst(deferredGroups), (group) => group.recordType),
+    );
     for (const type of tables.keys()) {
       for (const field of ['recordType', ...(getDefinition(type)?.indexedFields ?? [])]) {
         recordSet.getIndex(type, field);
@@ -57,40 +77,64 @@ export class RecordSet {
 
   /** A deleted record, a hidden one and a dangling link all read as none. */
   get<Type extends RecordType>(type: Type, id: string | null | undefined): ActiveRecord<Type> | undefined {
-    return (id ? this.getVisible(type, id) : undefined) as ActiveRecord<Type> | undefined;
+    if (!id) return undefined;
+    this.loadByValue(type, 'id', id);
+    return this.getVisible(type, id) as ActiveRecord<Type> | undefined;
   }
 
   /** The records of a type, or those of one owner, in no particular order. */
   list<Type extends RecordType>(type: Type, ownerId?: string): readonly ActiveRecord<Type>[] {
     if (ownerId === undefined) return this.listBy(type, 'recordType', type);
-    return this.listBy(type, getParents(type)[0]?.field as keyof ActiveRecord<Type> & string, ownerId);
+    return this.listBy(type, getOwnerField(type), ownerId);
+  }
+
+  /**
+   * Like `list`, but it may omit old records. It has all whose `historyField` is `from` or later, and those of the last
+   * day up to `from`.
+   */
+  listRecent<Type extends RecordType>(type: Type, ownerId: string, from: Day): readonly ActiveRecord<Type>[] {
+    return this.listRecentBy(type, getOwnerField(type), ownerId, { ownerId, from });
+  }
+
+  /** Like `listBy`, but it may omit the old records of `ownerId` as `listRecent` does, and any of another owner. */
+  listRecentBy<Type extends RecordType>(
+    type: Type,
+    field: Field<Type>,
+    value: string,
+    { ownerId, from }: { ownerId: string; from: Day },
+  ): readonly ActiveRecord<Type>[] {
+    if (this.deferredGroups.size > 0)
+      this.loadRecent(type, field, { [getOwnerField(type)]: ownerId, [field]: value }, from);
+    return this.listLoadedBy(type, field, value);
   }
 
   /** The records of a type whose `field` equals `value`, in no particular order. */
-  listBy<Type extends RecordType>(
-    type: Type,
-    field: keyof ActiveRecord<Type> & string,
-    value: string,
-  ): readonly ActiveRecord<Type>[] {
-    return (this.getIndex(type, field).get(value) ?? NONE) as unknown as readonly ActiveRecord<Type>[];
+  listBy<Type extends RecordType>(type: Type, field: Field<Type>, value: string): readonly ActiveRecord<Type>[] {
+    this.loadByValue(type, field, value);
+    return this.listLoadedBy(type, field, value);
   }
 
   /** What is kept under an id, even a tombstone or a hidden record. */
   stored(type: string, id: string): SyncRecord | undefined {
+    this.loadByValue(type, 'id', id);
     return this.tables.get(type)?.get(id);
   }
 
   /** All that is kept of `type`, or of every type, with tombstones and hidden records. Each call makes a new array. */
   listStored(type?: string): SyncRecord[] {
-    if (type === undefined) return NONE.concat(...Array.from(this.tables.keys(), (name) => this.listStored(name)));
-    return [...(this.tables.get(type)?.values() ?? [])];
+    if (type === undefined) {
+      const types = new Set([...this.tables.keys(), ...this.deferredGroups.keys()]);
+      return NONE.concat(...Array.from(types, (name) => this.listStored(name)));
+    }
+    this.loadType(type);
+    return this.listLoaded(type);
   }
 
   /** The deleted records that still have their content. The list keeps its identity until one of them changes. */
   listRestorable(): readonly SyncRecord[] {
     this.restorableRecords ??= [...this.tables.keys()]
       .filter((type) => this.listVisible(type).length !== this.tables.get(type)?.size)
-      .flatMap((type) => this.listStored(type).filter((record) => record.deleted))
+      .flatMap((type) => this.listLoaded(type).filter((record) => record.deleted))
       .filter(isRestorable);
     return this.restorableRecords;
   }
@@ -99,16 +143,73 @@ export class RecordSet {
   with(records: Iterable<SyncRecord>, removedRefs: readonly RecordRef[] = []): RecordSet {
     const changedRecords = [...records].filter((record) => this.stored(record.recordType, record.id) !== record);
     if (changedRecords.length + removedRefs.length === 0) return this;
+    for (const { recordType, id } of removedRefs) this.loadByValue(recordType, 'id', id);
+    const next = this.createCopy(changedRecords, removedRefs);
+    next.inheritRestorable(this, changedRecords);
+    return next;
+  }
 
+  /** Loads some of the deferred groups, in a few milliseconds. Returns false if none was left. */
+  loadNextGroups(): boolean {
+    const [entry] = this.deferredGroups;
+    if (!entry) return false;
+    const [type, groups] = entry;
+    this.loadGroups(type, groups.slice(0, GROUPS_PER_STEP));
+    return true;
+  }
+
+  private loadByValue(type: string, field: string, value: string): void {
+    if (this.deferredGroups.size === 0) return;
+    this.loadGroups(type, selectGroupsByValue(this.deferredGroups.get(type) ?? [], field, value));
+  }
+
+  private loadRecent(type: string, indexedField: string, filter: Readonly<Record<string, string>>, from: Day): void {
+    const loadedRecords = this.getIndex(type, indexedField).get(filter[indexedField]) ?? NONE;
+    const missingGroups = selectRecentGroups(this.deferredGroups.get(type) ?? [], loadedRecords, filter, from);
+    this.loadGroups(type, missingGroups);
+    if (missingGroups.length > 0) this.loadRecent(type, indexedField, filter, from);
+  }
+
+  private loadType(type: string): void {
+    this.loadGroups(type, this.deferredGroups.get(type) ?? []);
+  }
+
+  /** Also loads each parent type, which decides what is visible. */
+  private loadGroups(type: string, groups: readonly DeferredGroup[]): void {
+    for (const parent of getParents(type)) this.loadType(parent.type);
+    if (groups.length === 0) return;
+
+    const remainingGroups = this.deferredGroups.get(type)?.filter((group) => !groups.includes(group)) ?? [];
+    if (remainingGroups.length > 0) this.deferredGroups.set(type, remainingGroups);
+    else this.deferredGroups.delete(type);
+    const table = this.tables.get(type);
+    const records = NONE.concat(...groups.map((group) => group.read())).filter(({ id }) => !table?.has(id));
+    const { tables, indexCaches } = this.createCopy(records, []);
+    this.tables = tables;
+    this.indexCaches = indexCaches;
+  }
+
+  private listLoaded(type: string): SyncRecord[] {
+    return [...(this.tables.get(type)?.values() ?? [])];
+  }
+
+  private listLoadedBy<Type extends RecordType>(
+    type: Type,
+    field: string,
+    value: string,
+  ): readonly ActiveRecord<Type>[] {
+    return (this.getIndex(type, field).get(value) ?? NONE) as unknown as readonly ActiveRecord<Type>[];
+  }
+
+  private createCopy(changedRecords: readonly SyncRecord[], removedRefs: readonly RecordRef[]): RecordSet {
     const copiedTables = new Map<string, Map<string, SyncRecord>>();
     const getTableCopy = (type: string): Map<string, SyncRecord> =>
       getOrCreate(copiedTables, type, () => new Map(this.tables.get(type)));
     for (const record of changedRecords) getTableCopy(record.recordType).set(record.id, record);
     for (const { recordType, id } of removedRefs) getTableCopy(recordType).delete(id);
 
-    const next = new RecordSet(new Map([...this.tables, ...copiedTables]));
+    const next = new RecordSet(new Map([...this.tables, ...copiedTables]), new Map(this.deferredGroups));
     next.inheritIndexes(this, [...changedRecords, ...removedRefs]);
-    next.inheritRestorable(this, changedRecords);
     return next;
   }
 
@@ -146,7 +247,7 @@ export class RecordSet {
   }
 
   private getVisible(type: string, id: string): SyncRecord | undefined {
-    const record = this.stored(type, id);
+    const record = this.tables.get(type)?.get(id);
     if (!record || record.deleted) return undefined;
     const hasParents = getParents(type).every((parent) => this.getVisible(parent.type, record[parent.field] as string));
     return hasParents ? record : undefined;
@@ -163,7 +264,7 @@ export class RecordSet {
         ['recordType', new Map([[type, records]])],
         ...getParents(type).map(({ field }) => [field, createIndex(records, field)] as const),
       ]);
-    const activeRecords = this.listStored(type).filter((record) => !record.deleted);
+    const activeRecords = this.listLoaded(type).filter((record) => !record.deleted);
     const indexCache = createIndexes(activeRecords);
     const hiddenRecords = new Set(
       getParents(type).flatMap((parent) =>

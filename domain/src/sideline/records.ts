@@ -62,5 +62,6 @@ export const gameLogEntry = {
     occurredAt: instant,
   }),
   parents: { logId: 'gameLog' },
+  historyField: 'occurredAt',
   onDelete: 'erase',
 } as const satisfies RecordDefinition;

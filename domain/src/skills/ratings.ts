@@ -2,6 +2,7 @@ import type { Day } from '../days';
 import { compareText, groupBy, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
+import { LAST_DAY } from '../schedule/occurrence';
 import { getFieldTimestamp } from '../sync/stamps';
 
 export type Rating = ActiveRecord<'skillRating'>;
@@ -21,10 +22,30 @@ const sortNewestFirst = memoize((ratings: readonly Rating[]) => [...ratings].sor
 
 const NO_RATINGS: readonly Rating[] = [];
 
+function selectHistory(skillRatings: readonly Rating[], athleteId: string): readonly Rating[] {
+  return sortNewestFirst(groupByAthlete(skillRatings).get(athleteId) ?? NO_RATINGS);
+}
+
 /** Returns an athlete's ratings of one skill, newest first. */
 export function getRatingHistory(recordSet: RecordSet, athleteId: string, skillId: string): readonly Rating[] {
-  const skillRatings = recordSet.listBy('skillRating', 'skillId', skillId);
-  return sortNewestFirst(groupByAthlete(skillRatings).get(athleteId) ?? NO_RATINGS);
+  return selectHistory(recordSet.listBy('skillRating', 'skillId', skillId), athleteId);
+}
+
+/** Like `getRatingHistory`, but it may omit the ratings before the one that set the level on `from`. */
+export function getRecentRatings(
+  recordSet: RecordSet,
+  athleteId: string,
+  skillId: string,
+  from: Day,
+): readonly Rating[] {
+  return selectHistory(
+    recordSet.listRecentBy('skillRating', 'skillId', skillId, { ownerId: athleteId, from }),
+    athleteId,
+  );
+}
+
+export function hasRatings(recordSet: RecordSet, athleteId: string, skillId: string): boolean {
+  return getRecentRatings(recordSet, athleteId, skillId, LAST_DAY).length > 0;
 }
 
 /** Returns the level at the end of `day`. */

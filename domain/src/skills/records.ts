@@ -56,6 +56,7 @@ export const skillRating = {
     createdAt: instant.nullish(),
   }),
   parents: { athleteId: 'athlete', skillId: 'skill' },
+  historyField: 'ratedAt',
   links: { authorMemberId: 'member' },
   longText: ['notes'],
   rankedWithin: ['skillId', 'ratedAt'],

@@ -3,7 +3,7 @@ import { compareText, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { KEEPER_SKILL_IDS } from './catalogue';
-import { getRatingHistory } from './ratings';
+import { hasRatings } from './ratings';
 import { SKILL_CATEGORIES } from './records';
 
 type Skill = ActiveRecord<'skill'>;
@@ -47,6 +47,6 @@ export function getVisibleSkills(recordSet: RecordSet, athleteId: string): Skill
   const showsKeeperSkills = isKeeper(recordSet.get('athlete', athleteId) ?? {});
   return sortSkills(recordSet.list('skill')).filter(({ id }) => {
     if (isSkillHidden(recordSet, athleteId, id)) return false;
-    return showsKeeperSkills || !KEEPER_SKILL_IDS.has(id) || getRatingHistory(recordSet, athleteId, id).length > 0;
+    return showsKeeperSkills || !KEEPER_SKILL_IDS.has(id) || hasRatings(recordSet, athleteId, id);
   });
 }

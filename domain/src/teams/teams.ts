@@ -35,24 +35,29 @@ const listTeamIds = memoize((records: readonly { teamId?: string | null }[]) => 
   ...new Set(records.flatMap(({ teamId }) => teamId ?? [])),
 ]);
 
-/** The athlete's teams: clubs, latest first, then the others by name, then deleted ones with games. Never empty. */
-export function listTeams(recordSet: RecordSet, athleteId: string): Team[] {
+function listActiveTeams(recordSet: RecordSet, athleteId: string): Team[] {
   const addedTeams = recordSet
     .list('team', athleteId)
     .filter(({ id }) => id !== athleteId)
     .sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id))
     .map(({ id, name, clubSince }) => ({ id, name, hasName: true, clubSince }));
-  const deletedTeams = listTeamIds(recordSet.list('gameReview', athleteId))
-    .filter((id) => id !== athleteId && addedTeams.every((team) => team.id !== id))
-    .map((id) => getDeletedTeam(recordSet, id));
-  return [getFirstTeam(recordSet, athleteId), ...addedTeams, ...deletedTeams].sort((a, b) =>
+  return [getFirstTeam(recordSet, athleteId), ...addedTeams].sort((a, b) =>
     compareText(b.clubSince ?? '', a.clubSince ?? ''),
   );
 }
 
+/** The athlete's teams: clubs, latest first, then the others by name, then deleted ones with games. Never empty. */
+export function listTeams(recordSet: RecordSet, athleteId: string): Team[] {
+  const activeTeams = listActiveTeams(recordSet, athleteId);
+  const deletedTeams = listTeamIds(recordSet.list('gameReview', athleteId))
+    .filter((id) => activeTeams.every((team) => team.id !== id))
+    .map((id) => getDeletedTeam(recordSet, id));
+  return [...activeTeams, ...deletedTeams];
+}
+
 /** The form of `getTeam` for a loop over many records. */
 export function createTeamResolver(recordSet: RecordSet, athleteId: string): TeamResolver {
-  const teams = listTeams(recordSet, athleteId);
+  const teams = listActiveTeams(recordSet, athleteId);
   const teamsById = new Map<unknown, Team>(teams.map((team) => [team.id, team]));
   const firstTeam = getFirstTeam(recordSet, athleteId);
   return (teamId, day) => {

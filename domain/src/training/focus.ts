@@ -5,7 +5,7 @@ import { getGoalProgress, hasGoalStarted, isOpen } from '../goals/progress';
 import { compareText } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { getRatingHistory, getStarsOnDay } from '../skills/ratings';
+import { getRecentRatings, getStarsOnDay } from '../skills/ratings';
 import { MAX_STARS } from '../skills/star-meanings';
 import type { Rotation } from './rotation';
 import { getTestSkillId } from './session-test';
@@ -85,7 +85,7 @@ function listCoachFocuses(recordSet: RecordSet, athleteId: string, day: Day, ski
 
 function listRatingFocuses(recordSet: RecordSet, athleteId: string, day: Day, skillIds: ReadonlySet<string>): Focus[] {
   const levels = [...skillIds].flatMap((skillId) => {
-    const stars = getStarsOnDay(getRatingHistory(recordSet, athleteId, skillId), day);
+    const stars = getStarsOnDay(getRecentRatings(recordSet, athleteId, skillId, day), day);
     return stars === undefined ? [] : [{ source: 'rating' as const, skillId, stars }];
   });
   return filterLowest(levels, MAX_STARS - 1);

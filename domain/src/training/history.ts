@@ -3,7 +3,7 @@ import { compareText, getOrCreate, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { getSuggestibleSkills } from '../skills/assessment';
-import { getRatingHistory } from '../skills/ratings';
+import { getRecentRatings } from '../skills/ratings';
 
 type Workout = ActiveRecord<'workout'>;
 
@@ -14,7 +14,7 @@ const filterHomeWorkouts = memoize((workouts: readonly Workout[]) => workouts.fi
 
 /** Returns the home sessions and single drills from `from` to `to`, oldest first. */
 export function listHomeWorkouts(recordSet: RecordSet, athleteId: string, from: Day, to: Day): Workout[] {
-  return filterHomeWorkouts(recordSet.list('workout', athleteId))
+  return filterHomeWorkouts(recordSet.listRecent('workout', athleteId, from))
     .filter(({ date }) => date >= from && date <= to)
     .sort((a, b) => compareText(a.date, b.date));
 }
@@ -42,7 +42,7 @@ export function listSkillsToRate(recordSet: RecordSet, athlete: ActiveRecord<'at
   return getSuggestibleSkills(recordSet, athlete, today)
     .filter(({ id }) => daysBySkill.has(id))
     .map((skill) => {
-      const ratedOn = getRatingHistory(recordSet, athlete.id, skill.id)[0]?.ratedAt;
+      const ratedOn = getRecentRatings(recordSet, athlete.id, skill.id, today)[0]?.ratedAt;
       const days = [...(daysBySkill.get(skill.id) ?? [])].filter((day) => !ratedOn || day > ratedOn);
       return { skill, sessionCount: days.length, isRated: !!ratedOn };
     })

@@ -57,6 +57,7 @@ export const video = {
   }),
   parents: { athleteId: 'athlete' },
   links: { gameId: 'gameReview' },
+  historyField: 'date',
   longText: ['notes'],
   titleField: 'title',
   fieldGroups: [['source', 'url']],
@@ -73,5 +74,6 @@ export const videoMoment = {
   plural: 'video moments',
   fields: z.object({ videoId: recordId, offsetSec: integerField('Time', 0, MAX_OFFSET_SEC), text: textField('Note') }),
   parents: { videoId: 'video' },
+  historyField: 'updatedAt',
   titleField: 'text',
 } as const satisfies RecordDefinition;

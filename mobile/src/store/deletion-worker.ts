@@ -77,11 +77,12 @@ export function startDeletionWorker(session: Session, device: Pick<Device, 'now'
   const { recordStore } = session;
   const reviewDeletions = (): void => {
     recordStore.eraseExpired(device.now());
-    updateCoveringDeletions(session);
+    if (recordStore.state.getState().hasLoadedHistory) updateCoveringDeletions(session);
   };
   const subscriptions = [
-    recordStore.state.subscribe(({ recordSet }, previous) => {
-      if (recordSet.listRestorable() !== previous.recordSet.listRestorable()) reviewDeletions();
+    recordStore.state.subscribe(({ recordSet, hasLoadedHistory }, previous) => {
+      const hasOtherDeletions = recordSet.listRestorable() !== previous.recordSet.listRestorable();
+      if (hasOtherDeletions || hasLoadedHistory !== previous.hasLoadedHistory) reviewDeletions();
       deleteOrphanedDrafts(session);
     }),
     device.onForeground(reviewDeletions),

@@ -1,10 +1,11 @@
+import type { DeferredGroup } from '@cleatbook/domain/records/deferred-group';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { getRecordKey, type RecordRef, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { createTombstone, hasCoveredEdit, isErased, isExpired } from '@cleatbook/domain/sync/deletion';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import { type PullReply, PUSH_RECORD_LIMIT, type Rejection } from '@cleatbook/domain/sync/protocol';
-import { splitIntoBatches, type Task } from '@cleatbook/domain/tasks';
+import { runToCompletion, splitIntoBatches, type Task } from '@cleatbook/domain/tasks';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { LocalSettings } from './local-settings';
@@ -29,6 +30,8 @@ export interface RecordStoreState {
   recordSet: RecordSet;
   /** The entries that the server has not confirmed. */
   queue: readonly Entry[];
+  /** Until it is true, a query over the whole history is correct but slow. */
+  hasLoadedHistory: boolean;
 }
 
 /** For each record key that a transaction changed, the change that reverts it. */
@@ -56,21 +59,26 @@ export class RecordStore {
   private readonly writeQueue: WriteQueue;
   private readonly settings: LocalSettings;
   private currentRecordSet: RecordSet;
+  /** The stored groups that `loadHistory` has yet to check for damage. */
+  private uncheckedGroups: readonly DeferredGroup[];
   private readonly pendingEntries: Map<string, Entry>;
   /** The record keys that are withheld from pushes, each with the log of the Undo that withholds it. */
   private readonly withheldKeys = new Map<string, UndoLog>();
   private transactionLog: UndoLog | undefined;
   private isQueueChanged = false;
 
-  constructor({ recordSet, pending, damagedNumbers }: LoadedStore, writeQueue: WriteQueue, settings: LocalSettings) {
+  constructor(loaded: LoadedStore, writeQueue: WriteQueue, settings: LocalSettings) {
+    const { recordSet, pending, historyGroups, hasDeferredGroups, damagedNumbers } = loaded;
+    this.uncheckedGroups = historyGroups;
     this.writeQueue = writeQueue;
     this.settings = settings;
     this.currentRecordSet = recordSet;
     this.pendingEntries = new Map(pending.map((entry) => [getRecordKey(entry.record), entry]));
-    this.state = createStore<RecordStoreState>(() => ({ recordSet, queue: pending }));
+    this.state = createStore<RecordStoreState>(() => ({ recordSet, queue: pending, hasLoadedHistory: false }));
+    if (!hasDeferredGroups) runToCompletion(this.loadHistory());
     if (damagedNumbers.some((chunkNumber) => !this.checkpoint.setAside?.includes(chunkNumber))) {
-      settings.set(FOUND_DAMAGE, true);
-      this.updateCheckpoint({ cursor: 0, after: undefined, setAside: damagedNumbers });
+      this.restartPullAfterDamage();
+      this.updateCheckpoint({ setAside: damagedNumbers });
     }
   }
 
@@ -82,6 +90,15 @@ export class RecordStore {
   /** Where the next pull starts, and as `seen` the newest cursor that the records rely on. */
   get checkpoint(): Checkpoint & { seen: number } {
     return { ...this.settings.get(CHECKPOINT), seen: this.writeQueue.seen };
+  }
+
+  /** Loads the records that launch deferred, so that no later query has to. Finding damage restarts the pull. */
+  *loadHistory(): Task {
+    while (this.recordSet.loadNextGroups()) yield;
+    if (this.state.getState().hasLoadedHistory) return;
+    if (this.uncheckedGroups.some((group) => group.read().length === 0)) this.restartPullAfterDamage();
+    this.uncheckedGroups = [];
+    this.state.setState({ hasLoadedHistory: true });
   }
 
   /** Stores and queues records that were changed on this phone. */
@@ -209,12 +226,18 @@ export class RecordStore {
       const { record, unsent = 0, isResend } = entry;
       return [{ ref, entry: { record, unsent: unsent + 1, isResend: unsent === 0 || isResend } }];
     };
+    yield* this.loadHistory();
     for (const batch of splitIntoBatches(this.recordSet.listStored(), RESYNC_BATCH_SIZE)) {
       this.apply(batch.flatMap(requeue));
       yield;
     }
     this.writeQueue.seen = 0;
     this.updateCheckpoint({ cursor: 0, after: undefined, memberId });
+  }
+
+  private restartPullAfterDamage(): void {
+    this.settings.set(FOUND_DAMAGE, true);
+    this.updateCheckpoint({ cursor: 0, after: undefined });
   }
 
   private updateCheckpoint(changes: Partial<Checkpoint>): void {

@@ -6,6 +6,7 @@ import { GoalCelebration } from '@/features/plan/goal-celebration';
 import { CoveredEditNotice } from '@/features/recently-deleted/covered-edit-notice';
 import { useReminderTaps } from '@/features/reminders/use-reminder-taps';
 import { AppStack } from './app-stack';
+import { HistoryLoader } from './history-loader';
 import { PageBanners } from '@/components/page/page';
 
 const banners = (
@@ -24,7 +25,9 @@ export function FamilyLayout(): ReactNode {
       <PageBanners value={banners}>
         <AppStack />
       </PageBanners>
-      <GoalCelebration />
+      <HistoryLoader>
+        <GoalCelebration />
+      </HistoryLoader>
     </SessionContext>
   );
 }

@@ -5,3 +5,5 @@ import { defineSetting } from '../local-settings';
 export const SETTINGS_FORMAT = defineSetting('format', z.number(), 1);
 /** A chunk could not be read, and the user has not yet dismissed the notice. */
 export const FOUND_DAMAGE = defineSetting('foundDamage', z.boolean(), false);
+/** Stored while several chunks are being written. After a kill a record may be in two, so launch then defers none. */
+export const IS_WRITE_INCOMPLETE = defineSetting('isWriteIncomplete', z.boolean(), false);

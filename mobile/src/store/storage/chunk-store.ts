@@ -1,20 +1,36 @@
 import { getOrCreate } from '@cleatbook/domain/lists';
+import { listGroupIds } from '@cleatbook/domain/records/deferred-group';
 import { getRecordKey, type RecordRef } from '@cleatbook/domain/records/registry';
 import { mapInSteps, type Task } from '@cleatbook/domain/tasks';
 import { runSliced } from '../run-sliced';
-import { type Chunk, encodeChunk, type EncodedEntry, encodeEntry, listChunkRecords } from './chunk-codec';
+import { IS_WRITE_INCOMPLETE } from '../settings/storage';
+import type { Chunk } from './decode-chunk';
+import { encodeChunk, type EncodedEntry, encodeEntry } from './encode-chunk';
 import type { FamilyStorage } from './family-storage';
 import type { Entry } from './formats';
-import type { LoadedChunks } from './load';
+import type { LoadedStore } from './load';
 
 /** In characters. A chunk over the maximum is split into parts that leave their records room to grow. */
-const MAX_CHUNK_LENGTH = 32_000;
-const SPLIT_CHUNK_LENGTH = 24_000;
+const MAX_CHUNK_LENGTH = 30_000;
+const SPLIT_CHUNK_LENGTH = 22_000;
 
 /** Without an `entry`, the record is removed from storage. */
 export interface EntryChange {
   ref: RecordRef;
   entry: Entry | undefined;
+}
+
+/** Parses no history group. */
+function listRefs({ records, history, pending }: Chunk): RecordRef[] {
+  const historyRefs = history.flatMap((group) =>
+    listGroupIds(group).map((id) => ({ recordType: group.recordType, id })),
+  );
+  return [...records, ...historyRefs, ...pending.map((entry) => entry.record)];
+}
+
+function listEntries({ records, history, pending }: Chunk): Entry[] {
+  const confirmedRecords = records.concat(...history.map((group) => group.read()));
+  return [...confirmedRecords.map((record) => ({ record })), ...pending];
 }
 
 function splitEntries(entries: EncodedEntry[]): EncodedEntry[][] {
@@ -45,9 +61,11 @@ export class ChunkStore {
   private readonly locations = new Map<string, Map<string, number>>();
   private readonly dirtyNumbers: Set<number>;
   private lastNumber: number;
+  private isWriteIncomplete: boolean;
 
-  constructor(storage: FamilyStorage, { chunks, migratedNumbers, damagedNumbers }: LoadedChunks) {
+  constructor(storage: FamilyStorage, { chunks, migratedNumbers, damagedNumbers, isWriteIncomplete }: LoadedStore) {
     this.storage = storage;
+    this.isWriteIncomplete = isWriteIncomplete;
     this.loadedChunks = chunks;
     this.dirtyNumbers = new Set(migratedNumbers);
     // A damaged chunk is never written to.
@@ -58,10 +76,18 @@ export class ChunkStore {
   async write(changes: readonly EntryChange[], seen: number): Promise<void> {
     if (changes.length === 0 && this.dirtyNumbers.size === 0) return;
     const texts = await runSliced(this.prepareTexts(changes, seen));
+    if (texts.size > 1) await this.markWriteIncomplete();
     for (const [chunkNumber, text] of [...texts].sort(([a], [b]) => b - a)) {
       await this.storage.write('chunk', chunkNumber, text);
       this.dirtyNumbers.delete(chunkNumber);
     }
+    if (this.isWriteIncomplete) await this.storage.write('value', IS_WRITE_INCOMPLETE.name, undefined);
+    this.isWriteIncomplete = false;
+  }
+
+  private async markWriteIncomplete(): Promise<void> {
+    this.isWriteIncomplete = true;
+    await this.storage.write('value', IS_WRITE_INCOMPLETE.name, 'true');
   }
 
   private *prepareTexts(changes: readonly EntryChange[], seen: number): Task<Map<number, string>> {
@@ -85,7 +111,7 @@ export class ChunkStore {
 
   private *indexLocations(): Task {
     for (const [chunkNumber, chunk] of this.loadedChunks) {
-      for (const { recordType, id } of listChunkRecords(chunk)) {
+      for (const { recordType, id } of listRefs(chunk)) {
         const locations = this.getLocations(recordType);
         const outdatedNumber = locations.get(id);
         if (outdatedNumber !== undefined) this.dirtyNumbers.add(outdatedNumber);
@@ -115,9 +141,10 @@ export class ChunkStore {
 
   private openChunk(chunkNumber: number): Entry[] {
     return getOrCreate(this.openChunks, chunkNumber, () => {
-      const { records = [], pending = [] } = this.loadedChunks.get(chunkNumber) ?? {};
+      const chunk = this.loadedChunks.get(chunkNumber);
+      if (!chunk) return [];
       this.loadedChunks.delete(chunkNumber);
-      return [...records.map((record) => ({ record })), ...pending].filter(
+      return listEntries(chunk).filter(
         ({ record }) => this.getLocations(record.recordType).get(record.id) === chunkNumber,
       );
     });

@@ -1,3 +1,4 @@
+import type { GroupSummary } from '@cleatbook/domain/records/deferred-group';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 
 /** A record with its sync state. They are stored in one chunk, so that they are written atomically. */
@@ -19,12 +20,19 @@ export interface ChunkV1 {
   entries: Entry[];
 }
 
+/** Confirmed records. Each is its own fields plus `shared`, which launch then parses only once. */
+export interface StoredGroup {
+  shared: Partial<SyncRecord>;
+  /** Only a history group has one. Its `records` stand on a line of their own, so that launch can skip them. */
+  summary?: GroupSummary;
+  records: Partial<SyncRecord>[];
+}
+
 export interface ChunkV2 {
   format: 2;
   /** The newest cursor that any record stored so far came with. */
   seen: number;
-  /** The confirmed records. Each is its own fields plus its group's `shared`, which launch then parses only once. */
-  groups: { shared: Partial<SyncRecord>; records: Partial<SyncRecord>[] }[];
+  groups: StoredGroup[];
   pending: Entry[];
 }
 

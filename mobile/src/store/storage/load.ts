@@ -1,14 +1,19 @@
+import { shiftDay, toDay } from '@cleatbook/domain/days';
+import type { DeferredGroup } from '@cleatbook/domain/records/deferred-group';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import type { Task } from '@cleatbook/domain/tasks';
 import { UserFacingError } from '@/services/user-facing-error';
-import { SETTINGS_FORMAT } from '../settings/storage';
-import { type Chunk, decodeChunk, listChunkRecords } from './chunk-codec';
+import { IS_WRITE_INCOMPLETE, SETTINGS_FORMAT } from '../settings/storage';
+import { type Chunk, decodeChunk, splitChunk } from './decode-chunk';
 import type { StoredTexts } from './family-storage';
 import { type Entry, STORE_FORMAT, type StoredChunk, type StoredValues } from './formats';
 import { migrateChunk, migrateValues } from './migrations';
 
-export interface LoadedChunks {
+/** Launch parses the history of this many days, so that Home's first render has little left to load. */
+const RECENT_DAYS = 365;
+
+interface LoadedChunks {
   /** By chunk number, in ascending order. */
   chunks: Map<number, Chunk>;
   migratedNumbers: number[];
@@ -18,6 +23,9 @@ export interface LoadedChunks {
 export interface LoadedStore extends LoadedChunks {
   recordSet: RecordSet;
   pending: Entry[];
+  historyGroups: DeferredGroup[];
+  hasDeferredGroups: boolean;
+  isWriteIncomplete: boolean;
   values: StoredValues;
   /** The values that a migration changed, in write order. An undefined value is a key to remove. */
   migratedValues: [name: string, value: unknown][];
@@ -36,16 +44,10 @@ function assertSupported(format: unknown): void {
     throw new UserFacingError('This data was saved by a newer Cleatbook. Update the app to open it.');
 }
 
-/** Runs for every record at launch, where a zod schema would cost more than parsing does. */
-function isRecord({ recordType, id, updatedAt }: SyncRecord): boolean {
-  return typeof recordType === 'string' && typeof id === 'string' && typeof updatedAt === 'string';
-}
-
 /** Undefined when `storedChunk` is damaged. A missing part makes the migration or the decoding throw a `TypeError`. */
-function readChunk(storedChunk: StoredChunk, now: number): Chunk | undefined {
+function readChunk(storedChunk: StoredChunk, historyLines: readonly string[], now: number): Chunk | undefined {
   try {
-    const chunk = decodeChunk(migrateChunk(storedChunk, now));
-    return typeof chunk.seen === 'number' && listChunkRecords(chunk).every(isRecord) ? chunk : undefined;
+    return decodeChunk(migrateChunk(storedChunk, now), historyLines);
   } catch {
     return undefined;
   }
@@ -55,9 +57,10 @@ function* parseChunks(texts: StoredTexts['chunk'], now: number): Task<LoadedChun
   const loaded: LoadedChunks = { chunks: new Map(), migratedNumbers: [], damagedNumbers: [] };
   const numberedTexts = texts.map(([name, text]) => [Number(name), text] as const).sort(([a], [b]) => a - b);
   for (const [chunkNumber, text] of numberedTexts) {
-    const storedChunk = parseJson(text) as StoredChunk | undefined;
+    const { outline, historyLines } = splitChunk(text);
+    const storedChunk = parseJson(outline) as StoredChunk | undefined;
     assertSupported(storedChunk?.format);
-    const chunk = storedChunk && readChunk(storedChunk, now);
+    const chunk = storedChunk && readChunk(storedChunk, historyLines, now);
     if (chunk) loaded.chunks.set(chunkNumber, chunk);
     else loaded.damagedNumbers.push(chunkNumber);
     if (chunk && storedChunk.format < STORE_FORMAT) loaded.migratedNumbers.push(chunkNumber);
@@ -82,15 +85,38 @@ function parseValues(texts: StoredTexts['value'], now: number): Pick<LoadedStore
   return { values, migratedValues: names.map((name) => [name, values[name]]) };
 }
 
+/** Yields each chunk's records, except those of `deferredGroups`. */
+function* readRecords(chunks: readonly Chunk[], deferredGroups: ReadonlySet<DeferredGroup>): Generator<SyncRecord[]> {
+  for (const { records, history, pending } of chunks) {
+    const historyRecords = history.filter((group) => !deferredGroups.has(group)).map((group) => group.read());
+    yield records.concat(
+      ...historyRecords,
+      pending.map((entry) => entry.record),
+    );
+  }
+}
+
 /** Parses and migrates a family's stored texts. Throws a `UserFacingError` if a newer release wrote any of them. */
 export function* loadStore(texts: StoredTexts, now: number): Task<LoadedStore> {
   const loadedValues = parseValues(texts.value, now);
   const loadedChunks = yield* parseChunks(texts.chunk, now);
   const chunks = [...loadedChunks.chunks.values()];
-  const recordSet = yield* RecordSet.build(chunks.map(listChunkRecords));
+  const historyGroups = chunks.flatMap((chunk) => chunk.history);
+  const isWriteIncomplete = IS_WRITE_INCOMPLETE.name in loadedValues.values;
+  const firstRecentDay = shiftDay(toDay(now), -RECENT_DAYS);
+  const deferredGroups = isWriteIncomplete ? [] : historyGroups.filter(({ lastDay }) => lastDay < firstRecentDay);
+  const recordSet = yield* RecordSet.build(readRecords(chunks, new Set(deferredGroups)), deferredGroups);
   // A kill during a split leaves an outdated copy in the lower chunk.
   const pending = chunks
     .flatMap((chunk) => chunk.pending)
     .filter(({ record }) => recordSet.stored(record.recordType, record.id) === record);
-  return { ...loadedValues, ...loadedChunks, recordSet, pending };
+  return {
+    ...loadedValues,
+    ...loadedChunks,
+    recordSet,
+    pending,
+    historyGroups,
+    hasDeferredGroups: deferredGroups.length > 0,
+    isWriteIncomplete,
+  };
 }

@@ -61,6 +61,10 @@ async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0
     await resync(context);
     return false;
   }
+  if (page.records.length > 0) await runSliced(recordStore.loadHistory());
+  // Damage that was found during the request has restarted the pull.
+  if (recordStore.checkpoint.cursor !== since || recordStore.checkpoint.after !== after)
+    return pullAll(context, 0, pushCursor);
   await runSliced(recordStore.receivePage(page));
   return page.more ? pullAll(context, 0, pushCursor) : true;
 }

@@ -8,9 +8,9 @@ type SetupStep = Omit<HomeRow, 'urgency'> & { urgency?: number };
 /** For this many days after an athlete was added, the setup steps come before a home session. */
 const SETUP_DAYS = 7;
 
-function getAssessmentSteps({ athletes, recordSet }: HomeContext): SetupStep[] {
+function getAssessmentSteps({ athletes, recordSet, today }: HomeContext): SetupStep[] {
   return athletes
-    .filter(({ id }) => recordSet.list('skillRating', id).length === 0)
+    .filter(({ id }) => recordSet.listRecent('skillRating', id, today).length === 0)
     .map(({ id: athleteId }) => ({
       id: `first-assessment:${athleteId}`,
       athleteId,

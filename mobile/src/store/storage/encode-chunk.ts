@@ -1,14 +1,6 @@
 import { groupBy } from '@cleatbook/domain/lists';
-import type { SyncRecord } from '@cleatbook/domain/records/registry';
-import { type CurrentChunk, type Entry, STORE_FORMAT } from './formats';
-
-/** A chunk in memory. */
-export interface Chunk {
-  seen: number;
-  /** The confirmed records. */
-  records: SyncRecord[];
-  pending: Entry[];
-}
+import { summarizeGroup } from '@cleatbook/domain/records/deferred-group';
+import { type Entry, STORE_FORMAT } from './formats';
 
 export interface EncodedEntry {
   entry: Entry;
@@ -28,23 +20,21 @@ function joinJson(entries: readonly EncodedEntry[]): string {
   return `[${entries.map(({ json }) => json).join()}]`;
 }
 
-/** Returns the JSON of a `CurrentChunk`. */
+function encodeGroup(sharedJson: string, entries: readonly EncodedEntry[]): string {
+  const records = entries.map(({ entry }) => entry.record);
+  const [first] = records;
+  const summary = first && !first.deleted && summarizeGroup(first.recordType, records);
+  return summary
+    ? `{"shared":${sharedJson},"summary":${JSON.stringify(summary)},"records":\n${joinJson(entries)}\n}`
+    : `{"shared":${sharedJson},"records":${joinJson(entries)}}`;
+}
+
+/** Returns the JSON of a `CurrentChunk`. Its odd lines, counted from 0, are the records of its history groups. */
 export function encodeChunk(entries: readonly EncodedEntry[], seen: number): string {
   const entriesByShared = groupBy(entries, ({ sharedJson }) => sharedJson);
   const pending = entriesByShared.get(undefined) ?? [];
-  entriesByShared.delete(undefined);
-  const groups = Array.from(entriesByShared, ([shared, group]) => `{"shared":${shared},"records":${joinJson(group)}}`);
+  const groups = [...entriesByShared].flatMap(([sharedJson, group]) =>
+    sharedJson ? encodeGroup(sharedJson, group) : [],
+  );
   return `{"format":${STORE_FORMAT},"seen":${seen},"groups":[${groups.join()}],"pending":${joinJson(pending)}}`;
-}
-
-/** Completes the parsed records in place, so that launch copies none. */
-export function decodeChunk({ seen, groups, pending }: CurrentChunk): Chunk {
-  const records: SyncRecord[] = [];
-  for (const { shared, records: partialRecords } of groups)
-    records.push(...partialRecords.map((record) => Object.assign(record, shared) as SyncRecord));
-  return { seen, records, pending };
-}
-
-export function listChunkRecords({ records, pending }: Chunk): readonly SyncRecord[] {
-  return records.concat(pending.map((entry) => entry.record));
 }

@@ -1,0 +1,79 @@
+import type { Day } from '../days';
+import { compareText } from '../lists';
+import { getDefinition, getParents, type SyncRecord } from './registry';
+
+const SEPARATOR = ' ';
+
+/** What decides, without parsing a group of records, whether a query could match one of them. */
+export interface GroupSummary {
+  /** The greatest value of the type's `historyField`. */
+  lastDay: Day;
+  /** The distinct values of `id`, of the parent fields and of the other indexed fields, separated by spaces. */
+  keys: Record<string, string>;
+}
+
+/** Stored records of one type that have not been parsed yet. None is deleted, and no other group has one of them. */
+export interface DeferredGroup extends GroupSummary {
+  recordType: string;
+  /** Parses the records on the first call. */
+  read(): readonly SyncRecord[];
+}
+
+/** Returns undefined if `type` has no `historyField`. */
+export function summarizeGroup(type: string, records: readonly SyncRecord[]): GroupSummary | undefined {
+  const { historyField, indexedFields = [] } = getDefinition(type) ?? {};
+  if (!historyField) return undefined;
+  const listValues = (field: string): string[] => [...new Set(records.map((record) => record[field] as string))];
+  const keyFields = ['id', ...getParents(type).map(({ field }) => field), ...indexedFields].filter(
+    (field) => field !== historyField,
+  );
+  return {
+    lastDay: listValues(historyField).reduce((lastDay, day) => (day > lastDay ? day : lastDay), ''),
+    keys: Object.fromEntries(keyFields.map((field) => [field, listValues(field).join(SEPARATOR)])),
+  };
+}
+
+/** False only if no record of the group has `value` in `field`. */
+function mayHaveValue({ keys }: GroupSummary, field: string, value: string): boolean {
+  return keys[field]?.includes(value) ?? true;
+}
+
+export function listGroupIds({ keys }: GroupSummary): string[] {
+  return keys.id?.split(SEPARATOR) ?? [];
+}
+
+export function sortNewestFirst(groups: readonly DeferredGroup[]): DeferredGroup[] {
+  return [...groups].sort((a, b) => compareText(b.lastDay, a.lastDay));
+}
+
+/** Returns those of `groups`, which are of one type, that could have a record with `value` in `field`. */
+export function selectGroupsByValue(groups: readonly DeferredGroup[], field: string, value: string): DeferredGroup[] {
+  const isHistoryField = field === getDefinition(groups[0]?.recordType ?? '')?.historyField;
+  return groups.filter((group) => (isHistoryField ? group.lastDay >= value : mayHaveValue(group, field, value)));
+}
+
+/**
+ * Returns the next of `groups` (newest first) to load for the records that match `filter`, back to the last one up to
+ * `from`: those that end on or after `from`, or else the newest that could have a later one than `loadedRecords` has.
+ */
+export function selectRecentGroups(
+  groups: readonly DeferredGroup[],
+  loadedRecords: readonly SyncRecord[],
+  filter: Readonly<Record<string, string>>,
+  from: Day,
+): DeferredGroup[] {
+  const conditions = Object.entries(filter);
+  const mayMatch = (group: DeferredGroup): boolean =>
+    conditions.every(([field, value]) => mayHaveValue(group, field, value));
+  const newestGroup = groups.find(mayMatch);
+  if (!newestGroup) return [];
+  const { recordType, lastDay } = newestGroup;
+  if (lastDay >= from) return groups.filter((group) => group.lastDay >= from && mayMatch(group));
+
+  const historyField = getDefinition(recordType)?.historyField ?? '';
+  const hasLaterRecord = loadedRecords.some((record) => {
+    const day = record[historyField] as Day;
+    return day > lastDay && day <= from && conditions.every(([field, value]) => record[field] === value);
+  });
+  return hasLaterRecord ? [] : [newestGroup];
+}
