@@ -4,7 +4,7 @@ import { expect, test } from './fixtures';
 
 /** Thursday at 16:45 in New York. */
 const time = '2027-03-11T21:45Z';
-const REVIEW = 'Review Sam: vs Northside';
+const REVIEW = 'Review Sam: at Northside';
 const LOG = 'Log Mia: Practice';
 const PRACTICE = 'practices:2027-03-11';
 

@@ -19,6 +19,25 @@ test.each([
 });
 
 test.each([
+  ['CANCELED: Lakeside U13 Practice', 'Practice'],
+  ['Canceled', 'Canceled'],
+])('the short title of the canceled event "%s" is "%s"', (title, expected) => {
+  const recordSet = createRecordSet(
+    record('calendarFeed', { id: 'feed', name: 'Lakeside U13' }),
+    record('feedEvent', { id: 'club', type: 'practice', title, cancelled: true }),
+  );
+  expect(formatShortTitle(recordSet, findOccurrence(recordSet, 'sam', 'club')!)).toBe(expected);
+});
+
+test.each([
+  ['home', 'vs Northside'],
+  ['away', 'at Northside'],
+] as const)('the short title of a game marked %s is "%s"', (homeAway, expected) => {
+  const recordSet = createRecordSet(record('event', { id: 'game', opponent: 'Northside', homeAway }));
+  expect(formatShortTitle(recordSet, findOccurrence(recordSet, 'sam', 'game')!)).toBe(expected);
+});
+
+test.each([
   ['Memorial Field, 120 Main Street, Springfield, NJ 07081', 'Memorial Field'],
   ['Field 3, Oak Park', 'Field 3, Oak Park'],
   ['Oak Park, 3', 'Oak Park, 3'],

@@ -60,11 +60,11 @@ export function nearDate(day: Day, today: Day): string {
 }
 
 /** The end of a sentence about the past: "today", "on Tuesday", "on Dec 12". */
-export function pastDate(day: Day, today: Day): string {
+export function pastDate(day: Day, today: Day, formatWeekday = longWeekday): string {
   const distance = daysBetween(today, day);
   return (
     NEAR_DAYS[distance]?.toLowerCase() ??
-    `on ${distance < 0 && distance > -7 ? longWeekday(day) : shortDate(day, today)}`
+    `on ${distance < 0 && distance > -7 ? formatWeekday(day) : shortDate(day, today)}`
   );
 }
 

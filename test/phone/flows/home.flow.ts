@@ -10,10 +10,12 @@ import {
   goOffline,
   goOnline,
   launchApp,
+  listRequests,
   press,
   readStoredRecords,
   relaunchApp,
   runOnSecondPhone,
+  sendToBackground,
   stubRoute,
 } from '../harness';
 
@@ -45,7 +47,7 @@ const BUSY_DAY = {
 
 async function leaveReviewDraft() {
   await launchApp(BUSY_DAY);
-  await press('Review Sam: vs Northside');
+  await press('Review Sam: at Northside');
   await fill('Strengths', 'Found space');
   await relaunchApp({ now: '2027-04-10T18:00' });
 }
@@ -66,6 +68,14 @@ flow('a tap on the selected row opens its event', async () => {
   await launchApp(BUSY_DAY);
   await press(/^Mia: Practice/);
   expectVisible('Edit event');
+});
+
+flow('a practice logged just before the app is left is pushed', async () => {
+  await launchApp(BUSY_DAY);
+  await press('Log Mia: Practice');
+  await sendToBackground();
+  expect(listRequests('POST /sync/push')).toHaveLength(1);
+  expectAbsent('Undo');
 });
 
 flow('a double tap on Log does not log the next row', async () => {

@@ -199,7 +199,7 @@ flow('a pinned video appears on its drill', async () => {
 
 flow('the home setup sets the week’s lights', async () => {
   await launchAt(PLAN_PATH);
-  await press(/^Home setup/);
+  await press('Have a wall, goal or helper?');
   await press('2');
   await press('Wall');
   await press('Done');

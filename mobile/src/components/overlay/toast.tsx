@@ -35,7 +35,7 @@ export function useToastClearance(height: number, isActive: boolean): void {
   }, [height, isActive]);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToast.setState({ toast: undefined });
 }
 

@@ -68,7 +68,7 @@ export function SyncBadge({ status, clipCount, onPress }: Props): ReactNode {
       {content}
     </Press>
   ) : (
-    <View role="img" aria-label={label} style={styles.badge}>
+    <View role="img" aria-label={label} style={[styles.badge, !isLargeType && styles.onKey]}>
       {content}
     </View>
   );
@@ -76,6 +76,8 @@ export function SyncBadge({ status, clipCount, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   badge: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // As wide as "Pending", so that a save does not wrap the name beside it and resize the key.
+  onKey: { minWidth: 62, justifyContent: 'flex-end' },
   pill: { minHeight: size.target, paddingHorizontal: 14, borderRadius: radius.round, backgroundColor: color.control },
   round: { paddingHorizontal: 11 },
 });

@@ -2,6 +2,7 @@ import { type Day, daysBetween, weekStart } from '@cleatbook/domain/days';
 import { formatDistance } from '@cleatbook/domain/fitness/distance';
 import { formatOpponent } from '@cleatbook/domain/games/results';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
+import { removeTeamPrefix } from '@cleatbook/domain/schedule/short-text';
 import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { details, longWeekday, nearDate } from '@/components/format';
@@ -10,7 +11,7 @@ import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { ValueChip } from '@/components/page/value-chip';
 import { open } from '@/features/app/navigation';
-import { useRemove } from '@/features/records/use-records';
+import { useRecordStore, useRemove } from '@/features/records/use-records';
 import { useUnit } from './use-unit';
 
 /** An earlier day of this week goes by its name. */
@@ -24,7 +25,8 @@ function formatRepetitions({ sets, reps }: ActiveRecord<'workout'>): string | un
 }
 
 export function WorkoutRow({ workout, today }: { workout: ActiveRecord<'workout'>; today: Day }): ReactNode {
-  const { id, title, distanceKm, intensity, drillIds } = workout;
+  const { id, distanceKm, intensity, drillIds } = workout;
+  const title = useRecordStore(({ recordSet }) => removeTeamPrefix(recordSet, workout));
   const unit = useUnit();
   const removeWorkout = useRemove('workout', 'Workout');
   return (

@@ -4,7 +4,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { pastDate } from '@/components/format';
+import { pastDate, shortWeekday } from '@/components/format';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useSyncStatus } from '@/features/sync/use-sync-status';
 import { useUnsentClips } from '@/features/videos/use-unsent-clips';
@@ -14,12 +14,13 @@ import { AthleteCard } from './athlete-card';
 
 /** The width of a card that scrolls, as a fraction of the list's, so that the next card shows. */
 const CARD_FRACTION = { regular: 0.44, narrow: 0.6, largeType: 0.85 };
-const MIN_TWO_CARD_WIDTH = 320;
+const MIN_TWO_CARD_WIDTH = 350;
 
 function formatLastActivity(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, today: Day): string {
+  const formatDay = (day: Day): string => pastDate(day, today, shortWeekday);
   const activity = getLastActivity(recordSet, athlete.id, today);
-  if (activity) return `${activity.label} ${pastDate(activity.day, today)}`;
-  return athlete.createdAt ? `Added ${pastDate(toDay(Date.parse(athlete.createdAt)), today)}` : 'No activity yet';
+  if (activity) return `${activity.label} ${formatDay(activity.day)}`;
+  return athlete.createdAt ? `Added ${formatDay(toDay(Date.parse(athlete.createdAt)))}` : 'No activity yet';
 }
 
 function getCardWidth(listWidth: number, cardCount: number, isLargeType: boolean): number {

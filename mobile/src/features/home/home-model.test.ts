@@ -130,6 +130,14 @@ describe('event rows', () => {
     expect(getEventLabels(records)).toEqual(['Practice, 17:00, Logged 30 min']);
   });
 
+  test.each([
+    [{ teamScore: 2, oppScore: 1 }, 'Won 2–1'],
+    [{ teamScore: null, oppScore: null }, 'Reviewed'],
+  ])('a game reviewed with %o shows "%s"', (score, expected) => {
+    const records = [createEvent('Cup', '03-10', 10, { type: 'game' }), record('gameReview', { id: 'Cup', ...score })];
+    expect(getEventLabels(records)).toEqual([`Cup, 10:00, ${expected}`]);
+  });
+
   test('a canceled event offers no log', () => {
     const [row] = getRows([record('calendarFeed', { id: 'feed' }), record('feedEvent', { cancelled: true })]);
     expect(row).toMatchObject({ action: { title: 'Open' }, details: [{ value: 'Canceled' }, {}] });

@@ -3,8 +3,9 @@ import type { ActiveRecord, RecordType } from '@cleatbook/domain/records/registr
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { createSettingsObserver, type Setting, type SettingReader } from '@/store/local-settings';
 import type { RecordStoreState } from '@/store/record-store';
-import { showToast, TOAST_DURATION_MS } from '@/components/overlay/toast';
+import { hideToast, showToast, TOAST_DURATION_MS } from '@/components/overlay/toast';
 import { useSession } from '@/features/app/context';
+import { useServices } from '@/services/context';
 import { useFocusedStore } from './use-focused-store';
 
 /** Selects a value from the record store. A screen that is not focused does not re-render. */
@@ -62,9 +63,19 @@ export function useSettingReader(): SettingReader {
 /** Makes any changes to records, says so, and keeps them from the server until Undo has passed. */
 export function useUndoable(): (message: string, change: () => void) => void {
   const { records } = useSession();
+  const { device } = useServices();
   return (message, change) => {
     const { undo, commit } = records.undoable(change);
-    setTimeout(commit, TOAST_DURATION_MS);
+    // Timers stop in the background, where the change would stay unsent until the app is opened again.
+    const unsubscribe = device.onForeground((isInForeground) => {
+      if (isInForeground) return;
+      hideToast();
+      commit();
+    });
+    setTimeout(() => {
+      unsubscribe();
+      commit();
+    }, TOAST_DURATION_MS);
     showToast(message, { title: 'Undo', onPress: undo });
   };
 }

@@ -1,6 +1,8 @@
 import { type Day, daysBetween } from '@cleatbook/domain/days';
+import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
+import { formatShortLocation, formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay, type WallTime } from '@cleatbook/domain/schedule/wall-time';
 import type { AgendaItem } from '@cleatbook/domain/today/agenda';
 import { capitalized } from '@cleatbook/domain/words';
@@ -16,6 +18,7 @@ import { Row } from '@/components/page/row';
 import { SwipeToDelete } from '@/components/page/swipe-to-delete';
 import { Text } from '@/components/text';
 import { open } from '@/features/app/navigation';
+import { useRecordStore } from '@/features/records/use-records';
 import { useMetrics } from '@/theme/metrics';
 import { space } from '@/theme/tokens';
 import { openOccurrence, useDeleteOccurrence } from './use-schedule';
@@ -31,9 +34,10 @@ interface Props {
   showsDate: boolean;
 }
 
-function formatTitle(occurrence: Occurrence): string {
-  const { title, opponent } = occurrence;
-  return opponent && title === TYPE_NAMES.game ? `vs ${opponent}` : eventHeading(occurrence);
+/** A title that the family typed stays whole. */
+function formatTitle(recordSet: RecordSet, occurrence: Occurrence): string {
+  const isOwnTitle = occurrence.source.kind !== 'feed' && occurrence.title !== TYPE_NAMES.game;
+  return isOwnTitle ? eventHeading(occurrence) : formatShortTitle(recordSet, occurrence);
 }
 
 function formatStart({ day: firstDay, start, allDay }: Occurrence, day: Day): string {
@@ -44,7 +48,8 @@ function formatStart({ day: firstDay, start, allDay }: Occurrence, day: Day): st
 export const ScheduleRow = memo(function ScheduleRow({ item, hasOtherVersion, day, now, showsDate }: Props): ReactNode {
   const { event: occurrence, log, excuse, offer } = item;
   const deleteOccurrence = useDeleteOccurrence();
-  const { id, title, cancelled, lastDay, homeAway, location, notes, reminderMinutes, source } = occurrence;
+  const { id, title, cancelled, lastDay, homeAway, notes, reminderMinutes, source } = occurrence;
+  const shortTitle = useRecordStore(({ recordSet }) => formatTitle(recordSet, occurrence));
   const { isLargeType, isNarrow } = useMetrics();
   const isToday = now.startsWith(day);
   const isDone = !!log;
@@ -53,7 +58,7 @@ export const ScheduleRow = memo(function ScheduleRow({ item, hasOtherVersion, da
   // A narrow row has no room for the button. The event's own page has it.
   const isReviewOffered = isReviewDue && !isNarrow;
   const hasReminder = !!reminderMinutes && !status && occurrence.start > now;
-  const venue = details(homeAway && capitalized(homeAway), location);
+  const venue = details(homeAway && capitalized(homeAway), formatShortLocation(occurrence));
   const heading = eventHeading(occurrence);
   const formatDay = showsDate ? weekdayDate : shortWeekday;
   const accessibleDetails = details(
@@ -74,7 +79,7 @@ export const ScheduleRow = memo(function ScheduleRow({ item, hasOtherVersion, da
     <SwipeToDelete id={id} label={`Delete ${title}`} onDelete={() => void deleteOccurrence(occurrence)}>
       <Row
         label={`${heading} ${accessibleDetails}`}
-        title={formatTitle(occurrence)}
+        title={shortTitle}
         tone={tone}
         detail={details(
           status,

@@ -128,9 +128,9 @@ export function HomeSessionSection({ athlete }: Props): ReactNode {
   );
 }
 
-/** The Plan tab's last card. */
+/** The Plan tab's last card. Until the home setup is known, `HomeSessionSection` asks for it instead. */
 export function TrainingLinks({ athlete }: Props): ReactNode {
-  const { sessionsPerWeek, available } = getHomePlan(useRecordSet(), athlete.id);
+  const { sessionsPerWeek, available, isHomeKnown } = getHomePlan(useRecordSet(), athlete.id);
   const [isSetupOpen, setIsSetupOpen] = useState(false);
   const setup = details(
     sessionsPerWeek > 0 ? `${sessionsPerWeek} a week` : 'Off',
@@ -140,12 +140,14 @@ export function TrainingLinks({ athlete }: Props): ReactNode {
     <>
       <RowGroup>
         <Row title="All drills" onPress={() => open('/drills', { athleteId: athlete.id })} />
-        <Row
-          title="Home setup"
-          detail={setup}
-          label={details('Home setup', setup)}
-          onPress={() => setIsSetupOpen(true)}
-        />
+        {isHomeKnown && (
+          <Row
+            title="Home setup"
+            detail={setup}
+            label={details('Home setup', setup)}
+            onPress={() => setIsSetupOpen(true)}
+          />
+        )}
       </RowGroup>
       {isSetupOpen && <HomeSetupPanel athleteId={athlete.id} onClose={() => setIsSetupOpen(false)} />}
     </>

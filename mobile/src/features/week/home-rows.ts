@@ -1,4 +1,4 @@
-import { formatShortTitle } from '@cleatbook/domain/schedule/short-text';
+import { formatShortLocation, formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import { type ClubChange, listClubChanges } from '@cleatbook/domain/today/club-changes';
 import { type HomeContext, type HomeRow, URGENCY } from '@/features/home/home-row';
@@ -25,7 +25,7 @@ function createChangeRow(change: ClubChange, { recordSet, formatDay, formatTime 
       { facts: [CHANGE_TITLES[kind]] },
       { facts: [previousTime ? `Now ${formatStart(event)}` : formatStart(event)] },
       { facts: [previousTime && `Was ${formatStart(previousTime)}`] },
-      { facts: [previousLocation && event.location && `Now at ${event.location}`] },
+      { facts: [previousLocation && event.location && `Now at ${formatShortLocation(event)}`] },
     ],
     action: { title: 'Got it', run: ({ session }) => markChangeSeen(session.settings, key) },
     open: ({ open }) => open('/event-details', { athleteId, id }),

@@ -80,6 +80,22 @@ test('a background sync sends nothing while sync is off', async () => {
   expect(await onServer()).toEqual([]);
 });
 
+test('a change committed in the background is pushed', async () => {
+  phone.isInForeground = false;
+  phone.session.sync.start();
+  phone.records.undoable(() => save('run')).commit();
+  await expect.poll(onServer).toMatchObject([{ id: 'run' }]);
+});
+
+test('a change committed in the background is not pushed while sync is off', async () => {
+  phone.isInForeground = false;
+  phone.session.settings.set(SYNC_ENABLED, false);
+  phone.session.sync.start();
+  phone.records.undoable(() => save('run')).commit();
+  await phone.session.sync.runCycle({ isPullOnly: true });
+  expect(await onServer()).toEqual([]);
+});
+
 test('cycles that are requested together push a change once', async () => {
   const post = vi.spyOn(phone.session.http, 'post');
   save('run');

@@ -65,7 +65,7 @@ export class SyncEngine {
     this.subscriptions = [
       recordStore.state.subscribe(({ queue }, previous) => {
         // A cycle that is transferring takes the change along. Only a long poll is aborted for it.
-        if (queue !== previous.queue && !this.isTransferring && recordStore.hasOutgoing()) this.restart();
+        if (queue !== previous.queue && !this.isTransferring && recordStore.hasOutgoing()) this.pushChanges();
       }),
       settings.subscribe(SYNC_ENABLED, () => this.restart()),
       this.device.onConnection((isConnected) => this.handleConnection(isConnected)),
@@ -105,6 +105,12 @@ export class SyncEngine {
     this.failureCount = 0;
     if (!isConnected) this.setState({ connection: 'offline' });
     if (!this.activeCycle && this.state.getState().connection !== 'online') this.scheduleCycle(0, 0);
+  }
+
+  /** In the background it runs one cycle without a timer, since Android suspends timers there. */
+  private pushChanges(): void {
+    if (this.isInForeground) this.restart();
+    else if (this.localStore.settings.get(SYNC_ENABLED)) this.runCycle().catch(() => undefined);
   }
 
   private restart(): void {

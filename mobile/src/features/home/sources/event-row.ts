@@ -1,4 +1,5 @@
 import { getMinutesUntilStart } from '@cleatbook/domain/games/pending';
+import { formatResult } from '@cleatbook/domain/games/results';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { formatShortLocation, formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay } from '@cleatbook/domain/schedule/wall-time';
@@ -22,7 +23,7 @@ export function logWorkout(
 }
 
 function getLogSummary(log: Log): string {
-  return log.recordType === 'workout' ? `Logged ${log.durationMin} min` : 'Reviewed';
+  return log.recordType === 'workout' ? `Logged ${log.durationMin} min` : (formatResult(log) ?? 'Reviewed');
 }
 
 function getTimeFacts(event: Occurrence, { today, formatDay, formatTime }: HomeContext): string[] {
