@@ -7,21 +7,21 @@ export type Activity = EventType | 'other';
 const ACTIVITY_PATTERNS: [Activity, RegExp][] = [
   [
     'other',
-    /\b(deadline|due|registration|sign[- ]?ups?|fees?|payment|orders?|pick[- ]?up (day|night)|volunteers?|duty|check[- ]?in|watch(ing)?|film|video|referees?|coaches|hotel|travel (day|to))\b/i,
+    /\b(deadline|due|registration|sign[- ]?ups?|fees?|payment|orders?|pick[- ]?up (day|night)|(kits?|jerseys?|uniforms?|gear) (pick[- ]?up|collection|fitting|hand[- ]?out|return)|volunteers?|duty|check[- ]?in|watch(ing)?|film|video|referees?|coaches|hotel|travel (day|to))\b/i,
   ],
   ['game', /\b(practi[cs]e|training) (game|match)\b/i],
   ['practice', /\bpracti[cs]es?\b/i],
   [
     'training',
-    /\b(trainings?|clinic|camp|conditioning|fitness|agility|(skills?|keepers?|technical) (session|night))\b/i,
+    /\b(trainings?|clinic|camp|conditioning|fitness|agility|(foot)?skills|weight room|(skill|keepers?|technical) (session|night))\b/i,
   ],
   [
     'other',
-    /\b(meeting|party|dinner|lunch|breakfast|pizza|banquet|picnic|bbq|potluck|social|bonding|celebration|ceremony|awards?|medals|presentation|trip|outing|parade|photos?|pictures?|fundraiser)\b/i,
+    /\b(meeting|party|dinner|lunch|breakfast|pizza|pasta|game night|banquet|picnic|bbq|potluck|social|bonding|celebration|ceremony|awards?|medals|presentation|trip|outing|parade|photos?|pictures?|fundraiser)\b/i,
   ],
   [
     'game',
-    /\b(games?|match(es|day)?|fixture|scrimmages?|friendly|tournament|tourney|jamboree|play-?offs?|championships?|invitational|shootout|cup|showcase|(semi|quarter)?finals?)\b/i,
+    /\b(games?|match(es|day)?|fixture|scrimmages?|friendly|tournament|tourney|jamboree|play-?offs?|championships?|invitational|shootout|(section|region)als|cup|showcase|(semi|quarter)?finals?)\b/i,
   ],
   ['rest', /\b((spring|summer|fall|autumn|winter|holiday|thanksgiving|christmas|easter|term) break|rest day)\b/i],
 ];
@@ -29,8 +29,8 @@ const ACTIVITY_PATTERNS: [Activity, RegExp][] = [
 const NO_ACTIVITY =
   /\bno (\w+ )?(practi[cs]e|training|game|match|session|soccer|football)(e?s)?\b|\b(day off|off day|off week|bye)\b/i;
 /** Mentions another event, as in "Team dinner after practice". */
-const REFERENCE = /\b(after|before|following|instead of|pre|post)[- ](the |our )?\w+/gi;
-const CLAUSE_SEPARATOR = /\s[-–—|/]\s|[:;,()[\]*!]/;
+const REFERENCE = /\b(after|before|following|instead of|pre|post)[- ](the |our )?\w+( (game|match))?/gi;
+const CLAUSE_SEPARATOR = /\s[-–—|/]\s|[:;,()[\]*!·•]/;
 export const REPLACEMENT = /\b(instead(?! of)|only)\b/i;
 
 export function splitClauses(text: string): string[] {

@@ -20,17 +20,48 @@ const NOTE_WORDS =
   /\b(field|pitch|court|home|away|neutral|league|division|group|round|week|arrive|wear|bring|kits?|jerseys?|uniforms?|kick[- ]?off|make[- ]?up|rescheduled|moved|updated|tentative|confirmed|indoor|outdoor|tb[adc])\b|\d:\d|\d ?[ap]m\b/i;
 const AGE_GROUP = /\b([bg]?u-?\d{1,2}[bg]?|\d{1,2}u|[bg]?20[012]\d[bg]?|\d\d[bg])\b/i;
 const CLUB_WORDS = /\b([a-z]?fc|[a-z]?sc|united|city|town|rovers|rangers|athletic|academy)\b/i;
+const SQUAD_WORD = /^(red|blue|white|black|green|gold|silver|gr[ae]y|navy|orange|purple|north|south|east|west)$/i;
 const VENUE =
-  /\b(park|fields?|complex|stadium|arena|cent(er|re)|dome|gym|pitch|turf|grounds?|sportsplex|fieldhouse|clubhouse|facility|elementary|middle school|rec|home)( #?\w{1,2})?$|^\d{1,2}(:\d\d| ?[ap]m)/i;
+  /\b(park|commons|fields?|complex|stadium|arena|cent(er|re)|dome|gym|pitch|turf|grounds?|sportsplex|fieldhouse|clubhouse|facility|elementary|middle school|rec|home)( #?\w{1,2})?$|^\d{1,2}(:\d\d| ?[ap]m)/i;
 const PLACEHOLDER =
-  /^(tb[adc]\b.*|unknown|opponent( tb[adc])?|(to be|winners?|losers?|runner[- ]up) .*|(#?\d|[a-z]\d)( seed)?|\?*)$/i;
+  /^(tb[adc]\b.*|unknown|opponent( tb[adc])?|to be .*|(#?\d|[a-z]\d)|play-?offs?|tournament|championship|(semi|quarter)?-?finals?|game|match|scrimmage|friendly|kids|parents|coaches|players|\?*)$|\b(winners?|losers?|runners?[- ]up|seed|bracket|\d(st|nd|rd|th) (place|in)|(pool|group) \w)\b/i;
+/** Words that describe a game or a squad, and name no team. */
+const LABEL_WORDS =
+  /\b(soccer|football|futsal|boys|girls|varsity|jv|freshman|[bg]?u-?\d{1,2}[bg]?|\d{1,2}u|league|week|round|pool|play|group|stage|home|away|first|last|season|opener|homecoming|(section|region|nation)al|district|conference|state|make[- ]?up|of|for|the|\d+(st|nd|rd|th)?)\b/gi;
+const COMPETITION = /\b(cup|tournament|tourney|play-?offs?|championship|showcase|(section|region)als|invitational)$/i;
+/** Teams are called "Hawks" or "Waves". These plurals are what places are called. */
+const PLACE_PLURAL = /\b(falls|hills|heights|gardens|meadows|oaks|pines|woods|springs|lakes|farms|acres|downs|flats|lanes|courts|sports)$/i;
+/** Where a name ends and a remark begins: a symbol, a score, a time, or a word that no team's name goes on with. */
+const NAME_END = new RegExp(
+  [
+    /[,|@·•*!;~]|:\s|\s[/+]\s|(?<=\S)\s*\p{So}/u,
+    /\s([wltd] )?\d+ ?[-:] ?\d\d?(\s|$)(?<!\d\d-\d\d\s?)|\s\d{1,2}([:.]\d\d| ?[ap]m\b)/u,
+    /(?<=\S)\s(at|(on|in|for) (the|field|pitch|turf|\w+day|\d+)|ko|kick[- ]?off|arriv(e|al)|meet|wear|bring|re-?scheduled|moved|updated|make[- ]?up)\b/u,
+    /(?<=\S)\s(new (time|date|venue|location)|(time|date|venue|location|field) (changed?|tb[adc])|(field|pitch|court) #?\d+|(league |cup |home |away )?(game|match|scrimmage|friendly))\b/u,
+    /\s(home|away)\s*$/u,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'iu',
+);
 const BRACKETS = /\s*[([][^()[\]]*[)\]]/g;
 /** A coach's surname or a color that tells one club's teams apart, as in "Otters (Pell)". */
 const NAME_SUFFIX = /^ \(\p{Lu}\p{Ll}[\p{L}’'-]+\)$/u;
 
-export const isVenue = (name: string): boolean => VENUE.test(name);
+export const isVenue = (name: string): boolean => VENUE.test(name) && !AGE_GROUP.test(name);
 export const isPlaceholder = (name: string): boolean => PLACEHOLDER.test(name);
 export const hasClubWords = (name: string): boolean => CLUB_WORDS.test(name) || AGE_GROUP.test(name);
+
+/** Whether `name` is a team's on its face, where it could also be a place's. */
+export function looksLikeTeam(name: string): boolean {
+  return hasClubWords(name) || (/[^su’']s$/.test(name) && !PLACE_PLURAL.test(name) && !isVenue(name));
+}
+
+/** Whether `text` stands where a team's name would without being one, as "Week 3" or "State Cup" does. */
+export function isLabel(text: string): boolean {
+  const otherWords = text.replace(LABEL_WORDS, '').trim();
+  return !/\p{L}/u.test(otherWords) || COMPETITION.test(otherWords);
+}
 
 function isNote(text: string): boolean {
   return NOTE_WORDS.test(text) || isVenue(text) || !!getActivity(text);
@@ -40,7 +71,8 @@ function isNote(text: string): boolean {
 function continuesName(previous: string, next: string): boolean {
   if (!previous || !next || isNote(next) || isNote(previous)) return false;
   const isClubCode = /^[A-Z]{2,6}$/.test(previous);
-  return isClubCode || (AGE_GROUP.test(previous) && previous.includes(' ') && /^\p{Lu}\S*$/u.test(next));
+  const isNumbered = /\d/.test(previous) && previous.includes(' ');
+  return isClubCode || SQUAD_WORD.test(next) || (isNumbered && /^\p{Lu}\S*$/u.test(next));
 }
 
 function splitNames(text: string): string[] {
@@ -66,12 +98,12 @@ function trimName(name = ''): string {
 
 function getLastName(text: string): string {
   const name = splitNames(`${removeAnnotations(text).split(/[:|]/).at(-1)} `).at(-1);
-  return trimName(name?.replace(GAME_LABEL, ''));
+  return trimName(name?.replace(GAME_LABEL, '').replace(/^\s*#\d+\s/, ''));
 }
 
 export function getFirstName(text: string): string {
-  const [name = ''] = splitNames(removeAnnotations(text).split(/[,|@]|:\s|\sat\s/i)[0] ?? '');
-  return trimName(name.replace(/\s(\d+ ?[-:] ?\d( .*)?|\d{1,2}(:\d\d| ?[ap]m).*|(field|pitch) #?\d+|home|away)$/i, ''));
+  const words = removeAnnotations(text).replace(/^\s*((home|away):|#\d+\s|\p{So}+)/iu, '');
+  return trimName(splitNames(words.slice(0, NAME_END.exec(words)?.index))[0]);
 }
 
 export function parseMatchup(line: string): Matchup | undefined {
@@ -82,6 +114,10 @@ export function parseMatchup(line: string): Matchup | undefined {
     const first = getLastName(text.slice(0, match.index));
     return { separator, first, second: getFirstName(text.slice(match.index + match[0].length)) };
   }
+  // A fixture list may give only the opponent and the side, as in "Cove Rovers (A)".
+  const fixtureName = /^([^:()]+) \((h|a|home|away)\)$/i.exec(text)?.[1];
+  if (fixtureName && !DASH.test(fixtureName) && !isNote(fixtureName) && !isLabel(fixtureName) && looksLikeTeam(fixtureName))
+    return { separator: 'versus', first: '', second: trimName(fixtureName) };
   const [before, after, ...others] = text.split(DASH);
   if (!before || !after || others.length > 0) return undefined;
   const [first, second] = [getLastName(before), getFirstName(after)];

@@ -26,6 +26,21 @@ test.for<[title: string, type?: string, opponent?: string, homeAway?: string]>([
   ['Harbor vs TBD', 'game', undefined, 'home'],
   ['Harbor vs Winner of Group B', 'game', undefined, 'home'],
   ['Game 5 vs Falcons', 'game', 'Falcons', 'home'],
+  ['Week 3 vs Falcons', 'game', 'Falcons', 'home'],
+  ['County Cup vs Falcons', 'game', 'Falcons', 'home'],
+  ['Harbor vs Falcons · arrive 1:00 PM', 'game', 'Falcons', 'home'],
+  ['Harbor vs Falcons *NEW TIME*', 'game', 'Falcons', 'home'],
+  ['Harbor vs Falcons on Field 3', 'game', 'Falcons', 'home'],
+  ['Harbor vs Falcons W 3-1', 'game', 'Falcons', 'home'],
+  ['Harbor vs Falcons 11-12 Red', 'game', 'Falcons 11-12 Red', 'home'],
+  ['Harbor vs Prime Time FC', 'game', 'Prime Time FC', 'home'],
+  ['Harbor vs Bracket A Winner', 'game', undefined, 'home'],
+  ['Harbor vs Westmere at Westmere High School', 'game', 'Westmere', 'away'],
+  ['Falcons (H) vs Harbor (A)', 'game', 'Falcons', 'away'],
+  ['Hilltop Rovers (A)', 'game', 'Hilltop Rovers', 'away'],
+  ['Harbor at Camp Hill Lions', 'game', 'Camp Hill Lions', 'away'],
+  ['Game @ Green Geckos', 'game', 'Green Geckos', 'away'],
+  ['Practice jersey pickup'],
   ['Falcons vs Eagles', 'game'],
   ['Game at Oakwood', 'game'],
   ['Spring Break Tournament', 'game'],
@@ -45,6 +60,13 @@ test.for<[title: string, type?: string, opponent?: string, homeAway?: string]>([
 });
 
 test.for([
+  ['Cedar Falls Sports Complex', 'Cedar Falls'],
+  ['Cedar Falls Field 2, 10 Mill Road', undefined],
+])('"at Cedar Falls" with the location %j has the opponent %j', ([location, opponent]) => {
+  expect(readAlone({ title: 'Harbor at Cedar Falls', location }).opponent).toBe(opponent);
+});
+
+test.for([
   ['Meet at 9\nHarbor at Hilltop Rangers', 'Hilltop Rangers', 'away'],
   ['Opponent: Falcons', 'Falcons', undefined],
   ['Opponent: Falcons\nHome/Away: Away', 'Falcons', 'away'],
@@ -60,6 +82,9 @@ test.for([
   'Harbor vs Falcons cancelled due to weather',
   'Harbor vs Falcons - postponed, makeup TBD',
   'Makeup game vs Falcons - CANCELLED',
+  'CANCELLED makeup game vs Falcons',
+  'Harbor vs Falcons - match off',
+  'Harbor vs Falcons CXL',
 ])('%j is cancelled', (title) => {
   expect(readAlone({ title })).toMatchObject({ cancelled: true, opponent: 'Falcons' });
 });
@@ -73,6 +98,10 @@ test.for([
   ['Practice is NOT canceled', 'practice'],
   ['Practice (may be canceled)', 'practice'],
   ['Practice (game cancelled)', 'practice'],
+  ['Rainout makeup game', 'game'],
+  ['Harbor at Falcons (bus cancelled)', 'game'],
+  ['Harbor vs Falcons - postponed to 3pm', 'game'],
+  ['Practice, cancelled in bad weather', 'practice'],
 ] as const)('%j is on', ([title, type]) => {
   expect(readAlone({ title })).toMatchObject({ cancelled: false, type });
 });

@@ -1,9 +1,9 @@
-import { includesName } from '../../games/names';
+import { includesName, isSameName } from '../../games/names';
 import { TITLE_LIMIT } from '../../records/fields';
 import type { EventType, HomeAway } from '../../schedule/records';
 import { getActivity } from './activity';
 import { parseCancellation } from './cancellation';
-import { getFirstName, hasClubWords, isPlaceholder, isVenue, type Matchup, parseMatchup } from './matchup';
+import { getFirstName, hasClubWords, isLabel, isPlaceholder, isVenue, looksLikeTeam, type Matchup, parseMatchup } from './matchup';
 import { getNameScore, isRecurring, rankTeams } from './team-names';
 
 export interface EventText {
@@ -39,8 +39,13 @@ interface Sides {
 const MAX_CANDIDATES = 200;
 const MAX_OWN_TEAMS = 8;
 const MAX_DESCRIPTION_LINES = 8;
+const PARTIAL_NAME_SCORE = 0.5;
+/** A location whose name is followed by a field number or a street address is a ground's, and not a town's. */
+const NAMED_GROUND = /^([^,\n]+?)(?:[\s,(–—-]+(?:field|pitch) #?\d|[,\n]\s*\d+ )/i;
 const TITLE_SIDE =
   /[([](home|away|neutral|h|a)[)\]]|\b(home|away) (?:game|match|vs?\b|to\b|against\b)|(?:^|[-–—|,:]\s)(home|away|neutral)(?=$|\s[-–—|]|[:,])|(?<!at)\s(home|away)$/i;
+/** A mark that a title can give each of its teams, as in "Falcons (H) vs Comets (A)". */
+const TEAM_SIDE = /\((?:home|away|h|a)\)|\b(?:home|away):/gi;
 const DESCRIPTION_SIDE = /^\s*(?:home ?(?:\/|or) ?away\s*:\s*)?(home|away|neutral)(?: game| match)?\s*$/im;
 const SIDES_BY_INITIAL: Record<string, HomeAway> = { h: 'home', a: 'away', n: 'neutral' };
 
@@ -86,11 +91,27 @@ export function createTitleContext(
 
 /** Higher for a better match. A side that only contains our name, as "Otters Blue" does "Otters", scores lowest. */
 export function getTeamScore(side: string, { teamNames }: TitleContext): number {
-  return Math.max(0, ...teamNames.map((name) => getNameScore(side, name) || (includesName(side, name) ? 0.5 : 0)));
+  return Math.max(0, ...teamNames.map((name) => getNameScore(side, name) || (includesName(side, name) ? PARTIAL_NAME_SCORE : 0)));
+}
+
+/** Whether what follows "at" is an opponent. In "Game at Oakwood" it may be only where the game is played. */
+function isHost({ first, second }: Matchup, { title, location }: EventText, context: TitleContext): boolean {
+  if (isVenue(second)) return context.candidateNames.includes(second);
+  if (hasClubWords(second)) return true;
+  if (second.includes(' ') && isSameName(NAMED_GROUND.exec(location ?? '')?.[1], second)) return false;
+  if (getActivity(second)) return looksLikeTeam(second) && !getActivity(second.split(' ').at(-1) ?? '');
+  const hasOwnSide = first ? getTeamScore(first, context) >= (first.includes(' - ') ? 1 : PARTIAL_NAME_SCORE) : /^\W*(away\b.*)?(@|at\s)|:\s*@/i.test(title);
+  return hasOwnSide || (!first && second.includes(' ') && looksLikeTeam(second) && !includesName(location, second));
+}
+
+/** "vs Falcons at Falcons High School" is an away game. */
+function isAtOpponents(title: string, opponent: string): boolean {
+  const laterText = title.slice(title.indexOf(opponent) + opponent.length);
+  return includesName(/(?:@|\bat\s)(.*)/i.exec(laterText)?.[1], opponent);
 }
 
 /** Returns nothing unless the matchup says which side we are. A missing first side, as in "vs Falcons", is ours. */
-function getSides(matchup: Matchup, { title, location }: EventText, context: TitleContext): Sides | undefined {
+function getSides(matchup: Matchup, event: EventText, context: TitleContext): Sides | undefined {
   const { separator, first, second } = matchup;
   if (separator === 'dash' && !context.hasDashMatchups) return undefined;
   const scoreDifference = getTeamScore(first, context) - getTeamScore(second, context);
@@ -99,16 +120,12 @@ function getSides(matchup: Matchup, { title, location }: EventText, context: Tit
     if (!first || isActivityAtOwnVenue) return undefined;
     return { opponent: first, homeAway: separator === 'at' ? 'home' : 'away', ownName: second };
   }
-  if (scoreDifference === 0 && first) return undefined;
+  if (scoreDifference === 0 && first && (!isLabel(first) || isLabel(second))) return undefined;
 
   const ownName = first || undefined;
-  if (separator !== 'at') return { opponent: second, homeAway: 'home', ownName };
+  if (separator !== 'at') return { opponent: second, homeAway: isAtOpponents(event.title, second) ? 'away' : 'home', ownName };
   if (/^home$/i.test(second)) return { homeAway: 'home', ownName };
-  // "Game at Oakwood" and "Otters at Lincoln Commons" may name only where it is played.
-  const isLocation = second.includes(' ') && includesName(location, second);
-  const mayBeVenue = isLocation || !!getActivity(second) || (!first && !/^\W*(@|at\s)|:\s*@/i.test(title));
-  if (isVenue(second) || (mayBeVenue && !hasClubWords(second))) return undefined;
-  return { opponent: second, homeAway: 'away', ownName };
+  return isHost(matchup, event, context) ? { opponent: second, homeAway: 'away', ownName } : undefined;
 }
 
 function getDescriptionSides(event: EventText, context: TitleContext): Sides | undefined {
@@ -119,7 +136,9 @@ function getDescriptionSides(event: EventText, context: TitleContext): Sides | u
     .find((sides) => sides?.ownName && getTeamScore(sides.ownName, context) >= 1);
 }
 
-function getStatedSide({ title, description }: EventText): HomeAway | undefined {
+function getStatedSide({ title, description }: EventText, isOwnSecond: boolean): HomeAway | undefined {
+  const [firstMark, secondMark] = [...title.matchAll(TEAM_SIDE)].map(([mark]) => /[ha]/.exec(mark.toLowerCase())?.[0]);
+  if (firstMark && secondMark) return SIDES_BY_INITIAL[isOwnSecond ? secondMark : firstMark];
   const match = TITLE_SIDE.exec(title) ?? DESCRIPTION_SIDE.exec(description ?? '');
   return SIDES_BY_INITIAL[match?.slice(1).join('').charAt(0).toLowerCase() ?? ''];
 }
@@ -145,7 +164,7 @@ export function readTitle(text: EventText, context: TitleContext): TitleFields {
   return {
     type: 'game',
     opponent: isPlaceholder(sides?.opponent ?? '') ? undefined : sides?.opponent?.slice(0, TITLE_LIMIT),
-    homeAway: getStatedSide(event) ?? sides?.homeAway,
+    homeAway: getStatedSide(event, !!matchup && sides?.ownName === matchup.second) ?? sides?.homeAway,
     cancelled,
   };
 }
