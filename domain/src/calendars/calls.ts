@@ -10,12 +10,12 @@ const NOT_A_LINK = 'Paste a calendar link that starts with https://, http:// or 
 const SEVERAL_LINKS = 'That text has more than one link. Paste only the calendar’s.';
 const LINK = /\b[a-z]+:\/\/[^\s<>"“”]+|(?<![\w@./-])[\w-]+(\.[\w-]+)*\.[a-z]{2,}\/[^\s<>"“”]*/gi;
 const CALENDAR_LINK = /^webcal|\.ics\b|\bical|calendar/i;
-const LINK_WITH_SPACES = /^[a-z]+:\/\/(?!.*:\/\/).*\S\.ics$/i;
+const LINK_WITH_SPACES = /^[a-z]+:\/\/(?!.*(?::\/\/|\.ics\s)).*\S\.ics$/i;
 
 /** The distinct links in `text`. If any look like a calendar's, only those. */
 function findLinks(text: string): string[] {
   const matches = LINK_WITH_SPACES.exec(text.trim()) ?? text.match(LINK) ?? [];
-  const links = matches.map((link) => link.replace(/[.,;:!?)\]'’]+$/, ''));
+  const links = matches.map((link) => link.replaceAll('&amp;', '&').replace(/[.,;:!?)\]'’…\u200b-\u200f]+$/, ''));
   const calendarLinks = links.filter((link) => CALENDAR_LINK.test(link));
   const httpLinks = (calendarLinks.length > 0 ? calendarLinks : links).map((link) =>
     link.replace(/^webcals?:\/\/|^(?![a-z]+:\/\/)/i, 'https://'),

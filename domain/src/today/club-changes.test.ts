@@ -36,6 +36,7 @@ test.each([
 
 test.each([
   ['an unchanged game', {}, {}],
+  ['the same start as an instant', {}, { start: new Date(GAME.start).toISOString() }],
   ['a place that is only spelled differently', {}, { location: 'OAK PARK.' }],
   ['a move beyond the next week', moveTo('03-18'), moveTo('03-19')],
   ['a cancellation of a game that is over', moveTo('03-10'), { cancelled: true }],

@@ -33,7 +33,10 @@ export function findClubChange(recordSet: RecordSet, event: Occurrence): ClubCha
   const key = `${event.id}@${stored.changedAt}`;
   if (stored.cancelled && event.cancelled)
     return stored.wasCancelled === false ? { key, event, kind: 'cancelled' } : undefined;
-  const { previousStart, previousLocation, wasCancelled } = stored;
+  const { previousLocation, wasCancelled } = stored;
+  // A feed that gains or loses its time zone writes the same start in another way.
+  const previousStart =
+    stored.previousStart && onThisWall(stored.previousStart) !== event.start && stored.previousStart;
   if (!previousStart && !previousLocation && !wasCancelled) return undefined;
   return {
     key,

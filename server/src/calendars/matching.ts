@@ -1,5 +1,5 @@
 import { weekStart } from '@cleatbook/domain/days';
-import { isSimilarName } from '@cleatbook/domain/games/names';
+import { isSimilarName, normalizeName } from '@cleatbook/domain/games/names';
 import { groupBy } from '@cleatbook/domain/lists';
 import type { FamilyClock } from './clock';
 import type { KeyedEvent } from './reader';
@@ -34,6 +34,16 @@ function hasCompatibleOpponent(a: KeyedEvent, b: KeyedEvent): boolean {
 
 function hasCompatibleLocation(a: KeyedEvent, b: KeyedEvent): boolean {
   return !a.location || !b.location || a.location === b.location || isSimilarName(a.location, b.location);
+}
+
+/** Whether one title only adds words to the other, as when "TBD" becomes a team or "Cancelled" is put in front. */
+function hasCompatibleTitle(a: KeyedEvent, b: KeyedEvent): boolean {
+  const listWords = ({ title }: KeyedEvent): string[] =>
+    normalizeName(title)
+      .split(' ')
+      .filter((word) => !/^(tb[adc]|game|match)$/.test(word));
+  const [aWords, bWords] = [listWords(a), listWords(b)];
+  return aWords.every((word) => bWords.includes(word)) || bWords.every((word) => aWords.includes(word));
 }
 
 const UNCHANGED: MatchRule = { getKey: (event) => event.sourceKey && `${event.sourceKey} ${getStartAndTitle(event)}` };
@@ -126,10 +136,16 @@ export function matchVersions<Stored extends KeyedEvent>(
       isMatch: (a, b) => mayBeSame(a, b) || (hasCompatibleOpponent(a, b) && hasCompatibleLocation(a, b)),
     },
     SAME_START_AND_OPPONENT,
-    { getKey: ({ start, type }) => !hasStableUids && `${start} ${type ?? ''}`, isMatch: hasCompatibleOpponent },
+    {
+      getKey: ({ start, type }) => !hasStableUids && `${start} ${type ?? ''}`,
+      isMatch: (a, b) => hasCompatibleOpponent(a, b) && (b.type !== 'game' || hasCompatibleTitle(a, b)),
+    },
     { getKey: (event) => `${clock.getDay(event)} ${event.title}`, isMatch: mayBeSame },
     createMovedGameRule(clock),
-    { getKey: (event) => isInSeries(event) && `${getWeekKey(event, clock)} ${event.title}`, isMatch: mayBeSame },
+    {
+      getKey: (event) => (isInSeries(event) || !hasStableUids) && `${getWeekKey(event, clock)} ${event.title}`,
+      isMatch: mayBeSame,
+    },
   ]);
 }
 

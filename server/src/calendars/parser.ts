@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import ICAL from 'ical.js';
 import { createCalendarError } from './errors';
 
@@ -19,8 +21,24 @@ const TEXT_PROPERTY =
 const MULTILINE_PROPERTY = /^(LOCATION|DESCRIPTION)[;:]/i;
 /** Tells a property from a line of prose such as "Duration: 90 minutes" or a link. */
 const PROPERTY_START = /^([A-Z][A-Z0-9-]*[;:]|(?!https?:)[A-Za-z][\w-]*[;:]\S)/;
+/** Prose in capitals, such as "NOTE: bring water" or "DURATION: 90 minutes". */
+const PROSE_LABEL =
+  /^(?!(BEGIN|END|DT\w+|RRULE|RDATE|EXDATE|UID|SUMMARY|LOCATION|STATUS|SEQUENCE):|DURATION: +P)[A-Z]+: /;
+/** A parameter in which a colon belongs to the zone's name, as in "(UTC-08:00) Pacific Time". */
+const UNQUOTED_TZID = /(?<=;TZID=)(?:\(?(?:UTC|GMT)[+-]\d\d:\d\d(?!\d)|tzone:)[^:;]*/i;
 const CONTENT_LINE = /^([\w-]+)\s*((?:;(?:[^":]|"[^"]*")*)?):(.*)$/s;
 const BOUNDARY = /^(BEGIN|END):\s*([\w-]+)\s*$/i;
+
+function continuesText(propertyLine: string, line: string): boolean {
+  if (/^DESCRIPTION[;:]/i.test(propertyLine) && PROSE_LABEL.test(line)) return true;
+  return MULTILINE_PROPERTY.test(propertyLine) && !PROPERTY_START.test(line);
+}
+
+/** A calendar that was printed from a template can have every line indented, which would read as one folded line. */
+function removeIndentation(text: string): string {
+  const indentation = /^([ \t]{0,40})BEGIN:VEVENT/im.exec(text)?.[1];
+  return indentation ? text.replaceAll(`\n${indentation}`, '\n') : text;
+}
 
 /** Joins folded lines, and the lines of a text whose line breaks were written unescaped. */
 function unfoldLines(text: string): string[] {
@@ -29,20 +47,30 @@ function unfoldLines(text: string): string[] {
     if (!line.trim()) continue;
     const parts = lines.at(-1);
     if (parts && /^[ \t]/.test(line)) parts.push(line.slice(1));
-    else if (parts?.[0] && MULTILINE_PROPERTY.test(parts[0]) && !PROPERTY_START.test(line)) parts.push('\\n', line);
+    else if (parts?.[0] && continuesText(parts[0], line)) parts.push('\\n', line);
     else lines.push([line]);
   }
   return lines.map((parts) => parts.join(''));
 }
 
-/** Removes what ical.js refuses in a date or a rule: lower case, spaces, empty list items and ISO punctuation. */
+/** ical.js would drop the offset of a time such as 20270316T170000-0500. */
+function convertToUtc(time: string): string {
+  const date = parseISO(time);
+  return isValid(date) ? date.toISOString().replace(/[-:]|\.\d+/g, '') : time;
+}
+
+/** Removes what ical.js refuses or misreads in a date or a rule: lower case, spaces, empty items and ISO spellings. */
 function normalizeTimeValue(value: string): string {
   return value
     .toUpperCase()
     .replace(/(\d{4})-(\d\d)-(\d\d)/g, '$1$2$3')
-    .replace(/[T ](\d\d):(\d\d)(?::(\d\d))?/g, (_time, hour, minute, second = '00') => `T${hour}${minute}${second}`)
+    .replace(
+      /[T ](\d\d):(\d\d)(?::(\d\d)(?:\.\d+)?)?/g,
+      (_time, hour, minute, second = '00') => `T${hour}${minute}${second}`,
+    )
     .replace(/\s/g, '')
-    .replace(/[,;](?=[,;]|$)/g, '');
+    .replace(/\d{8}T\d{6}[+-]\d\d:?\d\d/g, convertToUtc)
+    .replace(/;\w+=(?=;|$)|[,;](?=[,;]|$)/g, '');
 }
 
 /** Returns the property as jCal, or undefined if ical.js refuses it. */
@@ -54,17 +82,26 @@ function parseProperty(line: string): unknown[] | undefined {
   }
 }
 
+function parseTimeProperty(name: string, parameters: string, value: string): unknown[] | undefined {
+  const normalizedValue = normalizeTimeValue(value);
+  // A start that is declared a date but has an hour is not all day.
+  const hasHour = /^DT/.test(name) && /T(?!0000|2359)/.test(normalizedValue);
+  return parseProperty(
+    `${name}${hasHour ? parameters.replace(/;VALUE=DATE(?=;|$)/i, '') : parameters}:${normalizedValue}`,
+  );
+}
+
 /** Adds `line` to `component` if it is a property that the importer reads. Returns false if a time was lost. */
 function addProperty(component: ICAL.Component, line: string): boolean {
   const name = /^[\w-]*/.exec(line)?.[0].toUpperCase() ?? '';
   const isTime = TIME_PROPERTY.test(name);
   if (!isTime && !TEXT_PROPERTY.test(name)) return true;
-  const [, , parameters = '', value] = CONTENT_LINE.exec(line) ?? [];
+  const [, , parameters = '', value] = CONTENT_LINE.exec(isTime ? line.replace(UNQUOTED_TZID, '"$&"') : line) ?? [];
   if (isTime && value === undefined) return false;
   if (value?.trim() === '') return true;
   // The parameters of a text, such as its language, are not needed, so a fault in them costs nothing.
   const property = isTime
-    ? parseProperty(`${name}${parameters}:${normalizeTimeValue(value ?? '')}`)
+    ? parseTimeProperty(name, parameters, value ?? '')
     : parseProperty(`${name}:${value ?? line.slice(line.indexOf(':') + 1)}`);
   if (property) component.addProperty(new ICAL.Property(property));
   return !!property || !isTime;
@@ -94,7 +131,7 @@ export function parseCalendar(text: string): ParsedCalendar {
   /** The lines since the last boundary outside any component: an event's, if its BEGIN line is lost. */
   let looseLines: string[] = [];
 
-  for (const line of unfoldLines(extractCalendar(text))) {
+  for (const line of unfoldLines(removeIndentation(extractCalendar(text)))) {
     const [, keyword, name = ''] = BOUNDARY.exec(line)?.map((part) => part.toLowerCase()) ?? [];
     if (!keyword) {
       if (stack.length === 0) looseLines.push(line);

@@ -73,7 +73,7 @@ const getEventText = memoize(({ component }: Entry) =>
 
 function getTitleFields(entry: Entry, context: TitleContext): Pick<ClubEvent, keyof typeof titleFields.shape> {
   const fields = readTitle(getEventText(entry), context);
-  const hasCancelledStatus = getText(entry.component, 'status', 6)?.toUpperCase() === 'CANCEL';
+  const hasCancelledStatus = /^cancel\w*$/i.test(getText(entry.component, 'status', TITLE_LIMIT) ?? '');
   return titleFields.parse({ ...fields, type: fields.type ?? null, cancelled: fields.cancelled || hasCancelledStatus });
 }
 

@@ -50,7 +50,7 @@ export function* expandRule(rule: ICAL.Recur, startTime: number, maxTime: number
   }
 
   const iterator = baseRule.iterator(start);
-  let remainingCount = rule.count || Infinity;
+  let remainingCount = rule.count && rule.count > 0 ? rule.count : Infinity;
   for (let date = iterator.next(); date && remainingCount > 0; date = iterator.next()) {
     const localTime = toLocalMs(date);
     if (localTime > maxTime) return;

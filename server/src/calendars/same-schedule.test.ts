@@ -148,6 +148,12 @@ describe('a link that is refreshed after a newer file', () => {
     expect(await family.listDays()).toEqual(expected);
   });
 
+  test('cancels an event that the file moved by dropping it', async () => {
+    const { family, link, linkEvents } = await addLinkAndCopy(PRACTICES, FILE);
+    await link.refreshWith(linkEvents.slice(1));
+    expect((await family.listEvents())[0]).toMatchObject({ day: '2027-03-17', cancelled: true });
+  });
+
   test('moves a game that only the file had', async () => {
     const { family, link, linkEvents } = await addLinkAndCopy(GAMES, [...GAMES, '04-10 Comets vs Owls']);
     await link.refreshWith([...linkEvents, ...createEvents('04-24 Comets vs Owls')]);

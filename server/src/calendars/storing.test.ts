@@ -232,6 +232,25 @@ describe('notes', () => {
     expect(await family.listEvents()).toMatchObject([{}, { opponent: 'Hawks', notes: undefined }]);
   });
 
+  test.for([
+    ['Comets vs Falcons', 'Cup final'],
+    ['Lions vs Owls', 'Lions vs Bears'],
+  ] as const)('of the hidden %j do not pass to %j in a feed with random UIDs', async ([title, nextTitle]) => {
+    const family = await createCalendarFamily(server);
+    const link = await family.addLink([vevent('first', ':20270327T100000', title)]);
+    await family.push(record('feedEventNote', { id: (await family.listEvents())[0]?.id, hidden: true }));
+    await link.refreshWith([vevent('second', ':20270327T100000', nextTitle)]);
+    expect(await family.listEvents()).toMatchObject([{ title: nextTitle }]);
+  });
+
+  test('follow a practice to another day in a feed with random UIDs', async () => {
+    const family = await createCalendarFamily(server);
+    const link = await family.addLink([TUESDAY]);
+    await family.addNotes();
+    await link.refreshWith([THURSDAY]);
+    expect(await family.listNotes()).toEqual(['03-25T17 03-23']);
+  });
+
   test('keep their event on the schedule as cancelled when it leaves the feed', async () => {
     const family = await createCalendarFamily(server);
     const link = await family.addLink([TUESDAY, EAGLES]);

@@ -1,5 +1,5 @@
 import { getChangeFields } from '@cleatbook/domain/calendars/change-fields';
-import { getOccurrenceId, isSuperseded } from '@cleatbook/domain/calendars/copies';
+import { getOccurrenceId, isSuperseded, selectVisibleCopy } from '@cleatbook/domain/calendars/copies';
 import { getStatedRelation } from '@cleatbook/domain/calendars/schedules';
 import { shiftDay } from '@cleatbook/domain/days';
 import { compareText, groupBy } from '@cleatbook/domain/lists';
@@ -63,9 +63,6 @@ function updateRow(stored: EventRow, event: KeyedEvent, { reading, clock }: Upda
 /** Whether an event that has left its calendar stays on the schedule as cancelled. */
 function isKeptAsCancelled(row: EventRow, otherCopies: readonly EventRow[], input: UpdateInput): boolean {
   const { clock, isRefresh, feeds, references } = input;
-  const hasFeed = (feedId: string): boolean => feeds.some(({ id }) => id === feedId);
-  const isOffScheduleAlready = isSuperseded(row, hasFeed) && otherCopies.every(({ start }) => start !== row.start);
-  if (isOffScheduleAlready) return false;
   // Only another schedule's working link is a second source. A file would go on showing a removed event forever.
   const isSecondSource = ({ feedId }: EventRow): boolean =>
     feeds.some(({ id, hasLink, lastError }) => id === feedId && hasLink && !lastError) &&
@@ -73,6 +70,26 @@ function isKeptAsCancelled(row: EventRow, otherCopies: readonly EventRow[], inpu
   if (otherCopies.length > 0) return isRefresh && !otherCopies.some(isSecondSource);
   if (references.ids.has(getOccurrenceId(row))) return true;
   return isRefresh && clock.getDay(row) <= shiftDay(clock.today, NOTICE_DAYS);
+}
+
+/** What is stored for an event that has left its calendar, if anything. `addedEvents` came with the same reading. */
+function getRemovedRow(
+  row: EventRow,
+  otherCopies: readonly EventRow[],
+  addedEvents: readonly KeyedEvent[],
+  input: UpdateInput,
+): EventRow | undefined {
+  const hasFeed = (feedId: string): boolean => input.feeds.some(({ id }) => id === feedId);
+  const visible = isSuperseded(row, hasFeed)
+    ? selectVisibleCopy(otherCopies.filter((copy) => !isSuperseded(copy, hasFeed)))
+    : row;
+  if (!visible || !isKeptAsCancelled(row, otherCopies, input)) return undefined;
+  // A link can catch up with a newer calendar's move by deleting the event and adding it again.
+  const mayBeReplaced = visible.start !== row.start && addedEvents.some(({ type }) => isSame(type, row.type));
+  if (mayBeReplaced) return undefined;
+  const { start, end, allDay, venueStart } = visible;
+  const cancelledRow = { ...row, start, end, allDay, venueStart, cancelled: true, isRemoved: true };
+  return { ...cancelledRow, ...getChangeFields(visible, cancelledRow, input.clock.now) };
 }
 
 function hasSameContent(a: EventRow, b: EventRow): boolean {
@@ -102,10 +119,10 @@ export function planUpdate(input: UpdateInput): UpdatePlan {
   const missingRows = ownRows.filter(
     (row) => !pairedRows.has(row) && !row.isRemoved && !clock.hasStarted(row) && !unreadableUids.has(getUidDigest(row)),
   );
+  const addedEvents = reading.events.filter((event) => !pairs.has(event));
   for (const row of missingRows) {
-    const cancelledRow = { ...row, cancelled: true, isRemoved: true };
-    if (isKeptAsCancelled(row, listOtherCopies(row), input))
-      nextById.set(row.id, { ...cancelledRow, ...getChangeFields(row, cancelledRow, clock.now) });
+    const removedRow = getRemovedRow(row, listOtherCopies(row), addedEvents, input);
+    if (removedRow) nextById.set(row.id, removedRow);
     else nextById.delete(row.id);
   }
 
@@ -127,5 +144,5 @@ export function planUpdate(input: UpdateInput): UpdatePlan {
     else if (!row.occurrenceId) counts.added++;
   }
   const deletedIds = missingRows.map(({ id }) => id).filter((id) => !nextById.has(id));
-  return { writtenRows, rekeyedRows, deletedIds, insertedCount: reading.events.length - pairs.size, counts };
+  return { writtenRows, rekeyedRows, deletedIds, insertedCount: addedEvents.length, counts };
 }

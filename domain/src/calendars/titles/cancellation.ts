@@ -1,11 +1,13 @@
 import { getActivity, REPLACEMENT, splitClauses } from './activity';
 import { parseMatchup } from './matchup';
 
-const CANCELLED = /\b(cancell?ed|postponed|ppd|cxl|p-p|(rained|snowed)[- ](out|off)|rain[- ]?out|called off|^cancel$|(?<=(game|match|practi[cs]e|training) (is )?)off$)\b/i;
+const CANCELLED =
+  /\b(cancell?ed|postponed|ppd|cxl|p-p|(rained|snowed)[- ](out|off)|rain[- ]?out|called off|^cancel$|(?<=(game|match|practi[cs]e|training) (is )?)off$)\b/i;
 /** Before the word, these make it a possibility, a denial or history. */
 const QUALIFIER_BEFORE =
   /\b(was|were|previously|originally|if|unless|until|only|not|never|rarely|no longer|maybe|possibly|probably|likely|be|for|of|from)\b|n['’]t\b/i;
-const QUALIFIER_AFTER = /^\s*(only )?(if|unless|when|in case|in the event|from|date|last (week|time|\w+day)|in (bad|wet|severe)|(to|until|by) \d+(:\d\d| ?[ap]m| min| hour)\w*)\b/i;
+const QUALIFIER_AFTER =
+  /^\s*(only )?(if|unless|when|in case|in the event|from|date|last (week|time|\w+day)|in (bad|wet|severe)|(to|until|by) \d+(:\d\d| ?[ap]m| min| hour)\w*)\b/i;
 /** What a remark can say before the word and still be about its own event, unlike "bus cancelled". */
 const OWN_SUBJECT =
   /^\W*((this|the|all|event|session|game|match|practi[cs]e|training|today|tonight|now|is|has|been|sorry|officially|weather|rain|snow|heat|cold|storm|smoke|air quality|lightning|fields?|closed|league|club|coach|opponent)\b\W*)*$/i;
@@ -37,7 +39,8 @@ export function parseCancellation(title: string): { cancelled: boolean; remainde
 
   const isQualified = QUALIFIER_BEFORE.test(before.split(' ').slice(-3).join(' ')) || QUALIFIER_AFTER.test(after);
   const namesEarlierEvent = /^\s*(on |last )?(\d|\w+\.? \d|game|match|practi[cs]e|week|\w+day)/i.test(after);
-  const isMakeup = RAINOUT_MAKEUP.test(clause) || (MAKEUP.test(title) && !FUTURE_MAKEUP.test(laterText) && namesEarlierEvent);
+  const isMakeup =
+    RAINOUT_MAKEUP.test(clause) || (MAKEUP.test(title) && !FUTURE_MAKEUP.test(laterText) && namesEarlierEvent);
   const reason = /^\s*(due to|because|for|if|unless)\b/i.test(after) ? after : '';
   const remainder = title
     .replace(clause, before + after.slice(reason.length))

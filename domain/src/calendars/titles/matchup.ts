@@ -30,7 +30,8 @@ const LABEL_WORDS =
   /\b(soccer|football|futsal|boys|girls|varsity|jv|freshman|[bg]?u-?\d{1,2}[bg]?|\d{1,2}u|league|week|round|pool|play|group|stage|home|away|first|last|season|opener|homecoming|(section|region|nation)al|district|conference|state|make[- ]?up|of|for|the|\d+(st|nd|rd|th)?)\b/gi;
 const COMPETITION = /\b(cup|tournament|tourney|play-?offs?|championship|showcase|(section|region)als|invitational)$/i;
 /** Teams are called "Hawks" or "Waves". These plurals are what places are called. */
-const PLACE_PLURAL = /\b(falls|hills|heights|gardens|meadows|oaks|pines|woods|springs|lakes|farms|acres|downs|flats|lanes|courts|sports)$/i;
+const PLACE_PLURAL =
+  /\b(falls|hills|heights|gardens|meadows|oaks|pines|woods|springs|lakes|farms|acres|downs|flats|lanes|courts|sports)$/i;
 /** Where a name ends and a remark begins: a symbol, a score, a time, or a word that no team's name goes on with. */
 const NAME_END = new RegExp(
   [
@@ -116,7 +117,13 @@ export function parseMatchup(line: string): Matchup | undefined {
   }
   // A fixture list may give only the opponent and the side, as in "Cove Rovers (A)".
   const fixtureName = /^([^:()]+) \((h|a|home|away)\)$/i.exec(text)?.[1];
-  if (fixtureName && !DASH.test(fixtureName) && !isNote(fixtureName) && !isLabel(fixtureName) && looksLikeTeam(fixtureName))
+  if (
+    fixtureName &&
+    !DASH.test(fixtureName) &&
+    !isNote(fixtureName) &&
+    !isLabel(fixtureName) &&
+    looksLikeTeam(fixtureName)
+  )
     return { separator: 'versus', first: '', second: trimName(fixtureName) };
   const [before, after, ...others] = text.split(DASH);
   if (!before || !after || others.length > 0) return undefined;

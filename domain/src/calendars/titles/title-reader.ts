@@ -3,7 +3,16 @@ import { TITLE_LIMIT } from '../../records/fields';
 import type { EventType, HomeAway } from '../../schedule/records';
 import { getActivity } from './activity';
 import { parseCancellation } from './cancellation';
-import { getFirstName, hasClubWords, isLabel, isPlaceholder, isVenue, looksLikeTeam, type Matchup, parseMatchup } from './matchup';
+import {
+  getFirstName,
+  hasClubWords,
+  isLabel,
+  isPlaceholder,
+  isVenue,
+  looksLikeTeam,
+  type Matchup,
+  parseMatchup,
+} from './matchup';
 import { getNameScore, isRecurring, rankTeams } from './team-names';
 
 export interface EventText {
@@ -91,7 +100,10 @@ export function createTitleContext(
 
 /** Higher for a better match. A side that only contains our name, as "Otters Blue" does "Otters", scores lowest. */
 export function getTeamScore(side: string, { teamNames }: TitleContext): number {
-  return Math.max(0, ...teamNames.map((name) => getNameScore(side, name) || (includesName(side, name) ? PARTIAL_NAME_SCORE : 0)));
+  return Math.max(
+    0,
+    ...teamNames.map((name) => getNameScore(side, name) || (includesName(side, name) ? PARTIAL_NAME_SCORE : 0)),
+  );
 }
 
 /** Whether what follows "at" is an opponent. In "Game at Oakwood" it may be only where the game is played. */
@@ -100,7 +112,9 @@ function isHost({ first, second }: Matchup, { title, location }: EventText, cont
   if (hasClubWords(second)) return true;
   if (second.includes(' ') && isSameName(NAMED_GROUND.exec(location ?? '')?.[1], second)) return false;
   if (getActivity(second)) return looksLikeTeam(second) && !getActivity(second.split(' ').at(-1) ?? '');
-  const hasOwnSide = first ? getTeamScore(first, context) >= (first.includes(' - ') ? 1 : PARTIAL_NAME_SCORE) : /^\W*(away\b.*)?(@|at\s)|:\s*@/i.test(title);
+  const hasOwnSide = first
+    ? getTeamScore(first, context) >= (first.includes(' - ') ? 1 : PARTIAL_NAME_SCORE)
+    : /^\W*(away\b.*)?(@|at\s)|:\s*@/i.test(title);
   return hasOwnSide || (!first && second.includes(' ') && looksLikeTeam(second) && !includesName(location, second));
 }
 
@@ -123,7 +137,8 @@ function getSides(matchup: Matchup, event: EventText, context: TitleContext): Si
   if (scoreDifference === 0 && first && (!isLabel(first) || isLabel(second))) return undefined;
 
   const ownName = first || undefined;
-  if (separator !== 'at') return { opponent: second, homeAway: isAtOpponents(event.title, second) ? 'away' : 'home', ownName };
+  if (separator !== 'at')
+    return { opponent: second, homeAway: isAtOpponents(event.title, second) ? 'away' : 'home', ownName };
   if (/^home$/i.test(second)) return { homeAway: 'home', ownName };
   return isHost(matchup, event, context) ? { opponent: second, homeAway: 'away', ownName } : undefined;
 }
