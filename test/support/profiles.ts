@@ -21,7 +21,7 @@ export function createLongestProfile(filler: string, share = 1) {
       record('gameReview', { teamId: id, goals: 999, assists: 999, saves: 999, oppScore: 0 }),
       record('fitnessTest', { id, name: text(60), measure: 'time' }),
       record('testResult', { testId: id, value: 3599 }),
-      record('video', { id, title: text(120), url: `https://video.example/${'w'.repeat(86 * share)}` }),
+      record('video', { id, title: text(120), url: `https://video.example/${id.padEnd(86 * share, 'w')}` }),
       record('event', {
         id,
         opponent: text(120),

@@ -1,113 +1,111 @@
-import { getPrintableArea, type PaperSize } from '../reports/print';
 import type { Profile, ProfileFact, ProfileVideo } from './profile';
+import {
+  formatLink,
+  getNameSize,
+  getProfileMetrics,
+  hasVideosBesideFacts,
+  type PageConstraints,
+  type ProfileMetrics,
+} from './profile-metrics';
+import { estimateWidth, shortenText } from './text-width';
 
-/** In ems of the page's font size. The style sheet and the height estimate share them. */
-export const PROFILE_LAYOUT = {
-  lineHeight: 1.4,
-  minBlockGap: 1.1,
-  columnGap: 2.4,
-  cellGap: 0.9,
-  rowGap: 0.35,
-  badgeSize: 7,
-  summarySize: 1.2,
-  labelSize: 0.75,
-  figuresHeight: 5.6,
-  timeWidth: 12,
-};
-
-const MAX_FONT_SIZE = 17.5;
-/** More figures than `MAX_LARGE_FIGURES` fit their strip only up to this size. */
-const MAX_CROWDED_FONT_SIZE = 15;
-const MAX_LARGE_FIGURES = 5;
-const MIN_QR_CODE_SIZE = 76;
+/** In CSS pixels. Labels are shortened before the type goes below `READABLE_FONT_SIZE`, which is 8.25 pt. */
+const READABLE_FONT_SIZE = 11;
 const MIN_FONT_SIZE = 6;
+const MAX_FONT_SIZE = 19;
 const FONT_SIZE_STEP = 0.25;
-const MAX_PRINTED_URL_LENGTH = 100;
+const MIN_PITCH_HEIGHT = 200;
+/** The numbers of lines to which labels are shortened, in the order in which they are tried. */
+const LABEL_LINE_LIMITS = [2, 1];
 const MONO_CHARACTER_WIDTH = 0.6;
-/** The share of a wrapped line that holds text. */
-const LINE_FILL = 0.92;
+/** In ems: what a wrapped line leaves empty on average, because its next word does not fit. */
+const WRAP_LOSS = 2.6;
 
-/** Returns a link without its scheme or, if nobody would type it, a phrase that cannot be mistaken for a cut link. */
-export function formatLink(url: string): string {
-  const address = url.replace(/^https?:\/\/(www\.)?/, '');
-  return address.length <= MAX_PRINTED_URL_LENGTH ? address : 'Open the video';
-}
-
-function estimateCharacterWidth(character: string): number {
-  if (character > '\u024F' || 'MWmw@%'.includes(character)) return 1.1;
-  if (" .,:;'ijlftr".includes(character)) return 0.32;
-  return character === character.toLowerCase() ? 0.59 : 0.72;
-}
-
-/** In ems, and on the generous side for the bold face. */
-function estimateWidth(text: string): number {
-  return sum([...text].map(estimateCharacterWidth));
+export interface ProfileLayout {
+  /** What is printed. Its longest labels are shortened if the page cannot hold them. */
+  profile: Profile;
+  metrics: ProfileMetrics;
+  /** In CSS pixels, of the drawing that takes the space which a short profile leaves. It is 0 if there is no room. */
+  pitchHeight: number;
 }
 
 function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-function estimateTextHeight(text: string, width: number, size = 1): number {
-  const lineCount = (estimateWidth(text) * size) / width;
-  return Math.ceil(lineCount > 1 ? lineCount / LINE_FILL : lineCount) * size * PROFILE_LAYOUT.lineHeight;
+/** Returns the height of each row of a grid with two columns. */
+function pairHeights(cellHeights: readonly number[]): number[] {
+  return cellHeights.flatMap((height, index) => (index % 2 === 0 ? Math.max(height, cellHeights[index + 1] ?? 0) : []));
 }
 
-/** In CSS pixels. It has a minimum, so that a camera can read it on a page with small type. */
-export function getQrCodeSize(fontSize: number): number {
-  return Math.max(MIN_QR_CODE_SIZE, Math.round(5 * fontSize));
+/** Returns the room for each of two `auto` grid columns: at least half of `width`, and all that the other leaves. */
+function splitWidth(width: number, leftTexts: readonly string[], rightTexts: readonly string[]): [number, number] {
+  const getRemainder = (texts: readonly string[]): number =>
+    Math.max(width / 2, width - Math.max(0, ...texts.map(estimateWidth)));
+  return [getRemainder(rightTexts), getRemainder(leftTexts)];
 }
 
-/** In ems. */
-export function getNameSize(name: string): number {
-  return estimateWidth(name) > 12 ? 2 : 3;
+function getGameCellWidths({ games }: Profile, { width, timeWidth, cellGap }: ProfileMetrics): [number, number] {
+  const [titles, locations] = [games.map(({ title }) => title), games.map(({ location }) => location)];
+  return splitWidth(width - timeWidth - 2 * cellGap, titles, locations);
 }
 
-function estimateFactHeight({ label, value }: ProfileFact, width: number): number {
-  // Each of the two cells wraps by itself, which can take one line more than their text together.
-  const height = estimateTextHeight(label + value, width - PROFILE_LAYOUT.cellGap);
-  return height > PROFILE_LAYOUT.lineHeight ? height + PROFILE_LAYOUT.lineHeight : height;
+function getHeaderTextWidth({ jerseyNumber }: Profile, { width, badgeSize, cellGap }: ProfileMetrics): number {
+  return jerseyNumber ? width - badgeSize - cellGap : width;
 }
 
-function estimateVideoHeight({ title, url }: ProfileVideo, width: number, codeSize: number): number {
-  const { cellGap, labelSize, lineHeight } = PROFILE_LAYOUT;
-  const textWidth = width - codeSize - cellGap;
-  const linkLineCount = Math.ceil(
-    (formatLink(url).length * MONO_CHARACTER_WIDTH * labelSize) / (textWidth * LINE_FILL),
-  );
-  return Math.max(codeSize, estimateTextHeight(title, textWidth) + linkLineCount * labelSize * lineHeight);
+function getVideoTextWidth({ columnWidth, qrCodeSize, qrCodeMargin }: ProfileMetrics): number {
+  return columnWidth - qrCodeSize - qrCodeMargin;
 }
 
-/** Returns the height in CSS pixels that `profile` needs at `fontSize`, with the smallest gaps. */
-function estimateHeight(profile: Profile, pageWidth: number, fontSize: number): number {
-  const { minBlockGap, columnGap, cellGap, rowGap, badgeSize, summarySize, figuresHeight, timeWidth } = PROFILE_LAYOUT;
-  const width = pageWidth / fontSize;
-  const columnWidth = (width - columnGap) / 2;
-  const nameWidth = profile.jerseyNumber ? width - badgeSize - cellGap : width;
-  const gameCellWidth = (width - timeWidth - 2 * cellGap) / 2;
-  const estimateSection = (title: string, rowHeights: number[]): number =>
+/** Returns the height in ems that `profile` needs with the smallest gaps. */
+function estimateHeight(profile: Profile, metrics: ProfileMetrics): number {
+  const { width, columnWidth, lineHeight, labelSize, cellGap, rowGap, qrCodeMargin } = metrics;
+  const estimateText = (text: string, cellWidth: number, size = 1): number => {
+    const [textWidth, lineWidth] = [estimateWidth(text), cellWidth / size];
+    return Math.ceil(textWidth / (textWidth > lineWidth ? lineWidth - WRAP_LOSS : lineWidth)) * size * lineHeight;
+  };
+  const estimateFact = ({ label, value }: ProfileFact, rowWidth: number): number => {
+    const [labelWidth, valueWidth] = splitWidth(rowWidth - cellGap, [label], [value]);
+    return Math.max(estimateText(label, labelWidth), estimateText(value, valueWidth));
+  };
+  const estimateVideo = ({ title, url }: ProfileVideo): number => {
+    const textWidth = getVideoTextWidth(metrics);
+    const linkLineCount = Math.ceil((formatLink(url).length * MONO_CHARACTER_WIDTH * labelSize) / (textWidth - 1));
+    return Math.max(metrics.qrCodeSize, estimateText(title, textWidth) + linkLineCount * labelSize * lineHeight);
+  };
+  // The rule under a title and its margins take about 0.7 of the title's size.
+  const estimateSection = (title: string, rowHeights: number[], gap = rowGap): number =>
     rowHeights.length > 0
-      ? estimateTextHeight(title, width) + rowGap + sum(rowHeights) + rowHeights.length * rowGap
+      ? (estimateText(title, width) + 0.7) * labelSize + sum(rowHeights) + rowHeights.length * gap
       : 0;
-  const estimateLines = (lines: string[]): number[] => lines.map((line) => estimateTextHeight(line, columnWidth));
 
+  const headerWidth = getHeaderTextWidth(profile, metrics);
   const headerHeight =
-    estimateTextHeight(profile.name, nameWidth, getNameSize(profile.name)) +
-    estimateTextHeight(profile.summary, nameWidth, summarySize) +
-    estimateTextHeight(profile.club, nameWidth);
-  const videoHeights = profile.videos.map((video) =>
-    estimateVideoHeight(video, columnWidth, getQrCodeSize(fontSize) / fontSize),
-  );
-  const factHeights = profile.facts.map((fact) => estimateFactHeight(fact, columnWidth));
-  const teamHeights = profile.teams.map((team) => estimateFactHeight(team, width));
+    estimateText(profile.name, headerWidth, getNameSize(profile.name)) +
+    estimateText(profile.summary, headerWidth, metrics.summarySize) +
+    estimateText(profile.club, headerWidth);
+  const videoHeights = profile.videos.map(estimateVideo);
+  const factHeights = profile.facts.map((fact) => estimateFact(fact, columnWidth));
+  const videoAndFactHeights = hasVideosBesideFacts(profile)
+    ? [Math.max(estimateSection('Video', videoHeights, qrCodeMargin), estimateSection('Player', factHeights))]
+    : [
+        estimateSection('Video', pairHeights(videoHeights), qrCodeMargin),
+        estimateSection('Player', pairHeights(factHeights)),
+      ];
+  const teamHeights = profile.teams.map((team) => estimateFact(team, width));
+  const [titleWidth, locationWidth] = getGameCellWidths(profile, metrics);
   const gameHeights = profile.games.map(({ title, location }) =>
-    Math.max(estimateTextHeight(title, gameCellWidth), estimateTextHeight(location, gameCellWidth)),
+    Math.max(estimateText(title, titleWidth), estimateText(location, locationWidth)),
   );
+  const contactWidth = profile.contact.length > 0 && profile.reference.length > 0 ? columnWidth : width;
+  const estimateLines = (lines: string[]): number[] => lines.map((line) => estimateText(line, contactWidth));
+
   const blockHeights = [
-    Math.max(headerHeight, profile.jerseyNumber ? badgeSize : 0),
-    profile.figures.length > 0 ? figuresHeight : 0,
-    estimateTextHeight(profile.statement, width),
-    Math.max(estimateSection('Video', videoHeights), estimateSection('Player', factHeights)),
+    Math.max(headerHeight, profile.jerseyNumber ? metrics.badgeSize : 0),
+    profile.figures.length > 0 ? metrics.figuresHeight : 0,
+    estimateText(profile.statement, width),
+    ...videoAndFactHeights,
     estimateSection(profile.teamsTitle, teamHeights),
     estimateSection(profile.gamesTitle, gameHeights),
     Math.max(
@@ -115,23 +113,71 @@ function estimateHeight(profile: Profile, pageWidth: number, fontSize: number): 
       estimateSection('Reference', estimateLines(profile.reference)),
     ),
   ].filter(Boolean);
-  return (sum(blockHeights) + blockHeights.length * minBlockGap) * fontSize;
+  return sum(blockHeights) + blockHeights.length * metrics.minBlockGap;
 }
 
-/**
- * Returns the largest font size, in CSS pixels, at which `profile` fits one page. It is estimated and not measured,
- * because Android prints without running scripts.
- */
-export function chooseFontSize(profile: Profile, paperSize: PaperSize): number {
-  const { width, height } = getPrintableArea(paperSize);
-  let [fitting, tooLarge] = [
-    MIN_FONT_SIZE,
-    profile.figures.length > MAX_LARGE_FIGURES ? MAX_CROWDED_FONT_SIZE : MAX_FONT_SIZE,
-  ];
+/** Returns the width in ems that the strip of figures needs with each label on one line. */
+function estimateFiguresWidth({ figures }: Profile, metrics: ProfileMetrics): number {
+  const { cellGap, labelSize, figureSize, figuresPadding } = metrics;
+  const widths = figures.map(({ label, value }) =>
+    Math.max(label.length * MONO_CHARACTER_WIDTH * labelSize, estimateWidth(value) * figureSize),
+  );
+  return sum(widths) + figures.length * cellGap + 2 * figuresPadding;
+}
+
+function fitsPage(profile: Profile, metrics: ProfileMetrics): boolean {
+  return estimateFiguresWidth(profile, metrics) <= metrics.width && estimateHeight(profile, metrics) <= metrics.height;
+}
+
+/** Shortens the names that come from other records. What was typed on the profile, links and figures stay whole. */
+function shortenLabels(profile: Profile, metrics: ProfileMetrics, maxLineCount: number): Profile {
+  const shorten = (text: string, cellWidth: number, lineCount = maxLineCount): string =>
+    shortenText(text, lineCount > 1 ? (cellWidth - WRAP_LOSS) * lineCount : cellWidth);
+  const shortenFact = ({ label, value }: ProfileFact, rowWidth: number): ProfileFact => {
+    const remainingWidth = rowWidth - metrics.cellGap - estimateWidth(value);
+    return { label: shorten(label, Math.max(remainingWidth, rowWidth / 3)), value };
+  };
+  const [titleWidth, locationWidth] = getGameCellWidths(profile, metrics);
+  return {
+    ...profile,
+    club: shorten(profile.club, getHeaderTextWidth(profile, metrics)),
+    // A title has the height of its QR code to fill.
+    videos: profile.videos.map(({ title, url }) => ({
+      title: shorten(title, getVideoTextWidth(metrics), maxLineCount + 1),
+      url,
+    })),
+    facts: profile.facts.map((fact) => shortenFact(fact, metrics.columnWidth)),
+    teams: profile.teams.map((team) => shortenFact(team, metrics.width)),
+    games: profile.games.map(({ time, title, location }) => ({
+      time,
+      title: shorten(title, titleWidth),
+      location: shorten(location, locationWidth),
+    })),
+  };
+}
+
+/** Returns the least shortened form of `profile` that is readable, with the range in which its font size lies. */
+function shortenUntilReadable(profile: Profile, page: PageConstraints): [Profile, minSize: number, maxSize: number] {
+  const metrics = getProfileMetrics(page, READABLE_FONT_SIZE);
+  if (fitsPage(profile, metrics)) return [profile, READABLE_FONT_SIZE, MAX_FONT_SIZE];
+  let shortened = profile;
+  for (const maxLineCount of LABEL_LINE_LIMITS) {
+    shortened = shortenLabels(profile, metrics, maxLineCount);
+    if (fitsPage(shortened, metrics)) return [shortened, READABLE_FONT_SIZE, READABLE_FONT_SIZE];
+  }
+  return [shortened, MIN_FONT_SIZE, READABLE_FONT_SIZE];
+}
+
+/** Fits `fullProfile` to one page. Its size is estimated and not measured, because Android prints without running scripts. */
+export function createProfileLayout(fullProfile: Profile, page: PageConstraints): ProfileLayout {
+  const [profile, minSize, maxSize] = shortenUntilReadable(fullProfile, page);
+  let [fitting, tooLarge] = [minSize, maxSize];
   while (tooLarge - fitting > FONT_SIZE_STEP) {
     const middle = (fitting + tooLarge) / 2;
-    if (estimateHeight(profile, width, middle) <= height) fitting = middle;
+    if (fitsPage(profile, getProfileMetrics(page, middle))) fitting = middle;
     else tooLarge = middle;
   }
-  return fitting;
+  const metrics = getProfileMetrics(page, fitting);
+  const spareHeight = Math.floor((metrics.height - estimateHeight(profile, metrics) - metrics.minBlockGap) * fitting);
+  return { profile, metrics, pitchHeight: spareHeight >= MIN_PITCH_HEIGHT ? spareHeight : 0 };
 }

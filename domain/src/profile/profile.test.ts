@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import type { SyncRecord } from '../records/registry';
 import { buildProfile } from './profile';
 import { createProfileDocument } from './profile-html';
-import { formatLink } from './profile-layout';
+import { formatLink } from './profile-metrics';
 
 function createProfile(choices: object, ...records: SyncRecord[]) {
   const recordSet = createRecordSet(record('playerProfile', choices), ...records);

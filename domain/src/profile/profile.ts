@@ -44,6 +44,8 @@ export interface Profile {
   name: string;
   /** "Class of 2029, Midfielder" */
   summary: string;
+  /** As the family typed them. */
+  positions: string;
   club: string;
   jerseyNumber: string;
   figures: ProfileFact[];
@@ -157,10 +159,8 @@ export function buildProfile(recordSet: RecordSet, athlete: ActiveRecord<'athlet
   const { graduationYear, gpa, parentName, eventName } = choices;
   const team = getTeam(recordSet, choices, today);
   const club = team.hasName ? team.name : '';
-  const summary = joinFacts(
-    graduationYear ? `Class of ${graduationYear}` : `Born ${athlete.birthYear}`,
-    choices.positions ?? athlete.position,
-  );
+  const positions = choices.positions ?? athlete.position ?? '';
+  const summary = joinFacts(graduationYear ? `Class of ${graduationYear}` : `Born ${athlete.birthYear}`, positions);
   const season = getSeasonFigures(recordSet, athlete, choices, today);
   const parentContact = formatContact(choices.parentEmail, choices.parentPhone);
   const parentLines = parentName
@@ -172,6 +172,7 @@ export function buildProfile(recordSet: RecordSet, athlete: ActiveRecord<'athlet
     mailSubject: joinFacts(athlete.name, summary, club),
     name: athlete.name,
     summary,
+    positions,
     club,
     jerseyNumber: String(athlete.jerseyNumber ?? ''),
     figures: gpa ? [...season.figures, { label: 'GPA', value: formatGpa(gpa) }] : season.figures,

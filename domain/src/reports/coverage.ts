@@ -26,6 +26,11 @@ type EntryScope = Pick<ReportScope, 'recordSet' | 'athleteId' | 'range' | 'today
 
 const getEntryHash = memoize((entry: ReportEntry) => hash(getRecordKey(entry)));
 
+const getHashSets = memoize(({ entryKeys, earlierHashes = [], otherTeamHashes }: Coverage) => ({
+  coveredHashes: new Set(entryKeys.map((key) => hash(key)).concat(earlierHashes)),
+  otherTeamHashes: new Set(otherTeamHashes),
+}));
+
 function hasEntry(hashes: ReadonlySet<string>, entry: ReportEntry): boolean {
   const { recordType, formerId } = entry;
   return hashes.has(getEntryHash(entry)) || (!!formerId && hashes.has(getEntryHash({ recordType, id: formerId })));
@@ -86,8 +91,7 @@ export function getCurrentCoverage(recordSet: RecordSet, recipient: Recipient, d
 /** Entries are tracked by id and not by timestamp, since an edit renews a timestamp and an offline phone delivers an old one. */
 export function createEntryClassifier(scope: ReportScope, coverage: Coverage): EntryClassifier {
   const { recordSet, athleteId, range, teamIds } = scope;
-  const coveredHashes = new Set(coverage.entryKeys.map((key) => hash(key)).concat(coverage.earlierHashes ?? []));
-  const otherTeamHashes = new Set(coverage.otherTeamHashes);
+  const { coveredHashes, otherTeamHashes } = getHashSets(coverage);
   const resolveTeam = createTeamResolver(recordSet, athleteId);
   const weekStart = getLastDays(7, range.to).from;
 

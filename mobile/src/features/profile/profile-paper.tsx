@@ -1,5 +1,5 @@
 import type { Profile } from '@cleatbook/domain/profile/profile';
-import { formatLink } from '@cleatbook/domain/profile/profile-layout';
+import { formatLink } from '@cleatbook/domain/profile/profile-metrics';
 import type { ReactNode } from 'react';
 import { details } from '@/components/format';
 import { Paper, PaperHeader, PaperLine, type PaperLineProps } from '@/components/ticket/paper';
