@@ -189,9 +189,12 @@ export class RecordStore {
     this.publish();
   }
 
-  /** Takes a pulled page, and advances the checkpoint past it. Screens derive their content in a step of its own. */
-  *receivePage({ records, cursor, after, seen = cursor }: PullReply): Task {
-    this.stageReceived(records, seen);
+  /**
+   * Takes a pulled page, and advances the checkpoint past it. Screens derive their content in a step of its own.
+   * `acceptedEntries` were pushed before the pull began. Those that the page confirms are removed from that set.
+   */
+  *receivePage({ records, cursor, after, seen = cursor }: PullReply, acceptedEntries?: Set<Entry>): Task {
+    this.stageReceived(records, seen, acceptedEntries);
     this.updateCheckpoint({ cursor, after });
     yield;
     this.publish();
@@ -281,12 +284,14 @@ export class RecordStore {
     return { ref, entry: { record, unsent: unsent + 1, server } };
   }
 
-  private stageReceived(records: readonly SyncRecord[], cursor: number): void {
+  private stageReceived(records: readonly SyncRecord[], cursor: number, acceptedEntries?: Set<Entry>): void {
     this.writeQueue.seen = Math.max(this.writeQueue.seen, cursor);
     const changes = records.map((server): EntryChange => {
       const pending = this.pendingEntries.size > 0 && this.pendingEntries.get(getRecordKey(server));
-      const entry = pending ? mergeServerCopy(pending, server) : { record: server };
-      return { ref: server, entry };
+      if (!pending) return { ref: server, entry: { record: server } };
+      // Any change since the push has replaced the entry, so one that is still in the set adds nothing to `server`.
+      const isConfirmed = acceptedEntries?.delete(pending);
+      return { ref: server, entry: isConfirmed ? { record: server } : mergeServerCopy(pending, server) };
     });
     this.stage(changes);
   }

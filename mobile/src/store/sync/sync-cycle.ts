@@ -1,7 +1,7 @@
 import { getAccessSnapshot } from '@cleatbook/domain/family/access-snapshot';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
-import { getDefinition, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { getDefinition, getRecordKey, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { hasCoveredEdit, omitDeletion } from '@cleatbook/domain/sync/deletion';
 import { getPermissionError } from '@cleatbook/domain/sync/permission';
 import type { PushReply } from '@cleatbook/domain/sync/protocol';
@@ -20,7 +20,9 @@ export interface SyncContext {
 }
 
 interface PushResult extends PushReply {
-  batch: Entry[];
+  rejectedEntries: Entry[];
+  /** The pull that follows removes those that it confirms. */
+  acceptedEntries: Set<Entry>;
 }
 
 /** Whether `role` may write the whole of a record. */
@@ -47,10 +49,10 @@ async function resyncIfRejoined(context: SyncContext): Promise<void> {
 }
 
 /** Pulls and stores every page. Resolves to false, having started a resync, when the server does not know a cursor. */
-async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0): Promise<boolean> {
+async function pullAll(context: SyncContext, waitSeconds: number, push?: PushResult): Promise<boolean> {
   const { api, recordStore, pullLimit, signal } = context;
   const { cursor: since, after, seen: storedSeen } = recordStore.checkpoint;
-  const seen = Math.max(storedSeen, pushCursor);
+  const seen = Math.max(storedSeen, push?.cursor ?? 0);
   const page = await pullLimit.run(
     (maxBytes) =>
       api.pull({ since, after, seen: seen > since ? seen : undefined, wait: waitSeconds, maxBytes }, signal),
@@ -64,9 +66,9 @@ async function pullAll(context: SyncContext, waitSeconds: number, pushCursor = 0
   if (page.records.length > 0) await runSliced(recordStore.loadHistory());
   // Damage that was found during the request has restarted the pull.
   if (recordStore.checkpoint.cursor !== since || recordStore.checkpoint.after !== after)
-    return pullAll(context, 0, pushCursor);
-  await runSliced(recordStore.receivePage(page));
-  return page.more ? pullAll(context, 0, pushCursor) : true;
+    return pullAll(context, 0, push);
+  await runSliced(recordStore.receivePage(page, push?.acceptedEntries));
+  return page.more ? pullAll(context, 0, push) : true;
 }
 
 function getRole({ recordStore, credentials }: SyncContext): Role {
@@ -80,18 +82,22 @@ function toPushedRecord(context: SyncContext, { record, server }: Entry): SyncRe
   return canWrite(record) ? record : omitDeletion(record);
 }
 
-function pushBatch(context: SyncContext): Promise<PushResult> {
+async function pushBatch(context: SyncContext): Promise<PushResult> {
   const { api, recordStore, pushLimit, signal } = context;
-  return pushLimit.run(
+  const { batch, ...reply } = await pushLimit.run(
     async (maxBytes) => {
-      const batch = recordStore.getOutgoingBatch(maxBytes);
+      const entries = recordStore.getOutgoingBatch(maxBytes);
       // Stamps, even empty ones, tell the server that a blank field was never written, not that it was cleared.
-      const records = batch.map((entry) => ({ stamps: {}, ...toPushedRecord(context, entry) }));
-      return { ...(await api.push(records, signal)), batch };
+      const records = entries.map((entry) => ({ stamps: {}, ...toPushedRecord(context, entry) }));
+      return { ...(await api.push(records, signal)), batch: entries };
     },
-    ({ batch }) => batch.length < recordStore.state.getState().queue.length,
+    (result) => result.batch.length < recordStore.state.getState().queue.length,
     signal,
   );
+  const rejectedKeys = new Set(reply.rejected.map(getRecordKey));
+  const isRejected = ({ record }: Entry): boolean => rejectedKeys.has(getRecordKey(record));
+  const acceptedEntries = new Set(batch.filter((entry) => !isRejected(entry)));
+  return { ...reply, rejectedEntries: batch.filter(isRejected), acceptedEntries };
 }
 
 /** Pushes all that is queued and pulls all that is new. With nothing to push, the server may hold the pull `waitSeconds`. */
@@ -103,9 +109,12 @@ export async function runSyncCycle(context: SyncContext, waitSeconds: number): P
 
   for (let wait = waitSeconds; ; wait = 0) {
     const push = recordStore.hasOutgoing() ? await pushBatch(context) : undefined;
-    const isPulled = await pullAll(context, push ? 0 : wait, push?.cursor);
+    const isPulled = await pullAll(context, push ? 0 : wait, push);
     if (!isPulled) continue;
-    if (push) await recordStore.acknowledge(push.batch, push.rejected, createWriteCheck(context, getRole(context)));
+    if (push) {
+      const remainingEntries = [...push.acceptedEntries, ...push.rejectedEntries];
+      await recordStore.acknowledge(remainingEntries, push.rejected, createWriteCheck(context, getRole(context)));
+    }
     if (!recordStore.hasOutgoing()) return;
   }
 }
