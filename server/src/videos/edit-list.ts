@@ -1,9 +1,9 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 
 /** A media time that marks an edit during which nothing is shown. */
-const EMPTY_EDIT = -1;
+export const EMPTY_EDIT = -1;
 /** 1.0 in 16.16 fixed point. */
-const NORMAL_RATE = 0x10000;
+export const NORMAL_RATE = 0x10000;
 /** Edits that meet to within about one frame are one run of footage. */
 const MAX_GAP_SEC = 0.05;
 

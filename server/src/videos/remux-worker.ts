@@ -17,12 +17,15 @@ import {
 import { defineWorkerTask } from '../lib/worker-task';
 import { readEditSummary } from './edit-list';
 import type { RejectionReason } from './errors';
+import { Defragmenter } from './mp4/defragmenter';
 
 const CHUNK_BYTES = 1024 * 1024;
 /** A little over three hours at 60 frames a second, with sound. The worker's heap is sized for it. */
 const MAX_PACKET_COUNT = 1_200_000;
 /** The most that the output's index, which is reserved for the worst case, takes for each packet. */
 const INDEX_BYTES_PER_PACKET = 48;
+/** Half an hour at 60 frames a second. For a longer clip, Mediabunny's own index would take over 80 MB to build. */
+const LONG_CLIP_PACKET_COUNT = 200_000;
 
 // The library logs plain text, and the server's log is JSON.
 Logging.level = LogLevel.Silent;
@@ -53,6 +56,18 @@ async function findRejection({ utilizedTracks, discardedTracks }: Conversion): P
   return undefined;
 }
 
+/** Phones record AAC. Any other audio codec needs tables of its own, and an unknown one is not copied. */
+async function canDefragment(input: Input): Promise<boolean> {
+  const codecs = await Promise.all((await input.getAudioTracks()).map((track) => track.getCodec()));
+  return codecs.every((codec) => codec === 'aac' || codec === null);
+}
+
+/** On a full disk, `writeSync` writes part of the data and only the next call throws. */
+function writeBytes(descriptor: number, data: Uint8Array, position: number): void {
+  let offset = 0;
+  while (offset < data.length) offset += writeSync(descriptor, data, offset, data.length - offset, position + offset);
+}
+
 async function copyTracks(input: Input, descriptor: number, request: RemuxRequest): Promise<RemuxResult> {
   if (!(await input.canRead())) return { rejection: 'notVideo' };
   const { isContiguous, endSec } = readEditSummary(request.inputPath);
@@ -63,14 +78,16 @@ async function copyTracks(input: Input, descriptor: number, request: RemuxReques
   const packetCount = [...packetCounts.values()].reduce((sum, count) => sum + count, 0);
   if (packetCount > MAX_PACKET_COUNT) return { rejection: 'tooLong' };
 
-  const maxOutputBytes = request.inputBytes + packetCount * INDEX_BYTES_PER_PACKET + CHUNK_BYTES;
+  const maxIndexBytes = packetCount * INDEX_BYTES_PER_PACKET;
+  const shouldDefragment = packetCount > LONG_CLIP_PACKET_COUNT && (await canDefragment(input));
+  const defragmenter = shouldDefragment ? new Defragmenter(maxIndexBytes) : undefined;
+  const mediaOffset = defragmenter?.mediaOffset ?? 0;
+  const maxOutputBytes = mediaOffset + request.inputBytes + maxIndexBytes + CHUNK_BYTES;
   let outputBytes = 0;
   function writeChunk({ data, position }: StreamTargetChunk): void {
-    outputBytes = Math.max(outputBytes, position + data.length);
+    outputBytes = Math.max(outputBytes, mediaOffset + position + data.length);
     if (outputBytes > maxOutputBytes) throw new Error(`The output exceeds maxOutputBytes (${maxOutputBytes}).`);
-    // On a full disk, writeSync writes part of the data and only the next call throws.
-    let offset = 0;
-    while (offset < data.length) offset += writeSync(descriptor, data, offset, data.length - offset, position + offset);
+    writeBytes(descriptor, data, mediaOffset + position);
   }
 
   const getTrackOptions = (track: InputTrack): { maximumPacketCount?: number } => ({
@@ -79,7 +96,7 @@ async function copyTracks(input: Input, descriptor: number, request: RemuxReques
   const conversion = await Conversion.init({
     input,
     output: new Output({
-      format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+      format: defragmenter?.format ?? new Mp4OutputFormat({ fastStart: 'reserve' }),
       target: new StreamTarget(new WritableStream({ write: writeChunk }), { chunked: true, chunkSize: CHUNK_BYTES }),
     }),
     video: getTrackOptions,
@@ -93,6 +110,7 @@ async function copyTracks(input: Input, descriptor: number, request: RemuxReques
   if (rejection) return { rejection };
   const durationSec = Math.min(await input.computeDuration(conversion.utilizedTracks), endSec ?? Infinity);
   await conversion.execute();
+  if (defragmenter) writeBytes(descriptor, defragmenter.createHeader(outputBytes), 0);
   return { byteCount: outputBytes, durationSec };
 }
 
