@@ -40,7 +40,13 @@ function completeTrack(track: Buffer, table: SampleTable, movieTimescale: number
   trackHeader.writeUInt32BE(delay + visibleDuration, FIELD_OFFSETS.trackDuration);
 
   const children: Box[] = [{ type: 'tkhd', content: trackHeader }];
-  if (delay > 0) children.push(createEditBox([[delay, EMPTY_EDIT], [visibleDuration, hiddenTime]]));
+  if (delay > 0)
+    children.push(
+      createEditBox([
+        [delay, EMPTY_EDIT],
+        [visibleDuration, hiddenTime],
+      ]),
+    );
   else if (hiddenTime > 0) children.push(createEditBox([[visibleDuration, hiddenTime]]));
 
   const descriptions: Box = { type: 'stsd', content: getBoxContent(media, ['minf', 'stbl', 'stsd']) };
