@@ -7,6 +7,14 @@ import { VALID_FIELDS } from '../support/records';
 import type { Operation, Row, Snapshot } from './oracle';
 import { getModel, MODELED_TYPES } from './type-models';
 
+/** Records this old are deferred by a restart. */
+const OLD_DATES: Record<string, object> = {
+  gameReview: { date: '2020-03-10' },
+  skillRating: { ratedAt: '2020-03-10' },
+  video: { date: '2020-03-10' },
+  workout: { date: '2020-03-10' },
+};
+
 type Ref = { recordType: RecordType; id: string };
 
 /** Most actions go to the few records with this id prefix, so that they conflict. */
@@ -157,7 +165,11 @@ export class SimulatedUser {
     const recordType = isScheduledGame ? 'gameReview' : random.pick(creatableTypes);
     const { parents, idField } = getModel({ recordType });
     const { visible } = this.takeSnapshot();
-    const fields: Record<string, unknown> = { ...VALID_FIELDS[recordType], ...(idField && { [idField]: random.id() }) };
+    const fields: Record<string, unknown> = {
+      ...VALID_FIELDS[recordType],
+      ...OLD_DATES[recordType],
+      ...(idField && { [idField]: random.id() }),
+    };
     for (const [field, type] of Object.entries(parents)) {
       fields[field] = random.pick(visible.filter((row) => row.recordType === type && row.isCustom !== false))?.id;
       if (!fields[field]) return;
