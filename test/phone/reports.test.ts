@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { sendSMSAsync } from 'expo-sms';
 import { File, Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { composers } from '@cleatbook/mobile/src/services/phone/composers';
 import { pdf } from '@cleatbook/mobile/src/services/phone/pdf';
 import { sharedFile } from '@cleatbook/mobile/src/services/phone/sharing';
@@ -62,5 +62,8 @@ test('a mailed PDF is attached under the given subject', async () => {
 test('a PDF goes to the share sheet on a phone with no mail account', async () => {
   jest.mocked(composeAsync).mockRejectedValueOnce(new Error('No mail account'));
   await pdf.mail(document, message);
-  expect(shareAsync).toHaveBeenCalledWith(sharedFile('Profile.pdf').uri, expect.anything());
+  const { uri } = sharedFile('Profile.pdf');
+  if (Platform.OS === 'ios')
+    expect(share).toHaveBeenCalledWith({ url: uri, message: message.body }, { subject: message.subject });
+  else expect(shareAsync).toHaveBeenCalledWith(uri, expect.anything());
 });

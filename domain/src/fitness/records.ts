@@ -35,6 +35,8 @@ export const workout = {
     isUnscheduled: z.boolean().nullish(),
     category: enumField('Category', ['cardio', 'strength', 'agility', 'flexibility', 'speed']).nullish(),
     title: textField('Title'),
+    /** The title was copied from the schedule, so a report withholds it although the workout has no `eventId`. */
+    hasScheduleTitle: z.boolean().nullish(),
     /** The id of the deleted record that this one replaced, by which a report knows that it is not new. */
     formerId: recordId.nullish(),
     date: dateField('Date'),

@@ -3,7 +3,7 @@ import { formatDistance } from '../fitness/distance';
 import { formatOpponent, formatShootout, formatShortResult } from '../games/results';
 import { listReviews } from '../games/seasons';
 import { getTotals } from '../games/totals';
-import { compareText, groupBy, memoize } from '../lists';
+import { compareText, groupBy } from '../lists';
 import { type ActiveRecord, getRecordKey } from '../records/registry';
 import { createTeamResolver } from '../teams/teams';
 import { listTimeOffDates } from '../time-off/time-off';
@@ -19,13 +19,13 @@ import {
   type ReportRow,
   type ReportScope,
 } from './rows';
+import { getPublicOpponent, isScheduleTitle } from './schedule-text';
 
 type Workout = ActiveRecord<'workout'>;
 type Review = ActiveRecord<'gameReview'>;
 
 const MAX_FOCUS_SKILLS = 3;
 const TIME_OFF_LOOKAHEAD_DAYS = 28;
-const SCHEDULE_TYPES = ['eventSeries', 'event', 'feedEvent'] as const;
 
 function getFirstDay(entries: readonly { date: Day }[]): Day | undefined {
   return getEarliestDay(entries.map(({ date }) => date));
@@ -73,15 +73,8 @@ export function createHomeRows(scope: ReportScope): ReportRow[] {
   return skillNames.length > 0 ? [homeRow, { key: 'focus', label: `Working on: ${skillNames.join(', ')}` }] : [homeRow];
 }
 
-const getTitles = memoize(
-  (records: readonly { title?: string | null }[]) => new Set(records.map(({ title }) => title)),
-);
-const filterLinked = memoize((workouts: readonly Workout[]) => workouts.filter(({ eventId }) => eventId));
-
-/** True also without a link: a title outlives its link, and the workout form suggests earlier titles. */
 function isFromSchedule({ recordSet, athleteId }: ReportScope, { eventId, title }: Workout): boolean {
-  if (eventId || getTitles(filterLinked(recordSet.list('workout', athleteId))).has(title)) return true;
-  return SCHEDULE_TYPES.some((type) => getTitles(recordSet.list(type, athleteId)).has(title));
+  return !!eventId || isScheduleTitle(recordSet, athleteId, title);
 }
 
 /** Splits the new workouts, other than home sessions, by team. One that is no team's goes to every reader. */
@@ -157,7 +150,7 @@ export function createGameRows(scope: ReportScope): ReportRow[] {
       key: getRecordKey(review),
       label: joinFacts(
         hasDates && formatMonthDay(review.date),
-        formatOpponent(review),
+        formatOpponent({ homeAway: review.homeAway, opponent: getPublicOpponent(review) }),
         formatGameTotals([review]),
         formatShootout(review),
       ),

@@ -51,6 +51,7 @@ export const REPORT_FIELDS = {
     'eventId',
     'teamId',
     'title',
+    'hasScheduleTitle',
     'date',
     'durationMin',
     'distanceKm',
@@ -61,6 +62,7 @@ export const REPORT_FIELDS = {
   gameReview: [
     'athleteId',
     'formerId',
+    'eventId',
     'teamId',
     'date',
     'opponent',

@@ -50,6 +50,7 @@ describe('a title from the schedule', () => {
 
   test.each([
     ['is linked to an event that is gone', [{ ...workout, eventId: 'gone' }]],
+    ['was unlinked before its event was deleted', [{ ...workout, hasScheduleTitle: true }]],
     ['matches a series', [workout, record('eventSeries', { title })]],
     ['matches a single event', [workout, record('event', { title })]],
     ['matches a club’s event', [workout, record('calendarFeed', { id: 'feed' }), record('feedEvent', { title })]],
@@ -141,6 +142,25 @@ describe('games', () => {
     expect(listLines([record('gameReview', unknown)])).toEqual(['Game']);
   });
 
+  test.each([
+    ['Falcons 9:00 AM', 'vs Falcons'],
+    ['Falcons Sat 9.30am', 'vs Falcons'],
+    ['Falcons; Field 3', 'vs Falcons'],
+    ['Falcons / Mill Park', 'vs Falcons'],
+    ['Falcons on Field 3B', 'vs Falcons'],
+    ['Falcons (Mill Park)', 'vs Falcons'],
+    ['Falcons 120 Mill Road', 'vs Falcons'],
+    ['Falcons Mill Park', 'Game'],
+    ['Lincoln Elementary', 'Game'],
+    ['Oak Park', 'vs Oak Park'],
+    ['Highland Park FC', 'vs Highland Park FC'],
+    ['Stoke on Trent 2014G - West', 'vs Stoke on Trent 2014G - West'],
+  ])('the opponent "%s" of a scheduled game prints as "%s"', (opponent, expected) => {
+    expect(listLines([record('gameReview', { opponent, eventId: 'gone' })])).toEqual([
+      `${expected}, 60 min, 1 goal, W 2–1`,
+    ]);
+  });
+
   test('a team’s report has nothing of another team', () => {
     expect(listLines([...futsal, record('workout')], { teamId: 'sam' })).toEqual(['Easy Run, 30 min']);
   });
@@ -189,6 +209,11 @@ describe('output', () => {
     const text = formatReportSms(report, 'Stop: link');
     expect(text).toMatch(/^Zoë's soccer report.+(\n- Workout number.+){7}\n- and 13 more\nStop: link$/);
     expect(fitsInText(text)).toBe(true);
+  });
+
+  test('the gateway’s text is signed although its question does not fit', () => {
+    const signed = { ...report, question: 'Why? '.repeat(40), signature: 'Alex' };
+    expect(formatReportSms(signed, 'Stop: link')).toContain('From Alex');
   });
 
   test('the PDF has every row', () => {

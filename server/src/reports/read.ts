@@ -52,7 +52,7 @@ const REPORT_CONDITIONS: Record<ReportType, string> = {
   ),
   fitnessTest: 'true',
   testResult: isAmong('test_id', selectColumn('test_id', 'goal'), selectColumn('test_id', 'testResult', IS_RECENT)),
-  workout: `(${IS_ATHLETES} and ${IS_RECENT}) or (${isTitleSample('workout', 'event_id is not null')})`,
+  workout: `(${IS_ATHLETES} and ${IS_RECENT}) or (${isTitleSample('workout', '(event_id is not null or has_schedule_title)')})`,
   gameReview: `${IS_ATHLETES} and ${IS_RECENT}`,
   goal: IS_ATHLETES,
   actionStep: `(goal_id in (${selectColumn('id', 'goal')})) is true`,

@@ -2,6 +2,7 @@ import { getEventChoice } from '@cleatbook/domain/fitness/events';
 import { workout } from '@cleatbook/domain/fitness/records';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { Fields } from '@cleatbook/domain/records/registry';
+import { isScheduleTitle } from '@cleatbook/domain/reports/schedule-text';
 import { pickFields } from '@cleatbook/domain/sync/record-parts';
 import type { Records } from '@/store/records';
 
@@ -22,9 +23,12 @@ export function saveWorkout(context: SaveContext, formValues: Values, formChange
   const { records, recordSet, editor, createId } = context;
   const event = formValues.drillIds ? undefined : getEventChoice(recordSet, editor.id, formValues).selected;
   const link = event && event.id !== formValues.eventId && { eventId: event.id, teamId: event.teamId };
-  const values = { ...formValues, ...link };
-  const changes = { ...formChanges, ...link };
   const stored = recordSet.get('workout', editor.id);
+  // The event can be renamed or deleted later, after which nothing else shows where the title came from.
+  const hasScheduleTitle = !event && isScheduleTitle(recordSet, formValues.athleteId, formValues.title);
+  const titleOrigin = hasScheduleTitle !== !!stored?.hasScheduleTitle && { hasScheduleTitle };
+  const values = { ...formValues, ...link, ...titleOrigin };
+  const changes = { ...formChanges, ...link, ...titleOrigin };
 
   if (editor.isNew && event) {
     // Under the event's id it merges with a one-tap log from another phone, instead of counting twice.

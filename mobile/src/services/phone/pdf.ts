@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 import { embedFonts, type Pdf } from '@/services/pdf';
 import { sharedFile } from './sharing';
 
@@ -32,12 +33,18 @@ function sharePdf(uri: string, dialogTitle: string): Promise<void> {
   return shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle });
 }
 
+/** The composer on iOS needs an account in Apple Mail. Its share sheet hands any other mail app the subject and body too. */
+async function shareAsMail(uri: string, { subject, body }: Parameters<Pdf['mail']>[1]): Promise<void> {
+  if (Platform.OS === 'ios') await Share.share({ url: uri, message: body }, { subject });
+  else await sharePdf(uri, subject);
+}
+
 export const pdf: Pdf = {
   async share(document) {
     await sharePdf(await printDocument(document), document.title);
   },
   async mail(document, message) {
     const uri = await printDocument(document);
-    await composeAsync({ ...message, attachments: [uri] }).catch(() => sharePdf(uri, message.subject));
+    await composeAsync({ ...message, attachments: [uri] }).catch(() => shareAsMail(uri, message));
   },
 };

@@ -5,6 +5,7 @@ export const workouts = recordTable('workouts', {
   athleteId: text(),
   eventId: text(),
   formerId: text(),
+  hasScheduleTitle: boolean(),
   isUnscheduled: boolean(),
   category: text(),
   title: text(),
