@@ -1,6 +1,7 @@
 import { record } from '../../support/records';
 import {
   advanceTime,
+  bringToForeground,
   countRenders,
   expectAbsent,
   expectVisible,
@@ -62,6 +63,14 @@ flow.main('the large key logs the row that was tapped', async () => {
     /^Sam, Age 13 or 14, Midfielder, Workout today/,
     /^Mia, Age 8 or 9, No activity yet/,
   );
+});
+
+flow('the most urgent row is selected again on a return to the app', async () => {
+  await launchApp(BUSY_DAY);
+  await press(/^Sam: at Northside/);
+  await sendToBackground();
+  await bringToForeground();
+  expect(getElement(/^Mia: Practice/)).toBeSelected();
 });
 
 flow('a tap on the selected row opens its event', async () => {

@@ -22,6 +22,8 @@ flow.main('time off from Home silences the athlete’s schedule', async () => {
   await press('Save time off');
   expectAbsent('Log Practice');
   expect(notifications.alarms.size).toBe(0);
+  await press(/^Sam, Age/);
+  expectVisible('Next event: Practice, Time off');
 });
 
 flow('one tap on Home ends time off', async () => {

@@ -13,7 +13,7 @@ import { open } from '@/features/app/navigation';
 import { useRecordSet } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
 import { space } from '@/theme/tokens';
-import type { AssessmentStep } from './assessment-model';
+import { type AssessmentStep, countImprovedSkills } from './assessment-model';
 
 interface Props {
   athleteId: string;
@@ -30,6 +30,7 @@ export function AssessmentFindings({ athleteId, steps, day }: Props): ReactNode 
   const suggestibleSkills = athlete ? getSuggestibleSkills(recordSet, athlete, today) : [];
   const ratedSkills = steps.flatMap(({ skill, rating }) => (rating ? { skill, stars: rating.stars } : []));
   const { strengths, toWorkOn } = getFindings(ratedSkills.filter(({ skill }) => suggestibleSkills.includes(skill)));
+  const improvedCount = countImprovedSkills(recordSet, steps);
   return (
     <>
       <DisplayLine tone="dim" numberOfLines={2} text={shortName(recordSet, athleteId)} value={shortDate(day, today)} />
@@ -38,6 +39,7 @@ export function AssessmentFindings({ athleteId, steps, day }: Props): ReactNode 
         variant={isCompact ? 'title' : 'heading'}
         text={ratedSkills.length > 0 ? `${pluralize(ratedSkills.length, 'skill')} rated` : 'Nothing rated'}
       />
+      {improvedCount > 0 && <DisplayLine text={`${improvedCount} up since last time`} />}
       {ratedSkills.length === 0 && <DisplayLine tone="dim" text="Try again after the next practice or game" />}
       {strengths.length > 0 && (
         <View role="group" aria-label="Strengths" style={styles.group}>

@@ -1,7 +1,7 @@
 import { type Day, daysBetween } from '@cleatbook/domain/days';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
-import type { Rating } from '@cleatbook/domain/skills/ratings';
+import { getRatingHistory, type Rating } from '@cleatbook/domain/skills/ratings';
 import type { Assessment } from '@/store/settings/assessment';
 
 /** After this many days without a rating, an assessment counts as finished. */
@@ -27,6 +27,16 @@ export function getAssessmentSteps(recordSet: RecordSet, { steps }: Assessment):
     const skill = recordSet.get('skill', skillId);
     return skill ? { index, skill, ratingId, rating: recordSet.get('skillRating', ratingId) } : [];
   });
+}
+
+/** Counts the steps whose rating is higher than the skill's rating before it. */
+export function countImprovedSkills(recordSet: RecordSet, steps: readonly AssessmentStep[]): number {
+  return steps.filter(({ rating }) => {
+    if (!rating) return false;
+    const history = getRatingHistory(recordSet, rating.athleteId, rating.skillId);
+    const previousRating = history[history.findIndex(({ id }) => id === rating.id) + 1];
+    return !!previousRating && rating.stars > previousRating.stars;
+  }).length;
 }
 
 export interface AssessmentStatus {

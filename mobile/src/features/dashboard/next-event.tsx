@@ -1,6 +1,7 @@
 import { nextOccurrence, type Occurrence } from '@cleatbook/domain/schedule/occurrences';
 import { formatShortTitle } from '@cleatbook/domain/schedule/short-text';
 import { timeOfDay, type WallTime, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
+import { getExcuseLabel } from '@cleatbook/domain/time-off/attendance';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { clock, details, nearDate } from '@/components/format';
@@ -24,7 +25,8 @@ export function NextEvent({ athleteId }: { athleteId: string }): ReactNode {
   const recordSet = useRecordSet();
   const { next, time } = useClockModel((now) => {
     const occurrence = nextOccurrence(recordSet, athleteId, wallTimeOf(now));
-    return { next: occurrence, time: occurrence && formatStart(occurrence, wallTimeOf(now)) };
+    const excuse = occurrence && getExcuseLabel(recordSet, occurrence, wallTimeOf(now));
+    return { next: occurrence, time: occurrence && (excuse ?? formatStart(occurrence, wallTimeOf(now))) };
   });
   const title = next ? formatShortTitle(recordSet, next) : 'Nothing scheduled';
   const day = next?.day;

@@ -29,6 +29,8 @@ export function GameRow({ review, teamName }: Props): ReactNode {
   const shortResult = formatShortResult(review);
   const face = FACES.find(({ value }) => value === review.feeling);
   const facts = details(monthDay(review.date), teamName, formatReviewCounts(review));
+  // A line never breaks between a number and its unit.
+  const unbrokenFacts = facts.replace(/(\d) /g, '$1\u00A0');
   const accessibilityLabel = details(
     title,
     formatResult(review),
@@ -45,7 +47,7 @@ export function GameRow({ review, teamName }: Props): ReactNode {
     >
       <Row
         title={title}
-        detail={details(facts, rating != null && `rated\u00A0${rating}`)}
+        detail={details(unbrokenFacts, rating != null && `rated\u00A0${rating}`)}
         end={
           shortResult ? <ValueChip value={shortResult} /> : face && <Icon glyph={face.glyph} size={26} tone="muted" />
         }

@@ -1,6 +1,6 @@
 import type { Day } from '@cleatbook/domain/days';
 import { timeOfDay, wallTimeOf } from '@cleatbook/domain/schedule/wall-time';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { clock, weekdayDate } from '@/components/format';
 import { Display } from '@/components/scoreboard/display';
 import { DisplayRow } from '@/components/scoreboard/display-row';
@@ -14,12 +14,13 @@ import { useClock, useClockModel } from '@/services/use-clock';
 import { AthleteList } from './athlete-list';
 import { HomeControls } from './home-controls';
 import { HomeHeader } from './home-header';
-import { buildHomeModel, collapseRows, getSelectedRow, type RowSelection } from './home-model';
+import { buildHomeModel, collapseRows, getSelectedRow } from './home-model';
 import { HomeRows } from './home-rows';
 import { findOwnAthlete } from './own-athlete';
 import { PlayerBanner } from './player-banner';
 import { ROW_SOURCES } from './row-sources';
 import { getPlayerAnswerRows, isAskingForPlayer } from './sources/player-question';
+import { useDisplayState } from './use-display-state';
 import { useHomeCommands } from './use-home-commands';
 import { useHomeContext } from './use-home-context';
 
@@ -43,8 +44,7 @@ export function HomeScreen(): ReactNode {
   const { recordSet, athletes, today } = context;
   const { isBodyScrollable } = useScoreboardLayout();
   const runHandler = useHomeCommands(athletes);
-  const [selection, setSelection] = useState<RowSelection>();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { selection, setSelection, isExpanded, setIsExpanded, resumedAt } = useDisplayState();
   const ownAthlete = findOwnAthlete(recordSet, context.memberId);
   const isAsking = isAskingForPlayer(context);
   const { rows, isIncomplete } = useClockModel((now) =>
@@ -65,7 +65,7 @@ export function HomeScreen(): ReactNode {
       controls={<HomeControls selectedRow={selectedRow} hasAthletes={hasAthletes} onRun={runHandler} />}
     >
       {isListFirst && athleteList}
-      <Display>
+      <Display contentKey={resumedAt}>
         <ClockLine today={today} />
         <Banners />
         {isAsking && <DisplayLine role="heading" variant="heading" text="Which player are you?" />}

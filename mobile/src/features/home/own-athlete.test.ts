@@ -6,6 +6,7 @@ import { buildHomeModel, getSelectedRow } from './home-model';
 import { ROW_SOURCES } from './row-sources';
 import { getChallengeRows } from './sources/challenge';
 import { isAskingForPlayer } from './sources/player-question';
+import { getReflectionRows } from './sources/reflection';
 
 const createMember = (fields: object) => record('member', { id: 'me', role: 'athlete', ...fields });
 const createOwnContext = (...records: SyncRecord[]) =>
@@ -42,6 +43,16 @@ test('a sibling’s events do not hide an athlete’s own next event', () => {
   );
   const athletes = context.athletes.filter(({ id }) => id === 'sam');
   expect(buildHomeModel(ROW_SOURCES, { ...context, athletes }).rows[0]?.id).toBe('event:game');
+});
+
+test.each([
+  ['yesterday’s game', { date: '2027-03-09' }, 1],
+  ['an older game', { date: '2027-03-08' }, 0],
+  ['a sibling’s game', { athleteId: 'mia' }, 0],
+  ['a game with a feeling', { feeling: 'happy' }, 0],
+  ['a game with a reflection', { reflection: 'Muddy' }, 0],
+])('the question of how it felt for %s', (_, fields, expectedCount) => {
+  expect(getReflectionRows(createOwnContext(record('gameReview', fields)))).toHaveLength(expectedCount);
 });
 
 test('the challenge is the ball test that was tried longest ago', () => {

@@ -12,6 +12,7 @@ import { getDraftRows } from './sources/drafts';
 import { getFirstRunRows } from './sources/first-run';
 import { getLostPhoneRows } from './sources/lost-phone';
 import { getNextEventRows } from './sources/next-events';
+import { getReflectionRows } from './sources/reflection';
 import { getTodayEventRows } from './sources/today-events';
 import { getUnloggedEventRows } from './sources/unlogged-events';
 
@@ -31,6 +32,7 @@ export const ROW_SOURCES: readonly HomeRowSource[] = [
   includeSiblings(getDraftRows),
   getFirstRunRows,
   getHomeSessionRows,
+  getReflectionRows,
   getRateAgainRows,
   getChallengeRows,
 ];

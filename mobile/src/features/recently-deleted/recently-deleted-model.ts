@@ -7,6 +7,8 @@ import { getDeletion, isRestorable, RETENTION_DAYS } from '@cleatbook/domain/syn
 import { listAncestors, type Records } from '@/store/records';
 
 const DAY_MS = 86_400_000;
+/** The records of one delete are timestamped one by one, within this interval. */
+const SAME_DELETE_MS = 1000;
 
 export interface DeletedItem {
   record: SyncRecord & { recordType: RecordType };
@@ -15,6 +17,8 @@ export interface DeletedItem {
   deletedAt: number;
   /** A member's id. Absent for a series ending that this phone has not synced yet. */
   deletedBy: string | undefined;
+  /** The game logs that were deleted with this review. They are restored and erased with it. */
+  logIds?: string[];
 }
 
 function listDeletedRecords(recordSet: RecordSet): DeletedItem[] {
@@ -47,13 +51,30 @@ function listSeriesDeletions(recordSet: RecordSet): DeletedItem[] {
   ];
 }
 
+function isLogDeletedWithReview(log: DeletedItem, review: DeletedItem): boolean {
+  const isSameGame = log.record.gameId === review.record.id || log.record.gameId === review.record.eventId;
+  return isSameGame && Math.abs(log.deletedAt - review.deletedAt) < SAME_DELETE_MS;
+}
+
+/** Deleting a review also deletes its game's logs, which to the user is one delete. */
+function groupLogsWithReviews(items: readonly DeletedItem[]): DeletedItem[] {
+  const logs = items.filter(({ record }) => record.recordType === 'gameLog');
+  const groupedItems = items.map((item) =>
+    item.record.recordType === 'gameReview'
+      ? { ...item, logIds: logs.filter((log) => isLogDeletedWithReview(log, item)).map(({ record }) => record.id) }
+      : item,
+  );
+  const groupedLogIds = new Set(groupedItems.flatMap(({ logIds = [] }) => logIds));
+  return groupedItems.filter(({ record }) => record.recordType !== 'gameLog' || !groupedLogIds.has(record.id));
+}
+
 export function isWithinRetention({ deletedAt }: DeletedItem, now: number): boolean {
   return now - deletedAt < RETENTION_DAYS * DAY_MS;
 }
 
 /** What can be restored, most recently deleted first. */
 export function listDeletedItems(recordSet: RecordSet, now: number): DeletedItem[] {
-  return [...listDeletedRecords(recordSet), ...listSeriesDeletions(recordSet)]
+  return [...groupLogsWithReviews(listDeletedRecords(recordSet)), ...listSeriesDeletions(recordSet)]
     .filter((item) => isWithinRetention(item, now))
     .sort((a, b) => b.deletedAt - a.deletedAt || compareText(a.record.id, b.record.id));
 }
@@ -64,7 +85,8 @@ export function getDeleterName(recordSet: RecordSet, deletedBy: string | undefin
   return getAuthorName(recordSet, deletedBy) ?? 'a former member';
 }
 
-export function restoreItem(records: Records, { record, isSeriesEnding }: DeletedItem): void {
+export function restoreItem(records: Records, { record, isSeriesEnding, logIds = [] }: DeletedItem): void {
+  for (const id of logIds) records.restore('gameLog', id);
   if (isSeriesEnding) records.remove(record.recordType, record.id);
   else if (record.deleted) records.restore(record.recordType, record.id);
   else records.save('event', record.id, { deleterId: null });
@@ -72,7 +94,8 @@ export function restoreItem(records: Records, { record, isSeriesEnding }: Delete
 
 export function eraseItems(records: Records, items: readonly DeletedItem[]): void {
   records.transact(() => {
-    for (const { record } of items) {
+    for (const { record, logIds = [] } of items) {
+      for (const id of logIds) records.erase('gameLog', id);
       records.remove(record.recordType, record.id);
       records.erase(record.recordType, record.id);
     }

@@ -2,6 +2,7 @@ import { startMemoryServer } from '@cleatbook/test/support/memory-server';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { deleteReview } from '@/features/games/review-actions';
 import { startDeletionWorker } from '@/store/deletion-worker';
 import { COVERING_DELETIONS } from '@/store/settings/deletions';
 import { listCoveredEdits } from './covered-edits';
@@ -50,6 +51,27 @@ async function deleteGame() {
   parent.records.remove('gameReview', 'game');
   await syncAll();
 }
+
+describe('a review that was deleted with its game log', () => {
+  beforeEach(() => {
+    parent.records.save('gameLog', 'log', { ...VALID_FIELDS.gameLog, gameId: 'game' });
+    deleteReview(parent.session, 'game');
+  });
+
+  test('is one item', () => {
+    expect(listItems(parent)).toMatchObject([{ record: { recordType: 'gameReview' } }]);
+  });
+
+  test('is restored with the log', () => {
+    restoreItem(parent.records, listItems(parent)[0]!);
+    expect(parent.recordSet.get('gameLog', 'log')).toBeDefined();
+  });
+
+  test('is erased with the log', () => {
+    eraseItems(parent.records, listItems(parent));
+    expect(parent.recordSet.listRestorable()).toEqual([]);
+  });
+});
 
 describe('the list', () => {
   test('says who deleted a record', async () => {
