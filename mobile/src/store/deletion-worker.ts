@@ -1,6 +1,6 @@
 import { getOrCreate, groupBy } from '@cleatbook/domain/lists';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
-import { getParents, getRecordKey, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { getRecordKey, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { coversUnseenEdit, getDeletion, isRestorable, listUnseenChildEdits } from '@cleatbook/domain/sync/deletion';
 import { listTimestamps } from '@cleatbook/domain/sync/stamps';
 import type { Device } from '@/services/device';
@@ -65,9 +65,8 @@ function deleteOrphanedDrafts(session: Session): void {
   for (const draft of Object.values(settings.get(DRAFTS))) {
     const values = getDraftValues(recordStore.recordSet, draft);
     const hasLostRecord = !draft.defaults && isPermanentlyDeleted(session, draft.recordType, draft.id);
-    const hasLostParent = getParents(draft.recordType).some(({ type, field }) =>
-      isPermanentlyDeleted(session, type, values[field] as string),
-    );
+    const ancestors = listAncestors(recordStore.recordSet, { ...values, recordType: draft.recordType });
+    const hasLostParent = ancestors.some(({ recordType, id }) => isPermanentlyDeleted(session, recordType, id));
     if (hasLostRecord || hasLostParent) deleteDraft(settings, draft);
   }
 }

@@ -142,6 +142,19 @@ export class RecordStore {
     if (entry) this.apply([{ ref, entry: entry.server && { record: entry.server } }]);
   }
 
+  /** Removes records from this phone only, with any unsent change of them. It leaves no tombstone. */
+  evict(refs: readonly RecordRef[]): void {
+    this.apply(refs.map((ref) => ({ ref, entry: undefined })));
+  }
+
+  requestFullPull(): void {
+    this.updateCheckpoint({ needsFullPull: true });
+  }
+
+  restartPullIfRequested(): void {
+    if (this.checkpoint.needsFullPull) this.updateCheckpoint({ cursor: 0, after: undefined, needsFullPull: undefined });
+  }
+
   /**
    * Drops the content of expired deleted records from this phone only. It queues nothing, so a wrong clock erases
    * nothing for others, and it spares an unsent edit that the server's deleted copy has yet to receive.

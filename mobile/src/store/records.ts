@@ -1,3 +1,4 @@
+import type { FieldValues } from '@cleatbook/domain/records/definition';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import {
   type FieldsInput,
@@ -46,7 +47,7 @@ export interface Records {
 }
 
 /** The stored parents of `record` and theirs, deleted ones included. */
-export function listAncestors(recordSet: RecordSet, record: SyncRecord): SyncRecord[] {
+export function listAncestors(recordSet: RecordSet, record: FieldValues & { recordType: string }): SyncRecord[] {
   return getParents(record.recordType).flatMap(({ type, field }) => {
     const parent = recordSet.stored(type, record[field] as string);
     return parent ? [parent, ...listAncestors(recordSet, parent)] : [];

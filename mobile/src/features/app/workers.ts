@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { scheduleBackgroundSync } from '@/store/background-sync';
 import { startMembershipChecks } from '@/store/access';
 import { startDeletionWorker } from '@/store/deletion-worker';
+import { startOrphanWorker } from '@/store/orphan-worker';
 import { startReminderWorker } from '@/store/reminders';
 import type { Session } from '@/store/session';
 import { startSteadyClock } from '@/store/steady-clock';
@@ -23,6 +24,7 @@ export function startWorkers(session: Session, services: Services): void {
   startMembershipChecks(session, device, getDeviceKind());
   getClipWorkers(services)(session).uploads.start();
   startDeletionWorker(session, device);
+  startOrphanWorker(session, device);
   startTrainingWorker(session, device);
   startReminderWorker(session, { reminders, device, describe: describeReminder });
   scheduleBackgroundSync(session, services.backgroundTask);

@@ -11,6 +11,8 @@ const checkpoint = z.object({
   after: z.string().optional(),
   /** The member as whom the records were last synced. */
   memberId: z.string().optional(),
+  /** Records were dropped that the server may still have, so the next cycle pulls from 0. */
+  needsFullPull: z.boolean().optional(),
   /** The numbers of the unreadable chunks for which the pull has already been restarted. */
   setAside: z.array(z.number()).optional(),
 });

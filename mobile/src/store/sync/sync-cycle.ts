@@ -103,6 +103,7 @@ async function pushBatch(context: SyncContext): Promise<PushResult> {
 /** Pushes all that is queued and pulls all that is new. With nothing to push, the server may hold the pull `waitSeconds`. */
 export async function runSyncCycle(context: SyncContext, waitSeconds: number): Promise<void> {
   const { recordStore } = context;
+  recordStore.restartPullIfRequested();
   await resyncIfRejoined(context);
   // A pull can name only two cursors, so the one that the records rely on is verified before a push adds a third.
   if (recordStore.checkpoint.seen > recordStore.checkpoint.cursor) await pullAll(context, 0);
@@ -121,6 +122,7 @@ export async function runSyncCycle(context: SyncContext, waitSeconds: number): P
 
 /** Pulls all that is new, and pushes nothing. */
 export async function runPullCycle(context: SyncContext): Promise<void> {
+  context.recordStore.restartPullIfRequested();
   await resyncIfRejoined(context);
   if (!(await pullAll(context, 0))) await pullAll(context, 0);
 }
