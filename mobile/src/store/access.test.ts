@@ -155,3 +155,12 @@ test('a revoked phone exports only its unsent records, with their parents', asyn
     { id: 'run0' },
   ]);
 });
+
+test('a phone that is removed while sync is on keeps only its unsent work', async () => {
+  const { family, phone } = await familyWithPhone();
+  queueWorkouts(phone, 1);
+  await family.call('DELETE', `/members/${phone.session.memberId}`);
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'removed' });
+  await expect.poll(() => phone.recordSet.listStored()).toMatchObject([{ id: 'sam' }, { id: 'run0' }]);
+  expect(phone.app.state.getState().phase).toBe('revoked');
+});

@@ -4,8 +4,11 @@ import { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { mergeRecords } from '@cleatbook/domain/sync/merge';
 import { scaleProgress, splitIntoBatches, type Task } from '@cleatbook/domain/tasks';
+import { listUnsentClips } from './local-clip-store';
 import type { RecordStore, RecordStoreState } from './record-store';
 import { listAncestors } from './records';
+import type { Session } from './session';
+import { LOCAL_CLIPS } from './settings/videos';
 
 const BATCH_SIZE = 250;
 
@@ -35,4 +38,21 @@ export function selectUnsentWork(state: RecordStoreState): RecordSet {
   return RecordSet.empty.with(
     listUnsentRecords(state).flatMap((record) => [...listAncestors(state.recordSet, record), record]),
   );
+}
+
+/** For a phone that is out of its family: leaves only the unsent records, the unsent clips' videos and their parents. */
+export function* evictSentRecords({ recordStore, settings }: Session): Task {
+  yield* recordStore.loadHistory();
+  const state = recordStore.state.getState();
+  const { recordSet } = state;
+  const unsentVideos = listUnsentClips(recordSet, settings.get(LOCAL_CLIPS)).flatMap(
+    ({ videoId }) => recordSet.stored('video', videoId) ?? [],
+  );
+  const keptRecords = new Set(
+    [...listUnsentRecords(state), ...unsentVideos].flatMap((record) => [...listAncestors(recordSet, record), record]),
+  );
+  for (const batch of splitIntoBatches(recordSet.listStored(), BATCH_SIZE)) {
+    recordStore.evict(batch.filter((record) => !keptRecords.has(record)));
+    yield;
+  }
 }

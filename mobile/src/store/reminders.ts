@@ -5,6 +5,7 @@ import type { Reminder, Reminders } from '@/services/reminders';
 import { permissionStore } from './reminders-permission';
 import { runSliced } from './run-sliced';
 import type { Session } from './session';
+import { REVOCATION_MESSAGE } from './settings/access';
 import { HAS_ASKED } from './settings/reminders';
 
 /** Long enough for a save to paint first, and for a burst of changes to count as one. */
@@ -73,7 +74,7 @@ export function startReminderWorker(session: Session, { reminders, device, descr
       settings.set(HAS_ASKED, true);
       permissions.getState().ask().catch(tryLater);
     }
-    const expected = permission === 'on' ? due.map(createReminder) : [];
+    const expected = permission === 'on' && !settings.get(REVOCATION_MESSAGE) ? due.map(createReminder) : [];
     for (const id of pending) if (!expected.some((reminder) => reminder.id === id)) await reminders.cancel(id);
     for (const reminder of expected) await scheduleReminder(reminder, pending.includes(reminder.id)).catch(tryLater);
   }
@@ -93,6 +94,7 @@ export function startReminderWorker(session: Session, { reminders, device, descr
     recordStore.state.subscribe(({ recordSet }, before) => {
       if (SOURCES.some((type) => recordSet.list(type) !== before.recordSet.list(type))) reconcileSoon();
     }),
+    settings.subscribe(REVOCATION_MESSAGE, reconcileSoon),
     permissions.subscribe(({ permission }, before) => {
       if (permission === 'on' && before.permission !== 'on') reconcileSoon();
     }),

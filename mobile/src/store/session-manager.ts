@@ -16,11 +16,11 @@ import type { CoreServices } from '@/services/core-services';
 import { UserFacingError } from '@/services/user-facing-error';
 import { eraseFamily, removeMember } from './access';
 import { type ApiError, createHttp, parseResponse } from './api';
-import { listUnsentRecords } from './backup';
+import { evictSentRecords, listUnsentRecords } from './backup';
 import { type KeptFamily, copyKeptFamily } from './kept-family';
 import { countUnsentClips } from './local-clip-store';
 import { LocalStore } from './local-store';
-import type { SliceOptions } from './run-sliced';
+import { runSliced, type SliceOptions } from './run-sliced';
 import { openSession, type Session } from './session';
 import { HAS_RECOVERED, KNOWN_INVITES, REVOCATION_MESSAGE } from './settings/access';
 import { IS_RECOVERY_KEY_UNSAVED } from './settings/home';
@@ -156,16 +156,19 @@ export class SessionManager {
   private handleUnauthorized(session: Session, { code, message }: ApiError): void {
     const state = this.state.getState();
     if (session !== state.session || state.phase === 'revoked') return;
-    const { settings, recordStore } = session;
+    const { recordStore } = session;
     const erase = isRevocationReason(code);
     const hasUnsentWork = listUnsentRecords(recordStore.state.getState()).length + countUnsentClips(session) > 0;
-    // With sync off, this phone may have the only copy of months of work.
-    if (erase && !settings.get(SYNC_ENABLED) && hasUnsentWork) {
-      settings.set(REVOCATION_MESSAGE, message);
-      this.state.setState({ phase: 'revoked', reason: message });
-    } else {
-      void this.signOut({ erase, reason: message });
-    }
+    if (erase && hasUnsentWork) this.keepUnsentWork(session, message);
+    else void this.signOut({ erase, reason: message });
+  }
+
+  /** A phone that was offline or had sync off may have the only copy of its user's work. */
+  private keepUnsentWork(session: Session, reason: string): void {
+    session.settings.set(REVOCATION_MESSAGE, reason);
+    session.settings.set(SYNC_ENABLED, false);
+    this.state.setState({ phase: 'revoked', session, reason }, true);
+    void runSliced(evictSentRecords(session));
   }
 
   private async open(
@@ -178,7 +181,7 @@ export class SessionManager {
         credentials &&
         (await openSession(this.services, credentials, (refused, error) => this.handleUnauthorized(refused, error)));
       const revocationMessage = session?.settings.get(REVOCATION_MESSAGE);
-      if (revocationMessage) this.state.setState({ phase: 'revoked', session, reason: revocationMessage }, true);
+      if (session && revocationMessage) this.keepUnsentWork(session, revocationMessage);
       else this.state.setState({ phase: session ? 'signedIn' : 'signedOut', session, ...details }, true);
     } catch (error) {
       const reason =

@@ -19,6 +19,7 @@ import {
   stubRoute,
   writeOnServer,
 } from '../harness';
+import { notifications } from '../mocks/notifications';
 import { disk } from '../mocks/storage';
 
 const NEW_KEY = 'AAAAA-BBBBB-CCCCC-DDDDD-EEEEEE';
@@ -149,10 +150,14 @@ flow('the only parent cannot leave', async () => {
 });
 
 flow('a phone with sync off offers its unsent work before it erases a deleted family', async () => {
-  await launchApp({ records: [record('athlete')], prepare: saveWithSyncOff });
+  notifications.permission = 'granted';
+  const game = record('event', { start: '2027-03-13T10:00', end: '2027-03-13T11:30', reminderMinutes: 60 });
+  await launchApp({ records: [record('athlete'), game], prepare: saveWithSyncOff });
+  expect(notifications.alarms.size).toBe(1);
   stubUnauthorized('PUT /devices/current', 'familyDeleted', 'This family has been deleted.');
   await relaunchApp();
   expectAbsent('Settings');
+  expect(notifications.alarms.size).toBe(0);
   await press('Export my changes');
   expect(await readSharedFile()).toContain('Garden sprints');
   await press('Clear this phone');
