@@ -1,5 +1,5 @@
 import type { Day } from '../days';
-import { compareText } from '../lists';
+import { compareText, getOrCreate, memoize } from '../lists';
 import { getDefinition, getParents, type SyncRecord } from './registry';
 
 const SEPARATOR = ' ';
@@ -33,8 +33,8 @@ export function summarizeGroup(type: string, records: readonly SyncRecord[]): Gr
   };
 }
 
-/** False only if no record of the group has `value` in `field`. */
-function mayHaveValue({ keys }: GroupSummary, field: string, value: string): boolean {
+/** False only if no summarized record has `value` in `field`. */
+function mayHaveValue(keys: GroupSummary['keys'], field: string, value: string): boolean {
   return keys[field]?.includes(value) ?? true;
 }
 
@@ -46,10 +46,22 @@ export function sortNewestFirst(groups: readonly DeferredGroup[]): DeferredGroup
   return [...groups].sort((a, b) => compareText(b.lastDay, a.lastDay));
 }
 
+const getJoinedKeysCache = memoize((_groups: readonly DeferredGroup[]) => new Map<string, GroupSummary['keys']>());
+
+/** The keys of all of `groups` for one field. Most lookups match no group, which one search of these then shows. */
+function getJoinedKeys(groups: readonly DeferredGroup[], field: string): GroupSummary['keys'] {
+  return getOrCreate(getJoinedKeysCache(groups), field, () => {
+    const values = groups.map(({ keys }) => keys[field]);
+    return values.includes(undefined) ? {} : { [field]: values.join(SEPARATOR) };
+  });
+}
+
 /** Returns those of `groups`, which are of one type, that could have a record with `value` in `field`. */
 export function selectGroupsByValue(groups: readonly DeferredGroup[], field: string, value: string): DeferredGroup[] {
-  const isHistoryField = field === getDefinition(groups[0]?.recordType ?? '')?.historyField;
-  return groups.filter((group) => (isHistoryField ? group.lastDay >= value : mayHaveValue(group, field, value)));
+  if (field === getDefinition(groups[0]?.recordType ?? '')?.historyField)
+    return groups.filter(({ lastDay }) => lastDay >= value);
+  if (!mayHaveValue(getJoinedKeys(groups, field), field, value)) return [];
+  return groups.filter(({ keys }) => mayHaveValue(keys, field, value));
 }
 
 /**
@@ -64,7 +76,7 @@ export function selectRecentGroups(
 ): DeferredGroup[] {
   const conditions = Object.entries(filter);
   const mayMatch = (group: DeferredGroup): boolean =>
-    conditions.every(([field, value]) => mayHaveValue(group, field, value));
+    conditions.every(([field, value]) => mayHaveValue(group.keys, field, value));
   const newestGroup = groups.find(mayMatch);
   if (!newestGroup) return [];
   const { recordType, lastDay } = newestGroup;

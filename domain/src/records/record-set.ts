@@ -160,7 +160,8 @@ export class RecordSet {
 
   private loadByValue(type: string, field: string, value: string): void {
     if (this.deferredGroups.size === 0) return;
-    this.loadGroups(type, selectGroupsByValue(this.deferredGroups.get(type) ?? [], field, value));
+    const groups = this.deferredGroups.get(type);
+    this.loadGroups(type, groups ? selectGroupsByValue(groups, field, value) : []);
   }
 
   private loadRecent(type: string, indexedField: string, filter: Readonly<Record<string, string>>, from: Day): void {
