@@ -91,7 +91,7 @@ test('the upgrade removes the invented intensity of a one-tap log', async () => 
   const records = await pullAfterUpgrade(`
     truncate public.events, public.feed_events;
     delete from public.workouts where id <> 'run';
-    update public.workouts set event_id = id, updated_at = 'epoch'`);
+    update public.workouts set event_id = id, distance_km = null`);
   expect(records.find(({ id }) => id === 'run')).not.toHaveProperty('intensity');
 });
 

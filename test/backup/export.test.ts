@@ -126,3 +126,9 @@ test('a file too big to be an export is refused unread', () => {
   expect(() => checkExportSize(20e6)).not.toThrow();
   expect(() => checkExportSize(400e6)).toThrow('over 100 MB');
 });
+
+test('a logged practice keeps an entered "cardio, intensity 5"', () => {
+  const effort = { category: 'cardio', intensity: 5 };
+  const text = writeExport([record('athlete'), record('workout', { id: 'run', eventId: 'run', distanceKm: null, ...effort })], Date.now());
+  expect(restoreIntoNewFamily(text).get('workout', 'run')).toMatchObject(effort);
+});

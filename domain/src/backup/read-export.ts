@@ -82,18 +82,18 @@ function parseFields(record: SyncRecord): SyncRecord[] {
 }
 
 /** Repairs are dated `exportTime`, so that reading a file again gives the same records. */
-function* parseRecords(entries: readonly FileEntry[], exportTime: number): Task<SyncRecord[]> {
+function* parseRecords(entries: readonly FileEntry[], exportTime: number, version: number): Task<SyncRecord[]> {
   const maxTimestamp = getMaxTimestamp(exportTime);
   // These are repaired together, which keeps their order.
   const farFutureRecords: SyncRecord[] = [];
   const records = yield* flatMapInSteps(entries, (entry) => {
     const parsed = parseEnvelope(entry);
     if (parsed.every(({ updatedAt }) => updatedAt <= maxTimestamp))
-      return repairRecords(parsed, exportTime).flatMap(parseFields);
+      return repairRecords(parsed, exportTime, version).flatMap(parseFields);
     farFutureRecords.push(...parsed);
     return [];
   });
-  return records.concat(yield* flatMapInSteps(repairRecords(farFutureRecords, exportTime), parseFields));
+  return records.concat(yield* flatMapInSteps(repairRecords(farFutureRecords, exportTime, version), parseFields));
 }
 
 function parseFamilySettings(entries: readonly FileEntry[]): Backup['familySettings'] {
@@ -112,7 +112,7 @@ export function* readExport(text: string): Task<Backup> {
   const entries = yield* scaleProgress(mapInSteps(body.records, parseEntry), 0.15, 0.3);
 
   const restorable = yield* flatMapInSteps(entries, (entry) => (isRestoredType(entry.recordType) ? [entry] : []));
-  const valid = yield* scaleProgress(parseRecords(restorable, Date.parse(exportedAt)), 0.3, 0.95);
+  const valid = yield* scaleProgress(parseRecords(restorable, Date.parse(exportedAt), version), 0.3, 0.95);
   const file = yield* buildRecordSet(valid);
   const records = yield* scaleProgress(selectExportable(file), 0.95, 1);
   const invalidCount = restorable.length - valid.length;

@@ -11,18 +11,17 @@ import {
   textField,
 } from '../records/fields';
 import { skillIds } from '../skills/records';
-import { getFieldsTimestamp, type Stamps } from '../sync/stamps';
-import { PREFILLED_AT } from '../sync/timestamps';
 
 export const DURATION_LIMIT = 600;
 export const DISTANCE_LIMIT_KM = 1000;
 const MAX_SESSION_DRILLS = 20;
 
-/** Release 1.0's one-tap log stored "cardio, intensity 5". Its timestamp shows that nobody has edited a field since. */
-function repairOneTapLog(values: FieldValues): FieldValues | undefined {
-  if (values.eventId !== values.id || values.category !== 'cardio' || values.intensity !== 5) return undefined;
-  const isUnedited = getFieldsTimestamp(values as { updatedAt: string; stamps?: Stamps }) === PREFILLED_AT;
-  return isUnedited ? { category: null, intensity: null } : undefined;
+/** Release 1.0's one-tap log stored "cardio, intensity 5". No other workout of that release has an event. */
+function repairOneTapLog(values: FieldValues, release: number): FieldValues | undefined {
+  const { id, eventId, category, intensity, sets, reps, distanceKm } = values;
+  if (release !== 1 || eventId !== id) return undefined;
+  const isEffortEntered = category !== 'cardio' || intensity !== 5 || (sets ?? reps ?? distanceKm) != null;
+  return isEffortEntered ? undefined : { category: null, intensity: null };
 }
 
 export const workout = {

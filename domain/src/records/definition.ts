@@ -59,8 +59,8 @@ export interface RecordDefinition {
   onDelete?: 'erase' | 'final';
   /** A field that marks the record as deleted even after a concurrent edit has revived it. A restore clears it. */
   deletionField?: string;
-  /** Replacements for values that an earlier release stored and `fields` now refuses, if the record has any. */
-  repair?: (values: FieldValues) => FieldValues | undefined;
+  /** Replacements for values that the major version `release` stored and that are unusable or wrong, if any. */
+  repair?: (values: FieldValues, release: number) => FieldValues | undefined;
   /** The default is `{ mode: 'merge' }`. */
   restore?: RestorePolicy;
 }

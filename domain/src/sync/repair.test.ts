@@ -74,16 +74,17 @@ test.each<[string, (items: unknown[]) => object]>([
   ]);
 });
 
-const ONE_TAP_LOG = record('workout', { id: 'practice', eventId: 'practice', updatedAt: PREFILLED_AT });
+const ONE_TAP_LOG = record('workout', { id: 'practice', eventId: 'practice', distanceKm: null, updatedAt: PREFILLED_AT });
 
 test.each([
   ['untouched', {}],
   ['with notes added', { notes: 'Wet pitch', updatedAt: at(1), stamps: { fields: PREFILLED_AT } }],
+  ['with its minutes edited', { durationMin: 75, updatedAt: at(1) }],
 ])('a one-tap log of release 1.0, %s, loses its invented effort', (_case, fields) => {
   expect(repairRecords([{ ...ONE_TAP_LOG, ...fields }], NOW)).toMatchObject([{ category: null, intensity: null }]);
 });
 
-test('a one-tap log whose fields were edited keeps its effort', () => {
-  const edited = { ...ONE_TAP_LOG, updatedAt: at(1) };
+test.each([{ intensity: 8 }, { distanceKm: 3 }])('a one-tap log that was given %j keeps its effort', (fields) => {
+  const edited = { ...ONE_TAP_LOG, ...fields, updatedAt: at(1) };
   expect(repairRecords([edited], NOW)[0]).toBe(edited);
 });

@@ -41,16 +41,17 @@ function repairTimestamps(record: SyncRecord, replacementTimes: ReadonlyMap<stri
   };
 }
 
-function repairFields(record: SyncRecord): SyncRecord {
-  const repairedValues = record.deleted ? undefined : getDefinition(record.recordType)?.repair?.(record);
+function repairFields(record: SyncRecord, release: number): SyncRecord {
+  const repairedValues = record.deleted ? undefined : getDefinition(record.recordType)?.repair?.(record, release);
   return repairedValues ? { ...record, ...repairedValues } : record;
 }
 
 /**
  * Repairs the values and timestamps that release 1.0 accepted and a push no longer does. Out-of-range timestamps become
  * `now`, `now` + 1 ms and so on, in their original order across all `records`. A valid record keeps its identity.
+ * `release` is the major version that wrote `records`.
  */
-export function repairRecords(records: readonly SyncRecord[], now: number): SyncRecord[] {
+export function repairRecords(records: readonly SyncRecord[], now: number, release = 1): SyncRecord[] {
   const maxTimestamp = getMaxTimestamp(now);
   const isOutOfRange = (timestamp: string): boolean => timestamp > maxTimestamp;
   // `updatedAt` is a stored record's latest timestamp.
@@ -60,6 +61,6 @@ export function repairRecords(records: readonly SyncRecord[], now: number): Sync
     .filter(isOutOfRange);
   const replacementTimes = new Map([...new Set(outOfRange)].sort().map((timestamp, index) => [timestamp, now + index]));
   return records.map((record) =>
-    repairFields(isOutOfRange(record.updatedAt) ? repairTimestamps(record, replacementTimes) : record),
+    repairFields(isOutOfRange(record.updatedAt) ? repairTimestamps(record, replacementTimes) : record, release),
   );
 }
