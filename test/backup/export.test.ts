@@ -129,6 +129,9 @@ test('a file too big to be an export is refused unread', () => {
 
 test('a logged practice keeps an entered "cardio, intensity 5"', () => {
   const effort = { category: 'cardio', intensity: 5 };
-  const text = writeExport([record('athlete'), record('workout', { id: 'run', eventId: 'run', distanceKm: null, ...effort })], Date.now());
+  const text = writeExport(
+    [record('athlete'), record('workout', { id: 'run', eventId: 'run', distanceKm: null, ...effort })],
+    Date.now(),
+  );
   expect(restoreIntoNewFamily(text).get('workout', 'run')).toMatchObject(effort);
 });

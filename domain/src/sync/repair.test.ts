@@ -74,7 +74,12 @@ test.each<[string, (items: unknown[]) => object]>([
   ]);
 });
 
-const ONE_TAP_LOG = record('workout', { id: 'practice', eventId: 'practice', distanceKm: null, updatedAt: PREFILLED_AT });
+const ONE_TAP_LOG = record('workout', {
+  id: 'practice',
+  eventId: 'practice',
+  distanceKm: null,
+  updatedAt: PREFILLED_AT,
+});
 
 test.each([
   ['untouched', {}],
