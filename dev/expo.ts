@@ -6,6 +6,8 @@ import { fileURLToPath } from 'node:url';
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 const PROBE_TIMEOUT_MS = 3000;
 const POLL_INTERVAL_MS = 250;
+/** Babel's syntax trees outgrow the default young generation, and collecting them then takes much of a cold build. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 /** Runs Expo in the dev app's directory, which selects the dev entry point. It is offline by default. */
 export function runExpo(
@@ -15,7 +17,7 @@ export function runExpo(
 ): ChildProcess {
   return spawn(process.execPath, [CLI, ...args], {
     cwd: fileURLToPath(new URL('app', import.meta.url)),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...environment },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, NODE_OPTIONS, ...environment },
     stdio,
   });
 }

@@ -71,16 +71,18 @@ const rawBody = fc
   .map(([bytes, type]) => new Blob([bytes], { type }));
 const badParam = fc.constantFrom('%00', '%', '%F0%9F', '..%2F..', "'", 'x'.repeat(190), 'x'.repeat(5000));
 
-async function everything() {
-  const { pool } = server.context;
-  const tables = await pool.query(
-    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'`,
-  );
-  return (
-    await pool.query(
-      tables.rows.map(({ tablename }) => `select t::text from ${tablename} t`).join(' union all ') + ' order by 1',
-    )
-  ).rows;
+const { pool } = server.context;
+const { rows: tables } = await pool.query(
+  `select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'`,
+);
+/** A prepared statement, since planning it takes longer than running it. */
+const allRowsQuery = {
+  name: 'all-rows',
+  text: tables.map(({ tablename }) => `select t::text from ${tablename} t`).join(' union all ') + ' order by 1',
+};
+
+async function readAllRows() {
+  return (await pool.query(allRowsQuery)).rows;
 }
 
 test.each(Object.entries(routes).filter(([name, { param }]) => param || !name.startsWith('GET')))(
@@ -94,10 +96,10 @@ test.each(Object.entries(routes).filter(([name, { param }]) => param || !name.st
     const params = name.startsWith('DELETE')
       ? badParam
       : fc.oneof(badParam, { arbitrary: fc.constant(param), weight: 3 });
-    let before = await everything();
+    let before = await readAllRows();
     const property = fc.asyncProperty(fc.record<Partial<Route>>({ body: bodies, param: params }), async (changes) => {
       const { status, text } = await send(name, parent.token, changes);
-      const after = await everything();
+      const after = await readAllRows();
       expect(status, text).toBeLessThan(500);
       if (status >= 400) expect(after).toEqual(before);
       if (status >= 400 && !/\/(stop|confirm)\/:token/.test(name))

@@ -1,6 +1,11 @@
-import { buildPreview } from '../support/preview';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { buildPreview, PREVIEW_DIRECTORY } from '../support/preview';
 
-/** Minifying would only lengthen a cold run. */
-export default function buildUnminifiedPreview() {
-  return buildPreview(['--no-minify']);
+/** Each phone parses the whole bundle, so it is minified, but by esbuild: Metro's minifier is many times slower. */
+export default async function buildTestPreview() {
+  if (process.env.KEEP_BUILD) return;
+  await buildPreview(['--no-minify']);
+  const outdir = join(PREVIEW_DIRECTORY, '_expo/static/js/web');
+  await build({ entryPoints: [join(outdir, '*.js')], outdir, allowOverwrite: true, minify: true, logLevel: 'error' });
 }

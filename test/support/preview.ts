@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { runExpo } from '@cleatbook/dev/expo';
 import send from '@fastify/send';
 
-const root = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
+export const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
 
 /** Makes a production build of the browser preview. With KEEP_BUILD=1, the last build is reused. */
 export async function buildPreview(exportOptions: string[] = []): Promise<void> {
@@ -26,7 +26,7 @@ export async function servePreview(): Promise<{ url: string; stop(): void }> {
     const { pathname } = new URL(request.url ?? '/', 'http://localhost');
     const isFile = /^\/(_expo|assets)\/|^\/favicon/.test(pathname);
     const { statusCode, headers, stream } = await send(request, isFile ? pathname : '/index.html', {
-      root,
+      root: PREVIEW_DIRECTORY,
       dotfiles: 'allow',
       maxAge: isFile ? '1h' : 0,
     });
