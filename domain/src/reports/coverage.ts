@@ -1,17 +1,27 @@
-import hash from '@emotion/hash';
 import { type Day, daysBetween, shiftDay } from '../days';
 import { isOpen } from '../goals/progress';
 import { compareText, groupBy, memoize } from '../lists';
 import type { RecordSet } from '../records/record-set';
-import { getRecordKey } from '../records/registry';
 import { createTeamResolver } from '../teams/teams';
 import { listOtherTeamEntries } from './activity-rows';
+import {
+  addEntries,
+  type DatedEntry,
+  getEntryHash,
+  hasEntry,
+  hashRecordKey,
+  listHashes,
+  removeHashes,
+  splitHashes,
+} from './entry-hashes';
 import { listStartedGoals } from './progress-rows';
 import { type DayRange, getLastDays, isWithin } from './range';
 import { listAddressContacts, type Recipient } from './recipients';
 import type { Coverage } from './records';
 import type { ReportEntry, ReportScope } from './rows';
 
+/** An older entry is history. This bounds the coverage, which syncs, and what the server reads for a report. */
+const MAX_LATE_DAYS = 366;
 /** After a longer pause in the reports to an address, its coverage starts again. */
 const MAX_PAUSE_DAYS = 28;
 /** More than `MAX_OLD_ENTRIES` unreported entries of one type, each over `OLD_ENTRY_DAYS` old, are imported history. */
@@ -24,19 +34,12 @@ type EntryStatus = 'new' | 'covered' | 'otherTeam';
 type EntryClassifier = (entry: ReportEntry, date: Day) => EntryStatus;
 type EntryScope = Pick<ReportScope, 'recordSet' | 'athleteId' | 'range' | 'today'>;
 
-const getEntryHash = memoize((entry: ReportEntry) => hash(getRecordKey(entry)));
-
-const getHashSets = memoize(({ entryKeys, earlierHashes = [], otherTeamHashes }: Coverage) => ({
-  coveredHashes: new Set(entryKeys.map((key) => hash(key)).concat(earlierHashes)),
-  otherTeamHashes: new Set(otherTeamHashes),
+const getHashSets = memoize(({ entryKeys = [], coveredHashes, otherTeamHashes }: Coverage) => ({
+  coveredHashes: new Set([...listHashes(coveredHashes), ...entryKeys.map(hashRecordKey)]),
+  otherTeamHashes: new Set(listHashes(otherTeamHashes)),
 }));
 
-function hasEntry(hashes: ReadonlySet<string>, entry: ReportEntry): boolean {
-  const { recordType, formerId } = entry;
-  return hashes.has(getEntryHash(entry)) || (!!formerId && hashes.has(getEntryHash({ recordType, id: formerId })));
-}
-
-function listEntries(scope: EntryScope): { entry: ReportEntry; date: Day }[] {
+function listEntries(scope: EntryScope): DatedEntry[] {
   const { recordSet, athleteId, range } = scope;
   return [
     ...([...TEAM_ENTRY_TYPES, 'testResult'] as const).flatMap((type) =>
@@ -47,9 +50,9 @@ function listEntries(scope: EntryScope): { entry: ReportEntry; date: Day }[] {
   ].filter(({ date }) => isWithin(range, date));
 }
 
-/** Returns the dates that a weekly report on `day` depends on, besides those of its recipient's stored coverage. */
-export function getWeeklyWindow(day: Day): DayRange {
-  return { from: getLastDays(7, day).from, to: shiftDay(day, MAX_PAUSE_DAYS) };
+/** Returns the dates that a weekly report on `day` depends on. A recipient's coverage extends them back, up to `minDay`. */
+export function getWeeklyWindow(day: Day): DayRange & { minDay: Day } {
+  return { from: getLastDays(7, day).from, to: shiftDay(day, MAX_PAUSE_DAYS), minDay: shiftDay(day, -MAX_LATE_DAYS) };
 }
 
 /** A coach of several teams has a contact for each, and any of them may hold the address's coverage. */
@@ -68,22 +71,24 @@ export function getCurrentCoverage(recordSet: RecordSet, recipient: Recipient, d
   const stored = findStoredCoverage(recordSet, recipient);
   if (!stored || Math.abs(daysBetween(stored.failedOn ?? stored.to, day)) > MAX_PAUSE_DAYS) {
     const { from } = getLastDays(7, day);
-    return { address, from, to: shiftDay(from, -1), entryKeys: [] };
+    return { address, from, to: shiftDay(from, -1) };
   }
   if (stored.address === address) return stored;
 
   // A mail server also accepts mail to a mistyped address, so a corrected one gets the last report and its week again.
   const lastWeek = getLastDays(Math.min(7, daysBetween(stored.from, stored.to) + 1), stored.to);
   const lastWeekEntries = listEntries({ recordSet, athleteId: coach.athleteId, range: lastWeek, today: day });
-  const lastWeekHashes = new Set(lastWeekEntries.map(({ entry }) => getEntryHash(entry)));
-  const isEarlier = (entryHash: string): boolean => !lastWeekHashes.has(entryHash);
+  const resentHashes = new Set([
+    ...splitHashes(stored.lastReportHashes),
+    ...lastWeekEntries.map(({ entry }) => getEntryHash(entry)),
+  ]);
   return {
     address,
     from: stored.from,
     to: shiftDay(lastWeek.from, -1),
-    entryKeys: [],
-    earlierHashes: stored.earlierHashes?.filter(isEarlier),
-    otherTeamHashes: stored.otherTeamHashes?.filter(isEarlier),
+    coveredHashes: removeHashes(stored.coveredHashes, resentHashes),
+    otherTeamHashes: removeHashes(stored.otherTeamHashes, resentHashes),
+    entryKeys: stored.entryKeys?.filter((key) => !resentHashes.has(hashRecordKey(key))),
     teamIds: stored.teamIds,
   };
 }
@@ -125,17 +130,16 @@ export function advanceCoverage(scope: ReportScope, coverage: Coverage): Coverag
   const entriesByStatus = groupBy(listEntries(scope), ({ entry, date }) =>
     withheldEntries.has(entry) ? 'otherTeam' : getStatus(entry, date),
   );
-  const listKeys = (status: EntryStatus): string[] =>
-    (entriesByStatus.get(status) ?? []).map(({ entry }) => getRecordKey(entry));
-  const addHashes = (hashes: readonly string[] | undefined, keys: readonly string[]): string[] =>
-    [...new Set(keys.map((key) => hash(key)).concat(hashes ?? []))].sort();
+  const sentEntries = entriesByStatus.get('new') ?? [];
+  const coveredEntries = sentEntries.concat(entriesByStatus.get('covered') ?? []);
+  const sentHashes = sentEntries.map(({ entry }) => getEntryHash(entry));
   const openGoals = listStartedGoals(scope).filter(isOpen);
   return {
     ...scope.range,
     address: coverage.address,
-    entryKeys: listKeys('new').sort(),
-    earlierHashes: addHashes(coverage.earlierHashes, [...coverage.entryKeys, ...listKeys('covered')]),
-    otherTeamHashes: addHashes(coverage.otherTeamHashes, listKeys('otherTeam')),
+    coveredHashes: addEntries(coverage.coveredHashes, coveredEntries, scope.range.from),
+    otherTeamHashes: addEntries(coverage.otherTeamHashes, entriesByStatus.get('otherTeam') ?? [], scope.range.from),
+    lastReportHashes: sentHashes.sort().join(''),
     teamIds: scope.teamIds && [...scope.teamIds],
     goalProgress: openGoals.map(({ goal, progress }) => [goal.id, progress]),
   };

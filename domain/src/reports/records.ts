@@ -20,12 +20,14 @@ const QUESTION_LIMIT = 200;
 /** What the weekly reports to one address have covered of the days `from` to `to`. */
 const coverage = dayRange.extend({
   address: z.string(),
-  /** The record keys of the entries in the last report. */
-  entryKeys: z.array(z.string()),
-  /** The hashed record keys of the entries that were covered before it. A hash is a fifth of a key's size. */
-  earlierHashes: z.array(z.string()).optional(),
-  /** The hashed record keys of other teams' entries, which were not sent. */
-  otherTeamHashes: z.array(z.string()).optional(),
+  /** The entries that were sent or are history: by month, their concatenated hashes. */
+  coveredHashes: z.record(z.string(), z.string()).optional(),
+  /** Likewise, other teams' entries, which were not sent. */
+  otherTeamHashes: z.record(z.string(), z.string()).optional(),
+  /** The concatenated hashes of the entries in the last report. */
+  lastReportHashes: z.string().optional(),
+  /** The record keys of the covered entries, in coverage that was stored without hashes. */
+  entryKeys: z.array(z.string()).optional(),
   /** The teams that the last report covered. */
   teamIds: z.array(z.string()).optional(),
   /** The day of a later report that could not be sent. */

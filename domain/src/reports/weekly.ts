@@ -2,7 +2,7 @@ import { type Day, shiftDay } from '../days';
 import { getOrCreate } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
-import { advanceCoverage, createEntryClassifier, getCurrentCoverage } from './coverage';
+import { advanceCoverage, createEntryClassifier, getCurrentCoverage, getWeeklyWindow } from './coverage';
 import { listRecipients, listRecipientTeamIds, type Recipient } from './recipients';
 import type { Coverage } from './records';
 import { assembleReport, listRows, type Report } from './report';
@@ -35,10 +35,12 @@ export function buildWeeklyReport(
   const schedule = recordSet.get('reportSchedule', athlete.id);
   const previous = getCurrentCoverage(recordSet, recipient, day);
   const lastDay = previous.to > day ? previous.to : day;
+  const { minDay } = getWeeklyWindow(day);
+  const clampDay = (date: Day): Day => (date > minDay ? date : minDay);
   const fullScope: ReportScope = {
     recordSet,
     athleteId: athlete.id,
-    range: { from: previous.from, to: lastDay },
+    range: { from: clampDay(previous.from), to: lastDay },
     today: lastDay,
     teamIds: listRecipientTeamIds(recordSet, recipient),
     sharedGoalTitles: listSharedGoalTitles(recordSet, athlete.id),
@@ -49,7 +51,7 @@ export function buildWeeklyReport(
   };
   const getStatus = createEntryClassifier(fullScope, previous);
   const scope: ReportScope = { ...fullScope, isReported: (entry, date) => getStatus(entry, date) !== 'new' };
-  const report = assembleReport(scope, athlete.name, previous.to < day ? shiftDay(previous.to, 1) : lastDay);
+  const report = assembleReport(scope, athlete.name, previous.to < day ? clampDay(shiftDay(previous.to, 1)) : lastDay);
   const hasNews = listRows(report).some(({ firstDay }) => firstDay);
   const question = hasNews ? (schedule?.question ?? undefined) : previous.question;
   const signature = schedule?.signature ?? recordSet.get('member', schedule?.updatedBy)?.displayName;

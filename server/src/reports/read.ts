@@ -11,7 +11,7 @@ import { recordStatements } from '../db/record-statements';
 const RECORD_LIMIT = 25_000;
 const BYTE_LIMIT = 8 * 1024 ** 2;
 
-/** $1: the family's id, $2: the athlete's id, $3 and $4: the first and the last day of the weekly window. */
+/** $1: the family's id, $2: the athlete's id, $3, $4 and $5: the weekly window's `from`, `to` and `minDay`. */
 const IS_ATHLETES = 'athlete_id = $2';
 
 function selectColumn(column: string, type: ReportType, condition = 'true'): string {
@@ -26,8 +26,8 @@ function isAmong(column: string, ...selects: string[]): string {
 
 const IS_RECIPIENT = isAmong('id', selectColumn('unnest(recipient_ids)', 'reportSchedule'));
 const COVERAGE_START = `min(least(coverage #>> '{email,from}', coverage #>> '{phone,from}'))::date`;
-/** A late entry can have any date since a recipient's first report. */
-const FIRST_DAY = `least($3::date, (${selectColumn(COVERAGE_START, 'coachContact', IS_RECIPIENT)}))`;
+/** A late entry can have any date in a recipient's coverage. */
+const FIRST_DAY = `greatest($5::date, least($3::date, (${selectColumn(COVERAGE_START, 'coachContact', IS_RECIPIENT)})))`;
 const IS_RECENT = `date between ${FIRST_DAY} and $4`;
 const HAS_RECENT_TITLE = isAmong('title', selectColumn('title', 'workout', IS_RECENT));
 
@@ -87,8 +87,8 @@ export async function readReportRecords(
   client: Queryable,
   { familyId, athleteId, day }: { familyId: string; athleteId: string; day: Day },
 ): Promise<RecordSet> {
-  const { from, to } = getWeeklyWindow(day);
+  const { from, to, minDay } = getWeeklyWindow(day);
   return RecordSet.empty.with(
-    await queryRecords(client, { ...SELECT_REPORT, values: [familyId, athleteId, from, to] }),
+    await queryRecords(client, { ...SELECT_REPORT, values: [familyId, athleteId, from, to, minDay] }),
   );
 }
