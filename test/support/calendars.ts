@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -18,6 +19,15 @@ export function vevent(uid: string, start: string, title: string, ...lines: stri
 export function vcalendar(...components: string[]): string {
   return ['BEGIN:VCALENDAR', 'VERSION:2.0', 'X-WR-CALNAME:Comets', ...components, 'END:VCALENDAR', ''].join('\r\n');
 }
+
+/** Each entry is a day, then a title unless it is a practice. Every call gives new UIDs. */
+export function createEvents(...entries: string[]) {
+  return entries.map((entry) =>
+    vevent(randomUUID(), `:2027${entry.slice(0, 5).replace('-', '')}T170000`, entry.slice(6) || 'Practice'),
+  );
+}
+
+export const getDays = (entries: readonly string[]) => entries.map((entry) => entry.slice(0, 5));
 
 export interface MockFeed {
   url: string;

@@ -1,7 +1,7 @@
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
 import { findOccurrence, type Occurrence } from '../schedule/occurrences';
-import { flatMapInSteps, type Task } from '../tasks';
+import type { Task } from '../tasks';
 import { findEventLog, type Log } from '../today/logging';
 import { createTeamResolver } from './teams';
 
@@ -35,11 +35,16 @@ function listEventLogs(recordSet: RecordSet, event: Occurrence): TeamLog[] {
 /** The workouts, reviews and sideline logs that follow their event. One that the family gave another team stays. */
 export function* planLogMoves({ before, after, athleteId, eventIds }: TeamChange): Task<LogMove[]> {
   const resolveTeam = createTeamResolver(before, athleteId);
-  return yield* flatMapInSteps(eventIds, (eventId) => {
+  const moves: LogMove[] = [];
+  for (const eventId of eventIds) {
+    // Matching a log by its name reads the whole day's schedule, so each event is a step.
+    yield;
     const [event, nextEvent] = [before, after].map((recordSet) => findOccurrence(recordSet, athleteId, eventId));
-    if (!event || !nextEvent || event.teamId === nextEvent.teamId) return [];
-    return listEventLogs(before, event)
-      .filter(({ teamId, date }) => !teamId || teamId === resolveTeam(event.teamId, date).id)
-      .map(({ recordType, id }) => ({ recordType, id, teamId: nextEvent.teamId ?? null }));
-  });
+    if (!event || !nextEvent || event.teamId === nextEvent.teamId) continue;
+    for (const { recordType, id, teamId, date } of listEventLogs(before, event)) {
+      const hasEventTeam = !teamId || teamId === resolveTeam(event.teamId, date).id;
+      if (hasEventTeam) moves.push({ recordType, id, teamId: nextEvent.teamId ?? null });
+    }
+  }
+  return moves;
 }

@@ -103,7 +103,10 @@ export function planUpdate(input: UpdateInput): UpdatePlan {
   const storedCopies = groupBy(storedRows, getOccurrenceId);
   const listOtherCopies = (row: EventRow): EventRow[] =>
     storedCopies.get(getOccurrenceId(row))?.filter((copy) => copy.feedId !== feedId) ?? [];
-  const ownRows = storedRows.filter((row) => row.feedId === feedId);
+  // Of two rows with one start, the one that is still in the calendar must be matched first.
+  const ownRows = storedRows
+    .filter((row) => row.feedId === feedId)
+    .sort((a, b) => compareText(a.start, b.start) || Number(!!a.isRemoved) - Number(!!b.isRemoved));
   const pairs = (isRefresh ? matchVersions : matchReplacement)(ownRows, reading.events, clock);
 
   const nextById = new Map(storedRows.map((row) => [row.id, { ...row }]));

@@ -3,8 +3,10 @@ import { findClubEvent, getOccurrenceId } from '@cleatbook/domain/calendars/copi
 import { getNoteChanges } from '@cleatbook/domain/calendars/overrides';
 import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { Fields } from '@cleatbook/domain/records/registry';
+import type { Task } from '@cleatbook/domain/tasks';
 import { moveLogs } from '@/features/teams/log-moves';
 import type { Records } from '@/store/records';
+import { runSliced } from '@/store/run-sliced';
 import type { Session } from '@/store/session';
 
 type FeedChanges = Partial<Fields<'calendarFeed'>>;
@@ -50,14 +52,15 @@ export async function saveCalendar(
   write();
 }
 
-/** Deleting a calendar erases its events, so each note first takes its event's title and date. */
-export function deleteCalendar({ records, recordStore: { recordSet } }: Session, feedId: string): void {
-  for (const { id, notes, eventTitle, eventDate } of recordSet.list('feedEventNote')) {
+function* saveNoteLabels(records: Records, recordSet: RecordSet, feedId: string): Task {
+  for (const { id, notes } of recordSet.list('feedEventNote')) {
     const event = notes ? findClubEvent(recordSet, id) : undefined;
-    if (event?.feedId !== feedId) continue;
-    const changes = getNoteChanges(event, {});
-    if (changes.eventTitle !== eventTitle || changes.eventDate !== eventDate)
-      records.save('feedEventNote', id, changes);
+    if (event?.feedId === feedId) records.save('feedEventNote', id, getNoteChanges(event, {}));
+    yield;
   }
-  records.remove('calendarFeed', feedId);
+}
+
+/** Deleting a calendar erases its events, so each note must first take its event's title and date. */
+export function labelCalendarNotes({ records, recordStore }: Session, feedId: string): Promise<void> {
+  return runSliced(saveNoteLabels(records, recordStore.recordSet, feedId));
 }

@@ -13,7 +13,7 @@ import { useSession } from '@/features/app/context';
 import { type Editor, useEditor } from '@/features/records/use-editor';
 import { useIsParent, useUndoable } from '@/features/records/use-records';
 import { useToday } from '@/services/use-clock';
-import { deleteCalendar, getAnswerFields, saveCalendar } from './calendar-actions';
+import { getAnswerFields, labelCalendarNotes, saveCalendar } from './calendar-actions';
 import { CalendarFields } from './calendar-fields';
 import { formatLastUpdate } from './wording';
 
@@ -48,7 +48,8 @@ function CalendarForm({ editor }: { editor: Editor<'calendarFeed'> }): ReactNode
   }));
   const confirmDelete = async (): Promise<boolean> => {
     if (!(await confirm(DELETE_QUESTION))) return false;
-    runUndoable('Calendar deleted', () => deleteCalendar(session, editor.id));
+    await labelCalendarNotes(session, editor.id);
+    runUndoable('Calendar deleted', () => session.records.remove('calendarFeed', editor.id));
     return true;
   };
   const form = useSheetForm(calendarFeed.fields, {
