@@ -1,6 +1,6 @@
 import { shiftDay } from '@cleatbook/domain/days';
-import { isTeenager, type SampleAthlete } from './athletes';
-import type { SampleWeek } from './context';
+import { ATHLETES, isTeenager, type SampleAthlete } from './athletes';
+import type { SampleContext, SampleWeek } from './context';
 import { Dice } from './dice';
 
 /** `child` and `teen` are today's results in stored units, and `noise` is their spread in multiples of `step`. */
@@ -14,6 +14,12 @@ const TESTS = [
   { id: 'standing-jump', intervalWeeks: 7, child: 1.36, teen: 1.98, yearlyFactor: 1.08, step: 0.01, noise: 2 },
   { id: 'height', intervalWeeks: 13, child: 1.35, teen: 1.7, yearlyFactor: 1.025, step: 0.005, noise: 0 },
 ];
+const OCCASIONAL_TESTS = [
+  { id: 'foundations', intervalWeeks: 9, child: 41, teen: 68, yearlyFactor: 1.4, step: 1, noise: 2 },
+  { id: 'figure-eight', intervalWeeks: 11, child: 3, teen: 5, yearlyFactor: 1.7, step: 1, noise: 0 },
+  { id: 'six-minute-run', intervalWeeks: 13, child: 950, teen: 1310, yearlyFactor: 1.1, step: 10, noise: 1 },
+];
+const OCCASIONAL_RESULT_COUNT = 4;
 /** Results level off before this, so that a very long sample stays believable. */
 const MAX_YEARS_BACK = 4;
 
@@ -34,5 +40,22 @@ export function addTestResults({ add, athlete, monday, weeksAgo }: SampleWeek): 
   for (const test of TESTS.filter(({ intervalWeeks }) => weeksAgo % intervalWeeks === 1)) {
     const value = getResult(test, athlete, weeksAgo);
     add('testResult', date, { athleteId: athlete.id, testId: test.id, date, value });
+  }
+}
+
+/** Adds a few results of each bundled test that `addTestResults` leaves out. */
+export function addOccasionalTestResults({ add, today }: SampleContext): void {
+  for (const test of OCCASIONAL_TESTS) {
+    for (let index = 0; index < OCCASIONAL_RESULT_COUNT; index++) {
+      const weeksAgo = 2 + index * test.intervalWeeks;
+      const date = shiftDay(today, -7 * weeksAgo);
+      for (const athlete of ATHLETES)
+        add('testResult', date, {
+          athleteId: athlete.id,
+          testId: test.id,
+          date,
+          value: getResult(test, athlete, weeksAgo),
+        });
+    }
   }
 }

@@ -3,6 +3,7 @@ import { type Day, shiftDay } from '@cleatbook/domain/days';
 import { type EntryKind, MINUTE_MS } from '@cleatbook/domain/sideline/timeline';
 import { isTeenager } from './athletes';
 import type { SampleContext, SampleWeek } from './context';
+import { hasSaturdayGame, isLeagueDay } from './seasons';
 import { COACH_FEEDBACK, createPraise, IMPROVEMENTS, LOCATIONS, OPPONENTS, REFLECTIONS } from './words';
 
 const LOG_INTERVAL_WEEKS = 3;
@@ -78,6 +79,7 @@ function addGameLog(week: SampleWeek, gameId: string, date: Day, figures: Figure
 
 /** Adds Saturday's game and, once it is played, its review. Every third game was scored from the sideline. */
 export function addLeagueGame(week: SampleWeek): void {
+  if (!hasSaturdayGame(week)) return;
   const { add, random, athlete, monday, weeksAgo, today } = week;
   const date = shiftDay(monday, 5);
   const gameId = getGameId(week, athlete.id, weeksAgo);
@@ -85,7 +87,8 @@ export function addLeagueGame(week: SampleWeek): void {
   const game = { athleteId: athlete.id, opponent: getOpponent(week), homeAway: isHome ? 'home' : 'away' } as const;
   const times = { start: `${date}T${athlete.game.startTime}`, end: `${date}T${athlete.game.endTime}` };
   const location = isHome ? athlete.practice.location : random.pick(LOCATIONS);
-  add('event', date, { ...game, ...times, type: 'game', title: 'Game', location }, gameId);
+  const title = isLeagueDay(week, date) ? 'Game' : 'Friendly';
+  add('event', date, { ...game, ...times, type: 'game', title, location }, gameId);
   // The younger athlete's last game is left for Home to offer.
   if (date >= (isTeenager(athlete) ? today : shiftDay(today, -7))) return;
 

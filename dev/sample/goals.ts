@@ -1,5 +1,5 @@
 import { shiftDay } from '@cleatbook/domain/days';
-import type { SampleWeek } from './context';
+import type { SampleContext, SampleWeek } from './context';
 import { getJugglingCount } from './fitness-tests';
 import { getStars, listRatedSkills, RATING_INTERVAL_WEEKS } from './skills';
 import { ACTION_STEPS } from './words';
@@ -53,4 +53,17 @@ function addJugglingGoal({ add, athlete, monday, weeksAgo }: SampleWeek): void {
 export function addGoals(week: SampleWeek): void {
   if (week.weeksAgo > 0 && week.weeksAgo % INTERVAL_WEEKS === 0) addSkillGoal(week);
   if (week.weeksAgo === JUGGLING_GOAL_WEEKS_AGO) addJugglingGoal(week);
+}
+
+export function addAbandonedGoal({ add, today }: SampleContext): void {
+  const startDate = shiftDay(today, -200);
+  const dates = { startDate, targetSetOn: startDate, targetDate: shiftDay(startDate, DURATION_DAYS) };
+  const levels = { currentLevel: 1, targetLevel: 3 };
+  add('goal', startDate, {
+    ...dates,
+    ...levels,
+    athleteId: 'sam',
+    title: 'Learn the rainbow flick',
+    status: 'abandoned',
+  });
 }

@@ -1,6 +1,6 @@
 import { shiftDay } from '@cleatbook/domain/days';
 import { getMarkId } from '@cleatbook/domain/evaluations/marks';
-import type { SampleWeek } from './context';
+import type { SampleContext, SampleWeek } from './context';
 import { getStars } from './skills';
 
 const NOTE_INTERVAL_WEEKS = 3;
@@ -37,6 +37,17 @@ export function addNote({ add, athlete, monday, weeksAgo, authorMemberId }: Samp
   const date = shiftDay(monday, 3);
   const saidBy = isFromCoach ? athlete.coach.name : undefined;
   add('note', date, { ...fields, athleteId: athlete.id, date, saidBy, authorMemberId });
+}
+
+export function addFormerMemberNote({ add, today }: SampleContext): void {
+  const authorMemberId = add('formerMember', today, { displayName: 'Uncle Ben' });
+  const date = shiftDay(today, -150);
+  add('note', date, {
+    athleteId: 'mia',
+    date,
+    text: 'Asked me to take shots at her until it got dark.',
+    authorMemberId,
+  });
 }
 
 export function addEvaluation({ add, athlete, monday, weeksAgo }: SampleWeek): void {

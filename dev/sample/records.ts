@@ -1,28 +1,28 @@
-import { type Day, shiftDay, weekStart } from '@cleatbook/domain/days';
+import { shiftDay, weekStart } from '@cleatbook/domain/days';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { ATHLETES, CLUB_NAME, isTeenager, type SampleAthlete } from './athletes';
 import { addClubCalendar, addClubGame } from './calendars';
-import type { SampleContext } from './context';
+import { type ContextOptions, createSampleContext, type SampleContext } from './context';
 import { addCustomizations } from './customizations';
-import { Dice } from './dice';
 import { addTestResults } from './fitness-tests';
 import { addFutsalGame, addFutsalTeam } from './futsal';
 import { addLeagueGame } from './games';
 import { addGoals } from './goals';
-import { addEvaluation, addNote } from './notes';
+import { addEvaluation, addFormerMemberNote, addNote } from './notes';
 import { addCoach, addProfile } from './reports';
 import { addPractices } from './schedule';
+import { addSeasonEnd } from './seasons';
 import { addRatings } from './skills';
 import { addTimeOff } from './time-off';
 import { addHomePlan, addHomeSessions, addOwnDrill, addWorkouts } from './training';
 import { addVideo } from './videos';
 
 const FUTURE_WEEK_COUNT = 2;
-const MAX_WRITE_OFFSET_MS = 40_000_000;
 const WEEKLY_GENERATORS = [
   addPractices,
   addTimeOff,
   addLeagueGame,
+  addSeasonEnd,
   addClubGame,
   addFutsalGame,
   addVideo,
@@ -38,11 +38,8 @@ const WEEKLY_GENERATORS = [
 /** About a year of the sample family. */
 export const YEAR_RECORD_COUNT = 2400;
 
-export interface SampleOptions {
-  seed: string | number;
-  today: Day;
+export interface SampleOptions extends ContextOptions {
   count: number;
-  authorMemberId: string;
 }
 
 function addAthlete(context: SampleContext, athlete: SampleAthlete, index: number): void {
@@ -57,28 +54,15 @@ function addAthlete(context: SampleContext, athlete: SampleAthlete, index: numbe
 }
 
 /** Returns `count` records of two made-up athletes, week by week from two weeks ahead backward. */
-export function sampleRecords({ seed, today, count, authorMemberId }: SampleOptions): SyncRecord[] {
-  const random = new Dice(seed);
-  const records: SyncRecord[] = [];
-  const yesterday = shiftDay(today, -1);
-  const context: SampleContext = {
-    today,
-    authorMemberId,
-    random,
-    add(recordType, day, fields, id = random.id()) {
-      const writeTime = Date.parse(day < today ? day : yesterday) - random.between(0, MAX_WRITE_OFFSET_MS);
-      const updatedAt = new Date(writeTime).toISOString();
-      records.push({ ...(fields as object), recordType, id, updatedAt, deleted: false });
-      return id;
-    },
-    getId: (...keyParts) => new Dice([seed, ...keyParts].join('/')).id(),
-  };
-
+export function sampleRecords({ count, ...options }: SampleOptions): SyncRecord[] {
+  const context = createSampleContext(options);
+  const { records, today } = context;
   for (const [index, athlete] of ATHLETES.entries()) addAthlete(context, athlete, index);
   addClubCalendar(context);
   addFutsalTeam(context);
   addOwnDrill(context);
   addCustomizations(context);
+  addFormerMemberNote(context);
   for (let weeksAgo = -FUTURE_WEEK_COUNT; records.length < count; weeksAgo++) {
     const monday = shiftDay(weekStart(today), -7 * weeksAgo);
     for (const athlete of ATHLETES)

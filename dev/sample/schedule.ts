@@ -1,6 +1,6 @@
-import { shiftDay } from '@cleatbook/domain/days';
+import { shiftDay, weekStart } from '@cleatbook/domain/days';
 import { findNextWeekday, formatRecurrenceId } from '@cleatbook/domain/schedule/recurrence';
-import type { SampleWeek } from './context';
+import type { SampleContext, SampleWeek } from './context';
 import { isAway } from './time-off';
 
 const TERM_WEEKS = 16;
@@ -31,4 +31,22 @@ export function addPractices(week: SampleWeek): void {
     if (random.chance(ATTENDANCE_PERCENT)) add('workout', date, workout, practice.eventId);
     else add('absence', date, practice, practice.eventId);
   }
+}
+
+/** Adds next week's rest day, and a training event with a reminder. */
+export function addSingleEvents({ add, today }: SampleContext): void {
+  const monday = shiftDay(weekStart(today), 7);
+  const wednesday = shiftDay(monday, 2);
+  const restTimes = { allDay: true, start: `${monday}T00:00`, end: `${monday}T23:59` };
+  add('event', today, { ...restTimes, athleteId: 'sam', type: 'rest', title: 'Rest day' });
+  add('event', today, {
+    athleteId: 'sam',
+    type: 'training',
+    title: 'Speed session',
+    start: `${wednesday}T16:30`,
+    end: `${wednesday}T17:15`,
+    location: 'Lincoln High track',
+    notes: 'Running shoes, not cleats',
+    reminderMinutes: 60,
+  });
 }

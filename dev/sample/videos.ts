@@ -2,6 +2,7 @@ import { isKeeper } from '@cleatbook/domain/athletes/position';
 import { shiftDay } from '@cleatbook/domain/days';
 import type { SampleContext, SampleWeek } from './context';
 import { getGameId } from './games';
+import { hasSaturdayGame } from './seasons';
 
 const HIGHLIGHT_INTERVAL_WEEKS = 4;
 const TRAINING_VIDEOS = [
@@ -36,7 +37,7 @@ export function addVideo(week: SampleWeek): void {
   const searchPage = random.pick(['www.youtube.com/results?search_query', 'vimeo.com/search?q']);
   const url = `https://${searchPage}=soccer+drill+${random.between(1, 999)}`;
   const link = { athleteId: athlete.id, source: 'link' as const, url, date };
-  if (weeksAgo % 2 === 0) {
+  if (weeksAgo % 2 === 0 || !hasSaturdayGame(week)) {
     add('video', date, { ...link, ...random.pick(TRAINING_VIDEOS), kind: 'training', highlight: false }, videoId);
     return;
   }
