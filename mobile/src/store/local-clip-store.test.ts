@@ -133,9 +133,10 @@ test('a picked clip is kept for as long as its draft', async () => {
 describe('an unlisted file', () => {
   const addUnlistedFile = () => app.files.set(`${family.familyId}/unlisted`, CLIP);
 
-  async function launchLater() {
+  async function launchLater(beforeSync?: () => void) {
     phone.clockError += 120_000;
     await app.restart();
+    beforeSync?.();
     await phone.sync().catch(() => undefined);
     await new Promise((resolve) => setImmediate(resolve));
   }
@@ -159,6 +160,12 @@ describe('an unlisted file', () => {
     phone.session.settings.set(FOUND_DAMAGE, true);
     addUnlistedFile();
     await launchLater();
+    expect(app.files.size).toBe(1);
+  });
+
+  test('is kept when damage is found after the launch', async () => {
+    addUnlistedFile();
+    await launchLater(() => phone.session.settings.set(FOUND_DAMAGE, true));
     expect(app.files.size).toBe(1);
   });
 

@@ -6,6 +6,7 @@ import type { Device } from '@/services/device';
 import { UserFacingError } from '@/services/user-facing-error';
 import { ApiError } from './api';
 import { listUnsentClips, LocalClipStore } from './local-clip-store';
+import { runSliced } from './run-sliced';
 import type { Session } from './session';
 import { FOUND_DAMAGE } from './settings/storage';
 import { LAST_SYNC_AT, SYNC_ENABLED } from './settings/sync';
@@ -114,10 +115,15 @@ export class Uploads {
 
   /** Only after a clean load and a full sync is every video known that might wait for an unlisted file. */
   private sweepAfterSync(): () => void {
-    const { settings } = this.session;
+    const { recordStore, settings } = this.session;
+    const sweepFiles = async (): Promise<void> => {
+      // Damage in the records that launch deferred shows only once they are loaded.
+      await runSliced(recordStore.loadHistory());
+      if (!settings.get(FOUND_DAMAGE)) await this.localClips.sweepUnlistedFiles();
+    };
     let isSweepDue = !settings.get(FOUND_DAMAGE);
     return settings.subscribe(LAST_SYNC_AT, () => {
-      if (isSweepDue) this.localClips.sweepUnlistedFiles().catch(() => undefined);
+      if (isSweepDue) sweepFiles().catch(() => undefined);
       isSweepDue = false;
     });
   }
