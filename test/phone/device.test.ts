@@ -24,6 +24,14 @@ test.each([
   expect(listener.mock.calls).toEqual(expectedCalls);
 });
 
+test('a repeated background state is reported once', () => {
+  const listener = jest.fn();
+  device.onForeground(listener);
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  for (const appState of ['background', 'background', 'active'] as const) emitAppState(appState);
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
 test.each([
   [true, true],
   [false, false],

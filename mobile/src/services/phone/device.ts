@@ -11,11 +11,14 @@ export function createDevice(uptime: Uptime): Device {
     isInForeground: () => AppState.currentState !== 'background',
     isOnMobileData: async () => (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR,
     onForeground(listener) {
-      // iOS is `inactive` under Face ID and Control Center, with the app still in view.
-      const subscription = AppState.addEventListener(
-        'change',
-        (state) => state !== 'inactive' && listener(state === 'active'),
-      );
+      let previous = AppState.currentState;
+      const subscription = AppState.addEventListener('change', (state) => {
+        // When an app that was launched in the background is opened, iOS first repeats `background`.
+        const isRepeat = state === 'background' && previous === 'background';
+        previous = state;
+        // iOS is `inactive` under Face ID and Control Center, with the app still in view.
+        if (state !== 'inactive' && !isRepeat) listener(state === 'active');
+      });
       return () => subscription.remove();
     },
     onConnection(listener) {
