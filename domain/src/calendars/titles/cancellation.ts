@@ -13,6 +13,8 @@ const OWN_SUBJECT =
   /^\W*((this|the|all|event|session|game|match|practi[cs]e|training|today|tonight|now|is|has|been|sorry|officially|weather|rain|snow|heat|cold|storm|smoke|air quality|lightning|fields?|closed|league|club|coach|opponent)\b\W*)*$/i;
 const MAKEUP = /\b(make[- ]?up|rescheduled|replay(ed)?|rearranged|new (date|time))\b/i;
 const RAINOUT_MAKEUP = /\brain[- ]?out make[- ]?up\b/i;
+/** As a remark, it says which game is being played. */
+const POSTPONED_GAME = /\bpostponed (game|match|fixture)\b/i;
 /** "Makeup TBD" and "rescheduled to March 20" point to another event than this one. */
 const FUTURE_MAKEUP = /\b(tb[adc]|to|will|pending|rescheduled for|make[- ]?up (on|date|is))\b/i;
 
@@ -40,7 +42,9 @@ export function parseCancellation(title: string): { cancelled: boolean; remainde
   const isQualified = QUALIFIER_BEFORE.test(before.split(' ').slice(-3).join(' ')) || QUALIFIER_AFTER.test(after);
   const namesEarlierEvent = /^\s*(on |last )?(\d|\w+\.? \d|game|match|practi[cs]e|week|\w+day)/i.test(after);
   const isMakeup =
-    RAINOUT_MAKEUP.test(clause) || (MAKEUP.test(title) && !FUTURE_MAKEUP.test(laterText) && namesEarlierEvent);
+    RAINOUT_MAKEUP.test(clause) ||
+    (isRemark && POSTPONED_GAME.test(clause)) ||
+    (MAKEUP.test(title) && !FUTURE_MAKEUP.test(laterText) && namesEarlierEvent);
   const reason = /^\s*(due to|because|for|if|unless)\b/i.test(after) ? after : '';
   const remainder = title
     .replace(clause, before + after.slice(reason.length))

@@ -5,6 +5,8 @@ export interface Matchup {
   separator: 'versus' | 'at' | 'dash';
   first: string;
   second: string;
+  /** What follows `second` after a dash or a slash, if it could be either the rest of that name or a place. */
+  unclearSuffix?: string;
 }
 
 const DASH = /\s[-–—]\s/;
@@ -17,7 +19,7 @@ const GAME_FORMAT = /\b(\d{1,2}) vs?\.? \1\b/gi;
 const GAME_LABEL =
   /\b((home|away|league|cup|friendly|playoff|make[- ]?up|rescheduled|practice) )*(game|match|scrimmage|friendly|(semi|quarter)?-?final)\b( #?\d{1,3}\b)?|\b(home|away|make[- ]?up)\s*$/gi;
 const NOTE_WORDS =
-  /\b(field|pitch|court|home|away|neutral|league|division|group|round|week|arrive|wear|bring|kits?|jerseys?|uniforms?|kick[- ]?off|make[- ]?up|rescheduled|moved|updated|tentative|confirmed|indoor|outdoor|tb[adc])\b|\d:\d|\d ?[ap]m\b/i;
+  /\b(field|pitch|court|home|away|neutral|league|division|group|round|week|day|night|arrive|wear|bring|kits?|jerseys?|uniforms?|kick[- ]?off|make[- ]?up|rescheduled|moved|updated|tentative|confirmed|indoor|outdoor|tb[adc])\b|\d:\d|\d ?[ap]m\b/i;
 const AGE_GROUP = /\b([bg]?u-?\d{1,2}[bg]?|\d{1,2}u|[bg]?20[012]\d[bg]?|\d\d[bg])\b/i;
 const CLUB_WORDS = /\b([a-z]?fc|[a-z]?sc|united|city|town|rovers|rangers|athletic|academy)\b/i;
 const SQUAD_WORD = /^(red|blue|white|black|green|gold|silver|gr[ae]y|navy|orange|purple|north|south|east|west)$/i;
@@ -28,7 +30,8 @@ const PLACEHOLDER =
 /** Words that describe a game or a squad, and name no team. */
 const LABEL_WORDS =
   /\b(soccer|football|futsal|boys|girls|varsity|jv|freshman|[bg]?u-?\d{1,2}[bg]?|\d{1,2}u|league|week|round|pool|play|group|stage|home|away|first|last|season|opener|homecoming|(section|region|nation)al|district|conference|state|make[- ]?up|of|for|the|\d+(st|nd|rd|th)?)\b/gi;
-const COMPETITION = /\b(cup|tournament|tourney|play-?offs?|championship|showcase|(section|region)als|invitational)$/i;
+const COMPETITION =
+  /\b(cup|tournament|tourney|play-?offs?|championship|showcase|(section|region|nation)als|invitational)$/i;
 /** Teams are called "Hawks" or "Waves". These plurals are what places are called. */
 const PLACE_PLURAL =
   /\b(falls|hills|heights|gardens|meadows|oaks|pines|woods|springs|lakes|farms|acres|downs|flats|lanes|courts|sports)$/i;
@@ -51,6 +54,7 @@ const NAME_SUFFIX = /^ \(\p{Lu}\p{Ll}[\p{L}’'-]+\)$/u;
 
 export const isVenue = (name: string): boolean => VENUE.test(name) && !AGE_GROUP.test(name);
 export const isPlaceholder = (name: string): boolean => PLACEHOLDER.test(name);
+export const isCompetition = (name: string): boolean => COMPETITION.test(name);
 export const hasClubWords = (name: string): boolean => CLUB_WORDS.test(name) || AGE_GROUP.test(name);
 
 /** Whether `name` is a team's on its face, where it could also be a place's. */
@@ -107,13 +111,21 @@ export function getFirstName(text: string): string {
   return trimName(splitNames(words.slice(0, NAME_END.exec(words)?.index))[0]);
 }
 
+function findUnclearSuffix(text: string, name: string): string | undefined {
+  const laterText = /^\s[-–—/]\s(\p{Lu}.*)/u.exec(text.slice(text.indexOf(name) + name.length))?.[1];
+  const suffix = laterText && getFirstName(laterText);
+  return suffix && !isNote(suffix) && !isLabel(suffix) ? suffix : undefined;
+}
+
 export function parseMatchup(line: string): Matchup | undefined {
   const text = line.replace(GAME_FORMAT, '');
   for (const [separator, pattern] of SEPARATORS) {
     const match = pattern.exec(text);
     if (!match) continue;
     const first = getLastName(text.slice(0, match.index));
-    return { separator, first, second: getFirstName(text.slice(match.index + match[0].length)) };
+    const laterText = text.slice(match.index + match[0].length);
+    const second = getFirstName(laterText);
+    return { separator, first, second, unclearSuffix: findUnclearSuffix(laterText, second) };
   }
   // A fixture list may give only the opponent and the side, as in "Cove Rovers (A)".
   const fixtureName = /^([^:()]+) \((h|a|home|away)\)$/i.exec(text)?.[1];

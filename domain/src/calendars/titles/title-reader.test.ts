@@ -40,6 +40,11 @@ test.for<[title: string, type?: string, opponent?: string, homeAway?: string]>([
   ['Hilltop Rovers (A)', 'game', 'Hilltop Rovers', 'away'],
   ['Harbor at Camp Hill Lions', 'game', 'Camp Hill Lions', 'away'],
   ['Game @ Green Geckos', 'game', 'Green Geckos', 'away'],
+  ['Harbor vs Westmere - Okafor', 'game', undefined, 'home'],
+  ['Harbor at Westmere / Alder Royals', 'game', undefined, 'away'],
+  ['Harbor vs Falcons - Mill Park', 'game', 'Falcons', 'home'],
+  ['Harbor vs Parents', 'game'],
+  ['Harbor at Nationals'],
   ['Practice jersey pickup'],
   ['Falcons vs Eagles', 'game'],
   ['Game at Oakwood', 'game'],
@@ -64,6 +69,10 @@ test.for([
   ['Cedar Falls Field 2, 10 Mill Road', undefined],
 ])('"at Cedar Falls" with the location %j has the opponent %j', ([location, opponent]) => {
   expect(readAlone({ title: 'Harbor at Cedar Falls', location }).opponent).toBe(opponent);
+});
+
+test('a word after the opponent is a place if the location has it', () => {
+  expect(readAlone({ title: 'Harbor vs Falcons - Oakwood', location: 'Oakwood, Field 2' }).opponent).toBe('Falcons');
 });
 
 test.for([
@@ -99,6 +108,7 @@ test.for([
   ['Practice (may be canceled)', 'practice'],
   ['Practice (game cancelled)', 'practice'],
   ['Rainout makeup game', 'game'],
+  ['Harbor vs Falcons (postponed game)', 'game'],
   ['Harbor at Falcons (bus cancelled)', 'game'],
   ['Harbor vs Falcons - postponed to 3pm', 'game'],
   ['Practice, cancelled in bad weather', 'practice'],

@@ -6,6 +6,7 @@ import { parseCancellation } from './cancellation';
 import {
   getFirstName,
   hasClubWords,
+  isCompetition,
   isLabel,
   isPlaceholder,
   isVenue,
@@ -110,6 +111,7 @@ export function getTeamScore(side: string, { teamNames }: TitleContext): number 
 function isHost({ first, second }: Matchup, { title, location }: EventText, context: TitleContext): boolean {
   if (isVenue(second)) return context.candidateNames.includes(second);
   if (hasClubWords(second)) return true;
+  if (isCompetition(second)) return false;
   if (second.includes(' ') && isSameName(NAMED_GROUND.exec(location ?? '')?.[1], second)) return false;
   if (getActivity(second)) return looksLikeTeam(second) && !getActivity(second.split(' ').at(-1) ?? '');
   const hasOwnSide = first
@@ -126,7 +128,7 @@ function isAtOpponents(title: string, opponent: string): boolean {
 
 /** Returns nothing unless the matchup says which side we are. A missing first side, as in "vs Falcons", is ours. */
 function getSides(matchup: Matchup, event: EventText, context: TitleContext): Sides | undefined {
-  const { separator, first, second } = matchup;
+  const { separator, first, second, unclearSuffix } = matchup;
   if (separator === 'dash' && !context.hasDashMatchups) return undefined;
   const scoreDifference = getTeamScore(first, context) - getTeamScore(second, context);
   if (scoreDifference < 0) {
@@ -135,12 +137,14 @@ function getSides(matchup: Matchup, event: EventText, context: TitleContext): Si
     return { opponent: first, homeAway: separator === 'at' ? 'home' : 'away', ownName: second };
   }
   if (scoreDifference === 0 && first && (!isLabel(first) || isLabel(second))) return undefined;
+  if (/^(kids|parents|coaches|players)$/i.test(second)) return undefined;
 
   const ownName = first || undefined;
-  if (separator !== 'at')
-    return { opponent: second, homeAway: isAtOpponents(event.title, second) ? 'away' : 'home', ownName };
+  const mayBeCutShort = ownName && unclearSuffix && !includesName(event.location, unclearSuffix);
+  const opponent = mayBeCutShort ? undefined : second;
+  if (separator !== 'at') return { opponent, homeAway: isAtOpponents(event.title, second) ? 'away' : 'home', ownName };
   if (/^home$/i.test(second)) return { homeAway: 'home', ownName };
-  return isHost(matchup, event, context) ? { opponent: second, homeAway: 'away', ownName } : undefined;
+  return isHost(matchup, event, context) ? { opponent, homeAway: 'away', ownName } : undefined;
 }
 
 function getDescriptionSides(event: EventText, context: TitleContext): Sides | undefined {
