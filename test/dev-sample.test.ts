@@ -1,6 +1,7 @@
 import { sampleRecords, YEAR_RECORD_COUNT } from '@cleatbook/dev/sample/records';
 import { createShowcaseFamily } from '@cleatbook/dev/sample/showcase';
 import { RECORD_TYPES, type SyncRecord } from '@cleatbook/domain/records/registry';
+import { listClubChanges } from '@cleatbook/domain/today/club-changes';
 import { listDeletedItems } from '@cleatbook/mobile/src/features/recently-deleted/recently-deleted-model';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { clientFor } from './support/client';
@@ -30,6 +31,11 @@ describe.each(['2024-02-29', '2024-07-14', '2024-12-30'])('the showcase family o
   test('has its clips uploaded', () => {
     const clips = records.filter(({ source }) => source === 'upload');
     expect(clips.map(({ uploadState }) => uploadState)).toEqual(['done', 'done']);
+  });
+
+  test('has one change by the club for Home to show', () => {
+    const changes = listClubChanges(createRecordSet(...records), 'mia', `${today}T12:00`);
+    expect(changes.map(({ kind }) => kind)).toEqual(['moved']);
   });
 
   test('has deleted records to restore', () => {

@@ -1,11 +1,12 @@
 import { shiftDay } from '@cleatbook/domain/days';
 import type { SampleContext } from './context';
 
+export const HIDDEN_SKILL_ID = 'crossing';
 const CROSSBAR_HITS = [2, 3, 5];
 
 /** Adds what the family has adapted: a hidden skill, a harder drill, and a skill and a test of its own. */
 export function addCustomizations({ add, today, authorMemberId }: SampleContext): void {
-  add('skillSetting', today, { athleteId: 'mia', skillId: 'crossing', hidden: true }, 'mia:crossing');
+  add('skillSetting', today, { athleteId: 'mia', skillId: HIDDEN_SKILL_ID, hidden: true }, `mia:${HIDDEN_SKILL_ID}`);
   add('drillSetting', today, { athleteId: 'sam', drillId: 'wall-pass-and-turn', level: 3 }, 'sam:wall-pass-and-turn');
   const skillId = add('skill', today, { category: 'Dribbling', name: 'Cruyff turn' });
   const ratedAt = shiftDay(today, -12);

@@ -1,5 +1,6 @@
 import { shiftDay } from '@cleatbook/domain/days';
 import type { SampleContext, SampleWeek } from './context';
+import { HIDDEN_SKILL_ID } from './customizations';
 import { getJugglingCount } from './fitness-tests';
 import { getStars, listRatedSkills, RATING_INTERVAL_WEEKS } from './skills';
 import { ACTION_STEPS } from './words';
@@ -13,9 +14,9 @@ const JUGGLING_GOAL_WEEKS_AGO = 7;
 
 /** Aims at a skill that gains a star at its next rating. Without one, the goal goes by its steps. */
 function addSkillGoal({ add, random, athlete, monday, weeksAgo, today }: SampleWeek): void {
-  const skill = listRatedSkills(athlete, weeksAgo).find(
-    ({ id }) => getStars(athlete, id, weeksAgo - RATING_INTERVAL_WEEKS) > getStars(athlete, id, weeksAgo),
-  );
+  const skill = listRatedSkills(athlete, weeksAgo)
+    .filter(({ id }) => id !== HIDDEN_SKILL_ID)
+    .find(({ id }) => getStars(athlete, id, weeksAgo - RATING_INTERVAL_WEEKS) > getStars(athlete, id, weeksAgo));
   const currentLevel = skill ? getStars(athlete, skill.id, weeksAgo) : 2;
   const goalId = add('goal', monday, {
     athleteId: athlete.id,

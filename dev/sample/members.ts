@@ -12,10 +12,16 @@ export async function createInviteCode(url: string, parentToken: string, role: R
   return invite.parse(await sendRequest('POST', `${url}/families/invites`, { role }, parentToken)).inviteCode;
 }
 
+/** Gives a member's phone a kind and a last sync, which Settings lists. */
+export async function registerPhone(url: string, token: string, kind: 'android' | 'iphone'): Promise<void> {
+  await sendRequest('PUT', `${url}/devices/current`, { kind }, token);
+  await sendRequest('GET', `${url}/sync/pull?since=0`, undefined, token);
+}
+
 async function joinFamily(url: string, parentToken: string, role: Role, displayName: string): Promise<Credentials> {
   const code = await createInviteCode(url, parentToken, role);
   const member = credentials.parse(await sendRequest('POST', `${url}/families/join`, { code, displayName }));
-  await sendRequest('PUT', `${url}/devices/current`, { kind: role === 'parent' ? 'android' : 'iphone' }, member.token);
+  await registerPhone(url, member.token, 'android');
   return member;
 }
 

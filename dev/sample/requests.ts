@@ -2,9 +2,16 @@ import { splitIntoBatches } from '@cleatbook/domain/tasks';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
 import { PUSH_RECORD_LIMIT, pushReply } from '@cleatbook/domain/sync/protocol';
 
-export async function sendRequest(method: 'POST' | 'PUT', url: string, content: object, token = ''): Promise<unknown> {
+export async function sendRequest(
+  method: 'GET' | 'POST' | 'PUT',
+  url: string,
+  content: object | undefined,
+  token = '',
+): Promise<unknown> {
   const body =
-    content instanceof FormData ? content : new Blob([JSON.stringify(content)], { type: 'application/json' });
+    !content || content instanceof FormData
+      ? content
+      : new Blob([JSON.stringify(content)], { type: 'application/json' });
   const response = await fetch(url, { method, headers: { authorization: `Bearer ${token}` }, body });
   if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   return response.json();

@@ -10,6 +10,7 @@ const TRAINING_VIDEOS = [
   { title: 'Cone dribbling', tags: ['1v1'] },
   { title: 'Juggling record', tags: ['first touch'] },
   { title: 'Free kicks', tags: ['set piece'] },
+  { title: 'Turns', tags: ['first touch'] },
 ];
 const GAME_VIDEOS = {
   outfield: [
@@ -23,6 +24,10 @@ const GAME_VIDEOS = {
     { title: 'Goal kicks', tags: ['set piece'], moments: [] },
   ],
 };
+
+function pickInRotation<Item>(items: readonly Item[], weeksAgo: number): Item {
+  return items[weeksAgo % items.length] as Item;
+}
 
 export function getVideoId({ getId }: SampleContext, athleteId: string, weeksAgo: number): string {
   return getId('video', athleteId, weeksAgo);
@@ -38,11 +43,16 @@ export function addVideo(week: SampleWeek): void {
   const url = `https://${searchPage}=soccer+drill+${random.between(1, 999)}`;
   const link = { athleteId: athlete.id, source: 'link' as const, url, date };
   if (weeksAgo % 2 === 0 || !hasSaturdayGame(week)) {
-    add('video', date, { ...link, ...random.pick(TRAINING_VIDEOS), kind: 'training', highlight: false }, videoId);
+    add(
+      'video',
+      date,
+      { ...link, ...pickInRotation(TRAINING_VIDEOS, weeksAgo), kind: 'training', highlight: false },
+      videoId,
+    );
     return;
   }
 
-  const { title, tags, moments } = random.pick(GAME_VIDEOS[isKeeper(athlete) ? 'keeper' : 'outfield']);
+  const { title, tags, moments } = pickInRotation(GAME_VIDEOS[isKeeper(athlete) ? 'keeper' : 'outfield'], weeksAgo);
   const gameId = getGameId(week, athlete.id, weeksAgo);
   const highlight = weeksAgo % HIGHLIGHT_INTERVAL_WEEKS === 1;
   add('video', date, { ...link, kind: 'game', gameId, title, tags, highlight }, videoId);

@@ -6,28 +6,31 @@ import { record } from '../support/records';
 import { startServer, type TestServer, type TestServerOptions } from '../support/server';
 
 interface TestFixtures {
+  /** Gives the test a server of its own. An option of the worker would start further workers and browsers. */
+  serverOptions: TestServerOptions | undefined;
+  server: TestServer;
   /** A family on the server with the athlete "sam", as its parent. */
   family: Awaited<ReturnType<typeof createFamily>>;
   openPhone(options?: PhoneOptions): Promise<BrowserPhone>;
 }
 
 interface WorkerFixtures {
-  serverOptions: TestServerOptions;
-  server: TestServer;
+  sharedServer: TestServer;
   previewUrl: string;
 }
 
+async function provideServer(provide: (server: TestServer) => Promise<void>, options?: TestServerOptions) {
+  const server = await startServer(options);
+  await server.jobs.start();
+  await provide(server);
+  await server.stop();
+}
+
 export const test = base.extend<TestFixtures, WorkerFixtures>({
-  serverOptions: [{}, { scope: 'worker', option: true }],
-  server: [
-    async ({ serverOptions }, provide) => {
-      const server = await startServer(serverOptions);
-      await server.jobs.start();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  sharedServer: [({}, provide) => provideServer(provide), { scope: 'worker' }],
+  serverOptions: [undefined, { option: true }],
+  server: ({ serverOptions, sharedServer }, provide) =>
+    serverOptions ? provideServer(provide, serverOptions) : provide(sharedServer),
   previewUrl: [
     async ({}, provide) => {
       const preview = await servePreview();

@@ -1,4 +1,5 @@
 import type { Sharing } from '@cleatbook/mobile/src/services/sharing';
+import { captureRef } from 'react-native-view-shot';
 import { showSystemSheet } from './SystemSheet';
 
 export function chooseFile(accept = ''): Promise<File | undefined> {
@@ -19,8 +20,6 @@ export const sharing: Sharing = {
     downloadFile(URL.createObjectURL(new Blob([text].flat(), { type: mimeType })), name);
   },
   async shareView(view, fileName) {
-    // Its browser version is large, so Metro bundles it only when it is first used.
-    const { captureRef } = await import('react-native-view-shot');
     downloadFile(await captureRef(view, { result: 'data-uri' }), fileName);
   },
   async pickFile() {
