@@ -15,6 +15,7 @@ export async function serve(options: ServerOptions): Promise<Server> {
   const { DATABASE_URL, HOST, PORT } = options.settings;
   await migrate(DATABASE_URL);
   const server = await buildServer(options);
+  await server.initialize();
   await server.http.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
     throw error.syscall
       ? new SetupError(`Cannot listen on ${HOST}:${PORT} (${error.code}): set HOST and PORT to a free address.`)

@@ -24,6 +24,8 @@ export interface Server {
   http: Api;
   context: ServerContext;
   jobs: JobRunner;
+  /** Call it before listening. */
+  initialize(): Promise<void>;
 }
 
 function createShutdownSignal(http: Api, timeoutMs: number): AbortSignal {
@@ -34,7 +36,7 @@ function createShutdownSignal(http: Api, timeoutMs: number): AbortSignal {
   return controller.signal;
 }
 
-/** Builds the server on a migrated database. The entry point listens and starts the jobs. */
+/** Builds the server on a migrated database. The entry point initializes it, listens and starts the jobs. */
 export async function buildServer({ logTo, extend, ...services }: ServerOptions): Promise<Server> {
   const { settings, now } = services;
   const limits = { ...DEFAULT_LIMITS, ...services.limits };
@@ -67,6 +69,8 @@ export async function buildServer({ logTo, extend, ...services }: ServerOptions)
   });
   for (const serverModule of modules)
     await http.register(async (scope) => serverModule.registerRoutes(scope.withTypeProvider()));
-  for (const serverModule of modules) await serverModule.initialize?.();
-  return { http, context, jobs };
+  async function initialize(): Promise<void> {
+    for (const serverModule of modules) await serverModule.initialize?.();
+  }
+  return { http, context, jobs, initialize };
 }

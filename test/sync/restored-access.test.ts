@@ -186,7 +186,7 @@ describe('before any parent’s phone syncs', () => {
     await restoreBackup();
     await pool.query('delete from revoked_tokens where token_hash <> all($1)', [rows[0].hashes]);
     const restarted = await startServer({ database: server.database, environment: { CLIP_DIR: settings.CLIP_DIR } });
-    await restarted.stop();
+    await restarted.initialize().finally(() => restarted.stop());
   }
 
   test('a removed parent is out again', async () => {
