@@ -157,3 +157,12 @@ test('building the index yields at least once every 50 records', () => {
   const recordSet = createRecordSet(...Array.from({ length: 2000 }, () => record('workout')));
   expect([...buildSearchIndex(recordSet)].length).toBeGreaterThan(2000 / 50);
 });
+
+test('a reviewed club game is one result', () => {
+  const recordSet = createRecordSet(
+    record('calendarFeed', { id: 'feed' }),
+    record('feedEvent', { id: 'game', type: 'game', opponent: 'Millford' }),
+    record('gameReview', { id: 'game', opponent: 'Millford' }),
+  );
+  expect(findEntries(recordSet, 'millford')).toMatchObject([{ record: { recordType: 'gameReview' } }]);
+});

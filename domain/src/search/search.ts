@@ -25,6 +25,13 @@ export interface SearchResults {
   others: SearchEntry[];
 }
 
+/** A club game and its review have the same id. Where both match, the review stands for the game. */
+function omitReviewedGames(entries: readonly SearchEntry[]): SearchEntry[] {
+  const reviews = entries.filter(({ record }) => record.recordType === 'gameReview');
+  const reviewIds = new Set(reviews.map(({ record }) => record.id));
+  return entries.filter(({ record }) => record.recordType !== 'feedEvent' || !reviewIds.has(record.id));
+}
+
 /** Returns up to `limit` entries that contain every one of `terms`. No terms match nothing. */
 export function searchEntries(
   index: SearchIndex,
@@ -33,9 +40,10 @@ export function searchEntries(
 ): SearchResults {
   const [firstTerm, ...otherTerms] = terms;
   if (!firstTerm) return { best: [], others: [] };
-  const matches = index
+  const entries = index
     .filter(({ foldedText }) => foldedText.includes(firstTerm) && hasEveryTerm(foldedText, otherTerms))
     .filter((entry) => !athleteId || !entry.athleteId || entry.athleteId === athleteId);
+  const matches = omitReviewedGames(entries);
   const [phrase, hyphenatedPhrase] = [terms.join(' '), terms.join('-')];
   const groups = groupBy(
     matches,

@@ -98,6 +98,18 @@ describe('the choice of skills', () => {
     expect(getDrillIds([goal, createHomeWorkout('2027-03-09', { drillIds: [drillId] })])[1]).not.toBe(drillId);
   });
 
+  test('a low rating’s only drill is left out of the next session', () => {
+    const rating = createRating('finishing', 1);
+    const drillId = getDrillIds([rating])[1];
+    expect(getDrillIds([rating, createHomeWorkout('2027-03-08', { drillIds: [drillId] })])).not.toContain(drillId);
+  });
+
+  test('a goal’s only drill stays in the next session', () => {
+    const goal = record('goal', { skillId: 'finishing' });
+    const drillId = getDrillIds([goal])[1];
+    expect(getDrillIds([goal, createHomeWorkout('2027-03-08', { drillIds: [drillId] })])[1]).toBe(drillId);
+  });
+
   test('an own drill serves a goal on a custom skill', () => {
     const records = [
       record('skill', { id: 'rainbow' }),

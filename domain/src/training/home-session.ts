@@ -31,7 +31,10 @@ export type SessionStep = Activity & {
   durationSec: number;
 };
 
-/** Returns one drill for each of `focuses` that has one left, and then any of `drills`, up to `count`. */
+/**
+ * Returns one drill for each of `focuses` that has one left, and then any of `drills`, up to `count`. Only the leading
+ * goal may repeat a drill of the last session, or a skill with a single drill would put it in every session.
+ */
 function chooseDrills(
   drills: readonly Drill[],
   focuses: readonly Focus[],
@@ -43,9 +46,11 @@ function chooseDrills(
   for (let index = 0; chosen.length < count && index < focuses.length + count; index++) {
     const focus = focuses[index];
     const hasIntenseDrill = chosen.some(({ drill }) => drill.isIntense);
+    const canRepeat = !focus || (index === 0 && focus.source === 'goal');
     const getSkillRank = ({ skillIds }: Drill): number => (skillIds[0] === focus?.skillId ? 0 : 1);
     const [drill] = drills
       .filter((candidate) => !focus || candidate.skillIds.includes(focus.skillId))
+      .filter((candidate) => canRepeat || !rotation.lastSessionDrillIds.includes(candidate.id))
       .filter(
         (candidate) => !(hasIntenseDrill && candidate.isIntense) && chosen.every((step) => step.drill !== candidate),
       )

@@ -10,6 +10,8 @@ const RECENT_PRACTICE_DAYS = 7;
 export interface Rotation {
   /** The last day of the past week on which a skill or drill was practiced, or the empty string. */
   getLastPracticeDay(kind: 'skillIds' | 'drillIds', id: string): Day;
+  /** The drills of the past week's latest session. */
+  lastSessionDrillIds: readonly string[];
   /** A pseudorandom order that depends only on the athlete and the day. */
   compareShuffled(a: string, b: string): number;
 }
@@ -20,6 +22,7 @@ export function createRotation(recordSet: RecordSet, athleteId: string, day: Day
   const getSortKey = (id: string): string => getOrCreate(sortKeys, id, () => hash(`${day}${id}${athleteId}`) + id);
   return {
     getLastPracticeDay: (kind, id) => workouts.find((workout) => workout[kind]?.includes(id))?.date ?? '',
+    lastSessionDrillIds: workouts.find((workout) => !workout.isSingleDrill)?.drillIds ?? [],
     compareShuffled: (a, b) => compareText(getSortKey(a), getSortKey(b)),
   };
 }

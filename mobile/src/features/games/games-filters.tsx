@@ -1,26 +1,30 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { details } from '@/components/format';
+import { details, fullDate } from '@/components/format';
 import { ask } from '@/components/overlay/dialog';
 import { Chip, ChipRow } from '@/components/page/chip';
 import { formatSeasonDates } from '@/features/teams/wording';
-import type { GamesFilter, GamesModel } from './games-model';
+import type { GamesFilter, GamesModel, Season } from './games-model';
 
 interface Props {
   model: GamesModel;
   onChange(filter: GamesFilter): void;
 }
 
+function formatSeason(season: Season): string {
+  return season.isCurrent ? `Since ${fullDate(season.from)}` : formatSeasonDates(season);
+}
+
 export function GamesFilters({ model, onChange }: Props): ReactNode {
-  const { teams, years, endedSeasons, year, endedSeason, teamId } = model;
+  const { teams, years, seasons, year, teamId } = model;
   const hasManyTeams = teams.length > 1;
-  const seasonTitle = endedSeason ? formatSeasonDates(endedSeason) : year.name;
+  const seasonTitle = model.season ? formatSeason(model.season) : year.name;
   const chooseSeason = async (): Promise<void> => {
     const seasonKey = await ask({ title: 'Season' }, [
       ...years.map(({ name }) => ({ value: name, title: name })),
-      ...endedSeasons.map((season) => ({
+      ...seasons.map((season) => ({
         value: season.id,
-        title: details(hasManyTeams && season.team.name, formatSeasonDates(season)),
+        title: details(hasManyTeams && season.team.name, formatSeason(season)),
       })),
     ]);
     if (seasonKey) onChange({ seasonKey, teamId });

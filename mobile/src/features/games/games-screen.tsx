@@ -25,10 +25,10 @@ import { formatGameChoice } from './wording';
 const MAX_OFFERED_GAMES = 5;
 
 function SeasonRows({ athleteId, model }: { athleteId: string; model: GamesModel }): ReactNode {
-  const { teams, endedSeasons } = model;
+  const { teams, seasons } = model;
   const isParent = useIsParent();
   const hasManyTeams = teams.length > 1;
-  const hasTeamsPage = hasManyTeams || endedSeasons.length > 0;
+  const hasTeamsPage = hasManyTeams || seasons.length > 0;
   const openEndSeason = async (): Promise<void> => {
     const answers = teams.map(({ id, name }) => ({ value: id, title: name }));
     const teamId = model.teamId ?? (hasManyTeams ? await ask({ title: 'Which team?' }, answers) : teams[0]?.id);

@@ -91,10 +91,10 @@ function describeBest(test: FitnessTest, { recordSet, athleteId, unit }: StepCon
   return best ? `Best ${formatTestValue(test, best.value, unit)}` : 'Set a first score';
 }
 
-/** "Juggling test", or "Test: Wall passes, left". */
+/** "Juggling test", or "Wall passes test, left". */
 function formatTestTitle(name: string): string {
   if (/\btest\b/i.test(name)) return name;
-  return name.includes(',') ? `Test: ${name}` : `${name} test`;
+  return name.includes(',') ? name.replace(',', ' test,') : `${name} test`;
 }
 
 export function getRunStepTitle({ kind, name }: RunStep): string {

@@ -1,5 +1,5 @@
 import { shiftDay } from '@cleatbook/domain/days';
-import { formatOpponent, formatResult } from '@cleatbook/domain/games/results';
+import { formatOpponent } from '@cleatbook/domain/games/results';
 import { type HomeContext, type HomeRow, URGENCY } from '../home-row';
 import { findOwnAthlete } from '../own-athlete';
 import { createPostponeAction, isPostponed } from '../postpone';
@@ -17,7 +17,7 @@ export function getReflectionRows(context: HomeContext): HomeRow[] {
       athleteId,
       urgency: URGENCY.suggested,
       title: 'How did it feel?',
-      details: [{ facts: [formatOpponent(review)], value: formatResult(review) }],
+      details: [{ facts: [formatOpponent(review)] }],
       action: { title: 'Answer', run: ({ open }) => open('/review', { id: review.id }) },
     }))
     .filter(({ id }) => !isPostponed(context, id))
