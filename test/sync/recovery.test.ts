@@ -68,7 +68,8 @@ test('after a database restart, held pulls hear of changes and jobs run again', 
 
 test('an unreadable chunk is set aside and never overwritten, the rest loads, and the server fills the gap', async () => {
   const family = await createFamily(server);
-  await family.push(record('athlete'), ...Array.from({ length: 400 }, () => record('workout')));
+  await family.push(record('athlete'));
+  await family.push(...Array.from({ length: 400 }, () => record('workout')));
   const phone = await TestPhone.start(server, family);
   await phone.sync();
   await phone.session.localStore.flush();

@@ -13,7 +13,7 @@ export interface SliceOptions {
  * Resolves after pending input and rendering. On Android a timer waits for the next frame and stops in the background,
  * while an idle callback does neither. Node has no idle callbacks.
  */
-function yieldToEventLoop(): Promise<void> {
+export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => {
     if (typeof requestIdleCallback === 'function') requestIdleCallback(() => resolve(), { timeout: SLICE_MS });
     else setTimeout(resolve);

@@ -8,8 +8,8 @@ export const PAGE_RECORD_LIMIT = 5000;
 /** A continuation is the cursor and the id of the last record that was sent. */
 export const CONTINUATION_PATTERN = /^(\d{1,15})\/([\w.:@-]{1,160})$/;
 
-/** No record is smaller, which bounds how many rows can fill a page. */
-const MIN_RECORD_BYTES = 100;
+/** Bounds the rows that are read to fill a page. Records average over 300 bytes, and smaller ones only shorten it. */
+const MIN_AVERAGE_RECORD_BYTES = 240;
 const RESYNC_REPLY = JSON.stringify({ records: [], cursor: 0, more: false, resync: true } satisfies PullReply);
 
 /** `cursor > 0` is the predicate of each table's index on changes. */
@@ -80,7 +80,7 @@ async function readPage(
 ): Promise<Page | undefined> {
   const [, afterCursor, afterId = ''] = CONTINUATION_PATTERN.exec(after ?? '') ?? [];
   const byteLimit = Math.min(maxBytes, PULL_BYTE_LIMIT);
-  const candidateLimit = Math.min(PAGE_RECORD_LIMIT, Math.ceil(byteLimit / MIN_RECORD_BYTES)) + RECORD_TYPES.length;
+  const candidateLimit = Math.min(PAGE_RECORD_LIMIT, Math.ceil(byteLimit / MIN_AVERAGE_RECORD_BYTES)) + RECORD_TYPES.length;
   const claimedCursors = [...new Set([since, seen, Number(afterCursor)])].filter(Boolean);
   const values = [familyId, afterCursor ?? since + 1, afterId, maxCursor, byteLimit, candidateLimit, claimedCursors];
 

@@ -4,10 +4,10 @@ import type { Role } from '@cleatbook/domain/family/records';
 import { getDefinition, getRecordKey, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { hasCoveredEdit, omitDeletion } from '@cleatbook/domain/sync/deletion';
 import { getPermissionError } from '@cleatbook/domain/sync/permission';
-import type { PushReply } from '@cleatbook/domain/sync/protocol';
+import type { PullReply, PullRequest, PushReply } from '@cleatbook/domain/sync/protocol';
 import type { SyncApi } from '../api';
 import type { Entry, RecordStore } from '../record-store';
-import { runSliced } from '../run-sliced';
+import { runSliced, yieldToEventLoop } from '../run-sliced';
 import type { TransferLimit } from './transfer-limit';
 
 export interface SyncContext {
@@ -48,27 +48,47 @@ async function resyncIfRejoined(context: SyncContext): Promise<void> {
   if (context.recordStore.checkpoint.memberId !== context.credentials.memberId) await resync(context);
 }
 
-/** Pulls and stores every page. Resolves to false, having started a resync, when the server does not know a cursor. */
-async function pullAll(context: SyncContext, waitSeconds: number, push?: PushResult): Promise<boolean> {
-  const { api, recordStore, pullLimit, signal } = context;
-  const { cursor: since, after, seen: storedSeen } = recordStore.checkpoint;
-  const seen = Math.max(storedSeen, push?.cursor ?? 0);
-  const page = await pullLimit.run(
-    (maxBytes) =>
-      api.pull({ since, after, seen: seen > since ? seen : undefined, wait: waitSeconds, maxBytes }, signal),
+function requestPage(
+  { api, pullLimit, signal }: SyncContext,
+  { since, after, seen = 0, wait }: Omit<PullRequest, 'maxBytes'>,
+): Promise<PullReply> {
+  return pullLimit.run(
+    (maxBytes) => api.pull({ since, after, seen: seen > since ? seen : undefined, wait, maxBytes }, signal),
     ({ more }) => more,
     signal,
   );
-  if (page.resync) {
-    await resync(context);
-    return false;
+}
+
+/** Pulls and stores every page. Resolves to false, having started a resync, when the server does not know a cursor. */
+async function pullAll(context: SyncContext, waitSeconds: number, push?: PushResult): Promise<boolean> {
+  const { recordStore } = context;
+  let { cursor: since, after } = recordStore.checkpoint;
+  let seen = Math.max(recordStore.checkpoint.seen, push?.cursor ?? 0);
+  let request = requestPage(context, { since, after, seen, wait: waitSeconds });
+  for (;;) {
+    const page = await request;
+    if (page.resync) {
+      await resync(context);
+      return false;
+    }
+    if (page.records.length > 0) await runSliced(recordStore.loadHistory());
+    // Damage that was found during the request has restarted the pull.
+    if (recordStore.checkpoint.cursor !== since || recordStore.checkpoint.after !== after)
+      return pullAll(context, 0, push);
+
+    if (page.more) {
+      since = page.cursor;
+      after = page.after;
+      seen = Math.max(seen, page.seen ?? 0);
+      request = requestPage(context, { since, after, seen, wait: 0 });
+      // Marks a rejection as handled until the next iteration awaits it.
+      request.catch(() => undefined);
+      // Lets the request leave, so that the next page travels while this one is stored.
+      await yieldToEventLoop();
+    }
+    await runSliced(recordStore.receivePage(page, push?.acceptedEntries));
+    if (!page.more) return true;
   }
-  if (page.records.length > 0) await runSliced(recordStore.loadHistory());
-  // Damage that was found during the request has restarted the pull.
-  if (recordStore.checkpoint.cursor !== since || recordStore.checkpoint.after !== after)
-    return pullAll(context, 0, push);
-  await runSliced(recordStore.receivePage(page, push?.acceptedEntries));
-  return page.more ? pullAll(context, 0, push) : true;
 }
 
 function getRole({ recordStore, credentials }: SyncContext): Role {
