@@ -9,7 +9,7 @@ import { createTeamResolver } from '../teams/teams';
 import { listTimeOffDates } from '../time-off/time-off';
 import { listHomeWorkouts } from '../training/history';
 import { pluralize } from '../words';
-import { formatMonthDay, formatRange } from './range';
+import { type DayRange, formatMonthDay, formatRange, isWithin } from './range';
 import {
   createLimitedRows,
   getEarliestDay,
@@ -165,13 +165,23 @@ export function createGameRows(scope: ReportScope): ReportRow[] {
   );
 }
 
-function createTimeOffRows({ recordSet, athleteId, range }: ReportScope, firstDay: Day): ReportRow[] {
+/** The dates of time off from `firstDay` until four weeks after the report, if a parent shares them. */
+export function listSharedTimeOff(
+  { recordSet, athleteId, range, sharesTimeOff }: ReportScope,
+  firstDay: Day,
+): DayRange[] {
   const lastDay = shiftDay(range.to, TIME_OFF_LOOKAHEAD_DAYS);
-  return listTimeOffDates(recordSet, athleteId, { from: firstDay, to: lastDay }).map((period) => ({
+  return sharesTimeOff ? listTimeOffDates(recordSet, athleteId, { from: firstDay, to: lastDay }) : [];
+}
+
+function createTimeOffRows(scope: ReportScope, firstDay: Day): ReportRow[] {
+  const lastDay = shiftDay(scope.range.to, TIME_OFF_LOOKAHEAD_DAYS);
+  return listSharedTimeOff(scope, firstDay).map((period) => ({
     key: `timeOff/${period.from}`,
     label: 'Time off',
     // A period that was clipped at `lastDay` does not end there.
     value: period.to === lastDay ? `from ${formatMonthDay(period.from)}` : formatRange(period),
+    firstDay: scope.reportedTimeOff?.some((reported) => isWithin(reported, period.from)) ? undefined : firstDay,
   }));
 }
 
@@ -182,10 +192,6 @@ function createOtherTeamRows(scope: ReportScope): ReportRow[] {
   return hours > 0 ? [{ key: 'otherTeams', label: 'With other teams', value: pluralize(hours, 'hour') }] : [];
 }
 
-/** Time off is listed from `firstDay` until four weeks after the report. */
 export function createAvailabilityRows(scope: ReportScope, firstDay: Day): ReportRow[] {
-  return [
-    ...(scope.sharesTimeOff ? createTimeOffRows(scope, firstDay) : []),
-    ...(scope.sharesOtherTeams ? createOtherTeamRows(scope) : []),
-  ];
+  return [...createTimeOffRows(scope, firstDay), ...(scope.sharesOtherTeams ? createOtherTeamRows(scope) : [])];
 }

@@ -34,6 +34,8 @@ const coverage = dayRange.extend({
   failedOn: dateField('Failed on').optional(),
   /** The id and the progress of each open goal. */
   goalProgress: z.array(z.tuple([z.string(), z.number()])).optional(),
+  /** The dates of time off that the reader knows of. */
+  timeOff: z.array(dayRange).optional(),
   /** The last question that was sent. */
   question: z.string().optional(),
 });

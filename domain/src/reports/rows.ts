@@ -42,6 +42,8 @@ export interface ReportScope extends Omit<ReportOptions, 'teamId'> {
   isReported?: (entry: ReportEntry, date: Day) => boolean;
   /** The progress that the reader last saw, by goal id. */
   reportedProgress?: ReadonlyMap<string, number>;
+  /** The time off that the reader knows of. */
+  reportedTimeOff?: readonly DayRange[];
 }
 
 export function isNewEntry({ range, isReported }: ReportScope, entry: ReportEntry, date: Day): boolean {

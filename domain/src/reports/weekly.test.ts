@@ -187,3 +187,25 @@ test('a coach gets each game of their team once, whenever it is reviewed or move
   });
   fc.assert(property, { numRuns: 20, seed: 22 });
 });
+
+describe('time off in a week with no entries', () => {
+  const injury = record('timeOff', { reason: 'injury', startDate: '2027-03-10' });
+  const sharingSchedule = record('reportSchedule', { recipientIds: ['club'], sharesTimeOff: true });
+
+  test('is sent once, however long it lasts', () => {
+    const [first, ...later] = createFamily(sharingSchedule, injury).passWeeks(8);
+    expect(first).toEqual({ club: ['Time off, from Mar 10'] });
+    expect(later).toEqual(Array(7).fill({}));
+  });
+
+  test('is sent although later time off was sent before', () => {
+    const family = createFamily(sharingSchedule, record('timeOff', { startDate: '2027-04-05', endDate: '2027-04-07' }));
+    family.sendReports();
+    family.add({ ...injury, startDate: '2027-03-16', endDate: '2027-03-25' });
+    expect(family.sendReports().club).toHaveLength(2);
+  });
+
+  test('sends nothing unless a parent shares it', () => {
+    expect(createFamily(injury).sendReports()).toEqual({});
+  });
+});

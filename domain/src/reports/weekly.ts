@@ -2,6 +2,7 @@ import { type Day, shiftDay } from '../days';
 import { getOrCreate } from '../lists';
 import type { RecordSet } from '../records/record-set';
 import type { ActiveRecord } from '../records/registry';
+import { listSharedTimeOff } from './activity-rows';
 import { advanceCoverage, createEntryClassifier, getCurrentCoverage, getWeeklyWindow } from './coverage';
 import { listRecipients, listRecipientTeamIds, type Recipient } from './recipients';
 import type { Coverage } from './records';
@@ -48,17 +49,23 @@ export function buildWeeklyReport(
     sharesOtherTeams: schedule?.sharesOtherTeams,
     maxRowCount: MAX_SECTION_ROWS,
     reportedProgress: previous.goalProgress && new Map(previous.goalProgress),
+    reportedTimeOff: previous.timeOff,
   };
   const getStatus = createEntryClassifier(fullScope, previous);
   const scope: ReportScope = { ...fullScope, isReported: (entry, date) => getStatus(entry, date) !== 'new' };
-  const report = assembleReport(scope, athlete.name, previous.to < day ? clampDay(shiftDay(previous.to, 1)) : lastDay);
+  const firstDay = previous.to < day ? clampDay(shiftDay(previous.to, 1)) : lastDay;
+  const report = assembleReport(scope, athlete.name, firstDay);
   const hasNews = listRows(report).some(({ firstDay }) => firstDay);
   const question = hasNews ? (schedule?.question ?? undefined) : previous.question;
   const signature = schedule?.signature ?? recordSet.get('member', schedule?.updatedBy)?.displayName;
   const newQuestion = question === previous.question ? undefined : question;
   return {
     report: hasNews ? { ...report, question: newQuestion, signature } : undefined,
-    getNextCoverage: () => ({ ...advanceCoverage(scope, previous), question }),
+    getNextCoverage: () => ({
+      ...advanceCoverage(scope, previous),
+      timeOff: listSharedTimeOff(scope, firstDay),
+      question,
+    }),
     rollbackCoverage: { ...previous, failedOn: lastDay },
   };
 }

@@ -80,7 +80,8 @@ async function readPage(
 ): Promise<Page | undefined> {
   const [, afterCursor, afterId = ''] = CONTINUATION_PATTERN.exec(after ?? '') ?? [];
   const byteLimit = Math.min(maxBytes, PULL_BYTE_LIMIT);
-  const candidateLimit = Math.min(PAGE_RECORD_LIMIT, Math.ceil(byteLimit / MIN_AVERAGE_RECORD_BYTES)) + RECORD_TYPES.length;
+  const candidateLimit =
+    Math.min(PAGE_RECORD_LIMIT, Math.ceil(byteLimit / MIN_AVERAGE_RECORD_BYTES)) + RECORD_TYPES.length;
   const claimedCursors = [...new Set([since, seen, Number(afterCursor)])].filter(Boolean);
   const values = [familyId, afterCursor ?? since + 1, afterId, maxCursor, byteLimit, candidateLimit, claimedCursors];
 
