@@ -127,8 +127,12 @@ function getStatus(goal: Goal, { achievedOn }: Measurement, day: Day): GoalStatu
 /** Returns how `goal` stood at the end of `day`. Later ratings, results and ticks do not count. */
 export function getGoalProgress(recordSet: RecordSet, goal: Goal, day: Day): GoalProgress {
   const measurement = measureGoal(recordSet, goal, day);
+  const { measure, value, progress, achievedOn } = measurement;
   return {
-    ...measurement,
+    measure,
+    value,
+    progress,
+    achievedOn,
     goal,
     skill: recordSet.get('skill', goal.skillId),
     steps: getSteps(recordSet, goal.id),

@@ -111,12 +111,13 @@ export function createEntryClassifier(scope: ReportScope, coverage: Coverage): E
     return isNewTeam && date < weekStart ? 'covered' : 'new';
   };
 
-  const oldRange = { from: range.from, to: shiftDay(range.to, -OLD_ENTRY_DAYS - 1) };
+  const firstRecentDay = shiftDay(range.to, -OLD_ENTRY_DAYS);
   const importedEntries = new Set<ReportEntry>(
     TEAM_ENTRY_TYPES.flatMap((type) => {
       const oldEntries = recordSet
         .list(type, athleteId)
-        .filter((entry) => isWithin(oldRange, entry.date) && getTrackedStatus(entry, entry.date) === 'new');
+        .filter(({ date }) => date >= range.from && date < firstRecentDay)
+        .filter((entry) => getTrackedStatus(entry, entry.date) === 'new');
       return oldEntries.length > MAX_OLD_ENTRIES ? oldEntries : [];
     }),
   );

@@ -13,9 +13,14 @@ export interface DatedEntry {
 }
 
 const HASH_PATTERN = /.{9}/g;
+/** The last 48 bits of a version 4 UUID are random. */
+const RANDOM_SUFFIX = /-4[\da-f]{3}-[\da-f]{4}-([\da-f]{12})$/;
 
 /** Nine base-36 digits, or 46 bits. A new entry collides with one of 2,000 others once in 50 billion times. */
 export function hashRecordKey(key: string): string {
+  const randomDigits = RANDOM_SUFFIX.exec(key)?.[1];
+  // Hashing a year of keys is slow without a JIT. The length tells a workout from a review with the same id.
+  if (randomDigits) return (parseInt(randomDigits, 16) + key.length).toString(36).padStart(9, '0').slice(-9);
   return hash(key).padStart(5, '0').slice(-5) + hash(`#${key}`).padStart(4, '0').slice(-4);
 }
 

@@ -32,8 +32,9 @@ export interface SkillChange extends RatingChange {
 
 /** Returns how `history` changed over a range of days, or `undefined` if it has no rating by the range's end. */
 export function getRatingChange(history: readonly Rating[], { from, to }: DayRange): RatingChange | undefined {
-  const ratings = history.filter(({ ratedAt }) => ratedAt >= from && ratedAt <= to);
-  const earlier = history.find(({ ratedAt }) => ratedAt < from);
+  const earlierIndex = history.findIndex(({ ratedAt }) => ratedAt < from);
+  const earlier = history[earlierIndex];
+  const ratings = (earlier ? history.slice(0, earlierIndex) : history).filter(({ ratedAt }) => ratedAt <= to);
   const baseline = earlier ?? ratings.at(-1);
   if (!baseline) return undefined;
 
