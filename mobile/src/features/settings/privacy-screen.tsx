@@ -11,11 +11,11 @@ import { useOpenLink } from '@/features/videos/use-open-link';
 
 const SECTIONS = {
   'What is stored':
-    'What your family types or adds: names, birth years, ratings, test results, schedules, notes, clips, player profiles and coach contacts. Also each phone’s kind, and when it last synced.',
+    'What your family types or adds: names, birth years and months, ratings, goals, workouts, games, test results, schedules, notes, clips, player profiles and coach contacts. Also each phone’s kind, and when it last synced.',
   Health:
-    'Time off can say that a child is hurt or ill. The reason and its notes stay in your family. A report shows only the dates.',
+    'Time off can say that a child is hurt or ill. The reason and its notes stay in your family. A report shows only the dates, and only if a parent chooses. Height is never in a report.',
   Maps: 'When you tap a place, its name goes to your phone’s maps app.',
-  Where: 'On your family’s phones, and in your family’s space on the server.',
+  Where: 'On your family’s phones, and in your family’s space on the server. Whoever runs the server can read it.',
   'Phone backups':
     'Records and clips stay out of iCloud and Google backups. A new phone gets everything that has synced when it joins your family.',
   'Who sees it':
