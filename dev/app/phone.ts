@@ -1,7 +1,7 @@
 import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
 import type { Uptime } from '@cleatbook/mobile/src/services/device';
 import type { Compressor } from '@cleatbook/mobile/src/services/phone/clips';
-import { phoneServices } from '@cleatbook/mobile/src/services/phone/services';
+import { createPhoneServices } from '@cleatbook/mobile/src/services/phone/services';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { uptimeStandIn } from './uptime';
@@ -20,4 +20,4 @@ function loadUptime(): Uptime {
   return (require('@cleatbook/mobile/src/services/phone/uptime') as { uptime: Uptime }).uptime;
 }
 
-export const App = createApp(phoneServices(serverUrl, loadCompressor(), loadUptime()));
+export const App = createApp(createPhoneServices(serverUrl, loadCompressor(), loadUptime()));

@@ -131,27 +131,27 @@ function fitsPage(profile: Profile, metrics: ProfileMetrics): boolean {
 
 /** Shortens the names that come from other records. What was typed on the profile, links and figures stay whole. */
 function shortenLabels(profile: Profile, metrics: ProfileMetrics, maxLineCount: number): Profile {
-  const shorten = (text: string, cellWidth: number, lineCount = maxLineCount): string =>
+  const shortenCell = (text: string, cellWidth: number, lineCount = maxLineCount): string =>
     shortenText(text, lineCount > 1 ? (cellWidth - WRAP_LOSS) * lineCount : cellWidth);
   const shortenFact = ({ label, value }: ProfileFact, rowWidth: number): ProfileFact => {
     const remainingWidth = rowWidth - metrics.cellGap - estimateWidth(value);
-    return { label: shorten(label, Math.max(remainingWidth, rowWidth / 3)), value };
+    return { label: shortenCell(label, Math.max(remainingWidth, rowWidth / 3)), value };
   };
   const [titleWidth, locationWidth] = getGameCellWidths(profile, metrics);
   return {
     ...profile,
-    club: shorten(profile.club, getHeaderTextWidth(profile, metrics)),
+    club: shortenCell(profile.club, getHeaderTextWidth(profile, metrics)),
     // A title has the height of its QR code to fill.
     videos: profile.videos.map(({ title, url }) => ({
-      title: shorten(title, getVideoTextWidth(metrics), maxLineCount + 1),
+      title: shortenCell(title, getVideoTextWidth(metrics), maxLineCount + 1),
       url,
     })),
     facts: profile.facts.map((fact) => shortenFact(fact, metrics.columnWidth)),
     teams: profile.teams.map((team) => shortenFact(team, metrics.width)),
     games: profile.games.map(({ time, title, location }) => ({
       time,
-      title: shorten(title, titleWidth),
-      location: shorten(location, locationWidth),
+      title: shortenCell(title, titleWidth),
+      location: shortenCell(location, locationWidth),
     })),
   };
 }

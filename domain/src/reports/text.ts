@@ -40,8 +40,8 @@ export function formatReportSms(report: Report, footer: string): string {
     const lines = [report.title, ...rowLines.slice(0, rowCount), omittedCount && `- and ${omittedCount} more`];
     return normalizePunctuation([...lines, ...closingLines, footer].filter(Boolean).join('\n'));
   };
-  const closings = [listClosingLines(report), listClosingLines({ ...report, question: undefined }), []];
-  const candidates = closings.flatMap((closingLines) =>
+  const closingVariants = [listClosingLines(report), listClosingLines({ ...report, question: undefined }), []];
+  const candidates = closingVariants.flatMap((closingLines) =>
     rowLines.map((_, index) => format(rowLines.length - index, closingLines)),
   );
   return candidates.find(fitsInText) ?? format(0, []);

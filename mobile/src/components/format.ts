@@ -60,7 +60,7 @@ export function nearDate(day: Day, today: Day): string {
 }
 
 /** The end of a sentence about the past: "today", "on Tuesday", "on Dec 12". */
-export function pastDate(day: Day, today: Day, formatWeekday = longWeekday): string {
+export function formatPastDate(day: Day, today: Day, formatWeekday = longWeekday): string {
   const distance = daysBetween(today, day);
   return (
     NEAR_DAYS[distance]?.toLowerCase() ??

@@ -69,8 +69,8 @@ describe('a newer file of the same schedule', () => {
     const freeDays = Array.from({ length: 50 }, (_, index) => shiftDay(TODAY, index + 1).slice(5)).filter(
       (day) => !getDays(season).includes(day),
     );
-    const anyTwo = (items: string[]) => fc.shuffledSubarray(items, { minLength: 2, maxLength: 2 });
-    const property = fc.property(anyTwo(season), anyTwo(freeDays), (movedEntries, days) => {
+    const pickTwoItems = (items: string[]) => fc.shuffledSubarray(items, { minLength: 2, maxLength: 2 });
+    const property = fc.property(pickTwoItems(season), pickTwoItems(freeDays), (movedEntries, days) => {
       const fileEntries = season.map(
         (entry) => (days[movedEntries.indexOf(entry)] ?? entry.slice(0, 5)) + entry.slice(5),
       );

@@ -20,7 +20,7 @@ const ENVIRONMENT = {
   SMS_COUNTRIES: 'us, dk',
 };
 
-function outgoingWith(environment = {}, { context } = server) {
+function createTestOutgoing(environment = {}, { context } = server) {
   const settings = readSettings({ ...ENVIRONMENT, ...environment });
   return createOutgoing({ ...context, settings, channels: createChannels(settings) }, 'report');
 }
@@ -29,7 +29,7 @@ const TEXT = { to: '+12015550123', text: 'Zoë: 4★ & 100% +1' };
 
 test('a mail reaches one mailbox whole, with one-click unsubscribe', async () => {
   const unsubscribeUrl = `https://cleatbook.test/stop/${'x'.repeat(120)}`;
-  await outgoingWith().mail('a', { ...mailTo('kim@example.com'), unsubscribeUrl });
+  await createTestOutgoing().mail('a', { ...mailTo('kim@example.com'), unsubscribeUrl });
   const { recipients, mail } = smtp.received.at(-1)!;
   expect(recipients).toEqual(['kim@example.com']);
   expect(mail).toMatchObject({ text: '★ 4', html: '<b>★ 4</b>', from: { value: [{ name: 'Cleatbook' }] } });
@@ -41,7 +41,7 @@ test('a mail reaches one mailbox whole, with one-click unsubscribe', async () =>
 });
 
 test.each([TEXT.text, 'Søren: 4/5 é'])('the text "%s" arrives as written', async (text) => {
-  await outgoingWith().text('a', { ...TEXT, text });
+  await createTestOutgoing().text('a', { ...TEXT, text });
   expect(gateway.received.at(-1)).toEqual({ ...TEXT, text });
 });
 
@@ -52,7 +52,7 @@ test.each([
   [{}, 451, 'The mail server is busy.', 'transient'],
 ])('mail failure %#', async (environment, code, message, kind) => {
   smtp.refusals.set('lee@example.com', code);
-  await expect(outgoingWith(environment).mail('b', mailTo('lee@example.com'))).rejects.toMatchObject({
+  await expect(createTestOutgoing(environment).mail('b', mailTo('lee@example.com'))).rejects.toMatchObject({
     message,
     kind,
   });
@@ -66,7 +66,7 @@ test.each([
   [{}, { text: 'a'.repeat(613) }, 'The message is too long for a text.'],
   [{ SMS_GATEWAY_URL: `${gateway.url}x` }, {}, 'The text gateway refused this server’s login.'],
 ])('text failure %#', async (environment, change, message) => {
-  await expect(outgoingWith(environment).text('b', { ...TEXT, ...change })).rejects.toMatchObject({
+  await expect(createTestOutgoing(environment).text('b', { ...TEXT, ...change })).rejects.toMatchObject({
     message,
     kind: 'permanent',
   });
@@ -84,7 +84,7 @@ test('a timeout after a text was transmitted is unconfirmed', async () => {
 
 test('a shutdown stops waiting for a silent mail server or gateway', async () => {
   const stoppingServer = await startServer({ database: server.database, limits: { shutdownTimeoutMs: 0 } });
-  const outgoing = outgoingWith({}, stoppingServer);
+  const outgoing = createTestOutgoing({}, stoppingServer);
   const countReceived = () => smtp.received.length + gateway.received.length;
   const expectedCount = countReceived() + 2;
   const results = Promise.allSettled([
@@ -104,7 +104,7 @@ test('a message that was aborted before it was transmitted can be retried', asyn
 });
 
 test('an outage uses up no cap, and a tag or a capital does not get round one', async () => {
-  const outgoing = outgoingWith();
+  const outgoing = createTestOutgoing();
   gateway.refusals.set(TEXT.to, 503);
   for (let tries = 0; tries < 15; tries++)
     await expect(outgoing.text('c', TEXT)).rejects.toMatchObject({ kind: 'transient' });
@@ -117,5 +117,5 @@ test.each([
   [{ PUBLIC_URL: '', SMTP_URL: '' }, 'PUBLIC_URL must be set when SMS_GATEWAY_URL is.'],
   [{ SMS_COUNTRIES: 'US,UK' }, 'SMS_COUNTRIES must be two-letter country codes, like US,CA,GB.'],
 ])('the settings %j are refused at start', (environment, message) => {
-  expect(() => outgoingWith(environment)).toThrow(message);
+  expect(() => createTestOutgoing(environment)).toThrow(message);
 });

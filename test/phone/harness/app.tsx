@@ -4,7 +4,7 @@ import type { RecordType, SyncRecord } from '@cleatbook/domain/records/registry'
 import { CATALOGUE } from '@cleatbook/domain/skills/catalogue';
 import { createApp } from '@cleatbook/mobile/src/features/app/create-app';
 import { compressor } from '@cleatbook/mobile/src/services/phone/compressor';
-import { phoneServices } from '@cleatbook/mobile/src/services/phone/services';
+import { createPhoneServices } from '@cleatbook/mobile/src/services/phone/services';
 import { tokenStore } from '@cleatbook/mobile/src/services/phone/token-store';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { type MemoryServer, startMemoryServer } from '../../support/memory-server';
@@ -63,7 +63,7 @@ async function installFamily(credentials: Credentials, prepare: LaunchOptions['p
 
 /** Starts the app on whatever the phone has stored. */
 export async function startApp() {
-  const App = createApp(phoneServices(APP_SERVER_URL, compressor, uptime));
+  const App = createApp(createPhoneServices(APP_SERVER_URL, compressor, uptime));
   await renderAsync(<App />);
   await advanceTime(SETTLE_MS);
 }
@@ -116,7 +116,7 @@ export async function relaunchApp({ now, path }: Pick<LaunchOptions, 'now' | 'pa
 export async function relaunchInBackground() {
   await killApp();
   setAppState('background');
-  const App = createApp(phoneServices(APP_SERVER_URL, compressor, uptime));
+  const App = createApp(createPhoneServices(APP_SERVER_URL, compressor, uptime));
   return {
     async openApp() {
       await renderAsync(<App />);

@@ -5,7 +5,7 @@ import { TYPE_NAMES } from '@cleatbook/domain/schedule/event-form';
 import type { Occurrence } from '@cleatbook/domain/schedule/occurrence';
 import { onThisWall, timeOfDay } from '@cleatbook/domain/schedule/wall-time';
 import { capitalized, pluralize } from '@cleatbook/domain/words';
-import { clock, details, nearDate, pastDate } from '@/components/format';
+import { clock, details, nearDate, formatPastDate } from '@/components/format';
 import { eventTimes } from '@/features/schedule/wording';
 
 /** "12 events added, 1 changed" */
@@ -19,7 +19,7 @@ export function formatOutcome({ added, changed, removed }: CalendarOutcome): str
 export function formatLastUpdate({ hasLink, refreshedAt }: ActiveRecord<'calendarFeed'>, today: Day): string {
   if (!refreshedAt) return 'Add its link again to get updates';
   const time = onThisWall(refreshedAt);
-  const dateTime = `${pastDate(time.slice(0, 10), today)} at ${clock(timeOfDay(time))}`;
+  const dateTime = `${formatPastDate(time.slice(0, 10), today)} at ${clock(timeOfDay(time))}`;
   return hasLink ? `Updated ${dateTime}` : `Added from a file ${dateTime}`;
 }
 

@@ -4,7 +4,7 @@ import type { RecordSet } from '@cleatbook/domain/records/record-set';
 import type { ActiveRecord } from '@cleatbook/domain/records/registry';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { pastDate, shortWeekday } from '@/components/format';
+import { formatPastDate, shortWeekday } from '@/components/format';
 import { useScoreboardLayout } from '@/components/scoreboard/use-scoreboard-layout';
 import { useSyncStatus } from '@/features/sync/use-sync-status';
 import { useUnsentClips } from '@/features/videos/use-unsent-clips';
@@ -17,7 +17,7 @@ const CARD_FRACTION = { regular: 0.44, narrow: 0.6, largeType: 0.85 };
 const MIN_TWO_CARD_WIDTH = 350;
 
 function formatLastActivity(recordSet: RecordSet, athlete: ActiveRecord<'athlete'>, today: Day): string {
-  const formatDay = (day: Day): string => pastDate(day, today, shortWeekday);
+  const formatDay = (day: Day): string => formatPastDate(day, today, shortWeekday);
   const activity = getLastActivity(recordSet, athlete.id, today);
   if (activity) return `${activity.label} ${formatDay(activity.day)}`;
   return athlete.createdAt ? `Added ${formatDay(toDay(Date.parse(athlete.createdAt)))}` : 'No activity yet';

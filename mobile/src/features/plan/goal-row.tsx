@@ -9,7 +9,7 @@ import { pluralize } from '@cleatbook/domain/words';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { details, pastDate } from '@/components/format';
+import { details, formatPastDate } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { ProgressBar } from '@/components/page/progress-bar';
 import { RowFrame } from '@/components/page/row';
@@ -24,7 +24,7 @@ import { StepCheck } from './step-check';
 
 function describeStatus({ goal, status, achievedOn }: GoalProgress, today: Day): string {
   if (status === 'abandoned') return 'Abandoned';
-  if (achievedOn) return `Achieved ${pastDate(achievedOn, today)}`;
+  if (achievedOn) return `Achieved ${formatPastDate(achievedOn, today)}`;
   const daysLeft = daysBetween(today, goal.targetDate);
   if (status === 'overdue') return `Overdue, due ${daysLeft === -1 ? 'yesterday' : `${-daysLeft} days ago`}`;
   return `Active, ${daysLeft === 0 ? 'due today' : `${pluralize(daysLeft, 'day')} left`}`;

@@ -8,7 +8,7 @@ import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { DateField, Field, FieldGroup, FormSheet, LongTextField, useField, useSheetForm } from '@/components/form';
-import { pastDate } from '@/components/format';
+import { formatPastDate } from '@/components/format';
 import { Card } from '@/components/page/card';
 import { Row } from '@/components/page/row';
 import { StarPicker } from '@/components/page/stars';
@@ -38,7 +38,7 @@ export function RatingForm({ editor, skill, latestRating, today, onOpenHistory }
   };
   const hint = getSkillHint(skill.id);
   const latestText =
-    latestRating && `${pluralize(latestRating.stars, 'star')} ${pastDate(latestRating.ratedAt, today)}`;
+    latestRating && `${pluralize(latestRating.stars, 'star')} ${formatPastDate(latestRating.ratedAt, today)}`;
   return (
     <FormSheet form={form} title={skill.name} action="Save rating">
       <Field error={error}>

@@ -3,7 +3,7 @@ import { getNextOrderTimestamp, getRatingHistory, type Rating } from '@cleatbook
 import { pluralize } from '@cleatbook/domain/words';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { pastDate } from '@/components/format';
+import { formatPastDate } from '@/components/format';
 import { showToast } from '@/components/overlay/toast';
 import { NotFoundScreen } from '@/components/page/not-found-screen';
 import { useSession } from '@/features/app/context';
@@ -30,7 +30,7 @@ export function RatingScreen(): ReactNode {
 
   const history = getRatingHistory(recordSet, athleteId, skill.id);
   const offerRemoval = (rating: Rating): void =>
-    showToast(`Also rated ${pluralize(rating.stars, 'star')} earlier ${pastDate(rating.ratedAt, today)}`, {
+    showToast(`Also rated ${pluralize(rating.stars, 'star')} earlier ${formatPastDate(rating.ratedAt, today)}`, {
       title: 'Remove it',
       onPress: () => removeRating(rating.id),
     });

@@ -2,7 +2,7 @@ import { toDay } from '@cleatbook/domain/days';
 import { pluralize } from '@cleatbook/domain/words';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { details, pastDate } from '@/components/format';
+import { details, formatPastDate } from '@/components/format';
 import { Row } from '@/components/page/row';
 import { Toggle } from '@/components/page/toggle';
 import { useSession } from '@/features/app/context';
@@ -17,7 +17,7 @@ const JUST_NOW_MS = 120_000;
 function describeLastSync(lastSyncAt: number | undefined, now: number): string {
   if (!lastSyncAt) return 'Not synced yet';
   if (now - lastSyncAt < JUST_NOW_MS) return 'Synced just now';
-  return `Synced ${pastDate(toDay(lastSyncAt), toDay(now))} at ${clockAt(lastSyncAt)}`;
+  return `Synced ${formatPastDate(toDay(lastSyncAt), toDay(now))} at ${clockAt(lastSyncAt)}`;
 }
 
 /** The cloud sync rows of Settings. */

@@ -16,7 +16,7 @@ import { sharing } from './sharing';
 import { tokenStore } from './token-store';
 
 /** `compressor` and `uptime` are handed in because Expo Go cannot load them. */
-export function phoneServices(serverUrl: string, compressor: Compressor, uptime: Uptime): Services {
+export function createPhoneServices(serverUrl: string, compressor: Compressor, uptime: Uptime): Services {
   return {
     serverUrl,
     storage: AsyncStorage,
