@@ -14,7 +14,7 @@ import { hasSameUid, isStillCopy, matchCopies, sharesUids } from './matching';
 import { addMovedPairs, listOmittedEvents } from './moves';
 import { createRelationResolver, type Feed, isOneSchedule, type RelationResolver } from './relations';
 
-/** What a family drives by. A title is not among them, since each source words its own. */
+/** The fields that decide whether two copies differ. `title` is excluded, since each source has its own wording. */
 const FACT_FIELDS = ['start', 'location', 'description', 'arrivalMinutes'] as const;
 
 interface ReconcileInput {
@@ -58,7 +58,7 @@ function hasOtherFacts(row: EventRow, other: EventRow): boolean {
   return hasOtherField || hasOtherEnd || row.cancelled !== other.cancelled;
 }
 
-/** Whether `row` is from an export that predates `visible`. Only one source's own timestamps outweigh a parent's word. */
+/** Whether `row` is from an export that predates `visible`. Only one source's own timestamps take precedence over a parent's answer. */
 function isOlderVersion(row: EventRow, visible: EventRow, { getRelation }: ReconcileContext): boolean {
   const isConfirmed = getRelation(row.feedId, visible.feedId) === 'same';
   if (isConfirmed && !hasSameUid(row, visible)) return false;
@@ -130,7 +130,7 @@ function promoteVersion({ row, otherVersions, visible }: Versions, context: Reco
   for (const other of otherVersions) markSuperseded(other, context);
 }
 
-/** A link is the latest word on the events that it has just changed, and on no others. */
+/** A link takes precedence only for the events that it has just changed. */
 function reconcileRefresh(context: ReconcileContext): void {
   const { ownRows, otherRowsByFeed, storedById } = context;
   const isRescheduled = (row: EventRow): boolean =>
@@ -162,7 +162,7 @@ function supersedeOmitted(otherId: string, pairs: Map<EventRow, EventRow>, conte
   return omittedRows;
 }
 
-/** An added or replacing calendar is the latest word on its schedule. Returns the other calendars' events that it omits. */
+/** An added or replacing calendar takes precedence in its schedule. Returns the other calendars' events that it omits. */
 function reconcileImport(context: ReconcileContext): EventRow[] {
   const { feedId, ownRows, otherRowsByFeed, getRelation } = context;
   const importedRows = ownRows.filter((row) => !row.isRemoved);

@@ -7,7 +7,7 @@ import { isMostlyIdentical } from './matching';
 export type Feed = ActiveRecord<'calendarFeed'>;
 type FeedEvent = Fields<'feedEvent'>;
 
-/** `same` and `separate` are the family's word. Until they give it, `presumed` calendars show a moved event once. */
+/** `same` and `separate` are stated by the family. Until then, `presumed` calendars show a moved event once. */
 export type Relation = 'same' | 'separate' | 'presumed' | 'unknown';
 export type RelationResolver = (firstId: string, secondId: string) => Relation;
 
