@@ -73,7 +73,7 @@ function deleteOrphanedDrafts(session: Session): void {
 
 /** Erases deleted content that has expired, and notes the deletions that the user must be told about. */
 export function startDeletionWorker(session: Session, device: Pick<Device, 'now' | 'onForeground'>): void {
-  const { recordStore } = session;
+  const { recordStore, settings } = session;
   const reviewDeletions = (): void => {
     recordStore.eraseExpired(device.now());
     if (recordStore.state.getState().hasLoadedHistory) updateCoveringDeletions(session);
@@ -84,6 +84,8 @@ export function startDeletionWorker(session: Session, device: Pick<Device, 'now'
       if (hasOtherDeletions || hasLoadedHistory !== previous.hasLoadedHistory) reviewDeletions();
       deleteOrphanedDrafts(session);
     }),
+    // Turning sync off makes an unsent erasure permanent, and a draft's record is then evicted with its parent's id.
+    settings.subscribe(SYNC_ENABLED, () => deleteOrphanedDrafts(session)),
     device.onForeground(reviewDeletions),
   ];
   session.onClose(() => subscriptions.forEach((unsubscribe) => unsubscribe()));

@@ -13,12 +13,15 @@ const BATCH_SIZE = 500;
 /** An unsent change goes only with this phone's own delete, since another phone may have restored any other parent. */
 function isOrphan(session: Session, record: SyncRecord): boolean {
   const { recordStore } = session;
-  const isUnsent = (candidate: SyncRecord): boolean => !!recordStore.getEntry(candidate)?.unsent;
+  const isOwnChange = (ancestor: SyncRecord): boolean => {
+    const { unsent, isResend } = recordStore.getEntry(ancestor) ?? {};
+    return !!unsent && !isResend;
+  };
   const erasedAncestors = listAncestors(recordStore.recordSet, record).filter(
     ({ recordType, id, deleted }) => deleted && isPermanentlyDeleted(session, recordType, id),
   );
   if (erasedAncestors.length === 0 || isErased(record)) return false;
-  return !isUnsent(record) || erasedAncestors.some(isUnsent);
+  return !recordStore.getEntry(record)?.unsent || erasedAncestors.some(isOwnChange);
 }
 
 /** Children come before their parents, so that what an interrupted eviction leaves still has its erased ancestor. */
@@ -32,10 +35,13 @@ function* listOrphans(session: Session): Task<SyncRecord[]> {
   return orphans;
 }
 
-function* evictUntilPull({ recordStore }: Session, orphans: readonly SyncRecord[]): Task {
+/** Checks each of `orphans` again, since a save, a restore or a pull may have changed it or revived its ancestor. */
+function* evictUntilPull(session: Session, orphans: readonly SyncRecord[]): Task {
+  const { recordStore } = session;
   for (const batch of splitIntoBatches(orphans, BATCH_SIZE)) {
     if (!recordStore.checkpoint.needsFullPull) return;
-    recordStore.evict(batch);
+    const currentRecords = batch.flatMap(({ recordType, id }) => recordStore.recordSet.stored(recordType, id) ?? []);
+    recordStore.evict(currentRecords.filter((record) => isOrphan(session, record)));
     yield;
   }
 }

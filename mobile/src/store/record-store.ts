@@ -9,9 +9,10 @@ import { runToCompletion, splitIntoBatches, type Task } from '@cleatbook/domain/
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { UserFacingError } from '@/services/user-facing-error';
 import type { LocalSettings } from './local-settings';
-import { FOUND_DAMAGE } from './settings/storage';
+import { FOUND_DAMAGE, HAS_DROPPED_GROUP } from './settings/storage';
 import { CHECKPOINT, type Checkpoint } from './settings/sync';
 import type { EntryChange } from './storage/chunk-store';
+import { isGroupDamaged } from './storage/decode-chunk';
 import type { Entry } from './storage/formats';
 import type { LoadedStore } from './storage/load';
 import type { WriteQueue } from './storage/write-queue';
@@ -59,8 +60,7 @@ export class RecordStore {
   private readonly writeQueue: WriteQueue;
   private readonly settings: LocalSettings;
   private currentRecordSet: RecordSet;
-  /** The stored groups that `loadHistory` has yet to check for damage. */
-  private uncheckedGroups: readonly DeferredGroup[];
+  private readonly uncheckedGroups: Set<DeferredGroup>;
   private readonly pendingEntries: Map<string, Entry>;
   /** The record keys that are withheld from pushes, each with the log of the Undo that withholds it. */
   private readonly withheldKeys = new Map<string, UndoLog>();
@@ -68,8 +68,8 @@ export class RecordStore {
   private isQueueChanged = false;
 
   constructor(loaded: LoadedStore, writeQueue: WriteQueue, settings: LocalSettings) {
-    const { recordSet, pending, historyGroups, hasDeferredGroups, damagedNumbers } = loaded;
-    this.uncheckedGroups = historyGroups;
+    const { recordSet, pending, uncheckedGroups, hasDeferredGroups, damagedNumbers } = loaded;
+    this.uncheckedGroups = uncheckedGroups;
     this.writeQueue = writeQueue;
     this.settings = settings;
     this.currentRecordSet = recordSet;
@@ -96,8 +96,11 @@ export class RecordStore {
   *loadHistory(): Task {
     while (this.recordSet.loadNextGroups()) yield;
     if (this.state.getState().hasLoadedHistory) return;
-    if (this.uncheckedGroups.some((group) => group.read().length === 0)) this.restartPullAfterDamage();
-    this.uncheckedGroups = [];
+    if (this.settings.get(HAS_DROPPED_GROUP) || [...this.uncheckedGroups].some(isGroupDamaged)) {
+      this.restartPullAfterDamage();
+      this.writeQueue.stageValue(HAS_DROPPED_GROUP.name, undefined);
+    }
+    this.uncheckedGroups.clear();
     this.state.setState({ hasLoadedHistory: true });
   }
 
@@ -162,10 +165,10 @@ export class RecordStore {
   eraseExpired(now: number): void {
     const expiredRecords = this.recordSet.listRestorable().filter((record) => isExpired(record, now));
     const changes = expiredRecords.flatMap((record): EntryChange[] => {
-      const { unsent, server } = this.getEntry(record) ?? {};
+      const { unsent, server, isResend } = this.getEntry(record) ?? {};
       return server?.deleted
         ? []
-        : [{ ref: record, entry: { record: createTombstone(record, record.updatedAt), unsent } }];
+        : [{ ref: record, entry: { record: createTombstone(record, record.updatedAt), unsent, isResend } }];
     });
     this.apply(changes);
   }

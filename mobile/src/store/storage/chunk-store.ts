@@ -1,10 +1,10 @@
 import { getOrCreate } from '@cleatbook/domain/lists';
-import { listGroupIds } from '@cleatbook/domain/records/deferred-group';
+import { type DeferredGroup, listGroupIds } from '@cleatbook/domain/records/deferred-group';
 import { getRecordKey, type RecordRef } from '@cleatbook/domain/records/registry';
 import { mapInSteps, type Task } from '@cleatbook/domain/tasks';
 import { runSliced } from '../run-sliced';
-import { IS_WRITE_INCOMPLETE } from '../settings/storage';
-import type { Chunk } from './decode-chunk';
+import { HAS_DROPPED_GROUP, IS_WRITE_INCOMPLETE } from '../settings/storage';
+import { type Chunk, isGroupDamaged } from './decode-chunk';
 import { encodeChunk, type EncodedEntry, encodeEntry } from './encode-chunk';
 import type { FamilyStorage } from './family-storage';
 import type { Entry } from './formats';
@@ -60,11 +60,15 @@ export class ChunkStore {
   /** Chunk numbers by record type and id. Launch does not need them, so the first write fills them in. */
   private readonly locations = new Map<string, Map<string, number>>();
   private readonly dirtyNumbers: Set<number>;
+  private readonly uncheckedGroups: ReadonlySet<DeferredGroup>;
   private lastNumber: number;
   private isWriteIncomplete: boolean;
+  private hasUnmarkedDamage = false;
 
-  constructor(storage: FamilyStorage, { chunks, migratedNumbers, damagedNumbers, isWriteIncomplete }: LoadedStore) {
+  constructor(storage: FamilyStorage, loaded: LoadedStore) {
+    const { chunks, migratedNumbers, damagedNumbers, uncheckedGroups, isWriteIncomplete } = loaded;
     this.storage = storage;
+    this.uncheckedGroups = uncheckedGroups;
     this.isWriteIncomplete = isWriteIncomplete;
     this.loadedChunks = chunks;
     this.dirtyNumbers = new Set(migratedNumbers);
@@ -76,6 +80,7 @@ export class ChunkStore {
   async write(changes: readonly EntryChange[], seen: number): Promise<void> {
     if (changes.length === 0 && this.dirtyNumbers.size === 0) return;
     const texts = await runSliced(this.prepareTexts(changes, seen));
+    if (this.hasUnmarkedDamage) await this.markDroppedGroup();
     if (texts.size > 1) await this.markWriteIncomplete();
     for (const [chunkNumber, text] of [...texts].sort(([a], [b]) => b - a)) {
       await this.storage.write('chunk', chunkNumber, text);
@@ -83,6 +88,11 @@ export class ChunkStore {
     }
     if (this.isWriteIncomplete) await this.storage.write('value', IS_WRITE_INCOMPLETE.name, undefined);
     this.isWriteIncomplete = false;
+  }
+
+  private async markDroppedGroup(): Promise<void> {
+    await this.storage.write('value', HAS_DROPPED_GROUP.name, 'true');
+    this.hasUnmarkedDamage = false;
   }
 
   private async markWriteIncomplete(): Promise<void> {
@@ -144,6 +154,7 @@ export class ChunkStore {
       const chunk = this.loadedChunks.get(chunkNumber);
       if (!chunk) return [];
       this.loadedChunks.delete(chunkNumber);
+      this.hasUnmarkedDamage ||= chunk.history.filter((group) => this.uncheckedGroups.has(group)).some(isGroupDamaged);
       return listEntries(chunk).filter(
         ({ record }) => this.getLocations(record.recordType).get(record.id) === chunkNumber,
       );

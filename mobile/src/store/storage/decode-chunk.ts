@@ -46,6 +46,10 @@ function parseHistoryLine(line: string, shared: StoredGroup['shared']): SyncReco
   }
 }
 
+export function isGroupDamaged(group: DeferredGroup): boolean {
+  return group.read().length === 0;
+}
+
 function createDeferredGroup({ shared, summary }: StoredGroup, line = ''): DeferredGroup {
   const { lastDay, keys } = summary as GroupSummary;
   if (!shared.recordType || !keys.id) throw new TypeError('A stored history group lacks its recordType or its ids.');

@@ -127,6 +127,26 @@ describe('an old group whose text is damaged', () => {
     expect(phone.session.settings.get(FOUND_DAMAGE)).toBe(true);
   });
 
+  test('is pulled again after a save has rewritten its chunk before the history has loaded', async () => {
+    const { phone } = await startDamagedPhone();
+    phone.session.recordStore.put([record('note')]);
+    await phone.session.localStore.flush();
+    await phone.restart();
+    await phone.sync();
+    expect(phone.recordSet.list('workout')).toHaveLength(20);
+  });
+
+  test('is not reported again once a pull has replaced it', async () => {
+    const { phone } = await startDamagedPhone();
+    phone.session.recordStore.put([record('note')]);
+    await phone.sync();
+    phone.session.settings.set(FOUND_DAMAGE, false);
+    await phone.session.localStore.flush();
+    await phone.restart();
+    runToCompletion(phone.session.recordStore.loadHistory());
+    expect(phone.session.settings.get(FOUND_DAMAGE)).toBe(false);
+  });
+
   test('is pulled again, even when it is found during a pull', async () => {
     const { phone, client } = await startDamagedPhone();
     await client.push(record('note'));

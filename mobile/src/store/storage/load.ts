@@ -23,7 +23,8 @@ interface LoadedChunks {
 export interface LoadedStore extends LoadedChunks {
   recordSet: RecordSet;
   pending: Entry[];
-  historyGroups: DeferredGroup[];
+  /** The history groups that have not been checked for damage. `RecordStore.loadHistory` empties the set. */
+  uncheckedGroups: Set<DeferredGroup>;
   hasDeferredGroups: boolean;
   isWriteIncomplete: boolean;
   values: StoredValues;
@@ -115,7 +116,7 @@ export function* loadStore(texts: StoredTexts, now: number): Task<LoadedStore> {
     ...loadedChunks,
     recordSet,
     pending,
-    historyGroups,
+    uncheckedGroups: new Set(historyGroups),
     hasDeferredGroups: deferredGroups.length > 0,
     isWriteIncomplete,
   };
