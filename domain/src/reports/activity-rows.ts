@@ -174,6 +174,14 @@ export function listSharedTimeOff(
   return sharesTimeOff ? listTimeOffDates(recordSet, athleteId, { from: firstDay, to: lastDay }) : [];
 }
 
+/** A period that reached the end of the last report's lookahead was sent without an end date, so it covers any end. */
+function isTimeOffReported({ reportedTimeOff = [] }: ReportScope, period: DayRange, firstDay: Day): boolean {
+  const previousLastDay = shiftDay(firstDay, TIME_OFF_LOOKAHEAD_DAYS - 1);
+  return reportedTimeOff
+    .filter((reported) => isWithin(reported, period.from))
+    .some(({ to }) => to >= period.to || to >= previousLastDay);
+}
+
 function createTimeOffRows(scope: ReportScope, firstDay: Day): ReportRow[] {
   const lastDay = shiftDay(scope.range.to, TIME_OFF_LOOKAHEAD_DAYS);
   return listSharedTimeOff(scope, firstDay).map((period) => ({
@@ -181,7 +189,7 @@ function createTimeOffRows(scope: ReportScope, firstDay: Day): ReportRow[] {
     label: 'Time off',
     // A period that was clipped at `lastDay` does not end there.
     value: period.to === lastDay ? `from ${formatMonthDay(period.from)}` : formatRange(period),
-    firstDay: scope.reportedTimeOff?.some((reported) => isWithin(reported, period.from)) ? undefined : firstDay,
+    firstDay: isTimeOffReported(scope, period, firstDay) ? undefined : firstDay,
   }));
 }
 

@@ -205,6 +205,13 @@ describe('time off in a week with no entries', () => {
     expect(family.sendReports().club).toHaveLength(2);
   });
 
+  test('is sent although it starts during time off that was sent before', () => {
+    const family = createFamily(sharingSchedule, record('timeOff', { startDate: '2027-03-15', endDate: '2027-03-19' }));
+    family.sendReports();
+    family.add({ ...injury, startDate: '2027-03-18' });
+    expect(family.passWeeks(2)).toEqual([{ club: ['Time off, from Mar 15'] }, {}]);
+  });
+
   test('sends nothing unless a parent shares it', () => {
     expect(createFamily(injury).sendReports()).toEqual({});
   });
