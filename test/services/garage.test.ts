@@ -41,3 +41,12 @@ test.each(['S3_SECRET_ACCESS_KEY', 'S3_BUCKET'])('a wrong %s does not make a cli
   expect((await streamClip(misconfigured, family)).status).toBe(500);
   expect(await family.find('video', 'kick')).toMatchObject({ uploadState: 'done' });
 });
+
+test('a revocation that the database has lost is read back from the bucket', async () => {
+  const { server, family } = await startWithClip();
+  await family.call('DELETE', `/families/${family.familyId}`);
+  await server.jobs.runDue();
+  await server.context.pool.query('delete from revoked_tokens');
+  await server.initialize();
+  expect((await family.call('GET', '/sync/pull')).body.code).toBe('familyDeleted');
+});

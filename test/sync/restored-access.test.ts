@@ -197,6 +197,35 @@ describe('before any parent’s phone syncs', () => {
     expect(access).toEqual(['ok', 'removed', 404]);
   });
 
+  test('a removed athlete leaves the key valid', async () => {
+    const family = await createFamily(server);
+    const removed = await addMember(server, family, 'athlete');
+    await loseChangeAndRestart(family, () => family.call('DELETE', `/members/${removed.memberId}`));
+    expect([await getPullCode(removed), await getKeyStatus(family.recoveryKey)]).toEqual(['removed', 200]);
+  });
+
+  test('the last parent, whose leaving was refused, is still in', async () => {
+    const family = await createFamily(server);
+    await loseChangeAndRestart(family, () => family.call('DELETE', `/members/${family.memberId}`));
+    expect([await getPullCode(family), await getKeyStatus(family.recoveryKey)]).toEqual(['ok', 200]);
+  });
+
+  test('a phone that signed in with the key after the backup and was revoked cannot use that key', async () => {
+    const family = await createFamily(server);
+    await loseChangeAndRestart(family, async () => {
+      const { recoveryKey, memberId } = family;
+      const { body: credentials } = await call(server.url, undefined, 'POST', '/families/recover', {
+        recoveryKey,
+        memberId,
+      });
+      const { body: device } = await clientFor(server.url, credentials).call('PUT', '/devices/current', {
+        kind: 'android',
+      });
+      await family.call('DELETE', `/devices/${device.id}`);
+    });
+    expect(await getKeyStatus(family.recoveryKey)).toBe(404);
+  });
+
   test('a deleted family is erased again', async () => {
     const family = await createFamilyWithCoach();
     await loseChangeAndRestart(family, () => family.call('DELETE', `/families/${family.familyId}`));

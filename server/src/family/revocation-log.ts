@@ -10,6 +10,7 @@ import type { ClipContext } from '../videos/clip-store';
 import { revokeDevice } from './devices';
 import { voidInvites } from './invites';
 import { eraseFamily } from './members';
+import { voidSignInSecrets } from './recovery-key';
 
 // Each revocation is also an empty object in the clips' storage, which a database restore does not roll back.
 
@@ -51,6 +52,9 @@ async function revokeAgain(write: FamilyTransaction, revocations: readonly Revoc
   for (const { id } of restoredDevices) await revokeDevice(write, id);
   // The code that a removed phone joined with may be open again.
   await voidInvites(write);
+  // A phone that signed in after the backup has no row, and may have been a parent's that knows the key.
+  const revokedCount = await write.db.$count(revokedTokens, inArray(revokedTokens.tokenHash, tokenHashes));
+  if (revokedCount < tokenHashes.length) await voidSignInSecrets(write);
 }
 
 async function reapplyToFamily(context: Context, familyId: string, revocations: Revocation[]): Promise<void> {
