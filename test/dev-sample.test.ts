@@ -1,4 +1,4 @@
-import { sampleRecords, YEAR_RECORD_COUNT } from '@cleatbook/dev/sample/records';
+import { createSampleRecords, YEAR_RECORD_COUNT } from '@cleatbook/dev/sample/records';
 import { createShowcaseFamily } from '@cleatbook/dev/sample/showcase';
 import { RECORD_TYPES, type SyncRecord } from '@cleatbook/domain/records/registry';
 import { listClubChanges } from '@cleatbook/domain/today/club-changes';
@@ -44,17 +44,17 @@ describe.each(['2024-02-29', '2024-07-14', '2024-12-30'])('the showcase family o
 });
 
 test('a sample has every record type that a phone creates', () => {
-  const sampledTypes = new Set(sampleRecords(OPTIONS).map(({ recordType }) => recordType));
+  const sampledTypes = new Set(createSampleRecords(OPTIONS).map(({ recordType }) => recordType));
   expect(RECORD_TYPES.filter((type) => !sampledTypes.has(type))).toEqual(SERVER_CREATED_TYPES);
 });
 
 test('a league with an off-season plays in spring and fall only', () => {
-  const games = sampleRecords({ ...OPTIONS, hasOffSeason: true }).filter(({ title }) => title === 'Game');
+  const games = createSampleRecords({ ...OPTIONS, hasOffSeason: true }).filter(({ title }) => title === 'Game');
   const months = new Set(games.map(({ start }) => Number(String(start).slice(5, 7))));
   expect(months).toEqual(new Set([3, 4, 5, 6, 8, 9, 10, 11]));
 });
 
 test('a long sample repeats no record id', () => {
-  const records = sampleRecords({ ...OPTIONS, count: 20_000 });
+  const records = createSampleRecords({ ...OPTIONS, count: 20_000 });
   expect(new Set(records.map(({ recordType, id }) => `${recordType}/${id}`)).size).toBe(20_000);
 });

@@ -1,6 +1,6 @@
 import { type CreatedFamily, createdFamily } from '@cleatbook/domain/family/entry';
 import type { SyncRecord } from '@cleatbook/domain/records/registry';
-import { type SampleOptions, sampleRecords } from './records';
+import { type SampleOptions, createSampleRecords } from './records';
 import { pushRecords, sendRequest } from './requests';
 
 export type SampleFamily = CreatedFamily & { records: SyncRecord[] };
@@ -14,7 +14,7 @@ export async function createSampleFamily(
   const family = createdFamily.parse(
     await sendRequest('POST', `${url}/families`, { name: 'Okafor family', displayName: 'Alex', unit: 'km', timeZone }),
   );
-  const records = sampleRecords({ ...options, authorMemberId: family.memberId });
+  const records = createSampleRecords({ ...options, authorMemberId: family.memberId });
   await pushRecords(url, records, family.token);
   return { ...family, records };
 }

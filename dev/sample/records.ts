@@ -54,7 +54,7 @@ function addAthlete(context: SampleContext, athlete: SampleAthlete, index: numbe
 }
 
 /** Returns `count` records of two made-up athletes, week by week from two weeks ahead backward. */
-export function sampleRecords({ count, ...options }: SampleOptions): SyncRecord[] {
+export function createSampleRecords({ count, ...options }: SampleOptions): SyncRecord[] {
   const context = createSampleContext(options);
   const { records, today } = context;
   for (const [index, athlete] of ATHLETES.entries()) addAthlete(context, athlete, index);

@@ -1,4 +1,4 @@
-import { sampleRecords } from '@cleatbook/dev/sample/records';
+import { createSampleRecords } from '@cleatbook/dev/sample/records';
 import { getActiveDays, getLastActivity, roster } from '@cleatbook/domain/athletes/roster';
 import { shiftDay } from '@cleatbook/domain/days';
 import { RecordSet } from '@cleatbook/domain/records/record-set';
@@ -38,7 +38,7 @@ async function createStorage(records: SyncRecord[]) {
 describe('a launch with years of history', async () => {
   const records = [
     ...CATALOGUE.map((skill) => record('skill', skill)),
-    ...sampleRecords({ seed: 1, today: TODAY, count: 7000, authorMemberId: 'member' }),
+    ...createSampleRecords({ seed: 1, today: TODAY, count: 7000, authorMemberId: 'member' }),
   ];
   const storage = await createStorage(records);
   const loadedSet = RecordSet.empty.with(records);
