@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import axe, { type AxeResults } from 'axe-core';
+import axe, { type Result } from 'axe-core';
 import { build } from 'esbuild';
 import type { BrowserPhone } from '../support/browser-phone';
 import {
@@ -14,7 +14,19 @@ import {
 import { test as base, expect } from './fixtures';
 
 /** The longest check is split, so that both workers share it. */
-const AXE_SHARD_COUNT = 4;
+const AXE_SHARD_COUNT = 2;
+/** Slow rules whose impact is always minor or moderate, so that their results would be discarded. */
+const MINOR_AXE_RULES = [
+  'aria-allowed-role',
+  'landmark-one-main',
+  'no-autoplay-audio',
+  'page-has-heading-one',
+  'region',
+];
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  rules: Object.fromEntries(MINOR_AXE_RULES.map((id) => [id, { enabled: false }])),
+};
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, time: SCREEN_TIME };
 
 const test = base.extend<{ signedInPhone: BrowserPhone }>({
@@ -47,7 +59,9 @@ async function findSeriousViolations({ page }: BrowserPhone) {
   await page.waitForFunction(() =>
     document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
   );
-  const { violations } = await page.evaluate<AxeResults>("axe.run({ resultTypes: ['violations'] })");
+  const violations = await page.evaluate<Result[]>(
+    `axe.run(${JSON.stringify(AXE_OPTIONS)}).then(({ violations }) => violations)`,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

@@ -10,6 +10,9 @@ const TOOLS = ['esbuild', 'babel-preset-expo', 'babel-plugin-react-compiler'];
 const TOOL_VERSIONS = TOOLS.map((name) => require(`${name}/package.json`).version).join();
 const OWN_SOURCE = readFileSync(module.filename, 'utf8');
 
+// Jest raises the depth to 100, and React Compiler creates an error object in each of its passes.
+Error.stackTraceLimit = 10;
+
 /** Babel instantiates a preset's plugins anew for each options object, so a transformer is created once. */
 const babelTransformers = {};
 

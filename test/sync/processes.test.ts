@@ -1,3 +1,4 @@
+import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
@@ -10,8 +11,11 @@ import { spawnServer } from '../support/server-process';
 const database = await createDatabase();
 afterAll(() => database.drop());
 
+// The built server starts several times faster than its source.
+execSync('npm run build:server');
+
 async function start() {
-  const server = await spawnServer({ database });
+  const server = await spawnServer({ entryPoint: 'server/dist/src/main.js', database });
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
 }
