@@ -5,12 +5,14 @@ import { TestPhone } from '@cleatbook/test/support/phone';
 import { at, deletionOf, record } from '@cleatbook/test/support/records';
 import { startServer } from '@cleatbook/test/support/server';
 import { startUploadPhone, type UploadPhone } from '@cleatbook/test/support/upload-phone';
-import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { saveDraft } from './drafts';
+import { startOrphanWorker } from './orphan-worker';
 import { FOUND_DAMAGE } from './settings/storage';
 import { SYNC_ENABLED } from './settings/sync';
 import { LOCAL_CLIPS } from './settings/videos';
 import { getClipStatus } from './upload-status';
+import { Uploads } from './uploads';
 
 const DAY_MS = 86_400_000;
 
@@ -67,6 +69,20 @@ test.each([
   await app.addClip();
   await waitForUpload();
   await act();
+  await expect.poll(() => app.files.size).toBe(0);
+});
+
+test('a deleted athlete’s clip that a kill left behind is erased before its video is evicted', async () => {
+  phone.session.settings.set(SYNC_ENABLED, false);
+  await app.addClip();
+  await phone.session.localStore.flush();
+  await phone.restart();
+  phone.records.remove('athlete', 'sam');
+  const eviction = vi.waitUntil(() => !phone.recordSet.stored('video', 'kick'));
+  const device = { ...phone.device, isOnMobileData: () => eviction.then(() => false) };
+  new Uploads(phone.session, { clips: app.clips, device }).start();
+  startOrphanWorker(phone.session, device);
+  await eviction;
   await expect.poll(() => app.files.size).toBe(0);
 });
 

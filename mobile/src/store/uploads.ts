@@ -92,6 +92,8 @@ export class Uploads {
     ];
     // What cannot be removed now is tried again at the next launch.
     clips.removeTemporaryFiles().catch(() => undefined);
+    // At once, because the orphan worker is about to evict the videos that tie clips to a deleted athlete.
+    this.localClips.removeOrphans();
     void this.resumeQueue();
   }
 
