@@ -226,6 +226,32 @@ describe('before any parent’s phone syncs', () => {
     expect(await getKeyStatus(family.recoveryKey)).toBe(404);
   });
 
+  test('a parent who replaced their only phone gets back in with their new key', async () => {
+    const family = await createFamily(server);
+    const { recoveryKey, memberId } = family;
+    const { body: lostDevice } = await family.call('PUT', '/devices/current', { kind: 'android' });
+    let newKey = '';
+    await loseChangeAndRestart(family, async () => {
+      const recovery = await call(server.url, undefined, 'POST', '/families/recover', { recoveryKey, memberId });
+      const newPhone = clientFor(server.url, recovery.body);
+      await newPhone.call('DELETE', `/devices/${lostDevice.id}`);
+      newKey = (await newPhone.call('POST', '/families/recovery-key')).body.recoveryKey;
+    });
+    const access = [await getPullCode(family), await getKeyStatus(recoveryKey), await getKeyStatus(newKey)];
+    expect(access).toEqual(['removed', 404, 200]);
+  });
+
+  test('a key that a parent made before being removed stays void', async () => {
+    const family = await createFamily(server);
+    const removed = await addMember(server, family, 'parent');
+    let newKey = '';
+    await loseChangeAndRestart(family, async () => {
+      newKey = (await removed.call('POST', '/families/recovery-key')).body.recoveryKey;
+      await family.call('DELETE', `/members/${removed.memberId}`);
+    });
+    expect(await getKeyStatus(newKey)).toBe(404);
+  });
+
   test('a deleted family is erased again', async () => {
     const family = await createFamilyWithCoach();
     await loseChangeAndRestart(family, () => family.call('DELETE', `/families/${family.familyId}`));

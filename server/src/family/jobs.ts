@@ -7,6 +7,11 @@ export const LOG_REVOCATION = defineJob({
   payloadSchema: z.object({ familyId: z.uuid(), tokenHash: z.string(), reason: z.enum(REVOCATION_REASONS) }),
 });
 
+export const LOG_KEY_CHANGE = defineJob({
+  name: 'logKeyChange',
+  payloadSchema: z.object({ familyId: z.uuid(), changedAt: z.number(), keyHash: z.string().nullable() }),
+});
+
 export const REAPPLY_REVOCATIONS = defineJob({
   name: 'reapplyRevocations',
   payloadSchema: z.object({}),

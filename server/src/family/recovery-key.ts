@@ -7,20 +7,23 @@ import type { FamilyTransaction } from '../db/family-transaction';
 import { spaces } from '../db/tables/core';
 import { pendingRecoveryKeys } from '../db/tables/family';
 import { HttpError } from '../http/errors';
+import { enqueueJobs } from '../jobs/job';
 import { hashSecret } from '../lib/hash';
 import { voidInvites } from './invites';
+import { LOG_KEY_CHANGE } from './jobs';
 import { createRecoveryKey } from './secrets';
 
 /** Makes `recoveryKeyHash` the family's only key, or leaves it none. */
-async function setOnlyKey(write: FamilyTransaction, recoveryKeyHash: string | null): Promise<void> {
-  const { db, familyId, now } = write;
+export async function setOnlyKey(write: FamilyTransaction, recoveryKeyHash: string | null): Promise<void> {
+  const { db, client, familyId, now } = write;
   const family = await write.get('family', familyId);
+  const recoveryKeyChangedAt = getNextTimestamp(now, family?.recoveryKeyChangedAt);
   await db.update(spaces).set({ recoveryKeyHash }).where(eq(spaces.id, familyId));
   await db.delete(pendingRecoveryKeys).where(eq(pendingRecoveryKeys.familyId, familyId));
-  await write.setServerFields('family', familyId, {
-    hasRecoveryKey: recoveryKeyHash !== null,
-    recoveryKeyChangedAt: getNextTimestamp(now, family?.recoveryKeyChangedAt),
-  });
+  await write.setServerFields('family', familyId, { hasRecoveryKey: recoveryKeyHash !== null, recoveryKeyChangedAt });
+  await enqueueJobs(client, LOG_KEY_CHANGE, [
+    { familyId, changedAt: Date.parse(recoveryKeyChangedAt), keyHash: recoveryKeyHash },
+  ]);
 }
 
 /** The earlier keys stop working now or, with `needsConfirmation`, when the new one is confirmed. */

@@ -1,16 +1,15 @@
-import { writeFile } from 'node:fs/promises';
 import { isRevocationReason, type RevocationReason } from '@cleatbook/domain/errors';
 import { groupBy } from '@cleatbook/domain/lists';
 import { inArray } from 'drizzle-orm';
-import type { Context } from '../context';
 import { FamilyNotFoundError } from '../db/errors';
 import type { FamilyTransaction } from '../db/family-transaction';
 import { devices, revokedTokens } from '../db/tables/family';
 import type { ClipContext } from '../videos/clip-store';
 import { revokeDevice } from './devices';
 import { voidInvites } from './invites';
+import { eraseKeyLog, findLastKeyChange, type KeyChange, putEmptyObject } from './key-log';
 import { eraseFamily } from './members';
-import { voidSignInSecrets } from './recovery-key';
+import { setOnlyKey, voidSignInSecrets } from './recovery-key';
 
 // Each revocation is also an empty object in the clips' storage, which a database restore does not roll back.
 
@@ -22,12 +21,9 @@ interface Revocation {
   reason: RevocationReason;
 }
 
-export function logRevocation({ storage, scratch }: ClipContext, revocation: Revocation): Promise<void> {
-  const { familyId, tokenHash, reason } = revocation;
-  return scratch.withFile(async (path) => {
-    await writeFile(path, '');
-    await storage.putFile(`${DIRECTORY}/${familyId}.${tokenHash}.${reason}`, path);
-  });
+export async function logRevocation(context: ClipContext, { familyId, tokenHash, reason }: Revocation): Promise<void> {
+  await putEmptyObject(context, `${DIRECTORY}/${familyId}.${tokenHash}.${reason}`);
+  if (reason === 'familyDeleted') await eraseKeyLog(context, familyId);
 }
 
 function parseKey(key: string): Revocation[] {
@@ -45,8 +41,14 @@ async function listLostRevocations({ storage, pool }: ClipContext): Promise<Revo
   return logged.filter(({ tokenHash }) => lostHashes.has(tokenHash));
 }
 
-async function revokeAgain(write: FamilyTransaction, revocations: readonly Revocation[]): Promise<void> {
+async function revokeAgain(
+  write: FamilyTransaction,
+  revocations: readonly Revocation[],
+  lastKeyChange: KeyChange | undefined,
+): Promise<void> {
   if (revocations.some(({ reason }) => reason === 'familyDeleted')) return eraseFamily(write);
+  const family = await write.get('family', write.familyId);
+  const storedKeyTime = Date.parse(family?.recoveryKeyChangedAt ?? '') || 0;
   const tokenHashes = revocations.map(({ tokenHash }) => tokenHash);
   const restoredDevices = await write.db.select().from(devices).where(inArray(devices.tokenHash, tokenHashes));
   for (const { id } of restoredDevices) await revokeDevice(write, id);
@@ -55,11 +57,14 @@ async function revokeAgain(write: FamilyTransaction, revocations: readonly Revoc
   // A phone that signed in after the backup has no row, and may have been a parent's that knows the key.
   const revokedCount = await write.db.$count(revokedTokens, inArray(revokedTokens.tokenHash, tokenHashes));
   if (revokedCount < tokenHashes.length) await voidSignInSecrets(write);
+  // Each revocation of a parent also logs a voided key, so no revoked parent knows the last logged one.
+  if (lastKeyChange?.keyHash && lastKeyChange.changedAt > storedKeyTime) await setOnlyKey(write, lastKeyChange.keyHash);
 }
 
-async function reapplyToFamily(context: Context, familyId: string, revocations: Revocation[]): Promise<void> {
+async function reapplyToFamily(context: ClipContext, familyId: string, revocations: Revocation[]): Promise<void> {
+  const lastKeyChange = await findLastKeyChange(context, familyId);
   try {
-    await context.write(familyId, (write) => revokeAgain(write, revocations));
+    await context.write(familyId, (write) => revokeAgain(write, revocations, lastKeyChange));
   } catch (error) {
     if (!(error instanceof FamilyNotFoundError)) throw error;
   }

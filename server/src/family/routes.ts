@@ -21,7 +21,8 @@ import { createFamily, joinFamily, listParents, recoverFamily } from './entry';
 import { limitGuessing } from './guessing';
 import { idempotencyHeaders as headers, runIdempotently } from './idempotency';
 import { registerInviteRoutes } from './invite-routes';
-import { LOG_REVOCATION, REAPPLY_REVOCATIONS } from './jobs';
+import { LOG_KEY_CHANGE, LOG_REVOCATION, REAPPLY_REVOCATIONS } from './jobs';
+import { logKeyChange } from './key-log';
 import { registerMemberRoutes } from './member-routes';
 import { enforcePushedStops } from './report-stops';
 import { logRevocation, reapplyLoggedRevocations } from './revocation-log';
@@ -109,6 +110,7 @@ export function createFamilyModule(context: MessageContext): ServerModule {
     afterWrite: enforcePushedStops,
     jobs: [
       handleJob(LOG_REVOCATION, (revocation) => logRevocation(clipContext, revocation)),
+      handleJob(LOG_KEY_CHANGE, (change) => logKeyChange(clipContext, change)),
       handleJob(REAPPLY_REVOCATIONS, () => reapplyLoggedRevocations(clipContext)),
       scheduleJob('forgetExpired', '17 * * * *', async () => {
         const now = new Date(context.now()).toISOString();
