@@ -64,28 +64,40 @@ export function selectGroupsByValue(groups: readonly DeferredGroup[], field: str
   return groups.filter(({ keys }) => mayHaveValue(keys, field, value));
 }
 
+/** The records of `ownerId` with `value` in `field`, back to the last one up to `from`. */
+export interface RecentQuery {
+  field: string;
+  value: string;
+  ownerField: string;
+  ownerId: string;
+  from: Day;
+}
+
+const getOwnerGroupsCache = memoize((_groups: readonly DeferredGroup[]) => new Map<string, DeferredGroup[]>());
+
 /**
- * Returns the next of `groups` (newest first) to load for the records that match `filter`, back to the last one up to
- * `from`: those that end on or after `from`, or else the newest that could have a later one than `loadedRecords` has.
+ * Returns the next of `groups` (newest first) to load for `query`: those that end on or after its `from`, or else the
+ * newest that could have a later record than `loadedRecords` has. `loadedRecords` have the query's `value`.
  */
 export function selectRecentGroups(
   groups: readonly DeferredGroup[],
   loadedRecords: readonly SyncRecord[],
-  filter: Readonly<Record<string, string>>,
-  from: Day,
+  { field, value, ownerField, ownerId, from }: RecentQuery,
 ): DeferredGroup[] {
-  const conditions = Object.entries(filter);
-  const mayMatch = (group: DeferredGroup): boolean =>
-    conditions.every(([field, value]) => mayHaveValue(group.keys, field, value));
-  const newestGroup = groups.find(mayMatch);
+  const ownerGroups = getOrCreate(getOwnerGroupsCache(groups), ownerId, () =>
+    selectGroupsByValue(groups, ownerField, ownerId),
+  );
+  if (!mayHaveValue(getJoinedKeys(ownerGroups, field), field, value)) return [];
+  const mayMatch = ({ keys }: DeferredGroup): boolean => mayHaveValue(keys, field, value);
+  const newestGroup = ownerGroups.find(mayMatch);
   if (!newestGroup) return [];
   const { recordType, lastDay } = newestGroup;
-  if (lastDay >= from) return groups.filter((group) => group.lastDay >= from && mayMatch(group));
+  if (lastDay >= from) return ownerGroups.filter((group) => group.lastDay >= from && mayMatch(group));
 
   const historyField = getDefinition(recordType)?.historyField ?? '';
   const hasLaterRecord = loadedRecords.some((record) => {
     const day = record[historyField] as Day;
-    return day > lastDay && day <= from && conditions.every(([field, value]) => record[field] === value);
+    return day > lastDay && day <= from && record[ownerField] === ownerId;
   });
   return hasLaterRecord ? [] : [newestGroup];
 }

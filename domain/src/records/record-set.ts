@@ -2,7 +2,13 @@ import type { Day } from '../days';
 import { getOrCreate, groupBy } from '../lists';
 import { isRestorable } from '../sync/deletion';
 import type { Task } from '../tasks';
-import { type DeferredGroup, selectGroupsByValue, selectRecentGroups, sortNewestFirst } from './deferred-group';
+import {
+  type DeferredGroup,
+  type RecentQuery,
+  selectGroupsByValue,
+  selectRecentGroups,
+  sortNewestFirst,
+} from './deferred-group';
 import { createIndex, type RecordDiff, type RecordIndex, updateIndex } from './record-index';
 import {
   type ActiveRecord,
@@ -104,7 +110,7 @@ export class RecordSet {
     { ownerId, from }: { ownerId: string; from: Day },
   ): readonly ActiveRecord<Type>[] {
     if (this.deferredGroups.size > 0)
-      this.loadRecent(type, field, { [getOwnerField(type)]: ownerId, [field]: value }, from);
+      this.loadRecent(type, { field, value, ownerField: getOwnerField(type), ownerId, from });
     return this.listLoadedBy(type, field, value);
   }
 
@@ -164,11 +170,11 @@ export class RecordSet {
     this.loadGroups(type, groups ? selectGroupsByValue(groups, field, value) : []);
   }
 
-  private loadRecent(type: string, indexedField: string, filter: Readonly<Record<string, string>>, from: Day): void {
-    const loadedRecords = this.getIndex(type, indexedField).get(filter[indexedField]) ?? NONE;
-    const missingGroups = selectRecentGroups(this.deferredGroups.get(type) ?? [], loadedRecords, filter, from);
+  private loadRecent(type: string, query: RecentQuery): void {
+    const loadedRecords = this.getIndex(type, query.field).get(query.value) ?? NONE;
+    const missingGroups = selectRecentGroups(this.deferredGroups.get(type) ?? [], loadedRecords, query);
     this.loadGroups(type, missingGroups);
-    if (missingGroups.length > 0) this.loadRecent(type, indexedField, filter, from);
+    if (missingGroups.length > 0) this.loadRecent(type, query);
   }
 
   private loadType(type: string): void {

@@ -1,3 +1,5 @@
+import { warmHomeCaches } from '@cleatbook/domain/athletes/warm-caches';
+import { toDay } from '@cleatbook/domain/days';
 import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { AxiosInstance } from 'axios';
 import type { CoreServices } from '@/services/core-services';
@@ -6,6 +8,7 @@ import type { LocalSettings } from './local-settings';
 import { LocalStore } from './local-store';
 import type { RecordStore } from './record-store';
 import { createRecords, type Records } from './records';
+import { runSliced } from './run-sliced';
 import { SyncEngine } from './sync/sync-engine';
 
 /** `erase` is true when this phone is to keep nothing of the family. */
@@ -31,6 +34,8 @@ export async function openSession(
 ): Promise<Session> {
   const localStore = await LocalStore.open(storage, credentials.familyId, device.now());
   const { recordStore, settings } = localStore;
+  // A record that makes a derivation throw must not keep the family from opening. Home reports it.
+  await runSliced(warmHomeCaches(recordStore.recordSet, toDay(device.now()))).catch(() => undefined);
   const http = createHttp(serverUrl, credentials.token, (error) => onUnauthorized(session, error));
   const sync = new SyncEngine(createSyncApi(http), localStore, credentials, device);
   const listeners: CloseListener[] = [];
