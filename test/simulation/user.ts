@@ -204,7 +204,12 @@ export class SimulatedUser {
 
   private restoreOrErase(row: Row) {
     const isErasure = this.role === 'parent' && this.random.chance(50);
+    // A restore also restores a deleted parent that would hide the record.
+    const deletedParents = Object.entries(getModel(row).parents).flatMap(([field, type]) =>
+      this.listRestorable().filter(({ recordType, id }) => recordType === type && id === row[field]),
+    );
     this.phone.records[isErasure ? 'erase' : 'restore'](row.recordType as RecordType, row.id);
     this.markSavedOnceStored(this.logOperation(row, { isErasure }));
+    if (!isErasure) for (const parent of deletedParents) this.markSavedOnceStored(this.logOperation(parent, {}));
   }
 }
