@@ -2,7 +2,7 @@ import { clientFor } from '@cleatbook/test/support/client';
 import { startMemoryServer } from '@cleatbook/test/support/memory-server';
 import { TestPhone } from '@cleatbook/test/support/phone';
 import { record, VALID_FIELDS } from '@cleatbook/test/support/records';
-import { AxiosError } from 'axios';
+import { type AxiosAdapter, AxiosError } from 'axios';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { SYNC_ENABLED } from '../settings/sync';
 
@@ -128,6 +128,19 @@ describe('on a clock of its own', () => {
     nudge();
     await vi.advanceTimersByTimeAsync(4000);
     expect(calls).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183, 200, 201, 203]);
+  });
+
+  test('retries do not back off while each one stores a page', async () => {
+    const failureTimes = watchCalls(false);
+    const fail = phone.session.http.defaults.adapter as AxiosAdapter;
+    let callCount = 0;
+    phone.session.http.defaults.adapter = async (config) => {
+      callCount++;
+      const page = { records: [], cursor: callCount, more: true };
+      return callCount % 2 === 0 ? fail(config) : ({ status: 200, data: page, headers: {} } as never);
+    };
+    await vi.advanceTimersByTimeAsync(4500);
+    expect(failureTimes).toEqual([0, 1, 2, 3, 4]);
   });
 
   test('a launch for a background task starts no polling', async () => {

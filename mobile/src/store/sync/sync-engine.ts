@@ -131,7 +131,7 @@ export class SyncEngine {
     const { recordStore } = this.localStore;
     const controller = new AbortController();
     const pollEndsAt = performance.now() + waitSeconds * 1000;
-    const initialCursor = recordStore.checkpoint.cursor;
+    const { cursor: initialCursor, after: initialAfter } = recordStore.checkpoint;
     const isLongPoll = waitSeconds > 0 && !recordStore.hasOutgoing();
     // Deferred, so that `activeCycle` is set before the cycle can notify a subscriber.
     const cycle = Promise.resolve().then(() => runCycle({ ...this.context, signal: controller.signal }, waitSeconds));
@@ -145,6 +145,9 @@ export class SyncEngine {
       },
       (error: unknown) => {
         this.activeCycle = undefined;
+        const { cursor, after } = recordStore.checkpoint;
+        const hasStoredPage = cursor > initialCursor || (!!after && after !== initialAfter);
+        if (hasStoredPage) this.failureCount = 0;
         if (controller.signal.aborted) this.scheduleCycle(0, 0);
         else this.retryAfterFailure(error);
       },
