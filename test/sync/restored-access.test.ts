@@ -62,6 +62,17 @@ test('a removal that was made while sync was off is reapplied', async () => {
   expect(await getPullCode(removed)).toBe('removed');
 });
 
+test('a corrected name of a former member outlives a restore from before their removal', async () => {
+  const family = await createFamily(server);
+  const { memberId: id } = await addMember(server, family, 'athlete');
+  const phone = await loseChangeAndResync(family, async () => {
+    await family.call('DELETE', `/members/${id}`);
+    const updatedAt = new Date(server.context.now() + 1).toISOString();
+    await family.push(record('formerMember', { id, displayName: 'Samuel', updatedAt }));
+  });
+  expect(getAuthorName(phone.recordSet, id)).toBe('Samuel');
+});
+
 test('a revoked phone is out again', async () => {
   const family = await createFamily(server);
   const athlete = await addMember(server, family, 'athlete');

@@ -3,7 +3,7 @@ import type { Credentials } from '@cleatbook/domain/family/entry';
 import type { Role } from '@cleatbook/domain/family/records';
 import { LAST_PARENT } from '@cleatbook/domain/family/wording';
 import { createTombstone } from '@cleatbook/domain/sync/deletion';
-import { getNextTimestamp } from '@cleatbook/domain/sync/timestamps';
+import { getNextTimestamp, PREFILLED_AT } from '@cleatbook/domain/sync/timestamps';
 import { and, eq, inArray } from 'drizzle-orm';
 import { CHANGES_CHANNEL, SERVER_AUTHOR, type FamilyTransaction } from '../db/family-transaction';
 import { devices } from '../db/tables/family';
@@ -50,7 +50,11 @@ export async function storeMemberTombstone(
 ): Promise<void> {
   const tombstone = createTombstone({ recordType: 'member', id }, getNextTimestamp(write.now, updatedAt));
   await write.put([{ ...tombstone, updatedBy: SERVER_AUTHOR }]);
-  if (displayName) await write.create('formerMember', [{ id, displayName }]);
+  const [storedName] = await write.read('formerMember', [id]);
+  if (!displayName || storedName) return;
+  // Not dated now: after a database restore, that would outrank a correction that a phone resends.
+  const envelope = { updatedAt: updatedAt ?? PREFILLED_AT, updatedBy: SERVER_AUTHOR, deleted: false };
+  await write.put([{ recordType: 'formerMember', id, displayName, ...envelope }]);
 }
 
 /** After a database restore, phones may list someone whom the server has lost, and who may have been a parent. */
