@@ -188,3 +188,28 @@ export function matchCopies<Other extends KeyedEvent, Own extends KeyedEvent>(
 export function isStillCopy(a: KeyedEvent, b: KeyedEvent): boolean {
   return hasSameUid(a, b) || hasSameOpponent(a, b) || (a.start === b.start && hasCompatibleOpponent(a, b));
 }
+
+/**
+ * Pairs each of `movedRows` with the event that the link now lists at the start to which a newer calendar had moved it.
+ * Without a UID to go by, `pairs` may instead have given the row whatever took its old slot, and the move would show twice.
+ */
+export function pairCaughtUpMoves<Stored extends KeyedEvent>(
+  pairs: Map<KeyedEvent, Stored>,
+  events: readonly KeyedEvent[],
+  movedRows: readonly { row: Stored; start: string }[],
+): void {
+  const eventsByKey = new Map(events.map((event) => [getStartAndTitle(event), event]));
+  const eventsByRow = new Map([...pairs].map(([event, row]) => [row, event]));
+  for (const { row, start } of movedRows) {
+    const event = eventsByKey.get(getStartAndTitle({ ...row, start }));
+    const formerEvent = eventsByRow.get(row);
+    if (!event || event === formerEvent || (formerEvent && hasSameUid(formerEvent, row))) continue;
+    const formerRow = pairs.get(event);
+    if (formerRow && (formerRow.start === start || hasSameUid(event, formerRow))) continue;
+
+    if (formerEvent) pairs.delete(formerEvent);
+    if (formerRow) eventsByRow.delete(formerRow);
+    pairs.set(event, row);
+    eventsByRow.set(row, event);
+  }
+}

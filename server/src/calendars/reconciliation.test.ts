@@ -14,24 +14,22 @@ const PRACTICES = ['03-16', '03-23', '03-30', '04-06'];
 const GAMES = ['03-20 Comets vs Falcons', '03-27 Comets at Eagles', '04-03 Comets vs Hawks'];
 const FEEDS = [record('calendarFeed', { id: '1', hasLink: true }), record('calendarFeed', { id: '2', copyOfId: '1' })];
 
-/** The schedule after a link is added, and then a file as a copy of it. */
-function listVisibleDays(linkEntries: readonly string[], fileEntries: readonly string[]) {
+/** The schedule after a link is added, then a file as a copy of it, and then each refresh of the link. */
+function listVisibleDays(...readings: (readonly string[])[]) {
   const rows = new Map<string, EventRow>();
-  for (const [feedId, entries] of [
-    ['1', linkEntries],
-    ['2', fileEntries],
-  ] as const) {
-    const { writtenRows } = planUpdate({
+  for (const [index, entries] of readings.entries()) {
+    const { writtenRows, deletedIds } = planUpdate({
       athleteId: 'sam',
-      feedId,
+      feedId: index === 1 ? '2' : '1',
       reading: readCalendar(vcalendar(...createEvents(...entries)), { from: TODAY, to: '2027-12-31', timeZone: 'UTC' }),
       clock: createFamilyClock(Date.parse(TODAY), 'UTC'),
       storedRows: [...rows.values()],
       feeds: createRecordSet(...FEEDS).list('calendarFeed'),
       references: { ids: new Set(), hiddenIds: new Set() },
-      isRefresh: false,
+      isRefresh: index > 1,
     });
     for (const row of writtenRows) rows.set(row.id, row);
+    for (const id of deletedIds) rows.delete(id);
   }
   const recordSet = createRecordSet(...FEEDS, ...[...rows.values()].map((row) => record('feedEvent', row)));
   return occurrencesBetween(recordSet, 'sam', TODAY, LAST_DAY, TODAY).map(({ day }) => day.slice(5));
@@ -77,5 +75,16 @@ describe('a newer file of the same schedule', () => {
       expect(listVisibleDays(season, fileEntries)).toEqual(getDays(fileEntries).sort());
     });
     fc.assert(property, { seed: 6, numRuns: 50 });
+  });
+});
+
+describe('a link with random UIDs, after a file moved its first practice', () => {
+  const fileEntries = ['03-18', '03-23', '03-30', '04-06', '04-20'];
+
+  test.for([
+    ['makes that move and fills the old slot', ['03-16', ...fileEntries]],
+    ['drops that practice and adds the file’s new one', fileEntries.slice(1)],
+  ] as const)('is the whole schedule once it %s', ([, refreshedEntries]) => {
+    expect(listVisibleDays(PRACTICES, fileEntries, refreshedEntries)).toEqual(refreshedEntries);
   });
 });

@@ -187,11 +187,26 @@ function unlinkDivergedCopies({ rows, getRelation }: ReconcileContext): void {
   unlinkCopies(rows, (a, b) => isStillCopy(a, b) || isOneSchedule(getRelation(a.feedId, b.feedId)));
 }
 
-/** Once a calendar has lost its copy of an event, the other calendars' copies count again. */
-function releaseDeletedCopies({ feedId, rows, ownRows, storedRows }: ReconcileContext): void {
+/** The occurrence ids of which the calendar has just lost its copy. */
+function getDeletedOccurrenceIds({ feedId, ownRows, storedRows }: ReconcileContext): Set<string> {
   const ownIds = new Set(ownRows.map(({ id }) => id));
-  const deletedRows = storedRows.filter((row) => row.feedId === feedId && !ownIds.has(row.id));
-  const deletedIds = new Set(deletedRows.map(getOccurrenceId));
+  return new Set(storedRows.filter((row) => row.feedId === feedId && !ownIds.has(row.id)).map(getOccurrenceId));
+}
+
+/** An event that a link has dropped, and has not added again, also leaves the other calendars of its schedule. */
+function supersedeDroppedCopies(context: ReconcileContext): void {
+  const { feedId, rows, ownRows, getRelation } = context;
+  const droppedIds = getDeletedOccurrenceIds(context);
+  for (const row of ownRows) droppedIds.delete(getOccurrenceId(row));
+  for (const row of rows)
+    if (droppedIds.has(getOccurrenceId(row)) && getRelation(feedId, row.feedId) === 'same')
+      markSuperseded(row, context);
+}
+
+/** Once a calendar has lost its copy of an event, the other calendars' copies count again. */
+function releaseDeletedCopies(context: ReconcileContext): void {
+  const { feedId, rows } = context;
+  const deletedIds = getDeletedOccurrenceIds(context);
   for (const row of rows) if (deletedIds.has(getOccurrenceId(row))) removeSupersedingFeed(row, feedId);
 }
 
@@ -209,6 +224,7 @@ export function reconcileReading(
   unlinkDivergedCopies(context);
   if (input.isRefresh) {
     reconcileRefresh(context);
+    supersedeDroppedCopies(context);
     return { omittedCount: 0 };
   }
   const newlyOmittedRows = reconcileImport(context).filter(

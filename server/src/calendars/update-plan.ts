@@ -6,7 +6,7 @@ import { compareText, groupBy } from '@cleatbook/domain/lists';
 import { isSame } from '@cleatbook/domain/sync/equality';
 import type { FamilyClock } from './clock';
 import type { EventRow, References } from './copies';
-import { getStartAndTitle, getUidDigest, matchVersions } from './matching';
+import { getStartAndTitle, getUidDigest, matchVersions, pairCaughtUpMoves } from './matching';
 import { matchReplacement } from './moves';
 import { createDigest, type KeyedEvent, type Reading } from './reader';
 import { reconcileReading } from './reconciliation';
@@ -72,6 +72,17 @@ function isKeptAsCancelled(row: EventRow, otherCopies: readonly EventRow[], inpu
   return isRefresh && clock.getDay(row) <= shiftDay(clock.today, NOTICE_DAYS);
 }
 
+function findVisibleVersion(
+  row: EventRow,
+  otherCopies: readonly EventRow[],
+  { feeds }: UpdateInput,
+): EventRow | undefined {
+  const hasFeed = (feedId: string): boolean => feeds.some(({ id }) => id === feedId);
+  return isSuperseded(row, hasFeed)
+    ? selectVisibleCopy(otherCopies.filter((copy) => !isSuperseded(copy, hasFeed)))
+    : row;
+}
+
 /** What is stored for an event that has left its calendar, if anything. `addedEvents` came with the same reading. */
 function getRemovedRow(
   row: EventRow,
@@ -79,10 +90,7 @@ function getRemovedRow(
   addedEvents: readonly KeyedEvent[],
   input: UpdateInput,
 ): EventRow | undefined {
-  const hasFeed = (feedId: string): boolean => input.feeds.some(({ id }) => id === feedId);
-  const visible = isSuperseded(row, hasFeed)
-    ? selectVisibleCopy(otherCopies.filter((copy) => !isSuperseded(copy, hasFeed)))
-    : row;
+  const visible = findVisibleVersion(row, otherCopies, input);
   if (!visible || !isKeptAsCancelled(row, otherCopies, input)) return undefined;
   // A link can catch up with a newer calendar's move by deleting the event and adding it again.
   const mayBeReplaced = visible.start !== row.start && addedEvents.some(({ type }) => isSame(type, row.type));
@@ -108,6 +116,11 @@ export function planUpdate(input: UpdateInput): UpdatePlan {
     .filter((row) => row.feedId === feedId)
     .sort((a, b) => compareText(a.start, b.start) || Number(!!a.isRemoved) - Number(!!b.isRemoved));
   const pairs = (isRefresh ? matchVersions : matchReplacement)(ownRows, reading.events, clock);
+  const movedRows = ownRows.flatMap((row) => {
+    const { start } = findVisibleVersion(row, listOtherCopies(row), input) ?? row;
+    return start === row.start ? [] : { row, start };
+  });
+  if (isRefresh && movedRows.length > 0) pairCaughtUpMoves(pairs, reading.events, movedRows);
 
   const nextById = new Map(storedRows.map((row) => [row.id, { ...row }]));
   const createId = createIdGenerator(input);
