@@ -1,3 +1,4 @@
+import { normalizeName } from '../../games/names';
 import { getActivity } from './activity';
 
 /** The two sides of "A vs B", "A at B" or "A - B". A side is empty where the text leaves it out. */
@@ -109,6 +110,20 @@ function getLastName(text: string): string {
 export function getFirstName(text: string): string {
   const words = removeAnnotations(text).replace(/^\s*((home|away):|#\d+\s|\p{So}+)/iu, '');
   return trimName(splitNames(words.slice(0, NAME_END.exec(words)?.index))[0]);
+}
+
+/** Removes the words with which `location` begins from the end of `name`, if a whole team's name comes before them. */
+export function removeTrailingPlace(name: string, location: string | null | undefined): string {
+  const locationWords = `${normalizeName(location ?? '')} `;
+  const words = name.split(' ');
+  for (let wordCount = 1; wordCount < words.length; wordCount++) {
+    const team = words.slice(0, wordCount).join(' ');
+    const place = words.slice(wordCount).join(' ');
+    const isWholeName = looksLikeTeam(team) && !isLabel(team.replace(CLUB_WORDS, ''));
+    if (isWholeName && !SQUAD_WORD.test(place) && locationWords.startsWith(`${normalizeName(place)} `))
+      return trimName(team);
+  }
+  return name;
 }
 
 function findUnclearSuffix(text: string, name: string): string | undefined {

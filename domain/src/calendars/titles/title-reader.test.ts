@@ -76,6 +76,18 @@ test('a word after the opponent is a place if the location has it', () => {
 });
 
 test.for([
+  ['Falcons Oakwood', 'Oakwood, Field 2', 'Falcons'],
+  ['Falcons Oakwood', 'Oakwood Park', 'Falcons'],
+  ['Westmere United Mill Lane', 'Mill Lane', 'Westmere United'],
+  ['FC Oakwood', 'Oakwood Park', 'FC Oakwood'],
+  ['Real Oakwood', 'Oakwood Park', 'Real Oakwood'],
+  ['Dallas Texans (Away)', 'Texans Complex', 'Dallas Texans'],
+  ['Falcons North', 'North Park', 'Falcons North'],
+])('the opponent %j at %j is %j', ([name, location, expected]) => {
+  expect(readAlone({ title: `Harbor vs ${name}`, location }).opponent).toBe(expected);
+});
+
+test.for([
   ['Meet at 9\nHarbor at Hilltop Rangers', 'Hilltop Rangers', 'away'],
   ['Opponent: Falcons', 'Falcons', undefined],
   ['Opponent: Falcons\nHome/Away: Away', 'Falcons', 'away'],

@@ -13,6 +13,7 @@ import {
   looksLikeTeam,
   type Matchup,
   parseMatchup,
+  removeTrailingPlace,
 } from './matchup';
 import { getNameScore, isRecurring, rankTeams } from './team-names';
 
@@ -141,7 +142,9 @@ function getSides(matchup: Matchup, event: EventText, context: TitleContext): Si
 
   const ownName = first || undefined;
   const mayBeCutShort = ownName && unclearSuffix && !includesName(event.location, unclearSuffix);
-  const opponent = mayBeCutShort ? undefined : second;
+  // An opponent's own ground may be named after it.
+  const isAway = separator === 'at' || getStatedSide(event, false) === 'away';
+  const opponent = mayBeCutShort ? undefined : removeTrailingPlace(second, isAway ? undefined : event.location);
   if (separator !== 'at') return { opponent, homeAway: isAtOpponents(event.title, second) ? 'away' : 'home', ownName };
   if (/^home$/i.test(second)) return { homeAway: 'home', ownName };
   return isHost(matchup, event, context) ? { opponent, homeAway: 'away', ownName } : undefined;
