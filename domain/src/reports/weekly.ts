@@ -18,6 +18,8 @@ export interface WeeklyReport {
   getNextCoverage(): Coverage;
   /** The coverage if sending fails. A first report has an empty one, so that the next report includes its days. */
   rollbackCoverage: Coverage;
+  /** Changes when a parent changes what this recipient may see. */
+  sharingKey: string;
 }
 
 export function listSharedGoalTitles(recordSet: RecordSet, athleteId: string): string[] {
@@ -67,6 +69,12 @@ export function buildWeeklyReport(
       question,
     }),
     rollbackCoverage: { ...previous, failedOn: lastDay },
+    sharingKey: JSON.stringify([
+      scope.teamIds,
+      scope.sharedGoalTitles,
+      !!scope.sharesTimeOff,
+      !!scope.sharesOtherTeams,
+    ]),
   };
 }
 

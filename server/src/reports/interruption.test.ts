@@ -1,3 +1,4 @@
+import type { Client } from '@cleatbook/test/support/client';
 import { record } from '@cleatbook/test/support/records';
 import {
   createScheduledFamily,
@@ -25,8 +26,9 @@ const SECOND_REPORT = expect.stringMatching(/2027\n\nWorkouts\n- Swim, 30 min\n\
 setUpReportServer();
 
 /** Starts Sunday's send on a channel that never returns, which leaves the database as a killed process does. */
-async function interruptSend() {
+async function interruptSend(prepare?: (family: Client) => Promise<unknown>) {
   const scheduled = await createScheduledFamily();
+  await prepare?.(scheduled.family);
   const { context } = server;
   setTime(SUNDAY);
   await context.write(scheduled.family.familyId, (write) => queueWeeklyReport(write, 'sam'));
@@ -50,6 +52,22 @@ describe('a report whose process died in the middle of the send', () => {
     const { mail } = await interruptSend();
     await runTick(AFTER_TIMEOUT);
     expect(smtp.received.map((received) => received.mail.messageId)).toEqual([mail.messageId]);
+  });
+
+  test('omits what a parent has stopped sharing since', async () => {
+    const setSharing = async (family: Client, sharesTimeOff: boolean, updatedAt: string) => {
+      const schedule = (await family.pullAll()).find(({ recordType }) => recordType === 'reportSchedule')!;
+      await family.push({ ...schedule, stamps: undefined, sharesTimeOff, updatedAt });
+    };
+    const { family, mail } = await interruptSend(async (client) => {
+      await client.push(record('timeOff'));
+      await setSharing(client, true, '2027-03-14T21:00:00.000Z');
+    });
+    await setSharing(family, false, '2027-03-14T22:10:00.000Z');
+    for (const time of [AFTER_TIMEOUT, '2027-03-14T22:32Z']) await runTick(time);
+    expect(mail.text).toContain('Time off');
+    expect(listMailTexts()).toEqual([expect.stringContaining('Easy Run')]);
+    expect(listMailTexts().join()).not.toContain('Time off');
   });
 
   test('has none of its entries repeated in the next report', async () => {

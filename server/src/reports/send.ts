@@ -177,11 +177,14 @@ export function createSender(context: MessageContext): (messageId: string) => Pr
   async function attemptSend(message: Message, prepared: PreparedReport): Promise<void> {
     const { familyId } = message;
     const isResumed = message.claim !== null;
-    const { report, rollbackCoverage } = message.claim ?? prepared;
+    const { report, rollbackCoverage, sharingKey } = message.claim ?? prepared;
+    // The claimed report may have something that a parent has stopped sharing, so the next attempt rebuilds it.
+    if (sharingKey !== prepared.sharingKey)
+      return context.write(familyId, (write) => releaseMessage(write, message, { dueAt: write.now }, rollbackCoverage));
     const coverage = isResumed ? undefined : prepared.getNextCoverage();
     if (!report) return context.write(familyId, (write) => releaseMessage(write, message, {}, coverage));
 
-    const claim = { report, rollbackCoverage };
+    const claim = { report, rollbackCoverage, sharingKey };
     const claimed = await context.write(familyId, (write) => claimMessage(write, message, claim, coverage));
     if (!claimed) return;
     const failure = await deliverReport(claimed, report, prepared).then(() => undefined, toFailure);

@@ -38,6 +38,8 @@ export interface ReportClaim {
   report: Report;
   /** The recipient's coverage if `report` turns out not to have been sent. */
   rollbackCoverage: Coverage;
+  /** The `sharingKey` under which `report` was built. */
+  sharingKey: string;
 }
 
 /** The latest message to each coach on each channel. A newer report takes over the row, under a new id. */
